@@ -1,0 +1,39 @@
+/**
+ * Search and selection in a book, from its index alone. Pages count from 1. Points and rectangles
+ * are fractions of the displayed page, from its top left. docs/book-index.md has the format.
+ *
+ *   const rows = splitIndex(downloadedText);            // store each under its position
+ *   const book = await openBook(readStoredRows);
+ *   const results = await book.search('chlorophyll');   // .count, .groups(), .pageOf(index)
+ *   await results.hits(0, 20);                          // snippets for the rows in view
+ *   await results.onPage(57);                           // rectangles for the page in view
+ *
+ *   const page = await book.page(57);
+ *   const word = wordAt(page, point);                   // then rangeRects, rangeHandles, rangeText
+ */
+
+// Storing and opening an index
+export { openBook, openRows, type Book, type ReadRows, type SearchState } from './book';
+export { splitIndex } from './format/document';
+export type { BookLayout, IndexHeader, OutlineEntry } from './format/header';
+export { IndexFormatError } from './format/read';
+
+// Search results, and page labels and chapters (pass these `book.header`)
+export type { Hit, HitGroup, PlacedHit, SearchResults } from './search/results';
+export { chapterOf, findPage, printedLabel } from './navigation';
+
+// The same matching for plain strings, such as notes and wall posts
+export type { TextRange } from './text/characters';
+export { foldQuery } from './text/fold';
+export { findInText, type MatchOptions } from './text/match';
+export { snippetAround, type Snippet } from './text/snippet';
+
+// Selection
+export type { PageSize, PageText, Point, Rect } from './page/types';
+export { rangeHandles, rangeRects, underlineSide, type Caret, type Side } from './page/rects';
+export { findPassage, offsetAt, rangeText, wordAt } from './page/selection';
+
+// Building an index
+export { hasText, readIndex, writeIndex, type IndexContent } from './format/document';
+export { indexPage, type IndexedPage } from './format/page-row';
+export { PAGE_UNITS, type PageContent, type Run } from './page/types';

@@ -1,0 +1,34 @@
+import type { BookLayout, OutlineEntry } from './format/header';
+import { foldQuery } from './text/fold';
+
+/** The number printed on a page, or `null` where that is just its position in the file. */
+export function printedLabel({ labels }: BookLayout, page: number): string | null {
+  const label = labels[page - 1];
+  return label && label !== String(page) ? label : null;
+}
+
+const compact = (text: string): string => foldQuery(text).replaceAll(' ', '');
+
+/** The page that someone means by "xii" or "57": the printed number first, then the position. */
+export function findPage({ labels, sizes }: BookLayout, typed: string): number | null {
+  const wanted = compact(typed).replace(/^0+(?=\d)/, '');
+  if (wanted === '') return null;
+  const exact = labels.indexOf(typed.trim());
+  const labelled = exact >= 0 ? exact : labels.findIndex((label) => compact(label) === wanted);
+  if (labelled >= 0) return labelled + 1;
+  const position = /^\d+$/.test(wanted) ? Number(wanted) : 0;
+  return position >= 1 && position <= sizes.length ? position : null;
+}
+
+/** The outline's chapters by page. A lone top entry is the book's title, so the next level counts. */
+export function chapters({ outline }: BookLayout): OutlineEntry[] {
+  let depth = 0;
+  const at = (level: number): OutlineEntry[] => outline.filter((entry) => entry.depth === level);
+  while (at(depth).length <= 1 && at(depth + 1).length > 0) depth++;
+  return at(depth).sort((a, b) => a.page - b.page);
+}
+
+/** The chapter that a page is in, or `null` before the first one and without an outline. */
+export function chapterOf(layout: BookLayout, page: number): OutlineEntry | null {
+  return chapters(layout).findLast((chapter) => chapter.page <= page) ?? null;
+}

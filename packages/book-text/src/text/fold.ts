@@ -1,0 +1,103 @@
+import { clusterEnd, isUnspaced, TRAILING, type TextRange } from './characters';
+import { foldCharacter } from './fold-character';
+
+/** Text as search compares it. Both lists hold rising offsets into `text`. */
+export interface Folded {
+  text: string;
+  /** Where a hyphen and a line end were left out. A query may have the hyphen or not. */
+  hyphens: number[];
+  /** Where a line end was left out, after a dash for one. A query may have a space or not. */
+  breaks: number[];
+}
+
+/** Pairs of a folded offset and its source offset, wherever the two stop keeping step. */
+export type Anchors = number[];
+
+// Plain ASCII words, which need only lower case; or white space; or one character with its marks.
+const TOKEN = new RegExp(
+  `([!-_a-~]+(?: [!-_a-~]+)*(?![${TRAILING}]))|(\\s+)|[^][${TRAILING}]*`,
+  'gu',
+);
+const LETTER = /[\p{L}\p{M}]/u;
+const HYPHEN = /[-\u2010\u2011\u00ad]/;
+const HANGUL = /[\uac00-\ud7af]/;
+const ENDS_IN_TIE = /[^ ][-/]$/;
+
+/** Folds case, accents and spacing away, and records how to get back to the source. */
+export function foldText(source: string): Folded & { anchors: Anchors } {
+  const pieces: string[] = [];
+  const hyphens: number[] = [];
+  const breaks: number[] = [];
+  const anchors: Anchors = [];
+  let length = 0;
+  let lead = 0;
+  let tail = '';
+  let gap: { offset: number; endsLine: boolean } | null = null;
+
+  function append(piece: string, offset: number): void {
+    if (offset - length !== lead) anchors.push(length, offset);
+    lead = offset - length;
+    pieces.push(piece);
+    length += piece.length;
+    tail = (tail + piece.slice(-2)).slice(-2);
+  }
+
+  function bridge(offset: number, endsLine: boolean, next: string): void {
+    const last = tail.slice(-1);
+    const hyphenated = endsLine && HYPHEN.test(source.charAt(offset - 1)) && LETTER.test(next);
+    if (hyphenated && last !== '-') {
+      hyphens.push(length);
+    } else if (hyphenated && tail.length === 2 && LETTER.test(tail.charAt(0))) {
+      pieces.push((pieces.pop() ?? '').slice(0, -1));
+      hyphens.push(--length);
+      if (anchors[anchors.length - 2] === length) {
+        anchors.length -= 2;
+        lead = NaN;
+      }
+    } else if (isUnspaced(last) || isUnspaced(next)) {
+      return;
+    } else if (endsLine && (ENDS_IN_TIE.test(tail) || (HANGUL.test(last) && HANGUL.test(next)))) {
+      breaks.push(length);
+    } else {
+      append(' ', offset);
+    }
+  }
+
+  TOKEN.lastIndex = 0;
+  for (let token = TOKEN.exec(source); token; token = TOKEN.exec(source)) {
+    const [text, ascii, space] = token;
+    if (space) {
+      gap ??= { offset: token.index, endsLine: false };
+      gap.endsLine ||= space.includes('\n');
+      continue;
+    }
+    const folded = ascii ? ascii.toLowerCase() : foldCharacter(text);
+    if (folded === '') continue;
+    if (gap && length > 0) bridge(gap.offset, gap.endsLine, folded.charAt(0));
+    gap = null;
+    if (ascii) append(folded, token.index);
+    else for (let unit = 0; unit < folded.length; unit++) append(folded.charAt(unit), token.index);
+  }
+  return { text: pieces.join(''), hyphens, breaks, anchors };
+}
+
+/** What someone typed, as search compares it. A pasted line end is only a space. */
+export const foldQuery = (query: string): string => foldText(query.replace(/\s+/g, ' ')).text;
+
+function sourceOffset(anchors: Anchors, offset: number): number {
+  let lead = 0;
+  for (let at = 0; at < anchors.length; at += 2) {
+    const folded = anchors[at] ?? 0;
+    if (folded > offset) break;
+    lead = (anchors[at + 1] ?? 0) - folded;
+  }
+  return offset + lead;
+}
+
+/** The whole source characters that a range of folded text came from. */
+export function sourceRange(source: string, anchors: Anchors, folded: TextRange): TextRange {
+  return {
+    start: sourceOffset(anchors, folded.start),
+    end: clusterEnd(source, sourceOffset(anchors, folded.end - 1)),
+  };
+}
