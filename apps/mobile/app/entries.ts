@@ -1,0 +1,26 @@
+import type { ComponentType } from 'react';
+import type { Routes, ScreenProps } from '@/components/navigation';
+import type { IconName } from '@/components/ui';
+
+export interface ScreenEntry<Name extends keyof Routes> {
+  component: ComponentType<ScreenProps<Name>>;
+  /** Its address under `/app/`. Parameters that the path leaves out go in the query string. */
+  path: string;
+  /** Readers for the parameters that are not strings, such as `{ page: Number }`. */
+  parse?: Record<string, (text: string) => unknown>;
+}
+
+/** What a feature adds to the root stack. */
+export interface FeatureEntry {
+  screens: { [Name in keyof Routes]?: ScreenEntry<Name> };
+  /** Mounted beside the navigator for as long as someone is signed in. */
+  Companion?: ComponentType;
+}
+
+export interface TabEntry {
+  component: ComponentType;
+  /** The filled icon. Its outline twin shows while another tab is active. */
+  icon: Extract<IconName, 'library' | 'people' | 'chatbubbles' | 'calendar' | 'settings'>;
+  /** A hook that gives the number on the tab. Zero shows none. */
+  useBadge?: () => number;
+}

@@ -1,0 +1,5 @@
+import type { FeatureEntry } from '../entries';
+
+export const groups: FeatureEntry = {
+  screens: {},
+};

@@ -1,0 +1,108 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '@/contexts/ThemeContext';
+import { useDismissKey } from '@/platform/useDismissKey';
+import { GUTTER, IconButton, Text } from '../ui';
+
+const MAX_WIDTH = 560;
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** False leaves the screen behind it undimmed and usable. */
+  modal?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet as tall as its content, open for as long as it is mounted. Its content is drawn
+ * at the root of the app: keep an input's state inside it, and pass in what the screen's contexts hold.
+ */
+export function Sheet({ title, onClose, modal = true, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const sheet = useRef<BottomSheetModal>(null);
+
+  useEffect(() => sheet.current?.present(), []);
+  useDismissKey(onClose);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      // It also reports the end of its exit, by when another sheet may have opened.
+      onDismiss={() => sheet.current && onClose()}
+      stackBehavior="push"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      topInset={top + GUTTER}
+      keyboardBlurBehavior="restore"
+      backdropComponent={modal ? Backdrop : undefined}
+      backgroundComponent={null}
+      handleComponent={Handle}
+      style={{
+        marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2),
+        backgroundColor: colors.card,
+        borderTopLeftRadius: 24,
+        borderTopRightRadius: 24,
+      }}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-label={title}
+          aria-modal={modal}
+          onAccessibilityEscape={onClose}
+          className="gap-3 px-5"
+          style={{ paddingBottom: bottom + GUTTER }}
+        >
+          <View className="flex-row items-center gap-2">
+            <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
+              {title}
+            </Text>
+            <IconButton
+              variant="plain"
+              icon="close"
+              label={t('close')}
+              onPress={onClose}
+              className="-mr-2.5"
+            />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      accessibilityLabel={t('dismiss')}
+      accessibilityHint=""
+    />
+  );
+}
+
+function Handle(): ReactNode {
+  return (
+    <View className="items-center pb-1 pt-2.5">
+      <View className="h-1 w-9 rounded-full bg-muted/50" />
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '@/contexts/ThemeContext';
+import { classes } from './classes';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { tones, type Tone } from './tones';
+
+/** A count of things that wait. Zero shows nothing. */
+export function Badge({ count, tone = 'onAccent' }: { count: number; tone?: Tone }): ReactNode {
+  if (count === 0) return null;
+  return (
+    <View
+      className={classes('min-w-[22px] items-center rounded-full px-1.5 py-0.5', tones[tone].wash)}
+    >
+      <Text variant="caption" weight="semibold" tone={tone} maxFontSizeMultiplier={1.4}>
+        {count > 99 ? '99+' : count}
+      </Text>
+    </View>
+  );
+}
+
+interface TagProps {
+  label: string;
+  icon?: IconName;
+  tone?: Tone;
+}
+
+/** A word that marks something, such as "Teacher" or "Answered". */
+export function Tag({ label, icon, tone = 'accent' }: TagProps): ReactNode {
+  return (
+    <View
+      className={classes(
+        'shrink flex-row items-center gap-1 rounded-md px-1.5 py-0.5',
+        tones[tone].wash,
+      )}
+    >
+      {icon && <Icon name={icon} size={13} tone={tone} />}
+      <Text variant="caption" weight="medium" tone={tone} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+interface DotProps {
+  tone?: Tone;
+  /** A colour that the user chose, in place of a tone. */
+  color?: string;
+  size?: number;
+  /** Give one when the dot alone carries a meaning, such as "Unread". */
+  label?: string;
+}
+
+export function Dot({ tone = 'accent', color, size = 8, label }: DotProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View
+      accessible={label !== undefined}
+      role={label ? 'img' : undefined}
+      aria-label={label}
+      className="rounded-full"
+      style={{ width: size, height: size, backgroundColor: color ?? colors[tones[tone].fill] }}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { DateTimeInput } from './DateTimeInput';
+import { Field, fieldBox, type FieldProps } from './Field';
+
+interface Props extends FieldProps {
+  /** Empty while nothing is chosen. */
+  value: string;
+  onChange: (value: string) => void;
+}
+
+export interface DateTimeInputProps extends Pick<Props, 'label' | 'value' | 'onChange'> {
+  mode: 'date' | 'time';
+}
+
+function DateTimeField({ mode, value, onChange, ...field }: Props & DateTimeInputProps): ReactNode {
+  return (
+    <Field {...field}>
+      <View className={fieldBox(field)}>
+        <DateTimeInput mode={mode} label={field.label} value={value} onChange={onChange} />
+      </View>
+    </Field>
+  );
+}
+
+/** A day, as `YYYY-MM-DD`. */
+export function DateField(props: Props): ReactNode {
+  return <DateTimeField mode="date" {...props} />;
+}
+
+/** A time of day, as `HH:MM`. */
+export function TimeField(props: Props): ReactNode {
+  return <DateTimeField mode="time" {...props} />;
+}

@@ -1,0 +1,104 @@
+import { Children, isValidElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { classes } from './classes';
+import { Icon, RoundIcon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ContentProps {
+  label: string;
+  detail?: string;
+  icon?: IconName;
+  /** In place of the icon: an avatar, say. */
+  leading?: ReactNode;
+  destructive?: boolean;
+  /** Shown at the end of the row. */
+  children?: ReactNode;
+}
+
+export function RowContent({
+  label,
+  detail,
+  icon,
+  leading,
+  destructive,
+  children,
+}: ContentProps): ReactNode {
+  return (
+    <View className="min-h-[52px] flex-row items-center gap-3 py-2.5">
+      {icon ? <RoundIcon name={icon} tone={destructive ? 'onDanger' : 'onAccent'} /> : leading}
+      <View className="flex-1">
+        <Text weight="medium" tone={destructive ? 'danger' : 'default'}>
+          {label}
+        </Text>
+        {detail ? (
+          <Text variant="caption" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+interface RowProps extends ContentProps {
+  onPress?: () => unknown;
+  disabled?: boolean;
+}
+
+/** A settings row. With `onPress` it is a button, and ends in a chevron unless it has children. */
+export function Row({ onPress, disabled, children, ...content }: RowProps): ReactNode {
+  if (!onPress) return <RowContent {...content}>{children}</RowContent>;
+  return (
+    <Touchable onPress={onPress} disabled={disabled}>
+      <RowContent {...content}>
+        {children ?? <Icon name="chevron-forward" size={18} tone="muted" />}
+      </RowContent>
+    </Touchable>
+  );
+}
+
+/** Rows in one card, with hairlines between them. */
+export function RowGroup({ title, children }: { title?: string; children: ReactNode }): ReactNode {
+  return (
+    <View className="gap-2">
+      {title ? <SectionTitle title={title} /> : null}
+      <View className="rounded-2xl bg-card px-4 py-0.5">
+        {Children.toArray(children)
+          .filter(isValidElement)
+          .map((row, index) => (
+            <View key={row.key} className={classes(index > 0 && 'border-t border-hairline')}>
+              {row}
+            </View>
+          ))}
+      </View>
+    </View>
+  );
+}
+
+interface SectionTitleProps {
+  title: string;
+  detail?: string;
+  leading?: ReactNode;
+  children?: ReactNode;
+}
+
+export function SectionTitle({ title, detail, leading, children }: SectionTitleProps): ReactNode {
+  return (
+    <View className="flex-row items-center gap-2 pt-2">
+      {leading}
+      <View className="flex-1">
+        <Text role="heading" aria-level={2} variant="heading">
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="caption" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useGoBack } from '../navigation';
+import { IconButton } from './Button';
+import { ScreenFrame, type FrameProps } from './ScreenFrame';
+import type { HeaderAction } from './TabScreen';
+import { Text } from './Text';
+
+interface Props extends FrameProps {
+  title: string;
+  subline?: ReactNode;
+  actions?: HeaderAction[];
+  /** Replaces what the back button does. Null removes it, for the detail half of a `TwoPane`. */
+  onBack?: (() => void) | null;
+}
+
+/** The frame of a pushed screen: a square back button, then the title. */
+export function Screen({ title, subline, actions = [], onBack, ...frame }: Props): ReactNode {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const long = title.length > 18 || actions.length > 1;
+
+  const header = (
+    <View className="min-h-[68px] flex-row items-center gap-2 py-3">
+      {onBack !== null && (
+        <IconButton
+          icon="chevron-back"
+          label={t('back')}
+          onPress={onBack ?? goBack}
+          className="mr-1"
+        />
+      )}
+      <View className="flex-1">
+        <Text role="heading" variant={long ? 'heading' : 'title'} numberOfLines={subline ? 1 : 2}>
+          {title}
+        </Text>
+        {subline ? (
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {subline}
+          </Text>
+        ) : null}
+      </View>
+      {actions.map((action) => (
+        <IconButton key={action.label} {...action} />
+      ))}
+    </View>
+  );
+  return <ScreenFrame header={header} {...frame} />;
+}

@@ -1,0 +1,102 @@
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { useTheme } from '@/contexts/ThemeContext';
+import { Dot } from './Badge';
+import { ChoiceRow } from './CheckList';
+import { classes } from './classes';
+import { Field, fieldBox, type FieldProps } from './Field';
+import { Icon } from './Icon';
+import type { Option } from './options';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props<Value> extends FieldProps {
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+  placeholder?: string;
+}
+
+/** A choice of one option from a list that drops down. `null` can be an option, for "None". */
+export function Select<Value extends string | number | null>({
+  options,
+  value,
+  onChange,
+  placeholder,
+  ...field
+}: Props<Value>): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const dropdown = useRef<IDropdownRef>(null);
+  const [open, setOpen] = useState(false);
+  // Copies, because the library writes to the objects it is given.
+  const data = useMemo(() => options.map((option) => ({ ...option })), [options]);
+  const chosen = options.find((option) => option.value === value);
+  const shown = chosen?.label ?? placeholder ?? t('choose');
+
+  const choose = (option: Option<Value>): void => {
+    dropdown.current?.close();
+    onChange(option.value);
+  };
+
+  return (
+    <Field {...field}>
+      <View>
+        {/* The library's own trigger has no role or state, so it only anchors the list. */}
+        <View aria-hidden className="pointer-events-none absolute inset-0 opacity-0 web:invisible">
+          <Dropdown
+            ref={dropdown}
+            mode="auto"
+            data={data}
+            labelField="label"
+            valueField="value"
+            onChange={choose}
+            onFocus={() => setOpen(true)}
+            onBlur={() => setOpen(false)}
+            autoScroll={false}
+            inverted={false}
+            activeColor={colors.card}
+            style={{ flex: 1 }}
+            containerStyle={{
+              backgroundColor: colors.card,
+              borderColor: colors.hairline,
+              borderRadius: 12,
+              borderWidth: 1,
+              overflow: 'hidden',
+            }}
+            flatListProps={{ role: 'radiogroup', accessibilityLabel: field.label }}
+            renderItem={(option: Option<Value>) => (
+              <View className="px-3.5">
+                <ChoiceRow
+                  role="radio"
+                  option={option}
+                  checked={option.value === value}
+                  onPress={() => choose(option)}
+                />
+              </View>
+            )}
+          />
+        </View>
+        <Touchable
+          role="combobox"
+          aria-label={field.label}
+          aria-expanded={open}
+          accessibilityHint={shown}
+          className={classes(fieldBox({ error: field.error, focused: open }), 'gap-2 px-3')}
+          onPress={() => {
+            Keyboard.dismiss();
+            dropdown.current?.open();
+          }}
+        >
+          {chosen?.color ? <Dot color={chosen.color} size={12} /> : null}
+          <Text tone={chosen ? 'default' : 'muted'} numberOfLines={1} className="flex-1">
+            {shown}
+          </Text>
+          <Icon name="chevron-down" size={18} tone="muted" />
+        </Touchable>
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { haptics } from '@/platform/haptics';
+import { Button } from './Button';
+import type { Action } from './EmptyState';
+import { Icon } from './Icon';
+import { statusIcons } from './Notice';
+import { Text } from './Text';
+
+interface Content {
+  tone: keyof typeof statusIcons;
+  action?: Action;
+}
+
+/** Clears the tab bar, and a screen's footer. */
+const LIFT = 84;
+
+function show(message: string, props: Content): void {
+  const lingers = props.action !== undefined || props.tone === 'danger';
+  Toast.show({ type: 'message', text1: message, props, visibilityTime: lingers ? 7000 : 3500 });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** A passing message, with an optional action such as Undo. */
+export const toast = {
+  info(message: string, action?: Action): void {
+    show(message, { tone: 'accent', action });
+  },
+  success(message: string, action?: Action): void {
+    haptics.success();
+    show(message, { tone: 'success', action });
+  },
+  error(message: string, action?: Action): void {
+    haptics.error();
+    show(message, { tone: 'danger', action });
+  },
+};
+
+function Message({
+  text1,
+  props: { tone, action },
+  isVisible,
+  hide,
+}: ToastConfigParams<Content>): ReactNode {
+  if (!isVisible) return null;
+  return (
+    <View
+      role="status"
+      className="mx-5 min-h-[52px] max-w-[480px] flex-row items-center gap-2.5 rounded-2xl border border-hairline bg-field px-4"
+    >
+      <Icon name={statusIcons[tone]} tone={tone} />
+      <Text variant="label" className="shrink py-3">
+        {text1}
+      </Text>
+      {action && (
+        <Button
+          compact
+          variant="plain"
+          label={action.label}
+          className="-mr-3"
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const config: ToastConfig = { message: (params) => <Message {...params} /> };
+
+export function ToastHost(): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return <Toast config={config} position="bottom" bottomOffset={bottom + LIFT} />;
+}

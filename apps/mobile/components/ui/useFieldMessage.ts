@@ -1,0 +1,3 @@
+export function useFieldMessage(message: string | undefined): string | undefined {
+  return message;
+}

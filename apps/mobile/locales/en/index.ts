@@ -1,0 +1,27 @@
+import auth from './auth';
+import common from './common';
+import errors from './errors';
+import grades from './grades';
+import groups from './groups';
+import help from './help';
+import library from './library';
+import messages from './messages';
+import reader from './reader';
+import schedule from './schedule';
+import settings from './settings';
+import wall from './wall';
+
+export const en = {
+  auth,
+  common,
+  errors,
+  grades,
+  groups,
+  help,
+  library,
+  messages,
+  reader,
+  schedule,
+  settings,
+  wall,
+};

@@ -1,0 +1,38 @@
+import type en from '../en/common';
+
+export default {
+  appName: 'Textbook',
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  delete: 'Eliminar',
+  dismiss: 'Ocultar',
+  done: 'Listo',
+  edit: 'Editar',
+  help: 'Ayuda',
+  loading: 'Cargando…',
+  more: 'Más opciones',
+  retry: 'Reintentar',
+  save: 'Guardar',
+  undo: 'Deshacer',
+  choose: 'Elegir…',
+  clearSearch: 'Borrar búsqueda',
+  showPassword: 'Mostrar contraseña',
+  hidePassword: 'Ocultar contraseña',
+  sending: 'Enviando…',
+  notSent: 'No enviado: toca para reintentar',
+  offline: 'Sin conexión · se muestra lo guardado en este dispositivo',
+  tabWithBadge: '{{title}}, novedades: {{count}}',
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que has escrito no se ha guardado.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
+  time: {
+    now: 'ahora mismo',
+    minutes: 'hace {{count}} min',
+    hours: 'hace {{count}} h',
+    yesterday: 'ayer',
+  },
+} satisfies typeof en;

@@ -1,0 +1,5 @@
+import type en from '../en/grades';
+
+export default {
+  title: 'Calificaciones',
+} satisfies typeof en;

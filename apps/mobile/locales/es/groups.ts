@@ -1,0 +1,5 @@
+import type en from '../en/groups';
+
+export default {
+  title: 'Grupos',
+} satisfies typeof en;

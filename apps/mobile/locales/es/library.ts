@@ -1,0 +1,5 @@
+import type en from '../en/library';
+
+export default {
+  title: 'Biblioteca',
+} satisfies typeof en;

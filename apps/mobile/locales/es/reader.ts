@@ -1,0 +1,5 @@
+import type en from '../en/reader';
+
+export default {
+  title: 'Lector',
+} satisfies typeof en;

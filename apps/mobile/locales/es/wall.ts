@@ -1,0 +1,5 @@
+import type en from '../en/wall';
+
+export default {
+  title: 'Muro de clase',
+} satisfies typeof en;

@@ -1,0 +1,8 @@
+import type { AppearanceSettings } from './appearance';
+
+/** Dialogs are mounted outside the app's root element, so the document needs the colours too. */
+export function applyAppearance({ choice, variables }: AppearanceSettings): void {
+  const { style } = document.documentElement;
+  style.colorScheme = choice === 'system' ? 'light dark' : choice;
+  for (const [name, value] of Object.entries(variables)) style.setProperty(name, value);
+}

@@ -1,0 +1,25 @@
+const { cssVariables, fonts, palettes } = require('./contexts/tokens');
+
+module.exports = {
+  content: ['./{app,components,contexts,features,platform}/**/!(*.test).{ts,tsx}'],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  // Each weight is a font file of its own, so `font-semibold` names a family.
+  corePlugins: { fontWeight: false },
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      black: '#000000',
+      white: '#ffffff',
+      ...Object.fromEntries(
+        Object.keys(cssVariables(palettes.dark)).map((variable) => [
+          variable.slice(2),
+          `rgb(var(${variable}) / <alpha-value>)`,
+        ]),
+      ),
+    },
+    fontFamily: Object.fromEntries(
+      Object.entries(fonts).map(([name, family]) => [name, [family, 'sans-serif']]),
+    ),
+  },
+};
