@@ -1,0 +1,55 @@
+export type ScoreProblem =
+  'notANumber' | 'ambiguous' | 'tooManyDecimals' | 'outOfRange' | 'otherMaximum';
+
+export type ScoreReading = { score: number | null } | { problem: ScoreProblem };
+
+const DECIMAL = /^(-?)(\d*)(?:[.,](\d*))?$/;
+const MAYBE_THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+/** Arabic, Persian and Devanagari keypads. Each zero's code ends in a hexadecimal 0 or 6. */
+const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f]/g;
+
+function inAscii(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(OTHER_DIGITS, (digit) =>
+      String((digit.charCodeAt(0) % 16) - (digit > '\u0900' ? 6 : 0)),
+    )
+    .replace('\u066b', '.')
+    .replace('\u2212', '-')
+    .replace(/[\u200b-\u200f\ufeff]/g, '')
+    .trim();
+}
+
+function readDecimal(text: string, maximum: number): ScoreReading {
+  const [, sign = '', whole = '', decimals = ''] = DECIMAL.exec(text) ?? [];
+  if (whole + decimals === '') return { problem: 'notANumber' };
+  const tooPrecise = /^\d\d0*[1-9]/.test(decimals);
+  if (MAYBE_THOUSANDS.test(text) && (!tooPrecise || Number(whole + decimals) <= maximum)) {
+    return { problem: 'ambiguous' };
+  }
+  if (tooPrecise) return { problem: 'tooManyDecimals' };
+  const score = Number(`0${whole}.${decimals}`);
+  return score > maximum || (sign && score > 0) ? { problem: 'outOfRange' } : { score };
+}
+
+/** Reads a score as teachers type it: "7,5", " 7.5 " or "15/20". Blank is no score, not zero. */
+export function parseScore(typed: string, maxScore: number): ScoreReading {
+  // "7½" would otherwise be normalised to "71⁄2".
+  const text = inAscii(typed.replace(/\s*½/, '.5'));
+  if (text === '') return { score: null };
+
+  const [, score = text, outOf] = /^([^/]*?)\s*\/\s*([^/]+)$/.exec(text) ?? [];
+  const reading = readDecimal(score, maxScore);
+  if (outOf === undefined || ('problem' in reading && reading.problem === 'notANumber')) {
+    return reading;
+  }
+  const stated = readDecimal(outOf, Infinity);
+  if ('problem' in stated) return stated;
+  return stated.score === maxScore ? reading : { problem: 'otherMaximum' };
+}
+
+/** Whether this is meant as a score, right or wrong. */
+export function looksLikeScore(typed: string): boolean {
+  const reading = parseScore(typed, Infinity);
+  return 'problem' in reading ? reading.problem !== 'notANumber' : reading.score !== null;
+}

@@ -1,0 +1,83 @@
+import JSZip from 'jszip';
+import { escapeMarkup } from '../text';
+
+const SCHEMAS = 'http://schemas.openxmlformats.org';
+export const RELATIONSHIPS = `${SCHEMAS}/officeDocument/2006/relationships`;
+
+export interface Part {
+  /** Its file name, in the main part's folder. */
+  name: string;
+  /** Names both its content type and its relationship, such as `styles`. */
+  role: string;
+  xml: string;
+}
+
+interface OfficeFile {
+  title: string;
+  family: 'spreadsheetml' | 'wordprocessingml';
+  folder: string;
+  main: Part;
+  /** The main part refers to these by `relationshipId` of their index. */
+  parts: Part[];
+}
+
+export const relationshipId = (index: number): string => `rId${index + 1}`;
+
+function relationships(targets: [type: string, target: string][]): string {
+  const links = targets.map(
+    ([type, target], index) =>
+      `<Relationship Id="${relationshipId(index)}" Type="${type}" Target="${target}"/>`,
+  );
+  return `<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${links.join('')}</Relationships>`;
+}
+
+function contentTypes({ family, folder, main, parts }: OfficeFile): string {
+  const overrides = [main, ...parts].map(
+    ({ name, role }) =>
+      `<Override PartName="/${folder}/${name}" ContentType="application/vnd.openxmlformats-officedocument.${family}.${role}+xml"/>`,
+  );
+  return (
+    `<Types xmlns="${SCHEMAS}/package/2006/content-types">` +
+    '<Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/>' +
+    '<Default Extension="xml" ContentType="application/xml"/>' +
+    '<Override PartName="/docProps/core.xml" ContentType="application/vnd.openxmlformats-package.core-properties+xml"/>' +
+    `${overrides.join('')}</Types>`
+  );
+}
+
+/** Zips the parts of an xlsx or docx file, with the indexes that both formats need. */
+export function zipOfficeFile(file: OfficeFile): Promise<Uint8Array> {
+  const { title, folder, main, parts } = file;
+  const zip = new JSZip();
+  // As bytes: given a string, JSZip corrupts an emoji that straddles two of its chunks.
+  const add = (path: string, xml: string): unknown =>
+    zip.file(
+      path,
+      new TextEncoder().encode(`<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n${xml}`),
+      { createFolders: false },
+    );
+
+  add('[Content_Types].xml', contentTypes(file));
+  add(
+    '_rels/.rels',
+    relationships([
+      [`${RELATIONSHIPS}/officeDocument`, `${folder}/${main.name}`],
+      [`${SCHEMAS}/package/2006/relationships/metadata/core-properties`, 'docProps/core.xml'],
+    ]),
+  );
+  add(
+    `${folder}/_rels/${main.name}.rels`,
+    relationships(parts.map(({ role, name }) => [`${RELATIONSHIPS}/${role}`, name])),
+  );
+  for (const { name, xml } of [main, ...parts]) add(`${folder}/${name}`, xml);
+  add(
+    'docProps/core.xml',
+    `<cp:coreProperties xmlns:cp="${SCHEMAS}/package/2006/metadata/core-properties" xmlns:dc="http://purl.org/dc/elements/1.1/"><dc:title>${escapeMarkup(title)}</dc:title></cp:coreProperties>`,
+  );
+  // Zipping is most of an export's time, and the lowest level halves it.
+  return zip.generateAsync({
+    type: 'uint8array',
+    compression: 'DEFLATE',
+    compressionOptions: { level: 1 },
+  });
+}
