@@ -1,0 +1,7 @@
+/** An open book on a 100-point square: one page is a speech bubble, and the other has a bookmark. */
+export const logoPaths = [
+  'M47 22C38 14 24 11 9 12Q3 12.5 3 18V69Q3 74 9 74H13V89Q13 92 15.5 90L30 76C37 77 43 80 47 83Z' +
+    'M15 30Q26 30 35 34A3 3 0 0 1 33 39.5Q25 36 15 36A3 3 0 0 1 15 30Z' +
+    'M15 46Q26 46 35 50A3 3 0 0 1 33 55.5Q25 52 15 52A3 3 0 0 1 15 46Z',
+  'M53 22C57 18.5 62 16 68 14.3V46L76 39L84 46V11.8Q87 11.7 91 12Q97 12.5 97 18V69Q97 74 91 74C76 73 62 76 53 83Z',
+];
