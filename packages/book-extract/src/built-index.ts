@@ -1,0 +1,45 @@
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { promisify } from 'node:util';
+import { createGzip, gunzip } from 'node:zlib';
+import {
+  hasText,
+  indexPage,
+  openRows,
+  readIndex,
+  splitIndex,
+  writeIndex,
+  type Book,
+  type IndexContent,
+} from '@textbook/book-text';
+
+export interface BuiltIndex {
+  /** UTF-8 text, gzipped. Store it as it is, and serve it with `Content-Encoding: gzip`. */
+  gzipped: Buffer;
+  pageCount: number;
+  hasText: boolean;
+  /** How many pages `readScans` has still to read. */
+  pagesToScan: number;
+}
+
+export const EMPTY_PAGE = indexPage({ text: '', runs: [] });
+
+/** Compresses a row at a time, so that a large book never holds up the event loop. */
+export async function pack(content: IndexContent): Promise<BuiltIndex> {
+  return {
+    gzipped: await buffer(Readable.from(writeIndex(content)).pipe(createGzip())),
+    pageCount: content.sizes.length,
+    hasText: hasText(content.pages),
+    pagesToScan: content.scan.pending.length,
+  };
+}
+
+const unzip = async (gzipped: Uint8Array): Promise<string> =>
+  (await promisify(gunzip)(gzipped)).toString();
+
+export const unpack = async (gzipped: Uint8Array): Promise<IndexContent> =>
+  readIndex(await unzip(gzipped));
+
+/** Opens a stored index as a device would. */
+export const openIndex = async (gzipped: Uint8Array): Promise<Book> =>
+  openRows(splitIndex(await unzip(gzipped)));

@@ -1,0 +1,10 @@
+/**
+ * Builds a book's index from its PDF, in worker processes. `Extractor` describes the steps.
+ *
+ * A bundle of the server needs `@textbook/book-extract/book-worker` as a second entry point, written
+ * as ESM to `book-worker.js` in the same folder.
+ */
+export { openIndex, type BuiltIndex } from './built-index';
+export { createExtractor, indexFully, type Extractor, type ExtractorOptions } from './extractor';
+export { DEFAULT_LIMITS, type Limits } from './limits';
+export { PdfRefusal, type RefusalReason } from './refusal';

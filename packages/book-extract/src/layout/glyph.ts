@@ -1,0 +1,41 @@
+/** Clockwise quarter turns of text on the displayed page, from 0 to 3. */
+export type Turn = number;
+
+/** Edges in PDF points, as seen with the page turned so that the text is upright. */
+export interface Box {
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+}
+
+/** One drawn character. Its box is as high as its line, not just as its ink. */
+export interface Glyph extends Box {
+  /** More than one character for a ligature, or for a letter with its accents. */
+  text: string;
+  turn: Turn;
+  spaceBefore: boolean;
+}
+
+/** Glyphs of one turn that stand side by side. */
+export type Line = Glyph[];
+
+/** A box on the displayed page, as seen by text of the given turn. */
+export function upright({ left, right, top, bottom }: Box, turn: Turn): Box {
+  if (turn === 0) return { left, right, top, bottom };
+  if (turn === 1) return { left: top, right: bottom, top: -right, bottom: -left };
+  if (turn === 2) return { left: -right, right: -left, top: -bottom, bottom: -top };
+  return { left: -bottom, right: -top, top: left, bottom: right };
+}
+
+export const heightOf = (box: Box): number => box.bottom - box.top;
+export const middleOf = (box: Box): number => (box.left + box.right) / 2;
+
+/** The room between two boxes along their line; negative where they overlap. */
+export const gapBetween = (a: Box, b: Box): number => Math.max(b.left - a.right, a.left - b.right);
+
+/** Whether two glyphs are level enough to be in one line, as a subscript is with its letter. */
+export function areLevel(a: Glyph, b: Glyph): boolean {
+  const shared = Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
+  return a.turn === b.turn && shared >= 0.45 * Math.min(heightOf(a), heightOf(b));
+}

@@ -1,0 +1,44 @@
+import { fstatSync, openSync, readSync } from 'node:fs';
+import { PdfRefusal } from '../refusal';
+import { pdfium, runtime } from './pdfium';
+
+const PASSWORD_ERROR = 4;
+const SECURITY_HANDLER_ERROR = 5;
+
+function startsAsPdf(file: number): boolean {
+  const head = Buffer.alloc(1024);
+  readSync(file, head, 0, head.length, 0);
+  return head.includes('%PDF-');
+}
+
+/** Opens a PDF for the life of the process. PDFium reads from the disk only the blocks it needs. */
+export function openPdf(path: string): number {
+  const file = openSync(path, 'r');
+  if (!startsAsPdf(file)) throw new PdfRefusal('not-pdf');
+  const readBlock = runtime.addFunction(
+    (_context, position, buffer, bytes) =>
+      Number(readSync(file, runtime.HEAPU8, buffer, bytes, position) === bytes),
+    'iiiii',
+  );
+  const fileAccess = pdfium.malloc(12);
+  runtime.HEAPU32.set([fstatSync(file).size, readBlock, 0], fileAccess / 4);
+  const document = pdfium.FPDF_LoadCustomDocument(fileAccess, '');
+  if (document) return document;
+  const locked = [PASSWORD_ERROR, SECURITY_HANDLER_ERROR].includes(pdfium.FPDF_GetLastError());
+  throw new PdfRefusal(locked ? 'password' : 'damaged');
+}
+
+// PDFium drops a font with the last page that uses it, and parsing fonts again is most of its work.
+const PAGES_KEPT_OPEN = 12;
+const openPages: number[] = [];
+
+/** Loads a page, counted from 1. It is closed some pages later. */
+export function loadPage(document: number, page: number): number {
+  const handle = pdfium.FPDF_LoadPage(document, page - 1);
+  if (!handle) throw new PdfRefusal('damaged');
+  openPages.push(handle);
+  for (const old of openPages.splice(0, openPages.length - PAGES_KEPT_OPEN)) {
+    pdfium.FPDF_ClosePage(old);
+  }
+  return handle;
+}

@@ -1,0 +1,76 @@
+import { PDFDocument, PDFHexString, StandardFonts, degrees } from 'pdf-lib';
+
+export interface PageSpec {
+  /** Windows-1252 text in 14-point Helvetica, from (72, 72) at the top left. "\n" ends a line. */
+  text: string;
+  size?: [width: number, height: number];
+  rotation?: 0 | 90 | 180 | 270;
+}
+
+/** A PDF with one A4 page for each text. */
+export async function makePdf(pages: (string | PageSpec)[]): Promise<Buffer> {
+  return Buffer.from(await (await drawPages(pages)).save());
+}
+
+async function drawPages(pages: (string | PageSpec)[]) {
+  const pdf = await PDFDocument.create({ updateMetadata: false });
+  const font = await pdf.embedFont(StandardFonts.Helvetica);
+  for (const spec of pages) {
+    const {
+      text,
+      size = [595, 842],
+      rotation = 0,
+    }: PageSpec = typeof spec === 'string' ? { text: spec } : spec;
+    const page = pdf.addPage([size[0], size[1]]);
+    page.setRotation(degrees(rotation));
+    const place = { x: 72, y: size[1] - 86, maxWidth: size[0] - 144 };
+    if (text) page.drawText(text, { ...place, font, size: 14, lineHeight: 20 });
+  }
+  return pdf;
+}
+
+/** A PDF that needs a password, which nobody knows. */
+export async function makeLockedPdf(): Promise<Buffer> {
+  const pdf = await drawPages(['Locked']);
+  const key = (byte: string) => PDFHexString.of(byte.repeat(32));
+  pdf.context.trailerInfo.ID = pdf.context.obj([key('01'), key('01')]);
+  pdf.context.trailerInfo.Encrypt = pdf.context.register(
+    pdf.context.obj({ Filter: 'Standard', V: 1, R: 2, P: -4, O: key('ab'), U: key('cd') }),
+  );
+  return Buffer.from(await pdf.save({ useObjectStreams: false }));
+}
+
+/** The start of a PDF, as a download that broke off leaves it. */
+export async function makeDamagedPdf(): Promise<Buffer> {
+  return (await makePdf(['Damaged'])).subarray(0, 120);
+}
+
+/** A PDF whose pages are only pictures of the given texts. An empty text gives a blank picture. */
+export async function makeScannedPdf(pages: (string | PageSpec)[]): Promise<Buffer> {
+  const pdf = await PDFDocument.create({ updateMetadata: false });
+  for (const spec of pages) {
+    const { width, height, pixels } = await photograph(await makePdf([spec]));
+    const image = pdf.context.flateStream(pixels, {
+      Subtype: 'Image',
+      Width: width * 2,
+      Height: height * 2,
+      ColorSpace: 'DeviceGray',
+      BitsPerComponent: 8,
+    });
+    const page = pdf.addPage([width, height]);
+    const name = page.node.newXObject('Scan', pdf.context.register(image));
+    const content = pdf.context.stream(`${width} 0 0 ${height} 0 0 cm ${name} Do`);
+    page.node.addContentStream(pdf.context.register(content));
+  }
+  return Buffer.from(await pdf.save());
+}
+
+async function photograph(bytes: Buffer) {
+  const { pdfium, runtime } = await import('../pdf/pdfium');
+  const { renderGrey } = await import('../pdf/render');
+  const buffer = pdfium.malloc(bytes.length);
+  runtime.HEAPU8.set(bytes, buffer);
+  const page = pdfium.FPDF_LoadPage(pdfium.FPDF_LoadMemDocument(buffer, bytes.length, ''), 0);
+  const [width, height] = [pdfium.FPDF_GetPageWidthF(page), pdfium.FPDF_GetPageHeightF(page)];
+  return { width, height, pixels: renderGrey(page, width * 2, height * 2) };
+}

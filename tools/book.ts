@@ -1,0 +1,29 @@
+import { resolve } from 'node:path';
+import { indexFully, openIndex } from '@textbook/book-extract';
+import type { Book } from '@textbook/book-text';
+
+async function allHits(book: Book, query: string): Promise<object[]> {
+  const results = await book.search(query);
+  const hits = [];
+  for (let page = 1; page <= book.pageCount; page++) hits.push(...(await results.onPage(page)));
+  return hits.map(({ page, snippet, rects }) => ({ page, snippet: snippet.text, rects }));
+}
+
+const [command, file, ...queries] = process.argv.slice(2);
+if (command !== 'search' || !file || queries.length === 0) {
+  console.error('Usage: npm run -s book -- search FILE.pdf QUERY…');
+  process.exit(2);
+}
+
+try {
+  // npm runs scripts from the project's root, and keeps the caller's folder in INIT_CWD.
+  const path = resolve(process.env.INIT_CWD ?? '', file);
+  const { gzipped } = await indexFully(path, { ocrFolder: process.env.OCR_DIR });
+  const book = await openIndex(gzipped);
+  for (const query of queries) {
+    console.log(JSON.stringify({ query, hits: await allHits(book, query) }));
+  }
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+}
