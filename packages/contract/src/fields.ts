@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import { countCharacters } from './characters';
+import { maxCount, maxLength, minLength } from './limits';
+import { problem } from './problems';
+
+// Messages here are keys: see `readProblem`.
+
+export const id = z.guid().toLowerCase();
+
+/** An instant as sent by a caller, brought to the one form in which instants compare as text. */
+export const instant = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite((value) => new Date(value).toISOString());
+
+/** An instant in a reply: always UTC with milliseconds. */
+export const timestamp = z.string().meta({ format: 'date-time' });
+
+/** The longest emoji has 15 code units. Past that, a "character" is only a pile of accents. */
+const MAX_UNITS_PER_CHARACTER = 16;
+
+/** NUL and lone surrogates, which PostgreSQL and UTF-8 cannot hold. */
+const UNSTORABLE = /[\0\ud800-\udfff]/gu;
+
+function bounded(max: number, tidy: (value: string) => string): z.ZodString {
+  const fits = (value: string): boolean =>
+    value.length <= max ||
+    (value.length <= max * MAX_UNITS_PER_CHARACTER && countCharacters(value) <= max);
+  return z
+    .string(problem('required'))
+    .overwrite((value) => tidy(value.replace(UNSTORABLE, '')).trim())
+    .refine(fits, problem('tooLong', max))
+    .meta({ maxLength: max });
+}
+
+/** One line that may be empty. Runs of white space become one space. */
+export const optionalLine = (max: number): z.ZodString =>
+  bounded(max, (value) => value.replace(/\s+/g, ' '));
+
+/** Free text that may be empty. Line breaks stay. */
+export const optionalText = (max: number): z.ZodString =>
+  bounded(max, (value) => value.replace(/\r\n?/g, '\n'));
+
+export const line = (max: number): z.ZodString => optionalLine(max).min(1, problem('required'));
+export const text = (max: number): z.ZodString => optionalText(max).min(1, problem('required'));
+
+export const email = line(maxLength.email)
+  .toLowerCase()
+  .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, problem('email'));
+
+/** Keyboards differ in how they spell "é", so passwords are normalised, but never trimmed. */
+export const password = z
+  .string(problem('required'))
+  .min(1, problem('required'))
+  .max(maxLength.password, problem('tooLong', maxLength.password))
+  .normalize('NFKC');
+
+export const newPassword = password.refine(
+  (value) => countCharacters(value) >= minLength.password,
+  problem('tooShort', minLength.password),
+);
+
+export function idList(max: number): z.ZodArray<typeof id> {
+  return z
+    .array(id)
+    .max(max, problem('tooMany', max))
+    .overwrite((ids) => [...new Set(ids)]);
+}
+
+const fraction = z.number().min(0).max(1);
+
+/** A rectangle in fractions of the displayed page, from its top left. */
+export const rect = z.object({ x: fraction, y: fraction, w: fraction, h: fraction });
+export const rects = z.array(rect).max(maxCount.rects, problem('tooMany', maxCount.rects));
+
+export const pageNumber = z.int32().min(1);
+
+/** What every record that devices keep carries. */
+export const replicated = {
+  /** When the record last changed for this viewer, on the server's strictly rising clock. */
+  stamp: timestamp,
+  /** Gone, or no longer this viewer's to see. Its texts are then empty. */
+  deleted: z.boolean(),
+};

@@ -1,0 +1,129 @@
+import { z } from 'zod';
+import { id, line, optionalLine, replicated, timestamp } from './fields';
+import { maxLength } from './limits';
+import { problem } from './problems';
+import { defineRoutes, list, listQuery } from './route';
+
+/** A group as one viewer sees it. Once they are no longer in it, it is `deleted`. */
+export const group = z.object({
+  id,
+  teacherId: id,
+  teacherName: z.string(),
+  teacherEmail: z.string(),
+  name: z.string(),
+  subject: z.string(),
+  term: z.string(),
+  /** Sent to the group's teacher only. */
+  joinCode: z.string().optional(),
+  createdAt: timestamp,
+  archived: z.boolean(),
+  /** When the viewer joined. For the teacher, when the group was created. */
+  joinedAt: timestamp,
+  /** Whether the viewer is muted. */
+  muted: z.boolean(),
+  ...replicated,
+});
+export type Group = z.infer<typeof group>;
+
+const memberStatus = z.enum(['active', 'removed']);
+
+/**
+ * Someone who is or was in a group, its teacher aside. Classmates get only the name, to put on
+ * comments; the optional fields go to the teacher alone.
+ */
+export const member = z.object({
+  groupId: id,
+  userId: id,
+  /** Empty once the account is deleted. */
+  displayName: z.string(),
+  status: memberStatus.optional(),
+  /** Removed by their own choice, so only they can bring themselves back, with the code. */
+  left: z.boolean().optional(),
+  joinedAt: timestamp.optional(),
+  email: z.string().optional(),
+  registerName: z.string().nullable().optional(),
+  muted: z.boolean().optional(),
+  ...replicated,
+});
+export type Member = z.infer<typeof member>;
+
+const groupDetails = z.object({
+  name: line(maxLength.groupName),
+  subject: line(maxLength.subject),
+  term: line(maxLength.term),
+});
+
+/** A code of the wrong length is simply not found, so only emptiness is a form error. */
+const typedCode = z
+  .string(problem('required'))
+  .normalize('NFKC')
+  .overwrite((code) => code.replace(/[\s\p{Pd}\p{C}]/gu, '').toUpperCase())
+  .min(1, problem('required'));
+
+export const groupRoutes = defineRoutes({
+  listGroups: {
+    method: 'GET',
+    path: '/groups',
+    summary: 'The groups you teach or are in',
+    query: listQuery,
+    reply: list(group),
+  },
+  createGroup: {
+    method: 'POST',
+    path: '/groups',
+    summary: 'Create a group',
+    body: groupDetails.extend({ id: id.optional() }),
+    reply: group,
+    keeps: 'groups',
+  },
+  joinGroup: {
+    method: 'POST',
+    path: '/groups/join',
+    summary: 'Join a group by its code',
+    body: z.object({ code: typedCode }),
+    reply: group,
+    keeps: 'groups',
+  },
+  updateGroup: {
+    method: 'PATCH',
+    path: '/groups/:id',
+    summary: 'Rename, archive or restore a group',
+    body: groupDetails.extend({ archived: z.boolean() }).partial(),
+    reply: group,
+    keeps: 'groups',
+  },
+  changeJoinCode: {
+    method: 'POST',
+    path: '/groups/:id/code',
+    summary: 'Replace the join code',
+    reply: group,
+    keeps: 'groups',
+  },
+  leaveGroup: { method: 'POST', path: '/groups/:id/leave', summary: 'Leave a group' },
+  listMembers: {
+    method: 'GET',
+    path: '/groups/:id/members',
+    summary: 'The members of a group you teach',
+    query: listQuery,
+    reply: list(member),
+  },
+  updateMember: {
+    method: 'PATCH',
+    path: '/groups/:id/members/:userId',
+    summary: 'Mute a member, set their register name (empty clears it), or let them back',
+    body: z
+      .object({
+        muted: z.boolean(),
+        registerName: optionalLine(maxLength.displayName).nullable(),
+        status: z.literal('active'),
+      })
+      .partial(),
+    reply: member,
+    keeps: 'members',
+  },
+  removeMember: {
+    method: 'DELETE',
+    path: '/groups/:id/members/:userId',
+    summary: 'Remove a member',
+  },
+});

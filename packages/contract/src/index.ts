@@ -1,0 +1,16 @@
+export * from './accounts';
+export * from './changes';
+export * from './characters';
+export * from './errors';
+export * from './events';
+export * from './grades';
+export * from './groups';
+export * from './limits';
+export * from './materials';
+export * from './messages';
+export * from './personal';
+export * from './problems';
+export * from './routes';
+export * from './wall';
+export * as fields from './fields';
+export type { Route } from './route';

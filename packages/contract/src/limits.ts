@@ -1,0 +1,34 @@
+/** Longest texts, in characters as `countCharacters` counts them. */
+export const maxLength = {
+  email: 254,
+  password: 200,
+  displayName: 60,
+  groupName: 80,
+  subject: 40,
+  term: 40,
+  materialTitle: 120,
+  note: 2000,
+  passage: 2000,
+  post: 4000,
+  comment: 1000,
+  message: 4000,
+  room: 30,
+  assessmentTitle: 120,
+  gradeComment: 300,
+  supportRequest: 4000,
+  search: 100,
+} as const;
+
+export const minLength = { password: 8, search: 2 } as const;
+
+/** Longest lists in one request. */
+export const maxCount = {
+  targetGroups: 100,
+  attachments: 20,
+  rects: 200,
+  syncBatch: 100,
+} as const;
+
+export const maxUploadBytes = 200 * 1024 * 1024;
+export const maxScoreLimit = 100_000;
+export const joinCodeLength = 6;

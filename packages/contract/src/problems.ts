@@ -1,0 +1,41 @@
+/** What can be wrong with a field, in English. The app translates by key. */
+export const problems = {
+  required: 'This is required',
+  tooShort: 'Use at least {{limit}} characters',
+  tooLong: 'Use at most {{limit}} characters',
+  tooMany: 'Choose at most {{limit}}',
+  email: 'Enter an e-mail address, like name@school.org',
+  chooseGroup: 'Choose at least one group',
+  date: 'Enter a date, like 2027-01-06',
+  time: 'Enter a time, like 09:30',
+  endBeforeStart: 'End must be after start',
+  notPositive: 'Enter a number above 0',
+  negative: 'Enter 0 or more',
+  tooLarge: 'Enter at most {{limit}}',
+  decimals: 'Use at most two decimals',
+} as const;
+
+export type ProblemKey = keyof typeof problems;
+
+export interface Problem {
+  key: ProblemKey;
+  limit?: number;
+}
+
+/** Packs a problem into a zod issue's message, the one part that form libraries pass on. */
+export function problem(key: ProblemKey, limit?: number): string {
+  return limit === undefined ? key : `${key}:${limit}`;
+}
+
+/** Unpacks `problem`. Zod's own messages, for input that no form can produce, give `null`. */
+export function readProblem(message: string): Problem | null {
+  const [key = '', limit] = message.split(':');
+  if (!Object.hasOwn(problems, key)) return null;
+  return { key: key as ProblemKey, limit: limit === undefined ? undefined : Number(limit) };
+}
+
+/** A zod issue's message as an English sentence. */
+export function describeProblem(message: string): string {
+  const found = readProblem(message);
+  return found ? problems[found.key].replace('{{limit}}', String(found.limit)) : message;
+}

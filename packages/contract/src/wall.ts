@@ -1,0 +1,170 @@
+import { z } from 'zod';
+import {
+  id,
+  idList,
+  instant,
+  optionalText,
+  pageNumber,
+  rects,
+  replicated,
+  text,
+  timestamp,
+} from './fields';
+import { maxCount, maxLength } from './limits';
+import { problem } from './problems';
+import { defineRoutes, list, listQuery } from './route';
+
+/** A passage of a book. Its rectangles hold only for that version. */
+export const quote = z.object({
+  materialId: id,
+  version: z.int32().min(1),
+  page: pageNumber,
+  text: optionalText(maxLength.passage),
+  rects: rects.default([]),
+});
+export type Quote = z.infer<typeof quote>;
+
+export const post = z.object({
+  id,
+  /** The `id` it was sent with, common to the copies on each target group's wall. */
+  batchId: id,
+  groupId: id,
+  authorId: id,
+  /** For the post that announces an upload, the material's title. */
+  body: z.string(),
+  materialIds: z.array(id),
+  quote: quote.nullable(),
+  /** When it appeared on the wall. */
+  createdAt: timestamp,
+  editedAt: timestamp.nullable(),
+  /** Set until it appears. Meanwhile only the teacher is sent it. */
+  scheduledFor: timestamp.nullable(),
+  pinned: z.boolean(),
+  commentsClosed: z.boolean(),
+  ...replicated,
+});
+export type Post = z.infer<typeof post>;
+
+/** Devices hold the comments and count them, so only lists carry the count. */
+const countedPost = post.extend({ commentCount: z.int() });
+
+const commentKind = z.enum(['comment', 'question']);
+
+export const comment = z.object({
+  id,
+  postId: id,
+  groupId: id,
+  /** `null` once the author's account is deleted. */
+  authorId: id.nullable(),
+  /** The comment it replies to, which may since have been deleted. */
+  parentId: id.nullable(),
+  kind: commentKind,
+  body: z.string(),
+  quote: quote.nullable(),
+  createdAt: timestamp,
+  /** `null` for all but questions. */
+  questionState: z.enum(['open', 'answered', 'closed']).nullable(),
+  endorsed: z.boolean(),
+  ...replicated,
+});
+export type Comment = z.infer<typeof comment>;
+
+const postScope = z.enum(['group', 'all']);
+export type PostScope = z.infer<typeof postScope>;
+const scopeQuery = z.object({ scope: postScope.default('group') });
+
+export const wallRoutes = defineRoutes({
+  listPosts: {
+    method: 'GET',
+    path: '/groups/:id/posts',
+    summary: 'A wall, newest first',
+    query: listQuery,
+    reply: list(countedPost),
+  },
+  createPost: {
+    method: 'POST',
+    path: '/posts',
+    summary: 'Post to each of the groups, or to none; attachments are shared when it appears',
+    body: z.object({
+      id: id.optional(),
+      body: text(maxLength.post),
+      groupIds: idList(maxCount.targetGroups).min(1, problem('chooseGroup')),
+      materialIds: idList(maxCount.attachments).default([]),
+      quote: quote.nullable().default(null),
+      scheduledFor: instant.nullable().default(null),
+    }),
+    reply: list(countedPost),
+    keeps: 'posts',
+  },
+  updatePost: {
+    method: 'PATCH',
+    path: '/posts/:id',
+    summary: 'Edit, pin or close a post, or move a scheduled one (`null` posts it now)',
+    query: scopeQuery,
+    body: z
+      .object({
+        body: text(maxLength.post),
+        materialIds: idList(maxCount.attachments),
+        pinned: z.boolean(),
+        commentsClosed: z.boolean(),
+        scheduledFor: instant.nullable(),
+      })
+      .partial(),
+    reply: list(countedPost),
+    keeps: 'posts',
+  },
+  deletePost: {
+    method: 'DELETE',
+    path: '/posts/:id',
+    summary: 'Delete a post with its comments',
+    query: scopeQuery,
+  },
+  getPostReaders: {
+    method: 'GET',
+    path: '/posts/:id/readers',
+    summary: 'Which active members have seen a post',
+    reply: z.object({ seen: z.array(id), unseen: z.array(id) }),
+  },
+  listComments: {
+    method: 'GET',
+    path: '/posts/:id/comments',
+    summary: 'A post’s comments, oldest first',
+    query: listQuery,
+    reply: list(comment),
+  },
+  addComment: {
+    method: 'POST',
+    path: '/posts/:id/comments',
+    summary: 'Comment, ask or reply',
+    body: z.object({
+      id: id.optional(),
+      body: text(maxLength.comment),
+      kind: commentKind.default('comment'),
+      parentId: id.nullable().default(null),
+      quote: quote.nullable().default(null),
+    }),
+    reply: comment,
+    keeps: 'comments',
+  },
+  setQuestionState: {
+    method: 'PUT',
+    path: '/comments/:id/question',
+    summary: 'Close or reopen your question',
+    body: z.object({ state: z.enum(['open', 'closed']) }),
+    reply: comment,
+    keeps: 'comments',
+  },
+  endorseReply: {
+    method: 'PUT',
+    path: '/comments/:id/endorsement',
+    summary: 'Endorse a reply as the answer, or take that back; gives the reply and its question',
+    body: z.object({ endorsed: z.boolean() }),
+    reply: list(comment),
+    keeps: 'comments',
+  },
+  deleteComment: {
+    method: 'DELETE',
+    path: '/comments/:id',
+    summary: 'Delete your comment, or any in a group you teach',
+  },
+});
