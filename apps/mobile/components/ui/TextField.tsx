@@ -1,4 +1,5 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import { countCharacters } from '@textbook/contract';
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
@@ -9,8 +10,6 @@ import { Field, fieldBox, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useFormats } from './useFormats';
-
-const characterCount = (text: string): number => [...text].length;
 
 const LINE_HEIGHT = 22;
 const PADDING = 11;
@@ -115,7 +114,7 @@ const heightOf = (rows: number): number => rows * LINE_HEIGHT + 2 * PADDING;
 
 /** A text area always counts. A single line stays quiet until the limit is near. */
 function counterFor(text: string, limit: number, rows = 1): ReactNode {
-  const count = characterCount(text);
+  const count = countCharacters(text);
   return rows > 1 || count >= limit * 0.8 ? <Counter count={count} limit={limit} /> : null;
 }
 

@@ -27,6 +27,21 @@ export default {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your books and saved work are safe.',
+    action: 'Back to the start',
+  },
+  otherTab: {
+    title: 'Textbook is open in another tab',
+    message: 'Carry on there, or close that tab and this one takes over.',
+  },
+  cannotStart: {
+    title: 'Textbook can’t open its storage',
+    message:
+      'Free some space on this device. In a browser, use an https:// address and a window that is not private.',
+  },
+  update: { ready: 'A new version is ready', restart: 'Reload' },
   time: {
     now: 'just now',
     minutes: '{{count}} min ago',

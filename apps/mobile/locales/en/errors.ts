@@ -1,3 +1,12 @@
+import { errors, problems, type ErrorCode } from '@textbook/contract';
+
+const refusals = Object.fromEntries(
+  Object.entries(errors).map(([code, { message }]) => [code, message]),
+);
+
 export default {
   unknown: 'Something went wrong. Try again.',
+  noConnection: 'No connection',
+  api: refusals as Record<ErrorCode, string>,
+  field: problems as Record<keyof typeof problems, string>,
 };

@@ -1,3 +1,40 @@
 export default {
   title: 'Settings',
+  profile: {
+    edit: 'Edit name',
+    saved: 'Name saved',
+  },
+  appearance: 'Appearance',
+  theme: {
+    label: 'Theme',
+    system: 'System',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  language: {
+    label: 'Language',
+    system: 'Device',
+  },
+  account: 'Account',
+  password: {
+    title: 'Change password',
+    message: 'Your other devices will be signed out.',
+    current: 'Current password',
+    new: 'New password',
+    saved: 'Password changed',
+  },
+  signOut: {
+    title: 'Sign out',
+    question: 'Sign out?',
+    message:
+      'Your books and unsent changes stay on this device for when you sign in again. No other account can see them.',
+  },
+  deletion: {
+    title: 'Delete account',
+    message:
+      'This erases your sign-in, e-mail address, notes, highlights and schedule, and cannot be undone. Your comments and messages stay, without your name. Your marks stay in your teacher’s register.',
+    confirm: 'Delete forever',
+    done: 'Your account was deleted',
+  },
+  version: 'Textbook {{version}} · {{server}}',
 };

@@ -29,6 +29,21 @@ export default {
     confirm: 'Descartar',
     cancel: 'Seguir editando',
   },
+  crash: {
+    title: 'Algo ha fallado',
+    message: 'Tus libros y lo que has guardado están a salvo.',
+    action: 'Volver al inicio',
+  },
+  otherTab: {
+    title: 'Textbook está abierto en otra pestaña',
+    message: 'Sigue allí, o cierra esa pestaña y esta tomará el relevo.',
+  },
+  cannotStart: {
+    title: 'Textbook no puede abrir su almacenamiento',
+    message:
+      'Libera espacio en este dispositivo. En un navegador, usa una dirección https:// y una ventana que no sea privada.',
+  },
+  update: { ready: 'Hay una versión nueva', restart: 'Recargar' },
   time: {
     now: 'ahora mismo',
     minutes: 'hace {{count}} min',

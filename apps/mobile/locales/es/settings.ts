@@ -2,4 +2,41 @@ import type en from '../en/settings';
 
 export default {
   title: 'Ajustes',
+  profile: {
+    edit: 'Editar nombre',
+    saved: 'Nombre guardado',
+  },
+  appearance: 'Apariencia',
+  theme: {
+    label: 'Tema',
+    system: 'Sistema',
+    light: 'Claro',
+    dark: 'Oscuro',
+  },
+  language: {
+    label: 'Idioma',
+    system: 'Dispositivo',
+  },
+  account: 'Cuenta',
+  password: {
+    title: 'Cambiar contraseña',
+    message: 'Se cerrará la sesión en tus otros dispositivos.',
+    current: 'Contraseña actual',
+    new: 'Contraseña nueva',
+    saved: 'Contraseña cambiada',
+  },
+  signOut: {
+    title: 'Cerrar sesión',
+    question: '¿Cerrar sesión?',
+    message:
+      'Tus libros y cambios sin enviar se quedan en este dispositivo para cuando vuelvas. Ninguna otra cuenta puede verlos.',
+  },
+  deletion: {
+    title: 'Eliminar cuenta',
+    message:
+      'Se borran tu acceso, tu correo, tus notas, tus resaltados y tu horario, y no se puede deshacer. Tus comentarios y mensajes quedan sin tu nombre. Tus calificaciones siguen en el registro de tu docente.',
+    confirm: 'Eliminar para siempre',
+    done: 'Tu cuenta se ha eliminado',
+  },
+  version: 'Textbook {{version}} · {{server}}',
 } satisfies typeof en;
