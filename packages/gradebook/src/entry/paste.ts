@@ -6,11 +6,12 @@ import { looksLikeScore, parseScore, type ScoreProblem } from './score';
 
 export type PasteProblem =
   | ScoreProblem
+  | 'heading'
   | 'unknownStudent'
   | 'severalStudents'
   | 'repeatedStudent'
   | 'severalScores'
-  | 'noStudentLeft';
+  | 'tooManyRows';
 
 export interface PastePlan {
   /** Without names, rows are matched to students by their order. */
@@ -79,8 +80,9 @@ function byName(rows: NamedRow[], title: string): Assignment[] {
   for (const { entries } of rows.filter((row) => row.entries.length === 1)) {
     rowsOf.set(entries[0], (rowsOf.get(entries[0]) ?? 0) + 1);
   }
-  const outcome = ({ entries: [entry, namesake], cells }: NamedRow): Outcome => {
-    if (!entry) return { problem: 'unknownStudent' };
+  const outcome = ({ entries: [entry, namesake], cells, line }: NamedRow): Outcome => {
+    if (!entry)
+      return { problem: line === 1 && !cells.some(looksLikeScore) ? 'heading' : 'unknownStudent' };
     if (namesake) return { problem: 'severalStudents' };
     if (rowsOf.get(entry) !== 1) return { problem: 'repeatedStudent' };
     if (otherColumns.length > 0) return { problem: 'severalScores' };
@@ -90,17 +92,22 @@ function byName(rows: NamedRow[], title: string): Assignment[] {
 }
 
 function byOrder(rows: PastedRow[], roster: readonly RosterEntry[], title: string): Assignment[] {
+  const length = rows.filter(isFilled).at(-1)?.line ?? 0;
   // A word on top is a heading only if the class leaves no room for it: it may be "absent".
   const [top = ''] = rows[0] ? filledCells(rows[0]) : [];
   const isWord = top !== '' && !looksLikeScore(top);
-  const hasHeading = isWord && (rows.length > roster.length || loosely(top) === loosely(title));
+  const skipped = Number(
+    isWord && (rows.length > roster.length || loosely(top) === loosely(title)),
+  );
+  // With rows to spare there is no telling which are too many, and all after them would shift.
+  const fits = length - skipped <= roster.length;
   return rows
-    .slice(hasHeading ? 1 : 0)
     .map((row, index): Assignment => {
-      const entry = roster[index];
+      if (index < skipped) return [row, { problem: 'heading' }];
+      const entry = fits && roster[index - skipped];
       return [
         row,
-        entry ? { entry, typed: filledCells(row).join('') } : { problem: 'noStudentLeft' },
+        entry ? { entry, typed: filledCells(row).join('') } : { problem: 'tooManyRows' },
       ];
     })
     .filter(([row]) => isFilled(row));

@@ -10,7 +10,8 @@ const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f]/g;
 
 function inAscii(text: string): string {
   return text
-    .normalize('NFKC')
+    .replace(/\s*½/, '.5')
+    .replace(/[\uff0c-\uff19]/g, (fullWidth) => fullWidth.normalize('NFKC'))
     .replace(OTHER_DIGITS, (digit) =>
       String((digit.charCodeAt(0) % 16) - (digit > '\u0900' ? 6 : 0)),
     )
@@ -34,8 +35,7 @@ function readDecimal(text: string, maximum: number): ScoreReading {
 
 /** Reads a score as teachers type it: "7,5", " 7.5 " or "15/20". Blank is no score, not zero. */
 export function parseScore(typed: string, maxScore: number): ScoreReading {
-  // "7½" would otherwise be normalised to "71⁄2".
-  const text = inAscii(typed.replace(/\s*½/, '.5'));
+  const text = inAscii(typed);
   if (text === '') return { score: null };
 
   const [, score = text, outOf] = /^([^/]*?)\s*\/\s*([^/]+)$/.exec(text) ?? [];

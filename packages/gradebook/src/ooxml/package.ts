@@ -3,8 +3,15 @@ import { escapeMarkup } from '../text';
 
 const SCHEMAS = 'http://schemas.openxmlformats.org';
 export const RELATIONSHIPS = `${SCHEMAS}/officeDocument/2006/relationships`;
+const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 
-export interface Part {
+/**
+ * Compressing takes four fifths of an export's time on a phone, and a class's file is about 100 kB
+ * without it. So it is kept for files that would otherwise be too large to e-mail.
+ */
+const LARGEST_UNCOMPRESSED = 8_000_000;
+
+interface Part {
   /** Its file name, in the main part's folder. */
   name: string;
   /** Names both its content type and its relationship, such as `styles`. */
@@ -49,13 +56,13 @@ function contentTypes({ family, folder, main, parts }: OfficeFile): string {
 export function zipOfficeFile(file: OfficeFile): Promise<Uint8Array> {
   const { title, folder, main, parts } = file;
   const zip = new JSZip();
-  // As bytes: given a string, JSZip corrupts an emoji that straddles two of its chunks.
-  const add = (path: string, xml: string): unknown =>
-    zip.file(
-      path,
-      new TextEncoder().encode(`<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n${xml}`),
-      { createFolders: false },
-    );
+  let size = 0;
+  const add = (path: string, xml: string): void => {
+    // As bytes: given a string, JSZip corrupts an emoji that straddles two of its chunks.
+    const bytes = new TextEncoder().encode(DECLARATION + xml);
+    size += bytes.length;
+    zip.file(path, bytes, { createFolders: false });
+  };
 
   add('[Content_Types].xml', contentTypes(file));
   add(
@@ -74,10 +81,9 @@ export function zipOfficeFile(file: OfficeFile): Promise<Uint8Array> {
     'docProps/core.xml',
     `<cp:coreProperties xmlns:cp="${SCHEMAS}/package/2006/metadata/core-properties" xmlns:dc="http://purl.org/dc/elements/1.1/"><dc:title>${escapeMarkup(title)}</dc:title></cp:coreProperties>`,
   );
-  // Zipping is most of an export's time, and the lowest level halves it.
   return zip.generateAsync({
     type: 'uint8array',
-    compression: 'DEFLATE',
+    compression: size > LARGEST_UNCOMPRESSED ? 'DEFLATE' : 'STORE',
     compressionOptions: { level: 1 },
   });
 }

@@ -77,14 +77,12 @@ export function paginate({ page, sections }: Printout): Section[][] {
 
       const isLast = end === rows.length;
       if (isLast) left -= totalHeight;
-      pages
-        .at(-1)
-        ?.push({
-          ...section,
-          lines,
-          rows: rows.slice(start, end),
-          total: isLast ? total : undefined,
-        });
+      pages.at(-1)?.push({
+        ...section,
+        lines,
+        rows: rows.slice(start, end),
+        total: isLast ? total : undefined,
+      });
       lines = [{ style: 'heading', text: caption }];
       start = end;
     }

@@ -1,16 +1,20 @@
 import { PAPERS } from '../options';
 import type { GradeTable, Row } from '../table';
 import { printable } from '../text';
-import { commentForPrint, joined, scopeOf, type LayoutOptions } from './parts';
+import { columnWidth, commentForPrint, joined, scopeOf, type LayoutOptions } from './parts';
 import { contentWidth, type PrintColumn, type Printout, type Section } from './printout';
 
-const WIDTHS = { date: 70, kind: 60, score: 84, percent: 60, comment: 140 };
+const WIDTHS = { date: 70, kind: 60, percent: 60, comment: 140 };
 
-function reportColumns(withComments: boolean, { labels, paper }: LayoutOptions): PrintColumn[] {
+function reportColumns(
+  withComments: boolean,
+  scoreWidth: number,
+  { labels, paper }: LayoutOptions,
+): PrintColumn[] {
   const rest: PrintColumn[] = [
     { heading: labels.kind, width: WIDTHS.kind, holds: 'text' },
     { heading: labels.date, width: WIDTHS.date, holds: 'text' },
-    { heading: labels.score, width: WIDTHS.score, holds: 'figure' },
+    { heading: labels.score, width: scoreWidth, holds: 'figure' },
     { heading: labels.percent, width: WIDTHS.percent, holds: 'average' },
   ];
   if (withComments) rest.push({ heading: labels.comment, width: WIDTHS.comment, holds: 'text' });
@@ -23,6 +27,10 @@ export function layOutReports(table: GradeTable, options: LayoutOptions): Printo
   const { labels, notation } = options;
   const { group } = table;
   const dates = table.columns.map(({ assessment }) => notation.date(assessment.date));
+  const longestScores = table.columns.map(
+    ({ assessment: { maxScore } }) => `${maxScore.toFixed(2)} / ${maxScore}`,
+  );
+  const scoreWidth = columnWidth(longestScores, 50, Infinity);
   const subtitle = joined(labels.report, group.name, group.subject, group.term);
   const note = joined(scopeOf(table, options), labels.reportLegend);
 
@@ -30,7 +38,7 @@ export function layOutReports(table: GradeTable, options: LayoutOptions): Printo
     const comments = row.grades.map((grade) =>
       options.includeComments && grade?.comment ? commentForPrint(printable(grade.comment)) : '',
     );
-    const columns = reportColumns(comments.some(Boolean), options);
+    const columns = reportColumns(comments.some(Boolean), scoreWidth, options);
     const rows = table.columns.map(({ heading, assessment }, index) => {
       const score = notation.score(row.grades[index]?.score ?? null);
       return [

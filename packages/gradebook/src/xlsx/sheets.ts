@@ -4,8 +4,9 @@ import type { ExportOptions } from '../options';
 import { clamp, textWidth, widest } from '../print/measure';
 import type { GradeTable } from '../table';
 import { FONT_SIZE, type StyleName } from './styles';
-import { CELL_INSET, columnName, type Sheet, type SheetColumn } from './worksheet';
+import { columnName, type Sheet, type SheetColumn } from './worksheet';
 
+const CELL_INSET = 8;
 const DAY = 86_400_000;
 const EXCEL_EPOCH = Date.UTC(1899, 11, 30);
 
@@ -16,9 +17,12 @@ function textColumn(heading: string, texts: string[], most = 240): SheetColumn {
   return { heading, width, style: 'text' };
 }
 
-/** Wide enough for the heading's longest word, and for all of it in about three lines. */
+/** Wide enough for the heading's longest word, and for all of it in two or three lines. */
 function figureColumn(heading: string, style: StyleName): SheetColumn {
-  const needed = Math.max(widest(heading.split(' '), FONT_SIZE), textWidth(heading, FONT_SIZE) / 3);
+  const needed = Math.max(
+    widest(heading.split(' '), FONT_SIZE),
+    textWidth(heading, FONT_SIZE) / 2.5,
+  );
   return { heading, width: clamp(needed + CELL_INSET, 64, 140), style };
 }
 

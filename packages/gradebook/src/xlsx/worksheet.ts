@@ -24,8 +24,8 @@ export interface Sheet {
 const PAPER_CODES = { letter: 1, a4: 9 };
 /** Excel measures columns in digits of the default font. */
 const DIGIT_WIDTH = 5.25;
-const LINE_HEIGHT = 13.5;
-export const CELL_INSET = 6;
+const LINE_HEIGHT = 13;
+const TALLEST_ROW = 409;
 /** Shrinking to fit the page stops where the text would be under 8 points. */
 const LEAST_SCALE = 8 / FONT_SIZE;
 
@@ -61,27 +61,32 @@ function sheetData({ columns, subheader, rows }: Sheet, strings: SharedStrings):
   };
   const stylesOf = (choose: (column: SheetColumn) => StyleName): string[] =>
     columns.map((column) => styleAttribute(choose(column)));
-  // The filter's buttons cover a row's last line, so the row that has them gets one more.
-  const height = (lines: number, hasFilter: boolean): string =>
-    ` ht="${(lines + Number(hasFilter)) * LINE_HEIGHT + 3}" customHeight="1"`;
+  const linesIn = (text: Cell | undefined, { width }: SheetColumn): number =>
+    typeof text === 'string' ? lineCount(text, FONT_SIZE, width) : 1;
+  // Viewers do not all fit a row to its wrapped text.
+  const height = (lines: number): string =>
+    lines > 1 ? ` ht="${Math.min(TALLEST_ROW, lines * LINE_HEIGHT + 3)}" customHeight="1"` : '';
 
-  const headingLines = columns.map(({ heading, width }) =>
-    lineCount(heading, FONT_SIZE, width - CELL_INSET),
-  );
+  // The filter's buttons cover a row's last line, so the row that has them gets one more.
+  const headingLines = Math.max(...columns.map((column) => linesIn(column.heading, column)));
   const header = [
     drawRow(
       columns.map(({ heading }) => heading),
       1,
       stylesOf(({ style }) => (style === 'text' ? 'heading' : 'figureHeading')),
-      height(Math.max(...headingLines), !subheader),
+      height(subheader ? headingLines : headingLines + 1),
     ),
   ];
   if (subheader) {
     const styles = stylesOf(({ style }) => (style === 'text' ? 'heading' : 'maximum'));
-    header.push(drawRow(subheader, 2, styles, height(1, true)));
+    header.push(drawRow(subheader, 2, styles, height(2)));
   }
   const bodyStyles = stylesOf(({ style }) => style);
-  const body = rows.map((cells, index) => drawRow(cells, header.length + index + 1, bodyStyles));
+  const textColumns = [...columns.entries()].filter(([, { style }]) => style === 'text');
+  const body = rows.map((cells, index) => {
+    const lines = Math.max(...textColumns.map(([at, column]) => linesIn(cells[at], column)));
+    return drawRow(cells, header.length + index + 1, bodyStyles, height(lines));
+  });
   return `<sheetData>${header.join('')}${body.join('')}</sheetData>`;
 }
 
@@ -121,7 +126,7 @@ export function worksheetXml(
   return (
     `<worksheet ${NAMESPACE}><sheetPr><pageSetUpPr fitToPage="${Number(print.fits)}"/></sheetPr><dimension ref="${whole}"/>` +
     `<sheetViews><sheetView workbookViewId="0"><pane xSplit="1" ySplit="${frozen}" topLeftCell="B${frozen + 1}" activePane="bottomRight" state="frozen"/></sheetView></sheetViews>` +
-    `<cols>${columns.join('')}</cols>${sheetData(sheet, strings)}<autoFilter ref="${filterRange(sheet)}"/>${print.xml}` +
+    `<sheetFormatPr defaultRowHeight="${LINE_HEIGHT + 3}" customHeight="1"/><cols>${columns.join('')}</cols>${sheetData(sheet, strings)}<autoFilter ref="${filterRange(sheet)}"/>${print.xml}` +
     `<ignoredErrors><ignoredError sqref="${whole}" numberStoredAsText="1"/></ignoredErrors></worksheet>`
   );
 }

@@ -1,0 +1,2 @@
+export { gradebookOf } from './gradebooks';
+export { readDocxTables, readHtmlTables, readPart, readSheets, readWorkbook } from './readers';

@@ -1,0 +1,62 @@
+import { DOMParser } from '@xmldom/xmldom';
+import ExcelJS from 'exceljs';
+import JSZip from 'jszip';
+
+// Each reads a file back with a parser that shares no code with the writers.
+
+export async function readWorkbook(bytes: Uint8Array) {
+  return new ExcelJS.Workbook().xlsx.load(new Uint8Array(bytes).buffer);
+}
+
+/** Each sheet's rows, with formulas as their cached values and blanks as null. */
+export async function readSheets(bytes: Uint8Array) {
+  const sheets: Record<string, unknown[][]> = {};
+  for (const sheet of (await readWorkbook(bytes)).worksheets) {
+    sheets[sheet.name] = sheet.getRows(1, sheet.rowCount)!.map((row) =>
+      Array.from({ length: sheet.getRow(1).cellCount }, (_, index) => {
+        const cell = row.getCell(index + 1);
+        const value = cell.formula ? cell.result : cell.value;
+        return value === '' ? null : (value ?? null);
+      }),
+    );
+  }
+  return sheets;
+}
+
+export async function readPart(bytes: Uint8Array, path: string) {
+  const part = await (await JSZip.loadAsync(bytes)).file(path)!.async('uint8array');
+  return new TextDecoder().decode(part);
+}
+
+const all = (parent: Document | Element, tag: string) =>
+  Array.from(parent.getElementsByTagName(tag));
+
+function parse(markup: string, type: 'text/xml' | 'text/html') {
+  const errorHandler = (_: string, message: string) => {
+    throw new Error(message);
+  };
+  return new DOMParser({ errorHandler }).parseFromString(markup, type);
+}
+
+/** Tables as rows of cells. A header cell gives its heading, without the small print. */
+export async function readDocxTables(bytes: Uint8Array) {
+  const xml = (await readPart(bytes, 'word/document.xml')).replaceAll('<w:br/>', '\n');
+  return all(parse(xml, 'text/xml'), 'w:tbl').map((table) =>
+    all(table, 'w:tr').map((row) =>
+      all(row, 'w:tc').map((cell) => all(cell, 'w:p')[0]!.textContent!),
+    ),
+  );
+}
+
+export function readHtmlTables(html: string) {
+  return all(parse(html, 'text/html'), 'table').map((table) =>
+    all(table, 'tr').map((row) =>
+      [...all(row, 'th'), ...all(row, 'td')].map((cell) =>
+        Array.from(cell.childNodes)
+          .filter((node) => node.nodeType === node.TEXT_NODE)
+          .map((node) => node.textContent)
+          .join(''),
+      ),
+    ),
+  );
+}
