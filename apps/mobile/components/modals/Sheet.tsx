@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useDismissKey } from '@/platform/useDismissKey';
 import { GUTTER, IconButton, Text } from '../ui';
+import { useRelay } from './useRelay';
 
 const MAX_WIDTH = 560;
 
@@ -24,7 +25,7 @@ interface Props {
 
 /**
  * A bottom sheet as tall as its content, open for as long as it is mounted. Its content is drawn
- * at the root of the app: keep an input's state inside it, and pass in what the screen's contexts hold.
+ * at the root of the app: pass in what the screen's own contexts hold, such as its route.
  */
 export function Sheet({ title, onClose, modal = true, children }: Props): ReactNode {
   const { t } = useTranslation();
@@ -32,6 +33,7 @@ export function Sheet({ title, onClose, modal = true, children }: Props): ReactN
   const { top, bottom } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const sheet = useRef<BottomSheetModal>(null);
+  const content = useRelay(children);
 
   useEffect(() => sheet.current?.present(), []);
   useDismissKey(onClose);
@@ -46,6 +48,9 @@ export function Sheet({ title, onClose, modal = true, children }: Props): ReactN
       accessibilityRole={null}
       accessibilityLabel={null}
       topInset={top + GUTTER}
+      // The slack for over-dragging is an area that a browser would scroll to on focus.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       keyboardBlurBehavior="restore"
       backdropComponent={modal ? Backdrop : undefined}
       backgroundComponent={null}
@@ -71,6 +76,7 @@ export function Sheet({ title, onClose, modal = true, children }: Props): ReactN
               {title}
             </Text>
             <IconButton
+              ref={modal ? takeFocus : undefined}
               variant="plain"
               icon="close"
               label={t('close')}
@@ -78,12 +84,15 @@ export function Sheet({ title, onClose, modal = true, children }: Props): ReactN
               className="-mr-2.5"
             />
           </View>
-          {children}
+          {content}
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
 }
+
+/** Brings someone who uses a hardware keyboard into the sheet. */
+const takeFocus = (button: View | null): void => button?.focus();
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   const { t } = useTranslation();

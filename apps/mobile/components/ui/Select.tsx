@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useId, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
@@ -30,6 +30,7 @@ export function Select<Value extends string | number | null>({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dropdown = useRef<IDropdownRef>(null);
+  const listId = useId();
   const [open, setOpen] = useState(false);
   // Copies, because the library writes to the objects it is given.
   const data = useMemo(() => options.map((option) => ({ ...option })), [options]);
@@ -66,7 +67,7 @@ export function Select<Value extends string | number | null>({
               borderWidth: 1,
               overflow: 'hidden',
             }}
-            flatListProps={{ role: 'radiogroup', accessibilityLabel: field.label }}
+            flatListProps={{ id: listId, role: 'radiogroup', accessibilityLabel: field.label }}
             renderItem={(option: Option<Value>) => (
               <View className="px-3.5">
                 <ChoiceRow
@@ -83,6 +84,7 @@ export function Select<Value extends string | number | null>({
           role="combobox"
           aria-label={field.label}
           aria-expanded={open}
+          aria-controls={listId}
           accessibilityHint={shown}
           className={classes(fieldBox({ error: field.error, focused: open }), 'gap-2 px-3')}
           onPress={() => {
