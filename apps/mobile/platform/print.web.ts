@@ -1,0 +1,24 @@
+import type { PrintJob } from './print';
+
+/** Opens the browser's print dialog, which can also save a PDF. */
+export async function sharePdf({ name, html }: PrintJob): Promise<void> {
+  const frame = document.createElement('iframe');
+  frame.title = name;
+  frame.inert = true;
+  frame.style.cssText = 'position:fixed;width:0;height:0;border:0';
+  frame.srcdoc = html;
+  await new Promise((resolve) => {
+    frame.onload = resolve;
+    document.body.append(frame);
+  });
+
+  // Chrome names the saved file after the outer page.
+  const { title } = document;
+  document.title = name.replace(/\.pdf$/, '');
+  frame.contentWindow?.addEventListener('afterprint', () => {
+    document.title = title;
+    // Not at once: phones' browsers report the end while they are still reading the frame.
+    setTimeout(() => frame.remove(), 60_000);
+  });
+  frame.contentWindow?.print();
+}
