@@ -1,0 +1,95 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { listRows, noFilter, type LibraryRow } from './rows';
+import { sortIntoSubjects, type LibraryBook } from './subjects';
+
+const groups = [
+  { id: 'g10', name: 'Year 10', term: 'Spring' },
+  { id: 'g9', name: 'Year 9', term: 'Spring' },
+];
+
+const book = (id: string, subject: string, more: Partial<LibraryBook> = {}): LibraryBook => ({
+  id,
+  subject,
+  groupIds: ['g9'],
+  createdAt: '2027-01-01T00:00:00.000Z',
+  shared: true,
+  ...more,
+});
+
+const own = (id: string, name: string) => ({ id, name, color: '#112233' });
+
+const outline = (rows: LibraryRow[]) =>
+  rows.map((row) => {
+    if (row.kind === 'subject') return `# ${row.subject.name}`;
+    if (row.kind === 'book') return row.book.id;
+    return `## ${typeof row.shelf === 'string' ? row.shelf : row.shelf.name}`;
+  });
+
+describe('the library', () => {
+  const books = [
+    book('atlas', 'History'),
+    book('cells', 'Biology', { groupIds: ['g10', 'g9'] }),
+    book('genes', 'BIOLOGY', { createdAt: '2027-02-01T00:00:00.000Z' }),
+    book('draft', 'Biology', { groupIds: [] }),
+    book('old', 'Biology', { groupIds: [], shared: false }),
+  ];
+
+  it('is grouped by subject, then class, newest first', () => {
+    expect(outline(listRows(sortIntoSubjects(books, [], []), groups, noFilter))).toEqual([
+      ...['# Biology', '## Year 9', 'genes', 'cells', '## Year 10', 'cells'],
+      ...['## private', 'draft', '## kept', 'old', '# History', '## Year 9', 'atlas'],
+    ]);
+  });
+
+  it('filters by subject and by group', () => {
+    const subjects = sortIntoSubjects(books, [own('s', 'Exams')], []);
+    const shown = (filter: object) =>
+      outline(listRows(subjects, groups, { ...noFilter, ...filter }));
+    expect(shown({ groupId: 'g10' })).toEqual(['# Biology', '## Year 10', 'cells']);
+    expect(shown({ subjectKey: 'history' })).toEqual(['# History', '## Year 9', 'atlas']);
+    expect(shown({ subjectKey: 'history', groupId: 'g10' })).toEqual([]);
+    expect(shown({ subjectKey: 'exams' })).toEqual(['# Exams']);
+  });
+
+  it('gives a teacher’s subject the name and colour of the user’s own, whatever the spelling', () => {
+    const subjects = sortIntoSubjects(
+      [book('a', 'QUIMICA')],
+      [own('s', 'Química'), own('t', 'química')],
+      [],
+    );
+    expect(subjects).toMatchObject([
+      { name: 'Química', color: '#112233', ids: ['s', 't'], books: [{ id: 'a' }] },
+    ]);
+  });
+
+  it('follows a move, until that subject is deleted', () => {
+    const placements = [{ id: 'a', subjectId: 's' }];
+    const under = (subjects: ReturnType<typeof own>[]) =>
+      sortIntoSubjects([book('a', 'Biology')], subjects, placements).map(({ name }) => name);
+    expect(under([own('s', 'Exams')])).toEqual(['Exams']);
+    expect(under([])).toEqual(['Biology']);
+  });
+
+  it('never hides a book, and gives each row its own key', () => {
+    const name = fc.oneof(fc.constantFrom('Art', 'art', 'kept', '/'), fc.string({ minLength: 1 }));
+    const details = fc.record({
+      subject: name,
+      groupIds: fc.subarray(['g9', 'g10', 'left']),
+      shared: fc.boolean(),
+      movedTo: fc.constantFrom(null, 's0', 's1', 'deleted'),
+    });
+    fc.assert(
+      fc.property(fc.array(details), fc.array(name, { maxLength: 3 }), (all, names) => {
+        const books = all.map((one, at) => book(`b${at}`, one.subject, one));
+        const placements = all.map(({ movedTo }, at) => ({ id: `b${at}`, subjectId: movedTo }));
+        const subjects = names.map((name, at) => own(`s${at}`, name));
+        const rows = listRows(sortIntoSubjects(books, subjects, placements), groups, noFilter);
+        const shown = rows.flatMap((row) => (row.kind === 'book' ? [row.book] : []));
+        expect(new Set(shown)).toEqual(new Set(books));
+        expect(new Set(rows.map(({ key }) => key)).size).toBe(rows.length);
+      }),
+      { seed: 7 },
+    );
+  });
+});
