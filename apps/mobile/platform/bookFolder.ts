@@ -2,11 +2,11 @@ import { Directory, File, Paths } from 'expo-file-system';
 import BlobUtil from 'react-native-blob-util';
 import { StorageError, type Transfer, type TransferReply } from './transfer';
 
-export interface OpenFile {
-  /** For a PDF view. Never store it: iOS moves the app's folder with each update. */
-  uri: string;
-  close(): void;
-}
+/**
+ * For a PDF view: a `file://` URI on phones, and the file itself in browsers. Never store the URI,
+ * since iOS moves the app's folder with each update.
+ */
+export type BookFile = string | Blob;
 
 /** One account's book files, by name. */
 export interface BookFolder {
@@ -16,7 +16,7 @@ export interface BookFolder {
   /** Streams a reply into a file. After a failure part of it may be there. */
   download(name: string, transfer: Transfer): Promise<TransferReply>;
   measure(name: string): Promise<{ size: number; sha256: string }>;
-  open(name: string): Promise<OpenFile>;
+  open(name: string): Promise<BookFile>;
   remove(name: string): Promise<void>;
 }
 
@@ -64,7 +64,7 @@ export function openBookFolder(accountKey: string): BookFolder {
       return { size, sha256: await BlobUtil.fs.hash(path, 'sha256') };
     },
 
-    open: async (name) => ({ uri: file(name).uri, close: () => undefined }),
+    open: async (name) => file(name).uri,
     remove: async (name) => file(name).delete(),
   };
 }

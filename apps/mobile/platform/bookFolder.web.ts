@@ -65,11 +65,7 @@ export function openBookFolder(accountKey: string): BookFolder {
       return { size: file.size, sha256: toHex(digest) };
     },
 
-    async open(name) {
-      const uri = URL.createObjectURL(await read(name));
-      return { uri, close: () => URL.revokeObjectURL(uri) };
-    },
-
+    open: read,
     remove: async (name) => (await folder()).removeEntry(name),
   };
 }

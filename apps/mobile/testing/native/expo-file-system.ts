@@ -1,0 +1,148 @@
+// expo-file-system over a real temporary folder and real HTTP, with the library's error messages.
+import fs from 'node:fs';
+import http from 'node:http';
+import os from 'node:os';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+type Part = string | Entry;
+
+interface Options {
+  headers?: Record<string, string>;
+  signal?: AbortSignal;
+}
+
+interface DownloadOptions extends Options {
+  onProgress?: (progress: { bytesWritten: number }) => void;
+}
+
+interface UploadOptions extends Options {
+  httpMethod: string;
+  fieldName: string;
+  parameters: Record<string, string>;
+  onProgress?: (progress: { bytesSent: number }) => void;
+}
+
+export const FileMode = { ReadOnly: 'r' };
+export const UploadType = { MULTIPART: 1 };
+
+/** The space in the name is escaped in URIs, as some characters are on phones. */
+const root = fs.mkdtempSync(path.join(os.tmpdir(), 'phone files-'));
+
+const healthy = {
+  freeBytes: 1e10,
+  /** Sees each piece of a download before it is written, and may hold it up, change it or throw. */
+  onChunk: async (chunk: Buffer): Promise<Buffer> => chunk,
+};
+
+/** The faults that a test can set. */
+export const disk = { ...healthy };
+
+afterEach(() => void Object.assign(disk, healthy));
+afterAll(() => fs.rmSync(root, { recursive: true, force: true }));
+
+function request(url: string, options: http.RequestOptions, body?: Buffer) {
+  return new Promise<http.IncomingMessage>((resolve, reject) => {
+    http.request(url, options, resolve).on('error', reject).end(body);
+  });
+}
+
+class Entry {
+  path: string;
+
+  constructor(...parts: Part[]) {
+    const toPath = (part: string) => (part.startsWith('file:') ? fileURLToPath(part) : part);
+    this.path = path.join(
+      ...parts.map((part) => (part instanceof Entry ? part.path : toPath(part))),
+    );
+  }
+
+  get uri() {
+    return pathToFileURL(this.path).href;
+  }
+
+  get name() {
+    return path.basename(this.path);
+  }
+
+  get exists() {
+    return fs.existsSync(this.path);
+  }
+
+  delete() {
+    fs.rmSync(this.path, { recursive: true });
+  }
+}
+
+export class Directory extends Entry {
+  create() {
+    fs.mkdirSync(this.path, { recursive: true });
+  }
+
+  list() {
+    return fs
+      .readdirSync(this.path, { withFileTypes: true })
+      .map((entry) => new (entry.isFile() ? File : Directory)(this, entry.name));
+  }
+}
+
+export class File extends Entry {
+  static async downloadFileAsync(url: string, to: File, options: DownloadOptions) {
+    const reply = await request(url, { headers: options.headers, signal: options.signal });
+    if (reply.statusCode !== 200) {
+      reply.resume();
+      throw new Error(`Unable to download a file: response has status: ${reply.statusCode}`);
+    }
+    to.write('');
+    for await (const chunk of reply) {
+      const bytes = await disk.onChunk(chunk);
+      if (options.signal?.aborted) throw new Error('The operation was aborted.');
+      fs.appendFileSync(to.path, bytes);
+      options.onProgress?.({ bytesWritten: to.size });
+    }
+    return to;
+  }
+
+  get size() {
+    return this.exists ? fs.statSync(this.path).size : 0;
+  }
+
+  write(content: string | Uint8Array) {
+    fs.writeFileSync(this.path, content);
+  }
+
+  open() {
+    const bytes = fs.readFileSync(this.path);
+    return { readBytes: (count: number) => bytes.subarray(0, count), close: () => undefined };
+  }
+
+  async upload(url: string, options: UploadOptions) {
+    const boundary = 'a-phone-boundary';
+    const part = (name: string) =>
+      `--${boundary}\r\nContent-Disposition: form-data; name="${name}"`;
+    const fields = Object.entries(options.parameters).map(
+      ([name, value]) => `${part(name)}\r\n\r\n${value}\r\n`,
+    );
+    const body = Buffer.concat([
+      Buffer.from(`${fields.join('')}${part(options.fieldName)}; filename="${this.name}"\r\n\r\n`),
+      fs.readFileSync(this.path),
+      Buffer.from(`\r\n--${boundary}--\r\n`),
+    ]);
+    const type = { 'content-type': `multipart/form-data; boundary=${boundary}` };
+    const { httpMethod: method, headers, signal } = options;
+    const reply = await request(url, { method, signal, headers: { ...headers, ...type } }, body);
+    options.onProgress?.({ bytesSent: body.length });
+    return { status: reply.statusCode, body: Buffer.concat(await reply.toArray()).toString() };
+  }
+}
+
+export const Paths = {
+  document: new Directory(root, 'documents'),
+  cache: new Directory(root, 'cache'),
+  get availableDiskSpace() {
+    return disk.freeBytes;
+  },
+};
+
+Paths.document.create();
+Paths.cache.create();
