@@ -1,5 +1,7 @@
 import auth from './auth';
+import comments from './comments';
 import common from './common';
+import conversation from './conversation';
 import errors from './errors';
 import grades from './grades';
 import groups from './groups';
@@ -13,7 +15,9 @@ import wall from './wall';
 
 export const es = {
   auth,
+  comments,
   common,
+  conversation,
   errors,
   grades,
   groups,

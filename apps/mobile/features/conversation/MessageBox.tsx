@@ -1,0 +1,51 @@
+import { countCharacters } from '@textbook/contract';
+import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
+import { IconButton, TextField } from '@/components/ui';
+import { isSendKey } from '@/platform/sendKey';
+
+interface Props {
+  /** Also the placeholder. */
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+  limit: number;
+  /** Gets the trimmed text, which is never empty or too long. Clearing the box is the caller's. */
+  onSend: (text: string) => void;
+  ref?: Ref<TextInput>;
+}
+
+/** A growing text box with a Send button, for the footer of a screen. */
+export function MessageBox({ onSend, ...field }: Props): ReactNode {
+  const { t } = useTranslation('conversation');
+  const text = field.value.trim();
+  const excess = countCharacters(text) - field.limit;
+  const ready = text !== '' && excess <= 0;
+
+  return (
+    <View className="flex-row items-start gap-2">
+      <TextField
+        hideLabel
+        rows={1}
+        placeholder={field.label}
+        className="flex-1"
+        error={excess > 0 ? t('tooLong', { count: excess }) : undefined}
+        onKeyPress={(event) => {
+          if (!isSendKey(event)) return;
+          event.preventDefault();
+          if (ready) onSend(text);
+        }}
+        {...field}
+      />
+      <IconButton
+        icon="arrow-up"
+        label={t('send')}
+        variant={ready ? 'primary' : 'secondary'}
+        disabled={!ready}
+        onPress={() => onSend(text)}
+        className="mt-0.5"
+      />
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export { LinkedText, visit } from './LinkedText';
+export { splitAtLinks } from './links';
+export { MessageBox } from './MessageBox';

@@ -1,0 +1,8 @@
+export default {
+  send: 'Send',
+  tooLong_one: '{{count}} character too long',
+  tooLong_other: '{{count}} characters too long',
+  cannotOpen: 'No app on this device can open that',
+  refused: 'Not sent: {{reason}}',
+  discard: 'Discard',
+};

@@ -1,0 +1,11 @@
+/** Phone browsers have a share sheet; many desktop ones do not. */
+export const canShareText = 'share' in navigator;
+
+export async function shareText(text: string): Promise<void> {
+  try {
+    await navigator.share({ text });
+  } catch (error) {
+    const cancelled = error instanceof DOMException && error.name === 'AbortError';
+    if (!cancelled) throw error;
+  }
+}
