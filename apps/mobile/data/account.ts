@@ -1,0 +1,132 @@
+import type { Call, Reply, RouteName, User } from '@textbook/contract';
+import { routes } from '@textbook/contract';
+import { createCredentials, type Credentials } from './api/credentials';
+import { createHttp, type AnyCall, type Http } from './api/http';
+import { createClock, type Clock } from './clock';
+import type { AccountRow } from './database/accountRows';
+import { until, type Database } from './database/database';
+import type { Environment } from './environment';
+import { createCatchUp } from './live/catchUp';
+import { runLink } from './live/link';
+import { createLocalValues, loadLocalValues, type LocalValues } from './localValues';
+import { createLedger, loadOutbox } from './outbox/ledger';
+import { createOutbox, type Outbox } from './outbox/outbox';
+import { createPersonalRecords, type PersonalRecords } from './personalRecords';
+import { loadRecords } from './records/recordRows';
+import { createReplica, type Replica } from './records/replica';
+import { createAccountStore, syncChanged, type AccountStore } from './store';
+
+/** One user on one server, from sign-in to sign-out. */
+export interface Account extends PersonalRecords, Replica {
+  /** Names this account's rows and folders on the device. */
+  key: string;
+  server: string;
+  userId: string;
+  store: AccountStore;
+  database: Database;
+  local: LocalValues;
+  outbox: Outbox;
+  clock: Clock;
+  /** Aborted when the account closes. */
+  signal: AbortSignal;
+  /** Calls the server now, or throws an `ApiError`. A write's effect is in the store on return. */
+  call<Name extends RouteName>(name: Name, call: Call<Name>): Promise<Reply<Name>>;
+  catchUp(): Promise<void>;
+  /** With `urlOf`, for transfers that the platform makes itself. */
+  authorized: Credentials['authorized'];
+  urlOf: Http['urlOf'];
+}
+
+interface Options {
+  environment: Environment;
+  database: Database;
+  row: AccountRow;
+  /** From the reply to a sign-in, when that is what opens the account. */
+  user?: User;
+  signal: AbortSignal;
+  onSignInEnded(): void;
+}
+
+export async function openAccount(options: Options): Promise<Account> {
+  const { environment, row, user, signal, onSignInEnded } = options;
+  const { key, server, userId, ...syncPoint } = row;
+  const database = until(signal, options.database);
+  const store = createAccountStore({
+    records: await loadRecords(database, key),
+    outbox: await loadOutbox(database, key),
+    local: await loadLocalValues(database, key),
+    sync: { ...syncPoint, status: 'connecting' },
+  });
+  const sync = (): ReturnType<AccountStore['getState']>['sync'] => store.getState().sync;
+
+  const { vault } = environment;
+  const http = createHttp(server, vault.transport);
+  const credentials = createCredentials({ http, vault, userId, signal, onEnded: onSignInEnded });
+  const send = <Name extends RouteName>(name: Name, call: AnyCall): Promise<Reply<Name>> =>
+    credentials.authorized((token) => http.send(name, call, { token, signal }));
+
+  const replica = createReplica(database, key, store);
+  const catchUp = createCatchUp({
+    database,
+    account: key,
+    store,
+    replica,
+    deviceTime: environment.now,
+    fetchPage: (query) => send('getChanges', { query }),
+  });
+
+  async function deliver<Name extends RouteName>(name: Name, call: AnyCall): Promise<Reply<Name>> {
+    const reply = await send(name, call);
+    if (routes[name].method === 'GET') return reply;
+    // The write has succeeded, so a failed catch-up is left for the link to repeat.
+    const kept = await replica.keepReply(name, reply);
+    if (!kept && name !== 'deleteAccount') await catchUp().catch(() => undefined);
+    return reply;
+  }
+
+  const clock = createClock(environment.now, () => sync().clockOffset);
+  const outbox = createOutbox({
+    ledger: createLedger(database, key, store),
+    environment,
+    signal,
+    deliver,
+    isOnline: () => sync().status !== 'offline',
+    since: () => sync().since ?? undefined,
+  });
+  replica.onChanges((changes) => void outbox.confirm(changes).catch(environment.report));
+
+  if (user) await replica.keep({ users: [user] });
+
+  runLink({
+    server,
+    environment,
+    credentials,
+    signal,
+    keep: replica.keep,
+    catchUp,
+    onStatus(status) {
+      const before = sync().status;
+      const syncedAt = before === 'live' ? clock.now().toISOString() : sync().syncedAt;
+      store.dispatch(syncChanged({ status, syncedAt }));
+      if (status !== 'unreachable' && before !== 'live') outbox.hurry();
+    },
+  });
+
+  return {
+    ...replica,
+    ...createPersonalRecords({ userId, store, outbox, clock }),
+    key,
+    server,
+    userId,
+    store,
+    database,
+    local: createLocalValues(database, key, store),
+    outbox,
+    clock,
+    signal,
+    call: (name, call) => deliver(name, call as AnyCall),
+    catchUp,
+    authorized: credentials.authorized,
+    urlOf: http.urlOf,
+  };
+}

@@ -1,0 +1,71 @@
+import type { Database, Queries } from './database';
+
+/** One user on one server. Every other table is partitioned by its `key`. */
+export interface AccountRow {
+  key: string;
+  server: string;
+  userId: string;
+  /** The server's stamp to catch up from, once a first fetch is whole. */
+  since: string | null;
+  syncedAt: string | null;
+  /** Milliseconds by which the server's clock is ahead of the device's. */
+  clockOffset: number;
+}
+
+export type SyncPoint = Pick<AccountRow, 'since' | 'syncedAt' | 'clockOffset'>;
+
+export async function findAccountRow(
+  database: Queries,
+  server: string,
+  userId: string,
+): Promise<AccountRow | undefined> {
+  const [row] = await database.all<AccountRow>(
+    `select key, server, user_id as userId, since, synced_at as syncedAt,
+       clock_offset as clockOffset
+     from accounts where server = ? and user_id = ?`,
+    server,
+    userId,
+  );
+  return row;
+}
+
+export async function addAccountRow(
+  database: Queries,
+  identity: Pick<AccountRow, 'key' | 'server' | 'userId'>,
+): Promise<AccountRow> {
+  const { key, server, userId } = identity;
+  await database.run(
+    'insert into accounts (key, server, user_id) values (?, ?, ?)',
+    key,
+    server,
+    userId,
+  );
+  return { ...identity, since: null, syncedAt: null, clockOffset: 0 };
+}
+
+export function saveSyncPoint(database: Queries, key: string, point: SyncPoint): Promise<void> {
+  return database.run(
+    'update accounts set since = ?, synced_at = ?, clock_offset = ? where key = ?',
+    point.since,
+    point.syncedAt,
+    point.clockOffset,
+    key,
+  );
+}
+
+/** Drops what the server can send again. Books, drafts and unsent changes stay. */
+export function clearCachedRecords(database: Database, key: string): Promise<void> {
+  return database.transaction(async (tx) => {
+    await tx.run('delete from records where account = ?', key);
+    await tx.run('update accounts set since = null, synced_at = null where key = ?', key);
+  });
+}
+
+export function eraseAccount(database: Database, key: string): Promise<void> {
+  return database.transaction(async (tx) => {
+    for (const table of ['records', 'outbox', 'local_values', 'book_rows']) {
+      await tx.run(`delete from ${table} where account = ?`, key);
+    }
+    await tx.run('delete from accounts where key = ?', key);
+  });
+}

@@ -1,0 +1,59 @@
+import { createSerial } from '../serial';
+
+type Value = string | number | null;
+
+/** The part of expo-sqlite that we use. */
+export interface Connection {
+  execAsync(sql: string): Promise<void>;
+  runAsync(sql: string, params: Value[]): Promise<unknown>;
+  getAllAsync<Row>(sql: string, params: Value[]): Promise<Row[]>;
+}
+
+export interface Queries {
+  all<Row>(sql: string, ...params: Value[]): Promise<Row[]>;
+  run(sql: string, ...params: Value[]): Promise<void>;
+}
+
+export interface Database extends Queries {
+  /** Inside, query through `tx` alone: the database itself waits for the transaction to end. */
+  transaction<T>(work: (tx: Queries) => Promise<T>): Promise<T>;
+}
+
+/** expo-sqlite lets other queries slip into an open transaction, so all of them take turns. */
+export function createDatabase(connection: Connection): Database {
+  const serial = createSerial();
+  const direct: Queries = {
+    all: (sql, ...params) => connection.getAllAsync(sql, params),
+    async run(sql, ...params) {
+      await connection.runAsync(sql, params);
+    },
+  };
+  return {
+    all: (sql, ...params) => serial(() => direct.all(sql, ...params)),
+    run: (sql, ...params) => serial(() => direct.run(sql, ...params)),
+    transaction: (work) =>
+      serial(async () => {
+        await connection.execAsync('begin');
+        try {
+          const result = await work(direct);
+          await connection.execAsync('commit');
+          return result;
+        } catch (error) {
+          // On a full disk SQLite has already rolled back, and saying so would hide the cause.
+          await connection.execAsync('rollback').catch(() => undefined);
+          throw error;
+        }
+      }),
+  };
+}
+
+/** The same database, refusing work once `signal` is aborted. Work already queued completes. */
+export function until(signal: AbortSignal, database: Database): Database {
+  const guarded = <T>(work: () => Promise<T>): Promise<T> =>
+    signal.aborted ? Promise.reject(new Error('The account is closed')) : work();
+  return {
+    all: (sql, ...params) => guarded(() => database.all(sql, ...params)),
+    run: (sql, ...params) => guarded(() => database.run(sql, ...params)),
+    transaction: (work) => guarded(() => database.transaction(work)),
+  };
+}

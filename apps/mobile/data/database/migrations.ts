@@ -1,0 +1,55 @@
+import type { Database } from './database';
+
+/** Append only: a released step never changes. `user_version` counts the steps taken. */
+const migrations: string[][] = [
+  [
+    `create table accounts (
+      key text primary key,
+      server text not null,
+      user_id text not null,
+      since text,
+      synced_at text,
+      clock_offset integer not null default 0,
+      unique (server, user_id)
+    )`,
+    `create table records (
+      account text not null,
+      collection text not null,
+      parent text not null,
+      key text not null,
+      json text not null,
+      primary key (account, collection, parent, key)
+    ) without rowid`,
+    `create table outbox (
+      account text not null,
+      id text not null,
+      json text not null,
+      primary key (account, id)
+    )`,
+    `create table local_values (
+      account text not null,
+      name text not null,
+      key text not null,
+      json text not null,
+      primary key (account, name, key)
+    )`,
+    `create table book_rows (
+      account text not null,
+      book text not null,
+      position integer not null,
+      row text not null,
+      primary key (account, book, position)
+    )`,
+  ],
+];
+
+export function migrate(database: Database): Promise<void> {
+  return database.transaction(async (tx) => {
+    const [state] = await tx.all<{ user_version: number }>('pragma user_version');
+    const taken = state?.user_version ?? 0;
+    if (taken > migrations.length) throw new Error('The data is from a newer version of the app');
+    if (taken === migrations.length) return;
+    for (const statement of migrations.slice(taken).flat()) await tx.run(statement);
+    await tx.run(`pragma user_version = ${migrations.length}`);
+  });
+}

@@ -1,0 +1,130 @@
+import { configureStore, createAction, type Reducer, type Store } from '@reduxjs/toolkit';
+import type { Call, Reply, Tokens, User } from '@textbook/contract';
+import { openAccount, type Account } from './account';
+import { createHttp, type Http } from './api/http';
+import {
+  addAccountRow,
+  clearCachedRecords,
+  eraseAccount,
+  findAccountRow,
+  type AccountRow,
+} from './database/accountRows';
+import { createDatabase } from './database/database';
+import { migrate } from './database/migrations';
+import type { Environment } from './environment';
+import { createLocalValues, defineLocal, loadLocalValues, type LocalValues } from './localValues';
+import { createRevoker } from './revoker';
+import { createSerial } from './serial';
+import { local, type LocalTables } from './store';
+
+export interface DeviceState {
+  /** `null` while nobody is signed in. */
+  account: Account | null;
+  local: LocalTables;
+}
+
+type OpenRoute = 'health' | 'contactSupport';
+
+/** What the app is before and between sign-ins. */
+export interface Device {
+  store: Store<DeviceState>;
+  /** Values for whoever holds the device, such as the theme. Nothing personal belongs here. */
+  preferences: LocalValues;
+  /** The origin to sign in at. Empty until a phone is told. */
+  server(): string;
+  setServer(origin: string): Promise<void>;
+  /** For the routes that need no sign-in. */
+  call<Name extends OpenRoute>(name: Name, call: Call<Name>): Promise<Reply<Name>>;
+  signIn(body: Call<'signIn'>['body']): Promise<void>;
+  signUp(body: Call<'signUp'>['body']): Promise<void>;
+  /** Works offline. Books and unsent changes wait for the account's return, unless erased. */
+  signOut(options?: { erase?: boolean }): Promise<void>;
+  close(): void;
+}
+
+const DEVICE_OWNER = '';
+const session = defineLocal<string>('session');
+
+const accountChanged = createAction<Account | null>('account/changed');
+const account: Reducer<Account | null> = (state = null, action) =>
+  accountChanged.match(action) ? action.payload : state;
+
+export async function openDevice(environment: Environment): Promise<Device> {
+  const { vault } = environment;
+  const database = createDatabase(environment.connection);
+  await migrate(database);
+  const store = configureStore({
+    reducer: { account, local },
+    preloadedState: { local: await loadLocalValues(database, DEVICE_OWNER) },
+    middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
+    devTools: false,
+  });
+  const preferences = createLocalValues(database, DEVICE_OWNER, store);
+  const server = (): string => preferences.get(session, 'server') ?? environment.defaultServer;
+  const http = (): Http => createHttp(server(), vault.transport);
+
+  // Signing in, signing out and revoking all touch the one vault, so they take turns.
+  const serial = createSerial();
+  const revoker = createRevoker(environment, preferences, serial);
+  let lifetime = new AbortController();
+
+  async function enter(row: AccountRow, user?: User): Promise<void> {
+    const { signal } = (lifetime = new AbortController());
+    const onSignInEnded = (): void =>
+      void serial(async () => (signal.aborted ? undefined : leave())).catch(environment.report);
+    const opened = await openAccount({ environment, database, row, user, signal, onSignInEnded });
+    if (user) await preferences.set(session, 'userId', user.id);
+    store.dispatch(accountChanged(opened));
+  }
+
+  async function leave(): Promise<void> {
+    lifetime.abort();
+    store.dispatch(accountChanged(null));
+    await preferences.set(session, 'userId', undefined);
+  }
+
+  function authenticate(request: () => Promise<Tokens>): Promise<void> {
+    return serial(async () => {
+      await revoker.attempt();
+      const { user, ...tokens } = await request();
+      await revoker.cancel();
+      await vault.write(tokens);
+      const row =
+        (await findAccountRow(database, server(), user.id)) ??
+        (await addAccountRow(database, {
+          key: environment.newId(),
+          server: server(),
+          userId: user.id,
+        }));
+      await enter(row, user);
+    });
+  }
+
+  const userId = preferences.get(session, 'userId');
+  const resumed = userId && (await findAccountRow(database, server(), userId));
+  if (resumed) await enter(resumed);
+
+  return {
+    store,
+    preferences,
+    server,
+    setServer: (origin) => preferences.set(session, 'server', origin),
+    call: (name, call) => http().send(name, call),
+    signIn: (body) => authenticate(() => http().send('signIn', { body })),
+    signUp: (body) => authenticate(() => http().send('signUp', { body })),
+    signOut: ({ erase = false } = {}) =>
+      serial(async () => {
+        const left = store.getState().account;
+        if (!left) return;
+        await Promise.all([
+          leave(),
+          revoker.schedule(left.server),
+          (erase ? eraseAccount : clearCachedRecords)(database, left.key),
+        ]);
+      }),
+    close() {
+      lifetime.abort();
+      revoker.stop();
+    },
+  };
+}

@@ -1,0 +1,22 @@
+/**
+ * The device keeps a copy of all that its user may see, in SQLite and mirrored in the store.
+ * Screens read the store through `hooks.ts`, and never fetch. They write through `useAccount()`:
+ *
+ * - `call` for writes that need a connection;
+ * - `outbox.add` for writes that can wait, shown meanwhile as their previews;
+ * - `save` and `remove` for personal records, which sync by `updatedAt`;
+ * - `local` for values that stay on the device.
+ */
+export type { Account } from './account';
+export { ApiError, errorFromReply, hasCode, type FailureCode } from './api/ApiError';
+export { readReply } from './api/http';
+export { closeAppDevice, openAppDevice } from './appDevice';
+export type { Device } from './device';
+export * from './hooks';
+export { defineLocal, selectLocal, type Local } from './localValues';
+export type { OutboxEntry, QueuedWrite } from './outbox/entry';
+export type { PersonalEdit } from './personalRecords';
+export * from './providers';
+export * from './records/selectors';
+export { coalesce, createSerial } from './serial';
+export type { AccountState } from './store';

@@ -1,0 +1,107 @@
+import { heartbeatIntervalMs, socketUnauthenticated, type Changes } from '@textbook/contract';
+import { ApiError } from '../api/ApiError';
+import type { Credentials } from '../api/credentials';
+import type { Environment } from '../environment';
+import type { LinkStatus } from '../store';
+import { changesIn, readFrame } from './frames';
+
+const SILENCE_MS = 2 * heartbeatIntervalMs + 10_000;
+
+interface Options {
+  server: string;
+  environment: Environment;
+  credentials: Credentials;
+  signal: AbortSignal;
+  keep(changes: Changes): Promise<void>;
+  catchUp(): Promise<void>;
+  onStatus(status: LinkStatus): void;
+}
+
+/**
+ * Keeps a socket open while there is a network. Whatever goes wrong, the cure is the same: drop
+ * the socket, wait, connect, and catch up.
+ */
+export function runLink(options: Options): void {
+  const { server, environment, credentials, signal, keep, catchUp, onStatus } = options;
+  let online: boolean | undefined;
+  let failures = 0;
+  let socket: WebSocket | undefined;
+  /** The wait before reconnecting, or while connected the watch for silence. */
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  /** Rises with each disconnection, so that callbacks of an earlier socket do nothing. */
+  let generation = 0;
+
+  function after(delay: number, action: () => void): void {
+    clearTimeout(timer);
+    timer = setTimeout(action, delay);
+  }
+
+  function disconnect(): void {
+    generation++;
+    clearTimeout(timer);
+    socket?.close();
+    socket = undefined;
+  }
+
+  function connect(rejectedToken?: string): void {
+    disconnect();
+    if (signal.aborted || !online) return;
+    const mine = generation;
+    const current = (): boolean => mine === generation;
+
+    function fail(error?: unknown, token?: string): void {
+      if (!current()) return;
+      disconnect();
+      if (error && !(error instanceof ApiError)) environment.report(error);
+      // A token's routine expiry is no reason to wait or to tell the user.
+      if (++failures === 1 && token) return connect(token);
+      onStatus(failures > 1 ? 'unreachable' : 'connecting');
+      after(environment.retryDelay(failures), () => connect(token));
+    }
+
+    async function receive(data: unknown): Promise<void> {
+      after(SILENCE_MS, fail);
+      const frame = readFrame(data);
+      const changes = changesIn(frame);
+      await (changes ? keep(changes) : catchUp());
+      if (frame.type !== 'ready' || !current()) return;
+      failures = 0;
+      onStatus('live');
+    }
+
+    function listen(token: string): void {
+      if (!current()) return;
+      let heard = false;
+      socket = environment.openSocket(`${server.replace(/^http/, 'ws')}/ws?token=${token}`);
+      after(SILENCE_MS, fail);
+      socket.onmessage = ({ data }) => {
+        heard = true;
+        if (current()) receive(data).catch(fail);
+      };
+      socket.onclose = ({ code }) => {
+        // Some school networks block sockets. Each failed try then serves as a poll.
+        if (current() && !heard) catchUp().catch(() => undefined);
+        fail(undefined, code === socketUnauthenticated ? token : undefined);
+      };
+    }
+
+    const token = rejectedToken ? credentials.renew(rejectedToken) : credentials.accessToken();
+    token.then(listen).catch(fail);
+  }
+
+  const stopNetwork = environment.watchNetwork((connected) => {
+    if (connected === online) return;
+    online = connected;
+    failures = 0;
+    onStatus(connected ? 'connecting' : 'offline');
+    connect();
+  });
+  // A suspended phone's socket dies without a word.
+  const stopResume = environment.watchResume(() => connect());
+
+  signal.addEventListener('abort', () => {
+    stopNetwork();
+    stopResume();
+    disconnect();
+  });
+}

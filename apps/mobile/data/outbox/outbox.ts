@@ -1,0 +1,73 @@
+import type { Changes } from '@textbook/contract';
+import { listChanges } from '../records/tables';
+import { createCourier, type CourierOptions } from './courier';
+import type { OutboxEntry, QueuedWrite } from './entry';
+
+/** Writes that wait for the server, across restarts. */
+export interface Outbox {
+  /** Shows the previews at once, and resolves when the writes are saved on the device. */
+  add(...writes: QueuedWrite[]): Promise<void>;
+  /** Tries a failed or refused write again, with the failed ones in its lane, in order. */
+  retry(id: string): Promise<void>;
+  discard(id: string): Promise<void>;
+}
+
+export interface RunningOutbox extends Outbox {
+  hurry(): void;
+  /** Ends `create`s whose records have arrived: the server had them, though no reply said so. */
+  confirm(changes: Changes): Promise<void>;
+}
+
+export function createOutbox(options: Omit<CourierOptions, 'isSaved'>): RunningOutbox {
+  const { ledger } = options;
+  const unsaved = new Set<number>();
+  const courier = createCourier({ ...options, isSaved: ({ position }) => !unsaved.has(position) });
+  let lastPosition = ledger.entries().at(-1)?.position ?? 0;
+
+  function restarted(entry: OutboxEntry): OutboxEntry {
+    return { ...entry, state: 'sending', attempts: 0, refusal: undefined };
+  }
+
+  function failedIn(lanes: string[]): OutboxEntry[] {
+    return ledger.entries().filter(({ lane, state }) => state === 'failed' && lanes.includes(lane));
+  }
+
+  return {
+    async add(...writes) {
+      const entries = writes.map((write): OutboxEntry => ({
+        ...write,
+        position: ++lastPosition,
+        attempts: 0,
+        state: 'sending',
+      }));
+      const earlier = failedIn(writes.map(({ lane }) => lane)).map(restarted);
+      const byId = new Map([...earlier, ...entries].map((entry) => [entry.id, entry]));
+      for (const { position } of entries) unsaved.add(position);
+      try {
+        await ledger.put([...byId.values()]);
+      } finally {
+        for (const { position } of entries) unsaved.delete(position);
+        courier.dispatch();
+      }
+    },
+    async retry(id) {
+      const entry = ledger.entries().find((each) => each.id === id);
+      if (!entry) return;
+      await ledger.put([...new Set([entry, ...failedIn([entry.lane])])].map(restarted));
+      courier.hurry(entry.lane);
+    },
+    async discard(id) {
+      await ledger.remove(ledger.entries().filter((entry) => entry.id === id));
+      courier.dispatch();
+    },
+    hurry: () => courier.hurry(),
+    async confirm(changes) {
+      const creates = ledger.entries().filter(({ kind }) => kind === 'create');
+      if (creates.length === 0) return;
+      const arrived = new Set(
+        listChanges(changes).map(([, record]) => 'id' in record && record.id),
+      );
+      await ledger.remove(creates.filter(({ id }) => arrived.has(id)));
+    },
+  };
+}

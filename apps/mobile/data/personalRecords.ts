@@ -1,0 +1,56 @@
+import {
+  personalRoutes,
+  type PersonalCollection,
+  type RecordOf,
+  type Routes,
+} from '@textbook/contract';
+import type { z } from 'zod';
+import type { Clock } from './clock';
+import type { QueuedWrite } from './outbox/entry';
+import type { Outbox } from './outbox/outbox';
+import { selectRecord } from './records/selectors';
+import type { AccountStore } from './store';
+
+/** A whole record, less what is filled in on saving. A stored record will do. */
+export type PersonalEdit<Name extends PersonalCollection> = Omit<
+  z.input<Routes[Name]['body']>['changes'][number],
+  'updatedAt'
+> & { id: string };
+
+/** Annotations, slots, subjects, placements and post views: saved here first, synced later. */
+export interface PersonalRecords {
+  /** Adds or changes records. Saving a removed record again brings it back. */
+  save<Name extends PersonalCollection>(name: Name, ...edits: PersonalEdit<Name>[]): Promise<void>;
+  remove<Name extends PersonalCollection>(name: Name, ...records: RecordOf<Name>[]): Promise<void>;
+}
+
+interface Options {
+  userId: string;
+  store: AccountStore;
+  outbox: Outbox;
+  clock: Clock;
+}
+
+export function createPersonalRecords({ userId, store, outbox, clock }: Options): PersonalRecords {
+  function queued(name: PersonalCollection, edit: { id: string }, deleted: boolean): QueuedWrite {
+    const previous = selectRecord(store.getState(), name, edit.id);
+    const updatedAt = clock.editTime(previous?.updatedAt);
+    // Checked here, because one bad record would get its whole batch refused.
+    const body = personalRoutes[name].body.parse({ changes: [{ ...edit, updatedAt, deleted }] });
+    const records = body.changes.map((change) => ({ ...change, userId, stamp: updatedAt }));
+    return {
+      id: `${name}/${edit.id}`,
+      kind: 'edit',
+      lane: name,
+      route: name,
+      body,
+      preview: { [name]: records },
+    } as QueuedWrite;
+  }
+
+  return {
+    save: async (name, ...edits) => outbox.add(...edits.map((edit) => queued(name, edit, false))),
+    remove: async (name, ...records) =>
+      outbox.add(...records.map((record) => queued(name, record, true))),
+  };
+}

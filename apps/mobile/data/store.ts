@@ -1,0 +1,66 @@
+import {
+  configureStore,
+  createAction,
+  type Reducer,
+  type Store,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { SyncPoint } from './database/accountRows';
+import type { OutboxEntry } from './outbox/entry';
+import { applyWrites, emptyTables, type Tables, type Write } from './records/tables';
+
+// The reducers copy by hand: Immer would walk and freeze tens of thousands of records at start-up.
+
+export type LocalTables = Readonly<Record<string, Readonly<Record<string, unknown>>>>;
+
+/** `offline`: no network. `unreachable`: a network, but no server. `live`: up to date. */
+export type LinkStatus = 'connecting' | 'live' | 'unreachable' | 'offline';
+
+export interface SyncState extends SyncPoint {
+  status: LinkStatus;
+}
+
+export interface AccountState {
+  records: Tables;
+  outbox: readonly OutboxEntry[];
+  local: LocalTables;
+  sync: SyncState;
+}
+
+export type AccountStore = Store<AccountState>;
+
+export const recordsWritten = createAction<Write[]>('records/written');
+export const outboxChanged = createAction<OutboxEntry[]>('outbox/changed');
+export const syncChanged = createAction<Partial<SyncState>>('sync/changed');
+export const localValueSet = createAction<{ name: string; key: string; value: unknown }>(
+  'local/set',
+);
+
+const unsynced: SyncState = { status: 'connecting', since: null, syncedAt: null, clockOffset: 0 };
+
+const records: Reducer<Tables> = (state = emptyTables, action) =>
+  recordsWritten.match(action) ? applyWrites(state, action.payload) : state;
+
+const outbox: Reducer<readonly OutboxEntry[]> = (state = [], action) =>
+  outboxChanged.match(action) ? action.payload : state;
+
+const sync: Reducer<SyncState> = (state = unsynced, action) =>
+  syncChanged.match(action) ? { ...state, ...action.payload } : state;
+
+export function local(state: LocalTables = {}, action: UnknownAction): LocalTables {
+  if (!localValueSet.match(action)) return state;
+  const { name, key, value } = action.payload;
+  const values = { ...state[name], [key]: value };
+  if (value === undefined) delete values[key];
+  return { ...state, [name]: values };
+}
+
+/** Each sign-in gets its own store, so late work of one account cannot show in the next. */
+export function createAccountStore(preloadedState: AccountState): AccountStore {
+  return configureStore({
+    reducer: { records, outbox, local, sync },
+    preloadedState,
+    middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
+    devTools: false,
+  });
+}

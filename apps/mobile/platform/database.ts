@@ -1,0 +1,11 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { Platform } from 'react-native';
+
+/** One file serves every account, since in browsers expo-sqlite has room for only six files. */
+export async function openDeviceDatabase(): Promise<SQLiteDatabase> {
+  const connection = await openDatabaseAsync('textbook.db');
+  // Browsers lack the shared memory that a write-ahead log needs under any other locking mode.
+  if (Platform.OS === 'web') await connection.execAsync('pragma locking_mode = exclusive');
+  await connection.execAsync('pragma journal_mode = wal');
+  return connection;
+}
