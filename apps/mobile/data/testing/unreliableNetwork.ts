@@ -1,0 +1,58 @@
+import { once } from 'node:events';
+import { createServer, request as forward } from 'node:http';
+import { connect } from 'node:net';
+
+/** What becomes of a request on its way to the server and back. */
+export type Fate = 'deliver' | 'loseRequest' | 'loseReply' | 'loginPage' | 'badGateway';
+
+/** A loopback proxy between one device and the real server, which fails on demand. */
+export async function startUnreliableNetwork(serverUrl: string) {
+  const { hostname, port } = new URL(serverUrl);
+  const tunnels = new Set<import('node:stream').Duplex>();
+
+  const proxy = createServer((request, response) => {
+    const line = `${request.method} ${request.url}`;
+    network.requests.push(line);
+    const fate = network.fate(line);
+    if (fate === 'loseRequest') return void response.destroy();
+    if (fate === 'loginPage') return void response.end('<html>Welcome to School Wi-Fi</html>');
+    if (fate === 'badGateway') return void response.writeHead(502).end('Bad Gateway');
+    const { method, url: path, headers } = request;
+    const onward = forward({ hostname, port, method, path, headers }, (reply) => {
+      if (fate === 'loseReply') return void reply.resume().on('end', () => response.destroy());
+      reply.pipe(response.writeHead(reply.statusCode, reply.headers));
+    });
+    request.pipe(onward).on('error', () => response.destroy());
+  });
+
+  proxy.on('upgrade', (request, client) => {
+    client.on('error', () => undefined);
+    if (network.blocksSockets) return void client.destroy();
+    const server = connect(Number(port), hostname).on('error', () => client.destroy());
+    const headers = Object.entries(request.headers).map(([name, value]) => `${name}: ${value}\r\n`);
+    server.write(`GET ${request.url} HTTP/1.1\r\n${headers.join('')}\r\n`);
+    client.pipe(server).pipe(client);
+    tunnels.add(client);
+    client.on('close', () => {
+      tunnels.delete(client);
+      server.destroy();
+    });
+  });
+
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+
+  const network = {
+    url: `http://127.0.0.1:${proxy.address().port}`,
+    /** Each request seen, as "METHOD /path?query". */
+    requests: [] as string[],
+    fate: (() => 'deliver') as (request: string) => Fate,
+    blocksSockets: false,
+    dropSockets: () => tunnels.forEach((tunnel) => tunnel.destroy()),
+    close() {
+      network.dropSockets();
+      proxy.closeAllConnections();
+      proxy.close();
+    },
+  };
+  return network;
+}
