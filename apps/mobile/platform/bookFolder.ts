@@ -17,7 +17,10 @@ export interface BookFolder {
   download(name: string, transfer: Transfer): Promise<TransferReply>;
   measure(name: string): Promise<{ size: number; sha256: string }>;
   open(name: string): Promise<BookFile>;
+  /** A file that is not there is no error. */
   remove(name: string): Promise<void>;
+  /** Removes the folder itself. */
+  erase(): Promise<void>;
 }
 
 /** Both platforms give the status of a refusal only in the error's message. */
@@ -25,6 +28,10 @@ const REFUSAL = /response has status:? (\d{3})/;
 
 /** Their message for a full disk is translated, so the disk is asked instead. */
 const NEARLY_FULL_BYTES = 5_000_000;
+
+async function deleteIfThere(entry: File | Directory): Promise<void> {
+  if (entry.exists) entry.delete();
+}
 
 export function openBookFolder(accountKey: string): BookFolder {
   const folder = new Directory(Paths.document, 'books', accountKey);
@@ -65,6 +72,7 @@ export function openBookFolder(accountKey: string): BookFolder {
     },
 
     open: async (name) => file(name).uri,
-    remove: async (name) => file(name).delete(),
+    remove: (name) => deleteIfThere(file(name)),
+    erase: () => deleteIfThere(folder),
   };
 }

@@ -1,13 +1,23 @@
 import type { BookFolder } from './bookFolder';
 import { StorageError } from './transfer';
 
+const isNamed = (error: unknown, name: string): boolean =>
+  error instanceof DOMException && error.name === name;
+
 /** Browsers deny storage to pages on plain HTTP, and some do in private windows. */
-async function storageRoot(): Promise<FileSystemDirectoryHandle> {
+async function allBooks(): Promise<FileSystemDirectoryHandle> {
   try {
-    return await navigator.storage.getDirectory();
-  } catch {
-    throw new StorageError('noStorage');
+    const root = await navigator.storage.getDirectory();
+    return await root.getDirectoryHandle('books', { create: true });
+  } catch (error) {
+    throw new StorageError(isNamed(error, 'QuotaExceededError') ? 'noSpace' : 'noStorage');
   }
+}
+
+async function deleteIfThere(parent: FileSystemDirectoryHandle, name: string): Promise<void> {
+  await parent.removeEntry(name, { recursive: true }).catch((error: unknown) => {
+    if (!isNamed(error, 'NotFoundError')) throw error;
+  });
 }
 
 const toHex = (bytes: ArrayBuffer): string =>
@@ -24,10 +34,8 @@ function counting(onProgress: (bytes: number) => void): TransformStream<Uint8Arr
 }
 
 export function openBookFolder(accountKey: string): BookFolder {
-  const folder = async (): Promise<FileSystemDirectoryHandle> => {
-    const books = await (await storageRoot()).getDirectoryHandle('books', { create: true });
-    return books.getDirectoryHandle(accountKey, { create: true });
-  };
+  const folder = async (): Promise<FileSystemDirectoryHandle> =>
+    (await allBooks()).getDirectoryHandle(accountKey, { create: true });
   const read = async (name: string): Promise<File> =>
     (await (await folder()).getFileHandle(name)).getFile();
 
@@ -39,7 +47,7 @@ export function openBookFolder(accountKey: string): BookFolder {
     },
 
     async freeBytes() {
-      await storageRoot();
+      await allBooks();
       const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
       return quota - usage;
     },
@@ -53,8 +61,7 @@ export function openBookFolder(accountKey: string): BookFolder {
         const file = await (await folder()).getFileHandle(name, { create: true });
         await reply.body.pipeThrough(counting(onProgress)).pipeTo(await file.createWritable());
       } catch (error) {
-        const full = error instanceof DOMException && error.name === 'QuotaExceededError';
-        throw full ? new StorageError('noSpace') : error;
+        throw isNamed(error, 'QuotaExceededError') ? new StorageError('noSpace') : error;
       }
       return { status: reply.status, body: '' };
     },
@@ -66,6 +73,7 @@ export function openBookFolder(accountKey: string): BookFolder {
     },
 
     open: read,
-    remove: async (name) => (await folder()).removeEntry(name),
+    remove: async (name) => deleteIfThere(await folder(), name),
+    erase: async () => deleteIfThere(await allBooks(), accountKey),
   };
 }

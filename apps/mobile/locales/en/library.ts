@@ -50,6 +50,12 @@ export default {
     lastCopyTitle: 'Remove your copy?',
     lastCopy: '“{{title}}” is no longer shared, so you cannot download it again.',
   },
+  prompt: {
+    missing: 'Download it once, and it opens without a connection. {{size}}',
+    damaged: 'The copy on this device cannot be opened. Download it again; your annotations stay.',
+    ask: 'Ask your teacher to share it again.',
+    download: 'Download',
+  },
   storage: {
     title: 'Storage',
     used: 'Storage used',

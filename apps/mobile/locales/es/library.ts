@@ -52,6 +52,13 @@ export default {
     lastCopyTitle: '¿Quitar tu copia?',
     lastCopy: '«{{title}}» ya no se comparte, así que no podrás volver a descargarlo.',
   },
+  prompt: {
+    missing: 'Descárgalo una vez y se abrirá sin conexión. {{size}}',
+    damaged:
+      'La copia de este dispositivo no se abre. Descárgalo de nuevo; tus anotaciones se conservan.',
+    ask: 'Pide a tu docente que vuelva a compartirlo.',
+    download: 'Descargar',
+  },
   storage: {
     title: 'Almacenamiento',
     used: 'Espacio usado',

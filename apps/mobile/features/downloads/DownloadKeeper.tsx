@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+import { useAccountState, useAllLocal, useRecords } from '@/data';
+import { copies } from './copies';
+import { useDownloads } from './downloads';
+
+/** Looks after the downloaded books for as long as their account is signed in. */
+export function DownloadKeeper(): null {
+  const downloads = useDownloads();
+  const materials = useRecords('materials');
+  const downloaded = useAllLocal(copies);
+  const live = useAccountState(({ sync }) => sync.status === 'live');
+
+  useEffect(() => {
+    const { store } = downloads;
+    // A folder that cannot be listed is no proof that its books are lost.
+    store.forgetLost().then(store.sweep, () => undefined);
+  }, [downloads]);
+
+  useEffect(() => {
+    if (live) void downloads.refresh();
+  }, [downloads, live, materials, downloaded]);
+
+  return null;
+}

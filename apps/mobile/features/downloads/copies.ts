@@ -1,0 +1,46 @@
+import type { Material } from '@textbook/contract';
+import { defineLocal, type FailureCode } from '@/data';
+import type { StorageError } from '@/platform/transfer';
+
+/** A book on this device. It describes itself, because it outlives the material's sharing. */
+export interface BookCopy extends Pick<
+  Material,
+  | 'title'
+  | 'subject'
+  | 'createdAt'
+  | 'version'
+  | 'indexVersion'
+  | 'processing'
+  | 'pageCount'
+  | 'sizeBytes'
+> {
+  materialId: string;
+  /** Its name in the account's folder. */
+  fileName: string;
+  /** The name of its rows in the database. */
+  indexName: string;
+  indexBytes: number;
+}
+
+export type DownloadFailure = FailureCode | StorageError['reason'] | 'damaged';
+
+/** A download that is under way, or that failed. */
+export type Attempt = { progress: number; failure?: never } | { failure: DownloadFailure };
+
+export type DownloadState = 'none' | 'downloading' | 'downloaded' | 'stale' | 'error';
+
+/** Both are keyed by material. A copy is recorded only once its file and index are whole. */
+export const copies = defineLocal<BookCopy>('bookCopies');
+export const attempts = defineLocal<Attempt>('downloadAttempts', { volatile: true });
+
+export function stateOf(
+  material: Pick<Material, 'version'> | undefined,
+  copy: Pick<BookCopy, 'version'> | undefined,
+  attempt: Attempt | undefined,
+): DownloadState {
+  if (attempt && !attempt.failure) return 'downloading';
+  // Without the material there is nothing to retry.
+  if (attempt && material) return 'error';
+  if (!copy) return 'none';
+  return material && material.version > copy.version ? 'stale' : 'downloaded';
+}

@@ -1,0 +1,134 @@
+import type { Material } from '@textbook/contract';
+import { randomUUID } from 'expo-crypto';
+import { coalesce, selectRecord, useAccount, type Account } from '@/data';
+import { openBookStore, type BookStore } from './bookStore';
+import { attempts, copies, type Attempt, type BookCopy } from './copies';
+import { failureOf, fetchFile, fetchIndex, type Job } from './fetchParts';
+
+export interface Downloads {
+  store: BookStore;
+  /** Downloads a material, or its update. It never rejects: a failure becomes the item's state. */
+  start(materialId: string): Promise<void>;
+  cancel(materialId: string): void;
+  /** Annotations stay. */
+  remove(materialIds: string[]): Promise<void>;
+  /** Brings every copy's details and index up to date, without fetching a book. */
+  refresh(): Promise<void>;
+}
+
+function createDownloads(account: Account): Downloads {
+  const { local } = account;
+  const store = openBookStore(account);
+  const running = new Map<string, AbortController>();
+  const materialOf = (id: string): Material | undefined =>
+    selectRecord(account.store.getState(), 'materials', id);
+  const show = (id: string, attempt?: Attempt): void => void local.set(attempts, id, attempt);
+
+  /** The copy that it replaces is kept until this one is on disk. */
+  async function record(copy: BookCopy): Promise<void> {
+    const release = store.hold(local.get(copies, copy.materialId));
+    await local.set(copies, copy.materialId, copy).finally(release);
+  }
+
+  async function download(job: Job): Promise<void> {
+    const { id, title, subject, createdAt, version, indexVersion } = job.material;
+    const { processing, pageCount, sizeBytes } = job.material;
+    const names = { fileName: `${randomUUID()}.pdf`, indexName: randomUUID() };
+    const release = store.hold(names);
+    let shown = 0;
+    try {
+      await fetchFile(job, names.fileName, (bytes) => {
+        const progress = Math.min(99, Math.floor((100 * bytes) / sizeBytes)) / 100;
+        if (progress > shown && !job.signal.aborted) show(id, { progress: (shown = progress) });
+      });
+      const indexBytes = await fetchIndex(job, names.indexName);
+      if (job.signal.aborted) return;
+      const details = { title, subject, createdAt, version, indexVersion, processing, pageCount };
+      await record({ materialId: id, ...details, ...names, sizeBytes, indexBytes });
+    } finally {
+      await release();
+    }
+  }
+
+  async function start(id: string): Promise<void> {
+    const material = materialOf(id);
+    if (!material || running.has(id)) return;
+    const controller = new AbortController();
+    running.set(id, controller);
+    show(id, { progress: 0 });
+    const failure = await download({ account, store, material, signal: controller.signal }).then(
+      () => undefined,
+      failureOf,
+    );
+    // The device's record is behind, and a retry with it would fail the same way.
+    if (failure === 'notFound' || failure === 'versionChanged') {
+      await account.catchUp().catch(() => undefined);
+    }
+    if (controller.signal.aborted) return;
+    running.delete(id);
+    show(id, failure && { failure });
+  }
+
+  function cancel(id: string): void {
+    running.get(id)?.abort();
+    running.delete(id);
+    show(id, undefined);
+  }
+
+  async function remove(ids: string[]): Promise<void> {
+    for (const id of ids) {
+      cancel(id);
+      const copy = local.get(copies, id);
+      // The file goes first, since on a full disk the database cannot even record a deletion.
+      if (copy) await store.files.remove(copy.fileName);
+      await local.set(copies, id, undefined);
+    }
+    await store.sweep();
+  }
+
+  /** Changes a copy, unless it was removed or replaced meanwhile. */
+  async function amend(
+    { materialId, fileName }: BookCopy,
+    changes: Partial<BookCopy>,
+  ): Promise<void> {
+    const copy = local.get(copies, materialId);
+    if (copy?.fileName !== fileName) return;
+    const differs = Object.entries(changes).some(([key, to]) => copy[key as keyof BookCopy] !== to);
+    if (differs) await record({ ...copy, ...changes });
+  }
+
+  async function refreshCopy(copy: BookCopy): Promise<void> {
+    const material = materialOf(copy.materialId);
+    if (!material) return;
+    const { title, subject, version, indexVersion, processing } = material;
+    await amend(copy, { title, subject });
+    if (version !== copy.version) return;
+    if (indexVersion <= copy.indexVersion) return amend(copy, { processing });
+    const indexName = randomUUID();
+    const release = store.hold({ indexName });
+    await fetchIndex({ account, store, material, signal: account.signal }, indexName)
+      .then((indexBytes) => amend(copy, { indexName, indexBytes, indexVersion, processing }))
+      .finally(release);
+  }
+
+  const refresh = coalesce(async () => {
+    // Nobody asked for this, so a failure is quiet. The next change or connection tries again.
+    for (const copy of Object.values(local.all(copies))) {
+      await refreshCopy(copy).catch(() => undefined);
+    }
+  });
+
+  account.signal.addEventListener('abort', () => [...running.keys()].forEach(cancel));
+  return { store, start, cancel, remove, refresh };
+}
+
+const byAccount = new WeakMap<Account, Downloads>();
+
+function downloadsOf(account: Account): Downloads {
+  const downloads = byAccount.get(account) ?? createDownloads(account);
+  byAccount.set(account, downloads);
+  return downloads;
+}
+
+/** Downloads go on when the screen that started them closes. */
+export const useDownloads = (): Downloads => downloadsOf(useAccount());

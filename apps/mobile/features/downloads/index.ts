@@ -1,0 +1,13 @@
+/** Books on the device: fetching them, keeping them, and opening them without a connection. */
+export type { BookCopy } from './copies';
+export { DownloadKeeper } from './DownloadKeeper';
+export { DownloadPrompt } from './DownloadPrompt';
+export { MaterialCard } from './MaterialCard';
+export { MaterialRow } from './MaterialRow';
+export { useDownload, useKnowsAllMaterials, type Download } from './useDownload';
+export {
+  useDownloadedBook,
+  useDownloadedBooks,
+  useIndexOpener,
+  type DownloadedBook,
+} from './useDownloadedBook';

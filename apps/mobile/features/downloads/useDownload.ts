@@ -1,0 +1,50 @@
+import type { Material } from '@textbook/contract';
+import { useAccountState, useLocal, useRecord } from '@/data';
+import {
+  attempts,
+  copies,
+  stateOf,
+  type BookCopy,
+  type DownloadFailure,
+  type DownloadState,
+} from './copies';
+import { useDownloads } from './downloads';
+
+export interface Download {
+  state: DownloadState;
+  /** From 0 to 1, while downloading. */
+  progress: number;
+  failure: DownloadFailure | undefined;
+  /** From the material, or else from the copy. With neither there is nothing to show or do. */
+  details: Pick<Material, 'title' | 'pageCount' | 'sizeBytes'> | undefined;
+  /** Whenever there is one it can be read, also while its update is downloading or has failed. */
+  copy: BookCopy | undefined;
+  /** False once it can no longer be downloaded. */
+  shared: boolean;
+  /** Downloads, updates or retries. */
+  start(): void;
+  cancel(): void;
+}
+
+/** Until the first fetch after signing in is whole, a missing material says nothing. */
+export const useKnowsAllMaterials = (): boolean =>
+  useAccountState(({ sync }) => sync.since !== null);
+
+export function useDownload(materialId: string): Download {
+  const downloads = useDownloads();
+  const material = useRecord('materials', materialId);
+  const copy = useLocal(copies, materialId);
+  const attempt = useLocal(attempts, materialId);
+  const knowsAll = useKnowsAllMaterials();
+  const state = stateOf(material, copy, attempt);
+  return {
+    state,
+    progress: attempt && !attempt.failure ? attempt.progress : 0,
+    failure: state === 'error' ? attempt?.failure : undefined,
+    details: material ?? copy,
+    copy,
+    shared: material !== undefined || !knowsAll,
+    start: () => void downloads.start(materialId),
+    cancel: () => downloads.cancel(materialId),
+  };
+}
