@@ -1,6 +1,6 @@
 import type { Material } from '@textbook/contract';
-import { randomUUID } from 'expo-crypto';
 import { coalesce, selectRecord, useAccount, type Account } from '@/data';
+import { newId } from '@/platform/ids';
 import { openBookStore, type BookStore } from './bookStore';
 import { attempts, copies, type Attempt, type BookCopy } from './copies';
 import { failureOf, fetchFile, fetchIndex, type Job } from './fetchParts';
@@ -33,7 +33,7 @@ function createDownloads(account: Account): Downloads {
   async function download(job: Job): Promise<void> {
     const { id, title, subject, createdAt, version, indexVersion } = job.material;
     const { processing, pageCount, sizeBytes } = job.material;
-    const names = { fileName: `${randomUUID()}.pdf`, indexName: randomUUID() };
+    const names = { fileName: `${newId()}.pdf`, indexName: newId() };
     const release = store.hold(names);
     let shown = 0;
     try {
@@ -104,7 +104,7 @@ function createDownloads(account: Account): Downloads {
     await amend(copy, { title, subject });
     if (version !== copy.version) return;
     if (indexVersion <= copy.indexVersion) return amend(copy, { processing });
-    const indexName = randomUUID();
+    const indexName = newId();
     const release = store.hold({ indexName });
     await fetchIndex({ account, store, material, signal: account.signal }, indexName)
       .then((indexBytes) => amend(copy, { indexName, indexBytes, indexVersion, processing }))

@@ -32,6 +32,10 @@ export function useDownloadStatus(download: Download): DownloadStatus {
   const percent = formats.percent(progress * 100, 0);
   const label = t(`state.${failure === 'noSpace' ? failure : state}`, { percent });
   const onDevice = failure === 'noSpace' || failure === 'noStorage' || failure === 'damaged';
-  const advice = failure && (onDevice ? t(`advice.${failure}`) : t(`errors:${failure}`));
+  const advice =
+    failure &&
+    (onDevice
+      ? t(`advice.${failure}`)
+      : t(failure === 'noConnection' ? 'errors:noConnection' : `errors:api.${failure}`));
   return { label, tone: stateTones[state], size, advice };
 }
