@@ -1,3 +1,4 @@
+export { DeliveryLine } from './DeliveryLine';
+export { foldedStart } from './fold';
 export { LinkedText, visit } from './LinkedText';
-export { splitAtLinks } from './links';
 export { MessageBox } from './MessageBox';

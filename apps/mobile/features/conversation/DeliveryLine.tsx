@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Icon, Text } from '@/components/ui';
+import { useAccount, type OutboxEntry } from '@/data';
+
+interface Props {
+  /** From `useDelivery`. Once the server has the text there is none, and nothing is shown. */
+  delivery: OutboxEntry | undefined;
+  /** Puts a refused text back in its box. The queued copy is then discarded. */
+  onEdit?: () => unknown;
+}
+
+/** Says what has become of something the user sent, and what they can do about it. */
+export function DeliveryLine({ delivery, onEdit }: Props): ReactNode {
+  const { t } = useTranslation(['conversation', 'common', 'errors']);
+  const { outbox } = useAccount();
+  if (!delivery) return null;
+  const { id, state, refusal } = delivery;
+
+  if (state === 'sending') {
+    return (
+      <View role="status" className="flex-row items-center gap-1 py-0.5">
+        <Icon name="time-outline" size={14} tone="muted" />
+        <Text variant="caption" tone="muted">
+          {t('common:sending')}
+        </Text>
+      </View>
+    );
+  }
+
+  const link = { compact: true, variant: 'plain' } as const;
+  return (
+    <View role="alert" className="shrink">
+      {refusal && (
+        <Text variant="label" tone="danger" className="pt-1">
+          {t('refused', { reason: t(`errors:api.${refusal}`) })}
+        </Text>
+      )}
+      <View className="-mx-3.5 flex-row flex-wrap">
+        <Button
+          {...link}
+          tone={refusal ? 'accent' : 'danger'}
+          label={t(refusal ? 'common:retry' : 'common:notSent')}
+          onPress={() => outbox.retry(id)}
+        />
+        {refusal && onEdit && (
+          <Button
+            {...link}
+            label={t('common:edit')}
+            onPress={async () => {
+              await onEdit();
+              await outbox.discard(id);
+            }}
+          />
+        )}
+        <Button {...link} tone="muted" label={t('discard')} onPress={() => outbox.discard(id)} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import type { Group, Post } from '@textbook/contract';
+
+export interface Feed {
+  /** What is on the wall, newest first. */
+  published: Post[];
+  pinned: Post[];
+  /** What is still to appear, soonest first. */
+  scheduled: Post[];
+}
+
+const compare = (a: string, b: string): number => (a < b ? -1 : Number(a > b));
+
+/** Ids break ties, so that every device shows one order. */
+export const newestFirst = (a: Post, b: Post): number =>
+  compare(b.createdAt, a.createdAt) || compare(b.id, a.id);
+
+export function arrangeFeed(posts: readonly Post[]): Feed {
+  const published = posts.filter((post) => post.scheduledFor === null).sort(newestFirst);
+  return {
+    published,
+    pinned: published.filter((post) => post.pinned),
+    scheduled: posts
+      .filter((post) => post.scheduledFor !== null)
+      .sort((a, b) => compare(a.scheduledFor ?? '', b.scheduledFor ?? '')),
+  };
+}
+
+/** Whether a post counts as unread until it is viewed. A newcomer is spared the wall's past. */
+export function isNewsTo(viewerId: string, group: Group, post: Post): boolean {
+  return post.authorId !== viewerId && post.createdAt > group.joinedAt && !group.archived;
+}
+
+/** How many posts, from the top of a feed, appeared after `moment`. */
+export function countNewer(published: readonly Post[], moment: string): number {
+  const firstOlder = published.findIndex((post) => post.createdAt <= moment);
+  return firstOlder < 0 ? published.length : firstOlder;
+}
+
+/** Where a question about a book goes: the newest post that carries it and takes comments. */
+export function postToAskOn(posts: readonly Post[], materialId: string): Post | undefined {
+  return arrangeFeed(posts).published.find(
+    ({ commentsClosed, materialIds, quote }) =>
+      !commentsClosed && (materialIds.includes(materialId) || quote?.materialId === materialId),
+  );
+}
