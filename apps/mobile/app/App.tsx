@@ -1,25 +1,50 @@
 import { useFonts } from 'expo-font';
-import type { ReactNode } from 'react';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { fontFiles } from '@/assets/fonts';
 import { ToastHost } from '@/components/ui';
 import { ThemeProvider } from '@/contexts/ThemeContext';
-import '@/locales';
-import { Navigation } from './Navigation';
+import { DeviceProvider } from '@/data';
+import { ErrorBoundary, Failure } from '@/features/errors';
+import { PreferredLook } from '@/features/settings';
+import { Session } from './Session';
+import { useStartup } from './useStartup';
 
 export function App(): ReactNode {
-  const [fontsLoaded, fontError] = useFonts(fontFiles);
-  if (!fontsLoaded && !fontError) return null;
+  const startup = useStartup();
+  // If a font fails to load, the system's will do.
+  const fontsSettled = useFonts(fontFiles).some(Boolean);
+  const shown = fontsSettled && startup.stage !== 'opening';
+
+  useEffect(() => {
+    if (shown) SplashScreen.hide();
+  }, [shown]);
+
+  if (!shown) return null;
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <ThemeProvider choice="system">
-            <Navigation />
-            <ToastHost />
-          </ThemeProvider>
+          {startup.stage === 'ready' ? (
+            <DeviceProvider device={startup.device}>
+              <PreferredLook>
+                <ErrorBoundary Fallback={Failure}>
+                  <Session />
+                </ErrorBoundary>
+                <ToastHost />
+              </PreferredLook>
+            </DeviceProvider>
+          ) : (
+            <ThemeProvider choice="system">
+              <Failure
+                kind={startup.stage}
+                retry={'retry' in startup ? startup.retry : undefined}
+              />
+            </ThemeProvider>
+          )}
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import type { TabRoutes } from '@/components/navigation';
 import { useIsWide } from '@/components/ui';
+import { ErrorBoundary, Failure } from '@/features/errors';
 import { TabBar } from './TabBar';
 import { tabs } from './tabs';
 
@@ -11,6 +12,7 @@ export function TabNavigator(): ReactNode {
   const tabBarPosition = useIsWide() ? 'left' : 'bottom';
   return (
     <Tab.Navigator
+      screenLayout={({ children }) => <ErrorBoundary Fallback={Failure}>{children}</ErrorBoundary>}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition }}
     >

@@ -8,6 +8,8 @@ export interface ScreenEntry<Name extends keyof Routes> {
   path: string;
   /** Readers for the parameters that are not strings, such as `{ page: Number }`. */
   parse?: Record<string, (text: string) => unknown>;
+  /** The paths of a navigator's own screens. */
+  screens?: Record<string, string>;
 }
 
 /** What a feature adds to the root stack. */

@@ -2,10 +2,14 @@ import { useNavigation, type NavigatorScreenParams } from '@react-navigation/nat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useCallback } from 'react';
 
-export type TabRoutes = Record<
-  'Library' | 'Groups' | 'Messages' | 'Schedule' | 'Settings',
-  undefined
->;
+export type TabRoutes = {
+  Library: undefined;
+  Groups: undefined;
+  /** The thread fills the second pane of a wide screen. */
+  Messages: { threadId?: string } | undefined;
+  Schedule: undefined;
+  Settings: undefined;
+};
 
 /**
  * Every screen of the root stack, with its parameters. A feature adds its own:

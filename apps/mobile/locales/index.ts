@@ -1,4 +1,4 @@
-import { getLocales } from 'expo-localization';
+import { getLocales, type Locale } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from './en';
@@ -19,9 +19,9 @@ declare module 'i18next' {
  * The locale for a choice of language. It keeps the device's region where the device speaks that
  * language, so that a British phone shows British dates.
  */
-export function localeFor(choice: Language | 'system'): string {
+export function localeFor(choice: Language | 'system', device: Locale[]): string {
   const wanted: string[] = choice === 'system' ? Object.keys(resources) : [choice];
-  const match = getLocales().find(({ languageCode }) => wanted.includes(languageCode ?? ''));
+  const match = device.find(({ languageCode }) => wanted.includes(languageCode ?? ''));
   return match?.languageTag ?? wanted[0] ?? 'en';
 }
 
@@ -30,7 +30,7 @@ export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   resources,
-  lng: localeFor('system'),
+  lng: localeFor('system', getLocales()),
   fallbackLng: 'en',
   defaultNS: 'common',
   initAsync: false,

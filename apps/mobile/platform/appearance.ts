@@ -12,3 +12,6 @@ export function applyAppearance({ choice, background }: AppearanceSettings): voi
   Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
   void setBackgroundColorAsync(background);
 }
+
+/** Phones take the language of speech from their own settings. */
+export const applyLanguage: (locale: string) => void = () => undefined;

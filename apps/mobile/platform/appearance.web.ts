@@ -6,3 +6,8 @@ export function applyAppearance({ choice, variables }: AppearanceSettings): void
   style.colorScheme = choice === 'system' ? 'light dark' : choice;
   for (const [name, value] of Object.entries(variables)) style.setProperty(name, value);
 }
+
+/** Tells screen readers and spelling checkers. */
+export function applyLanguage(locale: string): void {
+  document.documentElement.lang = locale;
+}

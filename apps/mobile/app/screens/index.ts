@@ -1,11 +1,20 @@
+import type { FeatureEntry } from '../entries';
+import { TabNavigator } from '../TabNavigator';
+import { tabs } from '../tabs';
+import { auth } from './auth';
 import { grades } from './grades';
 import { groups } from './groups';
+import { help } from './help';
 import { library } from './library';
 import { messages } from './messages';
 import { reader } from './reader';
 import { schedule } from './schedule';
-import { settings } from './settings';
 import { wall } from './wall';
 
-/** What is there for someone who is signed in. */
-export const features = { library, reader, groups, wall, grades, messages, schedule, settings };
+const tabPaths = Object.fromEntries(tabs.map(({ name, key }) => [name, key]));
+const home: FeatureEntry = {
+  screens: { Tabs: { component: TabNavigator, path: '', screens: tabPaths } },
+};
+
+export const signedIn = [home, library, reader, groups, wall, grades, messages, schedule, help];
+export const signedOut = [auth, help];

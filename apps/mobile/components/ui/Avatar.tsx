@@ -2,18 +2,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { classes } from './classes';
 import { Text } from './Text';
-import { tones } from './tones';
+import { tintFor, tones } from './tones';
 
-const TINTS = ['accent', 'success', 'caution', 'warning', 'danger'] as const;
-
-/** A person's initials, on a tint that is always the same for that name. */
+/** A person's initials, on their tint. */
 export function Avatar({ name, size = 40 }: { name: string; size?: number }): ReactNode {
   const [first = '', ...rest] = name
     .trim()
     .split(/\s+/)
     .map(([letter]) => letter);
-  const sum = [...name].reduce((total, letter) => total + letter.charCodeAt(0), 0);
-  const tone = TINTS[sum % TINTS.length] ?? 'accent';
+  const tone = tintFor(name);
   return (
     <View
       aria-hidden

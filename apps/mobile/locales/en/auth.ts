@@ -1,5 +1,4 @@
 export default {
-  welcome: 'Welcome back',
   tagline: 'Your books and your classes, with or without a connection.',
   signIn: 'Sign in',
   signUp: 'Sign up',

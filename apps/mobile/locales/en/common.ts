@@ -19,7 +19,11 @@ export default {
   hidePassword: 'Hide password',
   sending: 'Sending…',
   notSent: 'Not sent – tap to retry',
-  offline: 'Offline · showing what is saved on this device',
+  link: {
+    offline: 'Offline',
+    unreachable: 'Can’t reach the server',
+    saved: '{{status}} · showing what is saved',
+  },
   tabWithBadge: '{{title}}, {{count}} new',
   discard: {
     title: 'Discard your changes?',
@@ -30,7 +34,6 @@ export default {
   crash: {
     title: 'Something went wrong',
     message: 'Your books and saved work are safe.',
-    action: 'Back to the start',
   },
   otherTab: {
     title: 'Textbook is open in another tab',

@@ -1,11 +1,6 @@
 export default {
   title: 'Help',
   troubleshooting: 'Troubleshooting',
-  search: 'Search help',
-  noMatch: {
-    title: 'No article mentions that',
-    message: 'Try another word, or write to support.',
-  },
   contact: {
     title: 'Contact support',
     intro:

@@ -1,7 +1,6 @@
 import type en from '../en/auth';
 
 export default {
-  welcome: 'Hola de nuevo',
   tagline: 'Tus libros y tus clases, con o sin conexión.',
   signIn: 'Iniciar sesión',
   signUp: 'Registrarse',

@@ -21,7 +21,11 @@ export default {
   hidePassword: 'Ocultar contraseña',
   sending: 'Enviando…',
   notSent: 'No enviado: toca para reintentar',
-  offline: 'Sin conexión · se muestra lo guardado en este dispositivo',
+  link: {
+    offline: 'Sin conexión',
+    unreachable: 'El servidor no responde',
+    saved: '{{status}} · se muestra lo guardado',
+  },
   tabWithBadge: '{{title}}, novedades: {{count}}',
   discard: {
     title: '¿Descartar los cambios?',
@@ -32,7 +36,6 @@ export default {
   crash: {
     title: 'Algo ha fallado',
     message: 'Tus libros y lo que has guardado están a salvo.',
-    action: 'Volver al inicio',
   },
   otherTab: {
     title: 'Textbook está abierto en otra pestaña',

@@ -3,11 +3,6 @@ import type en from '../en/help';
 export default {
   title: 'Ayuda',
   troubleshooting: 'Solución de problemas',
-  search: 'Buscar en la ayuda',
-  noMatch: {
-    title: 'Ningún artículo lo menciona',
-    message: 'Prueba con otra palabra o escribe a soporte.',
-  },
   contact: {
     title: 'Contactar con soporte',
     intro:

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, Text } from '@/components/ui';
+import { useAccountState } from '@/data';
+
+export function ConnectionBanner(): ReactNode {
+  const { t } = useTranslation();
+  const status = useAccountState(({ sync }) => sync.status);
+  if (status !== 'offline' && status !== 'unreachable') return null;
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      className="-mt-1 mb-2 flex-row items-center gap-2 rounded-lg bg-card px-3 py-1.5"
+    >
+      <Icon name="cloud-offline-outline" size={15} tone="muted" />
+      <Text variant="caption" tone="muted" className="flex-1">
+        {t('link.saved', { status: t(`link.${status}`) })}
+      </Text>
+    </View>
+  );
+}

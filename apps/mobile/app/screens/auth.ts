@@ -1,0 +1,9 @@
+import { SignInScreen, SignUpScreen } from '@/features/auth';
+import type { FeatureEntry } from '../entries';
+
+export const auth: FeatureEntry = {
+  screens: {
+    SignIn: { component: SignInScreen, path: 'sign-in' },
+    SignUp: { component: SignUpScreen, path: 'sign-up' },
+  },
+};

@@ -1,5 +1,0 @@
-import type { FeatureEntry } from '../entries';
-
-export const settings: FeatureEntry = {
-  screens: {},
-};

@@ -1,0 +1,20 @@
+import { toast } from '@/components/ui';
+import { ApiError } from '@/data';
+import { i18n } from '@/locales';
+import { reportCrash } from '@/platform/crashReports';
+
+/** What to tell the user about a failure. One that is not the server's or the network's is reported. */
+export function describeError(error: unknown): string {
+  if (error instanceof ApiError) {
+    return i18n.t(error.code === 'noConnection' ? 'noConnection' : `api.${error.code}`, {
+      ns: 'errors',
+    });
+  }
+  reportCrash(error);
+  return i18n.t('unknown', { ns: 'errors' });
+}
+
+/** For an action that has no form to show its failure in: `account.call(…).catch(toastError)`. */
+export function toastError(error: unknown): void {
+  toast.error(describeError(error));
+}

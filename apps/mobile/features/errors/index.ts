@@ -1,0 +1,4 @@
+export { describeError, toastError } from './describeError';
+export { ErrorBoundary } from './ErrorBoundary';
+export { Failure, ScreenFailure } from './failures';
+export { submitTo } from './submitTo';

@@ -1,0 +1,46 @@
+import { maxLength, routes } from '@textbook/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDiscardGuard } from '@/components/modals';
+import { useGoBack } from '@/components/navigation';
+import { Button, FormTextField, Notice, Screen, Text, toast, useSchemaForm } from '@/components/ui';
+import { selectRecord, useDevice, useSignedInAccount } from '@/data';
+import { emailInput } from '@/features/auth';
+import { submitTo } from '@/features/errors';
+import { newId } from '@/platform/ids';
+
+export function SupportScreen(): ReactNode {
+  const { t } = useTranslation('help');
+  const device = useDevice();
+  const account = useSignedInAccount();
+  const me = account && selectRecord(account.store.getState(), 'users', account.userId);
+  // One id for the screen, so that sending again after a lost reply leaves one request.
+  const [id] = useState(newId);
+  const form = useSchemaForm(routes.contactSupport.body, { id, email: me?.email ?? '', body: '' });
+  const { control, formState } = form;
+  const release = useDiscardGuard(Boolean(formState.dirtyFields.body));
+  const goBack = useGoBack();
+
+  const submit = submitTo(form, async (body) => {
+    await device.call('contactSupport', { body });
+    toast.success(t('contact.sent'));
+    release();
+    goBack();
+  });
+
+  return (
+    <Screen title={t('contact.title')} width="form">
+      <Text tone="muted">{t('contact.intro')}</Text>
+      <FormTextField {...emailInput} control={control} name="email" label={t('contact.email')} />
+      <FormTextField
+        control={control}
+        name="body"
+        label={t('contact.body')}
+        rows={6}
+        limit={maxLength.supportRequest}
+      />
+      <Notice tone="danger" message={formState.errors.root?.message} />
+      <Button label={t('contact.send')} busy={formState.isSubmitting} onPress={submit} />
+    </Screen>
+  );
+}

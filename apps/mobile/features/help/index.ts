@@ -1,0 +1,8 @@
+export { HelpScreen } from './HelpScreen';
+export { SupportScreen } from './SupportScreen';
+
+declare module '@/components/navigation' {
+  interface Routes {
+    Support: undefined;
+  }
+}

@@ -1,0 +1,66 @@
+import { maxLength, routes } from '@textbook/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Dialog } from '@/components/modals';
+import {
+  Avatar,
+  Card,
+  FormTextField,
+  IconButton,
+  Notice,
+  Text,
+  useSchemaForm,
+} from '@/components/ui';
+import { useAccount, useMe } from '@/data';
+import { submitTo } from '@/features/errors';
+
+export function ProfileCard(): ReactNode {
+  const { t } = useTranslation(['settings', 'auth']);
+  const me = useMe();
+  const [editing, setEditing] = useState(false);
+  return (
+    <Card className="flex-row items-center">
+      <Avatar name={me.displayName} size={56} />
+      <View className="flex-1">
+        <Text variant="heading">{me.displayName}</Text>
+        <Text variant="label" tone="accent">
+          {t(`auth:${me.role}`)}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {me.email}
+        </Text>
+      </View>
+      <IconButton icon="pencil" label={t('editName')} onPress={() => setEditing(true)} />
+      {editing && <NameDialog onClose={() => setEditing(false)} />}
+    </Card>
+  );
+}
+
+function NameDialog({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation(['settings', 'auth', 'common']);
+  const account = useAccount();
+  const form = useSchemaForm(routes.updateProfile.body, { displayName: useMe().displayName });
+  const { isSubmitting, errors } = form.formState;
+  const submit = submitTo(form, (body) => account.call('updateProfile', { body }).then(onClose));
+  return (
+    <Dialog
+      icon="person"
+      title={t('editName')}
+      action={{ label: t('common:save'), onPress: submit, busy: isSubmitting }}
+      onClose={onClose}
+    >
+      <FormTextField
+        autoFocus
+        control={form.control}
+        name="displayName"
+        label={t('auth:displayName')}
+        hint={t('auth:displayNameHint')}
+        limit={maxLength.displayName}
+        autoCapitalize="words"
+        onSubmitEditing={submit}
+      />
+      <Notice tone="danger" message={errors.root?.message} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,2 @@
+export { PreferredLook } from './PreferredLook';
+export { SettingsScreen } from './SettingsScreen';

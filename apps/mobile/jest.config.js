@@ -1,0 +1,70 @@
+const { readdirSync } = require('node:fs');
+const { join, sep } = require('node:path');
+
+const STAND_INS = join(__dirname, 'testing/native');
+
+/** A file in testing/native stands in for the native package that it is named after. */
+const standIns = Object.fromEntries(
+  readdirSync(STAND_INS, { recursive: true })
+    .filter((file) => /\.tsx?$/.test(file))
+    .map((file) => [
+      `^${file.replace(/\.tsx?$/, '').replaceAll(sep, '/')}$`,
+      join(STAND_INS, file),
+    ]),
+);
+
+/** Packages that are published as ES modules, or with Flow or JSX still in them. */
+const UNCOMPILED = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  'nativewind',
+  'standard-navigation',
+  'gifted-charts',
+];
+
+function project(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const scripts = '\\.[jt]sx?$';
+  const babel = {
+    ...preset.transform[scripts][1],
+    configFile: join(__dirname, 'testing/babel.config.js'),
+  };
+  return {
+    ...preset,
+    rootDir: __dirname,
+    testMatch: ['**/*.test.tsx'],
+    transform: { ...preset.transform, [scripts]: ['babel-jest', babel] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNCOMPILED.join('|')})`,
+      '/node_modules/react-native-reanimated/plugin/',
+    ],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper: {
+      ...standIns,
+      '^@/(.*)$': '<rootDir>/$1',
+      // Their builds for Node: there is no XMLHttpRequest here, and no ES module loader.
+      ...Object.fromEntries(
+        ['axios', 'immer', 'react-redux', '@reduxjs/toolkit'].map((name) => [
+          `^${name}$`,
+          require.resolve(name),
+        ]),
+      ),
+    },
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
+  };
+}
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: '<rootDir>/testing/startServer.js',
+  globalTeardown: '<rootDir>/testing/stopServer.js',
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '1GB',
+  testTimeout: 120_000,
+};
