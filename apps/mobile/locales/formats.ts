@@ -12,6 +12,8 @@ export interface Formats {
   dateTime(when: When): string;
   /** A time of day that is stored as `HH:MM`. */
   clock(time: string): string;
+  /** The same, to the hour: `9 AM`. */
+  hour(time: string): string;
   /** The name of a weekday, where Monday is 1. */
   weekday(day: number, length?: 'long' | 'short' | 'narrow'): string;
   /** `just now`, `5 min ago`, `3 h ago`, `yesterday`, and then the date. */
@@ -77,6 +79,7 @@ export function createFormats(locale: string, t: TFunction): Formats {
     time: (when) => dates(time).format(toDate(when)),
     dateTime: (when) => dates({ ...date, ...time }).format(toDate(when)),
     clock: (clock) => dates(time).format(toDate(`2024-01-01T${clock}`)),
+    hour: (clock) => dates({ hour: 'numeric' }).format(toDate(`2024-01-01T${clock}`)),
     // 1 January 2024 was a Monday.
     weekday: (number, weekday = 'long') => dates({ weekday }).format(new Date(2024, 0, number)),
     ago(when, now = Date.now()) {

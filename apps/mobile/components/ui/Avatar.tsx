@@ -2,15 +2,18 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { classes } from './classes';
 import { Text } from './Text';
-import { tintFor, tones } from './tones';
+import { tones } from './tones';
 
-/** A person's initials, on their tint. */
+const TINTS = ['accent', 'success', 'caution', 'warning', 'danger'] as const;
+
+/** A person's initials, on a tint that is always the same for that name. */
 export function Avatar({ name, size = 40 }: { name: string; size?: number }): ReactNode {
   const [first = '', ...rest] = name
     .trim()
     .split(/\s+/)
     .map(([letter]) => letter);
-  const tone = tintFor(name);
+  const sum = [...name].reduce((total, letter) => total + letter.charCodeAt(0), 0);
+  const tone = TINTS[sum % TINTS.length] ?? 'accent';
   return (
     <View
       aria-hidden

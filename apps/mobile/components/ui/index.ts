@@ -27,7 +27,7 @@ export { TabScreen, type HeaderAction } from './TabScreen';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { toast, ToastHost } from './toast';
-export { tintFor, tones, type Tone } from './tones';
+export type { Tone } from './tones';
 export { Touchable } from './Touchable';
 export { useFieldMessage } from './useFieldMessage';
 export { useFormats } from './useFormats';

@@ -14,11 +14,3 @@ export const tones = {
 } satisfies Record<string, { ink: ColorName; fill: ColorName; text: string; wash: string }>;
 
 export type Tone = keyof typeof tones;
-
-const TINTS = ['accent', 'success', 'caution', 'warning', 'danger'] as const;
-
-/** A tone that is always the same for a name. */
-export function tintFor(name: string): Tone {
-  const sum = [...name].reduce((total, letter) => total + letter.charCodeAt(0), 0);
-  return TINTS[sum % TINTS.length] ?? 'accent';
-}

@@ -5,12 +5,6 @@ import { Dialog } from '@/components/modals';
 import { FormTextField, Notice, toast, useSchemaForm } from '@/components/ui';
 import { useAccount, useDevice } from '@/data';
 import { submitTo } from '@/features/errors';
-import { openBookFolder } from '@/platform/bookFolder';
-
-async function eraseBooks(accountKey: string): Promise<void> {
-  const folder = openBookFolder(accountKey);
-  for (const name of await folder.list()) await folder.remove(name);
-}
 
 export function DeleteAccountDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation(['settings', 'auth']);
@@ -24,7 +18,6 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }): React
     async (body) => {
       await account.call('deleteAccount', { body });
       await device.signOut({ erase: true });
-      await eraseBooks(account.key);
       toast.success(t('deletion.done'));
     },
     { wrongPassword: 'password' },

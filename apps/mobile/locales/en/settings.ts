@@ -1,9 +1,6 @@
 export default {
   title: 'Settings',
-  profile: {
-    edit: 'Edit name',
-    saved: 'Name saved',
-  },
+  editName: 'Edit name',
   appearance: 'Appearance',
   theme: {
     label: 'Theme',

@@ -2,10 +2,7 @@ import type en from '../en/settings';
 
 export default {
   title: 'Ajustes',
-  profile: {
-    edit: 'Editar nombre',
-    saved: 'Nombre guardado',
-  },
+  editName: 'Editar nombre',
   appearance: 'Apariencia',
   theme: {
     label: 'Tema',

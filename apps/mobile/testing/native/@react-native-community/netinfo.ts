@@ -9,8 +9,6 @@ const current = () => ({
   isInternetReachable: connected,
 });
 
-export const isConnected = () => connected;
-
 export function setConnected(value: boolean) {
   connected = value;
   for (const listener of listeners) listener(current());

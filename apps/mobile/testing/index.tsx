@@ -1,0 +1,64 @@
+import { cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions, Linking } from 'react-native';
+import { App } from '@/app/App';
+import { closeAppDevice, openAppDevice } from '@/data';
+import { School, type Person } from '../../../tools/testing/school';
+import { relayUrl, serverUrl } from './network';
+
+export { setOnline, setServerReachable } from './network';
+export { pressSystemBack, setAppState } from './system';
+export type { Person };
+
+export const school = new School(serverUrl);
+
+const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+/** Renders the whole app. `path` is an address under `/app/`, opened as a link would be. */
+export async function launchApp(path?: string) {
+  Dimensions.set({ window: phone, screen: phone });
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `textbook://app/${path}` : null);
+  await render(<App />);
+  await screen.findAllByRole('button');
+}
+
+/** Launches a fresh install that knows the server. With a person, it is signed in and up to date. */
+export async function openApp(person?: Person, path?: string) {
+  const device = await openAppDevice();
+  await device.setServer(await relayUrl());
+  if (person) {
+    await device.signIn({ email: person.email, password: person.password });
+    const { store } = device.store.getState().account!;
+    await waitFor(() => expect(store.getState().sync.status).toBe('live'));
+  }
+  await launchApp(path);
+}
+
+/** Kills the app and starts it from what it has stored. */
+export async function restartApp(path?: string) {
+  await cleanup();
+  await closeAppDevice();
+  await launchApp(path);
+}
+
+/** Waits for a control to be there and enabled, and presses it. Of several, the last is on top. */
+export async function press(name: string | RegExp, role = 'button') {
+  const found = await screen.findAllByRole(role, { name, disabled: false });
+  await fireEvent.press(found.at(-1)!);
+}
+
+export async function fill(label: string | RegExp, text: string) {
+  const inputs = await waitFor(() => {
+    const found = screen.getAllByLabelText(label).filter(({ type }) => type === 'TextInput');
+    expect(found).not.toHaveLength(0);
+    return found;
+  });
+  await fireEvent.changeText(inputs.at(-1)!, text);
+}
+
+/** Picks an option of a `Select`. */
+export async function choose(label: string, option: string | RegExp) {
+  await press(label, 'combobox');
+  await press(option, 'radio');
+}
+
+export const openTab = (name: string) => press(new RegExp(`^${name}`), 'tab');

@@ -1,0 +1,46 @@
+import { once } from 'node:events';
+import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { setConnected } from './native/@react-native-community/netinfo';
+
+export const serverUrl = process.env.TEST_SERVER_URL!;
+
+const sockets = new Set<Socket>();
+let reachable = true;
+
+/** The phone reaches the server through this relay, so that its connection can really be cut. */
+const relay = createServer((phone) => {
+  if (!reachable) return void phone.destroy();
+  const server = connect(Number(new URL(serverUrl).port), '127.0.0.1');
+  sockets.add(phone);
+  phone.pipe(server).pipe(phone);
+  phone
+    .on('error', () => undefined)
+    .on('close', () => {
+      sockets.delete(phone);
+      server.destroy();
+    });
+  server.on('error', () => phone.destroy());
+});
+
+/** The address of the server, as the phone knows it. */
+export async function relayUrl() {
+  if (!relay.listening) await once(relay.listen(0, '127.0.0.1'), 'listening');
+  return `http://127.0.0.1:${(relay.address() as AddressInfo).port}`;
+}
+
+/** Cuts or mends the way to the server, while the phone still has a network. */
+export function setServerReachable(value: boolean) {
+  reachable = value;
+  if (!value) for (const socket of sockets) socket.destroy();
+}
+
+/** Airplane mode, off or on. */
+export function setOnline(online: boolean) {
+  setServerReachable(online);
+  setConnected(online);
+}
+
+export function closeRelay() {
+  setServerReachable(false);
+  relay.close();
+}

@@ -1,0 +1,52 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Locator, type Page } from '@playwright/test';
+
+type Scope = Page | Locator;
+type Name = string | RegExp;
+
+// Screens beneath the one on top stay in the page, so these look only at what is visible.
+export const button = (scope: Scope, name: Name) =>
+  scope.getByRole('button', { name, exact: true });
+export const heading = (scope: Scope, name: Name) =>
+  scope.getByRole('heading', { name, exact: true });
+export const field = (scope: Scope, label: Name) =>
+  scope.getByLabel(label, { exact: true }).filter({ visible: true });
+export const text = (scope: Scope, words: Name) =>
+  scope.getByText(words, { exact: true }).filter({ visible: true });
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+/** Picks an option of a `Select`. */
+export async function choose(page: Page, label: string, option: Name) {
+  await page.getByRole('combobox', { name: label, exact: true }).click();
+  await page
+    .getByRole('radiogroup', { name: label, exact: true })
+    .getByRole('radio', { name: option })
+    .click();
+}
+
+/** In any language. */
+export async function signIn(page: Page, { email, password }: { email: string; password: string }) {
+  await page.locator('input[autocomplete=email]').fill(email);
+  await page.locator('input[autocomplete=current-password]').fill(password);
+  await page.keyboard.press('Enter');
+}
+
+/** Airplane mode, once the browser holds its copy of the app, so that `page.reload()` works. */
+export async function goOffline(page: Page) {
+  await expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
+    .toBe('activated');
+  await page.context().setOffline(true);
+}
+
+export const goOnline = (page: Page) => page.context().setOffline(false);
+
+/** axe finds no serious violation, and nothing sticks out sideways. */
+export async function expectAccessible(page: Page) {
+  // Legacy mode runs in the page itself. The other needs a second tab.
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
+  expect(await page.evaluate(() => document.documentElement.scrollWidth <= innerWidth)).toBe(true);
+}
