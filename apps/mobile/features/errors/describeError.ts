@@ -18,3 +18,14 @@ export function describeError(error: unknown): string {
 export function toastError(error: unknown): void {
   toast.error(describeError(error));
 }
+
+/** The same, where what follows depends on whether it worked. */
+export async function attempt(work: Promise<unknown>): Promise<boolean> {
+  try {
+    await work;
+    return true;
+  } catch (error) {
+    toastError(error);
+    return false;
+  }
+}

@@ -1,4 +1,4 @@
-export { describeError, toastError } from './describeError';
+export { attempt, describeError, toastError } from './describeError';
 export { ErrorBoundary } from './ErrorBoundary';
 export { Failure, ScreenFailure } from './failures';
 export { submitTo } from './submitTo';
