@@ -1,21 +1,18 @@
-import type { BookLayout } from '@textbook/book-text';
-import { EMPTY_PAGE, pack, type BuiltIndex } from './built-index';
+import type { IndexContent } from '@textbook/book-text';
+import { EMPTY_PAGE } from './built-index';
 import { PdfRefusal } from './refusal';
 import type { PdfWorker } from './workers/pdf-worker';
 
 /** Starting a worker costs about as much as this many pages. */
-const PAGES_PER_WORKER = 60;
-/** Each page that fails may have used up the time limit. */
+const PAGES_PER_WORKER = 80;
+/** A page that kills its worker may have used up the time limit, so few are put up with. */
 const MOST_FAILED_PAGES = 5;
 
-/** Runs a job on a worker of its own, once one is free. */
-export type WithWorker = <Result>(job: (worker: PdfWorker) => Promise<Result>) => Promise<Result>;
+/** Starts `work` on one more worker, or gives `null` if none is free. */
+type Recruit = (work: (worker: PdfWorker) => Promise<void>) => Promise<void> | null;
 
-export async function extractText(
-  layout: BookLayout,
-  mostWorkers: number,
-  withWorker: WithWorker,
-): Promise<BuiltIndex> {
+export async function extractText(leader: PdfWorker, recruit: Recruit): Promise<IndexContent> {
+  const layout = await leader.run('layout');
   const pages = layout.sizes.map(() => EMPTY_PAGE);
   const pending: number[] = [];
   const remaining = [...layout.sizes.entries()].reverse();
@@ -29,15 +26,15 @@ export async function extractText(
         pages[index] = indexed;
         if (needsScan) pending.push(index + 1);
       } catch (error) {
-        if (error instanceof PdfRefusal && ++failed <= MOST_FAILED_PAGES) continue;
-        remaining.length = 0;
-        if (!(error instanceof PdfRefusal)) throw error;
+        const pageAtFault = error instanceof PdfRefusal;
+        if (!pageAtFault || ++failed === MOST_FAILED_PAGES) remaining.length = 0;
+        if (!pageAtFault) throw error;
       }
     }
   }
 
-  const length = Math.min(mostWorkers, Math.ceil(pages.length / PAGES_PER_WORKER));
-  await Promise.all(Array.from({ length }, () => withWorker(work)));
+  const length = Math.floor(pages.length / PAGES_PER_WORKER);
+  await Promise.all([work(leader), ...Array.from({ length }, () => recruit(work))]);
   pending.sort((a, b) => a - b);
-  return pack({ ...layout, extracted: true, scan: { total: pending.length, pending }, pages });
+  return { ...layout, extracted: true, scan: { total: pending.length, pending }, pages };
 }

@@ -1,11 +1,10 @@
-import { availableParallelism } from 'node:os';
-import type { BookLayout } from '@textbook/book-text';
+import { availableParallelism, constants } from 'node:os';
+
 import { EMPTY_PAGE, pack, unpack, type BuiltIndex } from './built-index';
-import { extractText, type WithWorker } from './extract-text';
+import { extractText } from './extract-text';
 import { DEFAULT_LIMITS, type Limits } from './limits';
-import { readScans } from './read-scans';
-import { PdfWorker } from './workers/pdf-worker';
-import { Slots } from './workers/slots';
+import { scanBatch } from './scan-batch';
+import { WorkerPool } from './workers/pool';
 
 export interface ExtractorOptions {
   /** A folder of Tesseract `*.traineddata` files. Scans are read in all of them, and in English. */
@@ -31,40 +30,40 @@ export interface Extractor {
   readScans(path: string, stored: Uint8Array, signal?: AbortSignal): AsyncGenerator<BuiltIndex>;
 }
 
-const INSPECTIONS_AT_ONCE = 4;
-const MOST_TEXT_WORKERS = 4;
+const { PRIORITY_NORMAL, PRIORITY_BELOW_NORMAL, PRIORITY_LOW } = constants.priority;
+const MOST_WORKERS_ON_A_BOOK = 4;
 
 /** Make one for the whole process. It holds no worker while idle, so it needs no closing. */
 export function createExtractor({ ocrFolder, limits }: ExtractorOptions = {}): Extractor {
-  const textWorkers = Math.min(availableParallelism(), MOST_TEXT_WORKERS);
-  const inspections = new Slots(INSPECTIONS_AT_ONCE);
-  const extractions = new Slots(textWorkers);
-  const scans = new Slots(1);
-
-  function workersFrom(slots: Slots, path: string, signal?: AbortSignal): WithWorker {
-    const job = { path, ocrFolder, limits: { ...DEFAULT_LIMITS, ...limits } };
-    return (work) =>
-      slots.use(signal, () => {
-        const worker = new PdfWorker(job, signal);
-        return work(worker).finally(() => worker.close());
-      });
-  }
-
-  const readLayout = (path: string, signal?: AbortSignal): Promise<BookLayout> =>
-    workersFrom(inspections, path, signal)((worker) => worker.run('layout'));
+  const inspectors = new WorkerPool(4, PRIORITY_NORMAL);
+  // Each book has a worker of its own, so a long or hanging one never holds up the next.
+  const leaders = new WorkerPool(3, PRIORITY_BELOW_NORMAL);
+  const extraCores = Math.min(availableParallelism(), MOST_WORKERS_ON_A_BOOK) - 1;
+  const extras = new WorkerPool(extraCores, PRIORITY_BELOW_NORMAL);
+  const scanners = new WorkerPool(1, PRIORITY_LOW);
+  const settings = { ocrFolder, limits: { ...DEFAULT_LIMITS, ...limits } };
 
   return {
     async inspect(path, signal) {
-      const layout = await readLayout(path, signal);
+      const job = { ...settings, path };
+      const layout = await inspectors.use(job, signal, (worker) => worker.run('layout'));
       const pages = layout.sizes.map(() => EMPTY_PAGE);
       return pack({ ...layout, extracted: false, scan: { total: 0, pending: [] }, pages });
     },
     async extractText(path, signal) {
-      const layout = await readLayout(path, signal);
-      return extractText(layout, textWorkers, workersFrom(extractions, path, signal));
+      const job = { ...settings, path };
+      const content = await leaders.use(job, signal, (leader) =>
+        extractText(leader, (work) => (extras.anyFree ? extras.use(job, signal, work) : null)),
+      );
+      return pack(content);
     },
     async *readScans(path, stored, signal) {
-      yield* readScans(await unpack(stored), workersFrom(scans, path, signal));
+      const index = await unpack(stored);
+      // The worker is given up after each batch, so that a long scan takes turns with a short one.
+      while (index.scan.pending.length > 0) {
+        await scanners.use({ ...settings, path }, signal, (worker) => scanBatch(index, worker));
+        yield await pack(index);
+      }
     },
   };
 }

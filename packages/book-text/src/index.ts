@@ -35,5 +35,6 @@ export { findPassage, offsetAt, rangeText, wordAt } from './page/selection';
 
 // Building an index
 export { hasText, readIndex, writeIndex, type IndexContent } from './format/document';
+export { DOUBTFUL_SPACE } from './text/characters';
 export { indexPage, type IndexedPage } from './format/page-row';
 export { PAGE_UNITS, type PageContent, type Run } from './page/types';

@@ -9,12 +9,22 @@ export interface Box {
   bottom: number;
 }
 
+/** A space is in the file, or is guessed from a gap, or may as well not be one. */
+export type Space = 'none' | 'drawn' | 'guessed' | 'doubtful';
+
 /** One drawn character. Its box is as high as its line, not just as its ink. */
 export interface Glyph extends Box {
   /** More than one character for a ligature, or for a letter with its accents. */
   text: string;
   turn: Turn;
-  spaceBefore: boolean;
+  /** What parts it from the glyph before. */
+  space: Space;
+  /** Set where the file spells out a cluster itself. PDFium then knows only part of its width. */
+  rough?: boolean;
+  /** Set in slanted text, whose glyphs follow each other without being level. */
+  staysInLine?: boolean;
+  /** Set once the glyph is known to be read from right to left. */
+  leftwards?: boolean;
 }
 
 /** Glyphs of one turn that stand side by side. */
@@ -29,6 +39,7 @@ export function upright({ left, right, top, bottom }: Box, turn: Turn): Box {
 }
 
 export const heightOf = (box: Box): number => box.bottom - box.top;
+export const widthOf = (box: Box): number => box.right - box.left;
 export const middleOf = (box: Box): number => (box.left + box.right) / 2;
 
 /** The room between two boxes along their line; negative where they overlap. */
@@ -38,4 +49,9 @@ export const gapBetween = (a: Box, b: Box): number => Math.max(b.left - a.right,
 export function areLevel(a: Glyph, b: Glyph): boolean {
   const shared = Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
   return a.turn === b.turn && shared >= 0.45 * Math.min(heightOf(a), heightOf(b));
+}
+
+/** The median height of some glyphs, or 0 of none. */
+export function usualHeight(glyphs: Glyph[]): number {
+  return new Float64Array(glyphs.map(heightOf)).sort()[glyphs.length >> 1] ?? 0;
 }

@@ -1,19 +1,50 @@
-import { PAGE_UNITS, type PageContent, type PageSize, type Run } from '@textbook/book-text';
-import { gapBetween, heightOf, type Box, type Glyph, type Line } from './glyph';
+import {
+  DOUBTFUL_SPACE,
+  PAGE_UNITS,
+  type PageContent,
+  type PageSize,
+  type Run,
+} from '@textbook/book-text';
+import {
+  gapBetween,
+  heightOf,
+  middleOf, usualHeight, type Box,
+  type Glyph,
+  type Line,
+  type Turn,
+} from './glyph';
 
 /** A gap wider than this many line heights is between columns or cells, and is never marked. */
 const WIDEST_SPACE = 2;
+const SPACES = { none: '', drawn: ' ', guessed: ' ', doubtful: DOUBTFUL_SPACE };
 
 /** The band of a line's ordinary letters, which its marks fill whatever is raised or lowered. */
 function bandOf(line: Line): Box | undefined {
-  const heights = Float64Array.from(line, heightOf).sort();
-  const usual = heights[heights.length >> 1];
+  const usual = usualHeight(line);
   return line.find((glyph) => heightOf(glyph) === usual);
 }
 
+/** A raised or lowered small glyph stays in the band. One of the same size shows a skewed line. */
 function fitsBand(glyph: Glyph, band: Box): boolean {
-  const slack = heightOf(band) * 0.5;
-  return glyph.top > band.top - slack && glyph.bottom < band.bottom + slack;
+  const ratio = heightOf(glyph) / heightOf(band);
+  const shift = Math.abs(glyph.top + glyph.bottom - band.top - band.bottom) / 2 / heightOf(band);
+  return ratio < 1.5 && shift < (ratio < 0.9 ? 0.5 : 0.15);
+}
+
+interface Written {
+  glyph: Glyph;
+  band: Box;
+  edges: number[];
+}
+
+function continues(last: Written, glyph: Glyph, band: Box): boolean {
+  const advance = middleOf(glyph) - middleOf(last.glyph);
+  return (
+    last.band === band &&
+    last.glyph.leftwards === glyph.leftwards &&
+    (glyph.leftwards ? advance <= 0 : advance >= 0) &&
+    gapBetween(last.glyph, glyph) < WIDEST_SPACE * heightOf(band)
+  );
 }
 
 class ContentWriter {
@@ -29,51 +60,40 @@ class ContentWriter {
     const usual = bandOf(line);
     if (!usual) return;
     if (this.text) this.text += '\n';
-    let last: { glyph: Glyph; band: Box; edges: number[] } | undefined;
+    let last: Written | undefined;
     for (const glyph of line) {
-      const band = fitsBand(glyph, usual) ? usual : glyph;
-      const scale = this.scale(glyph.turn);
-      const [from, to] = [scale(glyph.left), scale(glyph.right)];
-      const spaced = last !== undefined && glyph.spaceBefore;
-      if (spaced) this.text += ' ';
-      let edges: number[];
-      if (last && continues(last, glyph, band)) {
-        edges = last.edges;
-        if (!spaced) edges.pop();
-        edges.push(from);
-      } else {
-        edges = this.startRun(glyph.turn, band, from);
-      }
-      const { length } = glyph.text;
-      for (let unit = 1; unit <= length; unit++) edges.push(from + ((to - from) * unit) / length);
-      this.text += glyph.text;
-      last = { glyph, band, edges };
+      const ownBand = last && fitsBand(glyph, last.band) ? last.band : glyph;
+      last = this.writeGlyph(glyph, fitsBand(glyph, usual) ? usual : ownBand, last);
     }
   }
 
-  private startRun(turn: number, band: Box, from: number): number[] {
-    const across = this.scale((turn + 1) % 4);
-    const [top, bottom] = [Math.round(across(band.top)), Math.round(across(band.bottom))];
-    const edges = [from];
+  private writeGlyph(glyph: Glyph, band: Box, last: Written | undefined): Written {
+    const scale = this.scale(glyph.turn);
+    const from = (glyph.leftwards ? glyph.right : glyph.left) * scale;
+    const to = (glyph.leftwards ? glyph.left : glyph.right) * scale;
+    if (last) this.text += SPACES[glyph.space];
+    const edges = last && continues(last, glyph, band) ? last.edges : this.startRun(glyph, band);
+    // Without a space to fill the gap, the glyph before ends where this one starts.
+    if (glyph.space === 'none') edges.pop();
+    const { length } = glyph.text;
+    for (let unit = 0; unit <= length; unit++) edges.push(from + ((to - from) * unit) / length);
+    this.text += glyph.text;
+    return { glyph, band, edges };
+  }
+
+  private startRun({ turn }: Glyph, band: Box): number[] {
+    const scale = this.scale((turn + 1) % 4);
+    const [top, bottom] = [Math.round(band.top * scale), Math.round(band.bottom * scale)];
+    const edges: number[] = [];
     this.runs.push({ start: this.text.length, vertical: turn % 2 === 1, top, bottom, edges });
     return edges;
   }
 
   /** From points along text of this turn to the index's units on the displayed page. */
-  private scale(turn: number): (points: number) => number {
+  private scale(turn: Turn): number {
     const length = turn % 2 === 0 ? this.size.width : this.size.height;
-    const factor = (turn < 2 ? PAGE_UNITS : -PAGE_UNITS) / length;
-    return (points) => points * factor;
+    return (turn < 2 ? PAGE_UNITS : -PAGE_UNITS) / length;
   }
-}
-
-function continues(last: { glyph: Glyph; band: Box }, glyph: Glyph, band: Box): boolean {
-  return (
-    last.band.top === band.top &&
-    last.band.bottom === band.bottom &&
-    glyph.left >= last.glyph.left &&
-    gapBetween(last.glyph, glyph) < WIDEST_SPACE * heightOf(band)
-  );
 }
 
 /** The text and geometry of lines that are in reading order. */

@@ -1,37 +1,109 @@
 import type { PageSize } from '@textbook/book-text';
-import { upright, type Box, type Glyph } from '../layout/glyph';
-import { pdfium, scratch, scratchFloat } from './pdfium';
+import { isLoneAccent } from '../layout/accents';
+import { gapBetween, heightOf, upright, widthOf, type Box, type Glyph, type Space } from '../layout/glyph';
+import { characterAt, LINE_END, SOFT_HYPHEN } from './characters';
+import { pdfium } from './pdfium';
+import { displayOf, loadTextPage, looseBox, origin, settingAt, type Setting } from './text-page';
 
-const LINE_END_HYPHEN = 2;
+// Fonts state their heights so loosely that marks would overlap the next line.
+const ASCENT = 0.86;
+const DESCENT = 0.24;
 
+const isOnPage = (box: Box, { width, height }: PageSize): boolean =>
+  box.right > 0 && box.bottom > 0 && box.left < width && box.top < height;
+
+/** A glyph, with what PDFium said of its first character. */
+interface Drawn {
+  glyph: Glyph;
+  object: number;
+  setting: Setting;
+  box: Box;
+  pen: Box;
+}
+
+/** The characters of one glyph start at the same place, and have the same width. */
+function isPartOf(first: Drawn, text: string, box: Box, pen: Box): boolean {
+  return (
+    first.pen.left === pen.left &&
+    first.pen.top === pen.top &&
+    Math.abs(widthOf(first.box) - widthOf(box)) < 0.01 &&
+    !isLoneAccent(first.glyph.text) &&
+    !isLoneAccent(text)
+  );
+}
+
+/** Takes in one more character of a ligature, or of a cluster that the file spells out itself. */
+function extend(glyph: Glyph, text: string, { left, right }: Box): void {
+  glyph.rough ||= left !== glyph.left;
+  // Such a spelling is in reading order already, yet PDFium reverses it with the rest of its line.
+  const reversed = glyph.rough && /^[\u0590-\u08ff]/.test(text);
+  glyph.text = reversed ? text + glyph.text : glyph.text + text;
+  glyph.left = Math.min(glyph.left, left);
+  glyph.right = Math.max(glyph.right, right);
+}
+
+/** A cluster that is drawn in two pieces comes with its whole spelling twice. */
+function withoutRepeats(glyphs: Glyph[]): Glyph[] {
+  const repeats = (glyph: Glyph, earlier: Glyph): boolean =>
+    earlier.text === glyph.text &&
+    gapBetween(earlier, glyph) < 0 &&
+    Math.abs(earlier.top - glyph.top) < heightOf(glyph) / 2;
+  return glyphs.filter(
+    (glyph, index) =>
+      !glyph.rough || !glyphs.slice(Math.max(0, index - 3), index).some((at) => repeats(glyph, at)),
+  );
+}
+
+/** The glyphs that show on a page, in PDFium's order. */
 export function readGlyphs(page: number, size: PageSize): Glyph[] {
   const rotation = pdfium.FPDFPage_GetRotation(page);
-  pdfium.FPDF_GetPageBoundingBox(page, scratch);
-  const [x0 = 0, y1 = 0, x1 = 0, y0 = 0] = [0, 1, 2, 3].map(scratchFloat);
-  const display = (l: number, t: number, r: number, b: number): Box => {
-    if (rotation === 0) return { left: l - x0, right: r - x0, top: y1 - t, bottom: y1 - b };
-    if (rotation === 1) return { left: b - y0, right: t - y0, top: l - x0, bottom: r - x0 };
-    if (rotation === 2) return { left: x1 - r, right: x1 - l, top: b - y0, bottom: t - y0 };
-    return { left: y1 - t, right: y1 - b, top: x1 - r, bottom: x1 - l };
-  };
-  pdfium.FPDFPage_SetRotation(page, 0);
-  const text = pdfium.FPDFText_LoadPage(page);
-  pdfium.FPDFPage_SetRotation(page, rotation);
+  const display = displayOf(page);
+  const textPage = loadTextPage(page);
   const glyphs: Glyph[] = [];
-  let spaceBefore = false;
-  for (let index = 0, count = pdfium.FPDFText_CountChars(text); index < count; index++) {
-    const code = pdfium.FPDFText_GetUnicode(text, index);
-    if (code <= 32 && code !== LINE_END_HYPHEN) {
-      spaceBefore = true;
-      continue;
+  let previous: Drawn | undefined;
+  let space: Space = 'none';
+  let lineEnded = false;
+
+  for (let index = 0, count = pdfium.FPDFText_CountChars(textPage); index < count; index++) {
+    const character = characterAt(textPage, index);
+    lineEnded ||= character === LINE_END;
+    if (character === LINE_END || character === '') continue;
+    const shown = display(looseBox(textPage, index));
+    const drawn = shown.right > shown.left && shown.bottom > shown.top;
+    if (character === ' ' && space !== 'drawn') space = drawn ? 'drawn' : 'guessed';
+    if (character === ' ' || (character === SOFT_HYPHEN && !drawn)) continue;
+    if (!isOnPage(shown, size)) continue;
+
+    const text = character === SOFT_HYPHEN ? '-' : character;
+    const object = pdfium.FPDFText_GetTextObject(textPage, index);
+    const sibling = previous?.object === object ? previous : undefined;
+    const setting = sibling?.setting ?? settingAt(textPage, index);
+    const turn = (setting.turn + rotation) % 4;
+    const box = upright(shown, turn);
+    const pen = upright(display(origin(textPage, index)), turn);
+    if (sibling && isPartOf(sibling, text, box, pen)) {
+      extend(sibling.glyph, space === 'none' ? text : ` ${text}`, box);
+    } else {
+      const { em, slanted } = setting;
+      // The size of a Type 3 font says nothing, and shows itself by glyphs that dwarf it.
+      const measured = !slanted && heightOf(box) < 4 * em;
+      const glyph: Glyph = {
+        text,
+        turn,
+        space,
+        left: box.left,
+        right: box.right,
+        top: measured ? pen.top - ASCENT * em : box.top,
+        bottom: measured ? pen.top + DESCENT * em : box.bottom,
+        staysInLine: slanted && !lineEnded && previous?.setting.slanted === true,
+        rough: false,
+      };
+      glyphs.push(glyph);
+      previous = { glyph, object, setting, box, pen };
     }
-    pdfium.FPDFText_GetLooseCharBox(text, index, scratch);
-    const box = display(scratchFloat(0), scratchFloat(1), scratchFloat(2), scratchFloat(3));
-    if (box.right < 0 || box.bottom < 0 || box.left > size.width || box.top > size.height) continue;
-    const character = code === LINE_END_HYPHEN ? '-' : String.fromCodePoint(code);
-    glyphs.push({ ...upright(box, rotation), text: character, turn: rotation, spaceBefore });
-    spaceBefore = false;
+    space = 'none';
+    lineEnded = false;
   }
-  pdfium.FPDFText_ClosePage(text);
-  return glyphs;
+  pdfium.FPDFText_ClosePage(textPage);
+  return withoutRepeats(glyphs);
 }

@@ -28,17 +28,13 @@ export function openPdf(path: string): number {
   throw new PdfRefusal(locked ? 'password' : 'damaged');
 }
 
-// PDFium drops a font with the last page that uses it, and parsing fonts again is most of its work.
-const PAGES_KEPT_OPEN = 12;
-const openPages: number[] = [];
+let openPage = 0;
 
-/** Loads a page, counted from 1. It is closed some pages later. */
+/** Loads a page, counted from 1, and only then closes the one before, so that their fonts stay. */
 export function loadPage(document: number, page: number): number {
-  const handle = pdfium.FPDF_LoadPage(document, page - 1);
-  if (!handle) throw new PdfRefusal('damaged');
-  openPages.push(handle);
-  for (const old of openPages.splice(0, openPages.length - PAGES_KEPT_OPEN)) {
-    pdfium.FPDF_ClosePage(old);
-  }
-  return handle;
+  const previous = openPage;
+  openPage = pdfium.FPDF_LoadPage(document, page - 1);
+  if (previous) pdfium.FPDF_ClosePage(previous);
+  if (!openPage) throw new PdfRefusal('damaged');
+  return openPage;
 }

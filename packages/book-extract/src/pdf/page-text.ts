@@ -1,20 +1,45 @@
 import { indexPage, type IndexedPage, type PageSize } from '@textbook/book-text';
+import type { Glyph } from '../layout/glyph';
 import { intoLines } from '../layout/lines';
 import { pageContent } from '../layout/page-content';
+import { UNREADABLE } from './characters';
 import { readGlyphs } from './glyphs';
 import { loadPage } from './open';
-import { pdfium } from './pdfium';
+import { pdfium, scratch, scratchFloat } from './pdfium';
 
 export interface ExtractedPage {
   indexed: IndexedPage;
   needsScan: boolean;
 }
 
+/** A scanner's app or a library often stamps a few words of real text on each picture. */
+const LONGEST_STAMP = 120;
+const PICTURE_OBJECTS = { image: 3, form: 5 };
+
+function isPicture(page: number, { width, height }: PageSize): boolean {
+  let area = 0;
+  for (let index = pdfium.FPDFPage_CountObjects(page) - 1; index >= 0; index--) {
+    const object = pdfium.FPDFPage_GetObject(page, index);
+    if (!Object.values(PICTURE_OBJECTS).includes(pdfium.FPDFPageObj_GetType(object))) continue;
+    pdfium.FPDFPageObj_GetBounds(object, scratch, scratch + 4, scratch + 8, scratch + 12);
+    area += (scratchFloat(2) - scratchFloat(0)) * (scratchFloat(3) - scratchFloat(1));
+  }
+  return area > 0.7 * width * height;
+}
+
+/** The glyphs whose meaning is known. None where most are not, as the rest are then wrong too. */
+export function readableGlyphs(page: number, size: PageSize): Glyph[] {
+  const glyphs = readGlyphs(page, size);
+  const readable = glyphs.filter(({ text }) => !text.includes(UNREADABLE));
+  return readable.length > glyphs.length / 2 ? readable : [];
+}
+
 export function extractPage(document: number, number: number, size: PageSize): ExtractedPage {
   const page = loadPage(document, number);
-  const glyphs = readGlyphs(page, size);
-  return {
-    indexed: indexPage(pageContent(intoLines(glyphs), size)),
-    needsScan: glyphs.length === 0 && pdfium.FPDFPage_CountObjects(page) > 0,
-  };
+  const glyphs = readableGlyphs(page, size);
+  const needsScan =
+    glyphs.length === 0
+      ? pdfium.FPDFPage_CountObjects(page) > 0
+      : glyphs.length <= LONGEST_STAMP && isPicture(page, size);
+  return { indexed: indexPage(pageContent(intoLines(glyphs), size)), needsScan };
 }

@@ -24,7 +24,7 @@ export async function scanPage(
         .map(({ text, bbox }) => ({
           text,
           turn: 0,
-          spaceBefore: true,
+          space: 'drawn',
           left: bbox.x0 / scale,
           right: bbox.x1 / scale,
           top: line.bbox.y0 / scale,

@@ -23,4 +23,4 @@ const send = (reply: Reply): unknown => process.send?.(reply);
 
 startWatchdog(Number(parent), job.limits.memoryBytes);
 process.on('message', (request: Request) => void answer(request).then(send));
-send({ ready: true });
+send({ value: null });

@@ -1,6 +1,6 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { createRequire } from 'node:module';
-import { constants, getPriority, setPriority } from 'node:os';
+import { getPriority, setPriority } from 'node:os';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { PdfRefusal } from '../refusal';
 import type { Reply, Request, WorkerJob } from './protocol';
@@ -11,9 +11,6 @@ const entry = fileURLToPath(new URL(`book-worker.${fromSource ? 'ts' : 'js'}`, i
 const execArgv = fromSource
   ? ['--import', pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href]
   : [];
-
-const { PRIORITY_LOW, PRIORITY_BELOW_NORMAL, PRIORITY_NORMAL } = constants.priority;
-const PRIORITIES = { layout: PRIORITY_NORMAL, text: PRIORITY_BELOW_NORMAL, scan: PRIORITY_LOW };
 
 function nextReply(child: ChildProcess, timeoutMs?: number): Promise<Reply> {
   return new Promise((resolve) => {
@@ -39,10 +36,12 @@ function nextReply(child: ChildProcess, timeoutMs?: number): Promise<Reply> {
 export class PdfWorker {
   private child: ChildProcess | undefined;
   private readonly job: WorkerJob;
+private readonly priority: number;
   private readonly signal: AbortSignal | undefined;
 
-  constructor(job: WorkerJob, signal: AbortSignal | undefined) {
-    this.job = job;
+  constructor(job: WorkerJob, priority: number, signal: AbortSignal | undefined) {
+this.job = job;
+this.priority = priority;
     this.signal = signal;
   }
 
@@ -51,11 +50,11 @@ export class PdfWorker {
     ...args: Parameters<Tasks[Task]>
   ): Promise<Awaited<ReturnType<Tasks[Task]>>> {
     this.signal?.throwIfAborted();
-    const reply = await this.ask({ task, args }, PRIORITIES[task]);
+    const reply = await this.ask({ task, args });
     if ('value' in reply) return reply.value as Awaited<ReturnType<Tasks[Task]>>;
     this.close();
     this.signal?.throwIfAborted();
-    throw 'refusal' in reply ? new PdfRefusal(reply.refusal) : 'fault' in reply && reply.fault;
+    throw 'refusal' in reply ? new PdfRefusal(reply.refusal) : reply.fault;
   }
 
   close(): void {
@@ -63,18 +62,18 @@ export class PdfWorker {
     this.child = undefined;
   }
 
-  private async ask(request: Request, priority: number): Promise<Reply> {
+  private async ask(request: Request): Promise<Reply> {
     if (!this.child?.connected) {
-      this.child = this.start(priority);
+      this.child = this.start();
       const greeting = await nextReply(this.child);
-      if (!('ready' in greeting)) return greeting;
+      if (!('value' in greeting)) return greeting;
     }
     const { scanMs, stepMs } = this.job.limits;
     this.child.send(request);
     return nextReply(this.child, request.task === 'scan' ? scanMs : stepMs);
   }
 
-  private start(priority: number): ChildProcess {
+  private start(): ChildProcess {
     const child = fork(entry, [String(process.pid), JSON.stringify(this.job)], {
       execArgv,
       serialization: 'advanced',
@@ -84,7 +83,8 @@ export class PdfWorker {
     });
     // An abort between tasks is an error event with no task to report it to.
     child.on('error', () => undefined);
-    if (child.pid && priority > getPriority()) setPriority(child.pid, priority);
+    const { priority } = this;
+if (child.pid && priority > getPriority()) setPriority(child.pid, priority);
     return child;
   }
 }

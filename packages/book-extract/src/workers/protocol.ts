@@ -5,6 +5,7 @@ export interface WorkerJob {
   path: string;
   limits: Limits;
   ocrFolder: string | undefined;
+
 }
 
 export interface Request {
@@ -12,6 +13,5 @@ export interface Request {
   args: unknown[];
 }
 
-/** A worker says `ready` once, and then answers each request with one of the others. */
-export type Reply =
-  { ready: true } | { value: unknown } | { refusal: RefusalReason } | { fault: unknown };
+/** A worker sends one empty value when it is ready, and then one reply to each request. */
+export type Reply = { value: unknown } | { refusal: RefusalReason } | { fault: unknown };

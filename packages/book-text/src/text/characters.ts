@@ -4,6 +4,9 @@ export interface TextRange {
   end: number;
 }
 
+/** A hair space. It stands for a gap that may or may not part two words, and matches both ways. */
+export const DOUBTFUL_SPACE = '\u200a';
+
 /** What belongs to the character before it: marks, half-width voicing, Hangul vowels and finals. */
 export const TRAILING = '\\p{M}\\uff9e\\uff9f\\u1160-\\u11ff';
 

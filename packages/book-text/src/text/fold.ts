@@ -1,4 +1,4 @@
-import { clusterEnd, isUnspaced, TRAILING, type TextRange } from './characters';
+import { clusterEnd, DOUBTFUL_SPACE, isUnspaced, TRAILING, type TextRange } from './characters';
 import { foldCharacter } from './fold-character';
 
 /** Text as search compares it. Both lists hold rising offsets into `text`. */
@@ -6,7 +6,7 @@ export interface Folded {
   text: string;
   /** Where a hyphen and a line end were left out. A query may have the hyphen or not. */
   hyphens: number[];
-  /** Where a line end was left out, after a dash for one. A query may have a space or not. */
+  /** Where a doubtful space or line end was left out. A query may have a space or not. */
   breaks: number[];
 }
 
@@ -32,7 +32,7 @@ export function foldText(source: string): Folded & { anchors: Anchors } {
   let length = 0;
   let lead = 0;
   let tail = '';
-  let gap: { offset: number; endsLine: boolean } | null = null;
+  let gap: { offset: number; spaces: string } | null = null;
 
   function append(piece: string, offset: number): void {
     if (offset - length !== lead) anchors.push(length, offset);
@@ -42,7 +42,8 @@ export function foldText(source: string): Folded & { anchors: Anchors } {
     tail = (tail + piece.slice(-2)).slice(-2);
   }
 
-  function bridge(offset: number, endsLine: boolean, next: string): void {
+  function bridge(offset: number, spaces: string, next: string): void {
+    const endsLine = spaces.includes('\n');
     const last = tail.slice(-1);
     const hyphenated = endsLine && HYPHEN.test(source.charAt(offset - 1)) && LETTER.test(next);
     if (hyphenated && last !== '-') {
@@ -56,7 +57,10 @@ export function foldText(source: string): Folded & { anchors: Anchors } {
       }
     } else if (isUnspaced(last) || isUnspaced(next)) {
       return;
-    } else if (endsLine && (ENDS_IN_TIE.test(tail) || (HANGUL.test(last) && HANGUL.test(next)))) {
+    } else if (
+      spaces === DOUBTFUL_SPACE ||
+      (endsLine && (ENDS_IN_TIE.test(tail) || (HANGUL.test(last) && HANGUL.test(next))))
+    ) {
       breaks.push(length);
     } else {
       append(' ', offset);
@@ -67,13 +71,13 @@ export function foldText(source: string): Folded & { anchors: Anchors } {
   for (let token = TOKEN.exec(source); token; token = TOKEN.exec(source)) {
     const [text, ascii, space] = token;
     if (space) {
-      gap ??= { offset: token.index, endsLine: false };
-      gap.endsLine ||= space.includes('\n');
+      gap ??= { offset: token.index, spaces: '' };
+      gap.spaces += space;
       continue;
     }
     const folded = ascii ? ascii.toLowerCase() : foldCharacter(text);
     if (folded === '') continue;
-    if (gap && length > 0) bridge(gap.offset, gap.endsLine, folded.charAt(0));
+    if (gap && length > 0) bridge(gap.offset, gap.spaces, folded.charAt(0));
     gap = null;
     if (ascii) append(folded, token.index);
     else for (let unit = 0; unit < folded.length; unit++) append(folded.charAt(unit), token.index);

@@ -1,4 +1,4 @@
-import { clusterEnd, clusterStart, isUnspaced, type TextRange } from './characters';
+import { clusterEnd, clusterStart, DOUBTFUL_SPACE, isUnspaced, type TextRange } from './characters';
 
 /** One line of context. `text.slice(start, end)` is the match, in the source's own spelling. */
 export interface Snippet extends TextRange {
@@ -10,7 +10,8 @@ const CONTEXT_AFTER = 72;
 const LINE_END = /(\p{L}?)([-\u2010\u00ad]?)\n(?=(.?))/gu;
 
 /** Joins lines as a reader would: no space inside Chinese or Japanese, or after a hyphen. */
-export function joinLines(text: string): string {
+export function joinLines(lines: string): string {
+  const text = lines.replaceAll(DOUBTFUL_SPACE, '');
   if (!text.includes('\n')) return text;
   return text.replace(
     LINE_END,

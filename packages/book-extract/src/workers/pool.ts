@@ -1,19 +1,34 @@
-/** Lets a fixed number of jobs run at once, and the rest in the order they came. */
-export class Slots {
+import { PdfWorker } from './pdf-worker';
+import type { WorkerJob } from './protocol';
+
+/** Lets a fixed number of workers run at once, and the rest in the order they came. */
+export class WorkerPool {
   private free: number;
+  private readonly priority: number;
   private readonly waiting = new Set<() => void>();
 
-  constructor(count: number) {
-    this.free = count;
+  constructor(size: number, priority: number) {
+    this.free = size;
+    this.priority = priority;
   }
 
-  async use<Result>(signal: AbortSignal | undefined, job: () => Promise<Result>): Promise<Result> {
+  get anyFree(): boolean {
+    return this.free > 0;
+  }
+
+  async use<Result>(
+    job: WorkerJob,
+    signal: AbortSignal | undefined,
+    work: (worker: PdfWorker) => Promise<Result>,
+  ): Promise<Result> {
     signal?.throwIfAborted();
-    if (this.free > 0) this.free--;
+    if (this.anyFree) this.free--;
     else await this.turn(signal);
+    const worker = new PdfWorker(job, this.priority, signal);
     try {
-      return await job();
+      return await work(worker);
     } finally {
+      worker.close();
       const [next] = this.waiting;
       if (next) next();
       else this.free++;

@@ -1,6 +1,4 @@
 import type { IndexContent } from '@textbook/book-text';
-import { pack, type BuiltIndex } from './built-index';
-import type { WithWorker } from './extract-text';
 import { PdfRefusal } from './refusal';
 import type { PdfWorker } from './workers/pdf-worker';
 
@@ -8,7 +6,8 @@ import type { PdfWorker } from './workers/pdf-worker';
 const FIRST_BATCH = 4;
 const LARGEST_BATCH = 32;
 
-async function scanBatch(index: IndexContent, worker: PdfWorker): Promise<void> {
+/** Reads the next few scanned pages into the index. One that defeats its worker stays as it was. */
+export async function scanBatch(index: IndexContent, worker: PdfWorker): Promise<void> {
   const { total, pending } = index.scan;
   const batch = Math.min(Math.max(total - pending.length, FIRST_BATCH), LARGEST_BATCH);
   for (const page of pending.splice(0, batch)) {
@@ -18,16 +17,5 @@ async function scanBatch(index: IndexContent, worker: PdfWorker): Promise<void> 
     } catch (error) {
       if (!(error instanceof PdfRefusal)) throw error;
     }
-  }
-}
-
-/** Gives up its worker after each batch, so that a long scan takes turns with a short one. */
-export async function* readScans(
-  index: IndexContent,
-  withWorker: WithWorker,
-): AsyncGenerator<BuiltIndex> {
-  while (index.scan.pending.length > 0) {
-    await withWorker((worker) => scanBatch(index, worker));
-    yield await pack(index);
   }
 }
