@@ -1,4 +1,12 @@
-import { gapBetween, heightOf, middleOf, upright, usualHeight, type Glyph, type Line } from './glyph';
+import {
+  gapBetween,
+  heightOf,
+  middleOf,
+  upright,
+  usualHeight,
+  type Glyph,
+  type Line,
+} from './glyph';
 
 const isKana = ({ text }: Glyph): boolean => text >= '\u3041' && text < '\u3130';
 const isIdeograph = ({ text }: Glyph): boolean => text >= '\u3400' && text < '\ua000';

@@ -8,7 +8,9 @@ import {
 import {
   gapBetween,
   heightOf,
-  middleOf, usualHeight, type Box,
+  middleOf,
+  usualHeight,
+  type Box,
   type Glyph,
   type Line,
   type Turn,

@@ -33,7 +33,7 @@ function fromTheLeft(line: Line): Item[] {
     const step = (drawnAt.get(glyph) ?? 0) - (drawnAt.get(left) ?? 0);
     const later = step === 1 ? glyph : step === -1 ? left : undefined;
     const spaced = later ? ['drawn', 'guessed'].includes(later.space) : areApart(left, glyph);
-return spaced ? [null, glyph] : [glyph];
+    return spaced ? [null, glyph] : [glyph];
   });
 }
 

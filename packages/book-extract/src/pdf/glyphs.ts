@@ -1,6 +1,14 @@
 import type { PageSize } from '@textbook/book-text';
 import { isLoneAccent } from '../layout/accents';
-import { gapBetween, heightOf, upright, widthOf, type Box, type Glyph, type Space } from '../layout/glyph';
+import {
+  gapBetween,
+  heightOf,
+  upright,
+  widthOf,
+  type Box,
+  type Glyph,
+  type Space,
+} from '../layout/glyph';
 import { characterAt, LINE_END, SOFT_HYPHEN } from './characters';
 import { pdfium } from './pdfium';
 import { displayOf, loadTextPage, looseBox, origin, settingAt, type Setting } from './text-page';

@@ -36,12 +36,12 @@ function nextReply(child: ChildProcess, timeoutMs?: number): Promise<Reply> {
 export class PdfWorker {
   private child: ChildProcess | undefined;
   private readonly job: WorkerJob;
-private readonly priority: number;
+  private readonly priority: number;
   private readonly signal: AbortSignal | undefined;
 
   constructor(job: WorkerJob, priority: number, signal: AbortSignal | undefined) {
-this.job = job;
-this.priority = priority;
+    this.job = job;
+    this.priority = priority;
     this.signal = signal;
   }
 
@@ -84,7 +84,7 @@ this.priority = priority;
     // An abort between tasks is an error event with no task to report it to.
     child.on('error', () => undefined);
     const { priority } = this;
-if (child.pid && priority > getPriority()) setPriority(child.pid, priority);
+    if (child.pid && priority > getPriority()) setPriority(child.pid, priority);
     return child;
   }
 }

@@ -5,7 +5,6 @@ export interface WorkerJob {
   path: string;
   limits: Limits;
   ocrFolder: string | undefined;
-
 }
 
 export interface Request {
