@@ -22,6 +22,9 @@ const UNCOMPILED = [
   '@react-navigation',
   '@gorhom',
   '@shopify',
+  '@reduxjs',
+  'immer',
+  'react-redux',
   'nativewind',
   'standard-navigation',
   'gifted-charts',
@@ -38,7 +41,11 @@ function project(platform) {
     ...preset,
     rootDir: __dirname,
     testMatch: ['**/*.test.tsx'],
-    transform: { ...preset.transform, [scripts]: ['babel-jest', babel] },
+    transform: {
+      ...preset.transform,
+      [scripts]: ['babel-jest', babel],
+      '\\.mjs$': ['babel-jest', babel],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',
@@ -47,13 +54,8 @@ function project(platform) {
     moduleNameMapper: {
       ...standIns,
       '^@/(.*)$': '<rootDir>/$1',
-      // Their builds for Node: there is no XMLHttpRequest here, and no ES module loader.
-      ...Object.fromEntries(
-        ['axios', 'immer', 'react-redux', '@reduxjs/toolkit'].map((name) => [
-          `^${name}$`,
-          require.resolve(name),
-        ]),
-      ),
+      // Its build for Node, since there is no XMLHttpRequest here.
+      '^axios$': require.resolve('axios'),
     },
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
