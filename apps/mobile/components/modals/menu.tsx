@@ -11,6 +11,7 @@ export interface MenuAction extends Action {
 
 interface Menu {
   title: string;
+  message?: string;
   /** `false` is skipped, so an action can be written as `allowed && { … }`. */
   actions: (MenuAction | false)[];
 }
@@ -29,6 +30,11 @@ export function MenuHost(): ReactNode {
   if (!menu) return null;
   return (
     <Sheet key={menu.id} title={menu.title} onClose={close}>
+      {menu.message ? (
+        <Text tone="muted" className="-mt-3">
+          {menu.message}
+        </Text>
+      ) : null}
       <View>
         {menu.actions
           .filter((action) => action !== false)
