@@ -42,6 +42,7 @@ async function writeServiceWorker(): Promise<void> {
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     navigateFallback: `${BASE_URL}/index.html`,
     swDest: join(output, 'service-worker.js'),
+    importScripts: ['notification-clicks.js'],
     inlineWorkboxRuntime: true,
     sourcemap: false,
     skipWaiting: true,

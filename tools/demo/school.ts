@@ -1,6 +1,8 @@
 import { seedGroups, type Classes } from './groups';
 import { seedMaterials, type Materials } from './materials';
+import { seedMessages } from './messages';
 import { seedPeople, type People } from './people';
+import { seedSchedule } from './schedule';
 
 export type School = People & Classes & Materials;
 
@@ -9,5 +11,7 @@ export async function seedSchool(address: string): Promise<School> {
   const people = await seedPeople(address);
   const classes = await seedGroups(people);
   const school = { ...people, ...classes, ...(await seedMaterials(classes)) };
+  await seedMessages(school);
+  await seedSchedule(school);
   return school;
 }

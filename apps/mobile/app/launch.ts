@@ -1,5 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { toast } from '@/components/ui';
+import { defineBackgroundCatchUp } from '@/features/push';
 import { i18n } from '@/locales';
 import { startCrashReports } from '@/platform/crashReports';
 import { keepAppOffline } from '@/platform/offlineCopy';
@@ -7,6 +8,7 @@ import { keepAppOffline } from '@/platform/offlineCopy';
 /** What happens once per process, before the first render. */
 export function launch(): void {
   void startCrashReports();
+  defineBackgroundCatchUp();
   void SplashScreen.preventAutoHideAsync();
   keepAppOffline((restart) =>
     toast.info(i18n.t('update.ready'), { label: i18n.t('update.restart'), onPress: restart }),

@@ -1,5 +1,6 @@
+import { SlotScreen } from '@/features/schedule';
 import type { FeatureEntry } from '../entries';
 
 export const schedule: FeatureEntry = {
-  screens: {},
+  screens: { Slot: { component: SlotScreen, path: 'schedule/slot' } },
 };

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TabScreen } from '@/components/ui';
+import { MessagesScreen, useUnreadCount } from '@/features/messages';
+import { PermissionInvitation } from '@/features/push';
 import type { TabEntry } from '../entries';
 
-function MessagesScreen(): ReactNode {
-  const { t } = useTranslation('messages');
-  return <TabScreen title={t('title')} />;
+function MessagesTab(): ReactNode {
+  return <MessagesScreen notice={<PermissionInvitation />} />;
 }
 
-export const messagesTab: TabEntry = { component: MessagesScreen, icon: 'chatbubbles' };
+export const messagesTab: TabEntry = {
+  component: MessagesTab,
+  icon: 'chatbubbles',
+  useBadge: useUnreadCount,
+};

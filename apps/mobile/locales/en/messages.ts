@@ -1,3 +1,58 @@
 export default {
   title: 'Messages',
+  subline: 'Private conversations',
+  unread_one: '{{count}} unread message',
+  unread_other: '{{count}} unread messages',
+  newMessage: 'New message',
+  deletedAccount: 'Deleted account',
+  you: 'You',
+  yours: 'You: {{text}}',
+  draft: 'Draft: {{text}}',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  notSent: 'A message was not sent',
+  field: 'Message',
+  readOnly: 'You no longer share a group, so you can read this conversation but not add to it.',
+  empty: {
+    title: 'No messages yet',
+    student: 'Ask a teacher something in private.',
+    teacher: 'Write in private to anyone in your groups.',
+  },
+  choose: {
+    title: 'Choose a conversation',
+    message: 'Its messages will show here.',
+  },
+  start: {
+    title: 'Write to {{name}}',
+    message: 'The class does not see this conversation.',
+  },
+  missing: {
+    title: 'This conversation is not here',
+    message: 'It may belong to another account, or not have reached this device yet.',
+  },
+  people: {
+    search: 'Search by name or group',
+    noMatch: 'Nobody matches “{{query}}”',
+    teacher: 'Teacher',
+    nobody: 'Nobody to write to yet',
+    empty: {
+      student: 'Join a group, and you can write to its teacher.',
+      teacher: 'Once someone joins one of your groups, you can write to them.',
+    },
+    toGroups: 'Go to Groups',
+  },
+  push: {
+    title: 'Notifications',
+    toggle: 'Private messages',
+    latePhone: 'While the app is in the background, they can arrive 15 minutes late or more.',
+    lateBrowser: 'They arrive while this tab is open.',
+    off: 'Notifications are off',
+    deniedPhone: 'Your device does not let this app notify you. Unread badges still show.',
+    deniedBrowser:
+      'Allow notifications in this site’s settings, beside the address bar. Unread badges still show.',
+    unsupported: 'This browser cannot show them here. Unread badges still show.',
+    askable: 'Allow them to hear when someone writes to you.',
+    allow: 'Allow notifications',
+    openSettings: 'Open system settings',
+  },
 };

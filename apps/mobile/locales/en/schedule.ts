@@ -1,3 +1,30 @@
 export default {
   title: 'Schedule',
+  subline: 'Your week, Monday to Sunday',
+  summary_one: '{{count}} class a week',
+  summary_other: '{{count}} classes a week',
+  add: 'Add slot',
+  edit: 'Edit slot',
+  deleted: '{{subject}} deleted',
+  today: '{{day}}, today',
+  times: '{{start}} – {{end}}',
+  empty: {
+    title: 'No classes yet',
+    message: 'Add your lessons to see the whole week at a glance, even offline.',
+  },
+  overlap: {
+    mark: 'Overlaps another class',
+    title: 'Overlaps {{slots}}',
+    message: 'You can still save it. Both will show, side by side.',
+  },
+  fields: {
+    subject: 'Subject',
+    weekday: 'Weekday',
+    start: 'Start',
+    end: 'End',
+    room: 'Room',
+    group: 'Group',
+    optional: 'Optional',
+    noGroup: 'No group',
+  },
 };

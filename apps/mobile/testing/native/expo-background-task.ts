@@ -1,5 +1,5 @@
 // Stands in for expo-background-task, with a scheduler that tests run.
-import { definedTasks } from './expoTaskManager';
+import { definedTasks } from './expo-task-manager';
 
 export const BackgroundTaskResult = { Success: 1, Failed: 2 };
 

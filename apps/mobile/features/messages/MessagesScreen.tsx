@@ -1,0 +1,86 @@
+import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { TabRoutes } from '@/components/navigation';
+import { EmptyState, List, Loading, TabScreen, TwoPane, useIsWide } from '@/components/ui';
+import { useAccount, useAllLocal, useMe, useSync } from '@/data';
+import { drafts, useThreadSummaries, useUnreadCount } from './state';
+import { ThreadCard } from './ThreadCard';
+import { ThreadView } from './ThreadView';
+import { useOpenThread } from './useOpenThread';
+
+/** The Messages tab. `notice` stands above the threads. */
+export function MessagesScreen({ notice }: { notice?: ReactNode }): ReactNode {
+  const { t } = useTranslation('messages');
+  const chosen = useRoute<RouteProp<TabRoutes, 'Messages'>>().params?.threadId;
+  const wide = useIsWide();
+  return (
+    <TwoPane
+      list={<ThreadList notice={notice} chosen={wide ? chosen : undefined} />}
+      detail={
+        chosen ? (
+          <ThreadView key={chosen} threadId={chosen} inPane />
+        ) : (
+          <View className="flex-1 items-center justify-center p-5">
+            <EmptyState
+              icon="chatbubble-ellipses-outline"
+              title={t('choose.title')}
+              message={t('choose.message')}
+            />
+          </View>
+        )
+      }
+    />
+  );
+}
+
+function ThreadList({ notice, chosen }: { notice: ReactNode; chosen?: string }): ReactNode {
+  const { t } = useTranslation('messages');
+  const navigation = useNavigation();
+  const account = useAccount();
+  const { role } = useMe();
+  const fetched = useSync().since !== null;
+  const count = useUnreadCount();
+  const open = useOpenThread();
+  const summaries = useThreadSummaries();
+  const unsent = useAllLocal(drafts);
+  // A thread exists from the moment someone is picked, but is not one until there are words in it.
+  const shown = useMemo(
+    () => summaries.filter(({ thread, last }) => last || unsent[thread.id] || thread.id === chosen),
+    [summaries, unsent, chosen],
+  );
+  const compose = { label: t('newMessage'), onPress: () => navigation.navigate('NewMessage') };
+
+  return (
+    <TabScreen
+      title={t('title')}
+      subline={count > 0 ? t('unread', { count }) : t('subline')}
+      actions={[{ icon: 'create-outline', ...compose }]}
+      scroll={false}
+    >
+      <List
+        data={shown}
+        gap={8}
+        keyExtractor={({ thread }) => thread.id}
+        renderItem={({ item }) => (
+          <ThreadCard summary={item} selected={item.thread.id === chosen} onOpen={open} />
+        )}
+        onRefresh={() => account.catchUp().catch(() => undefined)}
+        ListHeaderComponent={<>{notice}</>}
+        ListEmptyComponent={
+          fetched ? (
+            <EmptyState
+              icon="chatbubbles-outline"
+              title={t('empty.title')}
+              message={t(`empty.${role}`)}
+              action={compose}
+            />
+          ) : (
+            <Loading />
+          )
+        }
+      />
+    </TabScreen>
+  );
+}

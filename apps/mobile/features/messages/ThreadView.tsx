@@ -1,0 +1,104 @@
+import { maxLength, type Thread } from '@textbook/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '@/components/navigation';
+import { Column, EmptyState, Loading, Notice, Screen, Text } from '@/components/ui';
+import { useAccount, useLocal, useRecord, useRecordsByKey, useSync } from '@/data';
+import { MessageBox } from '@/features/conversation';
+import { toastError } from '@/features/errors';
+import { sendMessage } from './actions';
+import { drafts, summaryOf, useContacts } from './state';
+import { partnerOf } from './threads';
+import { Transcript } from './Transcript';
+import { useReading } from './useReading';
+
+export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
+  const { threadId } = route.params;
+  return <ThreadView key={threadId} threadId={threadId} />;
+}
+
+export function ThreadView({ threadId, inPane }: { threadId: string; inPane?: true }): ReactNode {
+  const { t } = useTranslation('messages');
+  const thread = useRecord('threads', threadId);
+  const connecting = useSync().status === 'connecting';
+  const onBack = inPane ? null : undefined;
+  if (thread) return <Conversation thread={thread} onBack={onBack} />;
+  return (
+    <Screen title={t('title')} onBack={onBack}>
+      {connecting ? (
+        <Loading />
+      ) : (
+        <EmptyState
+          icon="chatbubbles-outline"
+          title={t('missing.title')}
+          message={t('missing.message')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function Conversation({ thread, onBack }: { thread: Thread; onBack?: null }): ReactNode {
+  const { t } = useTranslation('messages');
+  const { userId } = useAccount();
+  const partner = partnerOf(thread, userId);
+  const name = partner.name || t('deletedAccount');
+  const contact = useContacts().get(partner.id);
+  const { last, unread } = summaryOf(thread, useRecordsByKey('messages', thread.id), userId);
+  useReading(thread.id, unread);
+
+  return (
+    <Screen
+      title={name}
+      subline={contact?.groups.join(' · ')}
+      onBack={onBack}
+      scroll={false}
+      footer={contact ? <Composer threadId={thread.id} /> : <ReadOnly threadId={thread.id} />}
+    >
+      {last ? (
+        <Transcript threadId={thread.id} partnerName={name} canWrite={contact !== undefined} />
+      ) : (
+        contact && (
+          <Column>
+            <EmptyState
+              icon="lock-closed-outline"
+              title={t('start.title', { name })}
+              message={t('start.message')}
+            />
+          </Column>
+        )
+      )}
+    </Screen>
+  );
+}
+
+function Composer({ threadId }: { threadId: string }): ReactNode {
+  const { t } = useTranslation('messages');
+  const account = useAccount();
+  return (
+    <MessageBox
+      label={t('field')}
+      limit={maxLength.message}
+      value={useLocal(drafts, threadId) ?? ''}
+      onChange={(text) =>
+        void account.local.set(drafts, threadId, text || undefined).catch(toastError)
+      }
+      onSend={(text) => void sendMessage(account, threadId, text).catch(toastError)}
+    />
+  );
+}
+
+function ReadOnly({ threadId }: { threadId: string }): ReactNode {
+  const { t } = useTranslation('messages');
+  const text = useLocal(drafts, threadId);
+  return (
+    <>
+      {text ? (
+        <Text selectable variant="label" weight="regular" tone="muted" numberOfLines={4}>
+          {t('draft', { text })}
+        </Text>
+      ) : null}
+      <Notice tone="muted" icon="lock-closed" message={t('readOnly')} />
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+import './routes';
+
+export { MessagesScreen } from './MessagesScreen';
+export { NewMessageScreen } from './NewMessageScreen';
+export { onScreen, summaryOf, useUnreadCount } from './state';
+export { partnerOf } from './threads';
+export { ThreadScreen } from './ThreadView';
+export { useOpenThread, useStartThread } from './useOpenThread';

@@ -1,0 +1,8 @@
+export {};
+
+declare module '@/components/navigation' {
+  interface Routes {
+    Thread: { threadId: string };
+    NewMessage: undefined;
+  }
+}

@@ -1,0 +1,29 @@
+import type { Message, Thread } from '@textbook/contract';
+
+/** The other person in a thread. A deleted account's name is empty. */
+export function partnerOf(thread: Thread, userId: string): { id: string; name: string } {
+  const at = thread.participantIds[0] === userId ? 1 : 0;
+  return { id: thread.participantIds[at] ?? '', name: thread.participantNames[at] ?? '' };
+}
+
+/** Timestamps compare as text, which is far quicker than `localeCompare`. */
+export function oldestFirst(a: Message, b: Message): number {
+  if (a.createdAt !== b.createdAt) return a.createdAt < b.createdAt ? -1 : 1;
+  return a.stamp < b.stamp ? -1 : Number(a.stamp > b.stamp);
+}
+
+export interface Digest {
+  last: Message | undefined;
+  /** What the user was sent and has not read, oldest first. */
+  unread: Message[];
+}
+
+export function digestOf(messages: Iterable<Message>, userId: string): Digest {
+  let last: Message | undefined;
+  const unread: Message[] = [];
+  for (const message of messages) {
+    if (!last || oldestFirst(last, message) <= 0) last = message;
+    if (message.senderId !== userId && message.readAt === null) unread.push(message);
+  }
+  return { last, unread: unread.sort(oldestFirst) };
+}

@@ -1,0 +1,64 @@
+import type { Slot } from '@textbook/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { classes, Icon, Text, Touchable, useFormats, useIsWide } from '@/components/ui';
+import type { Block } from './layout';
+import { useSlotText } from './useSlotText';
+
+/** As the last two digits of a colour: faint enough for any text to read on it. */
+const TINT = '30';
+
+interface Props {
+  block: Block<Slot>;
+  color: string;
+  top: number;
+  height: number;
+  onChoose: (slot: Slot) => void;
+}
+
+/** A press does what a long press does, which is the way in for keyboards and screen readers. */
+export function SlotBlock({ block, color, top, height, onChoose }: Props): ReactNode {
+  const { slot, lane, lanes, overlaps } = block;
+  const { t } = useTranslation('schedule');
+  const formats = useFormats();
+  const { times, details } = useSlotText();
+  const wide = useIsWide();
+  const type = wide ? { fontSize: 13, lineHeight: 17 } : { fontSize: 10.5, lineHeight: 14 };
+  const spoken = [slot.subject, ...details(slot), ...(overlaps ? [t('overlap.mark')] : [])];
+
+  return (
+    <View
+      className="absolute p-px"
+      style={{ top, height, left: `${(100 * lane) / lanes}%`, width: `${100 / lanes}%` }}
+    >
+      <Touchable
+        aria-label={spoken.join(', ')}
+        onPress={() => onChoose(slot)}
+        onLongPress={() => onChoose(slot)}
+        className="flex-1 overflow-hidden rounded-lg bg-page"
+      >
+        <View className="h-[3px]" style={{ backgroundColor: color }} />
+        <View
+          className={classes('flex-1 pt-1', wide ? 'px-2' : 'pl-1')}
+          style={{ backgroundColor: color + TINT }}
+        >
+          <Text weight="semibold" numberOfLines={1} style={type}>
+            {slot.subject}
+          </Text>
+          <Text tone="muted" numberOfLines={1} style={type}>
+            {wide && lanes === 1 ? times(slot) : formats.clock(slot.start)}
+          </Text>
+          <Text tone="muted" numberOfLines={1} style={type}>
+            {slot.room}
+          </Text>
+        </View>
+        {overlaps && (
+          <View className="absolute bottom-0.5 right-1">
+            <Icon name="warning" size={12} tone="caution" />
+          </View>
+        )}
+      </Touchable>
+    </View>
+  );
+}
