@@ -44,3 +44,6 @@ export function stateOf(
   if (!copy) return 'none';
   return material && material.version > copy.version ? 'stale' : 'downloaded';
 }
+
+export const bytesUsed = (books: readonly BookCopy[]): number =>
+  books.reduce((sum, { sizeBytes, indexBytes }) => sum + sizeBytes + indexBytes, 0);

@@ -4,6 +4,7 @@ export { DownloadKeeper } from './DownloadKeeper';
 export { DownloadPrompt } from './DownloadPrompt';
 export { MaterialCard } from './MaterialCard';
 export { MaterialRow } from './MaterialRow';
+export { StorageSettings } from './StorageSettings';
 export { useDownload, useKnowsAllMaterials, type Download } from './useDownload';
 export {
   useDownloadedBook,
@@ -11,3 +12,4 @@ export {
   useIndexOpener,
   type DownloadedBook,
 } from './useDownloadedBook';
+export { useRemoveDownloads } from './useRemoveDownloads';

@@ -1,5 +1,6 @@
 import { foldQuery } from '@textbook/book-text';
 import type { Placement, Subject } from '@textbook/contract';
+import type { Option } from '@/components/ui';
 
 export const subjectColors = {
   sky: '#27b1fa',
@@ -44,6 +45,11 @@ function defaultColor(key: string): string {
   return colors[sum % colors.length] ?? subjectColors.sky;
 }
 
+export function subjectNamed(name: string, color?: string): LibrarySubject {
+  const key = subjectKey(name);
+  return { key, name, color: color ?? defaultColor(key), ids: [], books: [] };
+}
+
 /** Puts each book under the subject that the user moved it to, or else the one it came with. */
 export function sortIntoSubjects(
   books: readonly LibraryBook[],
@@ -53,17 +59,11 @@ export function sortIntoSubjects(
   const byKey = new Map<string, LibrarySubject>();
   const bySpelling = new Map<string, LibrarySubject>();
   const named = (name: string, color?: string): LibrarySubject => {
-    let subject = bySpelling.get(name);
-    if (subject) return subject;
-    const key = subjectKey(name);
-    subject = byKey.get(key) ?? {
-      key,
-      name,
-      color: color ?? defaultColor(key),
-      ids: [],
-      books: [],
-    };
-    byKey.set(key, subject);
+    const known = bySpelling.get(name);
+    if (known) return known;
+    const fresh = subjectNamed(name, color);
+    const subject = byKey.get(fresh.key) ?? fresh;
+    byKey.set(subject.key, subject);
     bySpelling.set(name, subject);
     return subject;
   };
@@ -74,3 +74,11 @@ export function sortIntoSubjects(
   for (const book of books) (moved.get(book.id) ?? named(book.subject)).books.push(book);
   return [...byKey.values()].sort((a, b) => byName(a.name, b.name));
 }
+
+export function unusedColor(subjects: readonly LibrarySubject[]): string {
+  const used = new Set(subjects.map(({ color }) => color));
+  return Object.values(subjectColors).find((color) => !used.has(color)) ?? subjectColors.sky;
+}
+
+export const subjectOptions = (subjects: readonly LibrarySubject[]): Option<string>[] =>
+  subjects.map(({ key, name, color }) => ({ value: key, label: name, color }));

@@ -7,12 +7,16 @@ export default {
   pages_other: '{{count}} pages',
   moreFor: 'More options for {{title}}',
   empty: {
-    title: 'Join a group to receive materials',
-    student: 'Your teacher will give you a code of 6 characters.',
-    teacher: 'Or upload a PDF of your own, and share it with your groups.',
-    joinedTitle: 'No materials yet',
-    joined: 'What your teachers share will appear here.',
-    teaching: 'Upload a PDF, and it goes straight to your students.',
+    new: {
+      title: 'Join a group to receive materials',
+      student: 'Your teacher will give you a code of 6 characters.',
+      teacher: 'Or upload a PDF of your own, and share it with your groups.',
+    },
+    joined: {
+      title: 'No materials yet',
+      student: 'What your teachers share will appear here.',
+      teacher: 'Upload a PDF, and it goes straight to your students.',
+    },
     join: 'Join',
   },
   filter: {
@@ -45,10 +49,6 @@ export default {
     retry: 'Retry {{title}}',
     updateCaption: 'Update',
     unavailable: 'Material',
-    remove: 'Remove download',
-    removed: 'Download removed. Your annotations stay.',
-    lastCopyTitle: 'Remove your copy?',
-    lastCopy: '“{{title}}” is no longer shared, so you cannot download it again.',
   },
   prompt: {
     missing: 'Download it once, and it opens without a connection. {{size}}',
@@ -62,13 +62,18 @@ export default {
     books_one: '{{count}} book on this device',
     books_other: '{{count}} books on this device',
     remove: 'Remove downloads',
-    confirmTitle: 'Remove all downloads?',
-    confirm: 'This frees {{size}}. Your highlights, notes and bookmarks stay.',
+  },
+  remove: {
+    action: 'Remove download',
+    title_one: 'Remove this download?',
+    title_other: 'Remove {{count}} downloads?',
+    message: 'This frees {{size}}. Your highlights, notes and bookmarks stay.',
+    quoted: '“{{title}}”',
     lastCopies_one: '{{titles}} is no longer shared, and cannot be downloaded again.',
-    lastCopies_other:
-      '{{count}} books are no longer shared, and cannot be downloaded again: {{titles}}',
-    confirmLabel: 'Remove',
-    removed: 'Downloads removed',
+    lastCopies_other: 'These are no longer shared, and cannot be downloaded again: {{titles}}',
+    confirm: 'Remove',
+    done_one: 'Download removed',
+    done_other: 'Downloads removed',
   },
   subject: {
     add: 'Add subject',
@@ -91,7 +96,13 @@ export default {
     violet: 'Violet',
     teal: 'Teal',
   },
-  move: { action: 'Move to another subject', title: 'Move material', confirm: 'Move' },
+  move: {
+    action: 'Move to another subject',
+    title: 'Move “{{title}}”',
+    addFirst: 'Add a subject first, with the button at the top of the Library.',
+    confirm: 'Move',
+    done: 'Moved to {{name}}',
+  },
   material: {
     title: 'Title',
     subject: 'Subject',
@@ -123,6 +134,7 @@ export default {
     attach: 'Upload a PDF',
   },
   replace: {
+    title: 'Replace “{{title}}”',
     action: 'Replace the file',
     message: 'Students are offered the update. Their annotations stay on the same page numbers.',
     submit: 'Replace',

@@ -9,12 +9,16 @@ export default {
   pages_other: '{{count}} páginas',
   moreFor: 'Más opciones de {{title}}',
   empty: {
-    title: 'Únete a un grupo para recibir materiales',
-    student: 'Tu docente te dará un código de 6 caracteres.',
-    teacher: 'O sube un PDF tuyo y compártelo con tus grupos.',
-    joinedTitle: 'Aún no hay materiales',
-    joined: 'Lo que compartan tus docentes aparecerá aquí.',
-    teaching: 'Sube un PDF y llegará directamente a tus estudiantes.',
+    new: {
+      title: 'Únete a un grupo para recibir materiales',
+      student: 'Tu docente te dará un código de 6 caracteres.',
+      teacher: 'O sube un PDF tuyo y compártelo con tus grupos.',
+    },
+    joined: {
+      title: 'Aún no hay materiales',
+      student: 'Lo que compartan tus docentes aparecerá aquí.',
+      teacher: 'Sube un PDF y llegará directamente a tus estudiantes.',
+    },
     join: 'Unirse',
   },
   filter: {
@@ -47,10 +51,6 @@ export default {
     retry: 'Reintentar {{title}}',
     updateCaption: 'Actualizar',
     unavailable: 'Material',
-    remove: 'Quitar la descarga',
-    removed: 'Descarga quitada. Tus anotaciones se conservan.',
-    lastCopyTitle: '¿Quitar tu copia?',
-    lastCopy: '«{{title}}» ya no se comparte, así que no podrás volver a descargarlo.',
   },
   prompt: {
     missing: 'Descárgalo una vez y se abrirá sin conexión. {{size}}',
@@ -65,13 +65,18 @@ export default {
     books_one: '{{count}} libro en este dispositivo',
     books_other: '{{count}} libros en este dispositivo',
     remove: 'Quitar las descargas',
-    confirmTitle: '¿Quitar todas las descargas?',
-    confirm: 'Se liberan {{size}}. Tus resaltados, notas y marcadores se conservan.',
+  },
+  remove: {
+    action: 'Quitar la descarga',
+    title_one: '¿Quitar esta descarga?',
+    title_other: '¿Quitar {{count}} descargas?',
+    message: 'Se liberan {{size}}. Tus resaltados, notas y marcadores se conservan.',
+    quoted: '«{{title}}»',
     lastCopies_one: '{{titles}} ya no se comparte y no podrás volver a descargarlo.',
-    lastCopies_other:
-      '{{count}} libros ya no se comparten y no podrás volver a descargarlos: {{titles}}',
-    confirmLabel: 'Quitar',
-    removed: 'Descargas quitadas',
+    lastCopies_other: 'Estos ya no se comparten y no podrás volver a descargarlos: {{titles}}',
+    confirm: 'Quitar',
+    done_one: 'Descarga quitada',
+    done_other: 'Descargas quitadas',
   },
   subject: {
     add: 'Añadir asignatura',
@@ -94,7 +99,13 @@ export default {
     violet: 'Violeta',
     teal: 'Turquesa',
   },
-  move: { action: 'Mover a otra asignatura', title: 'Mover material', confirm: 'Mover' },
+  move: {
+    action: 'Mover a otra asignatura',
+    title: 'Mover «{{title}}»',
+    addFirst: 'Añade antes una asignatura, con el botón de la parte superior de la Biblioteca.',
+    confirm: 'Mover',
+    done: 'Movido a {{name}}',
+  },
   material: {
     title: 'Título',
     subject: 'Asignatura',
@@ -127,6 +138,7 @@ export default {
     attach: 'Subir un PDF',
   },
   replace: {
+    title: 'Reemplazar «{{title}}»',
     action: 'Reemplazar el archivo',
     message:
       'Se ofrece la actualización a tus estudiantes. Sus anotaciones siguen en las mismas páginas.',

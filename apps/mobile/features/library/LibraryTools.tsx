@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Group } from '@textbook/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, Select, Text, Touchable } from '@/components/ui';
+import type { LibraryFilter } from './rows';
+import { subjectOptions, type LibrarySubject } from './subjects';
+
+interface Props {
+  subjects: LibrarySubject[];
+  groups: Group[];
+  filter: LibraryFilter;
+  onFilter: (filter: LibraryFilter) => void;
+}
+
+/** The way into search, and the two filters. */
+export function LibraryTools({ subjects, groups, filter, onFilter }: Props): ReactNode {
+  const { t } = useTranslation('library');
+  const navigation = useNavigation();
+  return (
+    <View className="gap-2 pb-4">
+      <Touchable
+        className="min-h-12 flex-row items-center gap-2 rounded-xl bg-field px-3.5 py-2"
+        onPress={() => navigation.navigate('LibrarySearch')}
+      >
+        <Icon name="search" size={19} tone="muted" />
+        <Text tone="muted" className="flex-1">
+          {t('search')}
+        </Text>
+      </Touchable>
+      <View className="flex-row gap-2">
+        <Select
+          hideLabel
+          label={t('filter.subject')}
+          className="flex-1"
+          options={[{ value: null, label: t('filter.allSubjects') }, ...subjectOptions(subjects)]}
+          value={filter.subjectKey}
+          onChange={(subjectKey) => onFilter({ ...filter, subjectKey })}
+        />
+        <Select
+          hideLabel
+          label={t('filter.group')}
+          className="flex-1"
+          options={[
+            { value: null, label: t('filter.allGroups') },
+            ...groups.map(({ id, name, term }) => ({ value: id, label: name, detail: term })),
+          ]}
+          value={filter.groupId}
+          onChange={(groupId) => onFilter({ ...filter, groupId })}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { maxLength, subjectDetails } from '@textbook/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dialog } from '@/components/modals';
+import { FormField, FormTextField, Notice, useSchemaForm } from '@/components/ui';
+import { describeError, useAccount } from '@/data';
+import { ColorField } from './ColorField';
+import { saveSubject } from './organise';
+import { subjectKey, unusedColor, type LibrarySubject } from './subjects';
+
+interface Props {
+  subjects: LibrarySubject[];
+  /** Without one, the dialog adds a subject. */
+  subject?: LibrarySubject;
+  onClose: () => void;
+}
+
+export function SubjectDialog({ subjects, subject, onClose }: Props): ReactNode {
+  const { t } = useTranslation(['library', 'common']);
+  const account = useAccount();
+  const form = useSchemaForm(subjectDetails, {
+    name: subject?.name ?? '',
+    color: subject?.color ?? unusedColor(subjects),
+  });
+  const { control, formState } = form;
+
+  const save = form.handleSubmit(async (look) => {
+    const key = subjectKey(look.name);
+    const namesake = subjects.find((other) => other.key === key && key !== subject?.key);
+    if (namesake?.ids.length) return form.setError('name', { message: t('subject.taken') });
+    await saveSubject(account, look, subject).then(onClose, (error: unknown) =>
+      form.setError('root', { message: describeError(error) }),
+    );
+  });
+
+  return (
+    <Dialog
+      icon="pricetag"
+      title={t(subject ? 'subject.edit' : 'subject.add')}
+      action={{ label: t('common:save'), busy: formState.isSubmitting, onPress: save }}
+      onClose={onClose}
+    >
+      <FormTextField
+        autoFocus
+        control={control}
+        name="name"
+        label={t('subject.name')}
+        limit={maxLength.subject}
+        enterKeyHint="done"
+        onSubmitEditing={() => save()}
+      />
+      <FormField control={control} name="color">
+        {(field) => <ColorField {...field} />}
+      </FormField>
+      <Notice tone="danger" message={formState.errors.root?.message} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Subject } from '@textbook/contract';
+import { selectRecords, type Account } from '@/data';
+import { newId } from '@/platform/ids';
+import { subjectKey, type LibraryBook, type LibrarySubject } from './subjects';
+
+type Look = Pick<Subject, 'name' | 'color'>;
+
+/** Adds a subject, or changes one. A subject that a teacher named becomes the user's own. */
+export async function saveSubject(
+  account: Account,
+  look: Look,
+  subject?: LibrarySubject,
+): Promise<string> {
+  const [subjectId = newId(), ...twins] = subject?.ids ?? [];
+  await account.save('subjects', ...[subjectId, ...twins].map((id) => ({ id, ...look })));
+  // Books that were here only by name would be left behind under the old one.
+  if (subject && subjectKey(look.name) !== subject.key) {
+    await account.save('placements', ...subject.books.map(({ id }) => ({ id, subjectId })));
+  }
+  return subjectId;
+}
+
+/** Its books go back to the subjects that they came with. */
+export function deleteSubject(account: Account, { ids }: LibrarySubject): Promise<void> {
+  const own = selectRecords(account.store.getState(), 'subjects');
+  return account.remove('subjects', ...own.filter(({ id }) => ids.includes(id)));
+}
+
+export async function moveBook(
+  account: Account,
+  book: LibraryBook,
+  to: LibrarySubject,
+): Promise<void> {
+  const { name, color, ids, key } = to;
+  const isHome = key === subjectKey(book.subject);
+  const subjectId = isHome ? null : (ids[0] ?? (await saveSubject(account, { name, color })));
+  await account.save('placements', { id: book.id, subjectId });
+}

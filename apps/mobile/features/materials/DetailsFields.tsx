@@ -1,0 +1,60 @@
+import { maxLength, type Group, type MaterialDetails } from '@textbook/contract';
+import type { ReactNode } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { CheckList, FormField, FormTextField, Notice } from '@/components/ui';
+
+interface Props {
+  form: UseFormReturn<MaterialDetails>;
+  groups: Group[];
+}
+
+export function DetailsFields({ form, groups }: Props): ReactNode {
+  const { t } = useTranslation('library');
+  const { control } = form;
+
+  function suggestSubject(groupIds: string[]): void {
+    const first = groups.find(({ id }) => id === groupIds[0]);
+    if (!first || form.getValues('subject') !== '') return;
+    form.setValue('subject', first.subject, { shouldValidate: true });
+  }
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('material.title')}
+        limit={maxLength.materialTitle}
+      />
+      <FormTextField
+        control={control}
+        name="subject"
+        label={t('material.subject')}
+        limit={maxLength.subject}
+      />
+      {groups.length === 0 ? (
+        <Notice message={t('material.noGroups')} />
+      ) : (
+        <FormField control={control} name="groupIds">
+          {(field) => (
+            <CheckList
+              {...field}
+              label={t('material.groups')}
+              hint={t(field.value.length > 0 ? 'material.groupsHint' : 'material.privateHint')}
+              options={groups.map(({ id, name, term }) => ({
+                value: id,
+                label: name,
+                detail: term,
+              }))}
+              onChange={(groupIds) => {
+                field.onChange(groupIds);
+                suggestSubject(groupIds);
+              }}
+            />
+          )}
+        </FormField>
+      )}
+    </>
+  );
+}

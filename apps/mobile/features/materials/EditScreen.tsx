@@ -1,0 +1,60 @@
+import { materialDetails, type Material } from '@textbook/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDiscardGuard } from '@/components/modals';
+import { useGoBack, type ScreenProps } from '@/components/navigation';
+import { Button, EmptyState, Notice, Screen, toast, useSchemaForm } from '@/components/ui';
+import { describeError, useAccount, useRecord } from '@/data';
+import { changeDetails } from './changeDetails';
+import { DetailsFields } from './DetailsFields';
+import { useTargetGroups } from './useTargetGroups';
+
+export function EditScreen({ route }: ScreenProps<'EditMaterial'>): ReactNode {
+  const { t } = useTranslation('library');
+  const { userId } = useAccount();
+  const material = useRecord('materials', route.params.materialId);
+  if (material?.ownerId === userId) return <EditForm key={material.id} material={material} />;
+  return (
+    <Screen title={t('material.editTitle')}>
+      <EmptyState icon="lock-closed" tone="muted" title={t('material.gone')} />
+    </Screen>
+  );
+}
+
+function EditForm({ material }: { material: Material }): ReactNode {
+  const { t } = useTranslation(['library', 'common']);
+  const account = useAccount();
+  const goBack = useGoBack();
+  const [opened] = useState(material);
+  const { title, subject, groupIds } = opened;
+  const groups = useTargetGroups(groupIds);
+  const form = useSchemaForm(materialDetails, { title, subject, groupIds });
+  const { isDirty, isSubmitting, errors } = form.formState;
+  const allowLeaving = useDiscardGuard(isDirty);
+
+  const save = form.handleSubmit(async (details) => {
+    try {
+      await changeDetails(account, opened, details);
+    } catch (error) {
+      return form.setError('root', { message: describeError(error) });
+    }
+    toast.success(t('material.saved'));
+    allowLeaving();
+    goBack();
+  });
+
+  return (
+    <Screen
+      title={t('material.editTitle')}
+      width="form"
+      footer={
+        <>
+          <Notice tone="danger" message={errors.root?.message} />
+          <Button label={t('common:save')} busy={isSubmitting} onPress={save} />
+        </>
+      }
+    >
+      <DetailsFields form={form} groups={groups} />
+    </Screen>
+  );
+}

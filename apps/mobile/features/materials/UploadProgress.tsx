@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton, ProgressRing, Spinner, Text, useFormats } from '@/components/ui';
+
+interface Props {
+  progress: number;
+  onCancel?: () => void;
+}
+
+export function UploadProgress({ progress, onCancel }: Props): ReactNode {
+  const { t } = useTranslation('library');
+  const formats = useFormats();
+  const sent = progress === 1;
+  const percent = formats.percent(Math.floor(progress * 100), 0);
+  const label = sent ? t('upload.checking') : t('upload.progress', { percent });
+  return (
+    <View className="min-h-[52px] flex-row items-center gap-3">
+      <ProgressRing value={progress} label={label} size={44}>
+        {sent && <Spinner />}
+      </ProgressRing>
+      <Text weight="medium" className="flex-1">
+        {label}
+      </Text>
+      {/* Once the server has the whole file, stopping would no longer take it back. */}
+      {onCancel && (
+        <IconButton icon="close" label={t('upload.cancel')} disabled={sent} onPress={onCancel} />
+      )}
+    </View>
+  );
+}
