@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormats, type Tone } from '@/components/ui';
+import { ApiError } from '@/data';
+import { describeError } from '@/features/errors';
 import type { DownloadState } from './copies';
 import type { Download } from './useDownload';
 
@@ -22,7 +24,7 @@ export const stateTones: Record<DownloadState, Tone> = {
 
 /** A download in words. */
 export function useDownloadStatus(download: Download): DownloadStatus {
-  const { t } = useTranslation(['library', 'errors']);
+  const { t } = useTranslation('library');
   const formats = useFormats();
   const { state, progress, failure, details, shared } = download;
   const size =
@@ -33,9 +35,6 @@ export function useDownloadStatus(download: Download): DownloadStatus {
   const label = t(`state.${failure === 'noSpace' ? failure : state}`, { percent });
   const onDevice = failure === 'noSpace' || failure === 'noStorage' || failure === 'damaged';
   const advice =
-    failure &&
-    (onDevice
-      ? t(`advice.${failure}`)
-      : t(failure === 'noConnection' ? 'errors:noConnection' : `errors:api.${failure}`));
+    failure && (onDevice ? t(`advice.${failure}`) : describeError(new ApiError(failure)));
   return { label, tone: stateTones[state], size, advice };
 }

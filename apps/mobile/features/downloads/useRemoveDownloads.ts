@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { confirm } from '@/components/modals';
 import { toast, useFormats } from '@/components/ui';
-import { describeError, useRecordsByKey } from '@/data';
+import { useRecordsByKey } from '@/data';
+import { attempt } from '@/features/errors';
 import { bytesUsed, type BookCopy } from './copies';
 import { useDownloads } from './downloads';
 
@@ -26,9 +27,7 @@ export function useRemoveDownloads(): (books: BookCopy[]) => Promise<void> {
       destructive: true,
     });
     if (!confirmed) return;
-    await downloads.remove(books.map(({ materialId }) => materialId)).then(
-      () => toast.success(t('remove.done', { count })),
-      (error: unknown) => toast.error(describeError(error)),
-    );
+    const removal = downloads.remove(books.map(({ materialId }) => materialId));
+    if (await attempt(removal)) toast.success(t('remove.done', { count }));
   };
 }

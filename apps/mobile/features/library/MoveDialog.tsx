@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/modals';
 import { Notice, Select, toast } from '@/components/ui';
-import { describeError, useAccount } from '@/data';
+import { useAccount } from '@/data';
+import { describeError } from '@/features/errors';
 import { moveBook } from './organise';
 import { subjectNamed, subjectOptions, type LibraryBook, type LibrarySubject } from './subjects';
 

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/modals';
 import { FormField, FormTextField, Notice, useSchemaForm } from '@/components/ui';
-import { describeError, useAccount } from '@/data';
+import { useAccount } from '@/data';
+import { submitTo } from '@/features/errors';
 import { ColorField } from './ColorField';
 import { saveSubject } from './organise';
 import { subjectKey, unusedColor, type LibrarySubject } from './subjects';
@@ -24,13 +25,12 @@ export function SubjectDialog({ subjects, subject, onClose }: Props): ReactNode 
   });
   const { control, formState } = form;
 
-  const save = form.handleSubmit(async (look) => {
+  const save = submitTo(form, async (look) => {
     const key = subjectKey(look.name);
     const namesake = subjects.find((other) => other.key === key && key !== subject?.key);
     if (namesake?.ids.length) return form.setError('name', { message: t('subject.taken') });
-    await saveSubject(account, look, subject).then(onClose, (error: unknown) =>
-      form.setError('root', { message: describeError(error) }),
-    );
+    await saveSubject(account, look, subject);
+    onClose();
   });
 
   return (
@@ -47,7 +47,7 @@ export function SubjectDialog({ subjects, subject, onClose }: Props): ReactNode 
         label={t('subject.name')}
         limit={maxLength.subject}
         enterKeyHint="done"
-        onSubmitEditing={() => save()}
+        onSubmitEditing={save}
       />
       <FormField control={control} name="color">
         {(field) => <ColorField {...field} />}

@@ -3,9 +3,9 @@ import type { Material } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm, showMenu, type MenuAction } from '@/components/modals';
-import { toast } from '@/components/ui';
-import { describeError, selectRecord, useAccount } from '@/data';
+import { selectRecord, useAccount } from '@/data';
 import { useRemoveDownloads, type Download } from '@/features/downloads';
+import { toastError } from '@/features/errors';
 import { deleteMaterial, ReplaceDialog } from '@/features/materials';
 import { MoveDialog } from './MoveDialog';
 import { deleteSubject } from './organise';
@@ -36,10 +36,7 @@ export function useLibraryMenus(subjects: LibrarySubject[]): LibraryMenus {
       icon: 'trash',
       destructive: true,
     });
-    if (!confirmed) return;
-    await deleteSubject(account, subject).catch((error: unknown) =>
-      toast.error(describeError(error)),
-    );
+    if (confirmed) await deleteSubject(account, subject).catch(toastError);
   }
 
   const ownerActions = (material: Material): MenuAction[] => [

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '@/components/modals';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
 import { Button, EmptyState, Notice, Screen, toast, useSchemaForm } from '@/components/ui';
-import { describeError, useAccount, useRecord } from '@/data';
+import { useAccount, useRecord } from '@/data';
+import { submitTo } from '@/features/errors';
 import { changeDetails } from './changeDetails';
 import { DetailsFields } from './DetailsFields';
 import { useTargetGroups } from './useTargetGroups';
@@ -32,12 +33,8 @@ function EditForm({ material }: { material: Material }): ReactNode {
   const { isDirty, isSubmitting, errors } = form.formState;
   const allowLeaving = useDiscardGuard(isDirty);
 
-  const save = form.handleSubmit(async (details) => {
-    try {
-      await changeDetails(account, opened, details);
-    } catch (error) {
-      return form.setError('root', { message: describeError(error) });
-    }
+  const save = submitTo(form, async (details) => {
+    await changeDetails(account, opened, details);
     toast.success(t('material.saved'));
     allowLeaving();
     goBack();

@@ -1,7 +1,8 @@
 import type { Material } from '@textbook/contract';
 import { confirm } from '@/components/modals';
 import { toast } from '@/components/ui';
-import { describeError, type Account } from '@/data';
+import type { Account } from '@/data';
+import { attempt } from '@/features/errors';
 import { i18n } from '@/locales';
 
 /** Asks first. */
@@ -13,11 +14,7 @@ export async function deleteMaterial(account: Account, { id, title }: Material):
     icon: 'trash',
     destructive: true,
   });
-  if (!confirmed) return;
-  try {
-    await account.call('deleteMaterial', { params: { id } });
+  if (confirmed && (await attempt(account.call('deleteMaterial', { params: { id } })))) {
     toast.success(i18n.t('library:material.deleted'));
-  } catch (error) {
-    toast.error(describeError(error));
   }
 }

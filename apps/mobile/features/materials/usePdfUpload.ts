@@ -1,7 +1,8 @@
 import type { Material } from '@textbook/contract';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ApiError, describeError, useAccount } from '@/data';
+import { ApiError, useAccount } from '@/data';
+import { describeError } from '@/features/errors';
 import { newId } from '@/platform/ids';
 import { pickFile, type PickedFile } from '@/platform/pickFile';
 import { refusalOf } from './pdfChecks';
