@@ -1,6 +1,5 @@
 import type { Group } from '@textbook/contract';
-import type { Person } from './api';
-import type { People } from './people';
+import type { People, Person } from './people';
 
 export interface SchoolClass extends Group {
   teacher: Person;

@@ -60,7 +60,7 @@ const sources: Handout = {
 
 async function handOut(handout: Handout, { teacher, subject, id }: SchoolClass): Promise<Material> {
   const details = { title: handout.title, subject, groupIds: [id] };
-  return teacher.upload(details, await drawHandout(handout));
+  return teacher.upload(await drawHandout(handout), details);
 }
 
 export async function seedMaterials(classes: Classes): Promise<Materials> {
@@ -68,7 +68,7 @@ export async function seedMaterials(classes: Classes): Promise<Materials> {
   const groupIds = [biology.id, otherBiology.id];
   const details = { title: SAMPLE_BOOK_TITLE, subject: biology.subject, groupIds };
   return {
-    reader: await biology.teacher.upload(details, await makeSampleBook()),
+    reader: await biology.teacher.upload(await makeSampleBook(), details),
     practical: await handOut(practical, biology),
     sources: await handOut(sources, history),
   };

@@ -1,4 +1,4 @@
-import type { Person } from './api';
+import type { Person } from './people';
 import type { School } from './school';
 
 /** Two people take turns, `first` first. Each reads what they answer, so the last line is unread. */

@@ -1,5 +1,7 @@
-import type { Role } from '@textbook/contract';
-import { connect, type Person } from './api';
+import type { Role, User } from '@textbook/contract';
+import { connect, type Api } from '../api';
+
+export type Person = User & Api;
 
 export const PASSWORD = 'sample-school';
 

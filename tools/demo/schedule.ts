@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Person } from './api';
+import type { Person } from './people';
 import type { School } from './school';
 
 const periods = [
