@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 
-/** Pull to refresh, spinning until `refresh` settles. */
+/** Pull to refresh, spinning until `refresh` settles. A failure is left to the connection banner. */
 export function useRefreshControl(
   refresh?: () => Promise<unknown>,
 ): ReactElement<RefreshControlProps> | undefined {
@@ -17,7 +17,8 @@ export function useRefreshControl(
       progressBackgroundColor={colors.card}
       onRefresh={() => {
         setRefreshing(true);
-        void refresh().finally(() => setRefreshing(false));
+        const stop = (): void => setRefreshing(false);
+        refresh().then(stop, stop);
       }}
     />
   );

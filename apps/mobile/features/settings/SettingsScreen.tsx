@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabScreen, Text } from '@/components/ui';
 import { useAccount } from '@/data';
+import { StorageSettings } from '@/features/downloads';
+import { NotificationSettings } from '@/features/push';
 import { AccountRows } from './AccountRows';
 import { LookChoices } from './LookChoices';
 import { ProfileCard } from './ProfileCard';
@@ -13,6 +15,8 @@ export function SettingsScreen(): ReactNode {
   return (
     <TabScreen title={t('title')}>
       <ProfileCard />
+      <NotificationSettings />
+      <StorageSettings />
       <LookChoices />
       <AccountRows />
       <Text variant="caption" tone="muted" className="text-center">
