@@ -98,6 +98,6 @@ export function buildTable(gradebook: Gradebook, options: TableOptions): GradeTa
   };
 }
 
-export function percentsIn(rows: readonly Row[], column: number): Percent[] {
+function percentsIn(rows: readonly Row[], column: number): Percent[] {
   return rows.map((row) => row.percents[column] ?? null);
 }

@@ -1,5 +1,24 @@
+import {
+  AssessmentFormScreen,
+  ExportCleaner,
+  ExportScreen,
+  GradesScreen,
+  PasteScreen,
+  ScoresScreen,
+  StudentScreen,
+} from '@/features/grades';
 import type { FeatureEntry } from '../entries';
 
+const root = 'groups/:groupId/grades';
+
 export const grades: FeatureEntry = {
-  screens: {},
+  screens: {
+    Grades: { component: GradesScreen, path: root },
+    AssessmentForm: { component: AssessmentFormScreen, path: `${root}/assessment` },
+    Scores: { component: ScoresScreen, path: `${root}/scores/:assessmentId` },
+    PasteScores: { component: PasteScreen, path: `${root}/scores/:assessmentId/paste` },
+    StudentGrades: { component: StudentScreen, path: `${root}/students/:studentId` },
+    GradeExport: { component: ExportScreen, path: `${root}/export` },
+  },
+  Companion: ExportCleaner,
 };

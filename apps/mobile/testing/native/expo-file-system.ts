@@ -111,6 +111,11 @@ export class File extends Entry {
     fs.writeFileSync(this.path, content);
   }
 
+  async move(to: File) {
+    fs.renameSync(this.path, to.path);
+    this.path = to.path;
+  }
+
   open() {
     const bytes = fs.readFileSync(this.path);
     return { readBytes: (count: number) => bytes.subarray(0, count), close: () => undefined };

@@ -1,0 +1,158 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { assessmentDetails, maxLength, type Assessment, type Group } from '@textbook/contract';
+import { parseScore } from '@textbook/gradebook';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useDiscardGuard } from '@/components/modals';
+import { useGoBack, type Routes } from '@/components/navigation';
+import {
+  Button,
+  DateField,
+  FormField,
+  FormTextField,
+  Notice,
+  Screen,
+  Segmented,
+  useSchemaForm,
+} from '@/components/ui';
+import { useAccount, useRecord, useRecordsByKey } from '@/data';
+import { submitTo } from '@/features/errors';
+import { dayOf } from '@/locales/formats';
+import { newId } from '@/platform/ids';
+import { forGroup, Unavailable } from './guards';
+import { useNotation, useRoster } from './useGradebook';
+import { useProblemText } from './useProblemText';
+
+const MOST_NAMED = 5;
+
+/** A maximum is typed like a score, and must leave room for every score, queued ones included. */
+function useTypedMaximum(groupId: string, assessmentId: string): z.ZodType<number, string> {
+  const { t } = useTranslation('grades');
+  const notation = useNotation();
+  const problemText = useProblemText();
+  const grades = useRecordsByKey('grades', assessmentId);
+  const everyone = [...useRoster(groupId), ...useRoster(groupId, 'removed')];
+
+  const scoresAbove = (maximum: number): string[] =>
+    everyone.flatMap(({ student, name }) => {
+      const score = grades[student.id]?.score ?? 0;
+      return score > maximum ? `${name} (${notation.score(score)})` : [];
+    });
+
+  return z
+    .string()
+    .transform((text, context) => {
+      const reading = parseScore(text, Infinity);
+      if ('score' in reading) return reading.score ?? NaN;
+      const unclear = reading.problem === 'ambiguous' || reading.problem === 'tooManyDecimals';
+      context.addIssue(problemText(unclear ? reading.problem : 'notANumber', 0));
+      return z.NEVER;
+    })
+    .pipe(assessmentDetails.shape.maxScore)
+    .superRefine((maximum, context) => {
+      const above = scoresAbove(maximum);
+      if (above.length === 0) return;
+      const named = above.slice(0, MOST_NAMED).join(', ');
+      const count = above.length - MOST_NAMED;
+      const scores = count > 0 ? t('assessment.andMore', { scores: named, count }) : named;
+      context.addIssue(t('assessment.belowScores', { scores }));
+    });
+}
+
+function AssessmentForm({
+  group,
+  assessment,
+}: {
+  group: Group;
+  assessment?: Assessment;
+}): ReactNode {
+  const { t } = useTranslation(['grades', 'common']);
+  const account = useAccount();
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const notation = useNotation();
+  // Made once, so that saving again after a lost reply cannot add a second assessment.
+  const [id] = useState(() => assessment?.id ?? newId());
+  const form = useSchemaForm(
+    assessmentDetails.extend({ maxScore: useTypedMaximum(group.id, id) }),
+    {
+      kind: assessment?.kind ?? 'homework',
+      title: assessment?.title ?? '',
+      date: assessment?.date ?? dayOf(new Date()),
+      maxScore: notation.score(assessment?.maxScore ?? null),
+    },
+  );
+  const { control, formState } = form;
+  const release = useDiscardGuard(formState.isDirty);
+
+  const submit = submitTo(
+    form,
+    async (body) => {
+      if (assessment) await account.call('updateAssessment', { params: { id }, body });
+      else
+        await account.call('createAssessment', { params: { id: group.id }, body: { ...body, id } });
+      release();
+      if (assessment) goBack();
+      else
+        navigation.dispatch(
+          StackActions.replace('Scores', { groupId: group.id, assessmentId: id }),
+        );
+    },
+    { maxBelowScore: 'maxScore' },
+  );
+
+  return (
+    <Screen
+      title={t(assessment ? 'assessment.edit' : 'assessment.add')}
+      subline={group.name}
+      width="form"
+      footer={<Button label={t('common:save')} busy={formState.isSubmitting} onPress={submit} />}
+    >
+      <Notice tone="danger" message={formState.errors.root?.message} />
+      <FormField control={control} name="kind">
+        {(field) => (
+          <Segmented
+            label={t('assessment.kind')}
+            options={assessmentDetails.shape.kind.options.map((value) => ({
+              value,
+              label: t(`kind.${value}`),
+            }))}
+            {...field}
+          />
+        )}
+      </FormField>
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('assessment.title')}
+        limit={maxLength.assessmentTitle}
+        autoFocus={!assessment}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('maxScore')}
+      />
+      <FormTextField
+        control={control}
+        name="maxScore"
+        label={t('assessment.maximum')}
+        inputMode="decimal"
+        onSubmitEditing={submit}
+      />
+      <FormField control={control} name="date">
+        {(field) => <DateField label={t('assessment.date')} {...field} />}
+      </FormField>
+    </Screen>
+  );
+}
+
+export const AssessmentFormScreen = forGroup<Routes['AssessmentForm']>(function Form({
+  group,
+  assessmentId,
+}) {
+  const assessment = useRecord('assessments', assessmentId ?? '', group.id);
+  return assessmentId && !assessment ? (
+    <Unavailable />
+  ) : (
+    <AssessmentForm group={group} assessment={assessment} />
+  );
+});

@@ -1,0 +1,53 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { confirmDiscard, Dialog } from '@/components/modals';
+import { FormTextField, Notice, useSchemaForm, type TextField } from '@/components/ui';
+import { submitTo } from '@/features/errors';
+
+interface Props extends Pick<
+  ComponentProps<typeof Dialog>,
+  'title' | 'message' | 'icon' | 'onClose'
+> {
+  field: Pick<
+    ComponentProps<typeof TextField>,
+    'label' | 'hint' | 'limit' | 'rows' | 'autoCapitalize'
+  >;
+  schema: z.ZodType<string, string>;
+  initial: string;
+  onSave: (text: string) => Promise<unknown>;
+}
+
+/** Edits one text. A failed save, or a slip of the thumb, does not lose it. */
+export function TextDialog({
+  field,
+  schema,
+  initial,
+  onSave,
+  onClose,
+  ...frame
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm(z.object({ text: schema }), { text: initial });
+  const { isDirty, isSubmitting, errors } = form.formState;
+  const submit = submitTo(form, ({ text }) => onSave(text).then(onClose));
+  const cancel = async (): Promise<void> => {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  };
+  return (
+    <Dialog
+      {...frame}
+      onClose={cancel}
+      action={{ label: t('save'), onPress: submit, busy: isSubmitting }}
+    >
+      <FormTextField
+        control={form.control}
+        name="text"
+        autoFocus
+        onSubmitEditing={field.rows ? undefined : submit}
+        {...field}
+      />
+      <Notice tone="danger" message={errors.root?.message} />
+    </Dialog>
+  );
+}

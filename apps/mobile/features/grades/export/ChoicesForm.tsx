@@ -1,0 +1,112 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { DateField, RowGroup, Segmented, Select, Switch } from '@/components/ui';
+import { useRecords } from '@/data';
+import { useRoster } from '../useGradebook';
+import { withContent, type Choices } from './choices';
+import { FormatTiles } from './FormatTiles';
+
+interface Props {
+  groupId: string;
+  choices: Choices;
+  onChange: (change: Partial<Choices>) => void;
+}
+
+export function ChoicesForm({ groupId, choices, onChange }: Props): ReactNode {
+  const { t } = useTranslation('grades');
+  const active = useRoster(groupId);
+  const removed = useRoster(groupId, 'removed');
+  const dates = useRecords('assessments', groupId)
+    .map(({ date }) => date)
+    .sort();
+  const { content, format, byDate, from, to } = choices;
+
+  return (
+    <View className="gap-4">
+      <Segmented
+        label={t('export.content')}
+        hideLabel
+        options={(['table', 'reports'] as const).map((value) => ({
+          value,
+          label: t(`export.${value}`),
+        }))}
+        value={content}
+        onChange={(value) => value !== content && onChange(withContent(value, format))}
+      />
+      {content === 'reports' && (
+        <Select
+          label={t('student')}
+          options={[
+            { value: null, label: t('export.everyone') },
+            ...active.map(({ student, name }) => ({ value: student.id, label: name })),
+            ...removed.map(({ student, name }) => ({
+              value: student.id,
+              label: t('export.removedStudent', { name }),
+            })),
+          ]}
+          value={choices.studentId}
+          onChange={(studentId) => onChange({ studentId })}
+        />
+      )}
+      <FormatTiles
+        formats={content === 'table' ? ['xlsx', 'docx', 'pdf'] : ['docx', 'pdf']}
+        value={format}
+        onChange={(value) => onChange({ format: value })}
+      />
+      <Segmented
+        label={t('assessments')}
+        options={(['all', 'homework', 'quiz'] as const).map((value) => ({
+          value,
+          label: t(`export.${value}`),
+        }))}
+        value={choices.kind}
+        onChange={(kind) => onChange({ kind })}
+      />
+      <RowGroup>
+        <Switch
+          label={t('export.byDate')}
+          value={byDate}
+          onChange={(value) =>
+            onChange({
+              byDate: value,
+              from: from || (dates[0] ?? ''),
+              to: to || (dates.at(-1) ?? ''),
+            })
+          }
+        />
+        {byDate && (
+          <View className="flex-row flex-wrap gap-3 py-3">
+            <DateField
+              label={t('export.from')}
+              className="min-w-[150px] flex-1"
+              value={from}
+              onChange={(value) => onChange({ from: value })}
+            />
+            <DateField
+              label={t('export.to')}
+              className="min-w-[150px] flex-1"
+              error={to && to < from ? t('export.backwards') : undefined}
+              value={to}
+              onChange={(value) => onChange({ to: value })}
+            />
+          </View>
+        )}
+        <Switch
+          label={t('export.comments')}
+          value={choices.includeComments}
+          onChange={(includeComments) => onChange({ includeComments })}
+        />
+      </RowGroup>
+      <Segmented
+        label={t('export.paper')}
+        options={(['a4', 'letter'] as const).map((value) => ({
+          value,
+          label: t(`export.papers.${value}`),
+        }))}
+        value={choices.paper}
+        onChange={(paper) => onChange({ paper })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import type { Assessment, Group } from '@textbook/contract';
+import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, Loading, Screen } from '@/components/ui';
+import { useRecord, useSync } from '@/data';
+import { useTaughtGroup } from './useGradebook';
+
+interface Routed<Params> {
+  route: { params: Params };
+}
+
+/** Stands in for a screen whose records have not arrived yet, are gone, or are not this user's. */
+export function Unavailable(): ReactNode {
+  const { t } = useTranslation('grades');
+  const { since } = useSync();
+  return (
+    <Screen title={t('title')}>
+      {since === null ? (
+        <Loading />
+      ) : (
+        <EmptyState
+          icon="lock-closed-outline"
+          title={t('unavailable.title')}
+          message={t('unavailable.message')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** Makes a screen of a component that needs a group which the user teaches. */
+export function forGroup<Params extends { groupId: string }>(
+  Content: ComponentType<Params & { group: Group }>,
+): (props: Routed<Params>) => ReactNode {
+  return function GroupScreen({ route: { params } }) {
+    const group = useTaughtGroup(params.groupId);
+    return group ? <Content key={group.id} {...params} group={group} /> : <Unavailable />;
+  };
+}
+
+export function forAssessment(
+  Content: ComponentType<{ group: Group; assessment: Assessment }>,
+): (props: Routed<{ groupId: string; assessmentId: string }>) => ReactNode {
+  return forGroup<{ groupId: string; assessmentId: string }>(function AssessmentScreen({
+    group,
+    assessmentId,
+  }) {
+    const assessment = useRecord('assessments', assessmentId, group.id);
+    return assessment ? (
+      <Content key={assessment.id} group={group} assessment={assessment} />
+    ) : (
+      <Unavailable />
+    );
+  });
+}

@@ -1,0 +1,9 @@
+import './routes';
+
+export { AssessmentFormScreen } from './AssessmentFormScreen';
+export { ExportCleaner } from './export/ExportCleaner';
+export { ExportScreen } from './export/ExportScreen';
+export { GradesScreen } from './overview/GradesScreen';
+export { PasteScreen } from './scores/PasteScreen';
+export { ScoresScreen } from './scores/ScoresScreen';
+export { StudentScreen } from './student/StudentScreen';

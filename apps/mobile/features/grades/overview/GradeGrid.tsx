@@ -1,0 +1,173 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Percent } from '@textbook/gradebook';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { classes, Column, IconButton, List, Text, Touchable, useFormats } from '@/components/ui';
+import { toneOf } from '../figures/tone';
+import { NoStudents } from '../NoStudents';
+import { NoAssessments } from './AssessmentList';
+import type { ViewProps } from './view';
+
+const LEAST_NAME_WIDTH = 104;
+const AVERAGE_WIDTH = 52;
+const CELL_WIDTHS = { phone: 62, roomy: 84 };
+
+interface LineProps {
+  name: string;
+  figures: { heading: string; percent: Percent; width: number }[];
+  onPress?: () => void;
+}
+
+/** A screen reader hears the whole line, each figure with its heading. */
+function Line({ name, figures, onPress }: LineProps): ReactNode {
+  const { t } = useTranslation('grades');
+  const formats = useFormats();
+  const spoken = figures.map(
+    ({ heading, percent }) =>
+      `${heading}: ${percent === null ? t('notMarked') : formats.percent(percent)}`,
+  );
+  const Frame = onPress ? Touchable : View;
+  return (
+    <Frame
+      accessible
+      role={onPress ? 'button' : 'group'}
+      aria-label={[name, ...spoken].join('. ')}
+      className={classes(
+        'min-h-11 flex-row items-center rounded-xl py-1',
+        onPress ? 'bg-card' : 'mb-1 bg-field',
+      )}
+      {...(onPress && { onPress })}
+    >
+      <Text variant="label" numberOfLines={2} className="flex-1 pl-3">
+        {name}
+      </Text>
+      {figures.map(({ percent, width }, index) => (
+        <Text
+          key={index}
+          variant="label"
+          weight={index === figures.length - 1 ? 'semibold' : 'regular'}
+          tone={toneOf(percent)}
+          className="text-center"
+          style={{ width, fontVariant: ['tabular-nums'] }}
+        >
+          {percent === null ? '–' : formats.number(percent, 1)}
+        </Text>
+      ))}
+    </Frame>
+  );
+}
+
+/** Names, headings and averages stay in view, and the assessments between them turn like pages. */
+export function GradeGrid({ group, table, onRefresh }: ViewProps): ReactNode {
+  const { t } = useTranslation('grades');
+  const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(0);
+  const [skipped, setSkipped] = useState(0);
+  const { columns, rows } = table;
+  if (rows.length === 0 || columns.length === 0) {
+    return (
+      <Column className="pt-1">
+        {columns.length === 0 ? <NoAssessments /> : <NoStudents group={group} />}
+      </Column>
+    );
+  }
+
+  const cellWidth = CELL_WIDTHS[width < 600 ? 'phone' : 'roomy'] * fontScale;
+  const averageWidth = AVERAGE_WIDTH * fontScale;
+  const count = Math.max(1, Math.floor((width - LEAST_NAME_WIDTH - averageWidth) / cellWidth));
+  // Counted back from the newest, where the grid opens.
+  const start = Math.max(0, columns.length - skipped - count);
+  const shown = columns.slice(start, start + count);
+  const later = columns.length - start - shown.length;
+  const figuresOf = (percents: Percent[], average: Percent): LineProps['figures'] => [
+    ...shown.map(({ heading }, index) => ({
+      heading,
+      percent: percents[start + index] ?? null,
+      width: cellWidth,
+    })),
+    { heading: t('average'), percent: average, width: averageWidth },
+  ];
+
+  return (
+    <>
+      <Column>
+        {shown.length < columns.length && (
+          <View className="flex-row items-center justify-between pt-1">
+            <IconButton
+              icon="chevron-back"
+              label={t('grid.earlier')}
+              disabled={start === 0}
+              onPress={() => setSkipped(later + count)}
+            />
+            <Text variant="label" tone="muted" aria-live="polite">
+              {t('grid.range', {
+                first: start + 1,
+                last: start + shown.length,
+                total: columns.length,
+              })}
+            </Text>
+            <IconButton
+              icon="chevron-forward"
+              label={t('grid.later')}
+              disabled={later === 0}
+              onPress={() => setSkipped(Math.max(0, later - count))}
+            />
+          </View>
+        )}
+        <View className="flex-row" onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+          <Text variant="caption" tone="muted" className="flex-1 self-end py-1 pl-3">
+            {t('student')}
+          </Text>
+          {shown.map(({ assessment, heading }) => (
+            <Touchable
+              key={assessment.id}
+              className="min-h-11 justify-end px-0.5 py-1"
+              style={{ width: cellWidth }}
+              onPress={() =>
+                navigation.navigate('Scores', { groupId: group.id, assessmentId: assessment.id })
+              }
+            >
+              <Text variant="caption" tone="accent" numberOfLines={3} className="text-center">
+                {heading}
+              </Text>
+            </Touchable>
+          ))}
+          <Text
+            variant="caption"
+            tone="muted"
+            className="self-end py-1 text-center"
+            style={{ width: averageWidth }}
+          >
+            {t('averageShort')}
+          </Text>
+        </View>
+      </Column>
+      <List
+        data={rows}
+        gap={4}
+        keyExtractor={({ student }) => student.id}
+        ListHeaderComponent={
+          <Line
+            name={t('classAverage')}
+            figures={figuresOf(
+              columns.map(({ average }) => average),
+              table.average,
+            )}
+          />
+        }
+        renderItem={({ item: { student, name, percents, average } }) => (
+          <Line
+            name={name}
+            figures={figuresOf(percents, average)}
+            onPress={() =>
+              navigation.navigate('StudentGrades', { groupId: group.id, studentId: student.id })
+            }
+          />
+        )}
+        onRefresh={onRefresh}
+      />
+    </>
+  );
+}

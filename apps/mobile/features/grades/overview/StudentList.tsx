@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { List, ListCard, Row, RowGroup, Segmented } from '@/components/ui';
+import { useAccount } from '@/data';
+import { attempt } from '@/features/errors';
+import { PercentRing } from '../figures/PercentRing';
+import { NoStudents } from '../NoStudents';
+import { nameOrders, useNameOrder, useRoster } from '../useGradebook';
+import type { ViewProps } from './view';
+
+export function StudentList({ group, table, onRefresh }: ViewProps): ReactNode {
+  const { t } = useTranslation('grades');
+  const navigation = useNavigation();
+  const { local } = useAccount();
+  const order = useNameOrder(group.id);
+  const removed = useRoster(group.id, 'removed');
+  const open = (studentId: string): void =>
+    navigation.navigate('StudentGrades', { groupId: group.id, studentId });
+
+  const sorting = (
+    <Segmented
+      label={t('order.label')}
+      className="pb-3"
+      options={(['first', 'last'] as const).map((value) => ({ value, label: t(`order.${value}`) }))}
+      value={order}
+      onChange={(value) => attempt(local.set(nameOrders, group.id, value))}
+    />
+  );
+  const leavers = (
+    <View className="pt-3">
+      <RowGroup title={t('removed')}>
+        {removed.map(({ student, name }) => (
+          <Row key={student.id} label={name} onPress={() => open(student.id)} />
+        ))}
+      </RowGroup>
+    </View>
+  );
+  return (
+    <List
+      data={table.rows}
+      gap={8}
+      keyExtractor={({ student }) => student.id}
+      renderItem={({ item: { student, name, percents, average } }) => (
+        <ListCard
+          title={name}
+          detail={t('marked', {
+            marked: percents.filter((percent) => percent !== null).length,
+            total: percents.length,
+          })}
+          trailing={<PercentRing percent={average} label={t('average')} size={60} />}
+          onPress={() => open(student.id)}
+        />
+      )}
+      ListHeaderComponent={table.rows.length > 1 ? sorting : null}
+      ListEmptyComponent={<NoStudents group={group} />}
+      ListFooterComponent={removed.length > 0 ? leavers : null}
+      onRefresh={onRefresh}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import '@/components/navigation';
+
+declare module '@/components/navigation' {
+  interface Routes {
+    Grades: { groupId: string };
+    AssessmentForm: { groupId: string; assessmentId?: string };
+    Scores: { groupId: string; assessmentId: string };
+    PasteScores: { groupId: string; assessmentId: string };
+    StudentGrades: { groupId: string; studentId: string };
+    /** With a student, it starts on that student's report. */
+    GradeExport: { groupId: string; studentId?: string };
+  }
+}

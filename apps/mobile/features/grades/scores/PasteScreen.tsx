@@ -1,0 +1,128 @@
+import { planPaste } from '@textbook/gradebook';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDiscardGuard } from '@/components/modals';
+import { useGoBack } from '@/components/navigation';
+import { Button, Notice, Row, RowGroup, Screen, Text, TextField, toast } from '@/components/ui';
+import { useAccount, useRecordsByKey } from '@/data';
+import { attempt } from '@/features/errors';
+import { readText } from '@/platform/clipboard';
+import { forAssessment } from '../guards';
+import { drafts, gradeKey, saveGrades } from '../saving';
+import { useNotation, useRoster } from '../useGradebook';
+import { useProblemText } from '../useProblemText';
+
+/** Far more than a column of any class. Past it, drawing the preview would freeze a phone. */
+const MOST_LINES = 2000;
+
+export const PasteScreen = forAssessment(function Paste({ group, assessment }) {
+  const { t } = useTranslation(['grades', 'common']);
+  const account = useAccount();
+  const goBack = useGoBack();
+  const notation = useNotation();
+  const problemText = useProblemText();
+  const roster = useRoster(group.id);
+  const grades = useRecordsByKey('grades', assessment.id);
+  const [text, setText] = useState('');
+  const [busy, setBusy] = useState(false);
+  const release = useDiscardGuard(text.trim() !== '');
+  const isTooLong = text.trimEnd().split('\n').length > MOST_LINES;
+  const { matchedBy, placed, unplaced } = useMemo(
+    () => planPaste(isTooLong ? '' : text, roster, assessment),
+    [isTooLong, text, roster, assessment],
+  );
+  const scoreOf = (studentId: string): number | null => grades[studentId]?.score ?? null;
+
+  async function readClipboard(): Promise<void> {
+    const copied = await readText();
+    if (copied.trim()) setText(copied);
+    else toast.info(t('paste.emptyClipboard'));
+  }
+
+  async function apply(): Promise<void> {
+    const edits = placed.map(({ entry, score }) => ({ studentId: entry.student.id, score }));
+    const undoing = edits.map(({ studentId }) => ({ studentId, score: scoreOf(studentId) }));
+    setBusy(true);
+    if (!(await attempt(saveGrades(account, assessment, edits)))) return setBusy(false);
+    // A mistyped score would otherwise go on covering the pasted one.
+    const covered = edits
+      .map(({ studentId }) => gradeKey(assessment.id, studentId))
+      .filter((key) => account.local.get(drafts, key));
+    await Promise.all(covered.map((key) => account.local.set(drafts, key, undefined)));
+    toast.success(t('paste.applied', { count: edits.length }), {
+      label: t('common:undo'),
+      onPress: () => attempt(saveGrades(account, assessment, undoing)),
+    });
+    release();
+    goBack();
+  }
+
+  return (
+    <Screen
+      title={t('paste.title')}
+      subline={assessment.title}
+      footer={
+        <Button
+          label={t('paste.apply', { count: placed.length })}
+          disabled={placed.length === 0}
+          busy={busy}
+          onPress={apply}
+        />
+      }
+    >
+      <TextField
+        label={t('paste.label')}
+        hint={t('paste.hint')}
+        error={isTooLong ? t('paste.tooLong', { limit: MOST_LINES }) : undefined}
+        rows={4}
+        value={text}
+        onChange={setText}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <Button
+        variant="secondary"
+        icon="clipboard-outline"
+        label={t('paste.fromClipboard')}
+        onPress={readClipboard}
+      />
+      {unplaced.length > 0 && (
+        <RowGroup title={t('paste.unplaced')}>
+          {unplaced.map((row) => (
+            <Row
+              key={row.line}
+              label={t('paste.row', row)}
+              detail={problemText(row.problem, assessment.maxScore)}
+              destructive={row.problem !== 'heading'}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {placed.length > 0 && matchedBy === 'order' && (
+        <Notice tone="caution" message={t('paste.byOrder')} />
+      )}
+      {placed.length > 0 && (
+        <RowGroup title={t('paste.placed')}>
+          {placed.map(({ entry: { student, name }, score }) => {
+            const before = scoreOf(student.id) ?? score;
+            return (
+              <Row
+                key={student.id}
+                label={name}
+                detail={
+                  before === score
+                    ? undefined
+                    : t('paste.replaces', { score: notation.score(before) })
+                }
+              >
+                <Text weight="semibold" tone="accent">
+                  {notation.score(score)}
+                </Text>
+              </Row>
+            );
+          })}
+        </RowGroup>
+      )}
+    </Screen>
+  );
+});

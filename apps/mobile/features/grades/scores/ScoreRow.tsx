@@ -1,0 +1,97 @@
+import type { Assessment } from '@textbook/contract';
+import type { RosterEntry } from '@textbook/gradebook';
+import { memo, useCallback, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, useWindowDimensions, View, type TextInput } from 'react-native';
+import { classes, IconButton, Text, TextField } from '@/components/ui';
+import { haptics } from '@/platform/haptics';
+import { ScoreStatus } from './ScoreStatus';
+import type { FocusChain } from './useFocusChain';
+import { useScoreField } from './useScoreField';
+
+const FIELD_WIDTH = 80;
+const ARROW_STEPS: Record<string, 1 | -1> = { ArrowDown: 1, ArrowUp: -1 };
+
+interface Props {
+  assessment: Assessment;
+  entry: RosterEntry;
+  isLast: boolean;
+  chain: FocusChain;
+  onComment: (entry: RosterEntry) => void;
+}
+
+/** Give it the student's id as its key: a recycled field would keep the cursor for someone else. */
+export const ScoreRow = memo(function ScoreRow({
+  assessment,
+  entry,
+  isLast,
+  chain,
+  onComment,
+}: Props): ReactNode {
+  const { t } = useTranslation(['grades', 'common']);
+  const { fontScale } = useWindowDimensions();
+  const { name, student } = entry;
+  const field = useScoreField(assessment, student.id);
+  const attach = useCallback(
+    (input: TextInput | null) => chain.attach(student.id, input),
+    [chain, student.id],
+  );
+  const isWrong = field.problem !== undefined || field.refused !== undefined;
+
+  return (
+    <View
+      className={classes(
+        'gap-1 rounded-2xl border-2 bg-card py-2 pl-3.5 pr-1',
+        isWrong ? 'border-danger-ink' : 'border-transparent',
+      )}
+    >
+      <View className="flex-row items-center gap-1">
+        <View className="flex-1 pr-1">
+          <Text weight="semibold">{name}</Text>
+          <ScoreStatus field={field} maxScore={assessment.maxScore} />
+        </View>
+        <View style={{ width: FIELD_WIDTH * Math.min(fontScale, 1.5) }}>
+          <TextField
+            ref={attach}
+            label={t('scores.of', { name })}
+            hideLabel
+            aria-invalid={isWrong}
+            value={field.text}
+            onChange={field.type}
+            onBlur={field.finish}
+            inputMode="decimal"
+            autoComplete="off"
+            // iOS's number pad has no return key. Given these, React Native puts one above it.
+            enterKeyHint={isLast ? 'done' : 'next'}
+            inputAccessoryViewButtonLabel={isLast ? t('common:done') : t('scores.next')}
+            submitBehavior="submit"
+            blurOnSubmit={false}
+            onSubmitEditing={() => (field.problem ? haptics.error() : chain.move(student.id, 1))}
+            onKeyPress={(event) => {
+              const step = ARROW_STEPS[event.nativeEvent.key];
+              if (!step) return;
+              event.preventDefault();
+              chain.move(student.id, step);
+            }}
+            // On the web that prop selects a moment late, and so swallows a quick first digit.
+            selectTextOnFocus={Platform.OS !== 'web'}
+            onFocus={({ target }) => (target as { select?: () => void }).select?.()}
+            style={{ textAlign: 'center', paddingHorizontal: 4 }}
+          />
+        </View>
+        <IconButton
+          variant="plain"
+          icon={field.comment ? 'chatbubble' : 'chatbubble-outline'}
+          tone={field.comment ? 'accent' : 'muted'}
+          label={t(field.comment ? 'comment.edit' : 'comment.add', { name })}
+          onPress={() => onComment(entry)}
+        />
+      </View>
+      {field.comment ? (
+        <Text variant="caption" tone="muted" numberOfLines={2} className="pr-3">
+          {field.comment}
+        </Text>
+      ) : null}
+    </View>
+  );
+});

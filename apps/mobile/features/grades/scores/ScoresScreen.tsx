@@ -1,0 +1,139 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Assessment } from '@textbook/contract';
+import type { RosterEntry } from '@textbook/gradebook';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { confirm, showMenu } from '@/components/modals';
+import { useGoBack } from '@/components/navigation';
+import {
+  List,
+  Screen,
+  Segmented,
+  useFormats,
+  type HeaderAction,
+  type ListRef,
+} from '@/components/ui';
+import { useAccount } from '@/data';
+import { attempt } from '@/features/errors';
+import { forAssessment } from '../guards';
+import { NoStudents } from '../NoStudents';
+import { useRoster } from '../useGradebook';
+import { ClassFigures } from './ClassFigures';
+import { CommentDialog } from './CommentDialog';
+import { ScoreRow } from './ScoreRow';
+import { useFocusChain } from './useFocusChain';
+
+function useActions({ id: assessmentId, groupId, title }: Assessment): HeaderAction[] {
+  const { t } = useTranslation(['grades', 'common']);
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const account = useAccount();
+
+  async function remove(): Promise<void> {
+    const agreed = await confirm({
+      title: t('assessment.deleteTitle', { title }),
+      message: t('assessment.deleteMessage'),
+      confirmLabel: t('common:delete'),
+      icon: 'trash',
+      destructive: true,
+    });
+    if (
+      agreed &&
+      (await attempt(account.call('deleteAssessment', { params: { id: assessmentId } })))
+    )
+      goBack();
+  }
+
+  const params = { groupId, assessmentId };
+  const openMenu = (): void =>
+    showMenu({
+      title,
+      actions: [
+        {
+          icon: 'clipboard-outline',
+          label: t('paste.title'),
+          onPress: () => navigation.navigate('PasteScores', params),
+        },
+        {
+          icon: 'create-outline',
+          label: t('assessment.edit'),
+          onPress: () => navigation.navigate('AssessmentForm', params),
+        },
+        {
+          icon: 'trash-outline',
+          label: t('assessment.delete'),
+          destructive: true,
+          onPress: remove,
+        },
+      ],
+    });
+  return [{ icon: 'ellipsis-horizontal', label: t('common:more'), onPress: openMenu }];
+}
+
+export const ScoresScreen = forAssessment(function Scores({ group, assessment }) {
+  const { t } = useTranslation('grades');
+  const formats = useFormats();
+  const account = useAccount();
+  const roster = useRoster(group.id);
+  const list = useRef<ListRef<RosterEntry>>(null);
+  const chain = useFocusChain(roster, list);
+  const actions = useActions(assessment);
+  const [view, setView] = useState<'table' | 'analytics'>('table');
+  const [commented, setCommented] = useState<RosterEntry>();
+  const { title, kind, date, maxScore } = assessment;
+
+  const header = (
+    <View className="gap-3 pb-3">
+      <Segmented
+        label={t('view')}
+        hideLabel
+        options={(['table', 'analytics'] as const).map((value) => ({
+          value,
+          label: t(`scores.${value}`),
+        }))}
+        value={view}
+        onChange={setView}
+      />
+      <ClassFigures assessment={assessment} roster={roster} inFull={view === 'analytics'} />
+    </View>
+  );
+  return (
+    <Screen
+      title={title}
+      subline={[
+        t(`kind.${kind}`),
+        t('outOf', { max: formats.number(maxScore) }),
+        formats.date(date),
+      ].join(' · ')}
+      actions={actions}
+      scroll={false}
+    >
+      <List
+        ref={list}
+        data={view === 'analytics' ? [] : roster}
+        gap={6}
+        keyExtractor={({ student }) => student.id}
+        renderItem={({ item, index }) => (
+          <ScoreRow
+            key={item.student.id}
+            assessment={assessment}
+            entry={item}
+            isLast={index === roster.length - 1}
+            chain={chain}
+            onComment={setCommented}
+          />
+        )}
+        ListHeaderComponent={roster.length > 0 ? header : <NoStudents group={group} />}
+        onRefresh={() => attempt(account.catchUp())}
+      />
+      {commented && (
+        <CommentDialog
+          assessment={assessment}
+          entry={commented}
+          onClose={() => setCommented(undefined)}
+        />
+      )}
+    </Screen>
+  );
+});

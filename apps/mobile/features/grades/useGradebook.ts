@@ -1,0 +1,95 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { Group } from '@textbook/contract';
+import {
+  buildTable,
+  isActive,
+  notationFor,
+  rosterOf,
+  type GradeTable,
+  type NameOrder,
+  type Notation,
+  type RosterEntry,
+  type Student,
+  type TableOptions,
+} from '@textbook/gradebook';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+import {
+  defineLocal,
+  selectRecords,
+  useAccount,
+  useAccountState,
+  useLocal,
+  useRecord,
+  useRecords,
+} from '@/data';
+
+/** By group. */
+export const nameOrders = defineLocal<NameOrder>('gradeNameOrder');
+
+export const useNameOrder = (groupId: string): NameOrder =>
+  useLocal(nameOrders, groupId) ?? 'first';
+
+/** The group, if this user teaches it. */
+export function useTaughtGroup(groupId: string): Group | undefined {
+  const group = useRecord('groups', groupId);
+  return useAccount().userId === group?.teacherId ? group : undefined;
+}
+
+export function useNotation(): Notation {
+  const { language } = useTranslation().i18n;
+  return useMemo(() => notationFor(language), [language]);
+}
+
+/** Removed students too. */
+function useStudents(groupId: string): Student[] {
+  const { t } = useTranslation('grades');
+  const members = useRecords('members', groupId);
+  return useMemo(
+    () =>
+      members.map((member) => ({
+        ...member,
+        id: member.userId,
+        displayName: member.displayName || t('formerStudent'),
+      })),
+    [members, t],
+  );
+}
+
+export function useRoster(groupId: string, status: 'active' | 'removed' = 'active'): RosterEntry[] {
+  const { language } = useTranslation().i18n;
+  const students = useStudents(groupId);
+  const order = useNameOrder(groupId);
+  return useMemo(() => {
+    const chosen = students.filter((student) => isActive(student) === (status === 'active'));
+    return rosterOf(chosen, order, language);
+  }, [students, status, order, language]);
+}
+
+export type Selection = Omit<TableOptions, 'locale' | 'order'>;
+
+/** The group's table from the device's copy, queued scores included. */
+export function useGradeTable(
+  group: Group,
+  { kind, from, to, studentId }: Selection = {},
+): GradeTable {
+  const { language: locale } = useTranslation().i18n;
+  const students = useStudents(group.id);
+  const assessments = useRecords('assessments', group.id);
+  const order = useNameOrder(group.id);
+  const focused = useIsFocused();
+  const columns = useAccountState(
+    (state) => assessments.map(({ id }) => selectRecords(state, 'grades', id)),
+    // A screen beneath the score table is not rebuilt for every score.
+    (before, now) => !focused || shallowEqual(before, now),
+  );
+  return useMemo(
+    () =>
+      buildTable(
+        { group, students, assessments, grades: columns.flat() },
+        { locale, order, kind, from, to, studentId },
+      ),
+    [group, students, assessments, columns, locale, order, kind, from, to, studentId],
+  );
+}
