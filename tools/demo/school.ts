@@ -1,3 +1,4 @@
+import { seedGrades } from './grades';
 import { seedGroups, type Classes } from './groups';
 import { seedMaterials, type Materials } from './materials';
 import { seedMessages } from './messages';
@@ -13,5 +14,6 @@ export async function seedSchool(address: string): Promise<School> {
   const school = { ...people, ...classes, ...(await seedMaterials(classes)) };
   await seedMessages(school);
   await seedSchedule(school);
+  await seedGrades(school);
   return school;
 }

@@ -1,0 +1,135 @@
+import fs from 'node:fs';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { readDocxTables, readHtmlTables, readPart } from '@textbook/gradebook/testing';
+import { printToFileAsync } from 'expo-print';
+import { TextInput } from 'react-native';
+import { clearSharedFiles } from '@/platform/share';
+import { fill, openApp, press, restartApp, school, setAppState, setOnline } from '@/testing';
+import { shared } from '@/testing/native/expo-sharing';
+import { classWithQuiz } from '../../../../tools/testing/gradebook';
+
+const acceptance = { Ana: 15, Ben: 18, Cai: null };
+
+async function exportAs(format: string) {
+  const before = shared.length;
+  await press(`Export ${format}`);
+  await waitFor(() => expect(shared).toHaveLength(before + 1));
+  const file = shared.at(-1)!;
+  return { ...file, name: decodeURIComponent(file.uri.split('/').at(-1)!) };
+}
+
+test('Acceptance 10: Grade export', async () => {
+  const { teacher, path } = await classWithQuiz(school, acceptance);
+  await openApp(teacher, `${path}/export`);
+
+  const xlsx = await exportAs('xlsx');
+  expect(xlsx.name).toMatch(/^Biology 2B grades \d{4}-\d\d-\d\d\.xlsx$/);
+  expect(xlsx.options).toMatchObject({
+    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    UTI: 'org.openxmlformats.spreadsheetml.sheet',
+  });
+  const sheet = await readPart(xlsx.bytes, 'xl/worksheets/sheet1.xml');
+  const figures = [...sheet.matchAll(/<c r="([BC][2-4])".*?<v>(.*?)<\/v>/g)].map(
+    ([, cell, value]) => `${cell}=${value}`,
+  );
+  expect(figures).toEqual(['B2=75', 'C2=75', 'B3=90', 'C3=90', 'C4=']);
+
+  await press(/^Document/, 'radio');
+  const docx = await exportAs('docx');
+  expect(docx.name).toMatch(/\.docx$/);
+  expect(docx.options).toMatchObject({
+    mimeType: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+    UTI: 'org.openxmlformats.wordprocessingml.document',
+  });
+  expect((await readDocxTables(docx.bytes))[0]![1]).toEqual(['Ana', '75.0', '75.0']);
+});
+
+test('a PDF is printed on the chosen paper, and shared under its own name', async () => {
+  const { teacher, path } = await classWithQuiz(school, acceptance);
+  await openApp(teacher, `${path}/export`);
+  await press(/^PDF/, 'radio');
+  await press('A4', 'radio');
+
+  const pdf = await exportAs('PDF');
+  expect(printToFileAsync).toHaveBeenLastCalledWith({
+    html: pdf.bytes.toString(),
+    width: 595,
+    height: 842,
+    textZoom: 100,
+  });
+  expect(pdf.name).toMatch(/^Biology 2B grades .*\.pdf$/);
+  expect(pdf.options).toMatchObject({ mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  expect(readHtmlTables(pdf.bytes.toString())[0]![2]).toEqual(['Ben', '90.0', '90.0']);
+
+  clearSharedFiles(60_000);
+  expect(fs.existsSync(new URL(pdf.uri))).toBe(true);
+  clearSharedFiles();
+  expect(fs.existsSync(new URL(pdf.uri))).toBe(false);
+});
+
+test('a failed export says so, and can be tried again', async () => {
+  const { teacher, path } = await classWithQuiz(school, acceptance);
+  await openApp(teacher, `${path}/export`);
+  await press(/^PDF/, 'radio');
+  jest.mocked(printToFileAsync).mockRejectedValueOnce(new Error('No space left on device'));
+  await press('Export PDF');
+  await screen.findByText(/^The file could not be made/);
+  expect((await exportAs('PDF')).name).toMatch(/\.pdf$/);
+});
+
+test("the number pad's Next goes to the next student, unless the score is wrong", async () => {
+  const { teacher, scoresPath } = await classWithQuiz(school, { Ana: null, Ben: null });
+  await openApp(teacher, scoresPath);
+  const focus = jest.mocked(TextInput.prototype.focus);
+  const focused = () => focus.mock.contexts.map((input) => input.props['aria-label']);
+  focus.mockClear();
+
+  await fill('Score for Ana', '1,000');
+  const input = screen.getByLabelText('Score for Ana');
+  expect(input.props).toMatchObject({
+    inputMode: 'decimal',
+    enterKeyHint: 'next',
+    inputAccessoryViewButtonLabel: 'Next',
+  });
+  await fireEvent(input, 'submitEditing');
+  await screen.findByText(/^This could mean thousands or decimals/);
+  expect(focused()).toEqual([]);
+
+  await fill('Score for Ana', '7,5');
+  await fireEvent(input, 'submitEditing');
+  await screen.findByText('37.5%');
+  expect(focused()).toEqual(['Score for Ben']);
+});
+
+test('a score typed offline just before the app is left is kept, and sent later', async () => {
+  const { teacher, scoresPath, saved } = await classWithQuiz(school, { Ana: null });
+  await openApp(teacher, scoresPath);
+  await setOnline(false);
+  await fill('Score for Ana', '12');
+  await setAppState('background');
+  await screen.findByText('Kept on this device');
+
+  await setAppState('active');
+  await restartApp(scoresPath);
+  await screen.findByDisplayValue('12');
+  await setOnline(true);
+  await screen.findByText('Saved');
+  expect(await saved()).toEqual({ Ana: 12 });
+});
+
+test('a queued score that the server refuses is shown with the reason', async () => {
+  const { teacher, quiz, scoresPath, saved } = await classWithQuiz(school, { Ana: 5 });
+  await openApp(teacher, scoresPath);
+  await setOnline(false);
+  await fill('Score for Ana', '18');
+  await fireEvent(screen.getByLabelText('Score for Ana'), 'blur');
+  await screen.findByText('Kept on this device');
+  await teacher.call('updateAssessment', { params: { id: quiz.id }, body: { maxScore: 10 } });
+
+  await setOnline(true);
+  await screen.findByText('Not saved: The score is above the maximum');
+  expect(screen.getByDisplayValue('18')).toBeOnTheScreen();
+  await fill('Score for Ana', '9');
+  await screen.findByText('Saved');
+  expect(await saved()).toEqual({ Ana: 9 });
+});
