@@ -8,6 +8,7 @@ export const problems = {
   chooseGroup: 'Choose at least one group',
   date: 'Enter a date, like 2027-01-06',
   time: 'Enter a time, like 09:30',
+  past: 'Choose a time in the future',
   endBeforeStart: 'End must be after start',
   notPositive: 'Enter a number above 0',
   negative: 'Enter 0 or more',

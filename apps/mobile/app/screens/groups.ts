@@ -1,5 +1,10 @@
+import { GroupFormScreen, GroupScreen, JoinGroupScreen } from '@/features/groups';
 import type { FeatureEntry } from '../entries';
 
 export const groups: FeatureEntry = {
-  screens: {},
+  screens: {
+    JoinGroup: { component: JoinGroupScreen, path: 'join' },
+    GroupForm: { component: GroupFormScreen, path: 'group-form' },
+    Group: { component: GroupScreen, path: 'groups/:groupId/details' },
+  },
 };

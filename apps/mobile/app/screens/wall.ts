@@ -1,5 +1,21 @@
+import { ComposeScreen, EditPostScreen } from '@/features/composer';
+import {
+  PostScreen,
+  QuestionsScreen,
+  ScheduledPostsScreen,
+  WallScreen,
+  WallSearchScreen,
+} from '@/features/wall';
 import type { FeatureEntry } from '../entries';
 
 export const wall: FeatureEntry = {
-  screens: {},
+  screens: {
+    Wall: { component: WallScreen, path: 'groups/:groupId' },
+    WallSearch: { component: WallSearchScreen, path: 'groups/:groupId/search' },
+    ScheduledPosts: { component: ScheduledPostsScreen, path: 'groups/:groupId/scheduled' },
+    Post: { component: PostScreen, path: 'posts/:postId' },
+    EditPost: { component: EditPostScreen, path: 'posts/:postId/edit' },
+    Compose: { component: ComposeScreen, path: 'compose/:from' },
+    Questions: { component: QuestionsScreen, path: 'questions' },
+  },
 };

@@ -1,3 +1,4 @@
+export { copyWords } from './copyWords';
 export { DeliveryLine } from './DeliveryLine';
 export { foldedStart } from './fold';
 export { LinkedText, visit } from './LinkedText';

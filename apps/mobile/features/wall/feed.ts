@@ -10,8 +10,10 @@ export interface Feed {
 
 const compare = (a: string, b: string): number => (a < b ? -1 : Number(a > b));
 
+type Dated = Pick<Post, 'id' | 'createdAt'>;
+
 /** Ids break ties, so that every device shows one order. */
-export const newestFirst = (a: Post, b: Post): number =>
+export const newestFirst = (a: Dated, b: Dated): number =>
   compare(b.createdAt, a.createdAt) || compare(b.id, a.id);
 
 export function arrangeFeed(posts: readonly Post[]): Feed {
@@ -25,9 +27,15 @@ export function arrangeFeed(posts: readonly Post[]): Feed {
   };
 }
 
-/** Whether a post counts as unread until it is viewed. A newcomer is spared the wall's past. */
-export function isNewsTo(viewerId: string, group: Group, post: Post): boolean {
-  return post.authorId !== viewerId && post.createdAt > group.joinedAt && !group.archived;
+/** A newcomer is spared the wall's past. `views` are the viewer's, by post. */
+export function isUnread(
+  post: Post,
+  group: Group,
+  viewerId: string,
+  views: Readonly<Record<string, unknown>>,
+): boolean {
+  const isNews = post.authorId !== viewerId && post.createdAt > group.joinedAt;
+  return isNews && !group.archived && !views[post.id];
 }
 
 /** How many posts, from the top of a feed, appeared after `moment`. */

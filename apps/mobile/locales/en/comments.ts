@@ -4,7 +4,7 @@ export default {
   none: 'No comments yet. Ask a question or say what you think.',
   noneReadOnly: 'No comments.',
   teacher: 'Teacher',
-  formerMember: 'Former member',
+  by: 'Comment by {{name}}',
   deleted: 'This comment was deleted',
   state: { open: 'Open question', answered: 'Answered', closed: 'Question closed' },
   endorsed: 'Endorsed by the teacher',
@@ -26,7 +26,6 @@ export default {
   close: 'Close my question',
   reopen: 'Reopen my question',
   copy: 'Copy text',
-  copied: 'Copied',
   remove: {
     action: 'Delete comment',
     title: 'Delete this comment?',
@@ -35,8 +34,8 @@ export default {
   quote: {
     source: '{{title}} · page {{page}}',
     unknownBook: 'Book no longer shared',
-    open: 'Open page {{page}} of {{title}}',
     remove: 'Remove the quote',
   },
-  closedToClass: 'Comments are closed. Only you can add one.',
+  keptDraft: 'Your draft is kept',
+  stranded: 'Your unsent comment',
 };

@@ -1,5 +1,6 @@
 export default {
   send: 'Send',
+  copied: 'Copied',
   tooLong_one: '{{count}} character too long',
   tooLong_other: '{{count}} characters too long',
   cannotOpen: 'No app on this device can open that',

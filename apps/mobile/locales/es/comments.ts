@@ -6,7 +6,7 @@ export default {
   none: 'Aún no hay comentarios. Haz una pregunta o di lo que piensas.',
   noneReadOnly: 'No hay comentarios.',
   teacher: 'Docente',
-  formerMember: 'Antiguo miembro',
+  by: 'Comentario de {{name}}',
   deleted: 'Este comentario se eliminó',
   state: { open: 'Pregunta abierta', answered: 'Respondida', closed: 'Pregunta cerrada' },
   endorsed: 'Validada por el docente',
@@ -28,7 +28,6 @@ export default {
   close: 'Cerrar mi pregunta',
   reopen: 'Reabrir mi pregunta',
   copy: 'Copiar el texto',
-  copied: 'Copiado',
   remove: {
     action: 'Eliminar el comentario',
     title: '¿Eliminar este comentario?',
@@ -37,8 +36,8 @@ export default {
   quote: {
     source: '{{title}} · página {{page}}',
     unknownBook: 'Libro que ya no se comparte',
-    open: 'Abrir la página {{page}} de {{title}}',
     remove: 'Quitar la cita',
   },
-  closedToClass: 'Los comentarios están cerrados. Solo tú puedes añadir uno.',
+  keptDraft: 'Tu borrador se conserva',
+  stranded: 'Tu comentario sin enviar',
 } satisfies typeof en;

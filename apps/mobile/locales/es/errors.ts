@@ -48,6 +48,7 @@ export default {
     chooseGroup: 'Elige al menos un grupo',
     date: 'Escribe una fecha, como 2027-01-06',
     time: 'Escribe una hora, como 09:30',
+    past: 'Elige un momento futuro',
     endBeforeStart: 'El fin debe ser posterior al inicio',
     notPositive: 'Escribe un número mayor que 0',
     negative: 'Escribe 0 o más',

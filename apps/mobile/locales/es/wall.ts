@@ -1,22 +1,19 @@
 import type en from '../en/wall';
 
 export default {
-  title: 'Muro de clase',
   empty: {
     title: 'Aún no hay publicaciones',
     student: 'Lo que publique {{teacher}} aparecerá aquí.',
     teacher: 'Tu primera publicación llega al instante al dispositivo de cada miembro.',
   },
   write: 'Escribir una publicación',
-  prompt: 'Comparte algo con {{name}}…',
+  prompt: 'Comparte algo con la clase…',
   draft: 'Borrador',
   archived: 'Este grupo está archivado. Su muro es de solo lectura.',
   pinned: 'Fijada',
   pinnedPosts: 'Publicaciones fijadas',
   unread: 'Sin leer',
   nextUnread: '{{count}} sin leer',
-  unsent_one: 'Tu comentario no se envió porque su publicación se eliminó',
-  unsent_other: 'Tus comentarios no se enviaron porque su publicación se eliminó',
   post: {
     title: 'Publicación',
     edited: 'editada',
@@ -24,6 +21,7 @@ export default {
     more: 'Ver más',
     less: 'Ver menos',
     comment: 'Comentar',
+    comments: 'Comentarios',
     closed: 'Comentarios cerrados',
     options: 'Opciones de la publicación',
     edit: 'Editar publicación',
@@ -38,7 +36,9 @@ export default {
     action: 'Eliminar publicación',
     title: '¿Eliminar esta publicación?',
     message: 'Sus comentarios también se eliminan. Los adjuntos siguen en la biblioteca del grupo.',
-    scopeTitle: 'Eliminar esta publicación de…',
+    here: 'Eliminar de este grupo',
+    everywhere: 'Eliminar de los {{count}} grupos',
+    titleAll: '¿Eliminar esta publicación de los {{count}} grupos?',
   },
   scope: { label: 'Aplicar a', group: 'Este grupo', all: 'Los {{count}} grupos' },
   readers: {
@@ -55,7 +55,7 @@ export default {
     sendToSeveral: 'Publicar en {{count}} grupos',
     sent_one: 'Publicado',
     sent_other: 'Publicado en {{count}} grupos',
-    kept: '{{reason}}. Tu borrador está guardado.',
+    kept: 'No se ha perdido nada. Inténtalo de nuevo cuando puedas.',
     discard: 'Descartar borrador',
   },
   attachments: {
@@ -63,6 +63,7 @@ export default {
     choose: 'De tus materiales',
     hint: 'Un material adjunto se comparte con el grupo cuando aparece la publicación.',
     remove: 'Quitar {{title}}',
+    attach: 'Adjuntar',
     find: 'Buscar un material',
     pages_one: '{{count}} página',
     pages_other: '{{count}} páginas',
@@ -71,7 +72,7 @@ export default {
     toggle: 'Programar para más tarde',
     day: 'Fecha',
     time: 'Hora',
-    past: 'Elige un momento futuro',
+    done: 'Programada',
     send: 'Programar',
     when: 'Programada para {{when}}',
     title: 'Publicaciones programadas',
@@ -87,8 +88,6 @@ export default {
     results_other: '{{count}} resultados',
     none: 'No se encontró nada',
     noneMessage: 'Revisa la ortografía o prueba con menos palabras.',
-    post: 'Publicación',
-    comment: 'Comentario de {{name}}',
   },
   questions: {
     title: 'Preguntas abiertas',

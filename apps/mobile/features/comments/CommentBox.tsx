@@ -1,0 +1,98 @@
+import { maxLength, type Group, type Post } from '@textbook/contract';
+import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
+import { Chip, Icon, IconButton, Notice, Text } from '@/components/ui';
+import { useAccount, useLocal, useRecord } from '@/data';
+import { MessageBox } from '@/features/conversation';
+import { attempt } from '@/features/errors';
+import { useNameIn, useTeaches } from '@/features/groups';
+import { newId } from '@/platform/ids';
+import { commentDrafts, emptyDraft, replyTargets, writeAt, type CommentDraft } from './drafts';
+import { KeptDraft } from './KeptDraft';
+import { QuoteCard } from './QuoteCard';
+import { commentBarrier } from './rules';
+import { sendComment } from './sendComment';
+
+interface Props {
+  group: Group;
+  post: Post;
+  onSent: (commentId: string) => void;
+  ref: Ref<TextInput>;
+}
+
+/** Where a comment, question or reply is written. Every keystroke is saved on the device. */
+export function CommentBox({ group, post, onSent, ref }: Props): ReactNode {
+  const { t } = useTranslation(['comments', 'errors']);
+  const account = useAccount();
+  const teaches = useTeaches(group);
+  const nameOf = useNameIn(group);
+  const parentId = useLocal(replyTargets, post.id) ?? null;
+  const parent = useRecord('comments', parentId ?? '', post.id);
+  const draft = useLocal(commentDrafts, parentId ?? post.id) ?? emptyDraft;
+  const barrier = commentBarrier(account.userId, group, post);
+
+  const change = (part: Partial<CommentDraft>): void =>
+    void attempt(account.local.set(commentDrafts, parentId ?? post.id, { ...draft, ...part }));
+
+  function send(body: string): void {
+    const id = newId();
+    void attempt(sendComment(account, { ...draft, body, id, post, parentId }));
+    onSent(id);
+  }
+
+  if (barrier) {
+    return (
+      <>
+        <Notice tone="muted" icon="lock-closed" message={t(`errors:api.${barrier}`)} />
+        <KeptDraft postId={post.id} />
+      </>
+    );
+  }
+
+  const replyKind = teaches && parent?.questionState === 'open' ? 'answer' : 'reply';
+  return (
+    <>
+      {parentId && (
+        <View className="-my-2 flex-row items-center gap-2">
+          <Icon name="return-down-forward" size={18} tone="accent" />
+          <Text variant="label" numberOfLines={1} className="flex-1">
+            {parent ? t('replyingTo', { name: nameOf(parent.authorId) }) : t('deleted')}
+            <Text tone="muted" weight="regular">{`  ${parent?.body ?? ''}`}</Text>
+          </Text>
+          <IconButton
+            variant="plain"
+            icon="close"
+            label={t('cancelReply')}
+            onPress={() => writeAt(account, { postId: post.id, parentId: null })}
+          />
+        </View>
+      )}
+      {!parentId && !teaches && (
+        <View role="radiogroup" className="-my-1 flex-row flex-wrap gap-x-2">
+          {(['comment', 'question'] as const).map((kind) => (
+            <Chip
+              key={kind}
+              role="radio"
+              icon={kind === 'comment' ? 'chatbubble-outline' : 'help-circle-outline'}
+              label={t(`kind.${kind}`)}
+              selected={draft.kind === kind}
+              onPress={() => change({ kind })}
+            />
+          ))}
+        </View>
+      )}
+      {draft.quote && (
+        <QuoteCard quote={draft.quote} lines={2} onRemove={() => change({ quote: null })} />
+      )}
+      <MessageBox
+        ref={ref}
+        label={t(`write.${parentId ? replyKind : draft.kind}`)}
+        value={draft.body}
+        limit={maxLength.comment}
+        onChange={(body) => change({ body })}
+        onSend={send}
+      />
+    </>
+  );
+}

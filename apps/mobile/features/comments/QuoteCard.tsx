@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Quote } from '@textbook/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, IconButton, Text, Touchable } from '@/components/ui';
+import { useRecord } from '@/data';
+
+interface Props {
+  quote: Quote;
+  /** The record that holds the quote, from which the reader takes the passage to mark. */
+  source?: { postId: string } | { commentId: string };
+  lines?: number;
+  onRemove?: () => void;
+}
+
+/** A passage of a book. Tapping it opens that page. */
+export function QuoteCard({ quote, source, lines = 6, onRemove }: Props): ReactNode {
+  const { t } = useTranslation('comments');
+  const navigation = useNavigation();
+  const { materialId, page, text } = quote;
+  const title = useRecord('materials', materialId)?.title ?? t('quote.unknownBook');
+
+  return (
+    <View className="flex-row items-center rounded-xl bg-field">
+      <Touchable
+        role="link"
+        className="min-h-11 flex-1 flex-row gap-3 rounded-xl p-3"
+        onPress={() => navigation.navigate('Reader', { materialId, page, ...source })}
+      >
+        <View className="w-[3px] rounded-full bg-accent" />
+        <View className="flex-1 gap-1.5">
+          {text !== '' && (
+            <Text variant="quote" numberOfLines={lines}>
+              {text}
+            </Text>
+          )}
+          <View className="flex-row items-center gap-1.5">
+            <Icon name="book-outline" size={14} tone="accent" />
+            <Text variant="caption" weight="medium" tone="accent" className="shrink">
+              {t('quote.source', { title, page })}
+            </Text>
+          </View>
+        </View>
+      </Touchable>
+      {onRemove && (
+        <IconButton variant="plain" icon="close" label={t('quote.remove')} onPress={onRemove} />
+      )}
+    </View>
+  );
+}

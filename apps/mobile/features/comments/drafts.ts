@@ -1,0 +1,46 @@
+import type { Comment, Quote } from '@textbook/contract';
+import { defineLocal, type Account } from '@/data';
+
+export interface CommentDraft {
+  body: string;
+  kind: Comment['kind'];
+  quote: Quote | null;
+}
+
+export const emptyDraft: CommentDraft = { body: '', kind: 'comment', quote: null };
+
+/** Under the id of what they answer: a post, or a comment on it. */
+export const commentDrafts = defineLocal<CommentDraft>('commentDrafts');
+
+/** By post: the comment that its box is replying to. */
+export const replyTargets = defineLocal<string>('replyTargets');
+
+type Place = Pick<Comment, 'postId' | 'parentId'>;
+
+/** Points a post's box at a comment, or back at the post. */
+export function writeAt({ local }: Account, { postId, parentId }: Place): Promise<void> {
+  return local.set(replyTargets, postId, parentId ?? undefined);
+}
+
+/** Turns a post's box into a question about a passage, keeping what was typed there. */
+export async function startQuestion(account: Account, postId: string, quote: Quote): Promise<void> {
+  const { body } = account.local.get(commentDrafts, postId) ?? emptyDraft;
+  await Promise.all([
+    account.local.set(commentDrafts, postId, { body, kind: 'question', quote }),
+    writeAt(account, { postId, parentId: null }),
+  ]);
+}
+
+/** Puts an unsent comment back in its box, before anything typed there since. */
+export async function reopenDraft(account: Account, comment: Comment): Promise<void> {
+  const key = comment.parentId ?? comment.postId;
+  const typed = account.local.get(commentDrafts, key) ?? emptyDraft;
+  await Promise.all([
+    account.local.set(commentDrafts, key, {
+      body: `${comment.body}\n${typed.body}`.trim(),
+      kind: comment.kind,
+      quote: comment.quote ?? typed.quote,
+    }),
+    writeAt(account, comment),
+  ]);
+}

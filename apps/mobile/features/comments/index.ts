@@ -1,0 +1,6 @@
+export { startQuestion, writeAt } from './drafts';
+export { KeptDraft } from './KeptDraft';
+export { QuoteCard } from './QuoteCard';
+export { selectOpenQuestions, selectTally } from './selectors';
+export { StrandedComments } from './StrandedComments';
+export { Thread } from './Thread';

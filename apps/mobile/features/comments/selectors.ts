@@ -1,0 +1,28 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import type { Comment } from '@textbook/contract';
+import { selectByKey, selectTable, type AccountState } from '@/data';
+import { inOrder, isDelivered, isOpenQuestion } from './threadRows';
+
+interface Tally {
+  count: number;
+  openQuestions: Comment[];
+}
+
+// A new comment changes one post's bucket, so only that post is counted again.
+const tally = weakMapMemoize((bucket: Readonly<Record<string, Comment>>): Tally => {
+  const comments = Object.values(bucket).filter(isDelivered);
+  return { count: comments.length, openQuestions: comments.filter(isOpenQuestion) };
+});
+
+export function selectTally(state: AccountState, postId: string): Tally {
+  return tally(selectByKey(state, 'comments', postId));
+}
+
+/** Across all groups, longest waiting first. */
+export const selectOpenQuestions = createSelector(
+  [(state: AccountState) => selectTable(state, 'comments')],
+  (buckets) =>
+    Object.values(buckets)
+      .flatMap((bucket) => tally(bucket).openQuestions)
+      .sort(inOrder),
+);

@@ -1,0 +1,86 @@
+import { useEffect, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { confirmDiscard } from '@/components/modals';
+import { useGoBack, type ScreenProps } from '@/components/navigation';
+import { FormField, toast } from '@/components/ui';
+import { useAccount } from '@/data';
+import { QuoteCard } from '@/features/comments';
+import { attempt } from '@/features/errors';
+import { useTaughtGroups } from '@/features/groups';
+import { newId } from '@/platform/ids';
+import { blankDraft, isBlank, postDrafts, type PostDraft } from './drafts';
+import { GroupsField } from './GroupsField';
+import { PostEditor, usePostForm } from './PostEditor';
+import type { PostContent } from './postForm';
+import { publish } from './publish';
+
+export function ComposeScreen({ route: { params } }: ScreenProps<'Compose'>): ReactNode {
+  const { t } = useTranslation('wall');
+  const account = useAccount();
+  const { local } = account;
+  const goBack = useGoBack();
+  const groups = useTaughtGroups();
+  const key = params.from;
+
+  const saved = local.get(postDrafts, key) ?? blankDraft([key]);
+  const form = usePostForm({
+    ...saved,
+    groupIds: saved.groupIds.filter((id) => groups.some((group) => group.id === id)),
+  });
+  const [groupIds, schedule, quote] = useWatch({
+    control: form.control,
+    name: ['groupIds', 'schedule', 'quote'],
+  });
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ values }) {
+          const draft = { ...values, id: local.get(postDrafts, key)?.id };
+          void attempt(local.set(postDrafts, key, isBlank(draft) ? undefined : draft));
+        },
+      }),
+    [form, local, key],
+  );
+
+  async function send(content: PostContent): Promise<void> {
+    let id = local.get(postDrafts, key)?.id ?? newId();
+    for (let left = content.groupIds; left.length > 0; id = newId()) {
+      const draft: PostDraft = { ...form.getValues(), id, groupIds: left };
+      await local.set(postDrafts, key, draft);
+      if (left !== content.groupIds) form.setValue('groupIds', left);
+      left = await publish(account, id, { ...content, groupIds: left });
+    }
+    await local.set(postDrafts, key, undefined);
+    const count = content.groupIds.length;
+    toast.success(content.scheduledFor ? t('schedule.done') : t('compose.sent', { count }));
+    goBack();
+  }
+
+  async function discard(): Promise<void> {
+    if (local.get(postDrafts, key) && !(await confirmDiscard())) return;
+    await local.set(postDrafts, key, undefined);
+    goBack();
+  }
+
+  const count = groupIds.length;
+  const postLabel = count > 1 ? t('compose.sendToSeveral', { count }) : t('compose.send');
+  return (
+    <PostEditor
+      form={form}
+      title={t('compose.title')}
+      actions={[{ icon: 'trash-outline', label: t('compose.discard'), onPress: discard }]}
+      submitLabel={schedule ? t('schedule.send') : postLabel}
+      onSubmit={send}
+      subject={(groups.find(({ id }) => groupIds.includes(id)) ?? groups[0])?.subject ?? ''}
+      canSchedule
+      quote={quote && <QuoteCard quote={quote} onRemove={() => form.setValue('quote', null)} />}
+    >
+      <FormField control={form.control} name="groupIds">
+        {(field) => <GroupsField groups={groups} {...field} />}
+      </FormField>
+    </PostEditor>
+  );
+}

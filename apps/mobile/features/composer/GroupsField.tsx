@@ -1,0 +1,35 @@
+import type { Group } from '@textbook/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip, Field } from '@/components/ui';
+
+interface Props {
+  groups: Group[];
+  value: string[];
+  onChange: (groupIds: string[]) => void;
+  error?: string;
+}
+
+/** Chips rather than rows, so that even eight groups stay in view above the keyboard. */
+export function GroupsField({ groups, value, onChange, error }: Props): ReactNode {
+  const { t } = useTranslation('wall');
+  return (
+    <Field label={t('compose.groups')} error={error}>
+      <View role="group" aria-label={t('compose.groups')} className="flex-row flex-wrap gap-x-2">
+        {groups.map(({ id, name }) => {
+          const chosen = value.includes(id);
+          return (
+            <Chip
+              key={id}
+              label={name}
+              icon={chosen ? 'checkmark' : 'add'}
+              selected={chosen}
+              onPress={() => onChange(chosen ? value.filter((one) => one !== id) : [...value, id])}
+            />
+          );
+        })}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,103 @@
+import { maxLength } from '@textbook/contract';
+import { useState, type ReactNode } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  FormField,
+  FormTextField,
+  Notice,
+  Screen,
+  useSchemaForm,
+  type HeaderAction,
+} from '@/components/ui';
+import { selectRecord, useAccount } from '@/data';
+import { submitTo } from '@/features/errors';
+import { UploadPdfButton } from '@/features/materials';
+import { AttachmentsField } from './AttachmentsField';
+import { postForm, type PostContent, type PostValues } from './postForm';
+import { ScheduleField } from './ScheduleField';
+
+type PostFormState = UseFormReturn<PostValues, unknown, PostContent>;
+
+export function usePostForm(values: PostValues): PostFormState {
+  return useSchemaForm(postForm(useAccount().clock.now), values);
+}
+
+interface Props {
+  form: PostFormState;
+  title: string;
+  actions?: HeaderAction[];
+  submitLabel: string;
+  onSubmit: (content: PostContent) => Promise<void>;
+  /** The subject of a PDF that is uploaded from here. */
+  subject: string;
+  canSchedule: boolean;
+  quote?: ReactNode;
+  /** Chooses the groups that it applies to. */
+  children: ReactNode;
+}
+
+/** The screen that a new post and an edit share. */
+export function PostEditor(props: Props): ReactNode {
+  const { form, title, actions, submitLabel, onSubmit, subject, canSchedule, quote, children } =
+    props;
+  const { control, formState } = form;
+  const { t } = useTranslation('wall');
+  const { store } = useAccount();
+  const [uploading, setUploading] = useState(false);
+
+  const submit = submitTo(form, async (content) => {
+    // A material can be deleted while a draft waits.
+    const materialIds = content.materialIds.filter((id) =>
+      selectRecord(store.getState(), 'materials', id),
+    );
+    await onSubmit({ ...content, materialIds });
+  });
+
+  const failure = formState.errors.root?.message;
+  const footer = (
+    <>
+      <Notice tone="danger" title={failure} message={failure && t('compose.kept')} />
+      <Button
+        label={submitLabel}
+        busy={formState.isSubmitting}
+        disabled={uploading}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <Screen {...{ title, actions, footer }}>
+      {quote}
+      <FormTextField
+        control={control}
+        name="body"
+        hideLabel
+        autoFocus
+        rows={6}
+        label={t('compose.body')}
+        placeholder={t('compose.placeholder')}
+        limit={maxLength.post}
+      />
+      {children}
+      <FormField control={control} name="materialIds">
+        {(field) => (
+          <AttachmentsField {...field}>
+            <UploadPdfButton
+              subject={subject}
+              onBusyChange={setUploading}
+              onUploaded={({ id }) => field.onChange([...form.getValues('materialIds'), id])}
+            />
+          </AttachmentsField>
+        )}
+      </FormField>
+      {canSchedule && (
+        <FormField control={control} name="schedule">
+          {(field) => <ScheduleField {...field} />}
+        </FormField>
+      )}
+    </Screen>
+  );
+}

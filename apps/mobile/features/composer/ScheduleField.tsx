@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { DateField, Field, RowGroup, Switch, TimeField } from '@/components/ui';
+import { useAccount } from '@/data';
+import { suggestedSchedule, type Schedule } from './postForm';
+
+interface Props {
+  value: Schedule | null;
+  onChange: (value: Schedule | null) => void;
+  error?: string;
+}
+
+export function ScheduleField({ value, onChange, error }: Props): ReactNode {
+  const { t } = useTranslation('wall');
+  const { clock } = useAccount();
+  return (
+    <Field hideLabel label={t('schedule.toggle')} error={error}>
+      <RowGroup>
+        <Switch
+          icon="time"
+          label={t('schedule.toggle')}
+          value={value !== null}
+          onChange={(later) => onChange(later ? suggestedSchedule(clock.now()) : null)}
+        />
+        {value && (
+          <View className="flex-row flex-wrap gap-3 pb-4 pt-3">
+            <DateField
+              label={t('schedule.day')}
+              value={value.day}
+              onChange={(day) => onChange({ ...value, day })}
+              className="grow basis-40"
+            />
+            <TimeField
+              label={t('schedule.time')}
+              value={value.time}
+              onChange={(time) => onChange({ ...value, time })}
+              className="grow basis-32"
+            />
+          </View>
+        )}
+      </RowGroup>
+    </Field>
+  );
+}

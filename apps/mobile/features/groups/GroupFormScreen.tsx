@@ -1,0 +1,80 @@
+import { useNavigation, StackActions } from '@react-navigation/native';
+import { maxLength, routes, type Group } from '@textbook/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDiscardGuard } from '@/components/modals';
+import { useGoBack, type ScreenProps } from '@/components/navigation';
+import { Button, FormTextField, Notice, Screen, useSchemaForm } from '@/components/ui';
+import { useAccount } from '@/data';
+import { submitTo } from '@/features/errors';
+import { newId } from '@/platform/ids';
+import { useTaughtGroups } from './useGroups';
+import { WithGroup } from './WithGroup';
+
+export function GroupFormScreen({ route: { params } }: ScreenProps<'GroupForm'>): ReactNode {
+  if (!params?.groupId) return <GroupForm />;
+  return <WithGroup groupId={params.groupId}>{(group) => <GroupForm group={group} />}</WithGroup>;
+}
+
+function GroupForm({ group }: { group?: Group }): ReactNode {
+  const { t } = useTranslation(['groups', 'common']);
+  const account = useAccount();
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  // Made once, so that a second try after a lost reply does not make a second group.
+  const [id] = useState(() => group?.id ?? newId());
+  const [sibling] = useTaughtGroups();
+  const { name = '', subject = '', term = sibling?.term ?? '' } = group ?? {};
+  const form = useSchemaForm(routes.createGroup.body, { name, subject, term });
+  const { control, setFocus, formState } = form;
+  const releaseGuard = useDiscardGuard(formState.isDirty);
+
+  const save = submitTo(form, async (body) => {
+    const saved = group ?? (await account.call('createGroup', { body: { ...body, id } }));
+    if (saved.name !== body.name || saved.subject !== body.subject || saved.term !== body.term) {
+      await account.call('updateGroup', { params: { id }, body });
+    }
+    releaseGuard();
+    if (group) goBack();
+    else navigation.dispatch(StackActions.replace('Wall', { groupId: id }));
+  });
+
+  return (
+    <Screen title={t(group ? 'form.edit' : 'form.create')} width="form">
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('form.name')}
+        placeholder={t('form.nameExample')}
+        limit={maxLength.groupName}
+        autoFocus
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('subject')}
+      />
+      <FormTextField
+        control={control}
+        name="subject"
+        label={t('form.subject')}
+        placeholder={t('form.subjectExample')}
+        limit={maxLength.subject}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('term')}
+      />
+      <FormTextField
+        control={control}
+        name="term"
+        label={t('form.term')}
+        placeholder={t('form.termExample')}
+        limit={maxLength.term}
+        enterKeyHint="done"
+        onSubmitEditing={save}
+      />
+      <Notice tone="danger" message={formState.errors.root?.message} />
+      <Button
+        label={t(group ? 'common:save' : 'form.create')}
+        busy={formState.isSubmitting}
+        onPress={save}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import type { Member } from '@textbook/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { confirm, showMenu } from '@/components/modals';
+import { Avatar, Button, IconButton, Row, Tag } from '@/components/ui';
+import { useAccount } from '@/data';
+import { attempt } from '@/features/errors';
+import { useStartThread } from '@/features/messages';
+import { useMuteAction } from './useMuteAction';
+
+/** A member as their teacher sees them. */
+export function MemberRow({ member, archived }: { member: Member; archived: boolean }): ReactNode {
+  const { t } = useTranslation('groups');
+  const account = useAccount();
+  const startThread = useStartThread();
+  const muteAction = useMuteAction();
+  const { groupId, userId, displayName: name } = member;
+  const params = { id: groupId, userId };
+
+  async function remove(): Promise<void> {
+    const agreed = await confirm({
+      title: t('members.removeTitle', { name }),
+      message: t('members.removeMessage'),
+      confirmLabel: t('members.removeConfirm'),
+      destructive: true,
+    });
+    if (agreed) await attempt(account.call('removeMember', { params }));
+  }
+
+  const letBack = (): Promise<unknown> =>
+    attempt(account.call('updateMember', { params, body: { status: 'active' } }));
+
+  const openMenu = (): void =>
+    showMenu({
+      title: name,
+      actions: [
+        {
+          icon: 'chatbubble-outline',
+          label: t('members.message', { name }),
+          onPress: () => startThread(userId),
+        },
+        !archived && muteAction(member),
+        {
+          icon: 'person-remove-outline',
+          label: t('members.remove'),
+          destructive: true,
+          onPress: remove,
+        },
+      ],
+    });
+
+  const active = member.status === 'active';
+  return (
+    <Row label={name} detail={member.email} leading={<Avatar name={name} />}>
+      {active && member.muted && <Tag tone="warning" label={t('members.muted')} />}
+      {active && (
+        <IconButton
+          variant="plain"
+          icon="ellipsis-horizontal"
+          label={t('members.optionsFor', { name })}
+          onPress={openMenu}
+        />
+      )}
+      {!active && member.left && <Tag tone="muted" label={t('members.left')} />}
+      {!active && !member.left && !archived && (
+        <Button compact variant="secondary" label={t('members.letBack')} onPress={letBack} />
+      )}
+    </Row>
+  );
+}

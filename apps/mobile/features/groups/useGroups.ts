@@ -1,0 +1,49 @@
+import type { Group, Member } from '@textbook/contract';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount, useRecords, useRecordsByKey } from '@/data';
+
+/** "Year 9" comes before "Year 10". */
+const collator = new Intl.Collator(undefined, { numeric: true });
+
+export const describeGroup = ({ subject, term }: Group): string => `${subject} · ${term}`;
+
+/** The user's groups by name, archived ones included. */
+export function useGroups(): Group[] {
+  const groups = useRecords('groups');
+  return useMemo(() => [...groups].sort((a, b) => collator.compare(a.name, b.name)), [groups]);
+}
+
+/** The groups that the user teaches and can still post to. */
+export function useTaughtGroups(): Group[] {
+  const { userId } = useAccount();
+  return useGroups().filter(({ teacherId, archived }) => teacherId === userId && !archived);
+}
+
+/** A teacher who joined a colleague's group is an ordinary member there. */
+export function useTeaches(group: Group): boolean {
+  return group.teacherId === useAccount().userId;
+}
+
+/** For the group's teacher: who is in it, and who was, by name. */
+export function useMembers(groupId: string): { active: Member[]; former: Member[] } {
+  const members = useRecords('members', groupId);
+  return useMemo(() => {
+    const named = members
+      .filter(({ displayName }) => displayName !== '')
+      .sort((a, b) => collator.compare(a.displayName, b.displayName));
+    return {
+      active: named.filter(({ status }) => status === 'active'),
+      former: named.filter(({ status }) => status === 'removed'),
+    };
+  }, [members]);
+}
+
+/** Gives the name of anyone who is or was in the group. */
+export function useNameIn(group: Group): (userId: string | null) => string {
+  const { t } = useTranslation('groups');
+  const members = useRecordsByKey('members', group.id);
+  return (userId) =>
+    (userId === group.teacherId ? group.teacherName : members[userId ?? '']?.displayName) ||
+    t('members.unknown');
+}

@@ -1,0 +1,38 @@
+import type { Post } from '@textbook/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, Tag, Text, Touchable } from '@/components/ui';
+import { useAccountState } from '@/data';
+import { selectTally } from '@/features/comments';
+
+/** A post's live count of comments, and of the questions among them that are open. */
+export function CommentCount({ post, onPress }: { post: Post; onPress?: () => void }): ReactNode {
+  const { t } = useTranslation(['wall', 'comments', 'groups']);
+  const { count, openQuestions } = useAccountState((state) => selectTally(state, post.id));
+  const closed = post.commentsClosed;
+  const tone = onPress ? 'accent' : 'muted';
+  const counted = t('comments:count', { count });
+  const label = count === 0 && onPress && !closed ? t('post.comment') : counted;
+  const waiting = openQuestions.length;
+  const spoken = [
+    label,
+    closed && t('post.closed'),
+    waiting > 0 && t('groups:openQuestions', { count: waiting }),
+  ];
+
+  const frame = {
+    'aria-label': spoken.filter(Boolean).join(', '),
+    className: 'min-h-12 grow flex-row items-center gap-2 pl-4',
+    children: (
+      <>
+        <Icon name={closed ? 'lock-closed-outline' : 'chatbubble-outline'} size={18} tone={tone} />
+        <Text variant="label" tone={tone}>
+          {label}
+        </Text>
+        {waiting > 0 && <Tag icon="help-circle" tone="caution" label={String(waiting)} />}
+      </>
+    ),
+  };
+  return onPress ? <Touchable onPress={onPress} {...frame} /> : <View accessible {...frame} />;
+}

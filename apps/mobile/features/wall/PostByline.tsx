@@ -1,0 +1,52 @@
+import type { Group, Post } from '@textbook/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar, Dot, IconButton, Text, useFormats } from '@/components/ui';
+import { useTeaches } from '@/features/groups';
+import { usePostMenu } from './usePostMenu';
+
+interface Props {
+  group: Group;
+  post: Post;
+  unread: boolean;
+}
+
+export function PostByline({ group, post, unread }: Props): ReactNode {
+  const { t } = useTranslation('wall');
+  const formats = useFormats();
+  const openMenu = usePostMenu(post);
+  const manages = useTeaches(group) && !group.archived;
+  const { scheduledFor, createdAt, editedAt, pinned } = post;
+  const facts = [
+    scheduledFor
+      ? t('schedule.when', { when: formats.dateTime(scheduledFor) })
+      : formats.ago(createdAt),
+    editedAt && t('post.edited'),
+    pinned && t('pinned'),
+  ];
+
+  return (
+    <View className="flex-row items-center gap-3">
+      <Avatar name={group.teacherName} />
+      <View className="flex-1">
+        <Text weight="semibold" numberOfLines={1}>
+          {group.teacherName}
+        </Text>
+        <Text variant="caption" tone={scheduledFor ? 'accent' : 'muted'}>
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      {unread && <Dot size={10} label={t('unread')} />}
+      {manages && (
+        <IconButton
+          variant="plain"
+          icon="ellipsis-horizontal"
+          label={t('post.options')}
+          className="-my-1 -mr-2"
+          onPress={openMenu}
+        />
+      )}
+    </View>
+  );
+}

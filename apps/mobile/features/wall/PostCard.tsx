@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Group, Post } from '@textbook/contract';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/ui';
+import { useAccountState } from '@/data';
+import { QuoteCard } from '@/features/comments';
+import { MaterialRow } from '@/features/downloads';
+import { useTeaches } from '@/features/groups';
+import { CommentCount } from './CommentCount';
+import { PostByline } from './PostByline';
+import { PostText } from './PostText';
+import { SeenBy } from './SeenBy';
+import { selectIsUnread } from './selectors';
+
+interface Props {
+  group: Group;
+  post: Post;
+  /** On its own screen it is shown whole, and leads nowhere. */
+  opened?: boolean;
+  /** Keeps the dot of a post that was unread when it came into view. */
+  justRead?: boolean;
+}
+
+export const PostCard = memo(function PostCard(props: Props): ReactNode {
+  const { group, post, opened = false, justRead = false } = props;
+  const { id: postId, quote, materialIds, scheduledFor } = post;
+  const navigation = useNavigation();
+  const teaches = useTeaches(group);
+  const unread = useAccountState((state) => selectIsUnread(state, group, post));
+  const published = scheduledFor === null;
+  const open = opened ? undefined : (): void => navigation.navigate('Post', { postId });
+
+  return (
+    <Card role="article">
+      <PostByline group={group} post={post} unread={!opened && (unread || justRead)} />
+      <PostText post={post} onOpen={published ? open : undefined} />
+      {quote && <QuoteCard quote={quote} source={{ postId }} />}
+      {materialIds.map((id) => (
+        <MaterialRow key={id} materialId={id} />
+      ))}
+      {published && (
+        <View className="-mx-4 -mb-4 flex-row flex-wrap items-center border-t border-hairline pr-0.5">
+          <CommentCount post={post} onPress={open} />
+          {teaches && <SeenBy group={group} postId={postId} />}
+        </View>
+      )}
+    </Card>
+  );
+});

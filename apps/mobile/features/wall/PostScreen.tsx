@@ -1,0 +1,72 @@
+import type { Group, Post } from '@textbook/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ScreenProps } from '@/components/navigation';
+import { EmptyState, Loading, Screen, useIsWide } from '@/components/ui';
+import { useRecord, useSync } from '@/data';
+import { KeptDraft, StrandedComments, Thread } from '@/features/comments';
+import { PostCard } from './PostCard';
+import { useAttention } from './useAttention';
+
+export function PostScreen({ route }: ScreenProps<'Post'>): ReactNode {
+  return <OpenedPost key={route.params.postId} {...route.params} />;
+}
+
+interface Props {
+  postId: string;
+  commentId?: string;
+  /** In a pane beside a list it has no back button, and no room for panes of its own. */
+  inPane?: boolean;
+}
+
+/** A post with its comments. */
+export function OpenedPost({ postId, ...props }: Props): ReactNode {
+  const { t } = useTranslation('wall');
+  const post = useRecord('posts', postId);
+  const group = useRecord('groups', post?.groupId ?? '');
+  const fetched = useSync().since !== null;
+  if (post && group) return <Discussion {...{ group, post }} {...props} />;
+  return (
+    <Screen title={t('post.title')} onBack={props.inPane ? null : undefined}>
+      {fetched ? (
+        <EmptyState
+          icon="newspaper-outline"
+          title={t('post.gone')}
+          message={t('post.goneMessage')}
+        />
+      ) : (
+        <Loading />
+      )}
+      <StrandedComments />
+      <KeptDraft postId={postId} />
+    </Screen>
+  );
+}
+
+function Discussion(props: Omit<Props, 'postId'> & { group: Group; post: Post }): ReactNode {
+  const { group, post, commentId, inPane } = props;
+  const { t } = useTranslation('wall');
+  const sideBySide = useIsWide() && !inPane;
+  useAttention(group, [post]);
+
+  const card = <PostCard opened group={group} post={post} />;
+  const heading = { title: t('post.title'), subline: group.name };
+  const thread = { group, post, commentId };
+  return (
+    <View className="flex-1 flex-row">
+      {sideBySide && (
+        <View className="w-[44%] border-r border-hairline">
+          <Screen {...heading}>{card}</Screen>
+        </View>
+      )}
+      {sideBySide ? (
+        <Thread {...thread} title={t('post.comments')} onBack={null} />
+      ) : (
+        <Thread {...thread} {...heading} onBack={inPane ? null : undefined}>
+          {card}
+        </Thread>
+      )}
+    </View>
+  );
+}

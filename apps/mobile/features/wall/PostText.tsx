@@ -1,0 +1,40 @@
+import type { Post } from '@textbook/contract';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Button, Text } from '@/components/ui';
+import { defineLocal, useAccount, useLocal, useRecord } from '@/data';
+import { foldedStart, LinkedText } from '@/features/conversation';
+
+/** Kept outside the rows, which a list recycles. */
+const unfolded = defineLocal<true>('unfoldedPosts', { volatile: true });
+
+/** In a feed, where `onOpen` is given, a long text is folded. */
+export function PostText({ post, onOpen }: { post: Post; onOpen?: () => void }): ReactNode {
+  const { t } = useTranslation('wall');
+  const { local } = useAccount();
+  const { id, body, materialIds } = post;
+  const start = useMemo(() => foldedStart(body), [body]);
+  const whole = useLocal(unfolded, id) ?? false;
+  const announced = useRecord('materials', materialIds[0] ?? '');
+
+  if (announced?.title === body) return <Text tone="muted">{t('post.sharedMaterial')}</Text>;
+  if (!onOpen) return <LinkedText selectable text={body} />;
+  return (
+    <View>
+      {/* Only a larger target: the comments button below opens the post for a screen reader. */}
+      <Pressable accessible={false} tabIndex={-1} className="active:opacity-60" onPress={onOpen}>
+        <LinkedText text={start === null || whole ? body : `${start} …`} />
+      </Pressable>
+      {start !== null && (
+        <Button
+          compact
+          variant="plain"
+          label={t(whole ? 'post.less' : 'post.more')}
+          className="-mb-3 -ml-3.5 -mt-1 self-start"
+          onPress={() => local.set(unfolded, id, whole ? undefined : true)}
+        />
+      )}
+    </View>
+  );
+}

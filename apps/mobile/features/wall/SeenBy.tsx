@@ -1,0 +1,48 @@
+import type { Group } from '@textbook/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Sheet } from '@/components/modals';
+import { Avatar, Button, Row, RowGroup } from '@/components/ui';
+import { useLocal } from '@/data';
+import { useNameIn } from '@/features/groups';
+import { postReaders } from './useAttention';
+
+export function SeenBy({ group, postId }: { group: Group; postId: string }): ReactNode {
+  const { t } = useTranslation('wall');
+  const nameOf = useNameIn(group);
+  const readers = useLocal(postReaders, postId);
+  const [openFor, setOpenFor] = useState<string>();
+  const total = readers ? readers.seen.length + readers.unseen.length : 0;
+  if (!readers || total === 0) return null;
+
+  const summary = t('readers.summary', { seen: readers.seen.length, total });
+  const list = (which: keyof typeof readers): ReactNode =>
+    readers[which].length > 0 && (
+      <RowGroup title={t(`readers.${which}`, { count: readers[which].length })}>
+        {readers[which]
+          .map((id) => ({ id, name: nameOf(id) }))
+          .sort((a, b) => a.name.localeCompare(b.name))
+          .map(({ id, name }) => (
+            <Row key={id} label={name} leading={<Avatar name={name} size={32} />} />
+          ))}
+      </RowGroup>
+    );
+
+  return (
+    <>
+      <Button
+        compact
+        variant="plain"
+        tone="muted"
+        label={summary}
+        onPress={() => setOpenFor(postId)}
+      />
+      {openFor === postId && (
+        <Sheet title={summary} onClose={() => setOpenFor(undefined)}>
+          {list('unseen')}
+          {list('seen')}
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Group } from '@textbook/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip, ChipRow, RoundIcon, Tag, Text, Touchable } from '@/components/ui';
+import { useAccountState, useLocal } from '@/data';
+import { postDrafts } from '@/features/composer';
+import { useMembers } from '@/features/groups';
+import { selectFeed, selectWaiting } from './selectors';
+
+/** The top of a teacher's wall: where to write, and the rest of the class one tap away. */
+export function TeacherBar({ group }: { group: Group }): ReactNode {
+  const { t } = useTranslation(['wall', 'groups']);
+  const { navigate } = useNavigation();
+  const groupId = group.id;
+  const draft = useLocal(postDrafts, groupId);
+  const members = useMembers(groupId).active.length;
+  const questions = useAccountState((state) => selectWaiting(state)[groupId] ?? 0);
+  const scheduled = useAccountState((state) => selectFeed(state, groupId).scheduled.length);
+
+  return (
+    <View className="gap-2">
+      {!group.archived && (
+        <Touchable
+          aria-label={t('write')}
+          className="flex-row items-center gap-3 rounded-2xl bg-card px-4 py-3"
+          onPress={() => navigate('Compose', { from: groupId })}
+        >
+          <RoundIcon name="pencil" size={40} />
+          <Text tone="muted" numberOfLines={1} className="flex-1">
+            {draft?.body || t('prompt')}
+          </Text>
+          {draft && <Tag tone="caution" label={t('draft')} />}
+        </Touchable>
+      )}
+      <ChipRow>
+        <Chip
+          icon="stats-chart-outline"
+          label={t('groups:grades')}
+          onPress={() => navigate('Grades', { groupId })}
+        />
+        {questions > 0 && (
+          <Chip
+            icon="help-circle-outline"
+            label={t('groups:openQuestions', { count: questions })}
+            onPress={() => navigate('Questions')}
+          />
+        )}
+        {scheduled > 0 && (
+          <Chip
+            icon="time-outline"
+            label={t('schedule.count', { count: scheduled })}
+            onPress={() => navigate('ScheduledPosts', { groupId })}
+          />
+        )}
+        <Chip
+          icon="people-outline"
+          label={t('groups:members.count', { count: members })}
+          onPress={() => navigate('Group', { groupId })}
+        />
+      </ChipRow>
+    </View>
+  );
+}

@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Group } from '@textbook/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ScreenProps } from '@/components/navigation';
+import { Button, EmptyState, List, Notice, RowGroup, Screen } from '@/components/ui';
+import { useAccount, useAccountState } from '@/data';
+import { StrandedComments } from '@/features/comments';
+import { describeGroup, JoinCode, TeacherRow, useTeaches, WithGroup } from '@/features/groups';
+import { PinnedStrip } from './PinnedStrip';
+import { PostCard } from './PostCard';
+import { selectFeed } from './selectors';
+import { TeacherBar } from './TeacherBar';
+import { useFeed } from './useFeed';
+
+export function WallScreen({ route }: ScreenProps<'Wall'>): ReactNode {
+  return (
+    <WithGroup groupId={route.params.groupId}>
+      {(group) => <Wall key={group.id} group={group} />}
+    </WithGroup>
+  );
+}
+
+/** `onBack` is null where the wall is a pane beside the list of groups. */
+export function Wall({ group, onBack }: { group: Group; onBack?: null }): ReactNode {
+  const { t } = useTranslation(['wall', 'groups']);
+  const { navigate } = useNavigation();
+  const { catchUp } = useAccount();
+  const feed = useFeed(group);
+  const groupId = group.id;
+
+  return (
+    <Screen
+      scroll={false}
+      title={group.name}
+      subline={describeGroup(group)}
+      onBack={onBack}
+      actions={[
+        {
+          icon: 'search',
+          label: t('search.title'),
+          onPress: () => navigate('WallSearch', { groupId }),
+        },
+        {
+          icon: 'people-outline',
+          label: t('groups:details'),
+          onPress: () => navigate('Group', { groupId }),
+        },
+      ]}
+    >
+      <List
+        {...feed.listProps}
+        onRefresh={catchUp}
+        ListHeaderComponent={<WallHeader group={group} />}
+        ListEmptyComponent={<EmptyWall group={group} />}
+        renderItem={({ item }) => (
+          <PostCard group={group} post={item} justRead={feed.justRead.includes(item.id)} />
+        )}
+      />
+      {feed.heldBack > 0 && (
+        <Button
+          compact
+          icon="arrow-up"
+          label={t('groups:unread', { count: feed.heldBack })}
+          className="absolute top-2 self-center !rounded-full"
+          onPress={feed.showNewest}
+        />
+      )}
+      {feed.unreadBelow > 0 && (
+        <Button
+          compact
+          variant="secondary"
+          icon="arrow-down"
+          label={t('nextUnread', { count: feed.unreadBelow })}
+          className="absolute bottom-4 self-center !rounded-full border border-hairline"
+          onPress={feed.showUnread}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function WallHeader({ group }: { group: Group }): ReactNode {
+  const { t } = useTranslation(['wall', 'errors']);
+  const teaches = useTeaches(group);
+  const { pinned } = useAccountState((state) => selectFeed(state, group.id));
+  return (
+    <View className="gap-3 pb-3">
+      {group.archived && <Notice tone="muted" icon="archive" message={t('archived')} />}
+      {group.muted && <Notice tone="caution" icon="volume-mute" message={t('errors:api.muted')} />}
+      {teaches ? (
+        <TeacherBar group={group} />
+      ) : (
+        <RowGroup>
+          <TeacherRow group={group} />
+        </RowGroup>
+      )}
+      <StrandedComments />
+      <PinnedStrip posts={pinned} />
+    </View>
+  );
+}
+
+function EmptyWall({ group }: { group: Group }): ReactNode {
+  const { t } = useTranslation('wall');
+  const teaches = useTeaches(group);
+  const message = teaches ? t('empty.teacher') : t('empty.student', { teacher: group.teacherName });
+  return (
+    <View className="gap-3">
+      <JoinCode group={group} />
+      <EmptyState
+        icon="newspaper-outline"
+        title={t('empty.title')}
+        message={group.archived ? undefined : message}
+      />
+    </View>
+  );
+}

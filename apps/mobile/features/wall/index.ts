@@ -1,0 +1,7 @@
+export { GroupsTab, useGroupsBadge } from './GroupsTab';
+export { PostScreen } from './PostScreen';
+export { QuestionsScreen } from './QuestionsScreen';
+export { ScheduledPostsScreen } from './ScheduledPostsScreen';
+export { useQuoteAction } from './useQuoteAction';
+export { WallScreen } from './Wall';
+export { WallSearchScreen } from './WallSearchScreen';

@@ -1,0 +1,62 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import type { Comment, Group, Post } from '@textbook/contract';
+import { selectByKey, selectRecords, selectTable, type AccountState } from '@/data';
+import { selectOpenQuestions } from '@/features/comments';
+import { arrangeFeed, isUnread, type Feed } from './feed';
+
+const feedOf = weakMapMemoize(arrangeFeed);
+
+export function selectFeed(state: AccountState, groupId: string): Feed {
+  return feedOf(selectRecords(state, 'posts', groupId));
+}
+
+export function selectIsUnread(state: AccountState, group: Group, post: Post): boolean {
+  return isUnread(post, group, selectUserId(state), selectByKey(state, 'postViews'));
+}
+
+/** The store holds one user: its own. */
+const selectUserId = (state: AccountState): string => selectRecords(state, 'users')[0]?.id ?? '';
+
+const selectGroups = (state: AccountState): Readonly<Record<string, Group>> =>
+  selectByKey(state, 'groups');
+
+/** What students are waiting for this teacher to answer. */
+export const selectQuestionsToAnswer = createSelector(
+  [selectOpenQuestions, selectGroups, selectUserId],
+  (questions, groups, userId): Comment[] =>
+    questions.filter(({ groupId, authorId }) => {
+      const group = groups[groupId];
+      return group?.teacherId === userId && !group.archived && authorId !== userId;
+    }),
+);
+
+const selectUnreadCounts = createSelector(
+  [
+    selectGroups,
+    (state: AccountState) => selectTable(state, 'posts'),
+    (state: AccountState) => selectByKey(state, 'postViews'),
+    selectUserId,
+  ],
+  (groups, posts, views, userId): Record<string, number> =>
+    Object.fromEntries(
+      Object.values(groups).map((group) => [
+        group.id,
+        Object.values(posts[group.id] ?? {}).filter((post) => isUnread(post, group, userId, views))
+          .length,
+      ]),
+    ),
+);
+
+/** By group, what waits for the user: unread posts, or open questions where they teach. */
+export const selectWaiting = createSelector(
+  [selectUnreadCounts, selectQuestionsToAnswer],
+  (unread, questions): Readonly<Record<string, number>> => {
+    const waiting = { ...unread };
+    for (const { groupId } of questions) waiting[groupId] = (waiting[groupId] ?? 0) + 1;
+    return waiting;
+  },
+);
+
+export function selectWaitingTotal(state: AccountState): number {
+  return Object.values(selectWaiting(state)).reduce((total, count) => total + count, 0);
+}

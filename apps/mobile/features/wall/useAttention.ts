@@ -1,0 +1,51 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { Group, Post, Reply } from '@textbook/contract';
+import { useEffect, useEffectEvent } from 'react';
+import { defineLocal, selectByKey, useAccount } from '@/data';
+import { useTeaches } from '@/features/groups';
+import { useInForeground } from '@/platform/useInForeground';
+import { selectIsUnread } from './selectors';
+
+const READERS_INTERVAL_MS = 10_000;
+
+/** By post, for its teacher. Views are their owners' records, so these have to be asked for. */
+export const postReaders = defineLocal<Reply<'getPostReaders'>>('postReaders', { volatile: true });
+
+/**
+ * Acts on the posts that are really before the user's eyes. A member's count as seen, and
+ * `onRead` is told which were unread; a teacher learns who has seen theirs.
+ */
+export function useAttention(group: Group, posts: Post[], onRead?: (ids: string[]) => void): void {
+  const account = useAccount();
+  const teaches = useTeaches(group);
+  const [focused, inForeground] = [useIsFocused(), useInForeground()];
+  const published = posts.filter((post) => post.scheduledFor === null);
+  const inView = focused && inForeground ? published.map(({ id }) => id).join() : '';
+
+  const markSeen = useEffectEvent(() => {
+    const state = account.store.getState();
+    const views = selectByKey(state, 'postViews');
+    const unseen = published.filter(({ id }) => !views[id]);
+    if (unseen.length === 0) return;
+    onRead?.(unseen.filter((post) => selectIsUnread(state, group, post)).map(({ id }) => id));
+    void account.save('postViews', ...unseen.map(({ id }) => ({ id })));
+  });
+
+  const askForReaders = useEffectEvent(() => {
+    for (const { id } of published) {
+      account
+        .call('getPostReaders', { params: { id } })
+        .then((readers) => account.local.set(postReaders, id, readers))
+        // Offline, the last answer stays.
+        .catch(() => undefined);
+    }
+  });
+
+  useEffect(() => {
+    if (inView === '') return;
+    if (!teaches) return markSeen();
+    askForReaders();
+    const timer = setInterval(() => askForReaders(), READERS_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [inView, teaches]);
+}
