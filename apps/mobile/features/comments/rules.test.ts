@@ -1,0 +1,38 @@
+import { expect, test } from 'vitest';
+import { aComment, aGroup, aPost } from '../wall/testing/records';
+import { commentBarrier, powersOver } from './rules';
+
+test('says why a comment would be refused', () => {
+  const closed = aPost({ commentsClosed: true });
+  expect(commentBarrier('student', aGroup(), aPost())).toBeNull();
+  expect(commentBarrier('student', aGroup(), closed)).toBe('commentsClosed');
+  expect(commentBarrier('student', aGroup({ muted: true }), aPost())).toBe('muted');
+  expect(commentBarrier('teacher', aGroup(), closed)).toBeNull();
+  expect(commentBarrier('teacher', aGroup({ archived: true }), aPost())).toBe('groupArchived');
+});
+
+const question = aComment({ kind: 'question', questionState: 'open' });
+const reply = aComment({ id: 'reply', authorId: 'classmate', parentId: question.id });
+
+test.each([
+  ['the asker', 'student', question, question, ['close', 'delete']],
+  [
+    'an answered asker',
+    'student',
+    { ...question, questionState: 'answered' },
+    question,
+    ['reopen', 'delete'],
+  ],
+  ['a classmate', 'classmate', question, question, []],
+  ['the teacher, to an answer', 'teacher', reply, question, ['endorse', 'moderate', 'delete']],
+  ['the teacher, to a mere reply', 'teacher', reply, aComment(), ['moderate', 'delete']],
+  ['the teacher, to their own', 'teacher', { ...reply, authorId: 'teacher' }, question, ['delete']],
+  ['an author, before delivery', 'student', { ...question, stamp: '' }, question, []],
+])('what %s may do', (_, userId, comment, root, expected) => {
+  const powers = (group) =>
+    Object.entries(powersOver(userId, group, comment, root)).flatMap(([power, held]) =>
+      held ? power : [],
+    );
+  expect(powers(aGroup())).toEqual(expected);
+  expect(powers(aGroup({ archived: true }))).toEqual([]);
+});
