@@ -8,5 +8,5 @@ function subscribe(onChange: () => void): () => void {
 
 /** False while the app is in the background, or its browser tab is hidden. */
 export function useInForeground(): boolean {
-  return useSyncExternalStore(subscribe, () => AppState.currentState !== 'background');
+  return useSyncExternalStore(subscribe, () => AppState.currentState === 'active');
 }
