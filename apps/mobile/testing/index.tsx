@@ -1,8 +1,9 @@
-import { cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions, Linking } from 'react-native';
+import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions, Linking, Platform } from 'react-native';
 import { App } from '@/app/App';
 import { closeAppDevice, openAppDevice } from '@/data';
 import { School, type Person } from '../../../tools/testing/school';
+import { DateTimePickerAndroid } from './native/@react-native-community/datetimepicker';
 import { relayUrl, serverUrl } from './network';
 
 export { setOnline, setServerReachable } from './network';
@@ -59,6 +60,18 @@ export async function fill(label: string | RegExp, text: string) {
 export async function choose(label: string, option: string | RegExp) {
   await press(label, 'combobox');
   await press(option, 'radio');
+}
+
+/** Picks `HH:MM` in a `TimeField`, or `YYYY-MM-DD` in a `DateField`, with the system's picker. */
+export async function pickDateTime(label: string, value: string) {
+  const date = new Date(value.includes(':') ? `2024-01-01T${value}` : `${value}T00:00`);
+  // Opens Android's dialog, or brings up the iOS control in an empty field.
+  await fireEvent.press(await screen.findByLabelText(label));
+  const picker =
+    Platform.OS === 'ios'
+      ? screen.getByLabelText(label).props
+      : DateTimePickerAndroid.open.mock.lastCall[0];
+  await act(() => picker.onValueChange({}, date));
 }
 
 export const openTab = (name: string) => press(new RegExp(`^${name}`), 'tab');
