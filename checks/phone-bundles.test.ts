@@ -2,6 +2,7 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
+import { fonts } from '../apps/mobile/contexts/tokens';
 import { expo } from '../tools/expo';
 
 test.each(['ios', 'android'])(
@@ -17,7 +18,10 @@ test.each(['ios', 'android'])(
     const kinds = assets.map(({ ext }) => ext);
     expect(kinds.filter((kind) => kind === 'ttf')).toHaveLength(7);
     expect(kinds).not.toContain('wasm');
-    expect(read(bundle).includes('"bg-page":'), 'compiled styles').toBe(true);
+    for (const [name, family] of Object.entries(fonts)) {
+      const compiled = new RegExp(`"font-${name}":.*?fontFamily:"(.*?)"`).exec(read(bundle));
+      expect(compiled?.[1], name).toBe(family);
+    }
     expect(read(bundle).includes('service-worker.js'), 'a web twin').toBe(false);
   },
 );

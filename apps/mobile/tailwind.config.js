@@ -18,8 +18,11 @@ module.exports = {
         ]),
       ),
     },
-    fontFamily: Object.fromEntries(
-      Object.entries(fonts).map(([name, family]) => [name, [family, 'sans-serif']]),
-    ),
+    // Under `extend`, or on phones the preset's system fonts would win.
+    extend: {
+      fontFamily: Object.fromEntries(
+        Object.entries(fonts).map(([name, family]) => [name, [family, 'sans-serif']]),
+      ),
+    },
   },
 };
