@@ -24,10 +24,25 @@ export interface BuiltIndex {
 
 export const EMPTY_PAGE = indexPage({ text: '', runs: [] });
 
-/** Compresses a row at a time, so that a large book never holds up the event loop. */
+const CHUNK = 256 * 1024;
+
+function* inChunks(rows: Iterable<string>): Generator<string> {
+  let chunk = '';
+  for (const row of rows) {
+    chunk += row;
+    if (chunk.length < CHUNK) continue;
+    yield chunk;
+    chunk = '';
+  }
+  yield chunk;
+}
+
+/** Compresses a piece at a time, so that a large book never holds up the event loop. */
 export async function pack(content: IndexContent): Promise<BuiltIndex> {
   return {
-    gzipped: await buffer(Readable.from(writeIndex(content)).pipe(createGzip())),
+    gzipped: await buffer(
+      Readable.from(inChunks(writeIndex(content))).pipe(createGzip({ chunkSize: CHUNK })),
+    ),
     pageCount: content.sizes.length,
     hasText: hasText(content.pages),
     pagesToScan: content.scan.pending.length,

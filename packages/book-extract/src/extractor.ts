@@ -21,7 +21,10 @@ export interface ExtractorOptions {
 export interface Extractor {
   /** Quick, for the upload request: an index with page sizes, labels and outline, but no text. */
   inspect(path: string, signal?: AbortSignal): Promise<BuiltIndex>;
-  /** The index of the PDF's own text. A page that hangs or exhausts its worker is left empty. */
+  /**
+   * The index of the PDF's own text. A page that hangs or exhausts its worker is left empty, and a
+   * book with more than a few of them is refused as damaged.
+   */
   extractText(path: string, signal?: AbortSignal): Promise<BuiltIndex>;
   /**
    * Reads the pages that `stored` lists as unread scans, and yields better indexes as it goes. The

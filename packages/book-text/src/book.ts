@@ -2,7 +2,7 @@ import { partRows, readParts } from './format/document';
 import { readHeader, type IndexHeader } from './format/header';
 import { StoredPage } from './format/page-row';
 import type { PageText } from './page/types';
-import { countWords, respell } from './search/nearest-word';
+import { Vocabulary } from './search/nearest-word';
 import { SearchResults } from './search/results';
 import { foldQuery, type Folded } from './text/fold';
 import { Matcher, type MatchOptions } from './text/match';
@@ -20,6 +20,7 @@ export type SearchState =
   | { kind: 'unavailable' };
 
 const PAGES_KEPT = 200;
+const SPELLINGS_SEEN = 20;
 
 /** One book's index, read from its stored rows as they are needed. Get one from `openBook`. */
 export class Book {
@@ -28,7 +29,7 @@ export class Book {
   private readonly readRows: ReadRows;
   private readonly recentPages = new Map<number, StoredPage>();
   private folded?: Promise<Folded[]>;
-  private vocabulary?: Map<string, number>;
+  private vocabulary?: Vocabulary;
 
   constructor(header: IndexHeader, readRows: ReadRows) {
     this.header = header;
@@ -70,12 +71,14 @@ export class Book {
   /** For a query without hits: the nearest one that has some, as the book spells it, or `null`. */
   async suggest(query: string, options?: MatchOptions): Promise<string | null> {
     const folded = await this.loadFolded();
-    this.vocabulary ??= countWords(folded);
+    this.vocabulary ??= new Vocabulary(folded);
     const typed = foldQuery(query);
-    const respelt = respell(this.vocabulary, typed);
+    const respelt = this.vocabulary.respell(typed);
     if (respelt === typed) return null;
-    const [hit] = await (await this.search(respelt, options)).hits(0, 1);
-    return hit ? hit.snippet.text.slice(hit.snippet.start, hit.snippet.end).toLowerCase() : null;
+    const hits = await (await this.search(respelt, options)).hits(0, SPELLINGS_SEEN);
+    const spellings = hits.map(({ snippet }) => snippet.text.slice(snippet.start, snippet.end));
+    // The first hits are often in headings.
+    return spellings.find((text) => text === text.toLowerCase()) ?? spellings[0] ?? null;
   }
 
   private loadFolded(): Promise<Folded[]> {

@@ -31,7 +31,8 @@ export { snippetAround, type Snippet } from './text/snippet';
 // Selection
 export type { PageSize, PageText, Point, Rect } from './page/types';
 export { rangeHandles, rangeRects, underlineSide, type Caret, type Side } from './page/rects';
-export { findPassage, offsetAt, rangeText, wordAt } from './page/selection';
+export { findPassage } from './page/passage';
+export { offsetAt, rangeText, wordAt } from './page/selection';
 
 // Building an index
 export { hasText, readIndex, writeIndex, type IndexContent } from './format/document';

@@ -1,4 +1,4 @@
-import { heightOf, middleOf, widthOf, type Glyph } from './glyph';
+import { heightOf, isLetter, middleOf, widthOf, type Glyph } from './glyph';
 import { areApart } from './spaces';
 
 /** Accents that old TeX draws as glyphs of their own, and the marks that they stand for. */
@@ -24,7 +24,7 @@ const ACCENT = new RegExp(
   `^(?:[${Object.keys(MARKS).join('')}]|(?:(?![\\u0900-\\u1aaf])\\p{Mn})+)$`,
   'u',
 );
-const LETTER = /^\p{L}/u;
+
 /** PDFium moves an accent about within its line, and no further. */
 const REACH = 150;
 
@@ -34,7 +34,7 @@ function distance(accent: Glyph, letter: Glyph): number {
   const rise = Math.abs(letter.bottom - accent.bottom) / heightOf(letter);
   const offCentre = Math.abs(middleOf(accent) - middleOf(letter)) / widthOf(letter);
   const carries = accent.turn === letter.turn && rise < 0.7 && offCentre < 0.5;
-  return carries && LETTER.test(letter.text) && !ACCENT.test(letter.text) ? offCentre + rise : NaN;
+  return carries && isLetter(letter) && !ACCENT.test(letter.text) ? offCentre + rise : NaN;
 }
 
 function letterUnder(accent: Glyph, near: Glyph[]): Glyph | undefined {

@@ -38,6 +38,10 @@ export function upright({ left, right, top, bottom }: Box, turn: Turn): Box {
   return { left: -bottom, right: -top, top: left, bottom: right };
 }
 
+// The first test is much quicker, and this runs for every glyph.
+export const isLetter = ({ text }: Glyph): boolean =>
+  /^[a-zA-Z]/.test(text) || /^\p{L}/u.test(text);
+
 export const heightOf = (box: Box): number => box.bottom - box.top;
 export const widthOf = (box: Box): number => box.right - box.left;
 export const middleOf = (box: Box): number => (box.left + box.right) / 2;

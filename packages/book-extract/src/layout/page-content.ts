@@ -39,13 +39,12 @@ interface Written {
   edges: number[];
 }
 
-function continues(last: Written, glyph: Glyph, band: Box): boolean {
+function follows(last: Written, glyph: Glyph): boolean {
   const advance = middleOf(glyph) - middleOf(last.glyph);
   return (
-    last.band === band &&
     last.glyph.leftwards === glyph.leftwards &&
     (glyph.leftwards ? advance <= 0 : advance >= 0) &&
-    gapBetween(last.glyph, glyph) < WIDEST_SPACE * heightOf(band)
+    gapBetween(last.glyph, glyph) < WIDEST_SPACE * heightOf(last.band)
   );
 }
 
@@ -74,19 +73,21 @@ class ContentWriter {
     const from = (glyph.leftwards ? glyph.right : glyph.left) * scale;
     const to = (glyph.leftwards ? glyph.left : glyph.right) * scale;
     if (last) this.text += SPACES[glyph.space];
-    const edges = last && continues(last, glyph, band) ? last.edges : this.startRun(glyph, band);
-    // Without a space to fill the gap, the glyph before ends where this one starts.
-    if (glyph.space === 'none') edges.pop();
+    const before = last && follows(last, glyph) ? last : undefined;
+    // The gap goes to the space if there is one, or else to the glyph before.
+    if (glyph.space === 'none') before?.edges.pop();
+    before?.edges.push(from);
+    const edges = before?.band === band ? before.edges : this.startRun(glyph, band, from);
     const { length } = glyph.text;
-    for (let unit = 0; unit <= length; unit++) edges.push(from + ((to - from) * unit) / length);
+    for (let unit = 1; unit <= length; unit++) edges.push(from + ((to - from) * unit) / length);
     this.text += glyph.text;
     return { glyph, band, edges };
   }
 
-  private startRun({ turn }: Glyph, band: Box): number[] {
+  private startRun({ turn }: Glyph, band: Box, from: number): number[] {
     const scale = this.scale((turn + 1) % 4);
     const [top, bottom] = [Math.round(band.top * scale), Math.round(band.bottom * scale)];
-    const edges: number[] = [];
+    const edges = [from];
     this.runs.push({ start: this.text.length, vertical: turn % 2 === 1, top, bottom, edges });
     return edges;
   }

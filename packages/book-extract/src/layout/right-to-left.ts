@@ -1,7 +1,7 @@
 import { middleOf, type Glyph, type Line } from './glyph';
 import { areApart } from './spaces';
 
-const RIGHT_TO_LEFT = /(?=\p{L})[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u;
+export const RIGHT_TO_LEFT = /(?=\p{L})[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u;
 const BRACKETS = ['()', '[]', '{}', '«»'];
 
 /** R and L are letters of each direction, D is a digit, B a bracket; S may stand inside a number. */

@@ -1,4 +1,4 @@
-import { gapBetween, heightOf, type Glyph, type Line } from './glyph';
+import { gapBetween, heightOf, isLetter, type Glyph, type Line } from './glyph';
 
 // Gaps, as shares of the height of the line.
 const TRACKING = 0.025;
@@ -19,8 +19,6 @@ export function drawsSpaces(glyphs: Glyph[]): boolean {
   for (const { space } of glyphs) balance += space === 'drawn' ? 4 : space === 'guessed' ? -1 : 0;
   return balance >= 0;
 }
-
-const isLetter = ({ text }: Glyph): boolean => /^\p{L}/u.test(text);
 
 /** In a word whose letters are all spread out, as in a heading or a listing, no gap is sure. */
 function doubtSpreadLetters(letters: Glyph[], spreadGaps: number): void {

@@ -30,11 +30,11 @@ export function openPdf(path: string): number {
 
 let openPage = 0;
 
-/** Loads a page, counted from 1, and only then closes the one before, so that their fonts stay. */
+/** A page's handle, or 0 if it is missing. The page before is closed last, so that its fonts stay. */
 export function loadPage(document: number, page: number): number {
   const previous = openPage;
   openPage = pdfium.FPDF_LoadPage(document, page - 1);
   if (previous) pdfium.FPDF_ClosePage(previous);
-  if (!openPage) throw new PdfRefusal('damaged');
+
   return openPage;
 }

@@ -2,6 +2,7 @@ import { indexPage, type IndexedPage, type PageSize } from '@textbook/book-text'
 import type { Glyph } from '../layout/glyph';
 import { intoLines } from '../layout/lines';
 import { pageContent } from '../layout/page-content';
+import { marginNumbers } from '../printed-numbers';
 import { UNREADABLE } from './characters';
 import { readGlyphs } from './glyphs';
 import { loadPage } from './open';
@@ -10,6 +11,8 @@ import { pdfium, scratch, scratchFloat } from './pdfium';
 export interface ExtractedPage {
   indexed: IndexedPage;
   needsScan: boolean;
+  /** One of these may be its printed page number. */
+  numbers: number[];
 }
 
 /** A scanner's app or a library often stamps a few words of real text on each picture. */
@@ -36,10 +39,12 @@ export function readableGlyphs(page: number, size: PageSize): Glyph[] {
 
 export function extractPage(document: number, number: number, size: PageSize): ExtractedPage {
   const page = loadPage(document, number);
+  if (!page) return { indexed: indexPage(pageContent([], size)), needsScan: false, numbers: [] };
   const glyphs = readableGlyphs(page, size);
   const needsScan =
     glyphs.length === 0
       ? pdfium.FPDFPage_CountObjects(page) > 0
       : glyphs.length <= LONGEST_STAMP && isPicture(page, size);
-  return { indexed: indexPage(pageContent(intoLines(glyphs), size)), needsScan };
+  const content = pageContent(intoLines(glyphs), size);
+  return { indexed: indexPage(content), needsScan, numbers: marginNumbers(content.text) };
 }

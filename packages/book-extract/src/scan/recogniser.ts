@@ -19,12 +19,18 @@ export async function startRecogniser(folder: string | undefined): Promise<Worke
   const { createWorker, OEM, PSM } = (await import('tesseract.js')).default;
   const english = dirname(createRequire(import.meta.url).resolve('@tesseract.js-data/eng'));
   const languages = new Set([...(folder ? await languagesIn(folder) : []), 'eng']);
+  let started = false;
   const recogniser = await createWorker([...languages], OEM.LSTM_ONLY, {
     langPath: join(english, '4.0.0_best_int'),
     // Tesseract looks in its cache first, which is how it can take models from a second folder.
     cachePath: folder,
     cacheMethod: folder ? 'readOnly' : 'none',
+    // A failed start would never settle, so it ends the process. Later failures reject their call.
+    errorHandler(error: unknown) {
+      if (!started) throw error;
+    },
   });
+  started = true;
   await recogniser.setParameters({ tessedit_pageseg_mode: PSM.AUTO });
   return recogniser;
 }

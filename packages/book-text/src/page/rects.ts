@@ -17,6 +17,14 @@ interface Span {
 const runsIn = (page: PageContent, { start, end }: TextRange): Run[] =>
   start < end ? page.runs.filter((run) => run.start < end && runEnd(run) > start) : [];
 
+function trimmed(text: string, { start, end }: TextRange): TextRange {
+  const passage = text.slice(start, end);
+  return {
+    start: start + passage.length - passage.trimStart().length,
+    end: start + passage.trimEnd().length,
+  };
+}
+
 function touches({ run: a, from, to }: Span, { run: b, ...other }: Span): boolean {
   const sameLine = a.vertical === b.vertical && a.top === b.top && a.bottom === b.bottom;
   const slack = Math.abs(a.bottom - a.top) / 2;
@@ -24,7 +32,8 @@ function touches({ run: a, from, to }: Span, { run: b, ...other }: Span): boolea
 }
 
 /** The rectangles that cover a range: one for each line, or for each part of a line it covers. */
-export function rangeRects(page: PageContent, range: TextRange): Rect[] {
+export function rangeRects(page: PageContent, selected: TextRange): Rect[] {
+  const range = trimmed(page.text, selected);
   const spans: Span[] = [];
   for (const run of runsIn(page, range)) {
     const ends = [edgeAt(run, range.start), edgeAt(run, range.end)];

@@ -1,26 +1,14 @@
 import { clusterEnd, clusterStart, continuesWord, type TextRange } from '../text/characters';
-import { foldText, sourceRange } from '../text/fold';
-import { Matcher } from '../text/match';
-import { joinLines } from '../text/snippet';
-import { rangeRects } from './rects';
+import { joinLines } from '../text/join-lines';
+import { lowest } from './lowest';
 import { alongRun, edgeAt, nearestRun, outside, runEnd } from './runs';
-import type { PageContent, PageText, Point, Rect } from './types';
+import type { PageContent, PageText, Point } from './types';
 
 /** How far from a word, in PDF points, a finger may land and still mean it. */
 const REACH = 12;
-/** An apostrophe or a line-end hyphen, with letters on both sides, is inside a word. */
-const TIE_BEFORE = /\p{L}(['’]|[-\u2010\u00ad]\n)$/u;
-const TIE_AFTER = /^(['’]|[-\u2010\u00ad]\n)\p{L}/u;
-
-function lowest<Item>(items: Item[], cost: (item: Item) => number): Item | undefined {
-  let best: Item | undefined;
-  let bestCost = Infinity;
-  for (const item of items) {
-    const itemCost = cost(item);
-    if (itemCost < bestCost) [best, bestCost] = [item, itemCost];
-  }
-  return best;
-}
+/** Between letters, an apostrophe, a doubtful space or a line-end hyphen is inside a word. */
+const TIE_BEFORE = /[\p{L}\p{M}](['’\u200a]|[-\u2010\u00ad]\n)$/u;
+const TIE_AFTER = /^(['’\u200a]|[-\u2010\u00ad]\n)\p{L}/u;
 
 function wordAround(text: string, offset: number): TextRange {
   let start = clusterStart(text, offset);
@@ -63,18 +51,5 @@ export function offsetAt(page: PageText, point: Point): number | null {
 
 /** A range's text on one line, to copy or to keep with a mark. */
 export function rangeText(page: PageContent, { start, end }: TextRange): string {
-  return joinLines(page.text.slice(start, end).trim());
-}
-
-/** Finds a quoted passage on a page again. Of several, the one that starts nearest to `near`. */
-export function findPassage(page: PageContent, quote: string, near?: Rect): TextRange | null {
-  const folded = foldText(page.text);
-  const ranges = new Matcher(quote)
-    .ranges(folded)
-    .map((range) => sourceRange(page.text, folded.anchors, range));
-  const distance = (range: TextRange): number => {
-    const [first] = rangeRects(page, range);
-    return near && first ? Math.hypot(first.x - near.x, first.y - near.y) : Number.MAX_VALUE;
-  };
-  return lowest(ranges, distance) ?? null;
+  return joinLines(page.text.slice(start, end).trim(), page.text);
 }

@@ -1,7 +1,7 @@
 import type { Folded } from '../text/fold';
 
-const WORDS = /[\p{L}\p{M}]+/gu;
-const SHORTEST = 4;
+const WORDS = /[\p{L}\p{M}]{2,}/gu;
+const MOST_EDITS = 3;
 
 /** Edits that turn one word into another, a swap of neighbours being one; `most + 1` if more. */
 function editDistance(a: string, b: string, most: number): number {
@@ -25,30 +25,54 @@ function editDistance(a: string, b: string, most: number): number {
   return above[b.length] ?? most + 1;
 }
 
-function nearestWord(vocabulary: Map<string, number>, word: string): string {
-  if (word.length < SHORTEST || vocabulary.has(word)) return word;
-  let best = { word, distance: word.length < 7 ? 1 : 2, uses: 0 };
-  vocabulary.forEach((uses, candidate) => {
-    const distance = editDistance(word, candidate, best.distance);
-    if (distance < best.distance || (distance === best.distance && uses > best.uses)) {
-      best = { word: candidate, distance, uses };
-    }
-  });
-  return best.word;
+/** One bit for each letter of a word, roughly. An edit changes at most two bits. */
+function letterBits(word: string): number {
+  let bits = 0;
+  for (let index = 0; index < word.length; index++) bits |= 1 << (word.charCodeAt(index) % 31);
+  return bits;
 }
 
-/** How often each word occurs. */
-export function countWords(pages: Folded[]): Map<string, number> {
-  const vocabulary = new Map<string, number>();
-  for (const { text } of pages) {
-    for (const word of text.match(WORDS) ?? []) {
-      vocabulary.set(word, (vocabulary.get(word) ?? 0) + 1);
+function hasMoreBits(bits: number, most: number): boolean {
+  let left = bits;
+  for (let count = 0; count < most; count++) left &= left - 1;
+  return left !== 0;
+}
+
+/** The words of a book, to offer in place of one that it lacks. */
+export class Vocabulary {
+  private readonly uses = new Map<string, number>();
+  private readonly byLength: { word: string; bits: number }[][] = [];
+
+  constructor(pages: Folded[]) {
+    for (const { text } of pages) {
+      for (const word of text.match(WORDS) ?? []) {
+        const uses = this.uses.get(word) ?? 0;
+        this.uses.set(word, uses + 1);
+        if (uses === 0) (this.byLength[word.length] ??= []).push({ word, bits: letterBits(word) });
+      }
     }
   }
-  return vocabulary;
-}
 
-/** A folded query with each word that the book lacks replaced by the nearest one it has. */
-export function respell(vocabulary: Map<string, number>, query: string): string {
-  return query.replace(WORDS, (word) => nearestWord(vocabulary, word));
+  /** A folded query with each word that the book lacks replaced by the nearest one it has. */
+  respell(query: string): string {
+    return query.replace(WORDS, (word) => (this.uses.has(word) ? word : this.nearest(word)));
+  }
+
+  /** Of words equally near, the commonest. A longer word may be more edits away. */
+  private nearest(typed: string): string {
+    const most = Math.min((typed.length + 1) >> 2, MOST_EDITS);
+    const typedBits = letterBits(typed);
+    let best = { word: typed, distance: most, uses: 0 };
+    for (let length = typed.length - most; length <= typed.length + most; length++) {
+      for (const { word, bits } of this.byLength[length] ?? []) {
+        if (hasMoreBits(bits ^ typedBits, 2 * best.distance)) continue;
+        const distance = editDistance(typed, word, best.distance);
+        const uses = this.uses.get(word) ?? 0;
+        if (distance < best.distance || (distance === best.distance && uses > best.uses)) {
+          best = { word, distance, uses };
+        }
+      }
+    }
+    return best.word;
+  }
 }

@@ -108,7 +108,8 @@ export class SearchResults {
     const ranges = folded ? this.matcher.ranges(folded).slice(skipped, to - first) : [];
     return ranges.map((found, place) => {
       const range = sourceRange(text, anchors, found);
-      return { index: first + skipped + place, page, range, snippet: snippetAround(text, range) };
+      const snippet = snippetAround(text, range, this.matcher.needle);
+      return { index: first + skipped + place, page, range, snippet };
     });
   }
 }

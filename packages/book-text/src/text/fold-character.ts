@@ -29,6 +29,10 @@ const PLAIN_FORMS: Record<string, string> = {
 const plainForm = new Map(
   Object.entries(PLAIN_FORMS).flatMap(([plain, forms]) => [...forms].map((form) => [form, plain])),
 );
+// A font that draws a character and its radical with one glyph often names the radical.
+const RADICALS = '⺠⻁⻄⻅⻆⻉⻋⻑⻓⻔⻘⻙⻚⻛⻜⻝⻢⻣⻤⻥⻦⻨⻩⻫⻬⻭⻮⻯⻰⻲';
+const CHARACTERS = '民虎西见角贝车長长门青韦页风飞食马骨鬼鱼鸟麦黄斉齐歯齿竜龙亀';
+[...RADICALS].forEach((radical, index) => plainForm.set(radical, CHARACTERS.charAt(index)));
 for (const zero of [0x660, 0x6f0]) {
   for (let digit = 0; digit < 10; digit++) {
     plainForm.set(String.fromCharCode(zero + digit), String(digit));

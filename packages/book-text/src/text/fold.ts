@@ -21,7 +21,7 @@ const TOKEN = new RegExp(
 const LETTER = /[\p{L}\p{M}]/u;
 const HYPHEN = /[-\u2010\u2011\u00ad]/;
 const HANGUL = /[\uac00-\ud7af]/;
-const ENDS_IN_TIE = /[^ ][-/]$/;
+const ENDS_IN_TIE = /[-/]$/;
 
 /** Folds case, accents and spacing away, and records how to get back to the source. */
 export function foldText(source: string): Folded & { anchors: Anchors } {
@@ -58,7 +58,7 @@ export function foldText(source: string): Folded & { anchors: Anchors } {
     } else if (isUnspaced(last) || isUnspaced(next)) {
       return;
     } else if (
-      spaces === DOUBTFUL_SPACE ||
+      spaces.replaceAll(DOUBTFUL_SPACE, '') === '' ||
       (endsLine && (ENDS_IN_TIE.test(tail) || (HANGUL.test(last) && HANGUL.test(next))))
     ) {
       breaks.push(length);

@@ -20,7 +20,8 @@ function endAcrossLines({ text, hyphens, breaks }: Folded, needle: string, start
 
 /** Finds one folded query in any number of folded texts. Matches never overlap. */
 export class Matcher {
-  private readonly needle: string;
+  /** The folded query. */
+  readonly needle: string;
   private readonly wholeWord: boolean;
   /** What the query has before each of its hyphens, and before each of its spaces. */
   private readonly beforeHyphens: string[] = [];
@@ -37,7 +38,7 @@ export class Matcher {
 
   count(folded: Folded): number {
     const brokenMatches = this.brokenMatches(folded);
-    return brokenMatches ? this.merged(folded, brokenMatches).length : this.scan(folded.text);
+    return brokenMatches ? this.merged(folded, brokenMatches).length : this.scan(folded);
   }
 
   ranges(folded: Folded): TextRange[] {
@@ -45,13 +46,14 @@ export class Matcher {
   }
 
   /** Counts the matches that are spelt exactly as the query. This is the hot loop of a search. */
-  private scan(text: string, found?: TextRange[]): number {
+  private scan(folded: Folded, found?: TextRange[]): number {
+    const { text } = folded;
     const { needle, wholeWord } = this;
     const { length } = needle;
     let count = 0;
     let start = length === 0 ? -1 : text.indexOf(needle);
     while (start >= 0) {
-      if (wholeWord && !isWhole(text, start, start + length)) {
+      if (wholeWord && !isWhole(folded, start, start + length)) {
         start = text.indexOf(needle, start + 1);
         continue;
       }
@@ -80,7 +82,7 @@ export class Matcher {
         const start = joint - prefix.length;
         if (start < 0 || !folded.text.startsWith(prefix, start)) continue;
         const end = endAcrossLines(folded, this.needle, start);
-        if (end <= start || (this.wholeWord && !isWhole(folded.text, start, end))) continue;
+        if (end <= start || (this.wholeWord && !isWhole(folded, start, end))) continue;
         (found ??= []).push({ start, end });
       }
     }
@@ -88,7 +90,7 @@ export class Matcher {
   }
 
   private merged(folded: Folded, found: TextRange[]): TextRange[] {
-    this.scan(folded.text, found);
+    this.scan(folded, found);
     let taken = 0;
     return found
       .sort((a, b) => a.start - b.start)
@@ -100,12 +102,12 @@ export class Matcher {
   }
 }
 
-function isWhole(text: string, start: number, end: number): boolean {
-  return (
-    !(continuesWord(text, start - 1) && continuesWord(text, start)) &&
-    !(continuesWord(text, end) && continuesWord(text, end - 1))
-  );
+function splitsWord({ text, breaks }: Folded, offset: number): boolean {
+  return continuesWord(text, offset - 1) && continuesWord(text, offset) && !breaks.includes(offset);
 }
+
+const isWhole = (folded: Folded, start: number, end: number): boolean =>
+  !splitsWord(folded, start) && !splitsWord(folded, end);
 
 /** Every place where `query` occurs in a plain string, compared as book search compares. */
 export function findInText(text: string, query: string, options?: MatchOptions): TextRange[] {

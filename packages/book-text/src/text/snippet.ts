@@ -1,4 +1,5 @@
-import { clusterEnd, clusterStart, DOUBTFUL_SPACE, isUnspaced, type TextRange } from './characters';
+import { clusterEnd, clusterStart, isUnspaced, type TextRange } from './characters';
+import { joinLines } from './join-lines';
 
 /** One line of context. `text.slice(start, end)` is the match, in the source's own spelling. */
 export interface Snippet extends TextRange {
@@ -7,21 +8,6 @@ export interface Snippet extends TextRange {
 
 const CONTEXT_BEFORE = 36;
 const CONTEXT_AFTER = 72;
-const LINE_END = /(\p{L}?)([-\u2010\u00ad]?)\n(?=(.?))/gu;
-
-/** Joins lines as a reader would: no space inside Chinese or Japanese, or after a hyphen. */
-export function joinLines(lines: string): string {
-  const text = lines.replaceAll(DOUBTFUL_SPACE, '');
-  if (!text.includes('\n')) return text;
-  return text.replace(
-    LINE_END,
-    (_all, letter: string, hyphen: string, next: string, at: number) => {
-      if (letter && hyphen) return next === next.toUpperCase() ? letter + hyphen : letter;
-      const unspaced = isUnspaced(letter || text.charAt(at - 1)) && isUnspaced(next);
-      return letter + hyphen + (unspaced ? '' : ' ');
-    },
-  );
-}
 
 function contextStart(text: string, start: number): number {
   // A Chinese or Japanese character is twice as wide as a letter.
@@ -39,12 +25,14 @@ function contextEnd(text: string, end: number): number {
 }
 
 /** The words around a match, on one line, with "…" where the text goes on. */
-export function snippetAround(text: string, { start, end }: TextRange): Snippet {
+export function snippetAround(text: string, { start, end }: TextRange, query = ''): Snippet {
   const from = contextStart(text, start);
   const to = contextEnd(text, end);
   // Each cut keeps one character of the match, which decides how a line end beside it is joined.
-  const before = (from > 0 ? '…' : '') + joinLines(text.slice(from, start + 1)).slice(0, -1);
-  const match = joinLines(text.slice(start, end));
-  const after = joinLines(text.slice(end - 1, to)).slice(1) + (to < text.length ? '…' : '');
+  const before = (from > 0 ? '…' : '') + joinLines(text.slice(from, start + 1), text).slice(0, -1);
+  const after = joinLines(text.slice(end - 1, to), text).slice(1) + (to < text.length ? '…' : '');
+  // Whoever typed the hyphen of a word broken at a line end sees it in the match.
+  const found = text.slice(start, end);
+  const match = joinLines(found, query.includes('-') ? found.replaceAll('\n', '') : text);
   return { text: before + match + after, start: before.length, end: before.length + match.length };
 }

@@ -1,0 +1,74 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
+import { PDFDocument } from 'pdf-lib';
+import { expect, test } from 'vitest';
+import { createExtractor, indexFully, openIndex } from '..';
+import { makePdf, makeScannedPdf, withFile } from '../testing';
+
+const TEXT =
+  'Green leaves make sugar from light and water\nand this is called photosynthesis by biologists';
+
+async function rectsOf(pdf, query, options?) {
+  const { gzipped } = await withFile(await pdf, (path) => indexFully(path, options));
+  const hits = await (await (await openIndex(gzipped)).search(query)).onPage(1);
+  return hits.flatMap(({ rects }) => rects);
+}
+
+test.each([0, 90, 180] as const)(
+  'a scan turned %i° has its words where they are',
+  async (rotation) => {
+    const pages = [{ text: TEXT, rotation }];
+    const [real] = await rectsOf(makePdf(pages), 'photosynthesis');
+    const near = Object.entries(real).map(([key, value]) => [key, expect.closeTo(value, 2)]);
+    expect(await rectsOf(makeScannedPdf(pages), 'photosynthesis')).toEqual([
+      Object.fromEntries(near),
+    ]);
+  },
+);
+
+test('a scan with a stamp of real text is read, and the stamp only once', async () => {
+  const pdf = await PDFDocument.load(await makeScannedPdf([TEXT]));
+  pdf.getPage(0).drawText('Scanned under light', { x: 72, y: 40, size: 14 });
+  expect(await rectsOf(pdf.save(), 'light')).toHaveLength(2);
+});
+
+test('reading goes on from a stored index, and yields better ones', async () => {
+  const pdf = await makeScannedPdf(['First leaf', '', '', '', 'Second leaf']);
+  await withFile(pdf, async (path) => {
+    const unread = await createExtractor().extractText(path);
+    expect(unread).toMatchObject({ hasText: false, pagesToScan: 5 });
+
+    const { value: partial } = await createExtractor().readScans(path, unread.gzipped).next();
+    const book = await openIndex(partial.gzipped);
+    expect(book.searchState).toEqual({ kind: 'scanning', done: 4, total: 5 });
+    expect((await book.search('leaf')).count).toBe(1);
+
+    const counts = [];
+    for await (const { gzipped, pagesToScan } of createExtractor().readScans(
+      path,
+      partial.gzipped,
+    )) {
+      counts.push([pagesToScan, (await (await openIndex(gzipped)).search('leaf')).count]);
+    }
+    expect(counts).toEqual([[0, 2]]);
+  });
+});
+
+test('a scan with nothing to read ends as unavailable', async () => {
+  const { gzipped } = await withFile(await makeScannedPdf(['']), indexFully);
+  expect((await openIndex(gzipped)).searchState).toEqual({ kind: 'unavailable' });
+});
+
+test('more languages come from a folder', async () => {
+  const english = dirname(createRequire(import.meta.url).resolve('@tesseract.js-data/eng'));
+  const model = await readFile(join(english, '4.0.0_best_int/eng.traineddata.gz'));
+  await withFile(Buffer.alloc(0), async (file) => {
+    const ocrFolder = dirname(file);
+    await writeFile(join(ocrFolder, 'spa.traineddata'), model);
+    expect(await rectsOf(makeScannedPdf([TEXT]), 'sugar', { ocrFolder })).toHaveLength(1);
+    // A wrong setting must not use up the book's pages as unreadable.
+    const missing = { ocrFolder: join(ocrFolder, 'missing') };
+    await expect(rectsOf(makeScannedPdf([TEXT]), 'sugar', missing)).rejects.toThrow('ENOENT');
+  });
+});
