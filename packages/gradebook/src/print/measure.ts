@@ -1,7 +1,7 @@
 // Fonts differ between phones and cannot be measured from here. These widths, in ems, are those
 // of bold Helvetica rounded up, so that text takes at most the room that it was given.
 const WIDTHS: [RegExp, number][] = [
-  [/[\u0300-\u036f\u200b-\u200f\ufe00-\ufe0f]/, 0],
+  [/[\u0300-\u036f]|[\u200b-\u200f]|[\ufe00-\ufe0f]/, 0],
   [/[ .,:;'!|/()ijlIft-]/, 0.34],
   [/[mwMW@%æœÆŒ]/, 1],
   [/\d/, 0.58],

@@ -7,13 +7,14 @@ import { FONT_SIZE, type StyleName } from './styles';
 import { columnName, type Sheet, type SheetColumn } from './worksheet';
 
 const CELL_INSET = 8;
+const INDENT = 8;
 const DAY = 86_400_000;
 const EXCEL_EPOCH = Date.UTC(1899, 11, 30);
 
 const serialDate = (isoDate: string): number => (Date.parse(isoDate) - EXCEL_EPOCH) / DAY;
 
 function textColumn(heading: string, texts: string[], most = 240): SheetColumn {
-  const width = clamp(widest([heading, ...texts], FONT_SIZE) + CELL_INSET, 80, most);
+  const width = clamp(widest([heading, ...texts], FONT_SIZE) + CELL_INSET + INDENT, 80, most);
   return { heading, width, style: 'text' };
 }
 

@@ -26,31 +26,33 @@ const STYLES = {
 
 export type StyleName = keyof typeof STYLES;
 
-/** A cell's `s` attribute. The first style is the default, and needs none. */
-export function styleAttribute(name: StyleName): string {
-  const index = Object.keys(STYLES).indexOf(name);
-  return index === 0 ? '' : ` s="${index}"`;
-}
+/** The workbook's first style is that of the cells outside our tables. */
+export const styleIndex = (name: StyleName): number => Object.keys(STYLES).indexOf(name) + 1;
 
 function cellFormat({ format = 'general', bold, shaded, text }: CellStyle): string {
-  const alignment = text ? ` horizontal="${text}" wrapText="1"` : '';
+  const across = text ? `horizontal="${text}" wrapText="1"` : 'horizontal="right"';
   return (
-    `<xf numFmtId="${FORMATS[format]}" fontId="${bold ? 1 : 0}" fillId="${shaded ? 2 : 0}" borderId="0" xfId="0"${text ? ' quotePrefix="1"' : ''}` +
-    ` applyNumberFormat="1" applyFont="1" applyFill="1" applyAlignment="1"><alignment vertical="top"${alignment}/></xf>`
+    `<xf numFmtId="${FORMATS[format]}" fontId="${bold ? 1 : 0}" fillId="${shaded ? 2 : 0}" borderId="1" xfId="0"${text ? ' quotePrefix="1"' : ''}` +
+    ' applyNumberFormat="1" applyFont="1" applyFill="1" applyBorder="1" applyAlignment="1">' +
+    `<alignment ${across} vertical="${shaded ? 'top' : 'center'}"${text === 'left' ? ' indent="1"' : ''}/></xf>`
   );
 }
 
 export function stylesXml(): string {
   const font = (weight: string): string =>
     `<font>${weight}<sz val="${FONT_SIZE}"/><name val="Arial"/><family val="2"/></font>`;
-  const formats = Object.values<CellStyle>(STYLES).map(cellFormat);
+  const plain = '<xf numFmtId="0" fontId="0" fillId="0" borderId="0" xfId="0"/>';
+  const formats = [plain, ...Object.values<CellStyle>(STYLES).map(cellFormat)];
+  const rules = ['left', 'right', 'top', 'bottom'].map(
+    (side) => `<${side} style="thin"><color rgb="FF${COLORS.rule}"/></${side}>`,
+  );
   return (
     `<styleSheet ${NAMESPACE}>` +
     `<numFmts count="2"><numFmt numFmtId="${FORMATS.oneDecimal}" formatCode="0.0"/><numFmt numFmtId="${FORMATS.date}" formatCode="yyyy\\-mm\\-dd"/></numFmts>` +
     `<fonts count="2">${font('')}${font('<b/>')}</fonts>` +
     '<fills count="3"><fill><patternFill patternType="none"/></fill><fill><patternFill patternType="gray125"/></fill>' +
     `<fill><patternFill patternType="solid"><fgColor rgb="FF${COLORS.header}"/><bgColor indexed="64"/></patternFill></fill></fills>` +
-    '<borders count="1"><border><left/><right/><top/><bottom/><diagonal/></border></borders>' +
+    `<borders count="2"><border><left/><right/><top/><bottom/><diagonal/></border><border>${rules.join('')}<diagonal/></border></borders>` +
     '<cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>' +
     `<cellXfs count="${formats.length}">${formats.join('')}</cellXfs>` +
     '<cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles></styleSheet>'

@@ -2,7 +2,7 @@ import { PAPERS, type ExportOptions } from '../options';
 import { lineCount } from '../print/measure';
 import { contentWidth, MARGIN } from '../print/printout';
 import { escapeString, type SharedStrings } from './sharedStrings';
-import { FONT_SIZE, NAMESPACE, styleAttribute, type StyleName } from './styles';
+import { FONT_SIZE, NAMESPACE, styleIndex, type StyleName } from './styles';
 
 export type Cell = string | number | null | { formula: string; value: number | null };
 
@@ -60,7 +60,7 @@ function sheetData({ columns, subheader, rows }: Sheet, strings: SharedStrings):
     return `${xml}</row>`;
   };
   const stylesOf = (choose: (column: SheetColumn) => StyleName): string[] =>
-    columns.map((column) => styleAttribute(choose(column)));
+    columns.map((column) => ` s="${styleIndex(choose(column))}"`);
   const linesIn = (text: Cell | undefined, { width }: SheetColumn): number =>
     typeof text === 'string' ? lineCount(text, FONT_SIZE, width) : 1;
   // Viewers do not all fit a row to its wrapped text.
@@ -102,7 +102,7 @@ function printSetup(
   // In a page header "&" starts a code, and Excel allows 255 characters.
   const caption = [...title].slice(0, 100).join('').replace(/&/g, '&&');
   const xml =
-    '<printOptions gridLines="1"/><pageMargins left="0.5" right="0.5" top="0.8" bottom="0.8" header="0.4" footer="0.4"/>' +
+    '<pageMargins left="0.5" right="0.5" top="0.8" bottom="0.8" header="0.4" footer="0.4"/>' +
     `<pageSetup paperSize="${PAPER_CODES[paper]}" fitToHeight="0" orientation="${upright ? 'portrait' : 'landscape'}"/>` +
     `<headerFooter><oddHeader>${escapeString(`&L&B${caption}&R&A`)}</oddHeader>` +
     `<oddFooter>${escapeString(`&L${date}&R${labels.page} &P ${labels.of} &N`)}</oddFooter></headerFooter>`;
@@ -121,7 +121,7 @@ export function worksheetXml(
   // A column's style also formats a figure that is later typed into one of its empty cells.
   const columns = sheet.columns.map(
     ({ width, style }, index) =>
-      `<col min="${index + 1}" max="${index + 1}" width="${(width / DIGIT_WIDTH).toFixed(1)}"${styleAttribute(style).replace('s=', 'style=')} customWidth="1"/>`,
+      `<col min="${index + 1}" max="${index + 1}" width="${(width / DIGIT_WIDTH).toFixed(1)}" style="${styleIndex(style)}" customWidth="1"/>`,
   );
   return (
     `<worksheet ${NAMESPACE}><sheetPr><pageSetUpPr fitToPage="${Number(print.fits)}"/></sheetPr><dimension ref="${whole}"/>` +
