@@ -21,6 +21,8 @@ const stored = { userId: id, ...replicated };
 export const highlightColors = ['yellow', 'green', 'blue', 'pink', 'orange'] as const;
 export type HighlightColor = (typeof highlightColors)[number];
 
+export const noteDetails = z.object({ text: optionalText(maxLength.note) });
+
 const annotationEdit = z.object({
   ...edit,
   materialId: id,

@@ -7,6 +7,7 @@ export interface ReaderParams {
   commentId?: string;
   /** A search to show, and which of its hits, from 0. Without a hit, the list opens. */
   query?: string;
+  wholeWord?: boolean;
   hit?: number;
 }
 

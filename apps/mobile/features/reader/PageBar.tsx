@@ -1,0 +1,154 @@
+import { chapterOf, printedLabel, type BookLayout } from '@textbook/book-text';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { classes, IconButton, Text, Touchable, useIsWide } from '@/components/ui';
+import { useTheme } from '@/contexts/ThemeContext';
+import { usePageName } from '@/features/search';
+import { Slider } from '@/platform/Slider';
+import type { Placing } from './usePlace';
+
+interface Props {
+  layout: BookLayout;
+  place: Placing;
+  onContents: () => void;
+  onGoToPage: () => void;
+  onNote: () => void;
+  onZoom: (steps: number) => void;
+}
+
+/** Under the page: the ways to another one. It is one row where there is room, and else two. */
+export function PageBar({
+  layout,
+  place,
+  onContents,
+  onGoToPage,
+  onNote,
+  onZoom,
+}: Props): ReactNode {
+  const { t } = useTranslation('reader');
+  const wide = useIsWide();
+  const oneRow = useWindowDimensions().width >= 600;
+  const { page } = place;
+  const total = layout.sizes.length;
+  const label = printedLabel(layout, page);
+  const position = t('of', { place: page, total });
+  const scrubber = total > 1 && <Scrubber layout={layout} page={page} onJump={place.jump} />;
+
+  return (
+    <View className="pb-1">
+      {!oneRow && scrubber}
+      <View className={classes('flex-row items-center', oneRow && 'gap-1 pt-1')}>
+        <IconButton
+          variant="plain"
+          tone="default"
+          icon="list"
+          label={t('contents.open')}
+          onPress={onContents}
+          className="-ml-2.5"
+        />
+        <View className="flex-1">{oneRow && scrubber}</View>
+        <IconButton
+          variant="plain"
+          icon="chevron-back"
+          label={t('previousPage')}
+          disabled={page === 1}
+          onPress={() => place.turn(-1)}
+        />
+        <Touchable
+          aria-label={t('goTo.open', { position })}
+          onPress={onGoToPage}
+          className="min-h-11 min-w-24 shrink items-center justify-center rounded-xl px-1"
+        >
+          <Text variant="label" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {position}
+          </Text>
+          {label && (
+            <Text
+              variant="caption"
+              tone="muted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+              className="-mt-0.5"
+            >
+              {t('printed', { label })}
+            </Text>
+          )}
+        </Touchable>
+        <IconButton
+          variant="plain"
+          icon="chevron-forward"
+          label={t('nextPage')}
+          disabled={page === total}
+          onPress={() => place.turn(1)}
+        />
+        {!oneRow && <View className="flex-1" />}
+        {wide && (
+          <>
+            <IconButton
+              variant="plain"
+              icon="remove"
+              label={t('zoomOut')}
+              onPress={() => onZoom(-1)}
+            />
+            <IconButton variant="plain" icon="add" label={t('zoomIn')} onPress={() => onZoom(1)} />
+          </>
+        )}
+        <IconButton
+          variant="plain"
+          tone="default"
+          icon="create-outline"
+          label={t('marks.addPageNote')}
+          onPress={onNote}
+          className="-mr-2.5"
+        />
+      </View>
+    </View>
+  );
+}
+
+interface ScrubberProps {
+  layout: BookLayout;
+  page: number;
+  onJump: (page: number) => void;
+}
+
+/** Names the page under the thumb while it moves, and goes there when it is let go. */
+function Scrubber({ layout, page, onJump }: ScrubberProps): ReactNode {
+  const { t } = useTranslation('reader');
+  const { colors } = useTheme();
+  const pageName = usePageName();
+  const [under, setUnder] = useState<number | null>(null);
+  const chapter = under === null ? null : chapterOf(layout, under);
+
+  return (
+    <View>
+      {under !== null && under !== page && (
+        <View pointerEvents="none" className="absolute inset-x-0 bottom-14 items-center">
+          <View className="max-w-full items-center rounded-xl border border-hairline bg-field px-4 py-2">
+            <Text variant="label" weight="semibold">
+              {pageName(layout, under)}
+            </Text>
+            {chapter && (
+              <Text variant="caption" tone="muted" numberOfLines={1}>
+                {chapter.title}
+              </Text>
+            )}
+          </View>
+        </View>
+      )}
+      <Slider
+        label={t('scrubber')}
+        value={page}
+        max={layout.sizes.length}
+        color={colors.accent}
+        trackColor={colors.hairline}
+        onSlide={setUnder}
+        onChange={(to) => {
+          setUnder(null);
+          onJump(to);
+        }}
+      />
+    </View>
+  );
+}

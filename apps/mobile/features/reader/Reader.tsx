@@ -1,0 +1,157 @@
+import { useIsFocused } from '@react-navigation/native';
+import { chapterOf, type Book } from '@textbook/book-text';
+import type { Annotation } from '@textbook/contract';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
+import { Button } from '@/components/ui';
+import type { BookCopy } from '@/features/downloads';
+import { HitBar, SearchPanel, useBookSearch } from '@/features/search';
+import type { BookFile } from '@/platform/bookFolder';
+import { useDismissKey } from '@/platform/useDismissKey';
+import { useShortcuts } from '@/platform/useShortcuts';
+import { GoToPageDialog } from './GoToPageDialog';
+import { MarkedPage } from './MarkedPage';
+import { NoteDialog } from './marks/NoteDialog';
+import { useAnnotations, type Draft } from './marks/useAnnotations';
+import { PageBar } from './PageBar';
+import { ContentsPanel } from './panels/ContentsPanel';
+import { Pane, Veiled } from './panels/Pane';
+import { usePanels } from './panels/usePanels';
+import { ReaderHeader } from './ReaderHeader';
+import type { ReaderParams } from './routes';
+import type { StageRef } from './stage/Stage';
+import { usePageHits } from './usePageHits';
+import { usePlace } from './usePlace';
+import { useQuotedPassage } from './useQuotedPassage';
+
+interface Props {
+  copy: BookCopy;
+  file: BookFile;
+  book: Book;
+  opening: ReaderParams;
+}
+
+/** An open book: the page between its two bars, and the panels and dialogs that lead elsewhere in it. */
+export function Reader({ copy, file, book, opening }: Props): ReactNode {
+  const { t } = useTranslation('reader');
+  const { header: layout, pageCount } = book;
+  const stage = useRef<StageRef>(null);
+  const field = useRef<TextInput>(null);
+  const [barsHidden, setBarsHidden] = useState(false);
+  const [note, setNote] = useState<Draft | null>(null);
+  const [askingPage, setAskingPage] = useState(false);
+  const annotations = useAnnotations(copy.materialId);
+  const panels = usePanels(opening.query && opening.hit === undefined ? 'search' : null, field);
+  const place = usePlace(copy.materialId, pageCount, opening.page);
+  const { page, origin } = place;
+
+  function show(to: number): void {
+    place.jump(to);
+    panels.uncover();
+  }
+  const showMark = (mark: Annotation): void => show(mark.page);
+
+  const search = useBookSearch({ book, page, first: opening, onJump: show });
+  const hits = usePageHits(search, page, search.hit !== null || panels.open === 'search');
+  const quote = useQuotedPassage(opening, book, copy.version, page);
+
+  const usable = useIsFocused() && !note && !askingPage;
+  useShortcuts(
+    usable
+      ? {
+          'Mod+f': panels.startSearch,
+          'Mod+g': () => search.step(1),
+          'Shift+Mod+g': () => search.step(-1),
+          Home: () => show(1),
+          End: () => show(pageCount),
+        }
+      : {},
+  );
+
+  return (
+    <View className="flex-1 flex-row">
+      <Veiled veiled={panels.covering} className="flex-1">
+        {!barsHidden && (
+          <ReaderHeader
+            title={copy.title}
+            chapter={chapterOf(layout, page)?.title}
+            bookmarked={annotations.all.some(
+              (mark) => mark.kind === 'bookmark' && mark.page === page,
+            )}
+            onBookmark={() => annotations.toggleBookmark(page)}
+            onSearch={panels.startSearch}
+          />
+        )}
+        <View className="flex-1">
+          <MarkedPage
+            {...{ copy, file, book, place, annotations, stage }}
+            tints={[quote, ...hits]}
+            inFront={usable && !panels.covering}
+            onNote={setNote}
+            onSearch={(query) => {
+              search.input.setTyped(query);
+              panels.show('search');
+            }}
+            onIdleTap={() => setBarsHidden((hidden) => !hidden)}
+          />
+          {origin !== null && !barsHidden && (
+            <Button
+              compact
+              variant="secondary"
+              icon="arrow-undo"
+              label={t('backToPage', { page: origin })}
+              onPress={() => place.jump(origin)}
+              className="absolute bottom-3 left-5 border border-hairline"
+            />
+          )}
+        </View>
+        {!barsHidden && (
+          <View className="px-5">
+            <HitBar search={search} onList={() => panels.show('search')} />
+            <PageBar
+              {...{ layout, place }}
+              onContents={() =>
+                panels.open === 'contents' ? panels.close() : panels.show('contents')
+              }
+              onGoToPage={() => setAskingPage(true)}
+              onNote={() => setNote({ kind: 'note', page })}
+              onZoom={(steps) => stage.current?.zoomBy(steps)}
+            />
+          </View>
+        )}
+      </Veiled>
+      <Pane open={panels.open === 'contents'}>
+        <ContentsPanel
+          {...{ layout, page, annotations }}
+          title={copy.title}
+          open={panels.open === 'contents'}
+          onJump={show}
+          onOpenMark={showMark}
+          onEditMark={setNote}
+          onClose={panels.close}
+        />
+      </Pane>
+      {panels.searchUsed && (
+        <Pane open={panels.open === 'search'}>
+          <SearchPanel
+            {...{ book, copy, search, field }}
+            annotations={annotations.all}
+            onNote={showMark}
+            onClose={panels.close}
+          />
+        </Pane>
+      )}
+      {panels.open && usable && <OnDismiss run={panels.close} />}
+      {note && <NoteDialog draft={note} annotations={annotations} onClose={() => setNote(null)} />}
+      {askingPage && (
+        <GoToPageDialog layout={layout} onJump={show} onClose={() => setAskingPage(false)} />
+      )}
+    </View>
+  );
+}
+
+function OnDismiss({ run }: { run: () => void }): ReactNode {
+  useDismissKey(run);
+  return null;
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useGoBack } from '@/components/navigation';
+import { IconButton, Text } from '@/components/ui';
+
+interface Props {
+  title: string;
+  chapter: string | undefined;
+  bookmarked: boolean;
+  onBookmark: () => void;
+  onSearch: () => void;
+}
+
+export function ReaderHeader({
+  title,
+  chapter,
+  bookmarked,
+  onBookmark,
+  onSearch,
+}: Props): ReactNode {
+  const { t } = useTranslation('reader');
+  return (
+    <View className="min-h-[68px] flex-row items-center gap-2 px-5 py-2">
+      <IconButton
+        icon="chevron-back"
+        label={t('back', { ns: 'common' })}
+        onPress={useGoBack()}
+        className="mr-1"
+      />
+      <View className="flex-1">
+        <Text role="heading" variant="book" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        {chapter ? (
+          <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {chapter}
+          </Text>
+        ) : null}
+      </View>
+      <IconButton
+        icon={bookmarked ? 'bookmark' : 'bookmark-outline'}
+        tone={bookmarked ? 'accent' : 'default'}
+        label={t(bookmarked ? 'marks.removeBookmark' : 'marks.addBookmark')}
+        onPress={onBookmark}
+      />
+      <IconButton
+        variant="primary"
+        icon="search"
+        label={t('search.inThisBook')}
+        onPress={onSearch}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '@/components/navigation';
+import { Loading, Screen, ScreenBanner, ScreenFrame } from '@/components/ui';
+import { DownloadPrompt, useDownloadedBook } from '@/features/downloads';
+import { Reader } from './Reader';
+import type { ReaderParams } from './routes';
+
+const leadsSomewhere = ({ page, query }: ReaderParams): boolean =>
+  page !== undefined || query !== undefined;
+
+export function ReaderScreen({ route: { params }, navigation }: ScreenProps<'Reader'>): ReactNode {
+  const { t } = useTranslation('reader');
+  const { materialId } = params;
+  const download = useDownloadedBook(materialId);
+
+  const [{ opening, visit }, setOpened] = useState({ opening: params, visit: 0 });
+  if (params !== opening && (leadsSomewhere(params) || materialId !== opening.materialId)) {
+    setOpened({ opening: params, visit: visit + 1 });
+  }
+  // Once followed, a target leaves the address, so that a reload keeps the page that was reached.
+  const ready = download.status === 'ready';
+  useEffect(() => {
+    if (ready && leadsSomewhere(params)) navigation.replaceParams({ materialId });
+  }, [ready, params, materialId, navigation]);
+
+  if (download.status !== 'ready') {
+    return (
+      <Screen title={t('title')}>
+        {download.status === 'loading' ? <Loading /> : <DownloadPrompt materialId={materialId} />}
+      </Screen>
+    );
+  }
+  const { copy, file, book } = download;
+  return (
+    // Nothing here needs a connection, so the page keeps the room that the offline banner takes.
+    <ScreenBanner value={null}>
+      <ScreenFrame header={null} scroll={false} width="full">
+        <Reader key={`${visit} ${copy.version}`} {...{ copy, file, book, opening }} />
+      </ScreenFrame>
+    </ScreenBanner>
+  );
+}

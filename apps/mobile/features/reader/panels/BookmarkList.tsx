@@ -1,0 +1,49 @@
+import { chapterOf, type BookLayout } from '@textbook/book-text';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, Icon, IconButton, List, ListCard } from '@/components/ui';
+import { usePageName } from '@/features/search';
+import type { Annotations } from '../marks/useAnnotations';
+
+interface Props {
+  layout: BookLayout;
+  annotations: Annotations;
+  onJump: (page: number) => void;
+}
+
+export function BookmarkList({ layout, annotations, onJump }: Props): ReactNode {
+  const { t } = useTranslation('reader');
+  const pageName = usePageName();
+  const bookmarks = annotations.all.filter(({ kind }) => kind === 'bookmark');
+
+  return (
+    <List
+      data={[...new Set(bookmarks.map(({ page }) => page))]}
+      keyExtractor={String}
+      gap={8}
+      ListEmptyComponent={
+        <EmptyState
+          icon="bookmark-outline"
+          title={t('contents.noBookmarks')}
+          message={t('contents.noBookmarksAdvice')}
+        />
+      }
+      renderItem={({ item: page }) => (
+        <ListCard
+          title={pageName(layout, page)}
+          detail={chapterOf(layout, page)?.title}
+          leading={<Icon name="bookmark" tone="accent" />}
+          onPress={() => onJump(page)}
+          action={
+            <IconButton
+              variant="plain"
+              icon="trash-outline"
+              label={t('contents.removeBookmark', { page })}
+              onPress={() => annotations.toggleBookmark(page)}
+            />
+          }
+        />
+      )}
+    />
+  );
+}

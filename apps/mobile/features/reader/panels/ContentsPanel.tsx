@@ -1,0 +1,64 @@
+import type { BookLayout } from '@textbook/book-text';
+import type { Annotation } from '@textbook/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton, Segmented, Text } from '@/components/ui';
+import type { Annotations } from '../marks/useAnnotations';
+import { BookmarkList } from './BookmarkList';
+import { NoteList } from './NoteList';
+import { OutlineList } from './OutlineList';
+
+const tabs = ['outline', 'bookmarks', 'notes'] as const;
+
+interface Props {
+  title: string;
+  layout: BookLayout;
+  page: number;
+  /** The lists are built only while they show. */
+  open: boolean;
+  annotations: Annotations;
+  onJump: (page: number) => void;
+  onOpenMark: (mark: Annotation) => void;
+  onEditMark: (mark: Annotation) => void;
+  onClose: () => void;
+}
+
+/** The book's outline, and the user's bookmarks and notes. */
+export function ContentsPanel({
+  title,
+  open,
+  onOpenMark,
+  onEditMark,
+  onClose,
+  ...shared
+}: Props): ReactNode {
+  const { t } = useTranslation('reader');
+  const [tab, setTab] = useState<(typeof tabs)[number]>(
+    shared.layout.outline.length > 0 ? 'outline' : 'bookmarks',
+  );
+  if (!open) return null;
+
+  return (
+    <View className="flex-1">
+      <View className="gap-3 px-5 pb-2 pt-3">
+        <View className="flex-row items-center gap-2">
+          <Text role="heading" aria-level={2} variant="book" numberOfLines={2} className="flex-1">
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('contents.close')} onPress={onClose} />
+        </View>
+        <Segmented
+          hideLabel
+          label={t('contents.open')}
+          options={tabs.map((value) => ({ value, label: t(`contents.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      </View>
+      {tab === 'outline' && <OutlineList {...shared} />}
+      {tab === 'bookmarks' && <BookmarkList {...shared} />}
+      {tab === 'notes' && <NoteList {...shared} onOpen={onOpenMark} onEdit={onEditMark} />}
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { move, openAt, type Move, type Place } from './place';
+
+const after = (start: Place, ...moves: Move[]) =>
+  moves.reduce((place, next) => move(place, next, 40), start);
+const jump = (page: number): Move => ({ type: 'jump', page });
+const turn = (step: number): Move => ({ type: 'turn', step });
+
+test('a book opens where it was left, or on its first page', () => {
+  expect(openAt(40)).toMatchObject({ page: 1, origin: null });
+  expect(openAt(40, 12)).toMatchObject({ page: 12, origin: null });
+});
+
+test('sent to a page, it offers the way back only if it had been read before', () => {
+  expect(openAt(40, 12, 30)).toMatchObject({ page: 30, origin: 12 });
+  expect(openAt(40, undefined, 30)).toMatchObject({ page: 30, origin: null });
+});
+
+test('a page that a shorter version or a mistyped address lacks gives the nearest', () => {
+  expect(openAt(40, 90).page).toBe(40);
+  expect(openAt(40, undefined, NaN).page).toBe(1);
+  expect(openAt(40, undefined, 2.5).page).toBe(2);
+});
+
+test('the way back survives further jumps and a look at the next page', () => {
+  expect(after(openAt(40, 5), jump(20), turn(1), jump(30), turn(-1)).origin).toBe(5);
+});
+
+test('it goes once it is taken, or the reader reads on', () => {
+  expect(after(openAt(40, 5), jump(20), jump(5)).origin).toBeNull();
+  expect(after(openAt(40, 5), jump(20), turn(1), turn(1), turn(1)).origin).toBeNull();
+});
+
+test('no moves leave the book, or offer the way back to the page in view', () => {
+  const anyMove = fc.oneof(
+    fc.integer({ min: -5, max: 50 }).map(jump),
+    fc.constantFrom(-1, 1).map(turn),
+  );
+  fc.assert(
+    fc.property(fc.array(anyMove), (moves) => {
+      const { page, origin } = after(openAt(40), ...moves);
+      return page >= 1 && page <= 40 && origin !== page;
+    }),
+    { seed: 1 },
+  );
+});

@@ -1,0 +1,136 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { PageSize, Point, Rect } from '@textbook/book-text';
+import { useImperativeHandle, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
+import type { BookFile } from '@/platform/bookFolder';
+import { pdfAbilities } from '@/platform/PdfPage';
+import { fitPage, toPage } from './camera';
+import { PageSheet } from './PageSheet';
+import { useCamera } from './useCamera';
+import { useCloseUp } from './useCloseUp';
+import { useDesktopControls } from './useDesktopControls';
+import { useFollow } from './useFollow';
+import { useMoveGestures } from './useMoveGestures';
+import { useTaps, type TapHandlers } from './useTaps';
+
+const HOLD_MS = 350;
+
+/** Makes a selection out of points of the page. */
+export interface Selector {
+  /** False on a page without text. */
+  enabled: boolean;
+  begin: (point: Point, unit: 'word' | 'caret') => void;
+  extend: (point: Point) => void;
+  finish: () => void;
+}
+
+export interface StageRef {
+  zoomBy: (steps: number) => void;
+}
+
+interface Props extends TapHandlers {
+  file: BookFile;
+  sizes: readonly PageSize[];
+  page: number;
+  selector: Selector;
+  /** A part of the page to keep in view. */
+  focus: Rect | undefined;
+  /** How much of the stage's foot lies under a sheet. */
+  covered: number;
+  /** Whether the keyboard is the stage's. */
+  inFront: boolean;
+  /** Drawn on the page, once that is painted. */
+  children: ReactNode;
+  ref: Ref<StageRef>;
+}
+
+/** Shows one page at a time, and turns touches, the mouse and keys into moves, turns and selections. */
+export function Stage(props: Props): ReactNode {
+  const [viewport, setViewport] = useState<PageSize>();
+  return (
+    <View
+      testID="stage"
+      className="flex-1 overflow-hidden bg-card"
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A browser lays out a covered screen with no size.
+        if (layout.width > 0 && layout.height > 0) {
+          setViewport({ width: layout.width, height: layout.height });
+        }
+      }}
+    >
+      {viewport && <Pages {...props} viewport={viewport} />}
+    </View>
+  );
+}
+
+function Pages({ ref, ...props }: Props & { viewport: PageSize }): ReactNode {
+  const { file, sizes, page, viewport, covered, selector, focus, onTurn, children } = props;
+  const view = useRef<View>(null);
+  const focused = useIsFocused();
+  const window = useWindowDimensions();
+  const byWidth = window.height < 480 && window.width > window.height;
+  const frameOf = (at: number): PageSize => fitPage(sizes[at - 1] ?? viewport, viewport, byWidth);
+  const { width, height } = frameOf(page);
+  const scene = useMemo(
+    () => ({ viewport, frame: { width, height }, covered }),
+    [viewport, width, height, covered],
+  );
+
+  const camera = useCamera(page);
+  const closeUp = useCloseUp(camera, scene);
+  const zoomBy = useDesktopControls({ view, camera, scene, inFront: props.inFront, onTurn });
+  useFollow(camera, scene, page, focus);
+  useImperativeHandle(ref, () => ({ zoomBy }));
+
+  const onPage = (point: Point): Point => toPage(point, camera.read(), scene);
+  const { pinch, drag } = useMoveGestures({
+    ...{ camera, scene, page, onTurn },
+    pageCount: sizes.length,
+    mouseSelects: selector.enabled,
+    onMouseDrag(phase, point) {
+      if (phase === 'start') return selector.begin(onPage(point), 'caret');
+      selector.extend(onPage(point));
+      if (phase === 'end') selector.finish();
+    },
+  });
+  const hold = Gesture.Pan()
+    .withTestId('page-hold')
+    .enabled(selector.enabled)
+    .maxPointers(1)
+    .activateAfterLongPress(HOLD_MS)
+    .runOnJS(true)
+    .onStart((event) =>
+      selector.begin(onPage(event), event.pointerType === PointerType.MOUSE ? 'caret' : 'word'),
+    )
+    .onUpdate((event) => selector.extend(onPage(event)))
+    .onEnd(selector.finish);
+  const onTap = useTaps(camera, scene, props);
+  const tap = Gesture.Tap()
+    .withTestId('page-tap')
+    .maxDistance(10)
+    .runOnJS(true)
+    .onEnd((event, done) => done && onTap(event, event.pointerType === PointerType.MOUSE));
+
+  return (
+    <GestureDetector gesture={Gesture.Race(pinch, hold, drag, tap)}>
+      <View ref={view} collapsable={false} style={{ flex: 1 }}>
+        {[page - 1, page, page + 1]
+          .filter((at) => sizes[at - 1])
+          .map((at) => (
+            <PageSheet
+              // Where a book has only one view, that stays mounted and the pages pass through it.
+              key={pdfAbilities.neighbours ? at : at - page}
+              {...{ file, sizes, camera, viewport, focused }}
+              page={at}
+              ahead={at - page}
+              frame={at === page ? scene.frame : frameOf(at)}
+              closeUp={at === page ? closeUp : null}
+            >
+              {at === page && children}
+            </PageSheet>
+          ))}
+      </View>
+    </GestureDetector>
+  );
+}

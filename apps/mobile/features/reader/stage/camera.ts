@@ -1,0 +1,97 @@
+import type { PageSize, Point, Rect } from '@textbook/book-text';
+
+// Pure geometry, run on the UI thread too. A worklet can call only those defined above it.
+
+/** How far the page's centre is from the viewport's, in points, and its magnification. */
+export interface Camera extends Point {
+  zoom: number;
+}
+
+export interface Scene {
+  viewport: PageSize;
+  /** The page's box at a zoom of 1. */
+  frame: PageSize;
+  /** How much of the viewport's foot lies under a sheet. */
+  covered: number;
+}
+
+export const MAX_ZOOM = 6;
+const MARGIN = 8;
+/** Room kept around what is brought into view, enough for a selection's handles. */
+const CLEARANCE = 36;
+
+/** The whole page where that is legible. A phone on its side gets the page's width, and scrolls. */
+export function fitPage(size: PageSize, viewport: PageSize, byWidth: boolean): PageSize {
+  const margin = viewport.width < 600 ? 0 : MARGIN;
+  const across = (viewport.width - 2 * margin) / size.width;
+  const scale = byWidth ? across : Math.min(across, (viewport.height - 2 * margin) / size.height);
+  const whole = (length: number): number => Math.max(1, Math.round(length * scale));
+  return { width: whole(size.width), height: whole(size.height) };
+}
+
+export function clamp(value: number, low: number, high: number): number {
+  'worklet';
+  return Math.min(Math.max(value, low), high);
+}
+
+/** The ranges of a camera's `x` and `y` that leave no more ground in view than they must. */
+export function panLimits(
+  zoom: number,
+  { viewport, frame, covered }: Scene,
+): { x: [number, number]; y: [number, number] } {
+  'worklet';
+  const x = Math.max(0, (frame.width * zoom - viewport.width) / 2);
+  const spare = (frame.height * zoom - viewport.height) / 2;
+  return { x: [-x, x], y: [-Math.max(0, spare + covered), Math.max(0, spare)] };
+}
+
+export function settle(camera: Camera, scene: Scene): Camera {
+  'worklet';
+  const zoom = clamp(camera.zoom, 1, MAX_ZOOM);
+  const { x, y } = panLimits(zoom, scene);
+  return { zoom, x: clamp(camera.x, x[0], x[1]), y: clamp(camera.y, y[0], y[1]) };
+}
+
+/** Changes the zoom, keeping what is under `focus` (a point of the viewport) where it is. */
+export function zoomAbout(camera: Camera, zoom: number, focus: Point, scene: Scene): Camera {
+  'worklet';
+  const growth = zoom / camera.zoom;
+  const x = focus.x - scene.viewport.width / 2;
+  const y = focus.y - scene.viewport.height / 2;
+  return { zoom, x: x - (x - camera.x) * growth, y: y - (y - camera.y) * growth };
+}
+
+/** A point of the viewport, in fractions of the page. */
+export function toPage(point: Point, camera: Camera, { viewport, frame }: Scene): Point {
+  'worklet';
+  return {
+    x: 0.5 + (point.x - viewport.width / 2 - camera.x) / (frame.width * camera.zoom),
+    y: 0.5 + (point.y - viewport.height / 2 - camera.y) / (frame.height * camera.zoom),
+  };
+}
+
+export function visibleRegion(camera: Camera, scene: Scene): Rect {
+  const near = toPage({ x: 0, y: 0 }, camera, scene);
+  const far = toPage({ x: scene.viewport.width, y: scene.viewport.height }, camera, scene);
+  const [x, y] = [clamp(near.x, 0, 1), clamp(near.y, 0, 1)];
+  return { x, y, w: clamp(far.x, 0, 1) - x, h: clamp(far.y, 0, 1) - y };
+}
+
+/** The least move that brings the span from `start` to `end` between 0 and `room`, its start first. */
+function shiftInto(start: number, end: number, room: number): number {
+  return Math.max(Math.min(0, room - CLEARANCE - end), CLEARANCE - start);
+}
+
+/** Pans just far enough to show a part of the page above whatever covers the viewport. */
+export function reveal(camera: Camera, { x, y, w, h }: Rect, scene: Scene): Camera {
+  const { viewport, frame, covered } = scene;
+  const [width, height] = [frame.width * camera.zoom, frame.height * camera.zoom];
+  const left = viewport.width / 2 + camera.x + (x - 0.5) * width;
+  const top = viewport.height / 2 + camera.y + (y - 0.5) * height;
+  const moved = {
+    zoom: camera.zoom,
+    x: camera.x + shiftInto(left, left + w * width, viewport.width),
+    y: camera.y + shiftInto(top, top + h * height, viewport.height - covered),
+  };
+  return settle(moved, scene);
+}

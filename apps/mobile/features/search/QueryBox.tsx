@@ -1,0 +1,66 @@
+import { maxLength, minLength } from '@textbook/contract';
+import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
+import { Chip, SearchField, Text } from '@/components/ui';
+import { readQuery } from './query';
+import type { QueryInput } from './useQueryInput';
+
+interface Props {
+  label: string;
+  input: QueryInput;
+  /** What the search found, in a few words. */
+  summary: string | undefined;
+  /** A button beside the field. */
+  beside?: ReactNode;
+  autoFocus?: boolean;
+  /** Given, the search key calls it and leaves the focus in the field. */
+  onSubmit?: () => void;
+  ref?: Ref<TextInput>;
+}
+
+/** The search field, with the count and the whole-word switch under it. */
+export function QueryBox({ input, summary, beside, onSubmit, ...field }: Props): ReactNode {
+  const { t } = useTranslation('reader');
+  const { kind } = readQuery(input.typed);
+  const status = {
+    empty: '',
+    short: t('search.tooShort', { limit: minLength.search }),
+    long: t('search.tooLong', { limit: maxLength.search }),
+    valid: summary,
+  }[kind];
+
+  return (
+    <View className="gap-1 pb-1">
+      <View className="flex-row items-center gap-2">
+        <SearchField
+          {...field}
+          value={input.typed}
+          onChange={input.setTyped}
+          onSubmitEditing={onSubmit}
+          blurOnSubmit={!onSubmit}
+          selectTextOnFocus
+          className="flex-1"
+        />
+        {beside}
+      </View>
+      <View className="flex-row items-center gap-2">
+        <Text
+          role="status"
+          aria-live="polite"
+          variant="label"
+          tone={kind === 'long' ? 'danger' : 'muted'}
+          className="flex-1"
+        >
+          {status}
+        </Text>
+        <Chip
+          role="switch"
+          label={t('search.wholeWord')}
+          selected={input.options.wholeWord}
+          onPress={() => input.setWholeWord(!input.options.wholeWord)}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import type { Book, SearchState } from '@textbook/book-text';
+import type { Annotation } from '@textbook/contract';
+import { useEffect, useMemo, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View, type TextInput } from 'react-native';
+import { IconButton, Notice, useFormats, useIsWide } from '@/components/ui';
+import type { BookCopy } from '@/features/downloads';
+import { searchStateOf } from './found';
+import { HitList } from './HitList';
+import { NoHits } from './NoHits';
+import { findInNotes } from './noteHits';
+import { QueryBox } from './QueryBox';
+import { RecentSearches } from './RecentSearches';
+import type { BookSearch } from './useBookSearch';
+
+interface Props {
+  book: Book;
+  copy: BookCopy;
+  search: BookSearch;
+  annotations: readonly Annotation[];
+  field: Ref<TextInput>;
+  onNote: (note: Annotation) => void;
+  onClose: () => void;
+}
+
+/** The search of one book: the field, and under it recent searches, hits, or why there are none. */
+export function SearchPanel(props: Props): ReactNode {
+  const { book, copy, search, annotations, field, onNote, onClose } = props;
+  const { t } = useTranslation('reader');
+  const formats = useFormats();
+  const wide = useIsWide();
+  const { input, found } = search;
+  const books = useMemo(() => [book], [book]);
+  const notes = useMemo(
+    () => (found ? findInNotes(annotations, found.query, input.options) : []),
+    [annotations, found, input.options],
+  );
+  const count = (found?.results.count ?? 0) + notes.length;
+  const state = searchStateOf(book, copy);
+  const hasText = state.kind !== 'unavailable';
+
+  // While the first letters are typed. A failure shows when the search itself meets it.
+  useEffect(() => void book.prepareSearch().catch(() => undefined), [book]);
+
+  return (
+    <View className="flex-1">
+      <View className="px-5 pt-3">
+        <QueryBox
+          ref={field}
+          label={t('search.inThisBook')}
+          input={input}
+          summary={found && t('search.count', { count, total: formats.number(count) })}
+          onSubmit={wide ? () => search.step(1) : undefined}
+          beside={<IconButton icon="close" label={t('search.close')} onPress={onClose} />}
+        />
+        <StateNotice state={state} failed={search.failed} />
+      </View>
+      {found && count > 0 ? (
+        <HitList
+          layout={book.header}
+          {...{ found, notes, onNote }}
+          current={search.hit}
+          onHit={search.openHit}
+        />
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="px-5 pb-5 pt-1">
+          {hasText && found && <NoHits books={books} input={input} />}
+          {hasText && !input.query && (
+            <RecentSearches invitation={t('search.invitation')} onChoose={input.setTyped} />
+          )}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+function StateNotice({ state, failed }: { state: SearchState; failed: boolean }): ReactNode {
+  const { t } = useTranslation('reader');
+  if (!failed && state.kind === 'ready') return null;
+  return (
+    <View className="pb-2">
+      {failed ? (
+        <Notice tone="danger" message={t('search.failed')} />
+      ) : state.kind === 'unavailable' ? (
+        <Notice
+          tone="caution"
+          title={t('search.unavailable')}
+          message={t('search.unavailableWhy')}
+        />
+      ) : state.kind === 'scanning' ? (
+        <Notice message={t('search.scanning', { done: state.done, total: state.total })} />
+      ) : (
+        <Notice message={t('search.indexing')} />
+      )}
+    </View>
+  );
+}

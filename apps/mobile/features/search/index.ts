@@ -1,0 +1,6 @@
+export { HitBar } from './HitBar';
+export { LibrarySearchScreen } from './LibrarySearchScreen';
+export { searchable } from './query';
+export { SearchPanel } from './SearchPanel';
+export { useBookSearch, type BookSearch } from './useBookSearch';
+export { usePageName } from './usePageName';
