@@ -36,7 +36,22 @@ test('the first word of a right-to-left line is marked at its right', () => {
 
 test('spread letters are found as a word', () => {
   const { text } = pageOf(row('CHAPTER ONE', { tracking: 2 }));
+  expect(text.replaceAll('\u200a', '')).toBe('CHAPTER ONE');
   expect(findInText(text, 'chapter one', { wholeWord: true })).toHaveLength(1);
+});
+
+test('a space hidden under a ligature does not split its word', () => {
+  const [ligature] = row('x', { x: 110 });
+  const [first, ...rest] = row('ne', { x: 115 });
+  const { text } = pageOf(
+    row('de'),
+    [
+      { ...ligature, text: 'fi' },
+      { ...first, space: 'drawn' },
+    ],
+    rest,
+  );
+  expect(findInText(text, 'define')).toHaveLength(1);
 });
 
 test('a drop capital joins its word', () => {
