@@ -21,6 +21,8 @@ export interface Glyph extends Box {
   space: Space;
   /** Set where the file spells out a cluster itself. PDFium then knows only part of its width. */
   rough?: boolean;
+  /** Set where the text is only the font's own code for the glyph, which may be right or not. */
+  unmapped?: boolean;
   /** Set in slanted text, whose glyphs follow each other without being level. */
   staysInLine?: boolean;
   /** Set once the glyph is known to be read from right to left. */

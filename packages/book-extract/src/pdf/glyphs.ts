@@ -105,6 +105,7 @@ export function readGlyphs(page: number, size: PageSize): Glyph[] {
         bottom: measured ? pen.top + DESCENT * em : box.bottom,
         staysInLine: slanted && !lineEnded && previous?.setting.slanted === true,
         rough: false,
+        unmapped: setting.unmapped,
       };
       glyphs.push(glyph);
       previous = { glyph, object, setting, box, pen };

@@ -30,11 +30,15 @@ function isPicture(page: number, { width, height }: PageSize): boolean {
   return area > 0.7 * width * height;
 }
 
-/** The glyphs whose meaning is known. None where most are not, as the rest are then wrong too. */
+/** A font's own codes are often ASCII. This share of control codes among them shows they are not. */
+const GIBBERISH = 0.08;
+
+/** The glyphs whose meaning is known. None on a page of gibberish, which reads better as a scan. */
 export function readableGlyphs(page: number, size: PageSize): Glyph[] {
   const glyphs = readGlyphs(page, size);
   const readable = glyphs.filter(({ text }) => !text.includes(UNREADABLE));
-  return readable.length > glyphs.length / 2 ? readable : [];
+  const guessed = glyphs.filter(({ unmapped }) => unmapped).length > glyphs.length / 2;
+  return readable.length > glyphs.length * (guessed ? 1 - GIBBERISH : 0.5) ? readable : [];
 }
 
 export function extractPage(document: number, number: number, size: PageSize): ExtractedPage {

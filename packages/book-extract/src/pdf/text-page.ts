@@ -8,6 +8,8 @@ export interface Setting {
   slanted: boolean;
   /** The font size in points. */
   em: number;
+  /** Whether its font fails to say what its codes mean. */
+  unmapped: boolean;
 }
 
 const SAMPLES = 40;
@@ -41,6 +43,7 @@ export function settingAt(textPage: number, index: number): Setting {
     turn: (Math.round(quarters) + 4) % 4 || 0,
     slanted: Math.abs(quarters - Math.round(quarters)) > 0.1,
     em: Math.abs((fontSize * (a * d - b * c)) / Math.hypot(a, b)),
+    unmapped: pdfium.FPDFText_HasUnicodeMapError(textPage, index) === 1,
   };
 }
 

@@ -1,10 +1,11 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
-import { PDFDocument } from 'pdf-lib';
+import { PDFDocument, PDFName } from 'pdf-lib';
 import { expect, test } from 'vitest';
 import { createExtractor, indexFully, openIndex } from '..';
 import { makePdf, makeScannedPdf, withFile } from '../testing';
+import { drawPdf } from '../testing/drawing';
 
 const TEXT =
   'Green leaves make sugar from light and water\nand this is called photosynthesis by biologists';
@@ -31,6 +32,23 @@ test('a scan with a stamp of real text is read, and the stamp only once', async 
   const pdf = await PDFDocument.load(await makeScannedPdf([TEXT]));
   pdf.getPage(0).drawText('Scanned under light', { x: 72, y: 40, size: 14 });
   expect(await rectsOf(pdf.save(), 'light')).toHaveLength(2);
+});
+
+test('a page whose font does not say what its glyphs mean is read as a scan', async () => {
+  // Glyph numbers, as a subset font without a Unicode map has them: 3 is its space.
+  const codes = [...TEXT].map((letter) =>
+    Math.abs(letter.charCodeAt(0) - 29)
+      .toString(16)
+      .padStart(4, '0'),
+  );
+  const pdf = await drawPdf([`BT /G 8 Tf 20 700 Td <${codes.join('')}> Tj ET`], (document) => {
+    const font = { Type: 'Font', BaseFont: 'Subset' };
+    const DescendantFonts = [{ ...font, Subtype: 'CIDFontType2', DW: 500 }];
+    const composite = { ...font, Subtype: 'Type0', Encoding: 'Identity-H', DescendantFonts };
+    document.getPage(0).node.setFontDictionary(PDFName.of('G'), document.context.obj(composite));
+  });
+  const index = await withFile(pdf, createExtractor().extractText);
+  expect(index).toMatchObject({ hasText: false, pagesToScan: 1 });
 });
 
 test('reading goes on from a stored index, and yields better ones', async () => {
