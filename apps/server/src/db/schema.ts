@@ -1,0 +1,189 @@
+import type {
+  Assessment,
+  Comment,
+  Material,
+  PersonalCollection,
+  Quote,
+  Role,
+} from '@textbook/contract';
+import type { ColumnType, Kysely, Selectable } from 'kysely';
+
+// Ids and instants are text. A `stamp` is the clock's value in the write that last changed the row.
+
+/** Written as JSON text, read as a value. */
+type Json<Value> = ColumnType<Value, string, string>;
+type NullableJson<Value> = ColumnType<Value | null, string | null, string | null>;
+
+export type JobKind = 'extractText' | 'readScans' | 'removeFile';
+
+export interface Tables {
+  /** One row. Every write locks it first, so stamps become visible in their own order. */
+  clock: { ms: number };
+  users: {
+    id: string;
+    /** `null`, like the hash, once the account is deleted. */
+    email: string | null;
+    passwordHash: string | null;
+    displayName: string;
+    role: Role;
+    pushEnabled: boolean;
+    disabled: boolean;
+    createdAt: string;
+    stamp: string;
+    /** The last write that told this user anything. It lets a catch-up skip their own records. */
+    activityStamp: string;
+  };
+  /** A sign-in on one device, with its push token. */
+  sessions: {
+    id: string;
+    userId: string;
+    familyHash: string;
+    tokenHash: string;
+    expiresAt: string;
+    pushToken: string | null;
+    pushPlatform: string | null;
+    pushUpdatedAt: string | null;
+  };
+  throttles: { key: string; count: number; resetAt: string };
+  supportRequests: { id: string; email: string; body: string; createdAt: string };
+  groups: {
+    id: string;
+    teacherId: string;
+    name: string;
+    subject: string;
+    term: string;
+    /** `null` once the teacher's account is deleted. */
+    joinCode: string | null;
+    archived: boolean;
+    createdAt: string;
+    stamp: string;
+    /** The last write that told this group anything. It lets a catch-up skip the group. */
+    activityStamp: string;
+  };
+  /** The teacher has one too. Three viewers see different parts of it, so it has three stamps. */
+  memberships: {
+    groupId: string;
+    userId: string;
+    teaches: boolean;
+    active: boolean;
+    left: boolean;
+    muted: boolean;
+    registerName: string | null;
+    firstJoinedAt: string;
+    joinedAt: string;
+    /** For the teacher: any change. */
+    stamp: string;
+    /** For classmates: the name. */
+    nameStamp: string;
+    /** For the member: joining, removal, and muting while they are in. */
+    accessStamp: string;
+  };
+  materials: {
+    id: string;
+    ownerId: string;
+    title: string;
+    subject: string;
+    fileKey: string;
+    sizeBytes: number;
+    sha256: string;
+    pageCount: number;
+    version: number;
+    textIndexKey: string;
+    indexBytes: number;
+    indexVersion: number;
+    processing: Material['processing'];
+    createdAt: string;
+    stamp: string;
+    deleted: boolean;
+  };
+  shares: {
+    materialId: string;
+    groupId: string;
+    firstSharedAt: string;
+    stamp: string;
+    deleted: boolean;
+  };
+  posts: {
+    id: string;
+    batchId: string;
+    groupId: string;
+    authorId: string;
+    body: string;
+    materialIds: Json<string[]>;
+    quote: NullableJson<Quote>;
+    createdAt: string;
+    editedAt: string | null;
+    /** Stays set on a post deleted before it appeared, so that members never hear of it. */
+    scheduledFor: string | null;
+    pinned: boolean;
+    commentsClosed: boolean;
+    commentCount: number;
+    /** Devices count comments themselves, so a new count does not move `stamp`. */
+    countStamp: string;
+    stamp: string;
+    deleted: boolean;
+  };
+  comments: {
+    id: string;
+    postId: string;
+    groupId: string;
+    authorId: string;
+    /** Set when the author's account is deleted. */
+    anonymous: boolean;
+    parentId: string | null;
+    kind: Comment['kind'];
+    body: string;
+    quote: NullableJson<Quote>;
+    createdAt: string;
+    questionState: Comment['questionState'];
+    endorsed: boolean;
+    /** When a deleted comment's text is due to be erased. */
+    eraseAt: string | null;
+    stamp: string;
+    deleted: boolean;
+  };
+  /** `firstId` is the lesser id, so a pair has one thread. */
+  threads: { id: string; firstId: string; secondId: string; lastMessageAt: string; stamp: string };
+  messages: {
+    id: string;
+    threadId: string;
+    senderId: string;
+    recipientId: string;
+    body: string;
+    createdAt: string;
+    readAt: string | null;
+    stamp: string;
+  };
+  assessments: Assessment;
+  grades: {
+    assessmentId: string;
+    studentId: string;
+    groupId: string;
+    score: number | null;
+    comment: string;
+    updatedAt: string;
+    stamp: string;
+  };
+  /** The server only keeps and orders these, so their own fields are one JSON value. */
+  personalRecords: {
+    userId: string;
+    collection: PersonalCollection;
+    id: string;
+    fields: Json<Record<string, unknown>>;
+    updatedAt: string;
+    stamp: string;
+    deleted: boolean;
+  };
+  jobs: {
+    id: string;
+    kind: JobKind;
+    fileKey: string;
+    /** While the job is claimed, when that claim lapses. */
+    dueAt: string;
+    claim: string | null;
+    attempts: number;
+  };
+}
+
+export type Db = Kysely<Tables>;
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

@@ -1,0 +1,23 @@
+import { deleteAccount } from './deletion';
+import { changePassword, updateProfile } from './profile';
+import { deletePushToken, putPushToken } from './pushTokens';
+import { refresh, signIn, signOut, signUp } from './signIn';
+import { contactSupport } from './support';
+
+export { hashPassword } from './passwords';
+export { endSessions, findViewer, forgetExpiredSessions } from './sessions';
+export { createTokenSigner, loadSecret, type AccessClaims, type TokenSigner } from './tokens';
+export { toUser } from './user';
+
+export const accountHandlers = {
+  signUp,
+  signIn,
+  refresh,
+  signOut,
+  updateProfile,
+  changePassword,
+  deleteAccount,
+  putPushToken,
+  deletePushToken,
+  contactSupport,
+};

@@ -1,0 +1,37 @@
+import type { Write } from '../../db/writer';
+import type { Handlers } from '../../http/handler';
+import { announceRenameToGroups } from '../groups';
+import { announceRenameToThreads } from '../messages';
+import { confirmPassword, hashPassword } from './passwords';
+import { endSessions } from './sessions';
+import { toUser } from './user';
+
+/** Other people's records carry the user's name, so they change with it. */
+export async function announceRename(write: Write, userId: string): Promise<void> {
+  await announceRenameToGroups(write, userId);
+  await announceRenameToThreads(write, userId);
+}
+
+export const updateProfile: Handlers['updateProfile'] = ({ transact, viewer, body }) =>
+  transact(async (write) => {
+    const row = await write.db
+      .updateTable('users')
+      .set({ ...body, stamp: write.stamp })
+      .where('id', '=', viewer.id)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    const user = toUser(row);
+    write.tell({ userId: user.id }, { type: 'changed', changes: { users: [user] } });
+    if (body.displayName !== undefined) await announceRename(write, user.id);
+    return user;
+  });
+
+export const changePassword: Handlers['changePassword'] = async (context) => {
+  const { db, transact, viewer, body, request } = context;
+  await confirmPassword(db, viewer, request.ip, body.currentPassword);
+  const passwordHash = await hashPassword(body.newPassword);
+  await transact(async (write) => {
+    await write.db.updateTable('users').set({ passwordHash }).where('id', '=', viewer.id).execute();
+    await endSessions(write, viewer.id, viewer.sessionId);
+  });
+};

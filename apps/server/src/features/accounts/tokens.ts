@@ -1,0 +1,63 @@
+import { createHash, createHmac, randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { readFile, rename, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { createSigner, createVerifier } from 'fast-jwt';
+import type { Settings } from '../../settings';
+
+export interface AccessClaims {
+  userId: string;
+  sessionId: string;
+  expiresAt: number;
+}
+
+/**
+ * A refresh token is `family.secret`. The family names the sign-in for good, and the secret turns
+ * over with each refresh.
+ */
+export interface TokenSigner {
+  sign(userId: string, sessionId: string): string;
+  /** `null` for a token that is missing, forged or expired. */
+  verify(accessToken: unknown): AccessClaims | null;
+  /** The refresh token that follows. It is derived, so a repeated refresh gets the same one. */
+  successor(refreshToken: string): string;
+}
+
+const random = (): string => randomBytes(32).toString('base64url');
+
+export const firstRefreshToken = (): string => `${random()}.${random()}`;
+export const familyOf = (refreshToken: string): string => refreshToken.replace(/\..*/s, '');
+export const digest = (token: string): string => createHash('sha256').update(token).digest('hex');
+
+export function createTokenSigner(secret: string, accessTokenSeconds: number): TokenSigner {
+  const mac = (text: string): string => createHmac('sha256', secret).update(text).digest('hex');
+  const key = mac('access');
+  const sign = createSigner({ key, algorithm: 'HS256', expiresIn: accessTokenSeconds * 1000 });
+  const verify = createVerifier({ key, algorithms: ['HS256'] });
+
+  return {
+    sign: (sub, sid) => sign({ sub, sid }),
+    verify(accessToken) {
+      try {
+        const claims: { sub: string; sid: string; exp: number } = verify(String(accessToken));
+        return { userId: claims.sub, sessionId: claims.sid, expiresAt: claims.exp * 1000 };
+      } catch {
+        return null;
+      }
+    },
+    successor: (token) => `${familyOf(token)}.${mac(`refresh ${token}`)}`,
+  };
+}
+
+/** The secret of the settings, or else the one in the data folder, made on first start. */
+export async function loadSecret({ tokenSecret, dataDir }: Settings): Promise<string> {
+  if (tokenSecret) return tokenSecret;
+  const path = join(dataDir, 'token-secret');
+  if (!existsSync(path)) {
+    // Written aside, so that a crash cannot leave an empty secret.
+    const draft = `${path}.${process.pid}`;
+    await writeFile(draft, random(), { mode: 0o600, flush: true });
+    await rename(draft, path);
+  }
+  return readFile(path, 'utf8');
+}

@@ -1,0 +1,50 @@
+import type { Db } from '../../db/schema';
+import { refuse } from '../../refusal';
+import { placesOf, type Place } from './places';
+
+export async function findPlace(
+  db: Db,
+  userId: string,
+  groupId: string,
+): Promise<Place | undefined> {
+  return (await placesOf(db, userId, groupId))[0];
+}
+
+/** To anyone who is not in it, a group and all that it holds do not exist. */
+export async function memberOf(db: Db, userId: string, groupId: string): Promise<Place> {
+  const place = await findPlace(db, userId, groupId);
+  return place?.active ? place : refuse('notFound');
+}
+
+/** Goes by who teaches this group, never by the account's role. */
+export async function teacherOf(db: Db, userId: string, groupId: string): Promise<Place> {
+  const place = await memberOf(db, userId, groupId);
+  return place.teaches ? place : refuse('forbidden');
+}
+
+export function requireOpen<Group extends { archived: boolean }>(group: Group): Group {
+  return group.archived ? refuse('groupArchived') : group;
+}
+
+/** For sending something new to these groups. */
+export async function teacherOfAll(db: Db, userId: string, groupIds: string[]): Promise<void> {
+  for (const groupId of groupIds) requireOpen(await teacherOf(db, userId, groupId));
+}
+
+/** Whether one of the two teaches a group that the other is in. */
+export async function sharesClass(db: Db, userId: string, otherId: string): Promise<boolean> {
+  const shared = await db
+    .selectFrom('memberships as mine')
+    .innerJoin('memberships as theirs', 'theirs.groupId', 'mine.groupId')
+    .innerJoin('users', 'users.id', 'theirs.userId')
+    .select('mine.groupId')
+    .where('mine.userId', '=', userId)
+    .where('theirs.userId', '=', otherId)
+    .where('mine.active', '=', true)
+    .where('theirs.active', '=', true)
+    .whereRef('mine.teaches', '!=', 'theirs.teaches')
+    .where('users.email', 'is not', null)
+    .limit(1)
+    .executeTakeFirst();
+  return shared !== undefined;
+}

@@ -1,0 +1,66 @@
+import type { Readable } from 'node:stream';
+import type { Row } from '../../db/schema';
+import type { Context, Handlers } from '../../http/handler';
+import { refuse } from '../../refusal';
+import type { ByteRange } from '../../storage/store';
+import { visibleMaterial } from '../library';
+
+interface StoredFile {
+  key: string;
+  size: number;
+  headers: Record<string, string>;
+}
+
+/** One range. Any other form is ignored, as HTTP allows, and the whole file is sent. */
+function readRange(header: string | undefined, size: number): ByteRange | undefined {
+  const [, first, last] = /^bytes=(\d*)-(\d*)$/.exec(header ?? '') ?? [];
+  if (first) return { start: Number(first), end: Math.min(Number(last || size), size - 1) };
+  return last ? { start: Math.max(0, size - Number(last)), end: size - 1 } : undefined;
+}
+
+async function download(
+  context: Context<'downloadFile' | 'downloadIndex'>,
+  pick: (material: Row<'materials'>) => StoredFile,
+  missingKey?: string,
+): Promise<Readable | undefined> {
+  const { db, files, viewer, params, query, request, reply } = context;
+  const { row } = await visibleMaterial(db, viewer.id, params.id);
+  if (query.version !== undefined && query.version !== row.version) refuse('versionChanged');
+  const { key, size, headers } = pick(row);
+  if (key === missingKey) throw new Error(`The stored file ${key} is missing`);
+
+  const etag = `"${key}"`;
+  const sameFile = (request.headers['if-range'] ?? etag) === etag;
+  const range = sameFile ? readRange(request.headers.range, size) : undefined;
+  if (range && range.start > range.end) {
+    reply.code(416).header('content-range', `bytes */${size}`);
+    return undefined;
+  }
+
+  const stream = await files.read(key, range);
+  // A better index or a new version may have taken its place just now.
+  if (!stream) return download(context, pick, key);
+  reply.headers({
+    ...headers,
+    etag,
+    'accept-ranges': 'bytes',
+    'content-disposition': 'attachment',
+    'content-length': range ? range.end - range.start + 1 : size,
+  });
+  if (range) reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${size}`);
+  return stream;
+}
+
+export const downloadFile: Handlers['downloadFile'] = (context) =>
+  download(context, ({ fileKey, sizeBytes }) => ({
+    key: fileKey,
+    size: sizeBytes,
+    headers: { 'content-type': 'application/pdf' },
+  }));
+
+export const downloadIndex: Handlers['downloadIndex'] = (context) =>
+  download(context, ({ textIndexKey, indexBytes }) => ({
+    key: textIndexKey,
+    size: indexBytes,
+    headers: { 'content-type': 'text/plain; charset=utf-8', 'content-encoding': 'gzip' },
+  }));

@@ -1,0 +1,48 @@
+import type { Material } from '@textbook/contract';
+import type { Write } from '../../db/writer';
+import type { Handlers } from '../../http/handler';
+import { teacherOfAll } from '../groups';
+import { announceMaterial, ownMaterial, readMaterials, unshare } from '../library';
+import { postMaterial } from '../wall';
+import { discardFiles } from './storedFiles';
+
+export const updateMaterial: Handlers['updateMaterial'] = ({ transact, viewer, params, body }) =>
+  transact(async (write) => {
+    const old = await ownMaterial(write.db, viewer.id, params.id);
+    const { groupIds = old.groupIds, ...details } = body;
+    const added = groupIds.filter((groupId) => !old.groupIds.includes(groupId));
+    await teacherOfAll(write.db, viewer.id, added);
+
+    const update = write.db.updateTable('materials').set({ ...details, stamp: write.stamp });
+    await update.where('id', '=', old.id).execute();
+    await announceMaterial(write, old);
+    for (const groupId of old.groupIds) {
+      if (!groupIds.includes(groupId)) await unshare(write, old.id, groupId);
+    }
+    await postMaterial(write, { ...old, ...details }, added);
+    return ownMaterial(write.db, viewer.id, old.id);
+  });
+
+async function remove(write: Write, material: Material): Promise<void> {
+  await write.db
+    .updateTable('materials')
+    .set({ title: '', subject: '', deleted: true, stamp: write.stamp })
+    .where('id', '=', material.id)
+    .execute();
+  await announceMaterial(write, material);
+  for (const groupId of material.groupIds) await unshare(write, material.id, groupId);
+  await discardFiles(write.db, material);
+}
+
+export const deleteMaterial: Handlers['deleteMaterial'] = ({ transact, viewer, params }) =>
+  transact(async (write) => {
+    const [known] = await readMaterials(write.db, viewer.id, params.id);
+    if (known?.deleted && known.ownerId === viewer.id) return;
+    await remove(write, await ownMaterial(write.db, viewer.id, params.id));
+  });
+
+export async function deleteMaterialsOf(write: Write, ownerId: string): Promise<void> {
+  for (const material of await readMaterials(write.db, ownerId)) {
+    if (material.ownerId === ownerId && !material.deleted) await remove(write, material);
+  }
+}

@@ -1,0 +1,15 @@
+import { downloadFile, downloadIndex } from './downloads';
+import { deleteMaterial, updateMaterial } from './edits';
+import { replaceMaterialFile, uploadMaterial } from './uploads';
+
+export { deleteMaterialsOf } from './edits';
+export { materialJobs } from './indexing';
+
+export const materialHandlers = {
+  uploadMaterial,
+  replaceMaterialFile,
+  updateMaterial,
+  deleteMaterial,
+  downloadFile,
+  downloadIndex,
+};

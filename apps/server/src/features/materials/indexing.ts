@@ -1,0 +1,95 @@
+import { buffer } from 'node:stream/consumers';
+import { PdfRefusal, type BuiltIndex } from '@textbook/book-extract';
+import type { Db, Row } from '../../db/schema';
+import type { Write } from '../../db/writer';
+import { addJob, type Claim } from '../../jobs/claim';
+import type { JobRunners } from '../../jobs/queue';
+import type { Services } from '../../services';
+import { announceMaterial } from '../library';
+import { withStoredIndex } from './storedFiles';
+
+/** Tries in a row that saved nothing, crashes included, before a book is left as it is. */
+const MOST_ATTEMPTS = 8;
+
+function materialOf(db: Db, { job }: Claim): Promise<Row<'materials'>> {
+  const material = db.selectFrom('materials').selectAll().where('fileKey', '=', job.fileKey);
+  return material.executeTakeFirstOrThrow();
+}
+
+async function change(
+  write: Write,
+  material: Row<'materials'>,
+  values: Partial<Row<'materials'>>,
+): Promise<void> {
+  const update = write.db.updateTable('materials').set({ ...values, stamp: write.stamp });
+  await update.where('id', '=', material.id).execute();
+  await announceMaterial(write, material);
+}
+
+/** A book with text of its own is ready at once. A scan is pending until its last page is read. */
+async function saveIndex(services: Services, claim: Claim, index: BuiltIndex): Promise<void> {
+  const { kind, fileKey } = claim.job;
+  const settled = index.pagesToScan === 0 || (kind === 'extractText' && index.hasText);
+  const processing = !settled ? undefined : index.hasText ? 'ready' : 'failed';
+
+  await withStoredIndex(services, index, (stored, keep) =>
+    services.transact(async (write) => {
+      const { db } = write;
+      await (kind === 'readScans' && index.pagesToScan > 0 ? claim.progress(db) : claim.finish(db));
+      await keep(db);
+      const old = await materialOf(db, claim);
+      await change(write, old, { ...stored, indexVersion: old.indexVersion + 1, processing });
+      await addJob(db, 'removeFile', old.textIndexKey);
+      if (kind === 'extractText' && index.pagesToScan > 0) await addJob(db, 'readScans', fileKey);
+    }),
+  );
+}
+
+async function giveUp(write: Write, claim: Claim): Promise<void> {
+  await claim.finish(write.db);
+  const material = await materialOf(write.db, claim);
+  if (material.processing === 'pending') await change(write, material, { processing: 'failed' });
+}
+
+export function materialJobs(services: Services): JobRunners {
+  const { db, files, extractor, transact } = services;
+
+  const indexing =
+    (step: (path: string, claim: Claim) => Promise<void>) =>
+    async (claim: Claim): Promise<void> => {
+      try {
+        if (claim.job.attempts <= MOST_ATTEMPTS) {
+          return await files.withPath(claim.job.fileKey, (path) => step(path, claim));
+        }
+      } catch (error) {
+        if (!(error instanceof PdfRefusal)) throw error;
+      }
+      await transact((write) => giveUp(write, claim));
+    };
+
+  return {
+    extractText: {
+      atOnce: 4,
+      run: indexing(async (path, claim) =>
+        saveIndex(services, claim, await extractor.extractText(path, claim.signal)),
+      ),
+    },
+    readScans: {
+      atOnce: 8,
+      run: indexing(async (path, claim) => {
+        const stored = await files.read((await materialOf(db, claim)).textIndexKey);
+        if (!stored) throw new Error(`The index of ${claim.job.fileKey} is missing`);
+        for await (const index of extractor.readScans(path, await buffer(stored), claim.signal)) {
+          await saveIndex(services, claim, index);
+        }
+      }),
+    },
+    removeFile: {
+      atOnce: 16,
+      async run(claim) {
+        await files.remove(claim.job.fileKey);
+        await claim.finish(db);
+      },
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+import type { BuiltIndex } from '@textbook/book-extract';
+import type { Db, Row } from '../../db/schema';
+import { addJob } from '../../jobs/claim';
+import type { Services } from '../../services';
+
+/** Call inside the write that refers to the file. A file that is never kept is removed. */
+export type Keep = (db: Db) => Promise<void>;
+
+export type StoredIndex = Pick<Row<'materials'>, 'textIndexKey' | 'indexBytes'>;
+
+/** Lends `use` a key for a new file. Its removal is arranged first, so no crash leaves it behind. */
+export function withNewFile<Result>(
+  { jobs }: Services,
+  extension: string,
+  use: (key: string, keep: Keep) => Promise<Result>,
+): Promise<Result> {
+  const key = `${randomUUID()}.${extension}`;
+  return jobs.unlessFinished('removeFile', key, (claim) => use(key, (db) => claim.finish(db)));
+}
+
+export function withStoredIndex<Result>(
+  services: Services,
+  { gzipped }: BuiltIndex,
+  use: (index: StoredIndex, keep: Keep) => Promise<Result>,
+): Promise<Result> {
+  return withNewFile(services, 'index.gz', async (textIndexKey, keep) => {
+    await services.files.create(textIndexKey, (path) => writeFile(path, gzipped));
+    return use({ textIndexKey, indexBytes: gzipped.length }, keep);
+  });
+}
+
+/** For a version that is replaced or deleted: stops its indexing, and has its files removed. */
+export async function discardFiles(
+  db: Db,
+  { fileKey, textIndexKey }: Pick<Row<'materials'>, 'fileKey' | 'textIndexKey'>,
+): Promise<void> {
+  await db.deleteFrom('jobs').where('fileKey', '=', fileKey).execute();
+  await addJob(db, 'removeFile', fileKey);
+  await addJob(db, 'removeFile', textIndexKey);
+}

@@ -1,0 +1,80 @@
+import type { Body } from '@textbook/contract';
+import type { Db, Row } from '../../db/schema';
+import type { Write } from '../../db/writer';
+import type { Context, Handlers } from '../../http/handler';
+import { wholeList } from '../../http/lists';
+import { now } from '../../time';
+import { requireOpen } from '../groups';
+import { ownMaterial, share } from '../library';
+import { findPost, requireLive, requireTeacher } from './access';
+import { deletionMark } from './erasure';
+import { announceChange, publish, savePost } from './publishing';
+import { toCountedPost } from './records';
+
+/** The post's live copies on other walls, if the scope takes them in. */
+async function otherCopies(
+  db: Db,
+  post: Row<'posts'>,
+  { query }: Context<'updatePost' | 'deletePost'>,
+  { archivedToo }: { archivedToo: boolean },
+): Promise<Row<'posts'>[]> {
+  if (query.scope === 'group') return [];
+  const copies = db
+    .selectFrom('posts')
+    .innerJoin('groups', 'groups.id', 'posts.groupId')
+    .selectAll('posts')
+    .where('batchId', '=', post.batchId)
+    .where('posts.id', '!=', post.id)
+    .where('deleted', '=', false);
+  return (archivedToo ? copies : copies.where('archived', '=', false)).execute();
+}
+
+async function edit(
+  write: Write,
+  old: Row<'posts'>,
+  change: Body<'updatePost'>,
+): Promise<Row<'posts'>> {
+  const { body = old.body, materialIds = old.materialIds, pinned, commentsClosed } = change;
+  // Only what is newly attached is shared, so an edit never brings back what was unshared.
+  const added = materialIds.filter((id) => !old.materialIds.includes(id));
+  for (const id of added) await ownMaterial(write.db, old.authorId, id);
+  const reworded = body !== old.body || String(materialIds) !== String(old.materialIds);
+  const waiting = old.scheduledFor !== null;
+
+  const post = await savePost(write, old.id, {
+    body,
+    materialIds: JSON.stringify(materialIds),
+    pinned,
+    commentsClosed,
+    ...(waiting ? { scheduledFor: change.scheduledFor } : reworded && { editedAt: write.stamp }),
+  });
+  if (waiting && (post.scheduledFor ?? '') <= now()) return publish(write, post);
+  if (!waiting) for (const id of added) await share(write, id, post.groupId);
+  announceChange(write, post);
+  return post;
+}
+
+export const updatePost: Handlers['updatePost'] = (context) =>
+  context.transact(async (write) => {
+    const { post, standing } = await findPost(write.db, context.viewer.id, context.params.id);
+    requireTeacher(standing);
+    requireOpen(standing);
+    const copies = await otherCopies(write.db, requireLive(post), context, { archivedToo: false });
+    const edited = [];
+    for (const copy of [post, ...copies]) edited.push(await edit(write, copy, context.body));
+    return wholeList(context.viewer, edited.map(toCountedPost));
+  });
+
+/** Taking something down is possible even in an archived group. */
+export const deletePost: Handlers['deletePost'] = (context) =>
+  context.transact(async (write) => {
+    const { post, standing } = await findPost(write.db, context.viewer.id, context.params.id);
+    requireTeacher(standing);
+    const copies = await otherCopies(write.db, post, context, { archivedToo: true });
+    const blank = { body: '', materialIds: '[]', quote: null, pinned: false, commentCount: 0 };
+    for (const { id } of post.deleted ? copies : [post, ...copies]) {
+      announceChange(write, await savePost(write, id, { ...blank, deleted: true }));
+      const comments = write.db.updateTable('comments').set(deletionMark(write));
+      await comments.where('postId', '=', id).where('deleted', '=', false).execute();
+    }
+  });

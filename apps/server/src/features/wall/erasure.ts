@@ -1,0 +1,29 @@
+import type { Db, Row } from '../../db/schema';
+import type { Write } from '../../db/writer';
+import { stale } from '../../realtime/announcements';
+import { DAY, fromNow, now } from '../../time';
+
+/** A deleted comment is never served, but the school may need it in a case of bullying. */
+const KEPT_MS = 30 * DAY;
+
+export function deletionMark({ stamp }: Write): Partial<Omit<Row<'comments'>, 'quote'>> {
+  return { deleted: true, eraseAt: fromNow(KEPT_MS), stamp };
+}
+
+export async function eraseDeletedComments(db: Db): Promise<void> {
+  const erasure = db.updateTable('comments').set({ body: '', quote: null, eraseAt: null });
+  await erasure.where('eraseAt', '<=', now()).execute();
+}
+
+export async function anonymiseComments(write: Write, authorId: string): Promise<void> {
+  const groups = write.db.selectFrom('memberships').select('groupId');
+  for (const { groupId } of await groups.where('userId', '=', authorId).execute()) {
+    await write.db
+      .updateTable('comments')
+      .set({ anonymous: true, stamp: write.stamp })
+      .where('groupId', '=', groupId)
+      .where('authorId', '=', authorId)
+      .execute();
+    write.tell({ groupId }, stale);
+  }
+}

@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import type { Db, JobKind } from '../db/schema';
+import { fromNow, MINUTE, now } from '../time';
+import { Claim, LEASE_MS } from './claim';
+import { repeat } from './repeat';
+
+export interface JobRunner {
+  /** How many one process runs at once. */
+  atOnce: number;
+  /** Ends with `claim.finish`. If it throws, the job is tried again, later each time. */
+  run(claim: Claim): Promise<void>;
+}
+
+export type JobRunners = Record<JobKind, JobRunner>;
+
+const POLL_MS = 250;
+const retryDelay = (attempts: number): number => Math.min(1000 * 4 ** (attempts - 1), 30 * MINUTE);
+
+/** Work on files that must outlive a crash. It waits in the database, and one server claims it. */
+export class JobQueue {
+  private readonly db: Db;
+  private readonly report: (error: unknown) => void;
+  private readonly held = new Map<Claim, Promise<unknown>>();
+  private loops: (() => Promise<void>)[] = [];
+
+  constructor(db: Db, report: (error: unknown) => void) {
+    this.db = db;
+    this.report = report;
+  }
+
+  /** A server that is `alone` on its database need not wait for its old claims to lapse. */
+  async start(runners: JobRunners, { alone }: { alone: boolean }): Promise<void> {
+    if (alone) await this.db.updateTable('jobs').set({ claim: null, dueAt: now() }).execute();
+    const renew = (): Promise<unknown> =>
+      Promise.all([...this.held.keys()].map((claim) => claim.renew(this.db)));
+    this.loops = [
+      repeat(POLL_MS, () => this.claimDue(runners), this.report),
+      repeat(LEASE_MS / 5, renew, this.report),
+    ];
+  }
+
+  async stop(): Promise<void> {
+    await Promise.all(this.loops.map((stop) => stop()));
+    for (const claim of this.held.keys()) claim.abort();
+    await Promise.allSettled(this.held.values());
+  }
+
+  /** Adds a job that runs unless `work` finishes it: the way to clean up even after a crash. */
+  async unlessFinished<Result>(
+    kind: JobKind,
+    fileKey: string,
+    work: (claim: Claim) => Promise<Result>,
+  ): Promise<Result> {
+    const job = { id: randomUUID(), kind, fileKey, attempts: 0, ...newLease() };
+    await this.db.insertInto('jobs').values(job).execute();
+    return this.hold(new Claim(job), work);
+  }
+
+  private hold<Result>(claim: Claim, work: (claim: Claim) => Promise<Result>): Promise<Result> {
+    const outcome = work(claim).finally(async () => {
+      const { attempts } = claim.job;
+      const delay = attempts === 0 || claim.signal.aborted ? 0 : retryDelay(attempts);
+      await claim.release(this.db, delay).catch(this.report);
+      this.held.delete(claim);
+    });
+    this.held.set(claim, outcome);
+    return outcome;
+  }
+
+  private async claimDue(runners: JobRunners): Promise<void> {
+    const time = now();
+    const jobs = this.db.selectFrom('jobs').select(['id', 'kind']);
+    for (const { id, kind } of await jobs.where('dueAt', '<=', time).orderBy('dueAt').execute()) {
+      const running = [...this.held.keys()].filter(({ job }) => job.kind === kind && job.attempts);
+      if (running.length >= runners[kind].atOnce) continue;
+      const job = await this.db
+        .updateTable('jobs')
+        .set((eb) => ({ ...newLease(), attempts: eb('attempts', '+', 1) }))
+        .where('id', '=', id)
+        .where('dueAt', '<=', time)
+        .returningAll()
+        .executeTakeFirst();
+      if (!job) continue;
+      const claim = new Claim(job);
+      this.hold(claim, runners[kind].run).catch((error: unknown) => {
+        if (!claim.signal.aborted) this.report(error);
+      });
+    }
+  }
+}
+
+function newLease(): { claim: string; dueAt: string } {
+  return { claim: randomUUID(), dueAt: fromNow(LEASE_MS) };
+}

@@ -1,0 +1,85 @@
+import { mkdir } from 'node:fs/promises';
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import { createExtractor } from '@textbook/book-extract';
+import { addRoutes, createApp } from './app';
+import { isPostgres, openDatabase } from './db/open';
+import { createWriter } from './db/writer';
+import { createTokenSigner, forgetExpiredSessions, loadSecret } from './features/accounts';
+import { materialJobs } from './features/materials';
+import { forgetLapsedThrottles } from './features/throttles';
+import { eraseDeletedComments, publishDuePosts } from './features/wall';
+import { JobQueue } from './jobs/queue';
+import { repeat } from './jobs/repeat';
+import { localBus } from './realtime/bus';
+import { Hub } from './realtime/hub';
+import { postgresBus } from './realtime/postgresBus';
+import type { Services } from './services';
+import type { Settings } from './settings';
+import { folderStore } from './storage/folderStore';
+import { MINUTE } from './time';
+
+export interface RunningServer {
+  url: string;
+  services: Services;
+  /** Finishes the requests under way, hands back pending work, and closes the database. */
+  close(): Promise<void>;
+}
+
+const SHUTDOWN_GRACE_MS = 10_000;
+
+export async function startServer(settings: Settings): Promise<RunningServer> {
+  const closers: (() => unknown)[] = [];
+  const close = async (): Promise<void> => {
+    for (const closer of closers.splice(0).reverse()) await closer();
+  };
+
+  try {
+    await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+    const app = createApp(settings);
+    const report = (err: unknown): void => app.log.error({ err }, 'Background work failed');
+
+    const db = await openDatabase(settings);
+    closers.push(() => db.destroy());
+
+    const { databaseUrl } = settings;
+    const shared = isPostgres(databaseUrl);
+    const hub = new Hub(settings.limits.socketsPerUser);
+    const bus = shared ? await postgresBus(databaseUrl, hub, report) : localBus(hub);
+    closers.push(() => bus.close());
+
+    const services: Services = {
+      settings,
+      db,
+      transact: createWriter(db, bus),
+      files: await folderStore(join(settings.dataDir, 'files')),
+      jobs: new JobQueue(db, report),
+      extractor: createExtractor({ ocrFolder: settings.ocrDir }),
+      signer: createTokenSigner(await loadSecret(settings), settings.accessTokenSeconds),
+    };
+
+    closers.push(() => services.jobs.stop());
+    await services.jobs.start(materialJobs(services), { alone: !shared });
+    closers.push(
+      repeat(500, () => publishDuePosts(services), report),
+      repeat(10 * MINUTE, () => eraseDeletedComments(db), report),
+      repeat(10 * MINUTE, () => forgetExpiredSessions(db), report),
+      repeat(10 * MINUTE, () => forgetLapsedThrottles(db), report),
+      repeat(1000, () => hub.tend(), report),
+    );
+
+    await addRoutes(app, services, hub);
+    closers.push(async () => {
+      const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+      await app.close().finally(() => clearTimeout(deadline));
+    });
+    await app.listen({ host: settings.host, port: settings.port, backlog: 4096 });
+
+    const { port } = app.server.address() as AddressInfo;
+    const host = settings.host.includes(':') ? `[${settings.host}]` : settings.host;
+    return { url: `http://${host}:${port}`, services, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

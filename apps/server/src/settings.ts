@@ -1,0 +1,51 @@
+import { fileURLToPath } from 'node:url';
+
+const GIB = 1024 ** 3;
+
+/** Set well above what a school brings. Past one comes a quick refusal that names it. */
+export const defaultLimits = {
+  requestsPerUserPerMinute: 6_000,
+  signInsPerUser: 50,
+  socketsPerUser: 50,
+  groupsPerUser: 500,
+  membersPerGroup: 2_000,
+  postsPerGroup: 50_000,
+  commentsPerPost: 10_000,
+  assessmentsPerGroup: 1_000,
+  materialsPerTeacher: 5_000,
+  storageBytesPerTeacher: 20 * GIB,
+  /** For each of annotations, slots, subjects, placements and post views. */
+  personalRecordsPerUser: 100_000,
+};
+export type Limits = typeof defaultLimits;
+
+export interface Settings {
+  host: string;
+  port: number;
+  dataDir: string;
+  /** A PostgreSQL address, or `:memory:`. Without it, SQLite keeps a file in `dataDir`. */
+  databaseUrl?: string;
+  /** Signs tokens. Without it, one is generated and kept in `dataDir`. */
+  tokenSecret?: string;
+  /** What signing up as a teacher requires. Without it, anyone may. */
+  teacherCode?: string;
+  /** Addresses or ranges, comma-separated, whose `X-Forwarded-*` headers are believed. */
+  trustProxy?: string;
+  /** A folder of further Tesseract languages. */
+  ocrDir?: string;
+  /** The web app's build. */
+  webDir: string;
+  logLevel: string;
+  accessTokenSeconds: number;
+  limits: Limits;
+}
+
+export const defaultSettings: Settings = {
+  host: '127.0.0.1',
+  port: 4000,
+  dataDir: '.data',
+  webDir: fileURLToPath(new URL('../../mobile/dist', import.meta.url)),
+  logLevel: 'warn',
+  accessTokenSeconds: 15 * 60,
+  limits: defaultLimits,
+};
