@@ -15,8 +15,6 @@ import {
 const DARK_PAGE = 'rgb(17, 17, 19)';
 const LIGHT_PAGE = 'rgb(251, 251, 251)';
 
-const pick = (page: Page, name: string) => page.getByRole('radio', { name }).click();
-
 async function signOut(page: Page) {
   await openTab(page, 'Settings');
   await button(page, 'Sign out').click();
@@ -35,7 +33,7 @@ test('the theme follows the system until one is chosen', async ({ school, open }
   await expect(body).toHaveCSS('background-color', LIGHT_PAGE);
   await expectAccessible(page);
 
-  await pick(page, 'Dark');
+  await page.getByRole('radio', { name: 'Dark' }).press('Space');
   await signOut(page);
   await page.reload();
   await expect(body).toHaveCSS('background-color', DARK_PAGE);
@@ -50,7 +48,7 @@ test('the language follows the browser until one is chosen', async ({ school, op
   await expect(page.locator('html')).toHaveAttribute('lang', 'es-MX');
   await expectAccessible(page);
 
-  await pick(page, 'English');
+  await page.getByRole('radio', { name: 'English' }).click();
   await expect(page.getByRole('tab', { name: 'Library' })).toBeVisible();
 });
 

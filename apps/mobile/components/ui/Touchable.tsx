@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { Pressable, type PressableProps, type View } from 'react-native';
+import { Platform, Pressable, type PressableProps, type View } from 'react-native';
 import { haptics } from '@/platform/haptics';
 import { classes } from './classes';
 
@@ -7,6 +7,20 @@ export interface TouchableProps extends Omit<PressableProps, 'children' | 'onPre
   onPress?: () => unknown;
   children?: ReactNode;
   ref?: Ref<View>;
+}
+
+const TOGGLES = ['checkbox', 'combobox', 'radio', 'switch', 'tab'];
+
+/** Browsers press only buttons with the space bar, and people expect it of these too. */
+function pressOnSpace({ role, disabled }: PressableProps, press?: () => unknown): object {
+  if (Platform.OS !== 'web' || disabled || !TOGGLES.includes(role ?? '')) return {};
+  return {
+    onKeyDown(event: KeyboardEvent) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      press?.();
+    },
+  };
 }
 
 /** The base of everything that can be pressed: a button role, a haptic tick and a pressed look. */
@@ -23,6 +37,7 @@ export function Touchable({ onPress, className, ...props }: TouchableProps): Rea
         haptics.press();
         onPress?.();
       }}
+      {...pressOnSpace(props, onPress)}
       {...props}
     />
   );
