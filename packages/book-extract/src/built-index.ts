@@ -41,7 +41,7 @@ function* inChunks(rows: Iterable<string>): Generator<string> {
 export async function pack(content: IndexContent): Promise<BuiltIndex> {
   return {
     gzipped: await buffer(
-      Readable.from(inChunks(writeIndex(content))).pipe(createGzip({ chunkSize: CHUNK })),
+      Readable.from(inChunks(writeIndex(content))).pipe(createGzip({ chunkSize: CHUNK, level: 5 })),
     ),
     pageCount: content.sizes.length,
     hasText: hasText(content.pages),

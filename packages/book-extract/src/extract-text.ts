@@ -1,47 +1,82 @@
-import type { IndexContent } from '@textbook/book-text';
+import type { BookLayout, IndexContent } from '@textbook/book-text';
 import { EMPTY_PAGE } from './built-index';
 import { PageQueue } from './page-queue';
+import type { ExtractedPage } from './pdf/page-text';
 import { labelsFrom } from './printed-numbers';
 import { PdfRefusal } from './refusal';
 import type { PdfWorker } from './workers/pdf-worker';
 
 /** Starting a worker costs about as much as this many pages. */
 const PAGES_PER_WORKER = 80;
+/** A large file is taken for a long one, so that its workers start before its pages are counted. */
+const BYTES_PER_WORKER = 2_000_000;
 /** A page that kills its worker may have used up the time limit, so few are put up with. */
 const MOST_FAILED_PAGES = 4;
 
 /** Starts `work` on one more worker, or gives `null` if none is free. */
 type Recruit = (work: (worker: PdfWorker) => Promise<void>) => Promise<void> | null;
 
-export async function extractText(leader: PdfWorker, recruit: Recruit): Promise<IndexContent> {
-  const layout = await leader.run('layout');
-  const pages = layout.sizes.map(() => EMPTY_PAGE);
-  const printed = layout.sizes.map((): number[] => []);
-  const pending: number[] = [];
-  const queue = new PageQueue(pages.length);
-  let failed = 0;
-  let givenUp = false;
+/** The extraction of one book, which any number of workers can join. */
+class Extraction {
+  private readonly layout: BookLayout;
+  private readonly queue: PageQueue;
+  private readonly pages = new Map<number, ExtractedPage>();
+  private failed = 0;
+  private givenUp = false;
 
-  async function work(worker: PdfWorker): Promise<void> {
-    for (const index of queue.share()) {
-      const size = layout.sizes[index];
-      if (!size || givenUp) return;
+  constructor(layout: BookLayout) {
+    this.layout = layout;
+    this.queue = new PageQueue(layout.sizes.length);
+  }
+
+  get pageCount(): number {
+    return this.layout.sizes.length;
+  }
+
+  async work(worker: PdfWorker): Promise<void> {
+    for (const index of this.queue.share()) {
+      const size = this.layout.sizes[index];
+      if (!size || this.givenUp) return;
       try {
-        const { indexed, needsScan, numbers } = await worker.run('text', index + 1, size);
-        pages[index] = indexed;
-        printed[index] = numbers;
-        if (needsScan) pending.push(index + 1);
+        this.pages.set(index, await worker.run('text', index + 1, size));
       } catch (error) {
-        if (error instanceof PdfRefusal && ++failed <= MOST_FAILED_PAGES) continue;
-        givenUp = true;
+        if (error instanceof PdfRefusal && ++this.failed <= MOST_FAILED_PAGES) continue;
+        this.givenUp = true;
         throw error;
       }
     }
   }
 
-  const length = Math.floor(pages.length / PAGES_PER_WORKER);
-  await Promise.all([work(leader), ...Array.from({ length }, () => recruit(work))]);
-  pending.sort((a, b) => a - b);
-  const labels = layout.labels.length > 0 ? layout.labels : labelsFrom(printed);
-  return { ...layout, labels, extracted: true, scan: { total: pending.length, pending }, pages };
+  content(): IndexContent {
+    const { layout } = this;
+    const pages = layout.sizes.map((_size, index) => this.pages.get(index));
+    const pending = pages.flatMap((page, index) => (page?.needsScan ? index + 1 : []));
+    const printed = pages.map((page) => page?.numbers ?? []);
+    return {
+      ...layout,
+      labels: layout.labels.length > 0 ? layout.labels : labelsFrom(printed),
+      extracted: true,
+      scan: { total: pending.length, pending },
+      pages: pages.map((page) => page?.indexed ?? EMPTY_PAGE),
+    };
+  }
+}
+
+export async function extractText(
+  leader: PdfWorker,
+  recruit: Recruit,
+  fileBytes: number,
+): Promise<IndexContent> {
+  const started = leader.run('layout').then((layout) => new Extraction(layout));
+  const join = async (worker: PdfWorker): Promise<void> => {
+    const [extraction] = await Promise.all([started, worker.run('open')]);
+    await extraction.work(worker);
+  };
+  const extras = (wanted: number): Promise<unknown> =>
+    Promise.all(Array.from({ length: Math.floor(wanted) }, () => recruit(join)));
+  const lead = (extraction: Extraction): Promise<unknown> =>
+    Promise.all([extraction.work(leader), extras(extraction.pageCount / PAGES_PER_WORKER)]);
+
+  await Promise.all([started.then(lead), extras(fileBytes / BYTES_PER_WORKER)]);
+  return (await started).content();
 }

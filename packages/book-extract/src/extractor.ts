@@ -1,3 +1,4 @@
+import { stat } from 'node:fs/promises';
 import { availableParallelism, constants } from 'node:os';
 
 import { EMPTY_PAGE, pack, unpack, type BuiltIndex } from './built-index';
@@ -55,8 +56,13 @@ export function createExtractor({ ocrFolder, limits }: ExtractorOptions = {}): E
     },
     async extractText(path, signal) {
       const job = { ...settings, path };
+      const { size } = await stat(path);
       const content = await leaders.use(job, signal, (leader) =>
-        extractText(leader, (work) => (extras.anyFree ? extras.use(job, signal, work) : null)),
+        extractText(
+          leader,
+          (work) => (extras.anyFree ? extras.use(job, signal, work) : null),
+          size,
+        ),
       );
       return pack(content);
     },

@@ -9,6 +9,7 @@ import type { WorkerJob } from './protocol';
 
 /** What a worker process can be asked about its one PDF. */
 export interface Tasks {
+  open(): void;
   layout(): ReturnType<typeof readLayout>;
   text(page: number, size: PageSize): ReturnType<typeof extractPage>;
   scan(page: number, size: PageSize): ReturnType<typeof scanPage>;
@@ -19,6 +20,7 @@ export function tasksFor({ path, limits, ocrFolder }: WorkerJob): Tasks {
   let recogniser: Worker | undefined;
   const pdf = (): number => (document ??= openPdf(path));
   return {
+    open: () => void pdf(),
     layout: () => readLayout(pdf(), limits.pages),
     text: (page, size) => extractPage(pdf(), page, size),
     async scan(page, size) {

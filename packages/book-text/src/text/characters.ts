@@ -18,8 +18,6 @@ const CLUSTER = new RegExp(`[^][${TRAILING}]*`, 'uy');
 
 export const isUnspaced = (character: string): boolean => UNSPACED.test(character);
 
-export const isWordCharacter = (character: string): boolean => WORD.test(character);
-
 const continuing = new Map<number, boolean>();
 
 /** Whether the character at `offset` makes one word with a letter beside it. */
@@ -29,7 +27,7 @@ export function continuesWord(text: string, offset: number): boolean {
   let continues = continuing.get(code);
   if (continues === undefined) {
     const character = text.charAt(offset);
-    continues = isWordCharacter(character) && !isUnspaced(character);
+    continues = WORD.test(character) && !isUnspaced(character);
     continuing.set(code, continues);
   }
   return continues;
