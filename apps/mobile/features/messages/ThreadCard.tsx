@@ -46,7 +46,10 @@ export const ThreadCard = memo(function ThreadCard(props: Props): ReactNode {
         .join(', ')}
       aria-current={selected || undefined}
       onPress={() => onOpen(thread.id)}
-      className={classes('flex-row gap-3 rounded-2xl p-4', selected ? 'bg-field' : 'bg-card')}
+      className={classes(
+        'flex-row gap-3 rounded-2xl border-2 bg-card p-3.5',
+        selected ? 'border-accent-ink' : 'border-transparent',
+      )}
     >
       <Avatar name={name} size={46} />
       <View className="flex-1 gap-0.5">

@@ -31,6 +31,8 @@ export function Transcript({ threadId, ...thread }: Props): ReactNode {
       ref={list}
       data={messages}
       gap={3}
+      // Bubbles take no focus, so this is what lets a keyboard scroll.
+      tabIndex={0}
       keyExtractor={({ id }) => id}
       maintainVisibleContentPosition={FROM_BOTTOM}
       renderItem={({ item, index }) => (

@@ -1,21 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Message } from '@textbook/contract';
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useEffectEvent } from 'react';
 import { useAccount } from '@/data';
 import { reportCrash } from '@/platform/crashReports';
+import { useInForeground } from '@/platform/useInForeground';
 import { markRead } from './actions';
 import { onScreen } from './state';
-
-function watchAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
 
 /** While a thread can be seen, its messages count as read and do not notify. */
 export function useReading(threadId: string, unread: readonly Message[]): void {
   const account = useAccount();
-  const inFront = useSyncExternalStore(watchAppState, () => AppState.currentState === 'active');
+  const inFront = useInForeground();
   const seen = useIsFocused() && inFront;
   const newestUnread = unread.at(-1)?.id;
   const mark = useEffectEvent(() => void markRead(account, unread).catch(reportCrash));

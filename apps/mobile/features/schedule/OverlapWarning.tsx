@@ -17,7 +17,9 @@ export function OverlapWarning({ control, others }: Props): ReactNode {
   const { t } = useTranslation('schedule');
   const { times } = useSlotText();
   const [weekday, start, end] = useWatch({ control, name: ['weekday', 'start', 'end'] });
-  const met = others.filter((slot) => overlap(slot, { weekday, start, end }));
+  const met = others
+    .filter((slot) => overlap(slot, { weekday, start, end }))
+    .sort((a, b) => a.start.localeCompare(b.start));
   if (!start || end <= start || met.length === 0) return null;
   const slots = met.map((slot) => `${slot.subject} (${times(slot)})`).join(', ');
   return (

@@ -24,7 +24,9 @@ export function SlotBlock({ block, color, top, height, onChoose }: Props): React
   const formats = useFormats();
   const { times, details } = useSlotText();
   const wide = useIsWide();
-  const type = wide ? { fontSize: 13, lineHeight: 17 } : { fontSize: 10.5, lineHeight: 14 };
+  const type = wide ? { fontSize: 13, lineHeight: 17 } : { fontSize: 11, lineHeight: 14 };
+  // Without AM or PM, which the hours at the side already tell.
+  const [start] = formats.clock(slot.start).split(/\s/);
   const spoken = [slot.subject, ...details(slot), ...(overlaps ? [t('overlap.mark')] : [])];
 
   return (
@@ -47,7 +49,7 @@ export function SlotBlock({ block, color, top, height, onChoose }: Props): React
             {slot.subject}
           </Text>
           <Text tone="muted" numberOfLines={1} style={type}>
-            {wide && lanes === 1 ? times(slot) : formats.clock(slot.start)}
+            {wide ? times(slot) : start}
           </Text>
           <Text tone="muted" numberOfLines={1} style={type}>
             {slot.room}

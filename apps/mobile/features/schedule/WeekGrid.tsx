@@ -3,7 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { classes, GUTTER, Text, useFormats, useIsWide } from '@/components/ui';
-import { useTheme } from '@/contexts/ThemeContext';
+import { useSubjectColor } from '@/features/library';
 import { layOutWeek, type Day } from './layout';
 import { SlotBlock } from './SlotBlock';
 import { toClock, weekdayOf } from './week';
@@ -25,7 +25,7 @@ interface Props {
 export function WeekGrid({ slots, onChoose }: Props): ReactNode {
   const formats = useFormats();
   const wide = useIsWide();
-  const { colors } = useTheme();
+  const colorOf = useSubjectColor();
   const scale = Math.max(1, useWindowDimensions().fontScale);
   const { days, hours } = useMemo(
     () => layOutWeek(slots, Math.ceil((SHORTEST_BLOCK / HOUR_HEIGHT) * 60)),
@@ -36,7 +36,7 @@ export function WeekGrid({ slots, onChoose }: Props): ReactNode {
   const offsetOf = (minutes: number): number => (minutes / 60 - (hours[0] ?? 0)) * hourHeight;
   const sizeOf = ({ lanes }: Day<Slot>): ViewStyle => {
     const width = scale * (lanes ? Math.max(DAY_WIDTH, lanes * LANE_WIDTH) : FREE_DAY_WIDTH);
-    return { width, flexGrow: lanes || wide ? width : 0 };
+    return { width, flexGrow: wide ? 1 + Math.sqrt(lanes) : Math.sign(lanes) };
   };
 
   return (
@@ -75,7 +75,7 @@ export function WeekGrid({ slots, onChoose }: Props): ReactNode {
                 <SlotBlock
                   key={block.slot.id}
                   block={block}
-                  color={colors.accent}
+                  color={colorOf(block.slot.subject)}
                   top={offsetOf(block.from)}
                   height={offsetOf(block.to) - offsetOf(block.from)}
                   onChoose={onChoose}

@@ -51,7 +51,7 @@ export default {
     deniedBrowser:
       'Allow notifications in this site’s settings, beside the address bar. Unread badges still show.',
     unsupported: 'This browser cannot show them here. Unread badges still show.',
-    askable: 'Allow them to hear when someone writes to you.',
+    askable: 'Turn them on to know when someone writes.',
     allow: 'Allow notifications',
     openSettings: 'Open system settings',
   },

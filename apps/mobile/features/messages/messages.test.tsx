@@ -1,0 +1,58 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { fill, openApp, press, school, setOnline, setServerReachable } from '@/testing';
+import { conversationIn } from '../../../../tools/testing/conversation';
+
+test('a student starts a thread with a teacher, and sees the answer', async () => {
+  const { teacher, student, say, stored } = await conversationIn(school);
+  await openApp(student, 'messages');
+  await screen.findByText('No messages yet');
+  await press('New message');
+  await press(/Marta Rivera/);
+  await fill('Message', 'When is the quiz?');
+  await press('Send');
+  await waitFor(async () => expect(await stored()).toMatchObject([{ body: 'When is the quiz?' }]));
+
+  await say(teacher, 'On Friday');
+  await screen.findByText('On Friday');
+  await waitFor(async () => expect((await stored())[1]!.readAt).not.toBeNull());
+  await press('Back');
+  await screen.findByRole('button', { name: /^Marta Rivera, On Friday/ });
+});
+
+test('a first thread needs a connection, and says so', async () => {
+  const student = await school.student();
+  await school.group(await school.teacher(), [student]);
+  await openApp(student, 'messages/new');
+  setOnline(false);
+  await press(/Marta Rivera/);
+  await screen.findByText('No connection');
+});
+
+test('a message that cannot reach the server waits for a tap, and arrives once', async () => {
+  const { student, threadId, stored } = await conversationIn(school);
+  await openApp(student, `messages/${threadId}`);
+  setServerReachable(false);
+  await fill('Message', 'Hello?');
+  await press('Send');
+  await screen.findByText('Sending…');
+  await screen.findByText('Not sent – tap to retry');
+
+  setServerReachable(true);
+  await press('Not sent – tap to retry');
+  await waitFor(() => expect(screen.queryByText(/Sending…|Not sent/)).toBeNull());
+  expect(await stored()).toMatchObject([{ body: 'Hello?' }]);
+});
+
+test('words written offline to a group that was left meanwhile are kept', async () => {
+  const { student, threadId, removeStudent } = await conversationIn(school);
+  await openApp(student, `messages/${threadId}`);
+  setOnline(false);
+  await fill('Message', 'Am I still in?');
+  await press('Send');
+  await removeStudent();
+
+  setOnline(true);
+  await screen.findByText(/You no longer share a group with this person/);
+  await screen.findByText(/you can read this conversation but not add to it/);
+  expect(screen.getByText('Am I still in?')).toBeOnTheScreen();
+});
