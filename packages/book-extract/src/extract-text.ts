@@ -13,8 +13,8 @@ const BYTES_PER_WORKER = 2_000_000;
 /** A page that kills its worker may have used up the time limit, so few are put up with. */
 const MOST_FAILED_PAGES = 4;
 
-/** Starts `work` on one more worker, or gives `null` if none is free. */
-type Recruit = (work: (worker: PdfWorker) => Promise<void>) => Promise<void> | null;
+/** Starts `work` on one more worker, if one is free. */
+type Recruit = (work: (worker: PdfWorker) => Promise<void>) => Promise<void>;
 
 /** The extraction of one book, which any number of workers can join. */
 class Extraction {

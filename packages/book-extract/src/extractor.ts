@@ -60,7 +60,7 @@ export function createExtractor({ ocrFolder, limits }: ExtractorOptions = {}): E
       const content = await leaders.use(job, signal, (leader) =>
         extractText(
           leader,
-          (work) => (extras.anyFree ? extras.use(job, signal, work) : null),
+          (work) => (extras.anyFree ? extras.use(job, signal, work) : Promise.resolve()),
           size,
         ),
       );
