@@ -1,0 +1,194 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Directory, disk, File, Paths } from 'expo-file-system';
+import { openAppDevice } from '@/data';
+import { openApp, openTab, press, restartApp, school, setOnline } from '@/testing';
+import { makePdf } from '../../../../packages/book-extract/src/testing/pdfs';
+import { copies } from './copies';
+import { openIndexRows } from './indexRows';
+
+const account = async () => (await openAppDevice()).store.getState().account!;
+
+async function openWithBook() {
+  const [teacher, student] = [await school.teacher(), await school.student()];
+  const group = await school.group(teacher, [student]);
+  const pdf = await makePdf(['Cells divide', 'Leaves are green']);
+  const { id } = await teacher.upload(pdf, { title: 'Cells', groupIds: [group.id] });
+  await openApp(student);
+  const folder = new Directory(Paths.document, 'books', (await account()).key);
+  const copy = async () => (await account()).local.get(copies, id)!;
+
+  /** Each stored book is one file and one index. */
+  const expectStored = (...pdfs: Buffer[]) =>
+    waitFor(async () => {
+      const files = folder.exists ? folder.list() : [];
+      expect(files.map(({ size }) => size)).toEqual(pdfs.map(({ length }) => length));
+      expect(await openIndexRows(await account()).list()).toHaveLength(pdfs.length);
+    });
+
+  async function replaceWith(next: Buffer) {
+    const file = new File(Paths.cache, 'next.pdf');
+    file.write(next);
+    const { email, password } = teacher;
+    const { accessToken } = await teacher.call('signIn', { body: { email, password } });
+    await file.upload(`${school.url}/materials/${id}/file`, {
+      httpMethod: 'PUT',
+      fieldName: 'file',
+      parameters: {},
+      headers: { authorization: `Bearer ${accessToken}` },
+    });
+  }
+
+  return { teacher, id, pdf, folder, copy, expectStored, replaceWith };
+}
+
+async function download() {
+  await press(/^(Download|Retry|Update) Cells/);
+  await screen.findByText('Downloaded');
+}
+
+/** Holds downloads at their first piece until the result is called. */
+function holdDownloads() {
+  let release!: () => void;
+  const released = new Promise<void>((resolve) => (release = resolve));
+  disk.onChunk = (chunk) => released.then(() => chunk);
+  return release;
+}
+
+test('a downloaded book is searchable after a restart without a connection', async () => {
+  const { pdf, copy, expectStored } = await openWithBook();
+  await download();
+  await waitFor(async () => expect((await copy()).processing).toBe('ready'));
+  await expectStored(pdf);
+
+  setOnline(false);
+  await restartApp();
+  await screen.findByText('Downloaded');
+  const book = await openIndexRows(await account()).open((await copy()).indexName);
+  expect((await (await book.search('LEAVES')).hits(0, 5)).map(({ page }) => page)).toEqual([2]);
+});
+
+test('a better index is fetched without the book', async () => {
+  const { id, pdf, copy, expectStored } = await openWithBook();
+  await download();
+  await waitFor(async () => expect((await copy()).processing).toBe('ready'));
+  const before = await copy();
+  disk.onChunk = jest.fn();
+
+  await (await account()).local.set(copies, id, { ...before, indexVersion: 1 });
+  await waitFor(async () => expect((await copy()).indexVersion).toBe(before.indexVersion));
+  expect((await copy()).indexName).not.toBe(before.indexName);
+  expect((await copy()).fileName).toBe(before.fileName);
+  expect(disk.onChunk).not.toHaveBeenCalled();
+  await expectStored(pdf);
+});
+
+test.each([
+  ['before it starts', () => (disk.freeBytes = 100)],
+  [
+    'on the way',
+    () =>
+      (disk.onChunk = () => {
+        disk.freeBytes = 0;
+        throw new Error('write failed: ENOSPC');
+      }),
+  ],
+])('a disk that is full %s shows "Not enough space"', async (_when, fillDisk) => {
+  const { pdf, expectStored } = await openWithBook();
+  const healthy = { ...disk };
+  fillDisk();
+  await press('Download Cells');
+  await screen.findByText('Not enough space');
+  await expectStored();
+
+  Object.assign(disk, healthy);
+  await download();
+  await expectStored(pdf);
+});
+
+test('a file that is not the book is a failure', async () => {
+  const { expectStored } = await openWithBook();
+  disk.onChunk = async (chunk) => chunk.reverse();
+  await press('Download Cells');
+  await screen.findByText(/did not arrive whole/);
+  await expectStored();
+});
+
+test('a download can be cancelled and started again at once', async () => {
+  const { pdf, expectStored } = await openWithBook();
+  const release = holdDownloads();
+  await press('Download Cells');
+  await press('Cancel the download of Cells');
+  await press('Download Cells');
+  await screen.findByText('Downloading 0%');
+  release();
+  await screen.findByText('Downloaded');
+  await expectStored(pdf);
+});
+
+test('what a kill left behind is swept at the next start', async () => {
+  const { folder, expectStored } = await openWithBook();
+  holdDownloads();
+  await press('Download Cells');
+  await waitFor(() => expect(folder.list()).toHaveLength(1));
+  await openIndexRows(await account()).write('half-written', ['row']);
+  await restartApp();
+  await screen.findByText('Not downloaded');
+  await expectStored();
+});
+
+test('a book whose file the system deleted can be downloaded again', async () => {
+  const { pdf, folder, expectStored } = await openWithBook();
+  await download();
+  folder.delete();
+  await restartApp();
+  await screen.findByText('Not downloaded');
+  await download();
+  await expectStored(pdf);
+});
+
+test('an expired token is refreshed, though a phone gives only the status', async () => {
+  await openWithBook();
+  const real = File.downloadFileAsync;
+  const attempts = jest
+    .spyOn(File, 'downloadFileAsync')
+    .mockImplementationOnce((url, to) =>
+      real(url, to, { headers: { authorization: 'Bearer old' } }),
+    );
+  await download();
+  expect(attempts).toHaveBeenCalledTimes(2);
+  attempts.mockRestore();
+});
+
+test('the old copy stays until its update is whole', async () => {
+  const { pdf, copy, expectStored, replaceWith } = await openWithBook();
+  await download();
+  const second = await makePdf(['A', 'second', 'edition']);
+  await replaceWith(second);
+  await screen.findByText('Update available');
+
+  setOnline(false);
+  await press('Update Cells');
+  await screen.findByText('Download failed');
+  await expectStored(pdf);
+  expect(await copy()).toMatchObject({ version: 1, pageCount: 2 });
+
+  setOnline(true);
+  await download();
+  await expectStored(second);
+  expect(await copy()).toMatchObject({ version: 2, pageCount: 3 });
+});
+
+test('a deleted material stays as a copy, until downloads are removed', async () => {
+  const { teacher, id, pdf, expectStored } = await openWithBook();
+  await download();
+  await teacher.call('deleteMaterial', { params: { id } });
+  await screen.findByText('No longer shared');
+  await expectStored(pdf);
+
+  await openTab('Settings');
+  await press(/Remove downloads/);
+  await screen.findByText(/“Cells” is no longer shared/);
+  await press('Remove');
+  await screen.findByText('0 books on this device');
+  await expectStored();
+});

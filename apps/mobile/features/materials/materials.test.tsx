@@ -1,0 +1,84 @@
+import { screen } from '@testing-library/react-native';
+import { willPick } from 'expo-document-picker';
+import { Paths } from 'expo-file-system';
+import { fill, openApp, press, school, setServerReachable } from '@/testing';
+import { makeLockedPdf, makePdf } from '../../../../packages/book-extract/src/testing/pdfs';
+
+async function pick(name: string, content: Uint8Array | string) {
+  willPick(name, content);
+  await press(/Choose (a|another) PDF/);
+}
+
+test('Acceptance 3: Share a material', async () => {
+  const [teacher, student] = [await school.teacher(), await school.student()];
+  await school.group(teacher, [student]);
+  await openApp(teacher);
+  await press('Upload Material');
+  await pick('Células.pdf', await makePdf(Array(40).fill('Cells')));
+  await screen.findByDisplayValue('Células');
+  await press(/Biology 2B/, 'checkbox');
+
+  setServerReachable(false);
+  await press('Upload');
+  await screen.findByText('No connection');
+  setServerReachable(true);
+  await press('Upload');
+  await screen.findByText('Not downloaded');
+
+  expect((await student.call('listLibrary')).items).toMatchObject([
+    { material: { title: 'Células', subject: 'Biology', pageCount: 40 } },
+  ]);
+  expect(Paths.cache.list()).toEqual([]);
+});
+
+test('a refusal gives its cause, and a typed title is kept', async () => {
+  await openApp(await school.teacher(), 'upload');
+  await fill('Title', 'My notes');
+  await fill('Subject', 'Biology');
+  await pick('essay.pdf', 'A renamed Word file');
+  await screen.findByText('This file is not a PDF');
+  expect(Paths.cache.list()).toEqual([]);
+
+  await pick('locked.pdf', await makeLockedPdf());
+  await screen.findByText('locked.pdf');
+  await press('Upload');
+  await screen.findByText(/needs a password/);
+  expect(screen.getByDisplayValue('My notes')).toBeOnTheScreen();
+});
+
+test('a teacher shares, replaces and deletes a private material', async () => {
+  const teacher = await school.teacher();
+  const group = await school.group(teacher);
+  const { id } = await teacher.upload(await makePdf(['First']), { title: 'Cells' });
+  await openApp(teacher);
+  await screen.findByText('Only you');
+
+  await press('More options for Cells');
+  await press('Edit or share');
+  await fill('Subject', 'Science');
+  await press(/Biology 2B/, 'checkbox');
+  await press('Save');
+  await screen.findByRole('heading', { name: 'Science' });
+
+  await press('More options for Cells');
+  await press('Replace the file');
+  await pick('second.pdf', await makePdf(['Second', 'edition']));
+  await screen.findByText('second.pdf');
+  await press('Replace');
+  await screen.findByText('File replaced');
+  expect(await teacher.call('getMaterial', { params: { id } })).toMatchObject({
+    subject: 'Science',
+    groupIds: [group.id],
+    version: 2,
+  });
+
+  await press('More options for Cells');
+  await press('Delete material');
+  await press('Delete');
+  await screen.findByText('No materials yet');
+});
+
+test('a student who follows a link to the upload form is not offered it', async () => {
+  await openApp(await school.student(), 'upload');
+  await screen.findByText('You are not allowed to do this');
+});
