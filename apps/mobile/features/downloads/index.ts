@@ -5,7 +5,7 @@ export { DownloadPrompt } from './DownloadPrompt';
 export { MaterialCard } from './MaterialCard';
 export { MaterialRow } from './MaterialRow';
 export { StorageSettings } from './StorageSettings';
-export { useDownload, useKnowsAllMaterials, type Download } from './useDownload';
+export { useDownload, type Download } from './useDownload';
 export {
   useDownloadedBook,
   useDownloadedBooks,

@@ -26,16 +26,13 @@ export interface Download {
   cancel(): void;
 }
 
-/** Until the first fetch after signing in is whole, a missing material says nothing. */
-export const useKnowsAllMaterials = (): boolean =>
-  useAccountState(({ sync }) => sync.since !== null);
-
 export function useDownload(materialId: string): Download {
   const downloads = useDownloads();
   const material = useRecord('materials', materialId);
   const copy = useLocal(copies, materialId);
   const attempt = useLocal(attempts, materialId);
-  const knowsAll = useKnowsAllMaterials();
+  // Until the first fetch after signing in is whole, a missing material says nothing.
+  const knowsAll = useAccountState(({ sync }) => sync.since !== null);
   const state = stateOf(material, copy, attempt);
   return {
     state,
