@@ -39,7 +39,7 @@ test('materials stand by subject and class, and can be filtered', async ({ schoo
   }
   const page = await open(student, undefined, { viewport: { width: 320, height: 900 } });
   await expect(page.getByRole('heading', { level: 3 })).toHaveCount(3);
-  await expect(page.getByRole('heading', { level: 2 })).toHaveText([/biology/i, 'History']);
+  await expectSubjects(page, ['Biology', 'History']);
   await expectAccessible(page);
 
   await choose(page, 'Filter by group', 'Science club');

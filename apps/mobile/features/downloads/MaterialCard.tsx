@@ -42,7 +42,7 @@ export function MaterialCard({ materialId, onMenu }: Props): ReactNode {
       }
     >
       {advice ? (
-        <Text role="alert" variant="caption" tone="danger">
+        <Text aria-live="polite" variant="caption" tone="danger">
           {advice}
         </Text>
       ) : null}

@@ -29,11 +29,11 @@ export function LibraryTools({ subjects, groups, filter, onFilter }: Props): Rea
           {t('search')}
         </Text>
       </Touchable>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Select
           hideLabel
           label={t('filter.subject')}
-          className="flex-1"
+          className="min-w-40 flex-1"
           options={[{ value: null, label: t('filter.allSubjects') }, ...subjectOptions(subjects)]}
           value={filter.subjectKey}
           onChange={(subjectKey) => onFilter({ ...filter, subjectKey })}
@@ -41,7 +41,7 @@ export function LibraryTools({ subjects, groups, filter, onFilter }: Props): Rea
         <Select
           hideLabel
           label={t('filter.group')}
-          className="flex-1"
+          className="min-w-40 flex-1"
           options={[
             { value: null, label: t('filter.allGroups') },
             ...groups.map(({ id, name, term }) => ({ value: id, label: name, detail: term })),

@@ -23,12 +23,9 @@ export type LibraryRow = { key: string } & (
 
 const shelfId = (shelf: Shelf): string => (typeof shelf === 'string' ? shelf : shelf.id);
 
-const newestFirst = (a: LibraryBook, b: LibraryBook): number =>
-  Number(a.createdAt < b.createdAt) - Number(a.createdAt > b.createdAt);
-
 function booksByShelf(books: LibraryBook[], groupIds: Set<string>): Map<string, LibraryBook[]> {
   const shelves = new Map<string, LibraryBook[]>();
-  for (const book of [...books].sort(newestFirst)) {
+  for (const book of [...books].reverse()) {
     const classes = book.groupIds.filter((id) => groupIds.has(id));
     for (const id of classes.length > 0 ? classes : [book.shared ? 'private' : 'kept']) {
       const shelf = shelves.get(id) ?? [];

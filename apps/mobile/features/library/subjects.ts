@@ -29,6 +29,7 @@ export interface LibrarySubject {
   color: string;
   /** The user's records of it. Two devices that are offline can each make one. */
   ids: string[];
+  /** Oldest first. */
   books: LibraryBook[];
 }
 
@@ -49,6 +50,9 @@ export function subjectNamed(name: string, color?: string): LibrarySubject {
   const key = subjectKey(name);
   return { key, name, color: color ?? defaultColor(key), ids: [], books: [] };
 }
+
+const oldestFirst = (a: LibraryBook, b: LibraryBook): number =>
+  Number(a.createdAt > b.createdAt) - Number(a.createdAt < b.createdAt);
 
 /** Puts each book under the subject that the user moved it to, or else the one it came with. */
 export function sortIntoSubjects(
@@ -71,7 +75,10 @@ export function sortIntoSubjects(
   const byId = new Map(own.map(({ id, name, color }) => [id, named(name, color)]));
   byId.forEach((subject, id) => subject.ids.push(id));
   const moved = new Map(placements.map(({ id, subjectId }) => [id, byId.get(subjectId ?? '')]));
-  for (const book of books) (moved.get(book.id) ?? named(book.subject)).books.push(book);
+  // In this order a subject keeps the spelling that it first arrived with.
+  for (const book of [...books].sort(oldestFirst)) {
+    (moved.get(book.id) ?? named(book.subject)).books.push(book);
+  }
   return [...byKey.values()].sort((a, b) => byName(a.name, b.name));
 }
 

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '@/components/modals';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
-import { Button, EmptyState, Notice, Screen, toast, useSchemaForm } from '@/components/ui';
-import { useMe } from '@/data';
+import { Button, EmptyState, Loading, Notice, Screen, toast, useSchemaForm } from '@/components/ui';
+import { useAccountState, useMe } from '@/data';
 import { DetailsFields } from './DetailsFields';
 import { titleFrom } from './pdfChecks';
 import { PdfField } from './PdfField';
@@ -15,10 +15,17 @@ import { useTargetGroups } from './useTargetGroups';
 
 export function UploadScreen({ route }: ScreenProps<'UploadMaterial'>): ReactNode {
   const { t } = useTranslation(['library', 'errors']);
-  if (useMe().role === 'teacher') return <UploadForm groupId={route.params?.groupId} />;
+  const teaches = useMe().role === 'teacher';
+  // A link can open this screen before the groups have arrived.
+  const loading = useAccountState(({ sync }) => sync.since === null);
+  if (teaches && !loading) return <UploadForm groupId={route.params?.groupId} />;
   return (
     <Screen title={t('upload.title')}>
-      <EmptyState icon="lock-closed" tone="muted" title={t('errors:api.forbidden')} />
+      {teaches ? (
+        <Loading />
+      ) : (
+        <EmptyState icon="lock-closed" tone="muted" title={t('errors:api.forbidden')} />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,42 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { expect, it, onTestFinished } from 'vitest';
+import { connect } from '../api';
+
+/** Runs the demo, signs in as it says, and gives what the student has. */
+async function visitDemo(env: Record<string, string>) {
+  const demo = spawn(process.execPath, ['--import', 'tsx', 'tools/demo/main.ts'], {
+    env: { ...env, PORT: '0' },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(demo, 'exit');
+  try {
+    const output = String(await Promise.race([once(demo.stdout, 'data'), exited]));
+    const [, url, email, password] = /(http\S+).*Student +(\S+).*Password +(\S+)/s.exec(output)!;
+    const body = { email: email!, password: password! };
+    const { accessToken } = await connect(url!).call('signIn', { body });
+    return (await connect(url!, accessToken).call('listLibrary')).items;
+  } finally {
+    demo.kill();
+    await exited;
+  }
+}
+
+it('seeds its own folder once, even after an interrupted run', { timeout: 180_000 }, async () => {
+  const root = mkdtempSync(join(tmpdir(), 'textbook-demo-'));
+  onTestFinished(() => rmSync(root, { recursive: true }));
+  const env = { DEMO_DIR: join(root, 'demo'), DATA_DIR: join(root, 'real-school') };
+  mkdirSync(join(env.DEMO_DIR, 'unfinished'), { recursive: true });
+  writeFileSync(join(env.DEMO_DIR, 'unfinished', 'files'), 'in the way');
+
+  const first = await visitDemo(env);
+  expect(first.map(({ material }) => material.pageCount)).toContain(40);
+  const second = await visitDemo(env);
+  expect(second.map(({ materialId }) => materialId).sort()).toEqual(
+    first.map(({ materialId }) => materialId).sort(),
+  );
+  expect(readdirSync(root)).toEqual(['demo']);
+});
