@@ -1,5 +1,5 @@
 import type { Call, Comment, Post, Quote } from '@textbook/contract';
-import type { Person } from './api';
+import type { Person } from './people';
 import type { SchoolClass } from './groups';
 import type { School } from './school';
 
