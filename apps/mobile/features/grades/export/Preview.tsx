@@ -13,7 +13,7 @@ import type { Choices } from './choices';
 import { FORMAT_ICONS } from './FormatTiles';
 
 const ROWS_SHOWN = 6;
-const WIDTHS = { text: 120, figure: 84, average: 72 };
+const WIDTHS = { text: 104, figure: 84, average: 72 };
 const LINE_STYLES = {
   title: { variant: 'heading' },
   subtitle: { variant: 'label', tone: 'accent' },
@@ -33,14 +33,14 @@ function Excerpt({ section: { lines, columns, rows, total } }: { section: Sectio
         shaded ? 'items-end rounded-lg bg-field' : 'border-b border-hairline',
       )}
     >
-      {columns.map(({ holds }, index) => (
+      {columns.map(({ holds, width }, index) => (
         <Text
           key={index}
           role={key === 'header' ? 'columnheader' : 'cell'}
           variant="caption"
           weight={shaded || holds === 'average' ? 'semibold' : 'regular'}
-          className={classes('px-2 py-1.5', holds === 'text' ? 'grow' : 'text-right')}
-          style={{ width: WIDTHS[holds] * fontScale }}
+          className={classes('px-2 py-1.5', holds !== 'text' && 'text-right')}
+          style={{ width: WIDTHS[holds] * fontScale, flexGrow: width }}
         >
           {cells[index]}
         </Text>

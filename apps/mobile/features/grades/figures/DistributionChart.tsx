@@ -9,6 +9,8 @@ import { toneOf } from './tone';
 
 const HEIGHT = 150;
 const GAP = 6;
+/** The chart keeps this room for an axis even when it draws none. */
+const AXIS_WIDTH = 10;
 
 export function DistributionChart({ percents }: { percents: Percent[] }): ReactNode {
   const { t } = useTranslation('grades');
@@ -41,10 +43,10 @@ export function DistributionChart({ percents }: { percents: Percent[] }): ReactN
                 </Text>
               ),
           }))}
-          width={width}
+          width={width - AXIS_WIDTH}
           height={HEIGHT}
           maxValue={Math.max(...bands.map(({ count }) => count)) * 1.15}
-          barWidth={width / bands.length - GAP}
+          barWidth={(width - 2 * AXIS_WIDTH) / bands.length - GAP}
           spacing={GAP}
           initialSpacing={GAP / 2}
           endSpacing={0}
@@ -53,7 +55,7 @@ export function DistributionChart({ percents }: { percents: Percent[] }): ReactN
           xAxisColor={colors.hairline}
           xAxisLabelTextStyle={labelStyle}
           yAxisThickness={0}
-          yAxisLabelWidth={0}
+          yAxisLabelWidth={AXIS_WIDTH}
           hideYAxisText
           hideRules
           disablePress

@@ -3,60 +3,15 @@ import type { Percent } from '@textbook/gradebook';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { classes, Column, IconButton, List, Text, Touchable, useFormats } from '@/components/ui';
-import { toneOf } from '../figures/tone';
+import { Column, IconButton, List, Text, Touchable } from '@/components/ui';
 import { NoStudents } from '../NoStudents';
 import { NoAssessments } from './AssessmentList';
+import { ColumnHeading, Line, type LineProps } from './gridParts';
 import type { ViewProps } from './view';
 
 const LEAST_NAME_WIDTH = 104;
 const AVERAGE_WIDTH = 52;
 const CELL_WIDTHS = { phone: 62, roomy: 84 };
-
-interface LineProps {
-  name: string;
-  figures: { heading: string; percent: Percent; width: number }[];
-  onPress?: () => void;
-}
-
-/** A screen reader hears the whole line, each figure with its heading. */
-function Line({ name, figures, onPress }: LineProps): ReactNode {
-  const { t } = useTranslation('grades');
-  const formats = useFormats();
-  const spoken = figures.map(
-    ({ heading, percent }) =>
-      `${heading}: ${percent === null ? t('notMarked') : formats.percent(percent)}`,
-  );
-  const Frame = onPress ? Touchable : View;
-  return (
-    <Frame
-      accessible
-      role={onPress ? 'button' : 'group'}
-      aria-label={[name, ...spoken].join('. ')}
-      className={classes(
-        'min-h-11 flex-row items-center rounded-xl py-1',
-        onPress ? 'bg-card' : 'mb-1 bg-field',
-      )}
-      {...(onPress && { onPress })}
-    >
-      <Text variant="label" numberOfLines={2} className="flex-1 pl-3">
-        {name}
-      </Text>
-      {figures.map(({ percent, width }, index) => (
-        <Text
-          key={index}
-          variant="label"
-          weight={index === figures.length - 1 ? 'semibold' : 'regular'}
-          tone={toneOf(percent)}
-          className="text-center"
-          style={{ width, fontVariant: ['tabular-nums'] }}
-        >
-          {percent === null ? '–' : formats.number(percent, 1)}
-        </Text>
-      ))}
-    </Frame>
-  );
-}
 
 /** Names, headings and averages stay in view, and the assessments between them turn like pages. */
 export function GradeGrid({ group, table, onRefresh }: ViewProps): ReactNode {
@@ -123,15 +78,14 @@ export function GradeGrid({ group, table, onRefresh }: ViewProps): ReactNode {
           {shown.map(({ assessment, heading }) => (
             <Touchable
               key={assessment.id}
+              aria-label={heading}
               className="min-h-11 justify-end px-0.5 py-1"
               style={{ width: cellWidth }}
               onPress={() =>
                 navigation.navigate('Scores', { groupId: group.id, assessmentId: assessment.id })
               }
             >
-              <Text variant="caption" tone="accent" numberOfLines={3} className="text-center">
-                {heading}
-              </Text>
+              <ColumnHeading text={heading} />
             </Touchable>
           ))}
           <Text
