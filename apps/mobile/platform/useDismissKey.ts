@@ -1,13 +1,15 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
-/** While the caller is mounted, Android's back button dismisses it and leaves the screen alone. */
+/** Android's back button dismisses the caller that was mounted last, and leaves the screen alone. */
 export function useDismissKey(dismiss: () => void): void {
+  const onPress = useEffectEvent(dismiss);
+
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      dismiss();
+      onPress();
       return true;
     });
     return () => subscription.remove();
-  }, [dismiss]);
+  }, []);
 }

@@ -5,7 +5,7 @@ const takesText = (target: EventTarget | null): boolean =>
   target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement;
 
 /** The keys that a text field has no use for. */
-const OVER_TEXT = /^(Shift\+)?(Mod\+[fg]|F3|Escape)$/;
+const OVER_TEXT = /^(Shift\+)?Mod\+[fg]$/;
 
 function nameOf({ key, ctrlKey, metaKey, shiftKey }: KeyboardEvent): string {
   const chord = ctrlKey || metaKey ? `Mod+${key.toLowerCase()}` : key;
