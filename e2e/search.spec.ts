@@ -98,7 +98,7 @@ test('limits, whole words, a suggestion, notes and recent searches', async ({ op
 
   await searchBox(page).fill('photosinthesis');
   await expect(heading(page, 'Nothing found for “photosinthesis”')).toBeVisible();
-  await button(page, 'Search for “photosynthesis”').click();
+  await button(page, /^Search for “photosynthesis”/i).click();
   await hits(page).click();
   await expectPage(page, 2);
   await page.keyboard.press('ArrowLeft');
@@ -110,7 +110,7 @@ test('limits, whole words, a suggestion, notes and recent searches', async ({ op
 
   await page.reload();
   await searchFor(page, '');
-  await button(page, 'photosynthesis').click();
+  await button(page, /^photosynthesis$/i).click();
   await expect(text(page, '1 result')).toBeVisible();
 });
 
@@ -158,7 +158,7 @@ test('one box in the Library searches every downloaded book, offline', async ({ 
 
   await button(page, 'Search inside your books').click();
   await searchBox(page).fill('photosinthesis');
-  await button(page, 'Search for “photosynthesis”').click();
+  await button(page, /^Search for “photosynthesis”/i).click();
   await expect(text(page, '16 results')).toBeVisible();
   await expectAccessible(page);
   await hits(page).filter({ hasText: 'pondweed' }).click();

@@ -23,7 +23,7 @@ export function Slider(props: SliderProps): ReactNode {
       maximumValue={max}
       step={1}
       tapToSeek
-      minimumTrackTintColor={color}
+      minimumTrackTintColor={trackColor}
       maximumTrackTintColor={trackColor}
       thumbTintColor={color}
       onValueChange={onSlide}

@@ -2,7 +2,8 @@ import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import type { SliderProps } from './Slider';
 
 /** The browser's own, since the library's cannot be reached from a keyboard. */
-export function Slider({ label, value, max, color, onSlide, onChange }: SliderProps): ReactNode {
+export function Slider(props: SliderProps): ReactNode {
+  const { label, value, max, color, trackColor, onSlide, onChange } = props;
   const input = useRef<HTMLInputElement>(null);
   const commit = useEffectEvent(() => onChange(input.current?.valueAsNumber ?? value));
 
@@ -27,7 +28,15 @@ export function Slider({ label, value, max, color, onSlide, onChange }: SliderPr
       onChange={({ target }) => onSlide(target.valueAsNumber)}
       // A thumb that is brought back to where it was makes no "change".
       onPointerUp={({ currentTarget }) => currentTarget.valueAsNumber === value && onChange(value)}
-      style={{ height: 44, width: '100%', margin: 0, accentColor: color, cursor: 'pointer' }}
+      style={{
+        height: 44,
+        width: '100%',
+        margin: 0,
+        accentColor: color,
+        cursor: 'pointer',
+        appearance: 'none',
+        background: `linear-gradient(${trackColor}, ${trackColor}) center / 100% 4px no-repeat`,
+      }}
     />
   );
 }

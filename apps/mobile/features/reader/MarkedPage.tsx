@@ -49,7 +49,7 @@ export function MarkedPage(props: Props): ReactNode {
   const selecting = useSelection(text);
   const [tappedId, setTappedId] = useState<string>();
   const tapped = marks.find(({ id }) => id === tappedId);
-  if (tappedId && (!tapped || selecting.dragging)) setTappedId(undefined);
+  if (tappedId && (!tapped || selecting.drag)) setTappedId(undefined);
   const selected = text && selecting.range ? passageOf(text, selecting.range) : undefined;
   const target = tapped ?? (selecting.offered ? selected : undefined);
 
@@ -72,7 +72,7 @@ export function MarkedPage(props: Props): ReactNode {
         {...{ file, page, inFront, onIdleTap }}
         sizes={book.header.sizes}
         selector={selecting}
-        focus={selecting.dragging ? undefined : boundsOf(leading?.rects ?? [])}
+        focus={selecting.drag ? undefined : boundsOf(leading?.rects ?? [])}
         covered={tapped || selecting.offered ? SHEET_OVERLAP : 0}
         onTurn={place.turn}
         onTap={(point, size) => {
@@ -84,7 +84,7 @@ export function MarkedPage(props: Props): ReactNode {
       >
         {text && <Transcript text={text} />}
         <Ink text={text} marks={marks} tints={tints} />
-        {text && <Handles text={text} selecting={selecting} />}
+        <Handles handles={selecting.grips} />
       </Stage>
       {target && inFront && (
         <PassageSheet

@@ -120,7 +120,8 @@ test('marks made offline outlive a kill, and sync later', async () => {
   const { student, id } = await openBook();
   setOnline(false);
   await perform('page-hold', FIRST_WORD);
-  await perform('handle-end', { absoluteX: 100, absoluteY: 90 }, { absoluteX: 400, absoluteY: 90 });
+  await screen.findByTestId('end-handle');
+  await perform('page-drag', { x: 103, y: 96 }, { x: 400, y: 96 });
   await press('Green');
   await screen.findByTestId('ink-highlight');
   await press(/^Go to page/);
@@ -177,7 +178,7 @@ test('search works offline, in a book and from the Library', async () => {
   setOnline(false);
   await press('Search this book');
   await fill('Search this book', 'photosinthesis');
-  await press('Search for “photosynthesis”');
+  await press(/^Search for “photosynthesis”/i);
   await screen.findByText('2 results');
   await press(/^Page 2/);
   await expectPage(2);

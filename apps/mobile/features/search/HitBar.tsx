@@ -12,7 +12,7 @@ export function HitBar({ search, onList }: { search: BookSearch; onList: () => v
   if (!found || hit === null) return null;
 
   return (
-    <View className="flex-row items-center gap-2 pt-2">
+    <View className="w-full max-w-[480px] flex-row items-center gap-2 self-center pt-2">
       <Touchable
         aria-label={t('search.backToList')}
         onPress={onList}

@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { ScreenProps } from '@/components/navigation';
-import { Column, EmptyState, List, Notice, Screen, useFormats } from '@/components/ui';
+import { Column, EmptyState, List, Notice, Screen } from '@/components/ui';
 import { useAllRecords } from '@/data';
 import { useDownloadedBooks } from '@/features/downloads';
 import { BookResults } from './BookResults';
@@ -13,6 +13,7 @@ import { RecentSearches } from './RecentSearches';
 import { useLibrarySearch } from './useLibrarySearch';
 import { useQueryInput } from './useQueryInput';
 import { useRecentSearches } from './useRecentSearches';
+import { useSummary } from './useSummary';
 
 /** One box for every downloaded book and the notes in them. */
 export function LibrarySearchScreen({
@@ -20,7 +21,7 @@ export function LibrarySearchScreen({
   navigation,
 }: ScreenProps<'LibrarySearch'>): ReactNode {
   const { t } = useTranslation('reader');
-  const formats = useFormats();
+  const summarise = useSummary();
   const copies = useDownloadedBooks();
   const annotations = useAllRecords('annotations');
   const input = useQueryInput(route.params);
@@ -49,7 +50,8 @@ export function LibrarySearchScreen({
       notes: notes.filter(({ note }) => note.materialId === row.copy.materialId),
     }))
     .filter((row) => row.count + row.notes.length > 0);
-  const count = rows.reduce((sum, row) => sum + row.count + row.notes.length, 0);
+  const count = rows.reduce((sum, row) => sum + row.count, 0);
+  const noteCount = rows.reduce((sum, row) => sum + row.notes.length, 0);
   const titles = results?.skipped.map(({ title }) => title).join(', ');
 
   return (
@@ -59,11 +61,7 @@ export function LibrarySearchScreen({
           autoFocus
           label={t('library.field')}
           input={input}
-          summary={
-            results
-              ? t('search.count', { count, total: formats.number(count) })
-              : t('library.searching')
-          }
+          summary={results ? summarise(count, noteCount) : t('library.searching')}
         />
       </Column>
       <List

@@ -3,7 +3,7 @@ import type { Annotation } from '@textbook/contract';
 import { useEffect, useMemo, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type TextInput } from 'react-native';
-import { IconButton, Notice, useFormats, useIsWide } from '@/components/ui';
+import { IconButton, Notice, useIsWide } from '@/components/ui';
 import type { BookCopy } from '@/features/downloads';
 import { searchStateOf } from './found';
 import { HitList } from './HitList';
@@ -12,6 +12,7 @@ import { findInNotes } from './noteHits';
 import { QueryBox } from './QueryBox';
 import { RecentSearches } from './RecentSearches';
 import type { BookSearch } from './useBookSearch';
+import { useSummary } from './useSummary';
 
 interface Props {
   book: Book;
@@ -27,7 +28,7 @@ interface Props {
 export function SearchPanel(props: Props): ReactNode {
   const { book, copy, search, annotations, field, onNote, onClose } = props;
   const { t } = useTranslation('reader');
-  const formats = useFormats();
+  const summarise = useSummary();
   const wide = useIsWide();
   const { input, found } = search;
   const books = useMemo(() => [book], [book]);
@@ -49,7 +50,7 @@ export function SearchPanel(props: Props): ReactNode {
           ref={field}
           label={t('search.inThisBook')}
           input={input}
-          summary={found && t('search.count', { count, total: formats.number(count) })}
+          summary={found && summarise(found.results.count, notes.length)}
           onSubmit={wide ? () => search.step(1) : undefined}
           beside={<IconButton icon="close" label={t('search.close')} onPress={onClose} />}
         />

@@ -79,6 +79,8 @@ export default {
     wholeWord: 'Whole words',
     count_one: '{{total}} result',
     count_other: '{{total}} results',
+    notes_one: '{{count}} note',
+    notes_other: '{{count}} notes',
     inNotes: 'Your notes',
     inBook: 'In the book',
     recent: 'Recent searches',

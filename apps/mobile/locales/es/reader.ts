@@ -81,6 +81,8 @@ export default {
     wholeWord: 'Palabras enteras',
     count_one: '{{total}} resultado',
     count_other: '{{total}} resultados',
+    notes_one: '{{count}} nota',
+    notes_other: '{{count}} notas',
     inNotes: 'Tus notas',
     inBook: 'En el libro',
     recent: 'Búsquedas recientes',

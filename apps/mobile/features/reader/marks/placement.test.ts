@@ -21,7 +21,7 @@ test.each([0, 90, 180, 270] as const)(
     fc.assert(
       fc.property(point, point, (from, to) => {
         const events: SelectionEvent[] = [
-          { type: 'begin', point: from, unit: 'caret' },
+          { type: 'begin', point: from, hold: 'caret' },
           { type: 'extend', point: to },
           { type: 'finish' },
         ];

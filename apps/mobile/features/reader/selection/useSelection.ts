@@ -1,11 +1,18 @@
 import { wordAt, type PageText } from '@textbook/book-text';
 import { useState } from 'react';
 import { haptics } from '@/platform/haptics';
-import type { Selector } from '../stage/Stage';
-import { nextSelection, NO_SELECTION, type Selection, type SelectionEvent } from './selection';
+import type { Selector } from '../stage/useSelectGestures';
+import {
+  handlesOf,
+  nextSelection,
+  NO_SELECTION,
+  type Handle,
+  type Selection,
+  type SelectionEvent,
+} from './selection';
 
 export interface Selecting extends Selection, Selector {
-  grab: (handle: 'start' | 'end') => void;
+  grips: Handle[];
   clear: () => void;
 }
 
@@ -23,11 +30,11 @@ export function useSelection(text: PageText | undefined): Selecting {
   return {
     ...selection,
     enabled: text !== undefined && text.runs.length > 0,
-    begin(point, unit) {
-      if (text && unit === 'word' && wordAt(text, point)) haptics.select();
-      send({ type: 'begin', point, unit });
+    grips: text ? handlesOf(text, selection.range) : [],
+    begin(point, hold) {
+      if (text && hold === 'word' && wordAt(text, point)) haptics.select();
+      send({ type: 'begin', point, hold });
     },
-    grab: (handle) => send({ type: 'grab', handle }),
     extend: (point) => send({ type: 'extend', point }),
     finish: () => send({ type: 'finish' }),
     clear: () => send({ type: 'clear' }),

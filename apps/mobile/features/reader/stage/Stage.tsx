@@ -1,29 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { PageSize, Point, Rect } from '@textbook/book-text';
+import type { PageSize, Rect } from '@textbook/book-text';
 import { useImperativeHandle, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 import type { BookFile } from '@/platform/bookFolder';
 import { pdfAbilities } from '@/platform/PdfPage';
-import { fitPage, toPage } from './camera';
+import { fitPage } from './camera';
 import { PageSheet } from './PageSheet';
 import { useCamera } from './useCamera';
 import { useCloseUp } from './useCloseUp';
 import { useDesktopControls } from './useDesktopControls';
 import { useFollow } from './useFollow';
 import { useMoveGestures } from './useMoveGestures';
+import { useSelectGestures, type Selector } from './useSelectGestures';
 import { useTaps, type TapHandlers } from './useTaps';
-
-const HOLD_MS = 350;
-
-/** Makes a selection out of points of the page. */
-export interface Selector {
-  /** False on a page without text. */
-  enabled: boolean;
-  begin: (point: Point, unit: 'word' | 'caret') => void;
-  extend: (point: Point) => void;
-  finish: () => void;
-}
 
 export interface StageRef {
   zoomBy: (steps: number) => void;
@@ -51,7 +41,7 @@ export function Stage(props: Props): ReactNode {
   return (
     <View
       testID="stage"
-      className="flex-1 overflow-hidden bg-card"
+      className="flex-1 overflow-hidden bg-black/10"
       onLayout={({ nativeEvent: { layout } }) => {
         // A browser lays out a covered screen with no size.
         if (layout.width > 0 && layout.height > 0) {
@@ -83,28 +73,15 @@ function Pages({ ref, ...props }: Props & { viewport: PageSize }): ReactNode {
   useFollow(camera, scene, page, focus);
   useImperativeHandle(ref, () => ({ zoomBy }));
 
-  const onPage = (point: Point): Point => toPage(point, camera.read(), scene);
+  const { hold, selecting } = useSelectGestures(camera, scene, selector);
   const { pinch, drag } = useMoveGestures({
-    ...{ camera, scene, page, onTurn },
+    camera,
+    scene,
+    page,
     pageCount: sizes.length,
-    mouseSelects: selector.enabled,
-    onMouseDrag(phase, point) {
-      if (phase === 'start') return selector.begin(onPage(point), 'caret');
-      selector.extend(onPage(point));
-      if (phase === 'end') selector.finish();
-    },
+    selecting,
+    onTurn,
   });
-  const hold = Gesture.Pan()
-    .withTestId('page-hold')
-    .enabled(selector.enabled)
-    .maxPointers(1)
-    .activateAfterLongPress(HOLD_MS)
-    .runOnJS(true)
-    .onStart((event) =>
-      selector.begin(onPage(event), event.pointerType === PointerType.MOUSE ? 'caret' : 'word'),
-    )
-    .onUpdate((event) => selector.extend(onPage(event)))
-    .onEnd(selector.finish);
   const onTap = useTaps(camera, scene, props);
   const tap = Gesture.Tap()
     .withTestId('page-tap')

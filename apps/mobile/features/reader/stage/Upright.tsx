@@ -16,10 +16,7 @@ export function Upright({ at, size, children }: Props): ReactNode {
   const shrink = useAnimatedStyle(() => ({ transform: [{ scale: 1 / zoom.get() }] }));
   const place = { left: at.x * frame.width - size / 2, top: at.y * frame.height - size / 2 };
   return (
-    <Animated.View
-      pointerEvents="box-none"
-      style={[{ position: 'absolute', width: size, height: size, ...place }, shrink]}
-    >
+    <Animated.View style={[{ position: 'absolute', width: size, height: size, ...place }, shrink]}>
       {children}
     </Animated.View>
   );

@@ -61,6 +61,12 @@ export function zoomAbout(camera: Camera, zoom: number, focus: Point, scene: Sce
   return { zoom, x: x - (x - camera.x) * growth, y: y - (y - camera.y) * growth };
 }
 
+/** How large the page is on the screen. */
+export function shownSize({ zoom }: Camera, { frame }: Scene): PageSize {
+  'worklet';
+  return { width: frame.width * zoom, height: frame.height * zoom };
+}
+
 /** A point of the viewport, in fractions of the page. */
 export function toPage(point: Point, camera: Camera, { viewport, frame }: Scene): Point {
   'worklet';
@@ -84,8 +90,8 @@ function shiftInto(start: number, end: number, room: number): number {
 
 /** Pans just far enough to show a part of the page above whatever covers the viewport. */
 export function reveal(camera: Camera, { x, y, w, h }: Rect, scene: Scene): Camera {
-  const { viewport, frame, covered } = scene;
-  const [width, height] = [frame.width * camera.zoom, frame.height * camera.zoom];
+  const { viewport, covered } = scene;
+  const { width, height } = shownSize(camera, scene);
   const left = viewport.width / 2 + camera.x + (x - 0.5) * width;
   const top = viewport.height / 2 + camera.y + (y - 0.5) * height;
   const moved = {

@@ -1,4 +1,3 @@
-import type { Point } from '@textbook/book-text';
 import { Platform } from 'react-native';
 import {
   Gesture,
@@ -10,6 +9,7 @@ import { useSharedValue, withDecay, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { clamp, MAX_ZOOM, panLimits, settle, zoomAbout, type Scene } from './camera';
 import { GLIDE, type LiveCamera } from './useCamera';
+import type { SelectingDrag } from './useSelectGestures';
 
 /** A swipe turns the page if, carried on for this long, it would cross a quarter of the viewport. */
 const MOMENTUM_S = 0.2;
@@ -22,15 +22,14 @@ interface Options {
   scene: Scene;
   page: number;
   pageCount: number;
-  /** Whether dragging a mouse selects text, and so moves nothing. */
-  mouseSelects: boolean;
-  onMouseDrag: (phase: 'start' | 'move' | 'end', point: Point) => void;
+  selecting: SelectingDrag;
   onTurn: (step: number) => void;
 }
 
 /** Pinching, panning and swiping, which follow the fingers on the UI thread. */
 export function useMoveGestures(options: Options): { pinch: PinchGesture; drag: PanGesture } {
-  const { camera, scene, page, pageCount, mouseSelects, onMouseDrag, onTurn } = options;
+  const { camera, scene, page, pageCount, onTurn } = options;
+  const { startsAt, begin, extend, finish } = options.selecting;
   const { x, y, zoom, position, read, jumpTo, glideTo } = camera;
   const { width } = scene.viewport;
   const mouse = PointerType.MOUSE;
@@ -73,14 +72,15 @@ export function useMoveGestures(options: Options): { pinch: PinchGesture; drag: 
     .onBegin((event) => pressed.set({ x: event.x, y: event.y }))
     .onStart((event) => {
       const from = pressed.get();
-      const selecting = mouseSelects && event.pointerType === mouse;
+      const byMouse = event.pointerType === mouse;
+      const selecting = startsAt(from, byMouse);
       const sideways = Math.abs(event.x - from.x) >= Math.abs(event.y - from.y);
       dragged.set({ x: x.get(), y: y.get(), sideways, selecting });
-      if (selecting) scheduleOnRN(onMouseDrag, 'start', from);
+      if (selecting) scheduleOnRN(begin, from, byMouse);
     })
     .onUpdate((event) => {
       const start = dragged.get();
-      if (start.selecting) return scheduleOnRN(onMouseDrag, 'move', { x: event.x, y: event.y });
+      if (start.selecting) return scheduleOnRN(extend, { x: event.x, y: event.y });
       const moved = { x: start.x + event.translationX, y: start.y + event.translationY };
       const settled = settle({ ...moved, zoom: zoom.get() }, scene);
       x.set(settled.x);
@@ -90,7 +90,8 @@ export function useMoveGestures(options: Options): { pinch: PinchGesture; drag: 
     })
     .onEnd((event, finished) => {
       if (dragged.get().selecting) {
-        return scheduleOnRN(onMouseDrag, 'end', { x: event.x, y: event.y });
+        scheduleOnRN(extend, { x: event.x, y: event.y });
+        return scheduleOnRN(finish);
       }
       const pulled = pull(event.translationX);
       const step = -Math.sign(pulled);

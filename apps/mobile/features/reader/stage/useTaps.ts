@@ -1,6 +1,6 @@
-import type { Point } from '@textbook/book-text';
+import type { PageSize, Point } from '@textbook/book-text';
 import { useEffect, useRef } from 'react';
-import { settle, toPage, zoomAbout, type Scene } from './camera';
+import { settle, shownSize, toPage, zoomAbout, type Scene } from './camera';
 import type { LiveCamera } from './useCamera';
 
 const DOUBLE_TAP_MS = 280;
@@ -10,7 +10,7 @@ const EDGE = 0.2;
 
 export interface TapHandlers {
   /** Gets every tap first, with the page's size on the screen. Returns whether it was taken. */
-  onTap: (point: Point, size: { width: number; height: number }) => boolean;
+  onTap: (point: Point, size: PageSize) => boolean;
   onTurn: (step: number) => void;
   /** A single touch that meant nothing else. */
   onIdleTap: () => void;
@@ -34,8 +34,7 @@ export function useTaps(
       const zoomed = zoomAbout(now, magnified ? 1 : DOUBLE_TAP_ZOOM, point, scene);
       return camera.glideTo(settle(zoomed, scene));
     }
-    const size = { width: scene.frame.width * now.zoom, height: scene.frame.height * now.zoom };
-    if (onTap(toPage(point, now, scene), size)) return;
+    if (onTap(toPage(point, now, scene), shownSize(now, scene))) return;
     const across = point.x / scene.viewport.width;
     if (!magnified && (across < EDGE || across > 1 - EDGE)) return onTurn(across < EDGE ? -1 : 1);
     firstTap.current = setTimeout(() => {
