@@ -11,11 +11,11 @@ export function useDismissKey(dismiss: () => void): void {
       if (event.key === 'Escape' && listeners.at(-1) === onKey) onEscape();
     };
     listeners.push(onKey);
-    // Captured, because text inputs stop their key events from bubbling.
-    document.addEventListener('keydown', onKey, true);
+    // Late, and on the window: a dialog on top takes the key's release at the document.
+    window.addEventListener('keyup', onKey);
     return () => {
       listeners.splice(listeners.indexOf(onKey), 1);
-      document.removeEventListener('keydown', onKey, true);
+      window.removeEventListener('keyup', onKey);
     };
   }, []);
 }

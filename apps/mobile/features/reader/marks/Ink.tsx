@@ -38,13 +38,15 @@ interface Props {
 /** All that is drawn over a page's words. It multiplies, like a marker, so the print stays black. */
 export function Ink({ text, marks, tints }: Props): ReactNode {
   const { frame } = usePageBox();
-  const line = Math.max(1, frame.width / 400);
+  /** Lines are as heavy as the print that they go with. */
+  const lineFor = ({ w, h }: Rect): number =>
+    Math.max(1, Math.min(w * frame.width, h * frame.height) / 14);
 
   function styleOf(mark: Annotation, rect: Rect): ViewStyle {
     if (mark.kind !== 'underline') return { backgroundColor: colorOf(mark) + MARKER_ALPHA };
     return {
       borderColor: colorOf(mark),
-      [borders[text ? underlineSide(text, rect) : 'bottom']]: line,
+      [borders[text ? underlineSide(text, rect) : 'bottom']]: lineFor(rect),
     };
   }
 
@@ -70,8 +72,8 @@ export function Ink({ text, marks, tints }: Props): ReactNode {
           <Box
             key={name + index}
             rect={rect}
-            grow={2 * line}
-            style={{ borderColor: ring, borderWidth: 1.5 * line, borderRadius: 3 * line }}
+            grow={2.5 * lineFor(rect)}
+            style={{ borderColor: ring, borderWidth: 1.5 * lineFor(rect), borderRadius: 4 }}
           />
         )),
       )}
