@@ -20,6 +20,7 @@ async function signOut(page: Page) {
   await button(page, 'Sign out').click();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(button(page, 'Sign in')).toBeVisible();
+  await expect(text(page, /You were signed out/)).toBeHidden();
 }
 
 test('the theme follows the system until one is chosen', async ({ school, open }) => {

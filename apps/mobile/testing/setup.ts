@@ -2,7 +2,6 @@ import { cleanup, configure } from '@testing-library/react-native';
 import { AppState, View } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { WebSocket } from 'ws';
-import { closeAppDevice } from '@/data';
 import { setDeviceLocale } from './native/expo-localization';
 import { keychain } from './native/expo-secure-store';
 import { deleteAllDatabases } from './native/expo-sqlite';
@@ -46,7 +45,8 @@ beforeEach(() => {
 
 afterEach(async () => {
   await cleanup();
-  await closeAppDevice();
+  // Required late, so that a test's own jest.mock() comes before the app's modules load.
+  await require('@/data').closeAppDevice();
   deleteAllDatabases();
   keychain.clear();
   setDeviceLocale('en-US');

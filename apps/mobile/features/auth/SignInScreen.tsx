@@ -14,6 +14,7 @@ import {
 } from '@/components/ui';
 import { useDevice } from '@/data';
 import { submitTo } from '@/features/errors';
+import { useWasSignedOut } from './departure';
 import { emailInput } from './emailInput';
 import { Logo } from './Logo';
 import { ServerButton } from './ServerButton';
@@ -23,6 +24,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const form = useSchemaForm(routes.signIn.body, { email: '', password: '' });
   const { control, formState } = form;
   const submit = submitTo(form, useDevice().signIn);
+  const wasSignedOut = useWasSignedOut();
 
   const header = (
     <View className="items-end pt-5">
@@ -47,6 +49,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
             {t('tagline')}
           </Text>
         </View>
+        {wasSignedOut && <Notice message={t('expired')} />}
         <FormTextField
           {...emailInput}
           control={control}

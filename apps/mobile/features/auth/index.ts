@@ -1,3 +1,4 @@
+export { SignInMarker, useSignOut } from './departure';
 export { emailInput } from './emailInput';
 export { SignInScreen } from './SignInScreen';
 export { SignUpScreen } from './SignUpScreen';

@@ -4,6 +4,7 @@ import { reportCrash, startCrashReports } from '@/platform/crashReports';
 import { openApp, press, school } from '@/testing';
 import { sent } from '@/testing/native/@react-native-firebase/crashlytics';
 
+jest.mock('expo-constants', () => ({ expoConfig: {} }));
 jest.mock('@/features/help/HelpScreen', () => ({
   HelpScreen() {
     throw new RangeError('Ana Ruiz scored 4');
@@ -11,10 +12,7 @@ jest.mock('@/features/help/HelpScreen', () => ({
 }));
 
 async function startBuild({ crashReports }: { crashReports: boolean }) {
-  Object.defineProperty(Constants, 'expoConfig', {
-    value: { extra: { crashReports } },
-    configurable: true,
-  });
+  Constants.expoConfig.extra = { crashReports };
   const release = jest.replaceProperty(globalThis, '__DEV__', false);
   await startCrashReports();
   release.restore();

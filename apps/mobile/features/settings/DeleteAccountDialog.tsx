@@ -3,12 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/modals';
 import { FormTextField, Notice, toast, useSchemaForm } from '@/components/ui';
-import { useAccount, useDevice } from '@/data';
+import { useAccount } from '@/data';
+import { useSignOut } from '@/features/auth';
 import { submitTo } from '@/features/errors';
+import { openBookFolder } from '@/platform/bookFolder';
 
 export function DeleteAccountDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation(['settings', 'auth']);
-  const device = useDevice();
+  const signOut = useSignOut();
   const account = useAccount();
   const form = useSchemaForm(routes.deleteAccount.body, { password: '' });
   const { isSubmitting, errors } = form.formState;
@@ -17,7 +19,8 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }): React
     form,
     async (body) => {
       await account.call('deleteAccount', { body });
-      await device.signOut({ erase: true });
+      await signOut({ erase: true });
+      await openBookFolder(account.key).erase();
       toast.success(t('deletion.done'));
     },
     { wrongPassword: 'password' },
