@@ -58,5 +58,5 @@ test.each([
   [1_440_000, '1.4 MB'],
   [2e12, '2,000 GB'],
 ])('%d bytes are %s', (size, shown) => {
-  expect(american.bytes(size)).toBe(shown);
+  expect(american.bytes(size)).toBe(shown.replace(' ', '\u00a0'));
 });

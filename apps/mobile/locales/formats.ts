@@ -100,7 +100,7 @@ export function createFormats(locale: string, t: TFunction): Formats {
       // 999.95 and up would be shown as 1,000.
       const power = BYTE_UNITS.findIndex((unit, at) => size < 999.95 * 1000 ** at || unit === 'GB');
       const amount = numbers({ maximumFractionDigits: 1 }).format(size / 1000 ** power);
-      return `${amount} ${BYTE_UNITS[power]}`;
+      return `${amount}\u00a0${BYTE_UNITS[power]}`;
     },
   };
 }

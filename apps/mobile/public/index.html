@@ -21,6 +21,8 @@
       }
       #root {
         display: flex;
+        /* Unlike hidden, this stops focus from scrolling to a sheet or toast that is off screen. */
+        overflow: clip;
       }
       textarea {
         field-sizing: content;

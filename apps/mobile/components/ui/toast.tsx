@@ -19,7 +19,7 @@ const LIFT = 84;
 
 function show(message: string, props: Content): void {
   const lingers = props.action !== undefined || props.tone === 'danger';
-  Toast.show({ type: 'message', text1: message, props, visibilityTime: lingers ? 7000 : 3500 });
+  Toast.show({ text1: message, props, visibilityTime: lingers ? 7000 : 3500 });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -38,13 +38,9 @@ export const toast = {
   },
 };
 
-function Message({
-  text1,
-  props: { tone, action },
-  isVisible,
-  hide,
-}: ToastConfigParams<Content>): ReactNode {
+function Message({ text1, props, isVisible, hide }: ToastConfigParams<Content>): ReactNode {
   if (!isVisible) return null;
+  const { tone, action } = props;
   return (
     <View
       role="status"
@@ -74,5 +70,5 @@ const config: ToastConfig = { message: (params) => <Message {...params} /> };
 
 export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={config} position="bottom" bottomOffset={bottom + LIFT} />;
+  return <Toast type="message" config={config} position="bottom" bottomOffset={bottom + LIFT} />;
 }
