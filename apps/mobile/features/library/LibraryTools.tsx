@@ -33,7 +33,7 @@ export function LibraryTools({ subjects, groups, filter, onFilter }: Props): Rea
         <Select
           hideLabel
           label={t('filter.subject')}
-          className="min-w-40 flex-1"
+          className="min-w-[150px] flex-1"
           options={[{ value: null, label: t('filter.allSubjects') }, ...subjectOptions(subjects)]}
           value={filter.subjectKey}
           onChange={(subjectKey) => onFilter({ ...filter, subjectKey })}
@@ -41,7 +41,7 @@ export function LibraryTools({ subjects, groups, filter, onFilter }: Props): Rea
         <Select
           hideLabel
           label={t('filter.group')}
-          className="min-w-40 flex-1"
+          className="min-w-[150px] flex-1"
           options={[
             { value: null, label: t('filter.allGroups') },
             ...groups.map(({ id, name, term }) => ({ value: id, label: name, detail: term })),

@@ -2,14 +2,17 @@ import { maxLength, type Group, type MaterialDetails } from '@textbook/contract'
 import type { ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CheckList, FormField, FormTextField, Notice } from '@/components/ui';
+import { View } from 'react-native';
+import { CheckList, classes, FormField, FormTextField, Notice } from '@/components/ui';
 
 interface Props {
   form: UseFormReturn<MaterialDetails>;
   groups: Group[];
+  /** While the details are being sent, a change to them would be lost. */
+  locked: boolean;
 }
 
-export function DetailsFields({ form, groups }: Props): ReactNode {
+export function DetailsFields({ form, groups, locked }: Props): ReactNode {
   const { t } = useTranslation('library');
   const { control } = form;
 
@@ -20,14 +23,16 @@ export function DetailsFields({ form, groups }: Props): ReactNode {
   }
 
   return (
-    <>
+    <View className={classes('gap-4', locked && 'opacity-50')}>
       <FormTextField
+        readOnly={locked}
         control={control}
         name="title"
         label={t('material.title')}
         limit={maxLength.materialTitle}
       />
       <FormTextField
+        readOnly={locked}
         control={control}
         name="subject"
         label={t('material.subject')}
@@ -48,6 +53,7 @@ export function DetailsFields({ form, groups }: Props): ReactNode {
                 detail: term,
               }))}
               onChange={(groupIds) => {
+                if (locked) return;
                 field.onChange(groupIds);
                 suggestSubject(groupIds);
               }}
@@ -55,6 +61,6 @@ export function DetailsFields({ form, groups }: Props): ReactNode {
           )}
         </FormField>
       )}
-    </>
+    </View>
   );
 }

@@ -51,7 +51,7 @@ function EditForm({ material }: { material: Material }): ReactNode {
         </>
       }
     >
-      <DetailsFields form={form} groups={groups} />
+      <DetailsFields form={form} groups={groups} locked={isSubmitting} />
     </Screen>
   );
 }

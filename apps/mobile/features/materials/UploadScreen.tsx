@@ -76,7 +76,7 @@ function UploadForm({ groupId }: { groupId: string | undefined }): ReactNode {
       }
     >
       <PdfField {...upload} choose={choose} />
-      <DetailsFields form={form} groups={groups} />
+      <DetailsFields form={form} groups={groups} locked={upload.progress !== undefined} />
     </Screen>
   );
 }
