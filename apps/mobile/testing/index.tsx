@@ -1,6 +1,7 @@
 import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions, Linking, Platform } from 'react-native';
 import { App } from '@/app/App';
+import { launch } from '@/app/launch';
 import { closeAppDevice, openAppDevice } from '@/data';
 import { School, type Person } from '../../../tools/testing/school';
 import { DateTimePickerAndroid } from './native/@react-native-community/datetimepicker';
@@ -18,6 +19,7 @@ const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
 export async function launchApp(path?: string) {
   Dimensions.set({ window: phone, screen: phone });
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `textbook://app/${path}` : null);
+  launch();
   await render(<App />);
   await screen.findAllByRole('button');
 }
