@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Text, Touchable } from '@/components/ui';
+import { Icon, Text, Touchable, useFormats } from '@/components/ui';
 import { DownloadButton } from './DownloadButton';
 import { useDownload } from './useDownload';
 import { useDownloadStatus } from './useDownloadStatus';
@@ -10,8 +10,9 @@ import { useOpenOrDownload } from './useOpenOrDownload';
 /** A material as a tile inside another card, such as a post. */
 export function MaterialRow({ materialId }: { materialId: string }): ReactNode {
   const { t } = useTranslation('library');
+  const formats = useFormats();
   const download = useDownload(materialId);
-  const { label, size, advice } = useDownloadStatus(download);
+  const { label, advice } = useDownloadStatus(download);
   const press = useOpenOrDownload(download);
   const { details } = download;
 
@@ -29,7 +30,7 @@ export function MaterialRow({ materialId }: { materialId: string }): ReactNode {
           </Text>
           <Text variant="caption" tone={advice ? 'danger' : 'muted'}>
             <Text>{label}</Text>
-            {details && ` · ${advice ?? size}`}
+            {details && ` · ${advice ?? formats.bytes(details.sizeBytes)}`}
           </Text>
         </View>
       </Touchable>
