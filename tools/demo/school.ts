@@ -4,6 +4,7 @@ import { seedMaterials, type Materials } from './materials';
 import { seedMessages } from './messages';
 import { seedPeople, type People } from './people';
 import { seedSchedule } from './schedule';
+import { seedWall } from './wall';
 
 export type School = People & Classes & Materials;
 
@@ -12,6 +13,7 @@ export async function seedSchool(address: string): Promise<School> {
   const people = await seedPeople(address);
   const classes = await seedGroups(people);
   const school = { ...people, ...classes, ...(await seedMaterials(classes)) };
+  await seedWall(school);
   await seedMessages(school);
   await seedSchedule(school);
   await seedGrades(school);

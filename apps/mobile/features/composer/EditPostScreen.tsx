@@ -6,7 +6,7 @@ import { useGoBack, type ScreenProps } from '@/components/navigation';
 import { EmptyState, Screen, Segmented } from '@/components/ui';
 import { selectRecord, useAccount, useRecord } from '@/data';
 import { QuoteCard } from '@/features/comments';
-import { countCopies } from './copies';
+import { groupsWithCopies } from './copies';
 import { PostEditor, usePostForm } from './PostEditor';
 import { scheduleAt, type PostContent } from './postForm';
 import { changesTo } from './publish';
@@ -30,7 +30,9 @@ function EditPost({ post }: { post: Post }): ReactNode {
   const goBack = useGoBack();
   const { id, groupId, body, materialIds, quote, scheduledFor } = post;
   const group = useRecord('groups', groupId);
-  const [count] = useState(() => countCopies(account, post));
+  const [count] = useState(
+    () => groupsWithCopies(account, post).filter(({ archived }) => !archived).length,
+  );
   const [scope, setScope] = useState<PostScope>('group');
   const schedule = scheduledFor ? scheduleAt(new Date(scheduledFor)) : null;
   const form = usePostForm({ body, materialIds, quote, schedule, groupIds: [groupId] });

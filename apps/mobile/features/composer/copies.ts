@@ -1,10 +1,10 @@
-import type { Post } from '@textbook/contract';
-import { selectAllRecords, selectRecord, type Account } from '@/data';
+import type { Group, Post } from '@textbook/contract';
+import { selectRecords, type Account } from '@/data';
 
-/** How many walls that can still change hold this post. */
-export function countCopies({ store }: Account, { batchId }: Post): number {
+/** The groups on whose walls a post, or a copy of it, still is. */
+export function groupsWithCopies({ store }: Account, { batchId }: Post): Group[] {
   const state = store.getState();
-  return selectAllRecords(state, 'posts').filter(
-    (post) => post.batchId === batchId && !selectRecord(state, 'groups', post.groupId)?.archived,
-  ).length;
+  return selectRecords(state, 'groups').filter(({ id }) =>
+    selectRecords(state, 'posts', id).some((post) => post.batchId === batchId),
+  );
 }

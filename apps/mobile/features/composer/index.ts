@@ -1,4 +1,4 @@
 export { ComposeScreen } from './ComposeScreen';
-export { countCopies } from './copies';
+export { groupsWithCopies } from './copies';
 export { draftQuote, postDrafts } from './drafts';
 export { EditPostScreen } from './EditPostScreen';
