@@ -2,9 +2,9 @@ import type { Comment, Group } from '@textbook/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Button, classes, IconButton, Tag, Text, useFormats } from '@/components/ui';
+import { Avatar, Button, classes, IconButton, Tag, Text } from '@/components/ui';
 import { useAccount, useAccountState, useDelivery, selectLocal } from '@/data';
-import { DeliveryLine, LinkedText } from '@/features/conversation';
+import { Ago, DeliveryLine, LinkedText } from '@/features/conversation';
 import { useNameIn } from '@/features/groups';
 import { commentDrafts, reopenDraft } from './drafts';
 import { QuoteCard } from './QuoteCard';
@@ -31,7 +31,6 @@ export const CommentRow = memo(function CommentRow(props: Props): ReactNode {
   const { id, authorId, parentId, questionState, quote } = comment;
   const { t } = useTranslation('comments');
   const account = useAccount();
-  const formats = useFormats();
   const name = useNameIn(group)(authorId);
   const delivery = useDelivery(id);
   const openMenu = useCommentMenu(group);
@@ -44,7 +43,7 @@ export const CommentRow = memo(function CommentRow(props: Props): ReactNode {
       aria-label={t('by', { name })}
       className={classes(
         '-mx-2 flex-row gap-2.5 rounded-xl px-2 pt-2.5',
-        marked && 'bg-accent/10',
+        marked && 'bg-card',
         parentId && 'ml-9',
       )}
     >
@@ -57,7 +56,7 @@ export const CommentRow = memo(function CommentRow(props: Props): ReactNode {
           {authorId === group.teacherId && <Tag label={t('teacher')} />}
           {!delivery && (
             <Text variant="caption" tone="muted">
-              {formats.ago(comment.createdAt)}
+              <Ago when={comment.createdAt} />
             </Text>
           )}
         </View>

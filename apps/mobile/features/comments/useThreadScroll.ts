@@ -5,14 +5,22 @@ import type { ThreadRow } from './threadRows';
 
 const NEAR_END = 60;
 
+type ListHandle = RefObject<ListRef<ThreadRow> | null>;
+
 interface ThreadScroll {
   listProps: {
-    ref: RefObject<ListRef<ThreadRow> | null>;
+    ref: ListHandle;
     onLoad: () => void;
     onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   };
   /** Brings a comment into view, as soon as the list has it. */
   reveal: (commentId: string) => void;
+}
+
+/** Twice, since the first scroll goes by estimated heights for rows that were not yet drawn. */
+async function scrollTo(list: ListHandle, index: number): Promise<void> {
+  await list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  await list.current?.scrollToIndex({ index, viewPosition: 0.5 });
 }
 
 /** Follows new comments only for someone who is at the end, and leaves other readers in place. */
@@ -22,17 +30,16 @@ export function useThreadScroll(rows: ThreadRow[], startAt?: string): ThreadScro
   const [loaded, setLoaded] = useState(false);
   const [wanted, setWanted] = useState({ id: startAt });
   const revealed = useRef<unknown>(null);
-  const lastId = rows.at(-1)?.id;
 
   useEffect(() => {
-    if (atEnd.current) ref.current?.scrollToEnd();
-  }, [lastId]);
+    if (atEnd.current) void scrollTo(ref, rows.length - 1);
+  }, [rows.length]);
 
   useEffect(() => {
     const index = rows.findIndex(({ id }) => id === wanted.id);
     if (!loaded || index < 0 || revealed.current === wanted) return;
     revealed.current = wanted;
-    void ref.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    void scrollTo(ref, index);
   }, [rows, wanted, loaded]);
 
   return {

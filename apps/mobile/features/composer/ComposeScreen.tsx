@@ -3,8 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { confirmDiscard } from '@/components/modals';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
-import { FormField, toast } from '@/components/ui';
-import { useAccount } from '@/data';
+import { FormField, Loading, Screen, toast } from '@/components/ui';
+import { useAccount, useSync } from '@/data';
 import { QuoteCard } from '@/features/comments';
 import { attempt } from '@/features/errors';
 import { useTaughtGroups } from '@/features/groups';
@@ -15,13 +15,23 @@ import { PostEditor, usePostForm } from './PostEditor';
 import type { PostContent } from './postForm';
 import { publish } from './publish';
 
-export function ComposeScreen({ route: { params } }: ScreenProps<'Compose'>): ReactNode {
+export function ComposeScreen({ route }: ScreenProps<'Compose'>): ReactNode {
+  const { t } = useTranslation('wall');
+  // A link can open this before the device knows the teacher's groups.
+  if (useSync().since !== null) return <Composer draftKey={route.params.from} />;
+  return (
+    <Screen title={t('compose.title')}>
+      <Loading />
+    </Screen>
+  );
+}
+
+function Composer({ draftKey: key }: { draftKey: string }): ReactNode {
   const { t } = useTranslation('wall');
   const account = useAccount();
   const { local } = account;
   const goBack = useGoBack();
   const groups = useTaughtGroups();
-  const key = params.from;
 
   const saved = local.get(postDrafts, key) ?? blankDraft([key]);
   const form = usePostForm({

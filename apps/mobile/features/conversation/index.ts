@@ -1,3 +1,4 @@
+export { Ago } from './Ago';
 export { copyWords } from './copyWords';
 export { DeliveryLine } from './DeliveryLine';
 export { foldedStart } from './fold';

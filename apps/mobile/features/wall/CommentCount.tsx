@@ -12,12 +12,12 @@ export function CommentCount({ post, onPress }: { post: Post; onPress?: () => vo
   const { count, openQuestions } = useAccountState((state) => selectTally(state, post.id));
   const closed = post.commentsClosed;
   const tone = onPress ? 'accent' : 'muted';
-  const counted = t('comments:count', { count });
-  const label = count === 0 && onPress && !closed ? t('post.comment') : counted;
+  const invitation = t(closed ? 'post.closed' : 'post.comment');
+  const label = count === 0 && (onPress || closed) ? invitation : t('comments:count', { count });
   const waiting = openQuestions.length;
   const spoken = [
     label,
-    closed && t('post.closed'),
+    closed && count > 0 && t('post.closed'),
     waiting > 0 && t('groups:openQuestions', { count: waiting }),
   ];
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Dot, IconButton, Text, useFormats } from '@/components/ui';
+import { Ago } from '@/features/conversation';
 import { useTeaches } from '@/features/groups';
 import { usePostMenu } from './usePostMenu';
 
@@ -18,13 +19,6 @@ export function PostByline({ group, post, unread }: Props): ReactNode {
   const openMenu = usePostMenu(post);
   const manages = useTeaches(group) && !group.archived;
   const { scheduledFor, createdAt, editedAt, pinned } = post;
-  const facts = [
-    scheduledFor
-      ? t('schedule.when', { when: formats.dateTime(scheduledFor) })
-      : formats.ago(createdAt),
-    editedAt && t('post.edited'),
-    pinned && t('pinned'),
-  ];
 
   return (
     <View className="flex-row items-center gap-3">
@@ -34,7 +28,13 @@ export function PostByline({ group, post, unread }: Props): ReactNode {
           {group.teacherName}
         </Text>
         <Text variant="caption" tone={scheduledFor ? 'accent' : 'muted'}>
-          {facts.filter(Boolean).join(' · ')}
+          {scheduledFor ? (
+            t('schedule.when', { when: formats.dateTime(scheduledFor) })
+          ) : (
+            <Ago when={createdAt} />
+          )}
+          {editedAt && ` · ${t('post.edited')}`}
+          {pinned && ` · ${t('pinned')}`}
         </Text>
       </View>
       {unread && <Dot size={10} label={t('unread')} />}

@@ -12,11 +12,11 @@ import {
   Text,
   Touchable,
   TwoPane,
-  useFormats,
   useIsWide,
 } from '@/components/ui';
 import { useAccount, useAccountState, useRecordsByKey } from '@/data';
 import { writeAt } from '@/features/comments';
+import { Ago } from '@/features/conversation';
 import { useNameIn } from '@/features/groups';
 import { OpenedPost } from './PostScreen';
 import { selectQuestionsToAnswer } from './selectors';
@@ -80,11 +80,10 @@ interface CardProps {
 }
 
 function QuestionCard({ group, question, selected, onPress }: CardProps): ReactNode {
-  const formats = useFormats();
   const name = useNameIn(group)(question.authorId);
   return (
     <Touchable
-      className={classes('gap-2.5 rounded-2xl p-4', selected ? 'bg-field' : 'bg-card')}
+      className={classes('gap-2.5 rounded-2xl border-2 bg-card p-3.5', selected ? 'border-accent-ink' : 'border-transparent')}
       onPress={onPress}
     >
       <View className="flex-row items-center gap-2.5">
@@ -94,8 +93,7 @@ function QuestionCard({ group, question, selected, onPress }: CardProps): ReactN
             {name}
           </Text>
           <Text variant="caption" tone="muted">
-            <Text tone="accent">{group.name}</Text>
-            {` · ${formats.ago(question.createdAt)}`}
+            <Text tone="accent">{group.name}</Text> · <Ago when={question.createdAt} />
           </Text>
         </View>
       </View>

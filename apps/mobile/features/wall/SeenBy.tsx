@@ -1,8 +1,9 @@
 import type { Group } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Sheet } from '@/components/modals';
-import { Avatar, Button, Row, RowGroup } from '@/components/ui';
+import { Avatar, Button, Row, SectionTitle } from '@/components/ui';
 import { useLocal } from '@/data';
 import { useNameIn } from '@/features/groups';
 import { postReaders } from './useAttention';
@@ -18,14 +19,15 @@ export function SeenBy({ group, postId }: { group: Group; postId: string }): Rea
   const summary = t('readers.summary', { seen: readers.seen.length, total });
   const list = (which: keyof typeof readers): ReactNode =>
     readers[which].length > 0 && (
-      <RowGroup title={t(`readers.${which}`, { count: readers[which].length })}>
+      <View>
+        <SectionTitle title={t(`readers.${which}`, { count: readers[which].length })} />
         {readers[which]
           .map((id) => ({ id, name: nameOf(id) }))
           .sort((a, b) => a.name.localeCompare(b.name))
           .map(({ id, name }) => (
             <Row key={id} label={name} leading={<Avatar name={name} size={32} />} />
           ))}
-      </RowGroup>
+      </View>
     );
 
   return (

@@ -70,10 +70,9 @@ export function Wall({ group, onBack }: { group: Group; onBack?: null }): ReactN
       {feed.unreadBelow > 0 && (
         <Button
           compact
-          variant="secondary"
           icon="arrow-down"
           label={t('nextUnread', { count: feed.unreadBelow })}
-          className="absolute bottom-4 self-center !rounded-full border border-hairline"
+          className="absolute bottom-4 self-center !rounded-full"
           onPress={feed.showUnread}
         />
       )}

@@ -10,17 +10,9 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/components/navigation';
-import {
-  Column,
-  EmptyState,
-  List,
-  Screen,
-  SearchField,
-  Text,
-  Touchable,
-  useFormats,
-} from '@/components/ui';
+import { Column, EmptyState, List, Screen, SearchField, Text, Touchable } from '@/components/ui';
 import { useAccountState, useAllRecords, useRecordsByKey } from '@/data';
+import { Ago } from '@/features/conversation';
 import { useNameIn, WithGroup } from '@/features/groups';
 import { newestFirst } from './feed';
 import { selectFeed } from './selectors';
@@ -35,7 +27,6 @@ export function WallSearchScreen({ route }: ScreenProps<'WallSearch'>): ReactNod
 function WallSearch({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation(['wall', 'comments']);
   const { navigate } = useNavigation();
-  const formats = useFormats();
   const nameOf = useNameIn(group);
   const { published } = useAccountState((state) => selectFeed(state, group.id));
   const comments = useAllRecords('comments');
@@ -65,7 +56,7 @@ function WallSearch({ group }: { group: Group }): ReactNode {
     return (
       <Touchable className="gap-1 rounded-2xl bg-card p-4" onPress={() => navigate('Post', place)}>
         <Text variant="caption" tone="muted">
-          {`${what} · ${formats.ago(entry.createdAt)}`}
+          {what} · <Ago when={entry.createdAt} />
         </Text>
         <Text numberOfLines={4}>
           {text.slice(0, start)}
