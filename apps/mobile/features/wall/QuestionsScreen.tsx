@@ -83,7 +83,10 @@ function QuestionCard({ group, question, selected, onPress }: CardProps): ReactN
   const name = useNameIn(group)(question.authorId);
   return (
     <Touchable
-      className={classes('gap-2.5 rounded-2xl border-2 bg-card p-3.5', selected ? 'border-accent-ink' : 'border-transparent')}
+      className={classes(
+        'gap-2.5 rounded-2xl border-2 bg-card p-3.5',
+        selected ? 'border-accent-ink' : 'border-transparent',
+      )}
       onPress={onPress}
     >
       <View className="flex-row items-center gap-2.5">

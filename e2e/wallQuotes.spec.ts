@@ -1,0 +1,64 @@
+import { button, expect, text } from './fixtures';
+import { download, expectPage, ink, selectWithMouse, test } from './reading';
+import { article, box, publish, send } from './wallActions';
+
+const PASSAGE = 'Chlorophyll absorbs red and blue light';
+
+test('a teacher posts a passage, and tapping it opens the page with it marked', async ({
+  shared,
+  sample,
+  open,
+}) => {
+  const { teacher, student, group, id } = shared;
+  const desk = await download(await open(teacher, `read/${id}?page=15`), 15);
+  await selectWithMouse(desk, await sample.locate(15, PASSAGE));
+  await button(desk, 'Post to wall').click();
+  await expect(desk.getByRole('checkbox', { name: group.name })).toBeChecked();
+  await box(desk, 'Post text').fill('Learn this sentence');
+  await button(desk, 'Post').click();
+  await expectPage(desk, 15);
+
+  const page = await open(student, `groups/${group.id}`);
+  const quote = article(page, 'Learn this sentence').getByRole('link');
+  await expect(quote).toContainText(PASSAGE);
+  await expect(quote).toContainText('The Living World · page 15');
+  await quote.click();
+  await download(page, 15);
+  await expect(ink(page, 'quote').first()).toBeVisible();
+});
+
+test('a student asks about a passage on the newest open post that carries the book', async ({
+  shared,
+  sample,
+  school,
+  open,
+}) => {
+  const { teacher, student, group, id } = shared;
+  const club = await school.group(teacher, [student], { name: 'Science club' });
+  await publish(teacher, [club], 'Club reading', { materialIds: [id] });
+  await publish(teacher, [group], 'Read chapter 3', { materialIds: [id] });
+  await publish(teacher, [group], 'No lesson on Friday');
+  const page = await download(await open(student, `read/${id}?page=15`), 15);
+  async function askAboutPassage() {
+    await selectWithMouse(page, await sample.locate(15, PASSAGE));
+    await button(page, 'Ask about this').click();
+  }
+
+  await askAboutPassage();
+  await button(page.getByRole('dialog', { name: 'Ask in which group?' }), group.name).click();
+  await expect(article(page, 'Read chapter 3')).toBeVisible();
+  await send(page, 'Why not green?', 'Ask a question');
+  const desk = await open(teacher, 'questions');
+  await button(desk, /Why not green/).click();
+  await expect(article(desk, 'Why not green?').getByRole('link')).toContainText(PASSAGE);
+
+  for (const post of (await teacher.call('getChanges')).posts!) {
+    await teacher.call('updatePost', { params: { id: post.id }, body: { commentsClosed: true } });
+  }
+  await page.goto(`groups/${club.id}`);
+  await expect(button(page, 'Comments closed')).toBeVisible();
+  await page.goto(`read/${id}?page=15`);
+  await expectPage(page, 15);
+  await askAboutPassage();
+  await expect(text(page, /^No open post carries this book/)).toBeVisible();
+});
