@@ -1,0 +1,87 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
+import { makeDamagedPdf, makeLockedPdf, makePdf } from '@textbook/book-extract/testing';
+import { maxUploadBytes } from '@textbook/contract';
+import { afterEach, expect, test, vi } from 'vitest';
+import { signUp } from '../../testing/client';
+import { outcome, serverForFile, strayFiles } from '../../testing/suite';
+
+const pdf = await makePdf(['Cells']);
+const server = await serverForFile();
+const small = await serverForFile({ limits: { storageBytesPerTeacher: pdf.length * 2.5 } });
+const teacher = await signUp(server.url, 'teacher');
+const MIB = Buffer.alloc(1024 * 1024);
+
+afterEach(() => expect.poll(() => strayFiles(server)).toEqual([]));
+
+/** An upload whose file the test writes bit by bit. */
+function beginUpload(headers = {}) {
+  const upload = request(`${server.url}/materials`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${teacher.tokens.accessToken}`,
+      'content-type': 'multipart/form-data; boundary=B',
+      ...headers,
+    },
+  }).on('error', () => undefined);
+  const part = (name) => `--B\r\nContent-Disposition: form-data; name="${name}"`;
+  for (const [name, value] of Object.entries({ title: 'T', subject: 'S', groupIds: '[]' })) {
+    upload.write(`${part(name)}\r\n\r\n${value}\r\n`);
+  }
+  upload.write(`${part('file')}; filename="a.pdf"\r\n\r\n%PDF-1.7`);
+  return upload;
+}
+
+test.each([
+  ['notPdf', Buffer.from('<html>Not a book</html>')],
+  ['notPdf', Buffer.alloc(0)],
+  ['pdfDamaged', await makeDamagedPdf()],
+  ['pdfLocked', await makeLockedPdf()],
+])('a file that cannot be opened is refused as %s', async (code, bytes) => {
+  expect(await outcome(teacher.upload(bytes))).toBe(code);
+});
+
+test('a wrong field is named, though a large file is still on its way', async () => {
+  const large = Buffer.concat(Array(20).fill(MIB));
+  await expect(teacher.upload(large, { title: ' ' })).rejects.toThrow('title: This is required');
+  await expect(teacher.upload(pdf, { groupIds: 'all' })).rejects.toThrow('Send a JSON array');
+  expect(await outcome(teacher.call('uploadMaterial', { body: { title: 'T' } }))).toBe('invalid');
+});
+
+test('a declared size over 200 MB is refused before the file is sent', async () => {
+  const upload = beginUpload({ 'content-length': maxUploadBytes + MIB.length });
+  const [reply] = await once(upload, 'response');
+  expect(await json(reply)).toMatchObject({ code: 'fileTooLarge' });
+  upload.destroy();
+});
+
+test('a file that turns out larger is refused to a client that reads only after sending', async () => {
+  const upload = beginUpload();
+  const response = once(upload, 'response');
+  for (let sent = 0; sent < 230; sent++) await new Promise((done) => upload.write(MIB, done));
+  upload.end('\r\n--B--\r\n');
+  expect(await json((await response)[0])).toMatchObject({ code: 'fileTooLarge' });
+});
+
+test('an upload that is cut off leaves nothing', async () => {
+  const upload = beginUpload();
+  upload.write(MIB);
+  await expect.poll(() => strayFiles(server)).toHaveLength(1);
+  upload.destroy();
+});
+
+test('a full disk is named as the cause', async () => {
+  const full = Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
+  vi.spyOn(server.services.files, 'create').mockRejectedValueOnce(full);
+  expect(await outcome(teacher.upload(pdf))).toBe('serverFull');
+});
+
+test('a teacher’s storage fills, and deleting frees it', async () => {
+  const owner = await signUp(small.url, 'teacher');
+  const [first] = [await owner.upload(pdf), await owner.upload(pdf)];
+  expect(await outcome(owner.upload(pdf))).toBe('storageQuota');
+  expect(await outcome(owner.replaceFile(first, await makePdf(['Cell'])))).toBe('ok');
+  await owner.call('deleteMaterial', { params: first });
+  expect(await outcome(owner.upload(pdf))).toBe('ok');
+});

@@ -1,0 +1,77 @@
+import { expect, test } from 'vitest';
+import { call, PASSWORD, seedClass, signIn, signUp } from '../../testing/client';
+import { inMs, outcome, serverForFile } from '../../testing/suite';
+
+const server = await serverForFile();
+const proxied = await serverForFile({ trustProxy: '127.0.0.1', teacherCode: 'Oak Tree 7' });
+const { url } = server;
+
+const times = (length, attempt) =>
+  Promise.all(Array.from({ length }, (_, i) => outcome(attempt(i))));
+const tally = (outcomes, code) => outcomes.filter((one) => one === code).length;
+const signInFrom = (target, address, { email }, password = PASSWORD) =>
+  call(target.url, 'signIn', {
+    body: { email, password },
+    headers: { 'x-forwarded-for': address },
+  });
+
+test(
+  '200 pupils behind one address sign up, sign in and join at once, typos included',
+  { timeout: 240_000 },
+  async () => {
+    const { teacher, group } = await seedClass(url, []);
+    const outcomes = await times(200, async (index) => {
+      const pupil = await signUp(url, 'student');
+      if (index % 4 === 0) await outcome(signIn(url, pupil, 'a typo'));
+      await outcome(pupil.join({ ...group, joinCode: 'TYPO11' }));
+      await (await signIn(url, pupil)).join(group);
+    });
+    expect(tally(outcomes, 'ok')).toBe(200);
+    expect((await teacher.call('listMembers', { params: group })).items).toHaveLength(200);
+  },
+);
+
+test('parallel guesses at a password get ten tries, even across a restart, until the window ends', async () => {
+  const [victim, classmate] = [await signUp(url, 'student'), await signUp(url, 'student')];
+  expect(tally(await times(25, (i) => signIn(url, victim, `guess ${i}`)), 'wrongCredentials')).toBe(
+    10,
+  );
+  expect(await outcome(signIn(url, classmate))).toBe('ok');
+  await server.restart();
+  await expect.poll(() => outcome(signIn(url, victim))).toBe('throttled');
+
+  await server.services.db
+    .updateTable('throttles')
+    .set({ resetAt: inMs(-1) })
+    .execute();
+  expect(await outcome(signIn(url, victim))).toBe('ok');
+});
+
+test('guessing join codes stops the guesser, and nobody else', async () => {
+  const { group } = await seedClass(url, []);
+  const [guesser, classmate] = [await signUp(url, 'student'), await signUp(url, 'student')];
+  const outcomes = await times(40, (i) => guesser.join({ ...group, joinCode: `1111${i}` }));
+  expect([tally(outcomes, 'codeNotFound'), tally(outcomes, 'throttled')]).toEqual([10, 30]);
+  expect(await outcome(classmate.join(group))).toBe('ok');
+});
+
+test('a forwarded address counts only from a trusted proxy', async () => {
+  for (const [target, elsewhere] of [
+    [server, 'throttled'],
+    [proxied, 'ok'],
+  ]) {
+    const user = await signUp(target.url, 'student');
+    await times(10, () => signInFrom(target, '192.0.2.1', user, 'a guess'));
+    expect(await outcome(signInFrom(target, '192.0.2.1', user))).toBe('throttled');
+    expect(await outcome(signInFrom(target, '192.0.2.2', user))).toBe(elsewhere);
+  }
+});
+
+test('a school’s teacher code is needed by teachers only, and cannot be guessed at leisure', async () => {
+  const teacher = (teacherCode) => outcome(signUp(proxied.url, 'teacher', { teacherCode }));
+  expect(await outcome(signUp(proxied.url, 'student'))).toBe('ok');
+  expect(await teacher(undefined)).toBe('teacherCodeRequired');
+  expect(await teacher(' oak tree 7 ')).toBe('ok');
+  const guesses = await Promise.all(Array.from({ length: 60 }, (_, i) => teacher(`guess ${i}`)));
+  expect([tally(guesses, 'teacherCodeWrong'), tally(guesses, 'throttled')]).toEqual([50, 10]);
+});
