@@ -24,7 +24,7 @@ export default {
   link: {
     offline: 'Sin conexión',
     unreachable: 'El servidor no responde',
-    saved: '{{status}} · se muestra lo guardado',
+    saved: '{{status}} · datos guardados',
   },
   tabWithBadge: '{{title}}, novedades: {{count}}',
   discard: {
