@@ -138,7 +138,7 @@ test('register names and their order carry into the overview', async ({ school, 
   await expect(page.getByRole('dialog')).toBeHidden();
   await button(page, 'Back').click();
 
-  await radio(page, 'Overview').click();
+  await radio(page, 'Table').click();
   const top = async (name: string) => (await button(page, name).boundingBox())!.y;
   expect(await top('Zed Adams. Cells: 28.8%. Average: 28.8%')).toBeLessThan(
     await top('Ana Ruiz. Cells: 75.0%. Average: 75.0%'),

@@ -2,13 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { exportOffice, exportPrint, missingFrom } from './export';
 import { options, tableOf } from './testing/gradebooks';
-import {
-  readDocxTables,
-  readHtmlTables,
-  readPart,
-  readSheets,
-  readWorkbook,
-} from './testing/readers';
+import { readDocxTables, readHtmlTables, readPart, readSheets, readWorkbook } from './testing';
 
 const quiz = {
   students: ['Cai', 'Ben', 'Ana'],

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { readDocxTables, readHtmlTables, readPart } from '@textbook/gradebook/testing';
+import { readDocxTables, readHtmlTables, readPart } from '@textbook/gradebook/testing/readers';
 import { printToFileAsync } from 'expo-print';
 import { TextInput } from 'react-native';
 import { clearSharedFiles } from '@/platform/share';
@@ -132,4 +132,31 @@ test('a queued score that the server refuses is shown with the reason', async ()
   await fill('Score for Ana', '9');
   await screen.findByText('Saved');
   expect(await saved()).toEqual({ Ana: 9 });
+});
+
+test("the charts draw a class's spread and a student's trend", async () => {
+  const { teacher, students, group, path } = await classWithQuiz(school, acceptance);
+  const essay = await teacher.call('createAssessment', {
+    params: { id: group.id },
+    body: { kind: 'homework', title: 'Essay', date: '2027-01-05', maxScore: 80 },
+  });
+  await teacher.call('putGrade', {
+    params: { id: essay.id, studentId: students[0]!.id },
+    body: { score: 23 },
+  });
+  await openApp(teacher, path);
+  const draw = async (description: string) =>
+    fireEvent(await screen.findByLabelText(description), 'layout', {
+      nativeEvent: { layout: { width: 318 } },
+    });
+
+  await press('Students', 'radio');
+  await press(/^Ana/);
+  await draw('75.0%; 28.8%');
+  await screen.findByText('100', { includeHiddenElements: true });
+
+  await press(/Cells/);
+  await press('Analytics', 'radio');
+  await draw('70 to 80 percent: 1 student. 90 to 100 percent: 1 student');
+  await screen.findByText('90', { includeHiddenElements: true });
 });

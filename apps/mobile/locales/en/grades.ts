@@ -5,7 +5,7 @@ export default {
   view: 'View',
   assessments: 'Assessments',
   students: 'Students',
-  overview: 'Overview',
+  overview: 'Table',
   student: 'Student',
   average: 'Average',
   averageShort: 'Avg',

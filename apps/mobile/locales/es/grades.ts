@@ -5,7 +5,7 @@ export default {
   view: 'Vista',
   assessments: 'Actividades',
   students: 'Estudiantes',
-  overview: 'Resumen',
+  overview: 'Tabla',
   student: 'Estudiante',
   average: 'Media',
   averageShort: 'Media',

@@ -1,2 +1,3 @@
 export { gradebookOf } from './gradebooks';
-export { readDocxTables, readHtmlTables, readPart, readSheets, readWorkbook } from './readers';
+export { readDocxTables, readHtmlTables, readPart } from './readers';
+export { readSheets, readWorkbook } from './workbook';

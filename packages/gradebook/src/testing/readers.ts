@@ -1,27 +1,7 @@
 import { DOMParser } from '@xmldom/xmldom';
-import ExcelJS from 'exceljs';
 import JSZip from 'jszip';
 
 // Each reads a file back with a parser that shares no code with the writers.
-
-export async function readWorkbook(bytes: Uint8Array) {
-  return new ExcelJS.Workbook().xlsx.load(new Uint8Array(bytes).buffer);
-}
-
-/** Each sheet's rows, with formulas as their cached values and blanks as null. */
-export async function readSheets(bytes: Uint8Array) {
-  const sheets: Record<string, unknown[][]> = {};
-  for (const sheet of (await readWorkbook(bytes)).worksheets) {
-    sheets[sheet.name] = sheet.getRows(1, sheet.rowCount)!.map((row) =>
-      Array.from({ length: sheet.getRow(1).cellCount }, (_, index) => {
-        const cell = row.getCell(index + 1);
-        const value = cell.formula ? cell.result : cell.value;
-        return value === '' ? null : (value ?? null);
-      }),
-    );
-  }
-  return sheets;
-}
 
 export async function readPart(bytes: Uint8Array, path: string) {
   const part = await (await JSZip.loadAsync(bytes)).file(path)!.async('uint8array');

@@ -33,7 +33,7 @@ export function FormatTiles({ formats, value, onChange }: Props): ReactNode {
               aria-label={`${t(`export.formats.${format}`)} (.${format})`}
               onPress={() => onChange(format)}
               className={classes(
-                'min-w-[88px] grow gap-0.5 rounded-2xl p-3',
+                'grow gap-0.5 rounded-2xl p-2.5',
                 chosen ? 'bg-accent' : 'bg-card',
               )}
             >

@@ -21,6 +21,9 @@ const LINE_STYLES = {
   note: { variant: 'caption', tone: 'muted' },
 } as const;
 
+const roomForWords = (heading: string): number =>
+  Math.min(160, 20 + 7.5 * Math.max(...heading.split(' ').map(({ length }) => length)));
+
 function Excerpt({ section: { lines, columns, rows, total } }: { section: Section }): ReactNode {
   const { t } = useTranslation('grades');
   const { fontScale } = useWindowDimensions();
@@ -33,14 +36,17 @@ function Excerpt({ section: { lines, columns, rows, total } }: { section: Sectio
         shaded ? 'items-end rounded-lg bg-field' : 'border-b border-hairline',
       )}
     >
-      {columns.map(({ holds, width }, index) => (
+      {columns.map(({ heading, holds, width }, index) => (
         <Text
           key={index}
           role={key === 'header' ? 'columnheader' : 'cell'}
           variant="caption"
           weight={shaded || holds === 'average' ? 'semibold' : 'regular'}
           className={classes('px-2 py-1.5', holds !== 'text' && 'text-right')}
-          style={{ width: WIDTHS[holds] * fontScale, flexGrow: width }}
+          style={{
+            width: Math.max(WIDTHS[holds], roomForWords(heading)) * fontScale,
+            flexGrow: width,
+          }}
         >
           {cells[index]}
         </Text>

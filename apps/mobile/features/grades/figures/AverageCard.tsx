@@ -12,7 +12,7 @@ interface Props {
   ringSize?: number;
 }
 
-export function AverageCard({ title, percent, details, ringSize = 112 }: Props): ReactNode {
+export function AverageCard({ title, percent, details, ringSize = 104 }: Props): ReactNode {
   return (
     <Card className="flex-row items-center">
       <PercentRing percent={percent} label={title} size={ringSize} />

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Routes } from '@/components/navigation';
-import { Button, Column, Screen, Segmented } from '@/components/ui';
+import { Button, Column, Screen, Segmented, type HeaderAction } from '@/components/ui';
 import { useAccount } from '@/data';
 import { attempt } from '@/features/errors';
 import { forGroup } from '../guards';
@@ -22,21 +22,24 @@ export const GradesScreen = forGroup<Routes['Grades']>(function Grades({ group, 
   const table = useGradeTable(group);
   const [view, setView] = useState<keyof typeof views>('assessments');
   const Content = views[view];
+  const { width, fontScale } = useWindowDimensions();
+  // Two buttons, one above the other, would leave little of the list.
+  const isCramped = width / fontScale < 375;
+  const exporting: HeaderAction = {
+    icon: 'share-outline',
+    label: t('export.title'),
+    onPress: () => navigation.navigate('GradeExport', { groupId }),
+  };
 
   return (
     <Screen
       title={t('title')}
       subline={group.name}
+      actions={isCramped ? [exporting] : []}
       scroll={false}
       footer={
         <View className="flex-row flex-wrap gap-2">
-          <Button
-            variant="secondary"
-            icon="share-outline"
-            label={t('export.title')}
-            className="grow"
-            onPress={() => navigation.navigate('GradeExport', { groupId })}
-          />
+          {!isCramped && <Button variant="secondary" className="grow" {...exporting} />}
           <Button
             icon="add"
             label={t('assessment.add')}
