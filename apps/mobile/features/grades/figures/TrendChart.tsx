@@ -52,6 +52,8 @@ export function TrendChart({ percents }: { percents: number[] }): ReactNode {
           yAxisLabelWidth={AXIS_WIDTH}
           yAxisTextStyle={labelStyle}
           disableScroll
+          // Otherwise it leaves timers running for seconds, for four lines that are not there.
+          animateTogether
         />
       )}
     </ChartCard>
