@@ -16,7 +16,7 @@ function parse(address: string): URL | undefined {
  * so it is only for hosts on a local network, where it is also the default.
  */
 export function readServerAddress(typed: string): ServerAddress {
-  const [, scheme, rest = ''] = /^(?:(\w+):\/\/)?(\S+)$/.exec(typed.trim().toLowerCase()) ?? [];
+  const [, scheme, rest = ''] = /^(?:(\w+):\/\/)?(\S*)$/.exec(typed.trim().toLowerCase()) ?? [];
   const url = parse(`https://${rest}`);
   if (!url || url.username || !['http', 'https', undefined].includes(scheme))
     return { problem: 'invalid' };
