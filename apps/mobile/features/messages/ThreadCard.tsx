@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Badge, classes, Text, Touchable, useFormats } from '@/components/ui';
 import { useAccount, useAccountState, useLocal } from '@/data';
+import { Ago } from '@/features/conversation';
 import { drafts, type ThreadSummary } from './state';
 import { partnerOf } from './threads';
 
@@ -58,7 +59,7 @@ export const ThreadCard = memo(function ThreadCard(props: Props): ReactNode {
             {name}
           </Text>
           <Text variant="caption" tone={count > 0 ? 'accent' : 'muted'} maxFontSizeMultiplier={1.3}>
-            {when}
+            {last && <Ago when={last.createdAt} />}
           </Text>
         </View>
         <View className="flex-row items-center gap-2">
