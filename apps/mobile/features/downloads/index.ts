@@ -5,11 +5,6 @@ export { DownloadPrompt } from './DownloadPrompt';
 export { MaterialCard } from './MaterialCard';
 export { MaterialRow } from './MaterialRow';
 export { StorageSettings } from './StorageSettings';
-export { useDownload, type Download } from './useDownload';
-export {
-  useDownloadedBook,
-  useDownloadedBooks,
-  useIndexOpener,
-  type DownloadedBook,
-} from './useDownloadedBook';
+export type { Download } from './useDownload';
+export { useDownloadedBook, useDownloadedBooks, useIndexOpener } from './useDownloadedBook';
 export { useRemoveDownloads } from './useRemoveDownloads';
