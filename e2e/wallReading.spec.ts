@@ -73,6 +73,11 @@ test('new posts wait behind a pill while someone reads further down', async ({ s
   const place = await article(page, 'Homework 69.').boundingBox();
   expect(await page.getByRole('article').count()).toBeLessThan(30);
 
+  await button(article(page, 'Homework 69.'), 'Comment').click();
+  await expect(heading(page, 'Post')).toBeVisible();
+  expect(await page.getByRole('article', { includeHidden: true }).count()).toBeLessThan(30);
+  await button(page, 'Back').click();
+
   await publish(marta, [group], 'Room change');
   await publish(marta, [group], 'No lesson today');
   await expect(button(page, '2 new posts')).toBeVisible();

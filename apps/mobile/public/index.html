@@ -24,6 +24,14 @@
         /* Unlike hidden, this stops focus from scrolling to a sheet or toast that is off screen. */
         overflow: clip;
       }
+      /*
+       * The navigator takes covered screens out of the layout. A list on one would measure its rows
+       * as 0 high and mount them all to fill itself. So they keep their size, as they do on phones.
+       */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       textarea {
         field-sizing: content;
       }
