@@ -16,7 +16,6 @@ import { sendError } from './http/errors';
 import type { Handlers } from './http/handler';
 import { logSerializers } from './http/logging';
 import { addOpenApi } from './http/openApi';
-import { addSecurityHeaders } from './http/securityHeaders';
 import { addWebApp } from './http/webApp';
 import type { Hub } from './realtime/hub';
 import { addSocketRoute } from './realtime/socketRoute';
@@ -57,7 +56,6 @@ export function createApp({ logLevel, trustProxy }: Settings): FastifyInstance {
 export async function addRoutes(app: FastifyInstance, services: Services, hub: Hub): Promise<void> {
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => refuse('notFound'));
-  await addSecurityHeaders(app);
   await addSocketRoute(app, services, hub);
   requireSignIn(app, services);
   await addOpenApi(app);

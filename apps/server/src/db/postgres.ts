@@ -1,4 +1,4 @@
-import { PostgresDialect, type Dialect } from 'kysely';
+import { PostgresDialect, type Dialect, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 
 export const connectionOptions = (connectionString: string): pg.ClientConfig => ({
@@ -7,6 +7,28 @@ export const connectionOptions = (connectionString: string): pg.ClientConfig => 
   keepAlive: true,
   keepAliveInitialDelayMillis: 10_000,
 });
+
+const MOST_PREPARED_STATEMENTS = 500;
+
+/** Names each statement, so that a connection parses and plans it once and not on every use. */
+function preparing(pool: pg.Pool): PostgresPool {
+  const names = new Map<string, string>();
+  function nameOf(text: string): string | undefined {
+    if (!names.has(text) && names.size < MOST_PREPARED_STATEMENTS)
+      names.set(text, `s${names.size}`);
+    return names.get(text);
+  }
+  return {
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]): Promise<unknown> =>
+        client.query({ name: nameOf(text), text, values });
+      // Kysely's type also covers cursors, which nothing here uses.
+      return { query, release: () => client.release() } as PostgresPoolClient;
+    },
+  };
+}
 
 export function postgresDialect(connectionString: string): Dialect {
   // Counts, sums and the clock all fit a double.
@@ -22,5 +44,5 @@ export function postgresDialect(connectionString: string): Dialect {
   // A lost connection fails its own queries, and the pool replaces it. Unheard, it ends the process.
   const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  return new PostgresDialect({ pool });
+  return new PostgresDialect({ pool: preparing(pool) });
 }

@@ -13,19 +13,23 @@ const bind = (parameters: readonly unknown[]): unknown[] =>
   parameters.map((value) => (typeof value === 'boolean' ? Number(value) : value));
 
 function prepare(database: Database.Database, sql: string): SqliteStatement {
-  const statement = database.prepare<[unknown[]], Record<string, unknown>>(sql);
-  const revived = (statement.reader ? statement.columns() : []).flatMap(({ name, type }) => {
-    const revive = REVIVERS[type?.toLowerCase() ?? ''];
-    return revive ? [{ name, revive }] : [];
-  });
+  const statement = database.prepare<[unknown[]], unknown[]>(sql);
+  // Rows come as arrays, since objects are made here much faster than in the native module.
+  const columns = (statement.reader ? statement.raw().columns() : []).map(({ name, type }) => ({
+    name,
+    revive: REVIVERS[type?.toLowerCase() ?? ''],
+  }));
+  const blank = Object.fromEntries(columns.map(({ name }) => [name, null]));
 
-  function all(parameters: readonly unknown[]): unknown[] {
-    const rows = statement.all(bind(parameters));
-    for (const { name, revive } of revived) {
-      for (const row of rows) if (row[name] !== null) row[name] = revive(row[name]);
-    }
-    return rows;
-  }
+  const all = (parameters: readonly unknown[]): unknown[] =>
+    statement.all(bind(parameters)).map((values) => {
+      const row: Record<string, unknown> = { ...blank };
+      columns.forEach(({ name, revive }, index) => {
+        const value = values[index];
+        if (value !== null) row[name] = revive ? revive(value) : value;
+      });
+      return row;
+    });
 
   return {
     reader: statement.reader,

@@ -7,6 +7,13 @@ import type { Handlers } from './handler';
 
 const MIB = 1024 * 1024;
 
+/** Replies and downloads hold what users wrote, so no browser may run, guess at or keep them. */
+const DATA_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; sandbox",
+  'x-content-type-options': 'nosniff',
+};
+
 function schemaOf(name: string, route: Route): FastifySchema {
   const params = route.path.match(/(?<=:)\w+/g)?.map((param) => [param, fields.id]);
   const file = route.download && {
@@ -37,7 +44,7 @@ export function addContractRoutes(
     // HTTP clients name a type for a body that they do not send, which Fastify would refuse.
     const hasBody = headers['transfer-encoding'] ?? Number(headers['content-length']);
     if (!hasBody) delete headers['content-type'];
-    reply.header('cache-control', 'no-store');
+    reply.headers(DATA_HEADERS);
     done();
   });
   app.addHook('preValidation', (request, _reply, done) => {
@@ -56,7 +63,7 @@ export function addContractRoutes(
       bodyLimit: route.path.startsWith('/sync/') ? 8 * MIB : MIB,
       async handler(request, reply) {
         const { viewer, params, query, body } = request;
-        const result = await handle({ ...services, viewer, params, query, body, request, reply });
+        const result = await handle({ viewer, params, query, body, request, reply, ...services });
         return route.reply || route.download ? reply.send(result) : reply.code(204).send();
       },
     });

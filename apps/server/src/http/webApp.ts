@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { refuse } from '../refusal';
+import { addSecurityHeaders } from './securityHeaders';
 
 /** The build names these after their content. */
 const HASHED = /[0-9a-f]{32}[^/]*\.\w+$/;
@@ -14,6 +15,7 @@ export async function addWebApp(app: FastifyInstance, folder: string): Promise<v
 
   await app.register(
     async (web) => {
+      await addSecurityHeaders(web);
       await web.register(serveStatic, {
         root: resolve(folder),
         serve: false,

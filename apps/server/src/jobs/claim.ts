@@ -42,9 +42,9 @@ export class Claim {
     if (!(await removal.returning('id').executeTakeFirst())) this.lost();
   }
 
-  /** Hands the job back, unless it is finished. */
+  /** Hands the job back, unless it is finished or was cancelled meanwhile. */
   async release(db: Db, delayMs = 0): Promise<void> {
-    await this.update(db, { claim: null, dueAt: fromNow(delayMs) });
+    if (!(await this.update(db, { claim: null, dueAt: fromNow(delayMs) }))) this.abort();
   }
 
   private lost(): never {

@@ -83,6 +83,7 @@ export class JobQueue {
       if (!job) continue;
       const claim = new Claim(job);
       this.hold(claim, runners[kind].run).catch((error: unknown) => {
+        // A job fails as a matter of course when its book is replaced or deleted under it.
         if (!claim.signal.aborted) this.report(error);
       });
     }

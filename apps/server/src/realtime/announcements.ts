@@ -2,10 +2,20 @@ import type { Frame } from '@textbook/contract';
 import type { Db } from '../db/schema';
 import type { BusEvent } from './bus';
 
-/** A group's audience is whoever is in it when the write ends. */
+/** A group's audience is whoever is in it at the commit. */
 export type Audience = { userId: string } | { groupId: string; only?: 'teacher' | 'members' };
 
-/** For a change that differs from viewer to viewer. Each user gets it once for a write. */
+export interface Voice {
+  /**
+   * Sends a frame once the write is committed, and marks the audience as having something to catch
+   * up on. So every change to a record must be told to all who may see it.
+   */
+  tell(audience: Audience, frame: Frame): void;
+  /** Closes a user's sockets once the write is committed: those of one sign-in, or all. */
+  disconnect(userId: string, sessionId?: string): void;
+}
+
+/** For a change that differs from viewer to viewer. Each user gets it once for a commit. */
 export const stale: Frame = { type: 'stale' };
 
 async function markActivity(
@@ -18,22 +28,27 @@ async function markActivity(
   await db.updateTable(table).set({ activityStamp }).where('id', 'in', ids).execute();
 }
 
-/** What one write has to say, gathered until it ends. */
+/** What the writes of one transaction have to say, gathered until it ends. */
 export class Announcements {
-  private readonly frames = new Map<Frame, Audience[]>();
+  private readonly told: [Audience, Frame][] = [];
   private readonly disconnections: BusEvent[] = [];
 
-  readonly tell = (audience: Audience, frame: Frame): void => {
-    this.frames.set(frame, [...(this.frames.get(frame) ?? []), audience]);
-  };
-
-  readonly disconnect = (userId: string, sessionId?: string): void => {
-    this.disconnections.push({ disconnect: { userId, sessionId } });
-  };
+  /** Keeps what `work` says, unless it fails. */
+  async gather<Result>(work: (voice: Voice) => Promise<Result>): Promise<Result> {
+    const own = new Announcements();
+    const result = await work({
+      tell: (audience, frame) => own.told.push([audience, frame]),
+      disconnect: (userId, sessionId) =>
+        own.disconnections.push({ disconnect: { userId, sessionId } }),
+    });
+    this.told.push(...own.told);
+    this.disconnections.push(...own.disconnections);
+    return result;
+  }
 
   /** Marks each audience as having news, and names the users that each frame goes to. */
   async address(db: Db, stamp: string): Promise<BusEvent[]> {
-    const audiences = [...this.frames.values()].flat();
+    const audiences = this.told.map(([audience]) => audience);
     const userIds = [...new Set(audiences.flatMap((to) => ('userId' in to ? to.userId : [])))];
     const groupIds = [...new Set(audiences.flatMap((to) => ('groupId' in to ? to.groupId : [])))];
     await markActivity(db, 'users', userIds, stamp);
@@ -57,10 +72,11 @@ export class Announcements {
         .map(({ userId }) => userId);
     }
 
-    const frames = [...this.frames].map(([frame, to]) => ({
-      to: [...new Set(to.flatMap(usersIn))],
-      frame,
-    }));
+    const recipients = new Map<Frame, string[]>();
+    for (const [audience, frame] of this.told) {
+      recipients.set(frame, [...(recipients.get(frame) ?? []), ...usersIn(audience)]);
+    }
+    const frames = [...recipients].map(([frame, to]) => ({ to: [...new Set(to)], frame }));
     return [...this.disconnections, ...frames];
   }
 }

@@ -13,6 +13,7 @@ export async function startTestServer({
   const settings = {
     ...defaultSettings,
     port: 0,
+    logLevel: 'error',
     ...storage,
     ...overrides,
     limits: { ...defaultSettings.limits, requestsPerUserPerMinute: Infinity, ...limits },

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { precompiled } from '../../db/precompiled';
 import type { Db, Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
 import type { Viewer } from '../../http/handler';
@@ -13,16 +14,21 @@ export interface Session {
   refreshToken: string;
 }
 
-/** Looked up on every request, so that a sign-out holds at once, on every server. */
-export async function findViewer(db: Db, sessionId: string): Promise<Viewer | undefined> {
-  const row = await db
+const userOfSession = precompiled((db, sessionId: string) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
     .select((eb) => eb.selectFrom('clock').select('ms').$asScalar().as('clock'))
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirst();
-  return row && !row.disabled ? { ...row, sessionId, asOf: isoTime(row.clock) } : undefined;
+    .where('sessions.id', '=', sessionId),
+);
+
+/** Looked up on every request, so that a sign-out holds at once, on every server. */
+export async function findViewer(db: Db, sessionId: string): Promise<Viewer | undefined> {
+  const [row] = await userOfSession(db, sessionId);
+  return row && !row.disabled
+    ? Object.assign(row, { sessionId, asOf: isoTime(row.clock) })
+    : undefined;
 }
 
 /** Past `most` sign-ins, the one unused for longest ends. */

@@ -1,5 +1,7 @@
 import type { Group } from '@textbook/contract';
-import type { Db, Row } from '../../db/schema';
+import type { SelectQueryBuilder } from 'kysely';
+import { precompiled } from '../../db/precompiled';
+import type { Db, Row, Tables } from '../../db/schema';
 import { later } from '../../time';
 
 /** A group, with one user's standing in it, past or present. */
@@ -11,9 +13,11 @@ export interface Place
   teacherEmail: string | null;
 }
 
-/** All of a user's places, or the one in a given group. */
-export function placesOf(db: Db, userId: string, groupId?: string): Promise<Place[]> {
-  const places = db
+function selectPlaces(
+  db: Db,
+  userId: string,
+): SelectQueryBuilder<Tables, 'memberships' | 'groups' | 'users', Place> {
+  return db
     .selectFrom('memberships')
     .innerJoin('groups', 'groups.id', 'memberships.groupId')
     .innerJoin('users', 'users.id', 'groups.teacherId')
@@ -21,7 +25,16 @@ export function placesOf(db: Db, userId: string, groupId?: string): Promise<Plac
     .select(['teaches', 'active', 'left', 'muted', 'joinedAt', 'accessStamp'])
     .select(['users.displayName as teacherName', 'users.email as teacherEmail'])
     .where('memberships.userId', '=', userId);
-  return (groupId ? places.where('memberships.groupId', '=', groupId) : places).execute();
+}
+
+const allPlaces = precompiled(selectPlaces);
+const placeIn = precompiled((db, userId: string, groupId: string) =>
+  selectPlaces(db, userId).where('memberships.groupId', '=', groupId),
+);
+
+/** All of a user's places, or the one in a given group. */
+export function placesOf(db: Db, userId: string, groupId?: string): Promise<Place[]> {
+  return groupId ? placeIn(db, userId, groupId) : allPlaces(db, userId);
 }
 
 export function toGroup(place: Place): Group {

@@ -1,4 +1,5 @@
 import type { Material } from '@textbook/contract';
+import { precompiled } from '../../db/precompiled';
 import type { Db, Row } from '../../db/schema';
 import { refuse } from '../../refusal';
 import { later } from '../../time';
@@ -15,9 +16,8 @@ export interface MaterialView {
   reaches: Reach[];
 }
 
-/** Every material that the user can or once could see, or the one with this id. */
-export async function viewMaterials(db: Db, userId: string, id?: string): Promise<MaterialView[]> {
-  const shared = db
+const sharedWith = (db: Db, userId: string) =>
+  db
     .selectFrom('memberships')
     .innerJoin('shares', 'shares.groupId', 'memberships.groupId')
     .innerJoin('materials', 'materials.id', 'shares.materialId')
@@ -30,13 +30,26 @@ export async function viewMaterials(db: Db, userId: string, id?: string): Promis
       eb('shares.deleted', '=', false).or('shares.stamp', '>', eb.ref('firstJoinedAt')),
     )
     .where((eb) => eb('active', '=', true).or('firstSharedAt', '<', eb.ref('accessStamp')));
-  const owned = db.selectFrom('materials').selectAll().where('ownerId', '=', userId);
+
+const ownedBy = (db: Db, userId: string) =>
+  db.selectFrom('materials').selectAll().where('ownerId', '=', userId);
+
+const [allShared, allOwned] = [precompiled(sharedWith), precompiled(ownedBy)];
+
+/** Every material that the user can or once could see, or the one with this id. */
+export async function viewMaterials(db: Db, userId: string, id?: string): Promise<MaterialView[]> {
+  const owned = await (id
+    ? ownedBy(db, userId).where('id', '=', id).execute()
+    : allOwned(db, userId));
+  const shared = await (id
+    ? sharedWith(db, userId).where('materials.id', '=', id).execute()
+    : allShared(db, userId));
 
   const views = new Map<string, MaterialView>();
-  for (const row of await (id ? owned.where('id', '=', id) : owned).execute()) {
+  for (const row of owned) {
     views.set(row.id, { row, reaches: [] });
   }
-  for (const row of await (id ? shared.where('materials.id', '=', id) : shared).execute()) {
+  for (const row of shared) {
     const { groupId, active, unshared, shareStamp, joinedAt, accessStamp } = row;
     const stamp = active ? later(shareStamp, joinedAt) : accessStamp;
     const reaches = views.get(row.id)?.reaches ?? [];

@@ -1,3 +1,4 @@
+import { precompiled } from '../../db/precompiled';
 import type { Db, Row } from '../../db/schema';
 import { refuse } from '../../refusal';
 import { memberOf, type Place } from '../groups';
@@ -5,14 +6,8 @@ import { memberOf, type Place } from '../groups';
 /** What the viewer may do in the group of the record found. */
 export type Standing = Pick<Place, 'teacherId' | 'archived' | 'teaches' | 'muted' | 'joinedAt'>;
 
-/** A post of one of the viewer's groups, even a deleted one. Only its teacher finds it early. */
-export async function findPost(
-  db: Db,
-  userId: string,
-  id: string,
-): Promise<{ post: Row<'posts'>; standing: Standing }> {
-  // One query, since every comment starts with it.
-  const row = await db
+const postWithStanding = precompiled((db, userId: string, id: string) =>
+  db
     .selectFrom('posts')
     .innerJoin('groups', 'groups.id', 'posts.groupId')
     .innerJoin('memberships', 'memberships.groupId', 'posts.groupId')
@@ -20,8 +15,16 @@ export async function findPost(
     .select(['teacherId', 'archived', 'teaches', 'muted', 'joinedAt'])
     .where('posts.id', '=', id)
     .where('userId', '=', userId)
-    .where('active', '=', true)
-    .executeTakeFirst();
+    .where('active', '=', true),
+);
+
+/** A post of one of the viewer's groups, even a deleted one. Only its teacher finds it early. */
+export async function findPost(
+  db: Db,
+  userId: string,
+  id: string,
+): Promise<{ post: Row<'posts'>; standing: Standing }> {
+  const [row] = await postWithStanding(db, userId, id);
   if (!row || (row.scheduledFor && !row.teaches)) refuse('notFound');
   const { teacherId, archived, teaches, muted, joinedAt, ...post } = row;
   return { post, standing: { teacherId, archived, teaches, muted, joinedAt } };
@@ -35,8 +38,12 @@ export function requireTeacher({ teaches }: Standing): void {
   if (!teaches) refuse('forbidden');
 }
 
-export function commentById(db: Db, id: string): Promise<Row<'comments'> | undefined> {
-  return db.selectFrom('comments').selectAll().where('id', '=', id).executeTakeFirst();
+const commentsWithId = precompiled((db, id: string) =>
+  db.selectFrom('comments').selectAll().where('id', '=', id),
+);
+
+export async function commentById(db: Db, id: string): Promise<Row<'comments'> | undefined> {
+  return (await commentsWithId(db, id))[0];
 }
 
 /** A comment in one of the viewer's groups, even a deleted one. */

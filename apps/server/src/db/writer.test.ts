@@ -1,0 +1,43 @@
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { stale } from '../realtime/announcements';
+import { localBus } from '../realtime/bus';
+import { createStorage } from '../testing/database';
+import { DAY } from '../time';
+import { openDatabase } from './open';
+import { createWriter } from './writer';
+
+const storage = await createStorage();
+const db = await openDatabase(storage);
+afterAll(() => db.destroy().then(storage.remove));
+const deliver = vi.fn();
+const transact = createWriter(db, localBus({ deliver, interrupted: vi.fn() }));
+const stamp = () => transact(async (write) => write.stamp);
+
+test('of writes that share a commit, one that fails is undone alone, and says nothing', async () => {
+  const add = (key, after?) =>
+    transact(async (write) => {
+      write.tell({ userId: key }, stale);
+      const insert = write.db.insertInto('throttles').values({ key, count: 1, resetAt: '' });
+      await insert.execute();
+      await after?.(insert);
+    });
+  const outcomes = await Promise.allSettled([
+    add('first'),
+    add('refused', () => Promise.reject(new Error('No'))),
+    add('doubled', (insert) => insert.execute()),
+    add('last'),
+  ]);
+
+  expect(outcomes.map(({ status }) => status === 'fulfilled')).toEqual([true, false, false, true]);
+  const stored = await db.selectFrom('throttles').select('key').orderBy('key').execute();
+  expect(stored).toEqual([{ key: 'first' }, { key: 'last' }]);
+  expect(deliver.mock.calls).toEqual([[[{ to: ['first', 'last'], frame: { type: 'stale' } }]]]);
+});
+
+test('stamps rise strictly, even when the machine’s clock goes back', async () => {
+  const stamps = await Promise.all(Array.from({ length: 100 }, stamp));
+  onTestFinished(() => vi.useRealTimers());
+  vi.setSystemTime(Date.now() - DAY);
+  stamps.push(await stamp(), await stamp());
+  expect([...new Set(stamps)].sort()).toEqual(stamps);
+});
