@@ -1,13 +1,12 @@
 import { resolve } from 'node:path';
 import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { refuse } from '../refusal';
 import { addSecurityHeaders } from './securityHeaders';
 
 /** The build names these after their content. */
 const HASHED = /[0-9a-f]{32}[^/]*\.\w+$/;
 
-/** Serves the web app under `/app/`. A path that is no file is one of the app's own screens. */
+/** Serves the web app under `/app/`. Any page there is one of the app's own screens. */
 export async function addWebApp(app: FastifyInstance, folder: string): Promise<void> {
   for (const path of ['/', '/app']) {
     app.get(path, { config: { public: true } }, (_request, reply) => reply.redirect('/app/'));
@@ -28,14 +27,10 @@ export async function addWebApp(app: FastifyInstance, folder: string): Promise<v
       });
       web.get<{ Params: { '*': string } }>('/*', { config: { public: true } }, (request, reply) => {
         const path = request.params['*'];
-        return reply.sendFile(/\.\w+$/.test(path) ? path : 'index.html');
+        // A browser that asks for a script of an older build must not be given a page.
+        const wantsFile = /\.\w+$/.test(path) && !request.headers.accept?.includes('text/html');
+        return reply.sendFile(wantsFile ? path : 'index.html');
       });
-      // A browser that asks for a script of an older build must not be given a page.
-      web.setNotFoundHandler((request, reply) =>
-        request.headers.accept?.includes('text/html')
-          ? reply.sendFile('index.html')
-          : refuse('notFound'),
-      );
     },
     { prefix: '/app' },
   );

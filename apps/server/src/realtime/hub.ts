@@ -4,7 +4,7 @@ import type { AccessClaims } from '../features/accounts';
 import type { BusEvent, BusListener } from './bus';
 
 /** Standard close codes, after which a client reconnects. */
-export const SERVICE_RESTART = 1012;
+const SERVICE_RESTART = 1012;
 export const TRY_AGAIN_LATER = 1013;
 
 /** A socket this far behind is dropped. Its device catches up when it reconnects. */

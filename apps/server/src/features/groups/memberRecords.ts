@@ -24,7 +24,7 @@ function forClassmates({ groupId, userId, displayName, nameStamp }: MemberRow): 
   return { groupId, userId, displayName, stamp: nameStamp, deleted: false };
 }
 
-export function forTeacher(row: MemberRow): Member {
+function forTeacher(row: MemberRow): Member {
   const { active, left, joinedAt, email, registerName, muted, stamp } = row;
   const status = active ? 'active' : 'removed';
   const standing = { status, left, joinedAt, email: email ?? '', registerName, muted } as const;
