@@ -14,7 +14,7 @@ import { Stage, type StageRef } from './stage/Stage';
 import type { Placing } from './usePlace';
 
 /** About how far the sheet reaches above the bar that it covers. */
-const SHEET_OVERLAP = 190;
+const SHEET_OVERLAP = 220;
 
 interface Props {
   copy: { materialId: string; version: number };

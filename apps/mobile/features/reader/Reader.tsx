@@ -53,7 +53,11 @@ export function Reader({ copy, file, book, opening }: Props): ReactNode {
   const showMark = (mark: Annotation): void => show(mark.page);
 
   const search = useBookSearch({ book, page, first: opening, onJump: show });
-  const hits = usePageHits(search, page, search.hit !== null || panels.open === 'search');
+  const hits = usePageHits(
+    search,
+    page,
+    (search.hit !== null || panels.open === 'search') && !panels.covering,
+  );
   const quote = useQuotedPassage(opening, book, copy.version, page);
 
   const usable = useIsFocused() && !note && !askingPage;

@@ -24,6 +24,9 @@ export function ReaderScreen({ route: { params }, navigation }: ScreenProps<'Rea
     if (ready && leadsSomewhere(params)) navigation.replaceParams({ materialId });
   }, [ready, params, materialId, navigation]);
 
+  // From iOS 26 a swipe from anywhere goes back, and here that swipe turns the page.
+  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
+
   if (download.status !== 'ready') {
     return (
       <Screen title={t('title')}>

@@ -90,7 +90,7 @@ function Pages({ ref, ...props }: Props & { viewport: PageSize }): ReactNode {
     .onEnd((event, done) => done && onTap(event, event.pointerType === PointerType.MOUSE));
 
   return (
-    <GestureDetector gesture={Gesture.Race(pinch, hold, drag, tap)}>
+    <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pinch, drag), hold, tap)}>
       <View ref={view} collapsable={false} style={{ flex: 1 }}>
         {[page - 1, page, page + 1]
           .filter((at) => sizes[at - 1])

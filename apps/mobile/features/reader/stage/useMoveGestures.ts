@@ -34,12 +34,18 @@ export function useMoveGestures(options: Options): { pinch: PinchGesture; drag: 
   const { width } = scene.viewport;
   const mouse = PointerType.MOUSE;
   const pinched = useSharedValue({ x: 0, y: 0, zoom: 1, focusX: 0, focusY: 0 });
+  /** One finger often moves before the second lands, so a pinch takes over from a drag. */
+  const takenOver = useSharedValue(false);
   const pressed = useSharedValue({ x: 0, y: 0 });
   const dragged = useSharedValue({ x: 0, y: 0, sideways: false, selecting: false });
 
   const pinch = Gesture.Pinch()
     .withTestId('page-pinch')
-    .onStart(({ focalX, focalY }) => pinched.set({ ...read(), focusX: focalX, focusY: focalY }))
+    .onStart(({ focalX, focalY }) => {
+      takenOver.set(true);
+      pinched.set({ ...read(), focusX: focalX, focusY: focalY });
+      position.set(withTiming(page, GLIDE));
+    })
     .onUpdate(({ scale, focalX, focalY, numberOfPointers }) => {
       // As one finger lifts, the focus leaps to the other.
       if (numberOfPointers === 1) return;
@@ -69,7 +75,10 @@ export function useMoveGestures(options: Options): { pinch: PinchGesture; drag: 
     .maxPointers(1)
     .minDistance(6)
     .enableTrackpadTwoFingerGesture(Platform.OS === 'ios')
-    .onBegin((event) => pressed.set({ x: event.x, y: event.y }))
+    .onBegin((event) => {
+      takenOver.set(false);
+      pressed.set({ x: event.x, y: event.y });
+    })
     .onStart((event) => {
       const from = pressed.get();
       const byMouse = event.pointerType === mouse;
@@ -81,6 +90,7 @@ export function useMoveGestures(options: Options): { pinch: PinchGesture; drag: 
     .onUpdate((event) => {
       const start = dragged.get();
       if (start.selecting) return scheduleOnRN(extend, { x: event.x, y: event.y });
+      if (takenOver.get()) return;
       const moved = { x: start.x + event.translationX, y: start.y + event.translationY };
       const settled = settle({ ...moved, zoom: zoom.get() }, scene);
       x.set(settled.x);
@@ -93,6 +103,7 @@ export function useMoveGestures(options: Options): { pinch: PinchGesture; drag: 
         scheduleOnRN(extend, { x: event.x, y: event.y });
         return scheduleOnRN(finish);
       }
+      if (takenOver.get()) return;
       const pulled = pull(event.translationX);
       const step = -Math.sign(pulled);
       const reach = -step * (pulled + event.velocityX * MOMENTUM_S);
