@@ -16,7 +16,7 @@ import { NoteDialog } from './marks/NoteDialog';
 import { useAnnotations, type Draft } from './marks/useAnnotations';
 import { PageBar } from './PageBar';
 import { ContentsPanel } from './panels/ContentsPanel';
-import { Pane, Veiled } from './panels/Pane';
+import { Pane, Resting } from './panels/Pane';
 import { usePanels } from './panels/usePanels';
 import { ReaderHeader } from './ReaderHeader';
 import type { ReaderParams } from './routes';
@@ -75,7 +75,7 @@ export function Reader({ copy, file, book, opening }: Props): ReactNode {
 
   return (
     <View className="flex-1 flex-row">
-      <Veiled veiled={panels.covering} className="flex-1">
+      <Resting veiled={panels.covering} className="flex-1">
         {!barsHidden && (
           <ReaderHeader
             title={copy.title}
@@ -124,7 +124,7 @@ export function Reader({ copy, file, book, opening }: Props): ReactNode {
             />
           </View>
         )}
-      </Veiled>
+      </Resting>
       <Pane open={panels.open === 'contents'}>
         <ContentsPanel
           {...{ layout, page, annotations }}

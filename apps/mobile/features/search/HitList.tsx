@@ -1,6 +1,14 @@
 import type { BookLayout } from '@textbook/book-text';
 import type { Annotation } from '@textbook/contract';
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef, type ReactNode } from 'react';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View, VirtualizedList } from 'react-native';
 import { GUTTER, Text, useFormats } from '@/components/ui';
@@ -26,7 +34,9 @@ interface Props {
 }
 
 /** Every hit by chapter, after the matching notes. Its cost does not grow with their number. */
-export function HitList({ layout, found, notes, current, onHit, onNote }: Props): ReactNode {
+export const HitList = memo(Rows);
+
+function Rows({ layout, found, notes, current, onHit, onNote }: Props): ReactNode {
   const { t } = useTranslation('reader');
   const pageName = usePageName();
   const list = useRef<VirtualizedList<PlacedRow<HitSection> | undefined>>(null);
@@ -88,7 +98,7 @@ export function HitList({ layout, found, notes, current, onHit, onNote }: Props)
         <View style={{ height: item?.length }}>{item && renderRow(item)}</View>
       )}
       initialNumToRender={10}
-      windowSize={3}
+      windowSize={2}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: GUTTER }}

@@ -1,6 +1,6 @@
 import type { Book, SearchState } from '@textbook/book-text';
 import type { Annotation } from '@textbook/contract';
-import { useEffect, useMemo, type ReactNode, type Ref } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type TextInput } from 'react-native';
 import { IconButton, Notice, useIsWide } from '@/components/ui';
@@ -38,6 +38,13 @@ export function SearchPanel(props: Props): ReactNode {
   );
   const count = (found?.results.count ?? 0) + notes.length;
   const state = searchStateOf(book, copy);
+  // Constant, so that the list renders once for each key: with its results, and not before.
+  const handlers = useRef({ onNote, onHit: search.openHit });
+  useEffect(() => {
+    handlers.current = { onNote, onHit: search.openHit };
+  });
+  const openHit = useCallback((index: number) => handlers.current.onHit(index), []);
+  const openNote = useCallback((note: Annotation) => handlers.current.onNote(note), []);
   const hasText = state.kind !== 'unavailable';
 
   // While the first letters are typed. A failure shows when the search itself meets it.
@@ -59,9 +66,10 @@ export function SearchPanel(props: Props): ReactNode {
       {found && count > 0 ? (
         <HitList
           layout={book.header}
-          {...{ found, notes, onNote }}
+          {...{ found, notes }}
+          onNote={openNote}
           current={search.hit}
-          onHit={search.openHit}
+          onHit={openHit}
         />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="px-5 pb-5 pt-1">

@@ -1,8 +1,8 @@
 import type { Book, MatchOptions, SearchResults, SearchState, Snippet } from '@textbook/book-text';
 import type { Material } from '@textbook/contract';
 
-/** About a screen of rows. */
-const BATCH = 12;
+/** About the rows that a list holds at first. */
+const BATCH = 16;
 const BATCHES_KEPT = 40;
 
 /** A finished search, whose snippets are made a batch at a time as the list reaches them. */

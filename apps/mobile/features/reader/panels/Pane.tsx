@@ -1,13 +1,9 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { classes, useIsWide } from '@/components/ui';
 
 /** Can be put out of sight and reach without losing its layout or how far it has scrolled. */
-export function Veiled({
-  veiled,
-  className,
-  ...props
-}: ViewProps & { veiled: boolean }): ReactNode {
+function Veiled({ veiled, className, ...props }: ViewProps & { veiled: boolean }): ReactNode {
   return (
     <View
       // Flattening would move the native views inside it to another parent.
@@ -19,6 +15,9 @@ export function Veiled({
     />
   );
 }
+
+/** Like `Veiled`, but while out of sight it does not render again for its parent's sake. */
+export const Resting = memo(Veiled, (before, now) => before.veiled && now.veiled);
 
 /** Beside the page on a wide screen, and over it on a narrow one. */
 export function Pane({ open, children }: { open: boolean; children: ReactNode }): ReactNode {
