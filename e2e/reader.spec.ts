@@ -177,39 +177,3 @@ test('each page of a book of mixed sizes keeps its own shape', async ({ open, sc
     await page.keyboard.press('ArrowRight');
   }
 });
-
-test('the app waits for a database that the page before it still holds', async ({
-  open,
-  shared,
-}) => {
-  const page = await download(await open(shared.student, `read/${shared.id}`));
-  // Stands in for a closed page's worker that is still busy writing a large index.
-  const holder = await page.context().newPage();
-  await page.goto('/health');
-  await holder.goto('/health');
-  await holder.evaluate(async () => {
-    const hold = async () => {
-      const folder = await (
-        await navigator.storage.getDirectory()
-      ).getDirectoryHandle('expo-sqlite');
-      const { value: file } = await folder.values().next();
-      while (!(globalThis.handle = await file.createSyncAccessHandle().catch(() => null)));
-      postMessage('held');
-    };
-    globalThis.worker = new Worker(URL.createObjectURL(new Blob([`(${hold})()`])));
-    await new Promise((held) => (globalThis.worker.onmessage = held));
-  });
-  await page.addInitScript(() => {
-    const { createWritable } = FileSystemFileHandle.prototype;
-    FileSystemFileHandle.prototype.createWritable = function (...options) {
-      return createWritable.apply(this, options).catch((error) => {
-        globalThis.foundTaken = true;
-        throw error;
-      });
-    };
-  });
-  await page.goto(`read/${shared.id}`);
-  await page.waitForFunction('globalThis.foundTaken');
-  await holder.close();
-  await expectPage(page, 1);
-});

@@ -212,7 +212,7 @@ test('a real textbook goes from upload to an offline hit', async ({ open, school
   const desk = await open(teacher, undefined, desktop);
   await button(desk, 'Upload Material').first().click();
   const chooser = desk.waitForEvent('filechooser');
-  await button(desk, 'Choose a PDF').click();
+  await button(desk, /^Choose a PDF/).click();
   const buffer = await readFile(`${process.env.BOOKS_DIR}/en-biology-lab-manual.pdf`);
   await (await chooser).setFiles({ name: 'manual.pdf', mimeType: 'application/pdf', buffer });
   await field(desk, 'Title').fill('Lab manual');
