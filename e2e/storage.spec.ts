@@ -32,7 +32,7 @@ test('the app waits for a database that the page before it still holds', async (
     };
   });
   await page.goto('./');
-  await page.waitForFunction('globalThis.foundTaken');
+  await page.waitForFunction(() => globalThis.foundTaken);
   await holder.close();
   await expect(signIn).toBeVisible();
 });
