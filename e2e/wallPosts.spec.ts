@@ -15,6 +15,8 @@ import { act, article, box, postsOf, publish } from './wallActions';
 
 const target = (page: Page, name: string) => page.getByRole('checkbox', { name });
 
+const loseReply = async (route) => void (await route.fetch(), await route.abort());
+
 test('Acceptance 7: Target groups', async ({ school, open }) => {
   const [marta, ana] = [await school.teacher(), await school.student()];
   for (const name of ['Biology 2A', 'Biology 2B', 'Biology 2C']) {
@@ -79,7 +81,6 @@ test('after a lost reply, a changed draft is posted once, as it now stands', asy
     await school.group(marta, [], { name: 'Added' }),
   ];
   const page = await open(marta, `compose/${kept.id}`, { serviceWorkers: 'block' });
-  const loseReply = async (route) => void (await route.fetch(), await route.abort());
   await page.route(`${school.url}/posts`, loseReply, { times: 1 });
   await box(page, 'Post text').fill('Quiz on Monday');
   await target(page, 'Dropped').click();
@@ -95,6 +96,28 @@ test('after a lost reply, a changed draft is posted once, as it now stands', asy
   expect(await postsOf(marta, kept)).toEqual(['Quiz on Friday']);
   expect(await postsOf(marta, added)).toEqual(['Quiz on Friday']);
   expect(await postsOf(marta, dropped)).toEqual([]);
+});
+
+test('a draft that was posted, though the reply was lost, is no longer a draft', async ({
+  school,
+  open,
+}) => {
+  const marta = await school.teacher();
+  const group = await school.group(marta);
+  const page = await open(marta, `groups/${group.id}`, { serviceWorkers: 'block' });
+  await page.route(`${school.url}/posts`, loseReply, { times: 1 });
+  await button(page, 'Write a post').click();
+  await box(page, 'Post text').fill('Quiz on Monday');
+  await button(page, 'Post').click();
+  await expect(text(page, 'No connection')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Write a post')).not.toContainText('Draft');
+
+  await button(page, 'Write a post').click();
+  await box(page, 'Post text').fill('Bring goggles');
+  await button(page, 'Post').click();
+  await expect(article(page, 'Bring goggles')).toBeVisible();
+  expect(await postsOf(marta, group)).toEqual(['Bring goggles', 'Quiz on Monday']);
 });
 
 test('attachments are shared with the post, and make no second one', async ({ school, open }) => {

@@ -1,5 +1,5 @@
 import type { Quote } from '@textbook/contract';
-import { defineLocal, type Account } from '@/data';
+import { defineLocal, selectRecords, type Account } from '@/data';
 import type { PostValues } from './postForm';
 
 export interface PostDraft extends PostValues {
@@ -18,9 +18,26 @@ export function isBlank({ body, materialIds, quote }: PostValues): boolean {
   return body.trim() === '' && materialIds.length === 0 && quote === null;
 }
 
+/**
+ * Drops a draft that did reach its walls, though the reply was lost. Left there, it could be
+ * rewritten as the next post, and sending it would then replace this one.
+ */
+export function forgetIfPosted({ local, store }: Account, key: string): void {
+  const draft = local.get(postDrafts, key);
+  if (!draft?.id) return;
+  const isOn = (groupId: string): boolean =>
+    selectRecords(store.getState(), 'posts', groupId).some(
+      ({ batchId, body }) => batchId === draft.id && body === draft.body.trim(),
+    );
+  if (draft.groupIds.length > 0 && draft.groupIds.every(isOn))
+    void local.set(postDrafts, key, undefined);
+}
+
 /** Points a book's draft at a passage. The book is attached, so every group can open it. */
-export function draftQuote({ local }: Account, quote: Quote, groupIds: string[]): Promise<void> {
+export function draftQuote(account: Account, quote: Quote, groupIds: string[]): Promise<void> {
+  const { local } = account;
   const { materialId } = quote;
+  forgetIfPosted(account, materialId);
   const draft = local.get(postDrafts, materialId) ?? blankDraft(groupIds);
   const materialIds = [...new Set([materialId, ...draft.materialIds])];
   return local.set(postDrafts, materialId, { ...draft, quote, materialIds });

@@ -16,7 +16,6 @@ interface Props {
 export function PostByline({ group, post, unread }: Props): ReactNode {
   const { t } = useTranslation('wall');
   const formats = useFormats();
-  const openMenu = usePostMenu(post);
   const manages = useTeaches(group) && !group.archived;
   const { scheduledFor, createdAt, editedAt, pinned } = post;
 
@@ -38,15 +37,21 @@ export function PostByline({ group, post, unread }: Props): ReactNode {
         </Text>
       </View>
       {unread && <Dot size={10} label={t('unread')} />}
-      {manages && (
-        <IconButton
-          variant="plain"
-          icon="ellipsis-horizontal"
-          label={t('post.options')}
-          className="-my-1 -mr-2"
-          onPress={openMenu}
-        />
-      )}
+      {manages && <PostOptions post={post} />}
     </View>
+  );
+}
+
+function PostOptions({ post }: { post: Post }): ReactNode {
+  const { t } = useTranslation('wall');
+  const openMenu = usePostMenu(post);
+  return (
+    <IconButton
+      variant="plain"
+      icon="ellipsis-horizontal"
+      label={t('post.options')}
+      className="-my-1 -mr-2"
+      onPress={openMenu}
+    />
   );
 }

@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { Group } from '@textbook/contract';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipRow, RoundIcon, Tag, Text, Touchable } from '@/components/ui';
-import { useAccountState, useLocal } from '@/data';
-import { postDrafts } from '@/features/composer';
+import { useAccount, useAccountState, useLocal } from '@/data';
+import { forgetIfPosted, postDrafts } from '@/features/composer';
 import { useMembers } from '@/features/groups';
 import { selectFeed, selectWaiting } from './selectors';
 
@@ -17,7 +17,15 @@ export function TeacherBar({ group }: { group: Group }): ReactNode {
   const draft = useLocal(postDrafts, groupId);
   const members = useMembers(groupId).active.length;
   const questions = useAccountState((state) => selectWaiting(state)[groupId] ?? 0);
-  const scheduled = useAccountState((state) => selectFeed(state, groupId).scheduled.length);
+  const feed = useAccountState((state) => selectFeed(state, groupId));
+  const scheduled = feed.scheduled.length;
+
+  // Not while the composer is open over the wall: its next attempt needs the draft's id.
+  const account = useAccount();
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (focused) forgetIfPosted(account, groupId);
+  }, [account, groupId, focused, feed]);
 
   return (
     <View className="gap-2">
