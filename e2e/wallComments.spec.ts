@@ -163,6 +163,24 @@ test('drafts and queued comments survive a restart, and arrive once, in order', 
   ]);
 });
 
+test('a thread follows new comments until its reader scrolls back', async ({ given, open }) => {
+  const { ana, ben, post, thread } = given;
+  const page = await open(ana, thread);
+  await expect(article(page, 'Read chapter 3')).toBeVisible();
+  for (let count = 1; count <= 12; count++) {
+    await comment(ben, post, `Idea ${count}.`);
+    await expect(text(page, `Idea ${count}.`)).toBeInViewport();
+    await expect(button(article(page, `Idea ${count}.`), 'Reply')).toBeInViewport({ ratio: 0.8 });
+  }
+  await article(page, 'Idea 12.').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -3000);
+    await expect(article(page, 'Read chapter 3')).toBeInViewport({ ratio: 1, timeout: 1000 });
+  }).toPass();
+  await comment(ben, post, 'One more');
+  await expect(text(page, '13 comments')).toBeInViewport();
+});
+
 test('three failed attempts wait for a tap', async ({ given: { ana, post, thread }, open }) => {
   const page = await open(ana, thread, { serviceWorkers: 'block' });
   let attempts = 0;

@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState, type RefObject } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { ListRef } from '@/components/ui';
 import type { ThreadRow } from './threadRows';
 
-const NEAR_END = 60;
+/** How much of the last row may be out of sight for a reader to count as at the end. */
+const NEAR_END = 24;
 
 type ListHandle = RefObject<ListRef<ThreadRow> | null>;
 
@@ -11,7 +11,6 @@ interface ThreadScroll {
   listProps: {
     ref: ListHandle;
     onLoad: () => void;
-    onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   };
   /** Brings a comment into view, as soon as the list has it. */
   reveal: (commentId: string) => void;
@@ -23,17 +22,28 @@ async function scrollTo(list: ListHandle, index: number): Promise<void> {
   await list.current?.scrollToIndex({ index, viewPosition: 0.5 });
 }
 
+function showsEndOf({ current: list }: ListHandle, index: number): boolean {
+  const row = list?.getLayout(index);
+  if (!list || !row) return false;
+  const bottom = list.getAbsoluteLastScrollOffset() + list.getWindowSize().height;
+  return list.getFirstItemOffset() + row.y + row.height <= bottom + NEAR_END;
+}
+
 /** Follows new comments only for someone who is at the end, and leaves other readers in place. */
 export function useThreadScroll(rows: ThreadRow[], startAt?: string): ThreadScroll {
   const ref = useRef<ListRef<ThreadRow>>(null);
-  const atEnd = useRef(false);
+  const lastId = useRef<string>(undefined);
   const [loaded, setLoaded] = useState(false);
   const [wanted, setWanted] = useState({ id: startAt });
   const revealed = useRef<unknown>(null);
 
   useEffect(() => {
-    if (atEnd.current) void scrollTo(ref, rows.length - 1);
-  }, [rows.length]);
+    const formerLast = rows.findIndex(({ id }) => id === lastId.current);
+    lastId.current = rows.at(-1)?.id;
+    const grew = formerLast >= 0 && formerLast < rows.length - 1;
+    if (grew && showsEndOf(ref, formerLast))
+      void ref.current?.scrollToIndex({ index: rows.length - 1 });
+  }, [rows]);
 
   useEffect(() => {
     const index = rows.findIndex(({ id }) => id === wanted.id);
@@ -47,9 +57,6 @@ export function useThreadScroll(rows: ThreadRow[], startAt?: string): ThreadScro
     listProps: {
       ref,
       onLoad: () => setLoaded(true),
-      onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-        atEnd.current = contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END;
-      },
     },
   };
 }
