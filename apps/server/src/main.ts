@@ -1,20 +1,7 @@
+import { settingsFrom } from './environment';
 import { startServer } from './server';
-import { defaultSettings } from './settings';
 
-const { env } = process;
-const server = await startServer({
-  ...defaultSettings,
-  host: env.HOST || defaultSettings.host,
-  port: Number(env.PORT || defaultSettings.port),
-  dataDir: env.DATA_DIR || defaultSettings.dataDir,
-  webDir: env.WEB_DIR || defaultSettings.webDir,
-  logLevel: env.LOG_LEVEL || defaultSettings.logLevel,
-  databaseUrl: env.DATABASE_URL || undefined,
-  tokenSecret: env.TOKEN_SECRET || undefined,
-  teacherCode: env.TEACHER_CODE || undefined,
-  trustProxy: env.TRUST_PROXY || undefined,
-  ocrDir: env.OCR_DIR || undefined,
-});
+const server = await startServer(settingsFrom(process.env));
 console.log(`Listening on ${server.url}`);
 
 for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
