@@ -1,4 +1,10 @@
-import { routes, type Changes, type Route, type RouteName } from '@textbook/contract';
+import {
+  changes as changesSchema,
+  routes,
+  type Changes,
+  type Route,
+  type RouteName,
+} from '@textbook/contract';
 import type { Database } from '../database/database';
 import { createSerial } from '../serial';
 import { recordsWritten, type AccountStore } from '../store';
@@ -35,7 +41,8 @@ export function createReplica(database: Database, account: string, store: Accoun
       const { keeps }: Route = routes[name];
       if (!keeps) return false;
       const { items = [reply] } = reply as { items?: unknown[] };
-      await keep({ [keeps]: items });
+      // Parsing drops what only replies carry, such as a post's comment count, which would go stale.
+      await keep(changesSchema.parse({ [keeps]: items }));
       return true;
     },
     onChanges(listener) {

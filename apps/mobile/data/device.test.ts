@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto';
+import { seedClass, startTestServer } from '@textbook/server/testing';
+import { afterAll, expect, test } from 'vitest';
+import { signedInDevice } from './testing/testDevice';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+const DAY = 86_400_000;
+
+async function classWithPost() {
+  const { teacher, students, group } = await seedClass(server.url);
+  const post = await teacher.post(group, 'Read chapter 3');
+  const [ana, ben] = students.map(({ email }) => email);
+  return { teacher, post, ana, ben, phone: await signedInDevice(server.url, ana) };
+}
+
+async function restartWithTokens(phone, tokens) {
+  phone.setOnline(false);
+  await phone.vault.write({ ...(await phone.vault.read()), ...tokens });
+  await phone.restart();
+}
+
+const count = (phone, request) => phone.network.requests.filter((r) => r.includes(request)).length;
+
+test('many requests that meet a 401 share one refresh', async () => {
+  const { phone } = await classWithPost();
+  await restartWithTokens(phone, { accessToken: 'expired' });
+  const calls = Array.from({ length: 8 }, () => phone.account.call('listGroups', {}));
+  expect((await Promise.all(calls)).map(({ items }) => items.length)).toEqual(Array(8).fill(1));
+  expect(count(phone, '/auth/refresh')).toBe(1);
+});
+
+test.each(['loseReply', 'loginPage', 'badGateway'])(
+  '%s on a refresh signs nobody out',
+  async (fate) => {
+    const { phone } = await classWithPost();
+    await restartWithTokens(phone, { accessToken: 'expired' });
+    phone.network.fate = (request) => (request.includes('/auth/refresh') ? fate : 'deliver');
+    await expect(phone.account.call('listGroups', {})).rejects.toThrow('No connection');
+    phone.network.fate = () => 'deliver';
+    expect((await phone.account.call('listGroups', {})).items).toHaveLength(1);
+  },
+);
+
+test('a rejected refresh signs out, and unsent words wait for that account alone', async () => {
+  const { phone, post, ana, ben } = await classWithPost();
+  await restartWithTokens(phone, { accessToken: 'expired', refreshToken: 'revoked' });
+  await phone.comment(post, 'Which pages?');
+  phone.setOnline(true);
+  await expect.poll(() => phone.account).toBeNull();
+
+  await phone.signIn(ben);
+  await phone.settled();
+  expect([phone.state.outbox, phone.records('comments')]).toEqual([[], []]);
+
+  await phone.device.signOut();
+  await phone.signIn(ana);
+  await expect.poll(() => phone.records('comments')).toMatchObject([{ body: 'Which pages?' }]);
+});
+
+test('comments wait offline, fail after three real attempts, and keep their order', async () => {
+  const { phone, post, teacher } = await classWithPost();
+  phone.setOnline(false);
+  await phone.comment(post, 'First');
+  const second = await phone.comment(post, 'Second');
+  await phone.restart();
+  expect(count(phone, '/comments')).toBe(0);
+
+  phone.network.fate = (request) => (request.includes('/comments') ? 'loginPage' : 'deliver');
+  phone.setOnline(true);
+  await expect
+    .poll(() => phone.state.outbox.map(({ state }) => state))
+    .toEqual(['failed', 'failed']);
+  expect(count(phone, '/comments')).toBe(3);
+
+  phone.network.fate = () => 'deliver';
+  await phone.account.outbox.retry(second);
+  await phone.settled();
+  const { items } = await teacher.call('listComments', { params: { id: post.id } });
+  expect(items.map(({ body }) => body)).toEqual(['First', 'Second']);
+});
+
+test('where sockets are blocked, changes still arrive', async () => {
+  const { phone, post, teacher } = await classWithPost();
+  phone.network.blocksSockets = true;
+  phone.network.dropSockets();
+  await teacher.comment(post, 'Pages 14 to 18');
+  await expect.poll(() => phone.records('comments')).toHaveLength(1);
+});
+
+test.each([DAY, -DAY])(
+  'a clock off by %i ms neither wins forever nor loses',
+  async (clockError) => {
+    const { phone, ana } = await classWithPost();
+    const wrong = await signedInDevice(server.url, ana, { clockError });
+    const note = { id: randomUUID(), materialId: randomUUID(), page: 12, kind: 'note' };
+    for (const [turn, editor] of [wrong, phone, wrong, phone].entries()) {
+      const text = `Edit ${turn}`;
+      await editor.account.save('annotations', { ...note, text });
+      await editor.settled();
+      for (const each of [phone, wrong]) {
+        await expect.poll(() => each.records('annotations')).toMatchObject([{ text }]);
+      }
+    }
+  },
+);
+
+test('an older offline edit does not revive a deletion', async () => {
+  const { phone, ana } = await classWithPost();
+  const note = { id: randomUUID(), materialId: randomUUID(), page: 12, kind: 'note', text: 'Hm' };
+  await phone.account.save('annotations', note);
+  await phone.settled();
+  const tablet = await signedInDevice(server.url, ana);
+  tablet.setOnline(false);
+  await tablet.account.save('annotations', { ...note, text: 'Edited offline' });
+  const [{ updatedAt }] = tablet.records('annotations');
+  await expect.poll(() => phone.account.clock.now().toISOString() > updatedAt).toBe(true);
+  await phone.account.remove('annotations', ...phone.records('annotations'));
+  await phone.settled();
+  tablet.setOnline(true);
+  await tablet.settled();
+  expect([phone.records('annotations'), tablet.records('annotations')]).toEqual([[], []]);
+});

@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { PASSWORD } from '@textbook/server/testing';
+import { expect, onTestFinished } from 'vitest';
+import WebSocket from 'ws';
+import { openDatabaseAsync } from '@/testing/native/expo-sqlite';
+import { openDevice } from '../device';
+import { selectAllRecords } from '../records/selectors';
+import { startUnreliableNetwork } from './unreliableNetwork';
+
+/** The app's real data layer on real SQL, signed in to a real server over a network that can fail. */
+export async function signedInDevice(serverUrl: string, email: string, { clockError = 0 } = {}) {
+  const network = await startUnreliableNetwork(serverUrl);
+  const watchers = new Set<(connected: boolean) => void>();
+  let online = true;
+  let tokens = {};
+  const environment = {
+    connection: await openDatabaseAsync(randomUUID()),
+    vault: {
+      transport: 'body',
+      read: async () => tokens,
+      write: async (fresh) => void (tokens = fresh),
+    },
+    defaultServer: network.url,
+    openSocket: (url) => new WebSocket(url).on('error', () => undefined),
+    watchNetwork(listener) {
+      watchers.add(listener);
+      queueMicrotask(() => watchers.has(listener) && listener(online));
+      return () => watchers.delete(listener);
+    },
+    watchResume: () => () => undefined,
+    newId: randomUUID,
+    now: () => Date.now() + clockError,
+    retryDelay: () => 20,
+    report: () => undefined,
+  };
+
+  const phone = {
+    network,
+    vault: environment.vault,
+    device: await openDevice(environment),
+    get account() {
+      return phone.device.store.getState().account;
+    },
+    get state() {
+      return phone.account.store.getState();
+    },
+    records: (name) => selectAllRecords(phone.state, name),
+    signIn: (as: string) => phone.device.signIn({ email: as, password: PASSWORD }),
+    setOnline(connected: boolean) {
+      online = connected;
+      watchers.forEach((watcher) => watcher(connected));
+    },
+    /** Loses all that is in memory. */
+    async restart() {
+      await phone.account?.database.all('select 1');
+      phone.device.close();
+      await new Promise((resolve) => setImmediate(resolve));
+      phone.device = await openDevice(environment);
+    },
+    /** Waits until it is up to date, with nothing left on its way. */
+    async settled() {
+      const sending = () => phone.state.outbox.filter(({ state }) => state === 'sending').length;
+      await expect.poll(() => [phone.state.sync.status, sending()]).toEqual(['live', 0]);
+    },
+    async comment(post: { id: string }, text: string) {
+      const id = randomUUID();
+      const call = { route: 'addComment', params: { id: post.id }, body: { id, body: text } };
+      await phone.account.outbox.add({ id, kind: 'create', lane: post.id, ...call });
+      return id;
+    },
+  };
+  onTestFinished(() => {
+    phone.device.close();
+    network.close();
+  });
+  await phone.signIn(email);
+  await phone.settled();
+  return phone;
+}
