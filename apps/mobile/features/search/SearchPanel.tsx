@@ -73,7 +73,7 @@ export function SearchPanel(props: Props): ReactNode {
         />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="px-5 pb-5 pt-1">
-          {hasText && found && <NoHits books={books} input={input} />}
+          {hasText && state.kind !== 'indexing' && found && <NoHits books={books} input={input} />}
           {hasText && !input.query && (
             <RecentSearches invitation={t('search.invitation')} onChoose={input.setTyped} />
           )}
