@@ -58,7 +58,7 @@ function project(platform) {
       '^axios$': require.resolve('axios'),
     },
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/testing/leftoverTimers.ts', '<rootDir>/testing/setup.ts'],
   };
 }
 
