@@ -6,6 +6,8 @@ import { join } from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
 import { connect } from '../api';
 
+const SIGN_IN = /is at (http\S+).*Student +(\S+).*Password +(\S+)\n/s;
+
 /** Runs the demo, signs in as it says, and gives what the student has. */
 async function visitDemo(env: Record<string, string>) {
   const demo = spawn(process.execPath, ['--import', 'tsx', 'tools/demo/main.ts'], {
@@ -14,8 +16,13 @@ async function visitDemo(env: Record<string, string>) {
   });
   const exited = once(demo, 'exit');
   try {
-    const output = String(await Promise.race([once(demo.stdout, 'data'), exited]));
-    const [, url, email, password] = /(http\S+).*Student +(\S+).*Password +(\S+)/s.exec(output)!;
+    // Log lines may come first, such as the warning that the web app is not built.
+    let output = '';
+    for await (const chunk of demo.stdout.iterator({ destroyOnReturn: false })) {
+      output += chunk;
+      if (SIGN_IN.test(output)) break;
+    }
+    const [, url, email, password] = SIGN_IN.exec(output)!;
     const body = { email: email!, password: password! };
     const { accessToken } = await connect(url!).call('signIn', { body });
     return (await connect(url!, accessToken).call('listLibrary')).items;
