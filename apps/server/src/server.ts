@@ -1,11 +1,10 @@
 import { mkdir } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
 import { createExtractor } from '@textbook/book-extract';
 import { addRoutes, createApp } from './app';
 import { isPostgres, openDatabase } from './db/open';
 import { createWriter } from './db/writer';
-import { createTokenSigner, forgetExpiredSessions, loadSecret } from './features/accounts';
+import { createTokenSigner, forgetExpiredSessions, storedSecret } from './features/accounts';
 import { materialJobs } from './features/materials';
 import { forgetLapsedThrottles } from './features/throttles';
 import { eraseDeletedComments, publishDuePosts } from './features/wall';
@@ -16,7 +15,7 @@ import { Hub } from './realtime/hub';
 import { postgresBus } from './realtime/postgresBus';
 import type { Services } from './services';
 import type { Settings } from './settings';
-import { folderStore } from './storage/folderStore';
+import { openFileStore } from './storage/open';
 import { MINUTE } from './time';
 
 export interface RunningServer {
@@ -48,14 +47,17 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     const bus = shared ? await postgresBus(databaseUrl, hub, report) : localBus(hub);
     closers.push(() => bus.close());
 
+    const transact = createWriter(db, bus);
+    const files = await openFileStore(settings);
+    const secret = settings.tokenSecret ?? (await storedSecret(files, transact));
     const services: Services = {
       settings,
       db,
-      transact: createWriter(db, bus),
-      files: await folderStore(join(settings.dataDir, 'files')),
+      transact,
+      files,
       jobs: new JobQueue(db, report),
       extractor: createExtractor({ ocrFolder: settings.ocrDir }),
-      signer: createTokenSigner(await loadSecret(settings), settings.accessTokenSeconds),
+      signer: createTokenSigner(secret, settings.accessTokenSeconds),
     };
 
     closers.push(() => services.jobs.stop());

@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import type { S3Settings } from './storage/store';
 
 const GIB = 1024 ** 3;
 
@@ -25,7 +26,9 @@ export interface Settings {
   dataDir: string;
   /** A PostgreSQL address, or `:memory:`. Without it, SQLite keeps a file in `dataDir`. */
   databaseUrl?: string;
-  /** Signs tokens. Without it, one is generated and kept in `dataDir`. */
+  /** Where books are kept. Without it, in `dataDir`. */
+  s3?: S3Settings;
+  /** Signs tokens. Without it, one is generated and kept with the books. */
   tokenSecret?: string;
   /** What signing up as a teacher requires. Without it, anyone may. */
   teacherCode?: string;

@@ -18,7 +18,7 @@ export async function addSocketRoute(
     if (!claims) return socket.close(socketUnauthenticated);
     // Added before the sign-in is looked up, so that a sign-out cannot fall between the two.
     const start = hub.add(socket, claims);
-    if (await findViewer(db, claims.sessionId)) start();
+    if ((await findViewer(db, claims.sessionId))?.id === claims.userId) start();
     else socket.close(socketUnauthenticated);
   }
 

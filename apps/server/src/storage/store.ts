@@ -17,3 +17,12 @@ export interface FileStore {
   /** Removes the file, or whatever an unfinished `create` left of it. */
   remove(key: string): Promise<void>;
 }
+
+/** A bucket in a school's own S3-compatible store. */
+export interface S3Settings {
+  endpoint: string;
+  bucket: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+  region?: string;
+}

@@ -2,7 +2,7 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
-import { createStorage } from './database';
+import { createStorage, environmentOf } from './storage';
 
 export type SpawnedServer = Awaited<ReturnType<typeof spawnTestServer>>;
 
@@ -13,16 +13,18 @@ const main = join(
 );
 
 /**
- * A server in a process of its own, set up by `env`. A `DATABASE_URL` or `DATA_DIR` there is used
- * as it is, which lets two servers share them. An empty `DATABASE_URL` means SQLite.
+ * A server in a process of its own, set up by `env`. A database, folder or bucket named there is used
+ * as it is, which lets two servers share it. An empty `DATABASE_URL` means SQLite.
  */
 export async function spawnTestServer(env: Record<string, string> = {}) {
-  const storage = await createStorage('DATABASE_URL' in env ? '' : undefined);
+  const storage = await createStorage({
+    ...('DATABASE_URL' in env && { postgres: false }),
+    ...(('DATA_DIR' in env || 'S3_BUCKET' in env) && { bucket: false }),
+  });
   const settings = {
     HOST: '127.0.0.1',
     PORT: '0',
-    DATA_DIR: storage.dataDir,
-    DATABASE_URL: storage.databaseUrl ?? '',
+    ...environmentOf(storage),
     ...env,
   };
   let child: ChildProcess;
@@ -61,6 +63,8 @@ export async function spawnTestServer(env: Record<string, string> = {}) {
 
   return {
     url,
+    /** Its environment. */
+    settings,
     dataDir: settings.DATA_DIR,
     databaseUrl: settings.DATABASE_URL,
     pid: () => child.pid ?? 0,

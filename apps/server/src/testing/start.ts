@@ -1,6 +1,6 @@
 import { startServer } from '../server';
 import { defaultSettings, type Limits, type Settings } from '../settings';
-import { createStorage } from './database';
+import { createStorage } from './storage';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 

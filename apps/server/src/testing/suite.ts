@@ -1,8 +1,7 @@
-import { readdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import { afterAll } from 'vitest';
 import { ApiRefusal } from './client';
 import { startTestServer, type TestServer } from './start';
+import { storedFiles } from './storage';
 
 /** One server for a Vitest file, closed after its last test. */
 export async function serverForFile(settings?: Parameters<typeof startTestServer>[0]) {
@@ -23,9 +22,9 @@ export const inMs = (ms: number) => new Date(Date.now() + ms).toISOString();
 export const HOUR = 3_600_000;
 export const quiz = { kind: 'quiz', title: 'Cells', date: '2027-01-04', maxScore: 20 } as const;
 
-/** Files in the server's folder that no material refers to. */
+/** Stored files that no material refers to. */
 export async function strayFiles({ services, settings }: TestServer) {
-  const names = await readdir(join(settings.dataDir, 'files'));
+  const names = await storedFiles(settings);
   const live = services.db.selectFrom('materials').selectAll().where('deleted', '=', false);
   const wanted = (await live.execute()).flatMap((row) => [row.fileKey, row.textIndexKey]);
   return names.filter((name) => !wanted.includes(name));

@@ -6,7 +6,7 @@ import { contactSupport } from './support';
 
 export { hashPassword } from './passwords';
 export { endSessions, findViewer, forgetExpiredSessions } from './sessions';
-export { createTokenSigner, loadSecret, type AccessClaims, type TokenSigner } from './tokens';
+export { createTokenSigner, storedSecret, type AccessClaims, type TokenSigner } from './tokens';
 export { toUser } from './user';
 
 export const accountHandlers = {

@@ -1,9 +1,9 @@
 import { createHash, createHmac, randomBytes } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { readFile, rename, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { writeFile } from 'node:fs/promises';
+import { text } from 'node:stream/consumers';
 import { createSigner, createVerifier } from 'fast-jwt';
-import type { Settings } from '../../settings';
+import type { Writer } from '../../db/writer';
+import type { FileStore } from '../../storage/store';
 
 export interface AccessClaims {
   userId: string;
@@ -30,7 +30,7 @@ export const familyOf = (refreshToken: string): string => refreshToken.replace(/
 export const digest = (token: string): string => createHash('sha256').update(token).digest('hex');
 
 export function createTokenSigner(secret: string, accessTokenSeconds: number): TokenSigner {
-  const mac = (text: string): string => createHmac('sha256', secret).update(text).digest('hex');
+  const mac = (input: string): string => createHmac('sha256', secret).update(input).digest('hex');
   const key = mac('access');
   const sign = createSigner({ key, algorithm: 'HS256', expiresIn: accessTokenSeconds * 1000 });
   const verify = createVerifier({ key, algorithms: ['HS256'] });
@@ -49,15 +49,21 @@ export function createTokenSigner(secret: string, accessTokenSeconds: number): T
   };
 }
 
-/** The secret of the settings, or else the one in the data folder, made on first start. */
-export async function loadSecret({ tokenSecret, dataDir }: Settings): Promise<string> {
-  if (tokenSecret) return tokenSecret;
-  const path = join(dataDir, 'token-secret');
-  if (!existsSync(path)) {
-    // Written aside, so that a crash cannot leave an empty secret.
-    const draft = `${path}.${process.pid}`;
-    await writeFile(draft, random(), { mode: 0o600, flush: true });
-    await rename(draft, path);
-  }
-  return readFile(path, 'utf8');
+const SECRET_KEY = 'token-secret';
+
+/**
+ * Made on first start and kept with the files, which all servers share. Forging a token takes this
+ * and a sign-in's id, so a copy of the database or of the files alone is not enough.
+ */
+export function storedSecret(files: FileStore, transact: Writer): Promise<string> {
+  // As a write, so that servers that start together take turns.
+  return transact(async () => {
+    const stored = await files.read(SECRET_KEY);
+    // A crash can leave the file empty.
+    const found = stored && (await text(stored));
+    if (found) return found;
+    const secret = random();
+    await files.create(SECRET_KEY, (path) => writeFile(path, secret, { mode: 0o600 }));
+    return secret;
+  });
 }

@@ -1,0 +1,51 @@
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { Settings } from '../settings';
+import { createTestDatabase } from './database';
+
+type Place = Pick<Settings, 'dataDir' | 'databaseUrl' | 's3'>;
+
+// Loaded only when needed, as in the server.
+const buckets = () => import('./bucket');
+
+/** Somewhere for one school's data: by default, in the best that the environment offers. */
+export async function createStorage({
+  postgres = Boolean(process.env.DATABASE_URL),
+  bucket = Boolean(process.env.S3_ENDPOINT),
+} = {}) {
+  const dataDir = await mkdtemp(join(tmpdir(), 'textbook-server-'));
+  const database = postgres ? await createTestDatabase(process.env.DATABASE_URL ?? '') : undefined;
+  const s3 = bucket ? await (await buckets()).createBucket() : undefined;
+  return {
+    dataDir,
+    databaseUrl: database?.url,
+    s3,
+    async remove() {
+      await database?.drop();
+      if (s3) await (await buckets()).removeBucket(s3);
+      await rm(dataDir, { recursive: true, force: true });
+    },
+  };
+}
+
+/** The variables that point a process at this place, and at no other that it would inherit. */
+export function environmentOf({ dataDir, databaseUrl, s3 }: Place) {
+  return {
+    DATA_DIR: dataDir,
+    DATABASE_URL: databaseUrl ?? '',
+    S3_ENDPOINT: s3?.endpoint ?? '',
+    S3_BUCKET: s3?.bucket ?? '',
+    S3_ACCESS_KEY_ID: s3?.accessKeyId ?? '',
+    S3_SECRET_ACCESS_KEY: s3?.secretAccessKey ?? '',
+  };
+}
+
+/** The names of all books and indexes, whole or not, in the folder or bucket and on their way. */
+export async function storedFiles({ dataDir, s3 }: Place) {
+  const folder = join(dataDir, s3 ? 'scratch' : 'files');
+  const entries = await readdir(folder, { recursive: true, withFileTypes: true });
+  const local = entries.filter((entry) => entry.isFile()).map(({ name }) => name);
+  const names = s3 ? [...local, ...(await (await buckets()).listBucket(s3))] : local;
+  return names.filter((name) => name !== 'token-secret');
+}
