@@ -42,13 +42,14 @@ export const changeRoutes = defineRoutes({
    * and all the live records of a group joined since then. Without `since` it gives all live
    * records. While `next` is set, ask again with the same `since` and that cursor; keep the new
    * `since` only from the last page. When a group, post or assessment is deleted, what it holds
-   * goes with it, and is not listed.
+   * goes with it, and is not listed. A new `epoch` means that the school was restored from a backup:
+   * drop what was fetched, start again without `since`, and send all personal records again.
    */
   getChanges: {
     method: 'GET',
     path: '/changes',
     summary: 'All that changed for you',
     query: listQuery,
-    reply: changes.extend({ ...paging, now: timestamp }),
+    reply: changes.extend({ ...paging, now: timestamp, epoch: z.string() }),
   },
 });

@@ -21,7 +21,7 @@ export function createCatchUp(options: Options): () => Promise<void> {
     const from = store.getState().sync.since ?? undefined;
     let cursor: string | undefined;
     for (;;) {
-      const { since, next, now, ...changes } = await fetchPage({ since: from, cursor });
+      const { since, next, now, epoch, ...changes } = await fetchPage({ since: from, cursor });
       const point = { since, syncedAt: now, clockOffset: Date.parse(now) - deviceTime() };
       await replica.keep(changes);
       if (next === null) {

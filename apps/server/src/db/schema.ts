@@ -18,7 +18,11 @@ export type JobKind = 'extractText' | 'readScans' | 'removeFile';
 
 export interface Tables {
   /** One row. Every write locks it first, so stamps become visible in their own order. */
-  clock: { ms: number };
+  clock: {
+    ms: number;
+    /** Names this run of history. A restore starts another, since it undoes what devices hold. */
+    epoch: string;
+  };
   users: {
     id: string;
     /** `null`, like the hash, once the account is deleted. */

@@ -10,6 +10,7 @@ export interface Viewer extends Row<'users'> {
   sessionId: string;
   /** The clock as the request began. All that it then reads is at least this new. */
   asOf: string;
+  epoch: string;
 }
 
 export interface Context<Name extends RouteName> extends Services {

@@ -1,9 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { sql, type Kysely } from 'kysely';
 
 // In the SQL that SQLite and PostgreSQL have in common. A table follows those it refers to.
 const SCHEMA = `
-create table clock (ms bigint not null);
-insert into clock (ms) values (0);
+create table clock (ms bigint not null, epoch text not null);
 
 create table users (
   id text primary key,
@@ -214,4 +214,5 @@ create table jobs (
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   for (const statement of SCHEMA.split(';')) await sql.raw(statement).execute(db);
+  await sql`insert into clock (ms, epoch) values (0, ${randomUUID()})`.execute(db);
 }

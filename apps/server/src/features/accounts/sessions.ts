@@ -20,6 +20,7 @@ const userOfSession = precompiled((db, sessionId: string) =>
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
     .select((eb) => eb.selectFrom('clock').select('ms').$asScalar().as('clock'))
+    .select((eb) => eb.selectFrom('clock').select('epoch').$asScalar().as('epoch'))
     .where('sessions.id', '=', sessionId),
 );
 

@@ -57,6 +57,7 @@ test('a removed member gets the tombstone, then nothing, until the teacher lets 
     'since',
     'next',
     'now',
+    'epoch',
   ]);
 
   await teacher.call('updateMember', member(group, ana, { status: 'active' }));
@@ -90,7 +91,7 @@ test('classmates fetch a newcomer’s name, and nothing for a mute or a removal'
   await teacher.call('updateMember', member(group, ben, { muted: true }));
   await teacher.call('removeMember', member(group, ben));
   await (await signUp(url, 'student', { displayName: 'Cai' })).join(group);
-  const { since, next, now, ...changes } = await ana.call('getChanges', { query });
+  const { since, next, now, epoch, ...changes } = await ana.call('getChanges', { query });
   expect(changes).toEqual({ members: [expect.objectContaining({ displayName: 'Cai' })] });
 });
 
