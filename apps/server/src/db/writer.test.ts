@@ -1,7 +1,7 @@
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { stale } from '../realtime/announcements';
 import { localBus } from '../realtime/bus';
-import { createStorage } from '../testing/database';
+import { createStorage } from '../testing/storage';
 import { DAY } from '../time';
 import { openDatabase } from './open';
 import { createWriter } from './writer';

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { openDatabase } from '../db/open';
-import { createStorage } from '../testing/database';
+import { createStorage } from '../testing/storage';
 import { inMs } from '../testing/suite';
 import { addJob } from './claim';
 import { JobQueue } from './queue';

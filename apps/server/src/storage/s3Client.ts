@@ -2,6 +2,9 @@ import { S3Client } from '@aws-sdk/client-s3';
 import { MINUTE } from '../time';
 import type { S3Settings } from './store';
 
+// The warning is about later versions of the SDK, which a school can do nothing about.
+process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
+
 /** Nothing is left to the SDK's defaults, which call Amazon and the cloud metadata address. */
 export function s3Client({ endpoint, accessKeyId, secretAccessKey, region }: S3Settings): S3Client {
   // A slow download keeps its connection for minutes, and must hold up no other.
