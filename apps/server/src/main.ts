@@ -1,7 +1,9 @@
-import { settingsFrom } from './environment';
-import { startServer } from './server';
+import { runCommandLine } from './admin/commandLine';
+import { reasonFor } from './failure';
 
-const server = await startServer(settingsFrom(process.env));
-console.log(`Listening on ${server.url}`);
-
-for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+try {
+  console.log(await runCommandLine(process.argv.slice(2), process.env));
+} catch (error) {
+  console.error(reasonFor(error));
+  process.exitCode = 1;
+}

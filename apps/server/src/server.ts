@@ -1,9 +1,10 @@
-import { mkdir } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import { createExtractor } from '@textbook/book-extract';
 import { addRoutes, createApp } from './app';
+import { claimDataDir } from './dataDir';
 import { isPostgres, openDatabase } from './db/open';
 import { createWriter } from './db/writer';
+import { attempt } from './failure';
 import { createTokenSigner, forgetExpiredSessions, storedSecret } from './features/accounts';
 import { materialJobs } from './features/materials';
 import { forgetLapsedThrottles } from './features/throttles';
@@ -12,6 +13,7 @@ import { JobQueue } from './jobs/queue';
 import { repeat } from './jobs/repeat';
 import { localBus } from './realtime/bus';
 import { Hub } from './realtime/hub';
+import { collectMail } from './realtime/mailbox';
 import { postgresBus } from './realtime/postgresBus';
 import type { Services } from './services';
 import type { Settings } from './settings';
@@ -34,7 +36,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
   };
 
   try {
-    await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+    closers.push(await claimDataDir(settings));
     const app = createApp(settings);
     const report = (err: unknown): void => app.log.error({ err }, 'Background work failed');
 
@@ -46,6 +48,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     const hub = new Hub(settings.limits.socketsPerUser);
     const bus = shared ? await postgresBus(databaseUrl, hub, report) : localBus(hub);
     closers.push(() => bus.close());
+    if (!shared) closers.push(repeat(1000, () => collectMail(db, hub), report));
 
     const transact = createWriter(db, bus);
     const files = await openFileStore(settings);
@@ -75,7 +78,9 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
       const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
       await app.close().finally(() => clearTimeout(deadline));
     });
-    await app.listen({ host: settings.host, port: settings.port, backlog: 4096 });
+    await attempt(`listen on HOST ${settings.host}, PORT ${settings.port}`, () =>
+      app.listen({ host: settings.host, port: settings.port, backlog: 4096 }),
+    );
 
     const { port } = app.server.address() as AddressInfo;
     const host = settings.host.includes(':') ? `[${settings.host}]` : settings.host;

@@ -1,27 +1,80 @@
-import { join } from 'node:path';
-import { Kysely, Migrator } from 'kysely';
+import { existsSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { Kysely, Migrator, sql } from 'kysely';
+import { attempt } from '../failure';
 import type { Settings } from '../settings';
 import { migrations } from './migrations';
 import { postgresDialect } from './postgres';
 import type { Db, Tables } from './schema';
 import { sqliteDialect } from './sqlite';
 
+export type DatabasePlace = Pick<Settings, 'databaseUrl' | 'dataDir'>;
+
 export function isPostgres(databaseUrl: string | undefined): databaseUrl is string {
   return databaseUrl !== undefined && databaseUrl !== ':memory:';
 }
 
-/** Opens the database and brings its tables up to date. */
-export async function openDatabase({
-  databaseUrl,
-  dataDir,
-}: Pick<Settings, 'databaseUrl' | 'dataDir'>): Promise<Db> {
-  const dialect = isPostgres(databaseUrl)
-    ? postgresDialect(databaseUrl)
-    : sqliteDialect(databaseUrl ?? join(dataDir, 'school.sqlite'));
-  const db = new Kysely<Tables>({ dialect });
-  const provider = { getMigrations: async () => migrations };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (!error) return db;
-  await db.destroy();
-  throw error;
+export const sqlitePath = (dataDir: string): string => join(dataDir, 'school.sqlite');
+
+/** The URL is never shown, since it can hold a password. */
+const nameOf = ({ databaseUrl, dataDir }: DatabasePlace): string =>
+  databaseUrl ? 'the database at DATABASE_URL' : resolve(sqlitePath(dataDir));
+
+async function migrationsRun(db: Db): Promise<string[]> {
+  const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
+  if (!tables.some(({ name }) => name === 'kysely_migration')) return [];
+  const { rows } = await sql<{ name: string }>`select name from kysely_migration`.execute(db);
+  return rows.map(({ name }) => name);
+}
+
+function connect(
+  place: DatabasePlace,
+  prepare: (db: Db, migrationsRun: string[]) => unknown,
+): Promise<Db> {
+  const { databaseUrl, dataDir } = place;
+  return attempt(`open ${nameOf(place)}`, async () => {
+    const dialect = isPostgres(databaseUrl)
+      ? postgresDialect(databaseUrl)
+      : sqliteDialect(databaseUrl ?? sqlitePath(dataDir));
+    const db = new Kysely<Tables>({ dialect });
+    try {
+      const run = await migrationsRun(db);
+      if (run.some((name) => !(name in migrations))) {
+        throw new Error('a newer release has written it. Upgrade this program.');
+      }
+      await prepare(db, run);
+      return db;
+    } catch (error) {
+      await db.destroy();
+      throw error;
+    }
+  });
+}
+
+/** Opens the database, creating it if need be, and brings its tables up to date. */
+export function openDatabase(place: DatabasePlace): Promise<Db> {
+  return connect(place, async (db) => {
+    const provider = { getMigrations: async () => migrations };
+    const { error } = await new Migrator({ db, provider }).migrateToLatest();
+    if (error) throw error;
+  });
+}
+
+/** Lends `use` a school that exists. It is not upgraded, since an older server may be running. */
+export async function withSchool<Result>(
+  place: DatabasePlace,
+  use: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  if (!place.databaseUrl && !existsSync(sqlitePath(place.dataDir))) {
+    throw new Error(
+      `There is no school in ${resolve(place.dataDir)}. Give the server's DATA_DIR or DATABASE_URL.`,
+    );
+  }
+  const db = await connect(place, (_db, run) => {
+    if (run.length === 0) throw new Error('it holds no school.');
+    if (run.length < Object.keys(migrations).length) {
+      throw new Error('it is from an earlier release. Start the server once to upgrade it.');
+    }
+  });
+  return use(db).finally(() => db.destroy());
 }

@@ -178,6 +178,8 @@ export interface Tables {
     stamp: string;
     deleted: boolean;
   };
+  /** Events, as JSON text, that a command has left for a SQLite server. */
+  mailbox: { event: string };
   jobs: {
     id: string;
     kind: JobKind;

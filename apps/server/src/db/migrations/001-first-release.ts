@@ -203,6 +203,8 @@ create table "personalRecords" (
 );
 create index personal_by_stamp on "personalRecords" ("userId", collection, stamp, id);
 
+create table mailbox (event text not null);
+
 create table jobs (
   id text primary key,
   kind text not null,

@@ -1,18 +1,12 @@
-import { execFile } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
+import { socketUnauthenticated } from '@textbook/contract';
 import { expect, test } from 'vitest';
 import { call, signIn, signUp } from '../testing';
 import { outcome, serverForFile } from '../testing/suite';
+import { runCommandLine } from './commandLine';
+import { envOf } from './testing/environment';
 
 const { url, settings } = await serverForFile();
-const main = fileURLToPath(new URL('main.ts', import.meta.url));
-
-async function admin(...args: string[]) {
-  const env = { ...process.env, DATA_DIR: settings.dataDir, DATABASE_URL: settings.databaseUrl };
-  const run = promisify(execFile)(process.execPath, ['--import', 'tsx', main, ...args], { env });
-  return (await run).stdout;
-}
+const admin = (...words: string[]) => runCommandLine(words, envOf(settings));
 
 test('support requests are listed as plain text', async () => {
   const body = { email: 'ana@school.example', body: 'My book\u001b[2J\nwill not open' };
@@ -42,8 +36,15 @@ test('a disabled account is shut out until it is enabled', async () => {
 });
 
 test('an unknown address is named', async () => {
-  await expect(admin('disable', 'nobody@school.example')).rejects.toMatchObject({
-    code: 1,
-    stderr: 'No account has the address nobody@school.example\n',
-  });
+  await expect(admin('disable', 'nobody@school.example')).rejects.toThrow(
+    'No account has the address nobody@school.example',
+  );
+});
+
+test.each(['disable', 'reset-password'])('%s closes that account’s sockets', async (command) => {
+  const [user, other] = [await signUp(url, 'student'), await signUp(url, 'teacher')];
+  const [socket, otherSocket] = [await user.listen(), await other.listen()];
+  await admin(command, user.email);
+  expect(await socket.closed).toBe(socketUnauthenticated);
+  expect(otherSocket.socket.readyState).toBe(otherSocket.socket.OPEN);
 });

@@ -1,0 +1,53 @@
+import { randomBytes } from 'node:crypto';
+import { fields } from '@textbook/contract';
+import { isPostgres, withSchool } from '../db/open';
+import { createWriter, type Write } from '../db/writer';
+import { endSessions, hashPassword } from '../features/accounts';
+import type { BusListener } from '../realtime/bus';
+import { mailboxBus } from '../realtime/mailbox';
+import { postgresBus } from '../realtime/postgresBus';
+import type { Settings } from '../settings';
+
+const noSockets: BusListener = { deliver: () => undefined, interrupted: () => undefined };
+
+/** A write whose events reach the school's running servers. */
+function transact(settings: Settings, work: (write: Write) => Promise<void>): Promise<void> {
+  return withSchool(settings, async (db) => {
+    const bus = isPostgres(settings.databaseUrl)
+      ? await postgresBus(settings.databaseUrl, noSockets, () => undefined)
+      : mailboxBus;
+    await createWriter(db, bus)(work).finally(() => bus.close());
+  });
+}
+
+function changeAccount(
+  settings: Settings,
+  typedEmail: string,
+  change: { passwordHash?: string; disabled?: boolean },
+): Promise<void> {
+  return transact(settings, async (write) => {
+    const user = await write.db
+      .updateTable('users')
+      .set(change)
+      .where('email', '=', fields.email.safeParse(typedEmail).data ?? typedEmail)
+      .returning('id')
+      .executeTakeFirstOrThrow(() => new Error(`No account has the address ${typedEmail}`));
+    if (change.disabled !== false) await endSessions(write, user.id);
+  });
+}
+
+export async function resetPassword(settings: Settings, email: string): Promise<string> {
+  const password = randomBytes(8).toString('hex');
+  await changeAccount(settings, email, { passwordHash: await hashPassword(password) });
+  return `New password: ${password}`;
+}
+
+export async function disable(settings: Settings, email: string): Promise<string> {
+  await changeAccount(settings, email, { disabled: true });
+  return 'The account is disabled.';
+}
+
+export async function enable(settings: Settings, email: string): Promise<string> {
+  await changeAccount(settings, email, { disabled: false });
+  return 'The account is enabled.';
+}

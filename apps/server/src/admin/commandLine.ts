@@ -1,0 +1,58 @@
+import manifest from '../../../../package.json' with { type: 'json' };
+import { describeVariables, settingsFrom } from '../environment';
+import type { Settings } from '../settings';
+import { disable, enable, resetPassword } from './accounts';
+import { serve } from './serve';
+import { listSupportRequests } from './support';
+
+interface Command {
+  /** The name of its one argument. */
+  takes?: string;
+  summary: string;
+  /** Gives what to print. */
+  run(settings: Settings, argument: string): Promise<string>;
+}
+
+const commands = new Map<string, Command>(
+  Object.entries({
+    serve: { summary: 'Serve the API and the web app. This is the default', run: serve },
+    support: { summary: 'List support requests, oldest first', run: listSupportRequests },
+    'reset-password': {
+      takes: 'EMAIL',
+      summary: 'Give an account a new password, and sign it out everywhere',
+      run: resetPassword,
+    },
+    disable: {
+      takes: 'EMAIL',
+      summary: 'Sign an account out everywhere, and refuse its sign-ins',
+      run: disable,
+    },
+    enable: { takes: 'EMAIL', summary: 'Let a disabled account sign in again', run: enable },
+  }),
+);
+
+const syntaxOf = (name: string, { takes }: Command): string => (takes ? `${name} ${takes}` : name);
+
+const table = (rows: [string, string][]): string =>
+  rows.map(([term, meaning]) => `  ${term.padEnd(22)}${meaning}`).join('\n');
+
+const help = (): string => `Usage: ${manifest.name} [COMMAND | --help | --version]
+
+Commands:
+${table([...commands].map(([name, command]) => [syntaxOf(name, command), command.summary]))}
+
+Settings, as environment variables. Give every command the same ones as the server:
+${table(describeVariables())}`;
+
+/** Gives what to print. */
+export async function runCommandLine(words: string[], env: NodeJS.ProcessEnv): Promise<string> {
+  const [name = 'serve', ...rest] = words;
+  if (name === 'help' || words.includes('--help') || words.includes('-h')) return help();
+  if (name === '--version') return manifest.version;
+
+  const command = commands.get(name);
+  if (!command) throw new Error(`There is no command "${name}". See ${manifest.name} --help`);
+  const fits = command.takes ? rest.length === 1 && /^[^-]/.test(rest.join()) : rest.length === 0;
+  if (!fits) throw new Error(`Usage: ${manifest.name} ${syntaxOf(name, command)}`);
+  return command.run(settingsFrom(env), rest.join());
+}
