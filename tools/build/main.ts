@@ -1,0 +1,3 @@
+import { build } from '.';
+
+await build(...process.argv.slice(2));
