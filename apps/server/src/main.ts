@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { runCommandLine } from './admin/commandLine';
 import { reasonFor } from './failure';
 
