@@ -71,10 +71,18 @@ test.each([
   ['Munchn', 'München'],
   ['клетко', 'клетка'],
   ['cet', 'cat'],
+  ['“carbon dioxide”', 'carbon dioxide'],
+  ['¿photosinthesis?', 'photosynthesis'],
+  ['carbon-dioxide', 'carbon dioxide'],
+  ['carbondioxide', 'carbon dioxide'],
+  ['photo synthesis', 'photosynthesis'],
+  ['x ray', 'X-ray'],
+  ['??', null],
   ['dioxide carbon', null],
   ['zebra', null],
 ])('for %j the book offers %j', async (typed, offered) => {
-  const text = 'PHOTOSYNTHESIS\nphotosynthesis uses carbon dioxide. München клетка cut cat cat';
+  const text =
+    'PHOTOSYNTHESIS\nphotosynthesis uses carbon dioxide. München клетка cut cat cat X-ray';
   expect(await (await bookOf([text])).suggest(typed)).toBe(offered);
 });
 

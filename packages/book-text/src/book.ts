@@ -4,7 +4,7 @@ import { StoredPage } from './format/page-row';
 import type { PageText } from './page/types';
 import { Vocabulary } from './search/nearest-word';
 import { SearchResults } from './search/results';
-import { foldQuery, type Folded } from './text/fold';
+import { foldQuery, type FoldedPage } from './text/fold';
 import { Matcher, type MatchOptions } from './text/match';
 
 /** Gives the rows that `splitIndex` put at these positions, in the order asked. At most 200 a call. */
@@ -28,7 +28,7 @@ export class Book {
   readonly header: IndexHeader;
   private readonly readRows: ReadRows;
   private readonly recentPages = new Map<number, StoredPage>();
-  private folded?: Promise<Folded[]>;
+  private folded?: Promise<FoldedPage[]>;
   private vocabulary?: Vocabulary;
 
   constructor(header: IndexHeader, readRows: ReadRows) {
@@ -72,16 +72,17 @@ export class Book {
   async suggest(query: string, options?: MatchOptions): Promise<string | null> {
     const folded = await this.loadFolded();
     this.vocabulary ??= new Vocabulary(folded);
-    const typed = foldQuery(query);
-    const respelt = this.vocabulary.respell(typed);
-    if (respelt === typed) return null;
-    const hits = await (await this.search(respelt, options)).hits(0, SPELLINGS_SEEN);
-    const spellings = hits.map(({ snippet }) => snippet.text.slice(snippet.start, snippet.end));
-    // The first hits are often in headings.
-    return spellings.find((text) => text === text.toLowerCase()) ?? spellings[0] ?? null;
+    for (const other of this.vocabulary.alternatives(foldQuery(query))) {
+      const hits = await (await this.search(other, options)).hits(0, SPELLINGS_SEEN);
+      const spellings = hits.map(({ snippet }) => snippet.text.slice(snippet.start, snippet.end));
+      // The first hits are often in headings.
+      const spelling = spellings.find((text) => text === text.toLowerCase()) ?? spellings[0];
+      if (spelling) return spelling;
+    }
+    return null;
   }
 
-  private loadFolded(): Promise<Folded[]> {
+  private loadFolded(): Promise<FoldedPage[]> {
     this.folded ??= this.readRows(partRows(this.pageCount))
       .then((rows) => readParts(rows, this.pageCount))
       .catch((error: unknown) => {

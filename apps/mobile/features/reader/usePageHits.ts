@@ -8,7 +8,7 @@ import type { Tint } from './marks/Ink';
 export function usePageHits({ found, hit }: BookSearch, page: number, shown: boolean): Tint[] {
   const results = shown ? found?.results : undefined;
   const { value: hits = [] } = useResolved(
-    useCallback(() => results?.onPage(page), [results, page]),
+    useCallback(() => results?.marksOn(page), [results, page]),
   );
   const rectsOf = (current: boolean): Tint['rects'] =>
     hits.filter(({ index }) => (index === hit) === current).flatMap(({ rects }) => rects);

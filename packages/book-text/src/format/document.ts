@@ -1,7 +1,7 @@
-import type { Folded } from '../text/fold';
+import type { FoldedPage } from '../text/fold';
 import { readHeader, writeHeader, type BookLayout, type BookProgress } from './header';
 import type { IndexedPage } from './page-row';
-import { check, isIntegers, isList, readJson } from './read';
+import { check, isCount, isIntegers, isList, readJson } from './read';
 
 // Row 0 is the header, rows 1 to N are the N pages, and the rest are parts of the folded text.
 const PAGES_IN_PART = 128;
@@ -19,13 +19,23 @@ export function partRows(pageCount: number): number[] {
 export const hasText = (pages: IndexedPage[]): boolean =>
   pages.some(({ folded }) => folded.text !== '');
 
+function writeFolded({ text, hyphens, breaks, start, end, hyphenated }: FoldedPage): unknown[] {
+  return [text, hyphens, breaks, start, end, Number(hyphenated)];
+}
+
+function readFolded([text, hyphens, breaks, start, end, hyphenated]: unknown[]): FoldedPage {
+  check(typeof text === 'string' && isIntegers(hyphens) && isIntegers(breaks), 'text part');
+  check(isCount(start, text.length) && isCount(end, text.length), 'text part');
+  return { text, hyphens, breaks, start, end, hyphenated: hyphenated === 1 };
+}
+
 /** The lines of an index document, each with its line end, made one at a time. */
 export function* writeIndex({ pages, ...header }: IndexContent): Generator<string> {
   yield `${writeHeader({ ...header, hasText: hasText(pages) })}\n`;
   for (const { row } of pages) yield `${row}\n`;
   for (let first = 0; first < pages.length; first += PAGES_IN_PART) {
     const part = pages.slice(first, first + PAGES_IN_PART);
-    yield `${JSON.stringify(part.map(({ folded: f }) => [f.text, f.hyphens, f.breaks]))}\n`;
+    yield `${JSON.stringify(part.map(({ folded }) => writeFolded(folded)))}\n`;
   }
 }
 
@@ -40,14 +50,11 @@ export function splitIndex(document: string): string[] {
   return rows;
 }
 
-export function readParts(rows: readonly (string | undefined)[], pageCount: number): Folded[] {
+export function readParts(rows: readonly (string | undefined)[], pageCount: number): FoldedPage[] {
   const pages = rows.flatMap((row) => {
     const part = readJson(row, 'text part');
     check(isList(part) && part.every(isList), 'text part');
-    return part.map(([text, hyphens, breaks]) => {
-      check(typeof text === 'string' && isIntegers(hyphens) && isIntegers(breaks), 'text part');
-      return { text, hyphens, breaks };
-    });
+    return part.map(readFolded);
   });
   check(pages.length === pageCount, 'text part');
   return pages;

@@ -1,16 +1,17 @@
+import { bodyOf } from '../page/body';
 import type { PageContent, PageSize, PageText, Run } from '../page/types';
-import { foldText, type Anchors, type Folded } from '../text/fold';
+import { foldPage, type Anchors, type FoldedPage } from '../text/fold';
 import { readRuns, writeRuns } from './geometry';
 import { check, isIntegers, isList, readJson } from './read';
 
 /** A page as it goes into an index: its own row, and its share of the text that search reads. */
 export interface IndexedPage {
   row: string;
-  folded: Folded;
+  folded: FoldedPage;
 }
 
 export function indexPage(content: PageContent): IndexedPage {
-  const { anchors, ...folded } = foldText(content.text);
+  const { anchors, ...folded } = foldPage(content.text, bodyOf(content));
   return { row: `${JSON.stringify([content.text, anchors])}\t${writeRuns(content)}`, folded };
 }
 

@@ -2,6 +2,8 @@ import type { Folded } from '../text/fold';
 
 const WORDS = /[\p{L}\p{M}]{2,}/gu;
 const MOST_EDITS = 3;
+const OUTER_PUNCTUATION = /^[\p{P} ]+|[\p{P} ]+$/gu;
+const SHORTEST_HALF = 3;
 
 /** Edits that turn one word into another, a swap of neighbours being one; `most + 1` if more. */
 function editDistance(a: string, b: string, most: number): number {
@@ -53,9 +55,27 @@ export class Vocabulary {
     }
   }
 
-  /** A folded query with each word that the book lacks replaced by the nearest one it has. */
-  respell(query: string): string {
-    return query.replace(WORDS, (word) => (this.uses.has(word) ? word : this.nearest(word)));
+  /** What else a folded query may mean, likeliest first: other punctuation, then other words. */
+  alternatives(query: string): string[] {
+    const bare = query.replace(OUTER_PUNCTUATION, '');
+    const mended = (mend: (word: string) => string): string =>
+      bare.replace(WORDS, (word) => (this.uses.has(word) ? word : mend(word)));
+    const all = [
+      bare,
+      ...[' ', '-', ''].map((joint) => bare.replace(/[- ]+/g, joint)),
+      mended((word) => this.split(word)),
+      mended((word) => this.nearest(word)),
+    ];
+    return [...new Set(all)].filter((other) => other !== query && other.length > 1);
+  }
+
+  /** Two words of the book that were typed without their space. */
+  private split(typed: string): string {
+    for (let at = SHORTEST_HALF; at <= typed.length - SHORTEST_HALF; at++) {
+      const halves = [typed.slice(0, at), typed.slice(at)];
+      if (halves.every((half) => this.uses.has(half))) return halves.join(' ');
+    }
+    return typed;
   }
 
   /** Of words equally near, the commonest. A longer word may be more edits away. */

@@ -3,16 +3,19 @@ import type { StoredPage } from '../format/page-row';
 import { chapters } from '../navigation';
 import { rangeRects } from '../page/rects';
 import type { Rect } from '../page/types';
+import { firstWhere } from '../text/bisect';
 import type { TextRange } from '../text/characters';
-import { sourceRange, type Folded } from '../text/fold';
+import { sourceRange, type FoldedPage } from '../text/fold';
 import type { Matcher } from '../text/match';
 import { snippetAround, type Snippet } from '../text/snippet';
+import { findCrossing, type Crossing } from './page-end';
 
 export interface Hit {
   /** Its place among all the hits, from 0. */
   index: number;
+  /** The page that it starts on. */
   page: number;
-  /** Where it is in the page's text. */
+  /** Where it is in that page's text. */
   range: TextRange;
   snippet: Snippet;
 }
@@ -30,9 +33,11 @@ export interface HitGroup {
 
 interface Searched {
   layout: BookLayout;
-  folded: Folded[];
+  folded: FoldedPage[];
   loadPages(pages: number[]): Promise<StoredPage[]>;
 }
+
+type Loaded = Map<number, StoredPage | undefined>;
 
 /** Counts at once. Snippets and rectangles are made only for the hits that are asked for. */
 export class SearchResults {
@@ -41,10 +46,17 @@ export class SearchResults {
   private readonly matcher: Matcher;
   /** How many hits come before each page, and then the count of all. */
   private readonly before = [0];
+  /** The hits that run over a page end, by the page they start on. Each is that page's last. */
+  private readonly crossings = new Map<number, Crossing>();
 
   constructor(book: Searched, matcher: Matcher) {
     let count = 0;
-    for (const page of book.folded) this.before.push((count += matcher.count(page)));
+    book.folded.forEach((page, place) => {
+      const next = book.folded[place + 1];
+      const crossing = next && findCrossing(matcher, page, next);
+      if (crossing) this.crossings.set(place + 1, crossing);
+      this.before.push((count += matcher.count(page) + (crossing ? 1 : 0)));
+    });
     this.count = count;
     this.book = book;
     this.matcher = matcher;
@@ -52,13 +64,7 @@ export class SearchResults {
 
   /** The page of the hit at `index`. */
   pageOf(index: number): number {
-    let [low, high] = [1, this.before.length - 1];
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if (this.firstFrom(middle + 1) > index) high = middle;
-      else low = middle + 1;
-    }
-    return low;
+    return firstWhere(this.book.folded.length, (page) => this.firstFrom(page + 1) > index);
   }
 
   /** The index of the first hit on or after a page; `count` if there is none. */
@@ -85,31 +91,72 @@ export class SearchResults {
       pages.push(page);
       index = this.firstFrom(page + 1);
     }
-    const stored = await this.book.loadPages(pages);
-    return stored.flatMap((text, place) => this.hitsIn(text, pages[place] ?? 0, from, to));
+    const stored = await this.load(pages);
+    return pages.flatMap((page) => this.hitsIn(stored, page, from, to));
   }
 
-  /** The hits of one page with their rectangles, to mark them there. */
+  /** The hits that start on a page, with their rectangles there. */
   async onPage(page: number): Promise<PlacedHit[]> {
     if (this.firstFrom(page) === this.firstFrom(page + 1)) return [];
-    const stored = await this.book.loadPages([page]);
-    return stored.flatMap((text) =>
-      this.hitsIn(text, page, 0, this.count).map((hit) => ({
-        ...hit,
-        rects: rangeRects(text, hit.range),
-      })),
-    );
+    const stored = await this.load([page]);
+    const text = stored.get(page);
+    return this.hitsIn(stored, page, 0, this.count).map((hit) => ({
+      ...hit,
+      rects: text ? rangeRects(text, hit.range) : [],
+    }));
   }
 
-  private hitsIn({ text, anchors }: StoredPage, page: number, from: number, to: number): Hit[] {
+  /** All that is to be marked on a page: its own hits, after the end of one from the page before. */
+  async marksOn(page: number): Promise<Pick<PlacedHit, 'index' | 'rects'>[]> {
+    const own = await this.onPage(page);
+    const crossing = this.crossings.get(page - 1);
+    const text = crossing && (await this.load([page])).get(page);
+    if (!crossing || !text) return own;
+    const rects = rangeRects(text, sourceRange(text.text, text.anchors, crossing.after));
+    return [{ index: this.firstFrom(page) - 1, rects }, ...own];
+  }
+
+  /** These pages, and those that a hit of theirs runs on to. */
+  private async load(pages: number[]): Promise<Loaded> {
+    const wanted = [
+      ...new Set(pages.flatMap((page) => (this.crossings.has(page) ? [page, page + 1] : [page]))),
+    ];
+    const stored = await this.book.loadPages(wanted);
+    return new Map(wanted.map((page, place) => [page, stored[place]]));
+  }
+
+  private hitsIn(stored: Loaded, page: number, from: number, to: number): Hit[] {
+    const [own, next] = [stored.get(page), stored.get(page + 1)];
     const folded = this.book.folded[page - 1];
+    if (!own || !folded) return [];
+    const crossing = this.crossings.get(page);
+    const ranges = [...this.matcher.ranges(folded), ...(crossing ? [crossing.before] : [])];
     const first = this.firstFrom(page);
     const skipped = Math.max(0, from - first);
-    const ranges = folded ? this.matcher.ranges(folded).slice(skipped, to - first) : [];
-    return ranges.map((found, place) => {
-      const range = sourceRange(text, anchors, found);
-      const snippet = snippetAround(text, range, this.matcher.needle);
+    return ranges.slice(skipped, to - first).map((found, place) => {
+      const range = sourceRange(own.text, own.anchors, found);
+      const quoted =
+        found === crossing?.before && next
+          ? acrossPages(own, range, next, crossing)
+          : { text: own.text, range };
+      const snippet = snippetAround(quoted.text, quoted.range, this.matcher.needle);
       return { index: first + skipped + place, page, range, snippet };
     });
   }
+}
+
+/** Two pages' text with nothing between their bodies, and where a hit that joins them is in it. */
+function acrossPages(
+  page: StoredPage,
+  { start, end }: TextRange,
+  next: StoredPage,
+  { after }: Crossing,
+): { text: string; range: TextRange } {
+  const lineEnd = page.text.indexOf('\n', end);
+  const before = `${lineEnd < 0 ? page.text : page.text.slice(0, lineEnd)}\n`;
+  const rest = sourceRange(next.text, next.anchors, after);
+  return {
+    text: before + next.text.slice(rest.start),
+    range: { start, end: before.length + rest.end - rest.start },
+  };
 }

@@ -1,3 +1,4 @@
+import { firstWhere } from './bisect';
 import { clusterEnd, DOUBTFUL_SPACE, isUnspaced, TRAILING, type TextRange } from './characters';
 import { foldCharacter } from './fold-character';
 
@@ -8,6 +9,12 @@ export interface Folded {
   hyphens: number[];
   /** Where a doubtful space or line end was left out. A query may have a space or not. */
   breaks: number[];
+}
+
+/** A page's folded text. Its range is the body, which a phrase may leave for the next page's. */
+export interface FoldedPage extends Folded, TextRange {
+  /** Whether the body ends inside a word. Its hyphen is then outside the range. */
+  hyphenated: boolean;
 }
 
 /** Pairs of a folded offset and its source offset, wherever the two stop keeping step. */
@@ -21,7 +28,19 @@ const TOKEN = new RegExp(
 const LETTER = /[\p{L}\p{M}]/u;
 const HYPHEN = /[-\u2010\u2011\u00ad]/;
 const HANGUL = /[\uac00-\ud7af]/;
-const ENDS_IN_TIE = /[-/]$/;
+const TIE = /[-/]/;
+const BROKEN_WORD = new RegExp(`${LETTER.source}${HYPHEN.source}$`, 'u');
+
+/** What white space between two folded characters is to a query. */
+export function spacingAt(
+  last: string,
+  next: string,
+  endsLine: boolean,
+): 'none' | 'either' | 'space' {
+  if (isUnspaced(last) || isUnspaced(next)) return 'none';
+  const tied = endsLine && (TIE.test(last) || (HANGUL.test(last) && HANGUL.test(next)));
+  return tied ? 'either' : 'space';
+}
 
 /** Folds case, accents and spacing away, and records how to get back to the source. */
 export function foldText(source: string): Folded & { anchors: Anchors } {
@@ -55,15 +74,11 @@ export function foldText(source: string): Folded & { anchors: Anchors } {
         anchors.length -= 2;
         lead = NaN;
       }
-    } else if (isUnspaced(last) || isUnspaced(next)) {
-      return;
-    } else if (
-      spaces.replaceAll(DOUBTFUL_SPACE, '') === '' ||
-      (endsLine && (ENDS_IN_TIE.test(tail) || (HANGUL.test(last) && HANGUL.test(next))))
-    ) {
-      breaks.push(length);
     } else {
-      append(' ', offset);
+      const spacing = spacingAt(last, next, endsLine);
+      if (spacing === 'none') return;
+      if (spacing === 'either' || spaces.replaceAll(DOUBTFUL_SPACE, '') === '') breaks.push(length);
+      else append(' ', offset);
     }
   }
 
@@ -96,6 +111,16 @@ function sourceOffset(anchors: Anchors, offset: number): number {
     lead = (anchors[at + 1] ?? 0) - folded;
   }
   return offset + lead;
+}
+
+/** Folds a page whose `body` is this range of `source`. */
+export function foldPage(source: string, body: TextRange): FoldedPage & { anchors: Anchors } {
+  const folded = foldText(source);
+  const hyphenated = BROKEN_WORD.test(source.slice(body.start, body.end).slice(-2));
+  const foldedOffset = (offset: number): number =>
+    firstWhere(folded.text.length, (at) => sourceOffset(folded.anchors, at) >= offset);
+  const [start, end] = [foldedOffset(body.start), foldedOffset(body.end - Number(hyphenated))];
+  return { ...folded, start, end, hyphenated };
 }
 
 /** The whole source characters that a range of folded text came from. */

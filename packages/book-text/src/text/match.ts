@@ -7,7 +7,11 @@ export interface MatchOptions {
 }
 
 /** Where `needle` ends if it starts at `start`, its hyphens and spaces standing for line ends too. */
-function endAcrossLines({ text, hyphens, breaks }: Folded, needle: string, start: number): number {
+export function endAcrossLines(
+  { text, hyphens, breaks }: Folded,
+  needle: string,
+  start: number,
+): number {
   let at = start;
   for (let index = 0; index < needle.length; index++) {
     const wanted = needle.charAt(index);
@@ -22,7 +26,7 @@ function endAcrossLines({ text, hyphens, breaks }: Folded, needle: string, start
 export class Matcher {
   /** The folded query. */
   readonly needle: string;
-  private readonly wholeWord: boolean;
+  readonly wholeWord: boolean;
   /** What the query has before each of its hyphens, and before each of its spaces. */
   private readonly beforeHyphens: string[] = [];
   private readonly beforeSpaces: string[] = [];
@@ -102,7 +106,7 @@ export class Matcher {
   }
 }
 
-function splitsWord({ text, breaks }: Folded, offset: number): boolean {
+export function splitsWord({ text, breaks }: Folded, offset: number): boolean {
   return continuesWord(text, offset - 1) && continuesWord(text, offset) && !breaks.includes(offset);
 }
 
