@@ -1,7 +1,8 @@
 import type { Call, Reply, RouteName, User } from '@textbook/contract';
 import { routes } from '@textbook/contract';
-import { createCredentials, type Credentials } from './api/credentials';
-import { createHttp, type AnyCall, type Http } from './api/http';
+import { createCredentials } from './api/credentials';
+import { createHttp, type AnyCall } from './api/http';
+import { createTransfers, type Transfers } from './api/transfers';
 import { createClock, type Clock } from './clock';
 import type { AccountRow } from './database/accountRows';
 import { until, type Database } from './database/database';
@@ -14,7 +15,13 @@ import { createOutbox, type Outbox } from './outbox/outbox';
 import { createPersonalRecords, type PersonalRecords } from './personalRecords';
 import { loadRecords } from './records/recordRows';
 import { createReplica, type Replica } from './records/replica';
-import { createAccountStore, syncChanged, type AccountStore } from './store';
+import {
+  createAccountStore,
+  syncChanged,
+  unsynced,
+  type AccountStore,
+  type SyncState,
+} from './store';
 
 /** One user on one server, from sign-in to sign-out. */
 export interface Account extends PersonalRecords, Replica {
@@ -32,9 +39,7 @@ export interface Account extends PersonalRecords, Replica {
   /** Calls the server now, or throws an `ApiError`. A write's effect is in the store on return. */
   call<Name extends RouteName>(name: Name, call: Call<Name>): Promise<Reply<Name>>;
   catchUp(): Promise<void>;
-  /** With `urlOf`, for transfers that the platform makes itself. */
-  authorized: Credentials['authorized'];
-  urlOf: Http['urlOf'];
+  transfer: Transfers;
 }
 
 interface Options {
@@ -55,9 +60,9 @@ export async function openAccount(options: Options): Promise<Account> {
     records: await loadRecords(database, key),
     outbox: await loadOutbox(database, key),
     local: await loadLocalValues(database, key),
-    sync: { ...syncPoint, status: 'connecting' },
+    sync: { ...unsynced, ...syncPoint },
   });
-  const sync = (): ReturnType<AccountStore['getState']>['sync'] => store.getState().sync;
+  const sync = (): SyncState => store.getState().sync;
 
   const { vault } = environment;
   const http = createHttp(server, vault.transport);
@@ -65,14 +70,13 @@ export async function openAccount(options: Options): Promise<Account> {
   const send = <Name extends RouteName>(name: Name, call: AnyCall): Promise<Reply<Name>> =>
     credentials.authorized((token) => http.send(name, call, { token, signal }));
 
-  const replica = createReplica(database, key, store);
+  const { keepPage, ...replica } = createReplica(database, key, store);
   const catchUp = createCatchUp({
-    database,
-    account: key,
     store,
-    replica,
+    keepPage,
     deviceTime: environment.now,
     fetchPage: (query) => send('getChanges', { query }),
+    onRestored: () => resend(),
   });
 
   async function deliver<Name extends RouteName>(name: Name, call: AnyCall): Promise<Reply<Name>> {
@@ -93,6 +97,7 @@ export async function openAccount(options: Options): Promise<Account> {
     isOnline: () => sync().status !== 'offline',
     since: () => sync().since ?? undefined,
   });
+  const { resend, ...personal } = createPersonalRecords({ userId, store, outbox, clock });
   replica.onChanges((changes) => void outbox.confirm(changes).catch(environment.report));
 
   if (user) await replica.keep({ users: [user] });
@@ -114,7 +119,7 @@ export async function openAccount(options: Options): Promise<Account> {
 
   return {
     ...replica,
-    ...createPersonalRecords({ userId, store, outbox, clock }),
+    ...personal,
     key,
     server,
     userId,
@@ -126,7 +131,6 @@ export async function openAccount(options: Options): Promise<Account> {
     signal,
     call: (name, call) => deliver(name, call as AnyCall),
     catchUp,
-    authorized: credentials.authorized,
-    urlOf: http.urlOf,
+    transfer: createTransfers(http, credentials),
   };
 }

@@ -1,3 +1,4 @@
+import { openBookFolder } from '@/platform/bookFolder';
 import { reportCrash } from '@/platform/crashReports';
 import { openDeviceDatabase } from '@/platform/database';
 import { defaultServer } from '@/platform/defaultServer';
@@ -18,6 +19,7 @@ async function open(): Promise<Device> {
     openSocket: (url) => new WebSocket(url),
     watchNetwork,
     watchResume,
+    eraseBooks: (accountKey) => openBookFolder(accountKey).erase(),
     newId,
     now: () => Date.now(),
     retryDelay: backoff,

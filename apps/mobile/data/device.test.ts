@@ -1,19 +1,12 @@
-import { randomUUID } from 'node:crypto';
-import { seedClass, startTestServer } from '@textbook/server/testing';
+import { PASSWORD, startTestServer } from '@textbook/server/testing';
 import { afterAll, expect, test } from 'vitest';
-import { signedInDevice } from './testing/testDevice';
+import { defineLocal } from './localValues';
+import { classWithPost, newNote, signedInDevice } from './testing/testDevice';
 
 const server = await startTestServer();
 afterAll(() => server.close());
 
 const DAY = 86_400_000;
-
-async function classWithPost() {
-  const { teacher, students, group } = await seedClass(server.url);
-  const post = await teacher.post(group, 'Read chapter 3');
-  const [ana, ben] = students.map(({ email }) => email);
-  return { teacher, post, ana, ben, phone: await signedInDevice(server.url, ana) };
-}
 
 async function restartWithTokens(phone, tokens) {
   phone.setOnline(false);
@@ -24,7 +17,7 @@ async function restartWithTokens(phone, tokens) {
 const count = (phone, request) => phone.network.requests.filter((r) => r.includes(request)).length;
 
 test('many requests that meet a 401 share one refresh', async () => {
-  const { phone } = await classWithPost();
+  const { phone } = await classWithPost(server.url);
   await restartWithTokens(phone, { accessToken: 'expired' });
   const calls = Array.from({ length: 8 }, () => phone.account.call('listGroups', {}));
   expect((await Promise.all(calls)).map(({ items }) => items.length)).toEqual(Array(8).fill(1));
@@ -34,7 +27,7 @@ test('many requests that meet a 401 share one refresh', async () => {
 test.each(['loseReply', 'loginPage', 'badGateway'])(
   '%s on a refresh signs nobody out',
   async (fate) => {
-    const { phone } = await classWithPost();
+    const { phone } = await classWithPost(server.url);
     await restartWithTokens(phone, { accessToken: 'expired' });
     phone.network.fate = (request) => (request.includes('/auth/refresh') ? fate : 'deliver');
     await expect(phone.account.call('listGroups', {})).rejects.toThrow('No connection');
@@ -44,23 +37,26 @@ test.each(['loseReply', 'loginPage', 'badGateway'])(
 );
 
 test('a rejected refresh signs out, and unsent words wait for that account alone', async () => {
-  const { phone, post, ana, ben } = await classWithPost();
+  const { phone, post, ana, ben } = await classWithPost(server.url);
   await restartWithTokens(phone, { accessToken: 'expired', refreshToken: 'revoked' });
   await phone.comment(post, 'Which pages?');
   phone.setOnline(true);
-  await expect.poll(() => phone.account).toBeNull();
+  await expect
+    .poll(() => phone.device.store.getState())
+    .toMatchObject({ account: null, expired: true });
 
   await phone.signIn(ben);
   await phone.settled();
   expect([phone.state.outbox, phone.records('comments')]).toEqual([[], []]);
 
   await phone.device.signOut();
+  expect(phone.device.store.getState().expired).toBe(false);
   await phone.signIn(ana);
   await expect.poll(() => phone.records('comments')).toMatchObject([{ body: 'Which pages?' }]);
 });
 
 test('comments wait offline, fail after three real attempts, and keep their order', async () => {
-  const { phone, post, teacher } = await classWithPost();
+  const { phone, post, teacher } = await classWithPost(server.url);
   phone.setOnline(false);
   await phone.comment(post, 'First');
   const second = await phone.comment(post, 'Second');
@@ -82,7 +78,7 @@ test('comments wait offline, fail after three real attempts, and keep their orde
 });
 
 test('where sockets are blocked, changes still arrive', async () => {
-  const { phone, post, teacher } = await classWithPost();
+  const { phone, post, teacher } = await classWithPost(server.url);
   phone.network.blocksSockets = true;
   phone.network.dropSockets();
   await teacher.comment(post, 'Pages 14 to 18');
@@ -92,9 +88,9 @@ test('where sockets are blocked, changes still arrive', async () => {
 test.each([DAY, -DAY])(
   'a clock off by %i ms neither wins forever nor loses',
   async (clockError) => {
-    const { phone, ana } = await classWithPost();
+    const { phone, ana } = await classWithPost(server.url);
     const wrong = await signedInDevice(server.url, ana, { clockError });
-    const note = { id: randomUUID(), materialId: randomUUID(), page: 12, kind: 'note' };
+    const note = newNote('');
     for (const [turn, editor] of [wrong, phone, wrong, phone].entries()) {
       const text = `Edit ${turn}`;
       await editor.account.save('annotations', { ...note, text });
@@ -107,8 +103,8 @@ test.each([DAY, -DAY])(
 );
 
 test('an older offline edit does not revive a deletion', async () => {
-  const { phone, ana } = await classWithPost();
-  const note = { id: randomUUID(), materialId: randomUUID(), page: 12, kind: 'note', text: 'Hm' };
+  const { phone, ana } = await classWithPost(server.url);
+  const note = newNote('Hm');
   await phone.account.save('annotations', note);
   await phone.settled();
   const tablet = await signedInDevice(server.url, ana);
@@ -121,4 +117,33 @@ test('an older offline edit does not revive a deletion', async () => {
   tablet.setOnline(true);
   await tablet.settled();
   expect([phone.records('annotations'), tablet.records('annotations')]).toEqual([[], []]);
+});
+
+test.each([DAY, -DAY])('a clock off by %i ms tells the time offline too', async (clockError) => {
+  const { ana } = await classWithPost(server.url);
+  const before = Date.now();
+  const wrong = await signedInDevice(server.url, ana, { clockError });
+  wrong.setOnline(false);
+  await wrong.restart();
+  expect(Math.abs(wrong.account.clock.now().getTime() - before)).toBeLessThan(DAY / 24);
+});
+
+test('deleting an account leaves nothing of it, and all of another', async () => {
+  const { phone, ana, ben } = await classWithPost(server.url);
+  const drafts = defineLocal<string>('drafts');
+  await phone.account.local.set(drafts, 'post', 'From Ana');
+  await phone.device.signOut();
+  await phone.signIn(ben);
+  await phone.settled();
+  const { key, userId, local } = phone.account;
+  expect(local.all(drafts)).toEqual({});
+  await local.set(drafts, 'post', 'From Ben');
+
+  // The server closes the socket before it answers, which must not pass for an expired sign-in.
+  await phone.device.deleteAccount({ password: PASSWORD });
+  expect(phone.device.store.getState()).toMatchObject({ account: null, expired: false });
+  expect(phone.erasedBooks).toEqual([key]);
+  expect(phone.disk.contents()).not.toMatch(new RegExp(`${key}|${userId}|From Ben`));
+  await phone.signIn(ana);
+  expect(phone.account.local.all(drafts)).toEqual({ post: 'From Ana' });
 });

@@ -20,6 +20,8 @@ import { local, type LocalTables } from './store';
 export interface DeviceState {
   /** `null` while nobody is signed in. */
   account: Account | null;
+  /** Whether it was the server, and not the user, that ended the last sign-in. */
+  expired: boolean;
   local: LocalTables;
 }
 
@@ -37,24 +39,28 @@ export interface Device {
   call<Name extends OpenRoute>(name: Name, call: Call<Name>): Promise<Reply<Name>>;
   signIn(body: Call<'signIn'>['body']): Promise<void>;
   signUp(body: Call<'signUp'>['body']): Promise<void>;
-  /** Works offline. Books and unsent changes wait for the account's return, unless erased. */
-  signOut(options?: { erase?: boolean }): Promise<void>;
+  /** Works offline. Books and unsent changes wait for the account's return. */
+  signOut(): Promise<void>;
+  /** Deletes the signed-in account on the server, and then all that the device holds of it. */
+  deleteAccount(body: Call<'deleteAccount'>['body']): Promise<void>;
   close(): void;
 }
 
 const DEVICE_OWNER = '';
 const session = defineLocal<string>('session');
 
-const accountChanged = createAction<Account | null>('account/changed');
+const accountChanged = createAction<Pick<DeviceState, 'account' | 'expired'>>('account/changed');
 const account: Reducer<Account | null> = (state = null, action) =>
-  accountChanged.match(action) ? action.payload : state;
+  accountChanged.match(action) ? action.payload.account : state;
+const expired: Reducer<boolean> = (state = false, action) =>
+  accountChanged.match(action) ? action.payload.expired : state;
 
 export async function openDevice(environment: Environment): Promise<Device> {
   const { vault } = environment;
   const database = createDatabase(environment.connection);
   await migrate(database);
   const store = configureStore({
-    reducer: { account, local },
+    reducer: { account, expired, local },
     preloadedState: { local: await loadLocalValues(database, DEVICE_OWNER) },
     middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
     devTools: false,
@@ -71,16 +77,28 @@ export async function openDevice(environment: Environment): Promise<Device> {
   async function enter(row: AccountRow, user?: User): Promise<void> {
     const { signal } = (lifetime = new AbortController());
     const onSignInEnded = (): void =>
-      void serial(async () => (signal.aborted ? undefined : leave())).catch(environment.report);
+      void serial(async () => {
+        if (signal.aborted) return;
+        leave({ expired: true });
+        await forgetSession();
+      }).catch(environment.report);
     const opened = await openAccount({ environment, database, row, user, signal, onSignInEnded });
-    if (user) await preferences.set(session, 'userId', user.id);
-    store.dispatch(accountChanged(opened));
+    store.dispatch(accountChanged({ account: opened, expired: false }));
   }
 
-  async function leave(): Promise<void> {
+  function leave({ expired }: Pick<DeviceState, 'expired'>): void {
     lifetime.abort();
-    store.dispatch(accountChanged(null));
-    await preferences.set(session, 'userId', undefined);
+    store.dispatch(accountChanged({ account: null, expired }));
+  }
+
+  const forgetSession = (): Promise<void> => preferences.set(session, 'userId', undefined);
+
+  /** In one turn, so the end of the sign-in that `work` brings about is not taken for an expiry. */
+  function whileSignedIn(work: (current: Account) => Promise<unknown>): Promise<void> {
+    return serial(async () => {
+      const current = store.getState().account;
+      if (current) await work(current);
+    });
   }
 
   function authenticate(request: () => Promise<Tokens>): Promise<void> {
@@ -96,6 +114,7 @@ export async function openDevice(environment: Environment): Promise<Device> {
           server: server(),
           userId: user.id,
         }));
+      await preferences.set(session, 'userId', user.id);
       await enter(row, user);
     });
   }
@@ -112,14 +131,22 @@ export async function openDevice(environment: Environment): Promise<Device> {
     call: (name, call) => http().send(name, call),
     signIn: (body) => authenticate(() => http().send('signIn', { body })),
     signUp: (body) => authenticate(() => http().send('signUp', { body })),
-    signOut: ({ erase = false } = {}) =>
-      serial(async () => {
-        const left = store.getState().account;
-        if (!left) return;
+    signOut: () =>
+      whileSignedIn(async ({ key, server }) => {
+        // First, or on a full disk the next start would resume what looked signed out.
+        await forgetSession();
+        leave({ expired: false });
+        await Promise.all([revoker.schedule(server), clearCachedRecords(database, key)]);
+      }),
+    deleteAccount: (body) =>
+      whileSignedIn(async ({ key, server, call }) => {
+        await call('deleteAccount', { body });
+        leave({ expired: false });
         await Promise.all([
-          leave(),
-          revoker.schedule(left.server),
-          (erase ? eraseAccount : clearCachedRecords)(database, left.key),
+          environment.eraseBooks(key),
+          eraseAccount(database, key),
+          forgetSession(),
+          revoker.schedule(server),
         ]);
       }),
     close() {

@@ -9,6 +9,8 @@ export interface Environment {
   openSocket(url: string): WebSocket;
   watchNetwork(listener: (connected: boolean) => void): () => void;
   watchResume(listener: () => void): () => void;
+  /** Deletes the folder of an account's book files. */
+  eraseBooks(accountKey: string): Promise<void>;
   newId(): string;
   /** The device's own clock, which may be wrong. */
   now(): number;

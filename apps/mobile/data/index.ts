@@ -8,7 +8,7 @@
  * - `local` for values that stay on the device.
  */
 export type { Account } from './account';
-export { ApiError, errorFromReply, hasCode, type FailureCode } from './api/ApiError';
+export { ApiError, hasCode, type FailureCode } from './api/ApiError';
 export { readReply } from './api/http';
 export { closeAppDevice, openAppDevice } from './appDevice';
 export type { Device } from './device';

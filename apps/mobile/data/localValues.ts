@@ -19,7 +19,10 @@ export function defineLocal<Value>(name: string, { volatile = false } = {}): Loc
 export interface LocalValues {
   get<Value>(local: Local<Value>, key: string): Value | undefined;
   all<Value>(local: Local<Value>): Readonly<Record<string, Value>>;
-  /** Shows at once, and resolves when written. `undefined` deletes. Undone if the write fails. */
+  /**
+   * Shows at once, and resolves when written. `undefined` deletes. If the write fails
+   * the value stays until the app closes, so that a full disk does not take typed text away.
+   */
   set<Value>(local: Local<Value>, key: string, value: Value | undefined): Promise<void>;
 }
 
@@ -62,17 +65,9 @@ export function createLocalValues(
   return {
     all,
     get: (local, key) => all(local)[key],
-    async set(local, key, value) {
-      const { name, volatile } = local;
-      const before = all(local)[key];
+    async set({ name, volatile }, key, value) {
       store.dispatch(localValueSet({ name, key, value }));
-      if (volatile) return;
-      try {
-        await write(name, key, value);
-      } catch (error) {
-        if (all(local)[key] === value) store.dispatch(localValueSet({ name, key, value: before }));
-        throw error;
-      }
+      if (!volatile) await write(name, key, value);
     },
   };
 }

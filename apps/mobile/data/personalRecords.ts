@@ -8,7 +8,7 @@ import type { z } from 'zod';
 import type { Clock } from './clock';
 import type { QueuedWrite } from './outbox/entry';
 import type { Outbox } from './outbox/outbox';
-import { selectRecord } from './records/selectors';
+import { selectAllRecords, selectRecord } from './records/selectors';
 import type { AccountStore } from './store';
 
 /** A whole record, less what is filled in on saving. A stored record will do. */
@@ -31,13 +31,20 @@ interface Options {
   clock: Clock;
 }
 
-export function createPersonalRecords({ userId, store, outbox, clock }: Options): PersonalRecords {
-  function queued(name: PersonalCollection, edit: { id: string }, deleted: boolean): QueuedWrite {
-    const previous = selectRecord(store.getState(), name, edit.id);
-    const updatedAt = clock.editTime(previous?.updatedAt);
+interface RunningPersonalRecords extends PersonalRecords {
+  /** Offers the server every record held, as it is. Where the server's is later, that one stays. */
+  resend(): Promise<void>;
+}
+
+const personalCollections = Object.keys(personalRoutes) as PersonalCollection[];
+
+export function createPersonalRecords(options: Options): RunningPersonalRecords {
+  const { userId, store, outbox, clock } = options;
+
+  function queued(name: PersonalCollection, edit: { id: string; updatedAt: string }): QueuedWrite {
     // Checked here, because one bad record would get its whole batch refused.
-    const body = personalRoutes[name].body.parse({ changes: [{ ...edit, updatedAt, deleted }] });
-    const records = body.changes.map((change) => ({ ...change, userId, stamp: updatedAt }));
+    const body = personalRoutes[name].body.parse({ changes: [edit] });
+    const records = body.changes.map((change) => ({ ...change, userId, stamp: edit.updatedAt }));
     return {
       id: `${name}/${edit.id}`,
       kind: 'edit',
@@ -48,9 +55,22 @@ export function createPersonalRecords({ userId, store, outbox, clock }: Options)
     } as QueuedWrite;
   }
 
+  function edited(name: PersonalCollection, edit: { id: string }, deleted: boolean): QueuedWrite {
+    const previous = selectRecord(store.getState(), name, edit.id);
+    const change = { ...edit, deleted, updatedAt: clock.editTime(previous?.updatedAt) };
+    return queued(name, change);
+  }
+
   return {
-    save: async (name, ...edits) => outbox.add(...edits.map((edit) => queued(name, edit, false))),
+    save: async (name, ...edits) => outbox.add(...edits.map((edit) => edited(name, edit, false))),
     remove: async (name, ...records) =>
-      outbox.add(...records.map((record) => queued(name, record, true))),
+      outbox.add(...records.map((record) => edited(name, record, true))),
+    async resend() {
+      // What shows includes unsent edits, so none of those is replaced by an older version.
+      for (const name of personalCollections) {
+        const held = selectAllRecords(store.getState(), name);
+        await outbox.add(...held.map((record) => queued(name, record)));
+      }
+    },
   };
 }

@@ -37,6 +37,8 @@ function useDeviceState<T>(select: (state: DeviceState) => T): T {
 /** For what shows both signed in and out. */
 export const useSignedInAccount = (): Account | null => useDeviceState(({ account }) => account);
 
+export const useSignInExpired = (): boolean => useDeviceState(({ expired }) => expired);
+
 export function useServer(): string {
   return useDeviceState(useDevice().server);
 }

@@ -5,7 +5,7 @@ import {
   type Store,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import type { SyncPoint } from './database/accountRows';
+import { neverSynced, type SyncPoint } from './database/accountRows';
 import type { OutboxEntry } from './outbox/entry';
 import { applyWrites, emptyTables, type Tables, type Write } from './records/tables';
 
@@ -18,6 +18,8 @@ export type LinkStatus = 'connecting' | 'live' | 'unreachable' | 'offline';
 
 export interface SyncState extends SyncPoint {
   status: LinkStatus;
+  /** Records have arrived that there is no room to save. They show, and are saved when there is. */
+  diskFull: boolean;
 }
 
 export interface AccountState {
@@ -36,7 +38,7 @@ export const localValueSet = createAction<{ name: string; key: string; value: un
   'local/set',
 );
 
-const unsynced: SyncState = { status: 'connecting', since: null, syncedAt: null, clockOffset: 0 };
+export const unsynced: SyncState = { ...neverSynced, status: 'connecting', diskFull: false };
 
 const records: Reducer<Tables> = (state = emptyTables, action) =>
   recordsWritten.match(action) ? applyWrites(state, action.payload) : state;

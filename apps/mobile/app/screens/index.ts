@@ -1,4 +1,3 @@
-import { SignInMarker } from '@/features/auth';
 import type { FeatureEntry } from '../entries';
 import { TabNavigator } from '../TabNavigator';
 import { tabs } from '../tabs';
@@ -15,7 +14,6 @@ import { wall } from './wall';
 const tabPaths = Object.fromEntries(tabs.map(({ name, key }) => [name, key]));
 const home: FeatureEntry = {
   screens: { Tabs: { component: TabNavigator, path: '', screens: tabPaths } },
-  Companion: SignInMarker,
 };
 
 export const signedIn = [home, library, reader, groups, wall, grades, messages, schedule, help];

@@ -1,10 +1,9 @@
 import type { Database, Queries } from './database';
 
-/** One user on one server. Every other table is partitioned by its `key`. */
-export interface AccountRow {
-  key: string;
-  server: string;
-  userId: string;
+/** How far an account's records are up to date. */
+export interface SyncPoint {
+  /** Names the history that the stamps belong to. A restored server begins another. */
+  epoch: string | null;
   /** The server's stamp to catch up from, once a first fetch is whole. */
   since: string | null;
   syncedAt: string | null;
@@ -12,7 +11,14 @@ export interface AccountRow {
   clockOffset: number;
 }
 
-export type SyncPoint = Pick<AccountRow, 'since' | 'syncedAt' | 'clockOffset'>;
+export const neverSynced: SyncPoint = { epoch: null, since: null, syncedAt: null, clockOffset: 0 };
+
+/** One user on one server. Every other table is partitioned by its `key`. */
+export interface AccountRow extends SyncPoint {
+  key: string;
+  server: string;
+  userId: string;
+}
 
 export async function findAccountRow(
   database: Queries,
@@ -20,7 +26,7 @@ export async function findAccountRow(
   userId: string,
 ): Promise<AccountRow | undefined> {
   const [row] = await database.all<AccountRow>(
-    `select key, server, user_id as userId, since, synced_at as syncedAt,
+    `select key, server, user_id as userId, epoch, since, synced_at as syncedAt,
        clock_offset as clockOffset
      from accounts where server = ? and user_id = ?`,
     server,
@@ -40,12 +46,13 @@ export async function addAccountRow(
     server,
     userId,
   );
-  return { ...identity, since: null, syncedAt: null, clockOffset: 0 };
+  return { ...identity, ...neverSynced };
 }
 
 export function saveSyncPoint(database: Queries, key: string, point: SyncPoint): Promise<void> {
   return database.run(
-    'update accounts set since = ?, synced_at = ?, clock_offset = ? where key = ?',
+    'update accounts set epoch = ?, since = ?, synced_at = ?, clock_offset = ? where key = ?',
+    point.epoch,
     point.since,
     point.syncedAt,
     point.clockOffset,

@@ -1,4 +1,5 @@
-import { createSerial } from '../serial';
+import { StorageError } from '@/platform/transfer';
+import { createSerial, type Serial } from '../serial';
 
 type Value = string | number | null;
 
@@ -19,9 +20,16 @@ export interface Database extends Queries {
   transaction<T>(work: (tx: Queries) => Promise<T>): Promise<T>;
 }
 
+/** SQLite's words. In a browser, a spent quota reaches it as an I/O error. */
+const FULL = /disk is full|disk I\/O error/;
+
 /** expo-sqlite lets other queries slip into an open transaction, so all of them take turns. */
 export function createDatabase(connection: Connection): Database {
-  const serial = createSerial();
+  const inTurn = createSerial();
+  const serial: Serial = (work) =>
+    inTurn(work).catch((error: unknown) => {
+      throw FULL.test(String(error)) ? new StorageError('noSpace') : error;
+    });
   const direct: Queries = {
     all: (sql, ...params) => connection.getAllAsync(sql, params),
     async run(sql, ...params) {

@@ -7,6 +7,7 @@ const migrations: string[][] = [
       key text primary key,
       server text not null,
       user_id text not null,
+      epoch text,
       since text,
       synced_at text,
       clock_offset integer not null default 0,

@@ -1,35 +1,42 @@
 import type { Reply } from '@textbook/contract';
-import { saveSyncPoint } from '../database/accountRows';
-import type { Database } from '../database/database';
-import type { Replica } from '../records/replica';
+import type { RunningReplica } from '../records/replica';
 import { coalesce } from '../serial';
-import { syncChanged, type AccountStore } from '../store';
+import type { AccountStore } from '../store';
 
 interface Options {
-  database: Database;
-  account: string;
   store: AccountStore;
-  replica: Replica;
+  keepPage: RunningReplica['keepPage'];
   deviceTime(): number;
   fetchPage(query: { since?: string; cursor?: string }): Promise<Reply<'getChanges'>>;
+  /** The server has gone back to a backup, and the records held are about to be replaced. */
+  onRestored(): Promise<void>;
 }
 
 /** Fetches what changed. `since` moves only after the last page, so a kill just repeats some. */
 export function createCatchUp(options: Options): () => Promise<void> {
-  const { database, account, store, replica, deviceTime, fetchPage } = options;
-  return coalesce(async () => {
-    const from = store.getState().sync.since ?? undefined;
+  const { store, keepPage, deviceTime, fetchPage, onRestored } = options;
+
+  async function catchUp(): Promise<void> {
+    const { records, sync } = store.getState();
     let cursor: string | undefined;
-    for (;;) {
-      const { since, next, now, epoch, ...changes } = await fetchPage({ since: from, cursor });
-      const point = { since, syncedAt: now, clockOffset: Date.parse(now) - deviceTime() };
-      await replica.keep(changes);
-      if (next === null) {
-        await saveSyncPoint(database, account, point);
-        store.dispatch(syncChanged(point));
-        return;
+    do {
+      const page = await fetchPage({ since: sync.since ?? undefined, cursor });
+      const { epoch, since, next, now, ...changes } = page;
+      if (epoch !== (store.getState().sync.epoch ?? epoch)) {
+        await onRestored();
+        await keepPage({ point: { epoch, since: null } });
+        return catchUp();
       }
-      cursor = next;
-    }
-  });
+      const clockOffset = Date.parse(now) - deviceTime();
+      await keepPage({
+        changes,
+        point: { epoch, clockOffset, ...(next === null && { since, syncedAt: now }) },
+        // A fetch from nothing names no deletions, so what was held before it has to go.
+        outdated: sync.since === null && !cursor ? records : undefined,
+      });
+      cursor = next ?? undefined;
+    } while (cursor);
+  }
+
+  return coalesce(catchUp);
 }

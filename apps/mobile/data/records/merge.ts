@@ -71,3 +71,14 @@ export function merge(tables: Tables, tombstones: Tombstones, changes: Changes):
   const merged = applyWrites(tables, writes);
   return [...writes, ...deletions.flatMap((deletion) => cascade(merged, deletion))];
 }
+
+/** Empties each address that still holds the very record that it held in `earlier`. */
+export function removalsOf(tables: Tables, earlier: Tables): Write[] {
+  return collectionNames.flatMap((collection) =>
+    Object.entries(earlier[collection]).flatMap(([parent, bucket]) =>
+      Object.keys(bucket)
+        .filter((key) => bucket[key] === tables[collection][parent]?.[key])
+        .map((key) => ({ collection, parent, key, record: null })),
+    ),
+  );
+}

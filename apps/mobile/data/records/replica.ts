@@ -5,11 +5,14 @@ import {
   type Route,
   type RouteName,
 } from '@textbook/contract';
+import { saveSyncPoint, type SyncPoint } from '../database/accountRows';
 import type { Database } from '../database/database';
 import { createSerial } from '../serial';
-import { recordsWritten, type AccountStore } from '../store';
-import { merge, type Tombstones } from './merge';
+import { recordsWritten, syncChanged, type AccountStore } from '../store';
+import { createBacklog, type Step } from './backlog';
+import { merge, removalsOf, type Tombstones } from './merge';
 import { storeWrites } from './recordRows';
+import { applyWrites, type Tables } from './tables';
 
 /** The one path for server records, whether from a reply, a frame or a catch-up. */
 export interface Replica {
@@ -20,23 +23,52 @@ export interface Replica {
   onChanges(listener: (changes: Changes) => void): () => void;
 }
 
-export function createReplica(database: Database, account: string, store: AccountStore): Replica {
+interface Page {
+  changes?: Changes;
+  /** How far the device has got once these are kept. */
+  point?: Partial<SyncPoint>;
+  /** Earlier tables, whose records go unless they have changed since or come again. */
+  outdated?: Tables;
+}
+
+export interface RunningReplica extends Replica {
+  keepPage(page: Page): Promise<void>;
+}
+
+export function createReplica(
+  database: Database,
+  account: string,
+  store: AccountStore,
+): RunningReplica {
   const serial = createSerial();
+  const save = createBacklog(database);
   const tombstones: Tombstones = new Map();
   const listeners = new Set<(changes: Changes) => void>();
 
-  const keep: Replica['keep'] = (changes) =>
+  const keepPage: RunningReplica['keepPage'] = ({ changes = {}, point, outdated }) =>
     serial(async () => {
-      const writes = merge(store.getState().records, tombstones, changes);
-      if (writes.length > 0) {
-        await database.transaction((tx) => storeWrites(tx, account, writes));
-        store.dispatch(recordsWritten(writes));
-      }
+      const { records, sync } = store.getState();
+      const removals = outdated ? removalsOf(records, outdated) : [];
+      const writes = merge(applyWrites(records, removals), tombstones, changes);
+      const batches = [removals, writes].filter(({ length }) => length > 0);
+      const steps = batches.map(
+        (batch): Step =>
+          (tx) =>
+            storeWrites(tx, account, batch),
+      );
+      if (point) steps.push((tx) => saveSyncPoint(tx, account, { ...sync, ...point }));
+
+      const diskFull = !(await save(steps));
+      if (batches.length > 0) store.dispatch(recordsWritten(batches.flat()));
+      if (point || diskFull !== sync.diskFull) store.dispatch(syncChanged({ ...point, diskFull }));
       for (const listener of listeners) listener(changes);
     });
 
+  const keep: Replica['keep'] = (changes) => keepPage({ changes });
+
   return {
     keep,
+    keepPage,
     async keepReply(name, reply) {
       const { keeps }: Route = routes[name];
       if (!keeps) return false;

@@ -1,20 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { PASSWORD } from '@textbook/server/testing';
+import { PASSWORD, seedClass } from '@textbook/server/testing';
 import { expect, onTestFinished } from 'vitest';
 import WebSocket from 'ws';
-import { openDatabaseAsync } from '@/testing/native/expo-sqlite';
 import { openDevice } from '../device';
 import { selectAllRecords } from '../records/selectors';
+import { createUnreliableDisk } from './unreliableDisk';
 import { startUnreliableNetwork } from './unreliableNetwork';
 
 /** The app's real data layer on real SQL, signed in to a real server over a network that can fail. */
 export async function signedInDevice(serverUrl: string, email: string, { clockError = 0 } = {}) {
   const network = await startUnreliableNetwork(serverUrl);
   const watchers = new Set<(connected: boolean) => void>();
+  const disk = createUnreliableDisk();
+  const erasedBooks: string[] = [];
   let online = true;
   let tokens = {};
   const environment = {
-    connection: await openDatabaseAsync(randomUUID()),
+    connection: disk.connect(),
     vault: {
       transport: 'body',
       read: async () => tokens,
@@ -28,6 +30,7 @@ export async function signedInDevice(serverUrl: string, email: string, { clockEr
       return () => watchers.delete(listener);
     },
     watchResume: () => () => undefined,
+    eraseBooks: async (key) => void erasedBooks.push(key),
     newId: randomUUID,
     now: () => Date.now() + clockError,
     retryDelay: () => 20,
@@ -36,6 +39,8 @@ export async function signedInDevice(serverUrl: string, email: string, { clockEr
 
   const phone = {
     network,
+    disk,
+    erasedBooks,
     vault: environment.vault,
     device: await openDevice(environment),
     get account() {
@@ -53,9 +58,12 @@ export async function signedInDevice(serverUrl: string, email: string, { clockEr
     /** Loses all that is in memory. */
     async restart() {
       await phone.account?.database.all('select 1');
+      await phone.killAndStart();
+    },
+    /** The same, without waiting for a write that is under way. */
+    async killAndStart() {
       phone.device.close();
-      await new Promise((resolve) => setImmediate(resolve));
-      phone.device = await openDevice(environment);
+      phone.device = await openDevice({ ...environment, connection: disk.connect() });
     },
     /** Waits until it is up to date, with nothing left on its way. */
     async settled() {
@@ -77,3 +85,14 @@ export async function signedInDevice(serverUrl: string, email: string, { clockEr
   await phone.settled();
   return phone;
 }
+
+/** A class with one post, and the phone of Ana, the first of its two students. */
+export async function classWithPost(serverUrl: string) {
+  const { teacher, students, group } = await seedClass(serverUrl);
+  const post = await teacher.post(group, 'Read chapter 3');
+  const [ana, ben] = students.map(({ email }) => email);
+  return { teacher, students, group, post, ana, ben, phone: await signedInDevice(serverUrl, ana) };
+}
+
+export const newNote = (text: string) =>
+  ({ id: randomUUID(), materialId: randomUUID(), page: 12, kind: 'note', text }) as const;

@@ -12,9 +12,8 @@ import {
   Text,
   useSchemaForm,
 } from '@/components/ui';
-import { useDevice } from '@/data';
+import { useDevice, useSignInExpired } from '@/data';
 import { submitTo } from '@/features/errors';
-import { useWasSignedOut } from './departure';
 import { emailInput } from './emailInput';
 import { Logo } from './Logo';
 import { ServerButton } from './ServerButton';
@@ -24,7 +23,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const form = useSchemaForm(routes.signIn.body, { email: '', password: '' });
   const { control, formState } = form;
   const submit = submitTo(form, useDevice().signIn);
-  const wasSignedOut = useWasSignedOut();
+  const expired = useSignInExpired();
 
   const header = (
     <View className="items-end pt-5">
@@ -49,7 +48,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
             {t('tagline')}
           </Text>
         </View>
-        {wasSignedOut && <Notice message={t('expired')} />}
+        {expired && <Notice message={t('expired')} />}
         <FormTextField
           {...emailInput}
           control={control}

@@ -1,4 +1,3 @@
-export { SignInMarker, useSignOut } from './departure';
 export { emailInput } from './emailInput';
 export { SignInScreen } from './SignInScreen';
 export { SignUpScreen } from './SignUpScreen';

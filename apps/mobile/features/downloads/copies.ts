@@ -9,6 +9,7 @@ export interface BookCopy extends Pick<
   | 'subject'
   | 'createdAt'
   | 'version'
+  | 'sha256'
   | 'indexVersion'
   | 'processing'
   | 'pageCount'
@@ -33,16 +34,22 @@ export type DownloadState = 'none' | 'downloading' | 'downloaded' | 'stale' | 'e
 export const copies = defineLocal<BookCopy>('bookCopies');
 export const attempts = defineLocal<Attempt>('downloadAttempts', { volatile: true });
 
+type Edition = Pick<Material, 'version' | 'sha256'>;
+
 export function stateOf(
-  material: Pick<Material, 'version'> | undefined,
-  copy: Pick<BookCopy, 'version'> | undefined,
+  material: Edition | undefined,
+  copy: Edition | undefined,
   attempt: Attempt | undefined,
 ): DownloadState {
   if (attempt && !attempt.failure) return 'downloading';
   // Without the material there is nothing to retry.
   if (attempt && material) return 'error';
   if (!copy) return 'none';
-  return material && material.version > copy.version ? 'stale' : 'downloaded';
+  if (!material) return 'downloaded';
+  // A server restored from a backup can give other bytes the same version, or a lower one.
+  return material.version > copy.version || material.sha256 !== copy.sha256
+    ? 'stale'
+    : 'downloaded';
 }
 
 export const bytesUsed = (books: readonly BookCopy[]): number =>

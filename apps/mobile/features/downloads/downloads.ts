@@ -26,13 +26,21 @@ function createDownloads(account: Account): Downloads {
 
   /** The copy that it replaces is kept until this one is on disk. */
   async function record(copy: BookCopy): Promise<void> {
-    const release = store.hold(local.get(copies, copy.materialId));
-    await local.set(copies, copy.materialId, copy).finally(release);
+    const before = local.get(copies, copy.materialId);
+    const release = store.hold(before);
+    try {
+      await local.set(copies, copy.materialId, copy);
+    } catch (error) {
+      await local.set(copies, copy.materialId, before).catch(() => undefined);
+      throw error;
+    } finally {
+      await release();
+    }
   }
 
   async function download(job: Job): Promise<void> {
     const { id, title, subject, createdAt, version, indexVersion } = job.material;
-    const { processing, pageCount, sizeBytes } = job.material;
+    const { processing, pageCount, sizeBytes, sha256 } = job.material;
     const names = { fileName: `${newId()}.pdf`, indexName: newId() };
     const release = store.hold(names);
     let shown = 0;
@@ -44,7 +52,7 @@ function createDownloads(account: Account): Downloads {
       const indexBytes = await fetchIndex(job, names.indexName);
       if (job.signal.aborted) return;
       const details = { title, subject, createdAt, version, indexVersion, processing, pageCount };
-      await record({ materialId: id, ...details, ...names, sizeBytes, indexBytes });
+      await record({ materialId: id, ...details, ...names, sizeBytes, sha256, indexBytes });
     } finally {
       await release();
     }
@@ -100,9 +108,9 @@ function createDownloads(account: Account): Downloads {
   async function refreshCopy(copy: BookCopy): Promise<void> {
     const material = materialOf(copy.materialId);
     if (!material) return;
-    const { title, subject, version, indexVersion, processing } = material;
+    const { title, subject, sha256, indexVersion, processing } = material;
     await amend(copy, { title, subject });
-    if (version !== copy.version) return;
+    if (sha256 !== copy.sha256) return;
     if (indexVersion <= copy.indexVersion) return amend(copy, { processing });
     const indexName = newId();
     const release = store.hold({ indexName });

@@ -1,20 +1,16 @@
-import { IndexFormatError, splitIndex } from '@textbook/book-text';
+import { splitIndex } from '@textbook/book-text';
 import type { Material } from '@textbook/contract';
 import axios from 'axios';
-import { ApiError, errorFromReply, type Account } from '@/data';
+import { ApiError, type Account, type FailureCode } from '@/data';
 import { StorageError, type Transfer, type TransferReply } from '@/platform/transfer';
 import type { BookStore } from './bookStore';
 import type { DownloadFailure } from './copies';
 
 /** About what a full page of a textbook takes in the database. */
 const INDEX_BYTES_PER_PAGE = 10_000;
-const INDEX_TIMEOUT_MS = 300_000;
 
 /** Phones do not give the body of a refused download, so its status has to tell. */
-const refusals = { 401: 'unauthenticated', 404: 'notFound', 409: 'versionChanged' } as const;
-
-/** What arrived is not what the server holds: it was cut short, or a Wi-Fi login page answered. */
-class DamagedDownload extends Error {}
+const refusals: Record<number, FailureCode> = { 404: 'notFound', 409: 'versionChanged' };
 
 export interface Job {
   account: Account;
@@ -23,19 +19,16 @@ export interface Job {
   signal: AbortSignal;
 }
 
-function request(
+async function request(
   { account, material: { id, version }, signal }: Job,
   route: 'downloadFile' | 'downloadIndex',
-  send: (transfer: Omit<Transfer, 'onProgress'>) => Promise<TransferReply>,
+  move: (transfer: Transfer) => Promise<TransferReply>,
+  onProgress: Transfer['onProgress'] = () => undefined,
 ): Promise<string> {
-  const url = account.urlOf(route, { params: { id }, query: { version } });
-  return account.authorized(async (token) => {
-    const headers = { authorization: `Bearer ${token}` };
-    const { status, body } = await send({ url, headers, signal });
-    if (status === 200) return body;
-    if (status in refusals) throw new ApiError(refusals[status as keyof typeof refusals]);
-    throw errorFromReply(status, null);
-  });
+  const call = { params: { id }, query: { version }, signal, onProgress };
+  const { status, body } = await account.transfer(route, call, move);
+  if (status !== 200) throw new ApiError(refusals[status] ?? 'noConnection');
+  return body;
 }
 
 export async function fetchFile(
@@ -48,32 +41,30 @@ export async function fetchFile(
   if ((await files.freeBytes()) < sizeBytes + pageCount * INDEX_BYTES_PER_PAGE) {
     throw new StorageError('noSpace');
   }
-  await request(job, 'downloadFile', (sent) => files.download(name, { ...sent, onProgress }));
+  await request(job, 'downloadFile', (transfer) => files.download(name, transfer), onProgress);
   const found = await files.measure(name);
-  if (found.size !== sizeBytes || found.sha256 !== sha256) throw new DamagedDownload();
+  if (found.size !== sizeBytes || found.sha256 !== sha256) throw new Error('It is another file');
 }
 
 /** Gives the size of the index. */
 export async function fetchIndex(job: Job, name: string): Promise<number> {
-  const text = await request(job, 'downloadIndex', async ({ url, ...options }) => {
+  const text = await request(job, 'downloadIndex', async ({ url, onProgress, ...options }) => {
     const { status, data } = await axios.get<string>(url, {
       ...options,
       responseType: 'text',
-      timeout: INDEX_TIMEOUT_MS,
+      onDownloadProgress: ({ loaded }) => onProgress(loaded),
       validateStatus: null,
     });
     return { status, body: data };
   });
   await job.store.indexes.write(name, splitIndex(text));
   const { pageCount } = await job.store.indexes.open(name);
-  if (pageCount !== job.material.pageCount) throw new DamagedDownload();
+  if (pageCount !== job.material.pageCount) throw new Error('It is another index');
   return text.length;
 }
 
+/** `damaged`: what arrived is not what the server holds, as when a Wi-Fi login page answers. */
 export function failureOf(error: unknown): DownloadFailure {
   if (error instanceof ApiError) return error.code;
-  if (error instanceof StorageError) return error.reason;
-  if (error instanceof DamagedDownload || error instanceof IndexFormatError) return 'damaged';
-  // SQLite's words. In a browser, a spent quota reaches it as an I/O error.
-  return /disk is full|disk I\/O error/.test(String(error)) ? 'noSpace' : 'noConnection';
+  return error instanceof StorageError ? error.reason : 'damaged';
 }

@@ -2,14 +2,16 @@ import { toast } from '@/components/ui';
 import { ApiError } from '@/data';
 import { i18n } from '@/locales';
 import { reportCrash } from '@/platform/crashReports';
+import { StorageError } from '@/platform/transfer';
 
-/** What to tell the user about a failure. One that is not the server's or the network's is reported. */
+/** What to tell the user about a failure. One that is the app's own fault is reported. */
 export function describeError(error: unknown): string {
   if (error instanceof ApiError) {
     return i18n.t(error.code === 'noConnection' ? 'noConnection' : `api.${error.code}`, {
       ns: 'errors',
     });
   }
+  if (error instanceof StorageError) return i18n.t('noSpace', { ns: 'errors' });
   reportCrash(error);
   return i18n.t('unknown', { ns: 'errors' });
 }

@@ -1,5 +1,5 @@
 import { routes, type Call, type Material, type MaterialDetails } from '@textbook/contract';
-import { ApiError, readReply, type Account } from '@/data';
+import { readReply, type Account } from '@/data';
 import type { PickedFile, Upload } from '@/platform/pickFile';
 import { changeDetails } from './changeDetails';
 
@@ -26,14 +26,11 @@ async function send<Name extends 'uploadMaterial' | 'replaceMaterialFile'>(
 ): Promise<Material> {
   // A small request finds a stale token or a dead connection before 200 MB does.
   await account.catchUp();
-  const request = { url: account.urlOf(name, call), method: routes[name].method, fields };
-  const material = await account.authorized(async (token) => {
-    const headers = { authorization: `Bearer ${token}` };
-    const reply = await file.upload({ ...request, headers, signal, onProgress }).catch(() => {
-      throw new ApiError('noConnection');
-    });
-    return readReply('getMaterial', reply.status, jsonOrNothing(reply.body));
-  });
+  const { method } = routes[name];
+  const reply = await account.transfer(name, { ...call, signal, onProgress }, (transfer) =>
+    file.upload({ ...transfer, method, fields }),
+  );
+  const material = readReply('getMaterial', reply.status, jsonOrNothing(reply.body));
   await account.keepReply(name, material);
   return material;
 }

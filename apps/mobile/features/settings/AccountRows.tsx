@@ -2,14 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm } from '@/components/modals';
 import { Row, RowGroup } from '@/components/ui';
-import { useSignOut } from '@/features/auth';
+import { useDevice } from '@/data';
 import { toastError } from '@/features/errors';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { PasswordDialog } from './PasswordDialog';
 
 export function AccountRows(): ReactNode {
   const { t } = useTranslation('settings');
-  const signOut = useSignOut();
+  const { signOut } = useDevice();
   const [dialog, setDialog] = useState<'password' | 'deletion'>();
   const close = (): void => setDialog(undefined);
 

@@ -3,24 +3,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/modals';
 import { FormTextField, Notice, toast, useSchemaForm } from '@/components/ui';
-import { useAccount } from '@/data';
-import { useSignOut } from '@/features/auth';
+import { useDevice } from '@/data';
 import { submitTo } from '@/features/errors';
-import { openBookFolder } from '@/platform/bookFolder';
 
 export function DeleteAccountDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation(['settings', 'auth']);
-  const signOut = useSignOut();
-  const account = useAccount();
+  const device = useDevice();
   const form = useSchemaForm(routes.deleteAccount.body, { password: '' });
   const { isSubmitting, errors } = form.formState;
 
   const submit = submitTo(
     form,
     async (body) => {
-      await account.call('deleteAccount', { body });
-      await signOut({ erase: true });
-      await openBookFolder(account.key).erase();
+      await device.deleteAccount(body);
       toast.success(t('deletion.done'));
     },
     { wrongPassword: 'password' },

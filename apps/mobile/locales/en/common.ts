@@ -22,6 +22,7 @@ export default {
   link: {
     offline: 'Offline',
     unreachable: 'Can’t reach the server',
+    diskFull: 'Not enough space · nothing new is kept for offline use',
     saved: '{{status}} · showing what is saved',
   },
   tabWithBadge: '{{title}}, {{count}} new',

@@ -24,6 +24,7 @@ export default {
   link: {
     offline: 'Sin conexión',
     unreachable: 'El servidor no responde',
+    diskFull: 'No hay espacio suficiente · lo nuevo no se guarda para usarlo sin conexión',
     saved: '{{status}} · datos guardados',
   },
   tabWithBadge: '{{title}}, novedades: {{count}}',

@@ -3,6 +3,7 @@ import type en from '../en/errors';
 export default {
   unknown: 'Algo ha fallado. Inténtalo de nuevo.',
   noConnection: 'Sin conexión',
+  noSpace: 'No hay espacio suficiente. Quita una descarga o libera espacio, e inténtalo de nuevo.',
   api: {
     invalid: 'Algunos datos no son válidos',
     unauthenticated: 'Vuelve a iniciar sesión',
