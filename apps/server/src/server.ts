@@ -5,7 +5,7 @@ import { claimDataDir } from './dataDir';
 import { isPostgres, openDatabase } from './db/open';
 import { createWriter } from './db/writer';
 import { attempt } from './failure';
-import { createTokenSigner, forgetExpiredSessions, storedSecret } from './features/accounts';
+import { createTokenSigner, forgetExpiredSessions, loadSecret } from './features/accounts';
 import { materialJobs } from './features/materials';
 import { forgetLapsedThrottles } from './features/throttles';
 import { eraseDeletedComments, publishDuePosts } from './features/wall';
@@ -45,18 +45,19 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
 
     const { databaseUrl } = settings;
     const shared = isPostgres(databaseUrl);
+    const files = await openFileStore(settings);
+    const { secret, fingerprint } = await loadSecret(db, files, settings.tokenSecret);
     const hub = new Hub(settings.limits.socketsPerUser);
-    const bus = shared ? await postgresBus(databaseUrl, hub, report) : localBus(hub);
+    const bus = shared
+      ? await postgresBus({ databaseUrl, fingerprint }, hub, report)
+      : localBus(hub);
     closers.push(() => bus.close());
     if (!shared) closers.push(repeat(1000, () => collectMail(db, hub), report));
 
-    const transact = createWriter(db, bus);
-    const files = await openFileStore(settings);
-    const secret = settings.tokenSecret ?? (await storedSecret(files, transact));
     const services: Services = {
       settings,
       db,
-      transact,
+      transact: createWriter(db, bus),
       files,
       jobs: new JobQueue(db, report),
       extractor: createExtractor({ ocrFolder: settings.ocrDir }),

@@ -3,20 +3,15 @@ import { fields } from '@textbook/contract';
 import { isPostgres, withSchool } from '../db/open';
 import { createWriter, type Write } from '../db/writer';
 import { endSessions, hashPassword } from '../features/accounts';
-import type { BusListener } from '../realtime/bus';
 import { mailboxBus } from '../realtime/mailbox';
-import { postgresBus } from '../realtime/postgresBus';
+import { notifyingBus } from '../realtime/postgresBus';
 import type { Settings } from '../settings';
-
-const noSockets: BusListener = { deliver: () => undefined, interrupted: () => undefined };
 
 /** A write whose events reach the school's running servers. */
 function transact(settings: Settings, work: (write: Write) => Promise<void>): Promise<void> {
   return withSchool(settings, async (db) => {
-    const bus = isPostgres(settings.databaseUrl)
-      ? await postgresBus(settings.databaseUrl, noSockets, () => undefined)
-      : mailboxBus;
-    await createWriter(db, bus)(work).finally(() => bus.close());
+    const bus = isPostgres(settings.databaseUrl) ? notifyingBus : mailboxBus;
+    await createWriter(db, bus)(work);
   });
 }
 

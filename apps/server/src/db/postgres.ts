@@ -4,6 +4,8 @@ import pg from 'pg';
 export const connectionOptions = (connectionString: string): pg.ClientConfig => ({
   connectionString,
   connectionTimeoutMillis: 10_000,
+  // Behind a network that has gone silent, a query and every write after it would wait for ever.
+  query_timeout: 30_000,
   keepAlive: true,
   keepAliveInitialDelayMillis: 10_000,
 });
@@ -23,7 +25,11 @@ function preparing(pool: pg.Pool): PostgresPool {
     async connect() {
       const client = await pool.connect();
       const query = (text: string, values: unknown[]): Promise<unknown> =>
-        client.query({ name: nameOf(text), text, values });
+        client.query({ name: nameOf(text), text, values }).catch((error: unknown) => {
+          // After a timeout the connection still waits for its answer, and must not be used again.
+          if (!(error instanceof pg.DatabaseError)) void client.end();
+          throw error;
+        });
       // Kysely's type also covers cursors, which nothing here uses.
       return { query, release: () => client.release() } as PostgresPoolClient;
     },

@@ -11,6 +11,12 @@ export async function addJob(db: Db, kind: JobKind, fileKey: string): Promise<vo
   await db.insertInto('jobs').values(job).execute();
 }
 
+export interface Retry {
+  delayMs: number;
+  /** Whether the try that has just ended is held against the job. */
+  counts: boolean;
+}
+
 /** A job that this process holds. */
 export class Claim {
   readonly job: Row<'jobs'>;
@@ -43,8 +49,9 @@ export class Claim {
   }
 
   /** Hands the job back, unless it is finished or was cancelled meanwhile. */
-  async release(db: Db, delayMs = 0): Promise<void> {
-    if (!(await this.update(db, { claim: null, dueAt: fromNow(delayMs) }))) this.abort();
+  async release(db: Db, { delayMs, counts }: Retry): Promise<void> {
+    const refund = !counts && { attempts: Math.max(this.job.attempts - 1, 0) };
+    if (!(await this.update(db, { claim: null, dueAt: fromNow(delayMs), ...refund }))) this.abort();
   }
 
   private lost(): never {

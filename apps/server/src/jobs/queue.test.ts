@@ -1,6 +1,7 @@
 import { once } from 'node:events';
-import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { openDatabase } from '../db/open';
+import { Outage } from '../outage';
 import { createStorage } from '../testing/storage';
 import { inMs } from '../testing/suite';
 import { addJob } from './claim';
@@ -10,6 +11,7 @@ const storage = await createStorage();
 const db = await openDatabase(storage);
 afterAll(() => db.destroy().then(storage.remove));
 const waiting = () => db.selectFrom('jobs').selectAll().execute();
+afterEach(() => db.deleteFrom('jobs').execute());
 
 async function startQueue(run, report = vi.fn()) {
   const queue = new JobQueue(db, report);
@@ -46,22 +48,31 @@ test('a job that fails is reported and tried again', async () => {
 test('a lapsed claim passes to another server, and the first can no longer finish', async () => {
   await addJob(db, 'readScans', 'book');
   const claims = [];
-  const queue = await startQueue((claim) => (claims.push(claim), once(claim.signal, 'abort')));
-  await expect
-    .poll(
-      async () => {
-        if (claims.length === 1)
-          await db
-            .updateTable('jobs')
-            .set({ dueAt: inMs(-1) })
-            .execute();
-        return claims.length;
-      },
-      { interval: 400 },
-    )
-    .toBeGreaterThan(1);
+  const run = (claim) => (claims.push(claim), once(claim.signal, 'abort'));
+  await Promise.all([startQueue(run), startQueue(run)]);
+  // Again and again, since the holder may renew its claim first.
+  const lapse = async () => {
+    if (claims.length === 1)
+      await db
+        .updateTable('jobs')
+        .set({ dueAt: inMs(-1) })
+        .execute();
+    return claims.length;
+  };
+  await expect.poll(lapse, { interval: 400 }).toBeGreaterThan(1);
   await expect(claims[0].finish(db)).rejects.toThrow();
+});
 
+test('neither an outage nor a shutdown uses up one of a job’s tries', async () => {
+  await addJob(db, 'extractText', 'full');
+  await addJob(db, 'readScans', 'long');
+  const report = vi.fn();
+  const queue = await startQueue(async ({ job, signal }) => {
+    if (job.fileKey === 'full') throw new Outage('serverFull', 'No space');
+    await once(signal, 'abort');
+  }, report);
+  await expect.poll(() => report).toHaveBeenCalled();
   await queue.stop();
-  expect(await waiting()).toMatchObject([{ claim: null }]);
+  const untried = { claim: null, attempts: 0 };
+  expect(await waiting()).toMatchObject([untried, untried]);
 });

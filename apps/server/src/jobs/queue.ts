@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Db, JobKind } from '../db/schema';
+import { outageOf } from '../outage';
 import { fromNow, MINUTE, now } from '../time';
-import { Claim, LEASE_MS } from './claim';
+import { Claim, LEASE_MS, type Retry } from './claim';
 import { repeat } from './repeat';
 
 export interface JobRunner {
@@ -14,7 +15,14 @@ export interface JobRunner {
 export type JobRunners = Record<JobKind, JobRunner>;
 
 const POLL_MS = 250;
-const retryDelay = (attempts: number): number => Math.min(1000 * 4 ** (attempts - 1), 30 * MINUTE);
+const OUTAGE_PAUSE_MS = 10_000;
+
+/** A shutdown or an outage is no fault of the job's, so no number of them uses up its tries. */
+function retryOf({ job: { attempts }, signal }: Claim, error: unknown): Retry {
+  if (attempts === 0 || signal.aborted) return { delayMs: 0, counts: false };
+  if (outageOf(error)) return { delayMs: OUTAGE_PAUSE_MS, counts: false };
+  return { delayMs: Math.min(1000 * 4 ** (attempts - 1), 30 * MINUTE), counts: true };
+}
 
 /** Work on files that must outlive a crash. It waits in the database, and one server claims it. */
 export class JobQueue {
@@ -57,12 +65,14 @@ export class JobQueue {
   }
 
   private hold<Result>(claim: Claim, work: (claim: Claim) => Promise<Result>): Promise<Result> {
-    const outcome = work(claim).finally(async () => {
-      const { attempts } = claim.job;
-      const delay = attempts === 0 || claim.signal.aborted ? 0 : retryDelay(attempts);
-      await claim.release(this.db, delay).catch(this.report);
+    const release = async (error?: unknown): Promise<void> => {
+      await claim.release(this.db, retryOf(claim, error)).catch(this.report);
       this.held.delete(claim);
-    });
+    };
+    const outcome = work(claim).then(
+      (result) => release().then(() => result),
+      (error: unknown) => release(error).then(() => Promise.reject(error)),
+    );
     this.held.set(claim, outcome);
     return outcome;
   }
@@ -71,7 +81,10 @@ export class JobQueue {
     const time = now();
     const jobs = this.db.selectFrom('jobs').select(['id', 'kind']);
     for (const { id, kind } of await jobs.where('dueAt', '<=', time).orderBy('dueAt').execute()) {
-      const running = [...this.held.keys()].filter(({ job }) => job.kind === kind && job.attempts);
+      const held = [...this.held.keys()].map(({ job }) => job);
+      // Its claim lapsed while the database was away, and is about to be renewed.
+      if (held.some((job) => job.id === id)) continue;
+      const running = held.filter((job) => job.kind === kind && job.attempts);
       if (running.length >= runners[kind].atOnce) continue;
       const job = await this.db
         .updateTable('jobs')

@@ -5,10 +5,18 @@ export function repeat(
   report: (error: unknown) => void,
 ): () => Promise<void> {
   let timer: NodeJS.Timeout | undefined;
+  let lastFailure: string | undefined;
   let running = run();
 
   async function run(): Promise<void> {
-    await Promise.resolve().then(work).catch(report);
+    try {
+      await Promise.resolve().then(work);
+      lastFailure = undefined;
+    } catch (error) {
+      // An outage would otherwise fill the log with one line, several times a second.
+      if (String(error) !== lastFailure) report(error);
+      lastFailure = String(error);
+    }
     timer = setTimeout(() => (running = run()), pauseMs);
   }
 

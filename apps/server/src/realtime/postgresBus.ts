@@ -29,21 +29,46 @@ function reassemble(listener: BusListener): (notification: pg.Notification) => v
 }
 
 /** `NOTIFY` is part of the transaction: it is sent if and when the write commits. */
+export const notifyingBus: Bus = {
+  async publish(transaction, events) {
+    if (events.length > 0) {
+      const payloads = sql`unnest(${toPayloads(events)}::text[])`;
+      await sql`select pg_notify(${CHANNEL}, part) from ${payloads} as part`.execute(transaction);
+    }
+    return () => undefined;
+  },
+  close: async () => undefined,
+};
+
+/** Servers that kept books apart would each fail on the other's, and refuse the other's tokens. */
+async function checkPeers(client: pg.Client, name: string): Promise<void> {
+  const { rowCount } = await client.query(
+    `select from pg_stat_activity where datname = current_database()
+     and application_name like '${CHANNEL} %' and application_name <> $1`,
+    [name],
+  );
+  if (!rowCount) return;
+  throw new Error(
+    'Another server on this database has other files or another TOKEN_SECRET. Give all of them one shared DATA_DIR or one S3 bucket.',
+  );
+}
+
+/** Listens too. Only servers with the same `fingerprint` may run together. */
 export async function postgresBus(
-  databaseUrl: string,
+  { databaseUrl, fingerprint }: { databaseUrl: string; fingerprint: string },
   listener: BusListener,
   report: (error: unknown) => void,
 ): Promise<Bus> {
+  const name = `${CHANNEL} ${fingerprint}`;
   let listening: pg.Client | undefined;
 
-  async function listen(): Promise<void> {
+  async function listen(check?: typeof checkPeers): Promise<void> {
     const client = new pg.Client(connectionOptions(databaseUrl));
     client.on('notification', reassemble(listener)).on('error', report);
-    client.on('end', () => {
-      if (listening === client) listening = undefined;
-    });
     try {
       await client.connect();
+      await client.query(`select set_config('application_name', $1, false)`, [name]);
+      await check?.(client, name);
       await client.query(`listen ${CHANNEL}`);
       listening = client;
     } catch (error) {
@@ -52,25 +77,26 @@ export async function postgresBus(
     }
   }
 
-  async function reconnect(): Promise<void> {
-    if (listening) return;
-    await listen();
-    listener.interrupted();
+  /** Sockets close when events stop, to find another server, and again for those opened since. */
+  async function tend(): Promise<void> {
+    if (!listening) return listen().then(() => listener.interrupted());
+    try {
+      await listening.query('select');
+    } catch (error) {
+      void listening.end();
+      listening = undefined;
+      listener.interrupted();
+      throw error;
+    }
   }
 
-  await listen();
-  const stopReconnecting = repeat(1000, reconnect, report);
+  await listen(checkPeers);
+  const stopTending = repeat(1000, tend, report);
 
   return {
-    async publish(transaction, events) {
-      if (events.length > 0) {
-        const payloads = sql`unnest(${toPayloads(events)}::text[])`;
-        await sql`select pg_notify(${CHANNEL}, part) from ${payloads} as part`.execute(transaction);
-      }
-      return () => undefined;
-    },
+    ...notifyingBus,
     async close() {
-      await stopReconnecting();
+      await stopTending();
       await listening?.end();
     },
   };

@@ -10,7 +10,7 @@ import {
   PutObjectCommand,
   type S3ServiceException,
 } from '@aws-sdk/client-s3';
-import { Refusal } from '../refusal';
+import { Outage } from '../outage';
 import { s3Client } from './s3Client';
 import type { Scratch } from './scratch';
 import type { FileStore, S3Settings } from './store';
@@ -20,7 +20,7 @@ const INSUFFICIENT_STORAGE = 507;
 /** Whatever is wrong with the store, the caller did nothing wrong and may try again. */
 function storeFailed(error: Partial<S3ServiceException>): never {
   const full = error.$metadata?.httpStatusCode === INSUFFICIENT_STORAGE;
-  throw Object.assign(new Refusal(full ? 'serverFull' : 'unavailable'), { cause: error });
+  throw new Outage(full ? 'serverFull' : 'unavailable', `The file store failed: ${error.message}`);
 }
 
 /** PDFs are opened by path, so files pass through `scratch` on their way in and to be indexed. */

@@ -89,7 +89,10 @@ describe('refresh tokens', () => {
       headers: transport,
     });
     expect(await reply.json()).not.toHaveProperty('refreshToken');
-    const [cookie, ...attributes] = reply.headers.get('set-cookie').split('; ');
+    const [cookie, ...attributes] = reply.headers
+      .getSetCookie()
+      .find((one) => one.startsWith('refresh_token'))
+      .split('; ');
     expect(attributes).toEqual(
       expect.arrayContaining(['HttpOnly', 'SameSite=Strict', 'Path=/auth']),
     );

@@ -5,8 +5,9 @@ import { refresh, signIn, signOut, signUp } from './signIn';
 import { contactSupport } from './support';
 
 export { hashPassword } from './passwords';
+export { loadSecret } from './secret';
 export { endSessions, findViewer, forgetExpiredSessions } from './sessions';
-export { createTokenSigner, storedSecret, type AccessClaims, type TokenSigner } from './tokens';
+export { createTokenSigner, type AccessClaims, type TokenSigner } from './tokens';
 export { toUser } from './user';
 
 export const accountHandlers = {

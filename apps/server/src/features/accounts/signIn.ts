@@ -1,15 +1,22 @@
 import { randomUUID } from 'node:crypto';
+import type { Tokens } from '@textbook/contract';
 import type { Db, Row } from '../../db/schema';
 import type { Context, Handlers } from '../../http/handler';
 import { refuse } from '../../refusal';
 import { limitGuesses, limitUses } from '../throttles';
+import { knownDevice, rememberDevice } from './knownDevices';
 import { hashPassword, passwordMatches } from './passwords';
-import { endSession, findSession, rotateToken, startSession } from './sessions';
+import { endSession, findSession, rotateToken, startSession, type Session } from './sessions';
 import { digest } from './tokens';
-import { handOverTokens, heldToken, takeBackToken } from './transport';
+import { handOverTokens, heldToken, takeBackToken, type Exchange } from './transport';
 
 function findByEmail(db: Db, email: string): Promise<Row<'users'> | undefined> {
   return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+}
+
+function admit(exchange: Exchange, user: Row<'users'>, session: Session): Tokens {
+  rememberDevice(exchange, user);
+  return handOverTokens(exchange, user, session);
 }
 
 const tidyCode = (code = ''): string => code.normalize('NFKC').replace(/\s/g, '').toLowerCase();
@@ -46,16 +53,22 @@ export const signUp: Handlers['signUp'] = async (context) => {
     await write.db.insertInto('users').values(user).execute();
     return { user, session: await startSession(write, user.id, settings.limits.signInsPerUser) };
   });
-  return handOverTokens(context, user, session);
+  return admit(context, user, session);
 };
 
 export const signIn: Handlers['signIn'] = async (context) => {
   const { db, transact, settings, body, request } = context;
-  const guesser = { secret: 'password', by: body.email, address: request.ip } as const;
-  const checkedHash = await limitGuesses(db, guesser, async () => {
-    const passwordHash = (await findByEmail(db, body.email))?.passwordHash;
-    return (await passwordMatches(passwordHash, body.password)) && passwordHash;
-  });
+  const account = await findByEmail(db, body.email);
+  const deviceId = account && knownDevice(context, account);
+  const guesser = deviceId
+    ? ({ secret: 'passwordOnKnownDevice', by: body.email, address: deviceId } as const)
+    : ({ secret: 'password', by: body.email, address: request.ip } as const);
+  const checkedHash = await limitGuesses(
+    db,
+    guesser,
+    async () =>
+      (await passwordMatches(account?.passwordHash, body.password)) && account?.passwordHash,
+  );
   if (!checkedHash) refuse('wrongCredentials');
 
   const { user, session } = await transact(async (write) => {
@@ -65,7 +78,7 @@ export const signIn: Handlers['signIn'] = async (context) => {
     if (user.disabled) refuse('accountDisabled');
     return { user, session: await startSession(write, user.id, settings.limits.signInsPerUser) };
   });
-  return handOverTokens(context, user, session);
+  return admit(context, user, session);
 };
 
 export const refresh: Handlers['refresh'] = async (context) => {
@@ -78,7 +91,7 @@ export const refresh: Handlers['refresh'] = async (context) => {
   });
   // Refused only now, since a refusal inside the write would undo the ending of the sign-in.
   if (!session || user.disabled) refuse('unauthenticated');
-  return handOverTokens(context, user, session);
+  return admit(context, user, session);
 };
 
 export const signOut: Handlers['signOut'] = async (context) => {

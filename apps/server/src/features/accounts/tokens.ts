@@ -1,9 +1,5 @@
 import { createHash, createHmac, randomBytes } from 'node:crypto';
-import { writeFile } from 'node:fs/promises';
-import { text } from 'node:stream/consumers';
 import { createSigner, createVerifier } from 'fast-jwt';
-import type { Writer } from '../../db/writer';
-import type { FileStore } from '../../storage/store';
 
 export interface AccessClaims {
   userId: string;
@@ -21,9 +17,11 @@ export interface TokenSigner {
   verify(accessToken: unknown): AccessClaims | null;
   /** The refresh token that follows. It is derived, so a repeated refresh gets the same one. */
   successor(refreshToken: string): string;
+  /** Start `input` with its purpose, so that no other use of the secret gives the same. */
+  mac(input: string): string;
 }
 
-const random = (): string => randomBytes(32).toString('base64url');
+export const random = (): string => randomBytes(32).toString('base64url');
 
 export const firstRefreshToken = (): string => `${random()}.${random()}`;
 export const familyOf = (refreshToken: string): string => refreshToken.replace(/\..*/s, '');
@@ -46,24 +44,6 @@ export function createTokenSigner(secret: string, accessTokenSeconds: number): T
       }
     },
     successor: (token) => `${familyOf(token)}.${mac(`refresh ${token}`)}`,
+    mac,
   };
-}
-
-const SECRET_KEY = 'token-secret';
-
-/**
- * Made on first start and kept with the files, which all servers share. Forging a token takes this
- * and a sign-in's id, so a copy of the database or of the files alone is not enough.
- */
-export function storedSecret(files: FileStore, transact: Writer): Promise<string> {
-  // As a write, so that servers that start together take turns.
-  return transact(async () => {
-    const stored = await files.read(SECRET_KEY);
-    // A crash can leave the file empty.
-    const found = stored && (await text(stored));
-    if (found) return found;
-    const secret = random();
-    await files.create(SECRET_KEY, (path) => writeFile(path, secret, { mode: 0o600 }));
-    return secret;
-  });
 }

@@ -4,10 +4,10 @@ import type { Context } from '../../http/handler';
 import { SESSION_MS, type Session } from './sessions';
 import { toUser } from './user';
 
-type Exchange = Pick<Context<'refresh'>, 'request' | 'reply' | 'signer'>;
+export type Exchange = Pick<Context<'refresh'>, 'request' | 'reply' | 'signer'>;
 
 const COOKIE = 'refresh_token';
-const cookieOptions = {
+export const authCookie = {
   path: '/auth',
   httpOnly: true,
   sameSite: 'strict',
@@ -26,10 +26,10 @@ export function handOverTokens(exchange: Exchange, user: Row<'users'>, session: 
   const { sessionId, refreshToken } = session;
   const tokens = { user: toUser(user), accessToken: exchange.signer.sign(user.id, sessionId) };
   if (!usesCookie(exchange)) return { ...tokens, refreshToken };
-  exchange.reply.setCookie(COOKIE, refreshToken, { ...cookieOptions, maxAge: SESSION_MS / 1000 });
+  exchange.reply.setCookie(COOKIE, refreshToken, { ...authCookie, maxAge: SESSION_MS / 1000 });
   return tokens;
 }
 
 export function takeBackToken(exchange: Exchange): void {
-  if (usesCookie(exchange)) exchange.reply.clearCookie(COOKIE, cookieOptions);
+  if (usesCookie(exchange)) exchange.reply.clearCookie(COOKIE, authCookie);
 }

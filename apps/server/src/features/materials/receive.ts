@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
+import { statfs } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import type { MultipartFile } from '@fastify/multipart';
 import { PdfRefusal, type RefusalReason } from '@textbook/book-extract';
@@ -10,12 +11,15 @@ import type { Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
 import { invalidField } from '../../http/errors';
 import { addJob } from '../../jobs/claim';
+import { Outage } from '../../outage';
 import { refuse } from '../../refusal';
 import type { Services } from '../../services';
 import { withNewFile, withStoredIndex, type StoredIndex } from './storedFiles';
 
 const FIELD_BYTES = 16 * 1024;
 const MOST_FIELDS = 16;
+/** Books leave this much of the disk to the database, so that the rest of the school goes on. */
+const SPARE_DISK_BYTES = 64 * 1024 * 1024;
 
 const REFUSALS: Record<RefusalReason, ErrorCode> = {
   'not-pdf': 'notPdf',
@@ -82,6 +86,8 @@ async function saveTo(
   await pipeline(measured, createWriteStream(path));
   if (sizeBytes > maxUploadBytes) refuse('fileTooLarge');
   if (sizeBytes > freeBytes) refuse('storageQuota');
+  const { bavail, bsize } = await statfs(path);
+  if (bavail * bsize < SPARE_DISK_BYTES) throw new Outage('serverFull', 'The disk is nearly full');
   return { sizeBytes, sha256: hash.digest('hex') };
 }
 

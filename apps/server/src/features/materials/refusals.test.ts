@@ -1,10 +1,10 @@
 import { once } from 'node:events';
-import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { makeDamagedPdf, makeLockedPdf, makePdf } from '@textbook/book-extract/testing';
 import { maxUploadBytes } from '@textbook/contract';
 import { afterEach, expect, test, vi } from 'vitest';
 import { signUp } from '../../testing/client';
+import { beginUpload, END_OF_UPLOAD } from '../../testing/slowUpload';
 import { outcome, serverForFile, strayFiles } from '../../testing/suite';
 
 const pdf = await makePdf(['Cells']);
@@ -14,24 +14,6 @@ const teacher = await signUp(server.url, 'teacher');
 const MIB = Buffer.alloc(1024 * 1024);
 
 afterEach(() => expect.poll(() => strayFiles(server)).toEqual([]));
-
-/** An upload whose file the test writes bit by bit. */
-function beginUpload(headers = {}) {
-  const upload = request(`${server.url}/materials`, {
-    method: 'POST',
-    headers: {
-      authorization: `Bearer ${teacher.tokens.accessToken}`,
-      'content-type': 'multipart/form-data; boundary=B',
-      ...headers,
-    },
-  }).on('error', () => undefined);
-  const part = (name) => `--B\r\nContent-Disposition: form-data; name="${name}"`;
-  for (const [name, value] of Object.entries({ title: 'T', subject: 'S', groupIds: '[]' })) {
-    upload.write(`${part(name)}\r\n\r\n${value}\r\n`);
-  }
-  upload.write(`${part('file')}; filename="a.pdf"\r\n\r\n%PDF-1.7`);
-  return upload;
-}
 
 test.each([
   ['notPdf', Buffer.from('<html>Not a book</html>')],
@@ -50,25 +32,34 @@ test('a wrong field is named, though a large file is still on its way', async ()
 });
 
 test('a declared size over 200 MB is refused before the file is sent', async () => {
-  const upload = beginUpload({ 'content-length': maxUploadBytes + MIB.length });
+  const upload = beginUpload(teacher, { 'content-length': maxUploadBytes + MIB.length });
   const [reply] = await once(upload, 'response');
   expect(await json(reply)).toMatchObject({ code: 'fileTooLarge' });
   upload.destroy();
 });
 
 test('a file that turns out larger is refused to a client that reads only after sending', async () => {
-  const upload = beginUpload();
+  const upload = beginUpload(teacher);
   const response = once(upload, 'response');
   for (let sent = 0; sent < 230; sent++) await new Promise((done) => upload.write(MIB, done));
-  upload.end('\r\n--B--\r\n');
+  upload.end(END_OF_UPLOAD);
   expect(await json((await response)[0])).toMatchObject({ code: 'fileTooLarge' });
 });
 
 test('an upload that is cut off leaves nothing', async () => {
-  const upload = beginUpload();
+  const upload = beginUpload(teacher);
   upload.write(MIB);
   await expect.poll(() => strayFiles(server)).toHaveLength(1);
   upload.destroy();
+});
+
+test('an upload that outlasts its account leaves nothing', async () => {
+  const leaver = await signUp(server.url, 'teacher');
+  const upload = beginUpload(leaver);
+  await expect.poll(() => strayFiles(server)).toHaveLength(1);
+  await leaver.call('deleteAccount', { body: { password: leaver.password } });
+  const [reply] = await once(upload.end(Buffer.concat([pdf, END_OF_UPLOAD])), 'response');
+  expect(await json(reply)).toMatchObject({ code: 'unauthenticated' });
 });
 
 test('a full disk is named as the cause', async () => {

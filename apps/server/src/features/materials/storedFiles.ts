@@ -12,12 +12,23 @@ export type StoredIndex = Pick<Row<'materials'>, 'textIndexKey' | 'indexBytes'>;
 
 /** Lends `use` a key for a new file. Its removal is arranged first, so no crash leaves it behind. */
 export function withNewFile<Result>(
-  { jobs }: Services,
+  { jobs, files }: Services,
   extension: string,
   use: (key: string, keep: Keep) => Promise<Result>,
 ): Promise<Result> {
   const key = `${randomUUID()}.${extension}`;
-  return jobs.unlessFinished('removeFile', key, (claim) => use(key, (db) => claim.finish(db)));
+  return jobs.unlessFinished('removeFile', key, async (claim) => {
+    let kept = false;
+    try {
+      return await use(key, async (db) => {
+        await claim.finish(db);
+        kept = true;
+      });
+    } finally {
+      // Not left to the job, which cannot run on a full disk, and may have run before the file came.
+      if (!kept) await files.remove(key).catch(() => undefined);
+    }
+  });
 }
 
 export function withStoredIndex<Result>(

@@ -49,6 +49,9 @@ export const uploadMaterial: Handlers['uploadMaterial'] = async (context) => {
     return earlier;
   }
   const admit = async (current: Db): Promise<number> => {
+    // An upload can outlast its sign-in, and even its account.
+    const signIn = current.selectFrom('sessions').select('id').where('id', '=', viewer.sessionId);
+    if (!(await signIn.executeTakeFirst())) refuse('unauthenticated');
     await teacherOfAll(current, viewer.id, groupIds);
     return freeBytes(current, settings.limits, viewer.id, id);
   };

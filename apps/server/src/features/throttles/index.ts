@@ -8,7 +8,13 @@ import { fromNow, MINUTE, now } from '../../time';
 const WINDOW_MS = 5 * MINUTE;
 
 /** Wrong guesses in a window, for one account from one address. */
-const GUESSES = { password: 10, ownPassword: 10, joinCode: 10, teacherCode: 50 };
+const GUESSES = {
+  password: 10,
+  passwordOnKnownDevice: 10,
+  ownPassword: 10,
+  joinCode: 10,
+  teacherCode: 50,
+};
 
 /** Times as many for one account from all addresses, so that no one address can lock it. */
 const FROM_ALL_ADDRESSES = 10;

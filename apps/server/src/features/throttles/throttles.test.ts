@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { call, PASSWORD, seedClass, signIn, signUp } from '../../testing/client';
+import { call, PASSWORD, seedClass, send, signIn, signUp } from '../../testing/client';
 import { inMs, outcome, serverForFile } from '../../testing/suite';
 
 const server = await serverForFile();
@@ -45,6 +45,47 @@ test('parallel guesses at a password get ten tries, even across a restart, until
     .set({ resetAt: inMs(-1) })
     .execute();
   expect(await outcome(signIn(url, victim))).toBe('ok');
+});
+
+/** A device that keeps its cookie. Gives the status of each sign-in. */
+function deviceWith(cookie = '') {
+  const device = async ({ email }, password = PASSWORD) => {
+    const reply = await send(url, 'signIn', { body: { email, password }, headers: { cookie } });
+    cookie = reply.headers.getSetCookie()[0]?.split(';')[0] ?? cookie;
+    return (await reply.json()).code ?? 'ok';
+  };
+  return Object.assign(device, { copy: () => deviceWith(cookie) });
+}
+const guessAway = async (device, victim) =>
+  tally(
+    await Promise.all(Array.from({ length: 12 }, () => device(victim, 'no'))),
+    'wrongCredentials',
+  );
+
+test('a classmate’s guesses lock nobody out of a device that they have used before', async () => {
+  const [victim, guesser] = [await signUp(url, 'student'), await signUp(url, 'student')];
+  const [phone, tablet, guessersPhone] = [deviceWith(), deviceWith(), deviceWith()];
+  await phone(victim);
+  await tablet(victim);
+  await tablet(guesser);
+  await guessersPhone(guesser);
+
+  expect(await guessAway(guessersPhone, victim)).toBe(10);
+  expect(await deviceWith('known_device=made.up')(victim)).toBe('throttled');
+  expect(await tablet(victim)).toBe('ok');
+
+  expect(await guessAway(tablet, victim)).toBe(10);
+  expect(await tablet.copy()(victim)).toBe('throttled');
+  expect(await phone(victim)).toBe('ok');
+});
+
+test('a device that knew the old password gets no tries of its own at the new one', async () => {
+  const user = await signUp(url, 'student');
+  const thief = deviceWith();
+  await thief(user);
+  const body = { currentPassword: PASSWORD, newPassword: 'a better one' };
+  await user.call('changePassword', { body });
+  expect([await guessAway(deviceWith(), user), await guessAway(thief, user)]).toEqual([10, 0]);
 });
 
 test('guessing join codes stops the guesser, and nobody else', async () => {

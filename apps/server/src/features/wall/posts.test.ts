@@ -132,6 +132,22 @@ describe('a scheduled post', () => {
     expect(after).toMatchObject({ posts: [shown], materials: [{ id: book.id }] });
   });
 
+  test('waits while its group is archived', async () => {
+    const { teacher, group } = await seedClass(url, []);
+    const other = await teacher.createGroup();
+    const [held, due] = [
+      await teacher.post(group, 'Held', { scheduledFor: inMs(HOUR) }),
+      await teacher.post(other, 'Due', { scheduledFor: inMs(HOUR) }),
+    ];
+    await teacher.call('updateGroup', { params: group, body: { archived: true } });
+    const socket = await teacher.listen();
+    const posts = server.services.db.updateTable('posts').where('id', 'in', [held.id, due.id]);
+    await posts.set({ scheduledFor: inMs(0) }).execute();
+    expect((await socket.next('post.new')).post.body).toBe('Due');
+    await teacher.call('updateGroup', { params: group, body: { archived: false } });
+    expect((await socket.next('post.new')).post.body).toBe('Held');
+  });
+
   test('leaves no trace for members if it is deleted first', async () => {
     const {
       teacher,

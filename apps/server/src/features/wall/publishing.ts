@@ -54,16 +54,21 @@ export async function publish(write: Write, scheduled: Row<'posts'>): Promise<Ro
   return post;
 }
 
-/** Each gets a write of its own, for its own place on the wall. Any server may do it, but once. */
+/**
+ * Each gets a write of its own, for its own place on the wall. Any server may do it, but once.
+ * Those of an archived group wait until it is restored.
+ */
 export async function publishDuePosts({ db, transact }: Services): Promise<void> {
   const nextDue = (current: Services['db']): Promise<Row<'posts'> | undefined> =>
     current
       .selectFrom('posts')
-      .selectAll()
+      .innerJoin('groups', 'groups.id', 'posts.groupId')
+      .selectAll('posts')
       .where('scheduledFor', '<=', now())
       .where('deleted', '=', false)
+      .where('archived', '=', false)
       .orderBy('scheduledFor')
-      .orderBy('createdAt')
+      .orderBy('posts.createdAt')
       .limit(1)
       .executeTakeFirst();
 
