@@ -14,9 +14,13 @@ const main = join(
 
 /**
  * A server in a process of its own, set up by `env`. A database, folder or bucket named there is used
- * as it is, which lets two servers share it. An empty `DATABASE_URL` means SQLite.
+ * as it is, which lets two servers share it. An empty `DATABASE_URL` means SQLite. It runs
+ * from source, unless `command` names a build.
  */
-export async function spawnTestServer(env: Record<string, string> = {}) {
+export async function spawnTestServer(
+  env: Record<string, string> = {},
+  { command = [process.execPath, '--import', 'tsx', main], cwd = process.cwd() } = {},
+) {
   const storage = await createStorage({
     ...('DATABASE_URL' in env && { postgres: false }),
     ...(('DATA_DIR' in env || 'S3_BUCKET' in env) && { bucket: false }),
@@ -31,7 +35,8 @@ export async function spawnTestServer(env: Record<string, string> = {}) {
   let output = '';
 
   function launch() {
-    child = spawn(process.execPath, ['--import', 'tsx', main], {
+    child = spawn(command[0]!, command.slice(1), {
+      cwd,
       env: { ...process.env, ...settings },
       stdio: ['ignore', 'pipe', 'pipe'],
     });
