@@ -30,6 +30,7 @@ function send({ socket, ready }: Connection, frame: Buffer): void {
 /** The sockets of this process, by user. */
 export class Hub implements BusListener {
   private readonly byUser = new Map<string, Set<Connection>>();
+  private readonly connections = new Set<Connection>();
   private readonly socketsPerUser: number;
 
   constructor(socketsPerUser: number) {
@@ -43,8 +44,10 @@ export class Hub implements BusListener {
     const connection = { ...claims, socket, ready: false, answeredPing: true, nextBeatAt };
     const own = this.byUser.get(claims.userId) ?? new Set();
     this.byUser.set(claims.userId, own.add(connection));
+    this.connections.add(connection);
     socket.on('pong', () => (connection.answeredPing = true));
     socket.on('close', () => {
+      this.connections.delete(connection);
       own.delete(connection);
       if (own.size === 0) this.byUser.delete(claims.userId);
     });
@@ -65,13 +68,13 @@ export class Hub implements BusListener {
 
   /** A sign-out may be among what was missed, so every socket must show its token again. */
   interrupted(): void {
-    for (const { socket } of this.connections()) socket.close(SERVICE_RESTART);
+    for (const { socket } of this.connections) socket.close(SERVICE_RESTART);
   }
 
-  /** Call every second: sends heartbeats, and closes sockets that are silent or expired. */
+  /** Sends heartbeats, and closes silent or expired sockets. Called often, each call is short. */
   tend(): void {
     const [time, uptime] = [Date.now(), performance.now()];
-    for (const connection of this.connections()) {
+    for (const connection of this.connections) {
       const { socket, expiresAt, nextBeatAt, answeredPing } = connection;
       if (time >= expiresAt) socket.close(socketUnauthenticated);
       else if (uptime < nextBeatAt) continue;
@@ -95,9 +98,5 @@ export class Hub implements BusListener {
     for (const { socket, sessionId } of this.byUser.get(userId) ?? []) {
       if (!onlySessionId || sessionId === onlySessionId) socket.close(socketUnauthenticated);
     }
-  }
-
-  private *connections(): Generator<Connection> {
-    for (const own of this.byUser.values()) yield* own;
   }
 }

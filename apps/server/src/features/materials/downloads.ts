@@ -1,6 +1,7 @@
 import type { Readable } from 'node:stream';
 import type { Row } from '../../db/schema';
 import type { Context, Handlers } from '../../http/handler';
+import { paced } from '../../http/pacing';
 import { refuse } from '../../refusal';
 import type { ByteRange } from '../../storage/store';
 import { visibleMaterial } from '../library';
@@ -48,7 +49,7 @@ async function download(
     'content-length': range ? range.end - range.start + 1 : size,
   });
   if (range) reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${size}`);
-  return stream;
+  return paced(stream);
 }
 
 export const downloadFile: Handlers['downloadFile'] = (context) =>

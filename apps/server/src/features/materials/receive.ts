@@ -20,6 +20,8 @@ const FIELD_BYTES = 16 * 1024;
 const MOST_FIELDS = 16;
 /** Books leave this much of the disk to the database, so that the rest of the school goes on. */
 const SPARE_DISK_BYTES = 64 * 1024 * 1024;
+/** A whole book flushed at once would hold up the database's commits on the same disk. */
+const FLUSHED_AS_IT_COMES = { flags: 'as', highWaterMark: 1024 * 1024 };
 
 const REFUSALS: Record<RefusalReason, ErrorCode> = {
   'not-pdf': 'notPdf',
@@ -83,7 +85,7 @@ async function saveTo(
       refuse('invalid', 'The upload was cut short');
     }
   }
-  await pipeline(measured, createWriteStream(path));
+  await pipeline(measured, createWriteStream(path, FLUSHED_AS_IT_COMES));
   if (sizeBytes > maxUploadBytes) refuse('fileTooLarge');
   if (sizeBytes > freeBytes) refuse('storageQuota');
   const { bavail, bsize } = await statfs(path);
