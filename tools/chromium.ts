@@ -14,3 +14,14 @@ export function findChromium(): string | undefined {
   const onPath = COMMANDS.flatMap((command) => folders.map((folder) => join(folder, command)));
   return [...onPath, ...USUAL_PLACES, chromium.executablePath()].find(existsSync);
 }
+
+/** The shell command that installs Chromium, given the text of `/etc/os-release` if there is one. */
+export function installCommand(osRelease: string, asRoot: boolean): string {
+  if (/^ID="?debian"?$/m.test(osRelease)) {
+    const apt = `${asRoot ? '' : 'sudo '}env DEBIAN_FRONTEND=noninteractive apt-get -qq`;
+    return `${apt} update && ${apt} install --no-install-recommends chromium fonts-noto-core`;
+  }
+  // Ubuntu's own Chromium is a snap. Playwright fetches the system's libraries only through apt.
+  const hasApt = /^ID(_LIKE)?=.*(ubuntu|debian)/m.test(osRelease);
+  return `npx playwright install ${hasApt ? '--with-deps ' : ''}--no-shell chromium`;
+}
