@@ -1,5 +1,6 @@
-import { PostgresDialect, type Dialect, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import { PostgresDialect, type Dialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
+import { needsNoAnswer } from './send';
 
 export const connectionOptions = (connectionString: string): pg.ClientConfig => ({
   connectionString,
@@ -13,27 +14,39 @@ export const connectionOptions = (connectionString: string): pg.ClientConfig => 
 const MOST_PREPARED_STATEMENTS = 500;
 
 /** Names each statement, so that a connection parses and plans it once and not on every use. */
-function preparing(pool: pg.Pool): PostgresPool {
+function statementNames(): (text: string) => string | undefined {
   const names = new Map<string, string>();
-  function nameOf(text: string): string | undefined {
-    if (!names.has(text) && names.size < MOST_PREPARED_STATEMENTS)
+  return (text) => {
+    if (!names.has(text) && names.size < MOST_PREPARED_STATEMENTS) {
       names.set(text, `s${names.size}`);
+    }
     return names.get(text);
-  }
-  return {
-    end: () => pool.end(),
-    async connect() {
-      const client = await pool.connect();
-      const query = (text: string, values: unknown[]): Promise<unknown> =>
-        client.query({ name: nameOf(text), text, values }).catch((error: unknown) => {
-          // After a timeout the connection still waits for its answer, and must not be used again.
-          if (!(error instanceof pg.DatabaseError)) void client.end();
-          throw error;
-        });
-      // Kysely's type also covers cursors, which nothing here uses.
-      return { query, release: () => client.release() } as PostgresPoolClient;
-    },
   };
+}
+
+/** One use of a connection. A failure that nobody waited for fails all that follows it. */
+function lease(
+  client: pg.PoolClient,
+  nameOf: ReturnType<typeof statementNames>,
+): PostgresPoolClient {
+  let unheard: unknown;
+
+  async function query(text: string, values: unknown[]): Promise<unknown> {
+    const answer = client.query({ name: nameOf(text), text, values });
+    answer.catch((error: unknown) => {
+      if (needsNoAnswer(text)) unheard ??= error;
+      // After a timeout the connection still waits for its answer, and must not be used again.
+      if (!(error instanceof pg.DatabaseError)) void client.end();
+    });
+    if (needsNoAnswer(text)) return { rows: [] };
+    // Answers come in order, so by this one's every earlier failure is known.
+    return answer.finally(() => {
+      if (unheard) throw unheard;
+    });
+  }
+
+  // Kysely's type also covers cursors, which nothing here uses.
+  return { query, release: client.release } as PostgresPoolClient;
 }
 
 export function postgresDialect(connectionString: string): Dialect {
@@ -44,11 +57,15 @@ export function postgresDialect(connectionString: string): Dialect {
   const pool = new pg.Pool({
     ...connectionOptions(connectionString),
     types,
+    pipeline: true,
     // A server that freezes in the middle of a write must not keep the clock from the others.
     idle_in_transaction_session_timeout: 30_000,
   });
   // A lost connection fails its own queries, and the pool replaces it. Unheard, it ends the process.
   const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  return new PostgresDialect({ pool: preparing(pool) });
+  const nameOf = statementNames();
+  return new PostgresDialect({
+    pool: { connect: async () => lease(await pool.connect(), nameOf), end: () => pool.end() },
+  });
 }

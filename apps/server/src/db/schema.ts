@@ -61,8 +61,10 @@ export interface Tables {
     archived: boolean;
     createdAt: string;
     stamp: string;
-    /** The last write that told this group anything. It lets a catch-up skip the group. */
+    /** The last write that told this group anything but comments. It lets a catch-up skip the rest. */
     activityStamp: string;
+    /** The last write that added or deleted a comment, which most of a group's writes do. */
+    commentStamp: string;
   };
   /** The teacher has one too. Three viewers see different parts of it, so it has three stamps. */
   memberships: {

@@ -1,9 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import { Announcements, type Voice } from '../realtime/announcements';
 import type { Bus } from '../realtime/bus';
 import { isoTime } from '../time';
 import type { Db } from './schema';
+import { send } from './send';
 
 /** All of it happens or none. No other runs meanwhile, on any server, so what it reads stays true. */
 export interface Write extends Voice {
@@ -41,7 +42,7 @@ async function runBatch(db: Db, bus: Bus, batch: Waiting[]): Promise<(() => void
   const outcomes: (() => void)[] = [];
 
   for (const [turn, { work, resolve, reject }] of batch.entries()) {
-    if (batch.length > 1) await sql`savepoint write`.execute(db);
+    if (batch.length > 1) await send(db, CompiledQuery.raw('savepoint write'));
     try {
       const result = await news.gather((say) => work({ db, stamp: isoTime(first + turn), ...say }));
       outcomes.push(() => resolve(result));

@@ -1,5 +1,6 @@
 import type { Frame } from '@textbook/contract';
 import type { Db } from '../db/schema';
+import { send } from '../db/send';
 import type { BusEvent } from './bus';
 
 /** A group's audience is whoever is in it at the commit. */
@@ -18,19 +19,33 @@ export interface Voice {
 /** For a change that differs from viewer to viewer. Each user gets it once for a commit. */
 export const stale: Frame = { type: 'stale' };
 
-async function markActivity(
-  db: Db,
-  table: 'users' | 'groups',
-  ids: string[],
-  activityStamp: string,
-): Promise<void> {
-  if (ids.length === 0) return;
-  await db.updateTable(table).set({ activityStamp }).where('id', 'in', ids).execute();
+type Told = [Audience, Frame];
+
+const isComment = ([, { type }]: Told): boolean =>
+  type === 'comment.new' || type === 'comment.deleted';
+
+const usersOf = (told: Told[]): string[] => [
+  ...new Set(told.flatMap(([to]) => ('userId' in to ? to.userId : []))),
+];
+const groupsOf = (told: Told[]): string[] => [
+  ...new Set(told.flatMap(([to]) => ('groupId' in to ? to.groupId : []))),
+];
+
+async function markActivity(db: Db, told: Told[], stamp: string): Promise<void> {
+  const marks = [
+    ['users', 'activityStamp', usersOf(told)],
+    ['groups', 'activityStamp', groupsOf(told.filter((one) => !isComment(one)))],
+    ['groups', 'commentStamp', groupsOf(told.filter(isComment))],
+  ] as const;
+  for (const [table, column, ids] of marks.filter(([, , ids]) => ids.length > 0)) {
+    const update = db.updateTable(table).set({ [column]: stamp });
+    await send(db, update.where('id', 'in', ids).compile());
+  }
 }
 
 /** What the writes of one transaction have to say, gathered until it ends. */
 export class Announcements {
-  private readonly told: [Audience, Frame][] = [];
+  private readonly told: Told[] = [];
   private readonly disconnections: BusEvent[] = [];
 
   /** Keeps what `work` says, unless it fails. */
@@ -48,12 +63,9 @@ export class Announcements {
 
   /** Marks each audience as having news, and names the users that each frame goes to. */
   async address(db: Db, stamp: string): Promise<BusEvent[]> {
-    const audiences = this.told.map(([audience]) => audience);
-    const userIds = [...new Set(audiences.flatMap((to) => ('userId' in to ? to.userId : [])))];
-    const groupIds = [...new Set(audiences.flatMap((to) => ('groupId' in to ? to.groupId : [])))];
-    await markActivity(db, 'users', userIds, stamp);
-    await markActivity(db, 'groups', groupIds, stamp);
+    await markActivity(db, this.told, stamp);
 
+    const groupIds = groupsOf(this.told);
     const memberships =
       groupIds.length === 0
         ? []

@@ -41,7 +41,8 @@ export class Hub implements BusListener {
   add(socket: WebSocket, claims: AccessClaims): () => void {
     // A random first beat spreads those of sockets that all came back after a restart.
     const nextBeatAt = performance.now() + heartbeatIntervalMs * (0.2 + 0.8 * Math.random());
-    const connection = { ...claims, socket, ready: false, answeredPing: true, nextBeatAt };
+    // A leading spread would give each connection a hidden class of its own, and slow every loop.
+    const connection = { socket, ready: false, answeredPing: true, nextBeatAt, ...claims };
     const own = this.byUser.get(claims.userId) ?? new Set();
     this.byUser.set(claims.userId, own.add(connection));
     this.connections.add(connection);

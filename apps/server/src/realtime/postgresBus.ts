@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import pg from 'pg';
 import { connectionOptions } from '../db/postgres';
+import { send } from '../db/send';
 import { repeat } from '../jobs/repeat';
 import type { Bus, BusEvent, BusListener } from './bus';
 
@@ -33,7 +34,8 @@ export const notifyingBus: Bus = {
   async publish(transaction, events) {
     if (events.length > 0) {
       const payloads = sql`unnest(${toPayloads(events)}::text[])`;
-      await sql`select pg_notify(${CHANNEL}, part) from ${payloads} as part`.execute(transaction);
+      const notify = sql`select pg_notify(${CHANNEL}, part) from ${payloads} as part`;
+      await send(transaction, notify.compile(transaction));
     }
     return () => undefined;
   },

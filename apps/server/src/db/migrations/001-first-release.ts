@@ -49,7 +49,8 @@ create table groups (
   archived boolean not null,
   "createdAt" text not null,
   stamp text not null,
-  "activityStamp" text not null
+  "activityStamp" text not null,
+  "commentStamp" text not null
 );
 
 create table memberships (

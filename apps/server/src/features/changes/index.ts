@@ -39,6 +39,6 @@ export const changeHandlers = {
     for (const [collection, records] of items) {
       if (records.length > 0) (changes[collection] ??= []).push(...records);
     }
-    return { ...(changes as Changes), ...paging, now: now(), epoch: viewer.epoch };
+    return { now: now(), epoch: viewer.epoch, ...paging, ...(changes as Changes) };
   },
 } satisfies Partial<Handlers>;

@@ -8,6 +8,7 @@ import {
 import { isNews, type Page, type Range } from '../../db/paging';
 import type { Db } from '../../db/schema';
 import type { Viewer } from '../../http/handler';
+import { later } from '../../time';
 import { toUser } from '../accounts';
 import { readAssessmentChanges, readGradeChanges } from '../grades';
 import { placesOf, readMembers, toGroup, type Place } from '../groups';
@@ -24,6 +25,8 @@ export interface Source {
   read(range: Range): Promise<Page<unknown>>;
 }
 
+const byKey = (a: Source, b: Source): number => (a.key < b.key ? -1 : 1);
+
 function source<Name extends CollectionName>(
   collection: Name,
   part: string,
@@ -36,12 +39,15 @@ function source<Name extends CollectionName>(
 /** For collections that the limits keep to a few thousand records. */
 const whole = <Item>(items: Item[]): Page<Item> => ({ items, next: null });
 
+function commentSource(db: Db, place: Place, since: string | undefined): Source {
+  return source('comments', place.id, (range) => readCommentChanges(db, place, since, range));
+}
+
 function groupSources(db: Db, place: Place, since: string | undefined): Source[] {
   const { id, teaches } = place;
   const wall = [
     source('members', id, async () => whole(await readMembers(db, place, since))),
     source('posts', id, (range) => readPostChanges(db, place, since, range)),
-    source('comments', id, (range) => readCommentChanges(db, place, since, range)),
   ];
   const register = [
     source('assessments', id, (range) => readAssessmentChanges(db, place, since, range)),
@@ -78,20 +84,23 @@ export async function sourcesFor(
 ): Promise<Source[]> {
   const isNew = (stamp: string): boolean => stamp > (since ?? '');
   const places = await placesOf(db, viewer.id);
-  const busy = places
-    .filter(
-      ({ active, activityStamp, joinedAt }) => active && (isNew(activityStamp) || isNew(joinedAt)),
-    )
-    // A group joined between two pages is left for the next catch-up, which brings it whole.
-    .filter(({ joinedAt }) => joinedAt <= startedAt);
-  if (busy.length === 0 && !isNew(viewer.activityStamp)) return [];
+  // A group joined between two pages is left for the next catch-up, which brings it whole.
+  const current = places.filter(({ active, joinedAt }) => active && joinedAt <= startedAt);
+  const busy = current.filter(({ activityStamp, joinedAt }) =>
+    isNew(later(activityStamp, joinedAt)),
+  );
+  const comments = current
+    .filter((place) => isNew(place.commentStamp) || busy.includes(place))
+    .map((place) => commentSource(db, place, since));
+  if (busy.length === 0 && !isNew(viewer.activityStamp)) return comments.sort(byKey);
 
   const news = <Item extends { stamp: string; deleted: boolean }>(records: Item[]): Page<Item> =>
     whole(records.filter((record) => isNews(record, since)));
   return [
     source('groups', '', async () => news(places.map(toGroup))),
     source('materials', '', async () => news(await readMaterials(db, viewer.id))),
+    ...comments,
     ...busy.flatMap((place) => groupSources(db, place, since)),
     ...(isNew(viewer.activityStamp) ? ownSources(db, viewer, since) : []),
-  ].sort((a, b) => (a.key < b.key ? -1 : 1));
+  ].sort(byKey);
 }

@@ -53,7 +53,7 @@ export const createGroup: Handlers['createGroup'] = ({ transact, settings, viewe
     if (!existing) {
       const membership = { groupId: id, userId: viewer.id };
       await checkRoom(db, settings.limits, membership);
-      const stamps = { createdAt: stamp, stamp, activityStamp: stamp };
+      const stamps = { createdAt: stamp, stamp, activityStamp: stamp, commentStamp: stamp };
       const own = { id, teacherId: viewer.id, joinCode: await unusedCode(db), archived: false };
       await db
         .insertInto('groups')

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Db, Row } from '../../db/schema';
+import { send } from '../../db/send';
 import type { Write } from '../../db/writer';
 import type { Handlers } from '../../http/handler';
 import { checkLimit, refuse } from '../../refusal';
@@ -24,12 +25,12 @@ async function topOfThread(db: Db, postId: string, parentId: string): Promise<st
   return parent?.postId === postId ? (parent.parentId ?? parent.id) : refuse('notFound');
 }
 
-async function changeCount(write: Write, postId: string, by: number): Promise<void> {
-  await write.db
+function changeCount({ db, stamp }: Write, postId: string, by: number): Promise<void> {
+  const update = db
     .updateTable('posts')
-    .set((eb) => ({ commentCount: eb('commentCount', '+', by), countStamp: write.stamp }))
-    .where('id', '=', postId)
-    .execute();
+    .set((eb) => ({ commentCount: eb('commentCount', '+', by), countStamp: stamp }))
+    .where('id', '=', postId);
+  return send(db, update.compile());
 }
 
 export const addComment: Handlers['addComment'] = ({ transact, settings, viewer, params, body }) =>
@@ -69,10 +70,8 @@ export const addComment: Handlers['addComment'] = ({ transact, settings, viewer,
       stamp,
       deleted: false,
     };
-    await db
-      .insertInto('comments')
-      .values({ ...row, quote: quote && JSON.stringify(quote) })
-      .execute();
+    const stored = { ...row, quote: quote && JSON.stringify(quote) };
+    await send(db, db.insertInto('comments').values(stored).compile());
     await changeCount(write, postId, 1);
 
     const comment = toComment(row);
