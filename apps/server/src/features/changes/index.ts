@@ -39,6 +39,12 @@ export const changeHandlers = {
     for (const [collection, records] of items) {
       if (records.length > 0) (changes[collection] ??= []).push(...records);
     }
-    return { now: now(), epoch: viewer.epoch, ...paging, ...(changes as Changes) };
+    return {
+      since: paging.since,
+      next: paging.next,
+      now: now(),
+      epoch: viewer.epoch,
+      ...(changes as Changes),
+    };
   },
 } satisfies Partial<Handlers>;
