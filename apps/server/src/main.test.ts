@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 import { sql } from 'kysely';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { runCommandLine } from './admin/commandLine';
-import { envOf } from './admin/testing/environment';
+import { environmentOf } from './testing/storage';
 import { signUp, spawnTestServer, startTestServer } from './testing';
 
 const main = fileURLToPath(new URL('main.ts', import.meta.url));
@@ -82,5 +82,5 @@ test('a database of a newer release is refused', async () => {
   await newer.stop();
   const message = 'a newer release has written it';
   await expect(newer.restart()).rejects.toThrow(message);
-  await expect(runCommandLine(['support'], envOf(newer.settings))).rejects.toThrow(message);
+  await expect(runCommandLine(['support'], environmentOf(newer.settings))).rejects.toThrow(message);
 });

@@ -77,7 +77,9 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     await addRoutes(app, services, hub);
     closers.push(async () => {
       const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
-      await app.close().finally(() => clearTimeout(deadline));
+      // A connection that is busy now would otherwise be kept alive until the deadline.
+      const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
+      await app.close().finally(() => [deadline, sweep].forEach(clearTimeout));
     });
     await attempt(`listen on HOST ${settings.host}, PORT ${settings.port}`, () =>
       app.listen({ host: settings.host, port: settings.port, backlog: 4096 }),

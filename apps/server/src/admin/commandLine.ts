@@ -4,6 +4,9 @@ import type { Settings } from '../settings';
 import { disable, enable, resetPassword } from './accounts';
 import { serve } from './serve';
 import { listSupportRequests } from './support';
+import { backUp } from './transfer/backup';
+import { moveToPostgres } from './transfer/move';
+import { restore } from './transfer/restore';
 
 interface Command {
   /** The name of its one argument. */
@@ -28,13 +31,28 @@ const commands = new Map<string, Command>(
       run: disable,
     },
     enable: { takes: 'EMAIL', summary: 'Let a disabled account sign in again', run: enable },
+    backup: {
+      takes: 'FOLDER',
+      summary: 'Copy the school to a new folder. The server may be running',
+      run: backUp,
+    },
+    restore: {
+      takes: 'FOLDER',
+      summary: 'Put a backup where the settings point, unless a school is there',
+      run: restore,
+    },
+    'move-to-postgres': {
+      takes: 'FOLDER',
+      summary: 'Move the SQLite school in FOLDER to where the settings point',
+      run: moveToPostgres,
+    },
   }),
 );
 
 const syntaxOf = (name: string, { takes }: Command): string => (takes ? `${name} ${takes}` : name);
 
 const table = (rows: [string, string][]): string =>
-  rows.map(([term, meaning]) => `  ${term.padEnd(22)}${meaning}`).join('\n');
+  rows.map(([term, meaning]) => `  ${term.padEnd(25)}${meaning}`).join('\n');
 
 const help = (): string => `Usage: ${manifest.name} [COMMAND | --help | --version]
 

@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import { makePdf } from '@textbook/book-extract/testing';
+import { call, signUp } from '../../testing/client';
+
+const PAGES = [
+  'Chapter 1\nEvery living thing is made of cells.',
+  'Plants make sugar by photo-\nsynthesis. En español: la fotosíntesis.',
+  { text: 'A table of photosynthesis rates', rotation: 90 as const },
+];
+
+/** A small school with a row in every table that lasts, and a value of every type. */
+export async function seedSampleSchool(url: string) {
+  const teacher = await signUp(url, 'teacher', { email: 'marta@school.example' });
+  const ana = await signUp(url, 'student', { email: 'ana@school.example' });
+  const group = await teacher.createGroup();
+  await ana.join(group);
+
+  const pdf = await makePdf(PAGES);
+  const book = await teacher.indexed(await teacher.upload(pdf, { groupIds: [group.id] }));
+  const post = await teacher.post(group, 'Read page 2 🌱', { materialIds: [book.id] });
+  const rects = [{ x: 0.125, y: 0.08, w: 0.3, h: 0.02 }];
+  const quote = { materialId: book.id, version: 1, page: 2, text: 'Plants make sugar', rects };
+  await ana.comment(post, '¿Y de noche?', { kind: 'question', quote });
+  await teacher.call('deleteComment', { params: await ana.comment(post, 'Oops') });
+
+  const thread = await ana.call('openThread', { body: { userId: teacher.id } });
+  await ana.call('sendMessage', { params: thread, body: { body: 'I was ill on Monday' } });
+  const quiz = await teacher.call('createAssessment', {
+    params: group,
+    body: { kind: 'quiz', title: 'Cells', date: '2027-01-04', maxScore: 20 },
+  });
+  await teacher.call('putGrade', {
+    params: { id: quiz.id, studentId: ana.id },
+    body: { score: 17.3, comment: 'Good work' },
+  });
+
+  const edit = () => ({ id: randomUUID(), updatedAt: new Date().toISOString() });
+  const mark = { materialId: book.id, page: 2, kind: 'highlight', color: 'green' } as const;
+  const slot = { weekday: 1, start: '09:00', end: '10:00', subject: 'Biology', room: 'Lab 2' };
+  await ana.call('annotations', {
+    body: { changes: [{ ...edit(), ...mark, rects, text: 'Exam!' }] },
+  });
+  await ana.call('slots', { body: { changes: [{ ...edit(), ...slot }] } });
+  await call(url, 'contactSupport', { body: { email: ana.email, body: 'My tablet is full' } });
+  return { teacher, ana, group, book, pdf, post };
+}

@@ -1,0 +1,85 @@
+import { createHash } from 'node:crypto';
+import { cp, readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { openRows, rangeText, splitIndex, wordAt } from '@textbook/book-text';
+import { describe, expect, test } from 'vitest';
+import { admin, download, newPlace, onSqlite, serveFrom } from './admin/testing/places';
+import { call, signIn } from './testing';
+
+// What each release wrote must open for ever. If this fails, mend the code, never the fixture.
+const fixtures = fileURLToPath(new URL('../../../fixtures', import.meta.url));
+const releases = (await readdir(fixtures)).filter((name) => /^\d/.test(name));
+
+async function expectSampleSchool(url: string) {
+  const teacher = await signIn(url, { email: 'marta@school.example' });
+  const ana = await signIn(url, { email: 'ana@school.example' });
+  const rects = [{ x: 0.125, y: 0.08, w: 0.3, h: 0.02 }];
+
+  const seen = await ana.call('getChanges');
+  const [book] = seen.materials;
+  expect(seen).toMatchObject({
+    users: [{ displayName: 'Ana Díaz', role: 'student' }],
+    groups: [{ name: 'Biology 2B', term: 'Spring 2027', teacherId: teacher.id }],
+    materials: [{ title: 'The Living World', pageCount: 3, processing: 'ready' }],
+    posts: [{ materialIds: [book.id] }, { body: 'Read page 2 🌱' }],
+    comments: [{ body: '¿Y de noche?', kind: 'question', quote: { page: 2, rects } }],
+    messages: [{ body: 'I was ill on Monday', senderId: ana.id, readAt: null }],
+    annotations: [{ materialId: book.id, page: 2, color: 'green', rects, text: 'Exam!' }],
+    slots: [{ weekday: 1, start: '09:00', end: '10:00', room: 'Lab 2' }],
+  });
+  const wall = await ana.call('listPosts', { params: seen.groups[0] });
+  expect(wall.items.map(({ commentCount }) => commentCount)).toEqual([1, 0]);
+  expect(await teacher.call('getChanges')).toMatchObject({
+    assessments: [{ title: 'Cells', date: '2027-01-04', maxScore: 20 }],
+    grades: [{ studentId: ana.id, score: 17.3, comment: 'Good work' }],
+  });
+
+  const pdf = await download(ana, book, 'File');
+  expect(createHash('sha256').update(pdf).digest('hex')).toBe(book.sha256);
+  const index = await openRows(splitIndex(String(await download(ana, book, 'Index'))));
+  const pagesWith = async (query: string) =>
+    (await (await index.search(query)).hits(0, 10)).map(({ page }) => page);
+  expect(await pagesWith('PHOTOSYNTHESIS')).toEqual([2, 3]);
+  expect(await pagesWith('fotosintesis')).toEqual([2]);
+  const firstPage = await index.page(1);
+  expect(rangeText(firstPage, wordAt(firstPage, { x: 80 / 595, y: 82 / 842 }))).toBe('Chapter');
+
+  await ana.comment(seen.posts[1], 'Thank you');
+}
+
+describe.each(releases)('what release %s wrote', (release) => {
+  async function copyOfDataDir() {
+    const place = await newPlace(onSqlite);
+    await cp(join(fixtures, release, 'server'), place.dataDir, { recursive: true });
+    return place;
+  }
+
+  async function expectSignInToLast(url: string) {
+    const body = JSON.parse(await readFile(join(fixtures, release, 'sign-in.json'), 'utf8'));
+    expect((await call(url, 'refresh', { body })).user.email).toBe('ana@school.example');
+  }
+
+  test('is served from its data folder', async () => {
+    const place = await copyOfDataDir();
+    const { url } = await serveFrom(place);
+    await expectSampleSchool(url);
+    await expectSignInToLast(url);
+    expect(await admin(place, 'support')).toContain('My tablet is full');
+  });
+
+  test.runIf(process.env.DATABASE_URL)('moves to PostgreSQL', async () => {
+    const [old, place] = [await copyOfDataDir(), await newPlace()];
+    await (await serveFrom(old)).stop();
+    await admin(place, 'move-to-postgres', old.dataDir);
+    const { url } = await serveFrom(place);
+    await expectSampleSchool(url);
+    await expectSignInToLast(url);
+  });
+
+  test('is restored from its backup', async () => {
+    const place = await newPlace();
+    await admin(place, 'restore', join(fixtures, release, 'backup'));
+    await expectSampleSchool((await serveFrom(place)).url);
+  });
+});

@@ -1,0 +1,28 @@
+// Saves a small school and its backup as this release writes them, for later releases to open:
+//   npx tsx tools/make-fixtures.ts
+import { existsSync } from 'node:fs';
+import { rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { seedSampleSchool } from '../apps/server/src/admin/testing/sampleSchool';
+import { backUp } from '../apps/server/src/admin/transfer/backup';
+import { startServer } from '../apps/server/src/server';
+import { defaultSettings } from '../apps/server/src/settings';
+import manifest from '../package.json' with { type: 'json' };
+
+const folder = join('fixtures', manifest.version);
+const dataDir = join(folder, 'server');
+if (existsSync(dataDir)) throw new Error(`${dataDir} exists, and a released fixture never changes`);
+
+const settings = { ...defaultSettings, dataDir, port: 0 };
+const server = await startServer(settings);
+try {
+  const { db } = server.services;
+  const { ana } = await seedSampleSchool(server.url);
+  await db.updateTable('sessions').set({ expiresAt: '2999-01-01T00:00:00.000Z' }).execute();
+  const signIn = JSON.stringify({ refreshToken: ana.tokens.refreshToken }, null, 2);
+  await writeFile(join(folder, 'sign-in.json'), `${signIn}\n`);
+} finally {
+  await server.close();
+}
+await backUp(settings, join(folder, 'backup'));
+await rm(join(dataDir, 'server.lock'));
