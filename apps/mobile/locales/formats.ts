@@ -29,6 +29,9 @@ export interface Formats {
 const MINUTE = 60_000;
 const BYTE_UNITS = ['B', 'kB', 'MB', 'GB'];
 
+/** The order of names and titles, in which "Year 9" comes before "Year 10". */
+export const byName = new Intl.Collator(undefined, { numeric: true }).compare;
+
 /** A bare day means that day here. `new Date` alone would read it as midnight in Greenwich. */
 export function toDate(when: When): Date {
   return new Date(typeof when === 'string' && !when.includes('T') ? `${when}T00:00` : when);

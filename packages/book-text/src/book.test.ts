@@ -114,6 +114,10 @@ describe('navigation', () => {
     ]);
   });
 
+  test.each(['p. 2', 'P2', 'page 2', 'pág. 2', '2.'])('%j is the page printed 2', (typed) => {
+    expect(findPage(layout, typed)).toBe(4);
+  });
+
   test('a label is shown only where it differs', () => {
     expect([2, 3, 5].map((page) => printedLabel(layout, page))).toEqual(['xii', '1', null]);
   });

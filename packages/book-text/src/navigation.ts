@@ -9,13 +9,21 @@ export function printedLabel({ labels }: BookLayout, page: number): string | nul
 
 const compact = (text: string): string => foldQuery(text).replaceAll(' ', '');
 
+/** A number as it is copied from a task: "p. 57", "pág. 57", "057". */
+const CITED = /^(?:(?:pp?|pg|pag|page|pagina)\.?)?0*(\d+)\.?$/;
+
 /** The page that someone means by "xii" or "57": the printed number first, then the position. */
 export function findPage({ labels, sizes }: BookLayout, typed: string): number | null {
-  const wanted = compact(typed).replace(/^0+(?=\d)/, '');
-  if (wanted === '') return null;
-  const exact = labels.indexOf(typed.trim());
-  const labelled = exact >= 0 ? exact : labels.findIndex((label) => compact(label) === wanted);
-  if (labelled >= 0) return labelled + 1;
+  const plain = compact(typed);
+  if (plain === '') return null;
+  const wanted = plain.replace(CITED, '$1');
+  const printed = labels.map(compact);
+  const labelled = [
+    labels.indexOf(typed.trim()),
+    printed.indexOf(plain),
+    printed.indexOf(wanted),
+  ].find((at) => at >= 0);
+  if (labelled !== undefined) return labelled + 1;
   const position = /^\d+$/.test(wanted) ? Number(wanted) : 0;
   return position >= 1 && position <= sizes.length ? position : null;
 }

@@ -10,7 +10,7 @@ export { EmptyState, type Action } from './EmptyState';
 export { Field } from './Field';
 export { FormField, FormTextField, useSchemaForm } from './form';
 export { Icon, RoundIcon, type IconName } from './Icon';
-export { Column, GUTTER, TwoPane, useIsWide } from './layout';
+export { Column, GUTTER, Pair, TwoPane, useIsWide } from './layout';
 export { List, type ListRef } from './List';
 export { Notice } from './Notice';
 export type { Option } from './options';

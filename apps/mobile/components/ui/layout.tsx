@@ -1,4 +1,4 @@
-import { createContext, use, type ReactNode } from 'react';
+import { Children, createContext, use, type ReactNode } from 'react';
 import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
 
 export const GUTTER = 20;
@@ -18,6 +18,21 @@ export function useColumnStyle(): ViewStyle {
 /** Lines content up with the header, in a screen that does not scroll by itself. */
 export function Column({ style, ...props }: ViewProps): ReactNode {
   return <View style={[useColumnStyle(), style]} {...props} />;
+}
+
+/** At the usual text size, the least that a field beside another can do with. */
+const PAIRED_WIDTH = 150;
+
+/** Two fields side by side, or one above the other on a small phone and with large text. */
+export function Pair({ children }: { children: ReactNode }): ReactNode {
+  const flexBasis = PAIRED_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {Children.map(children, (child) => (
+        <View style={{ flexBasis, flexGrow: 1, flexShrink: 1 }}>{child}</View>
+      ))}
+    </View>
+  );
 }
 
 /** Whether there is room for two panes: a tablet on its side, or a desktop browser. */

@@ -3,12 +3,12 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState, List, TabScreen, type HeaderAction } from '@/components/ui';
-import { useAccount, useMe, useRecords } from '@/data';
+import { useAccount, useMe } from '@/data';
+import { useGroups } from '@/features/groups';
 import { EmptyLibrary } from './EmptyLibrary';
 import { LibraryItem } from './LibraryItem';
 import { LibraryTools } from './LibraryTools';
 import { listRows, noFilter } from './rows';
-import { byName } from './subjects';
 import { useLibrary } from './useLibrary';
 import { useLibraryMenus } from './useLibraryMenus';
 
@@ -19,8 +19,7 @@ export function LibraryScreen(): ReactNode {
   const teaches = useMe().role === 'teacher';
   const { subjects, count, downloaded } = useLibrary();
   const menus = useLibraryMenus(subjects);
-  const unsorted = useRecords('groups');
-  const groups = useMemo(() => [...unsorted].sort((a, b) => byName(a.name, b.name)), [unsorted]);
+  const groups = useGroups();
 
   // A filter lapses with its subject or group, which could otherwise no longer be switched off.
   const [chosen, setFilter] = useState(noFilter);

@@ -3,7 +3,7 @@ import type { Group } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Select, Text, Touchable } from '@/components/ui';
+import { Icon, Pair, Select, Text, Touchable } from '@/components/ui';
 import type { LibraryFilter } from './rows';
 import { subjectOptions, type LibrarySubject } from './subjects';
 
@@ -29,11 +29,10 @@ export function LibraryTools({ subjects, groups, filter, onFilter }: Props): Rea
           {t('search')}
         </Text>
       </Touchable>
-      <View className="flex-row flex-wrap gap-2">
+      <Pair>
         <Select
           hideLabel
           label={t('filter.subject')}
-          className="min-w-[150px] flex-1"
           options={[{ value: null, label: t('filter.allSubjects') }, ...subjectOptions(subjects)]}
           value={filter.subjectKey}
           onChange={(subjectKey) => onFilter({ ...filter, subjectKey })}
@@ -41,7 +40,6 @@ export function LibraryTools({ subjects, groups, filter, onFilter }: Props): Rea
         <Select
           hideLabel
           label={t('filter.group')}
-          className="min-w-[150px] flex-1"
           options={[
             { value: null, label: t('filter.allGroups') },
             ...groups.map(({ id, name, term }) => ({ value: id, label: name, detail: term })),
@@ -49,7 +47,7 @@ export function LibraryTools({ subjects, groups, filter, onFilter }: Props): Rea
           value={filter.groupId}
           onChange={(groupId) => onFilter({ ...filter, groupId })}
         />
-      </View>
+      </Pair>
     </View>
   );
 }

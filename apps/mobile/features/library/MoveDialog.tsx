@@ -21,8 +21,8 @@ export function MoveDialog({ book, title, from, subjects, onClose }: Props): Rea
   const [key, setKey] = useState(from.key);
   const [problem, setProblem] = useState<string>();
   // The subject that it came with is gone from the library once its last book has moved out.
-  const home = subjectNamed(book.subject);
-  const choices = subjects.some(({ key }) => key === home.key) ? subjects : [...subjects, home];
+  const home = subjectNamed(book.subject, subjects);
+  const choices = subjects.includes(home) ? subjects : [...subjects, home];
   const to = choices.find((subject) => subject.key === key) ?? from;
 
   async function move(): Promise<void> {

@@ -7,7 +7,7 @@ import { useAccount } from '@/data';
 import { submitTo } from '@/features/errors';
 import { ColorField } from './ColorField';
 import { saveSubject } from './organise';
-import { subjectKey, unusedColor, type LibrarySubject } from './subjects';
+import { freeColor, subjectKey, type LibrarySubject } from './subjects';
 
 interface Props {
   subjects: LibrarySubject[];
@@ -21,7 +21,7 @@ export function SubjectDialog({ subjects, subject, onClose }: Props): ReactNode 
   const account = useAccount();
   const form = useSchemaForm(subjectDetails, {
     name: subject?.name ?? '',
-    color: subject?.color ?? unusedColor(subjects),
+    color: subject?.color ?? freeColor(subjects),
   });
   const { control, formState } = form;
 

@@ -1,2 +1,2 @@
 export { LibraryScreen } from './LibraryScreen';
-export { useSubjectColor } from './useSubjectColor';
+export { useSubjectColors } from './useSubjectColors';

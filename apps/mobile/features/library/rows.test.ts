@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { listRows, noFilter, type LibraryRow } from './rows';
-import { sortIntoSubjects, type LibraryBook } from './subjects';
+import { colorsOf, sortIntoSubjects, type LibraryBook } from './subjects';
 
 const groups = [
-  { id: 'g10', name: 'Year 10', term: 'Spring' },
   { id: 'g9', name: 'Year 9', term: 'Spring' },
+  { id: 'g10', name: 'Year 10', term: 'Spring' },
 ];
 
 const book = (id: string, subject: string, more: Partial<LibraryBook> = {}): LibraryBook => ({
@@ -61,6 +61,23 @@ describe('the library', () => {
     expect(subjects).toMatchObject([
       { name: 'Química', color: '#112233', ids: ['s', 't'], books: [{ id: 'a' }] },
     ]);
+  });
+
+  it('gives eight subjects eight colours, and a later one changes none', () => {
+    const names = 'Maths Biology History English Art Music Chemistry Physics'.split(' ');
+    const shared = names.map((name, at) => book(name, name, { createdAt: `2027-01-0${at + 1}` }));
+    const colors = (count: number) =>
+      sortIntoSubjects(shared.slice(0, count), [], []).map(({ name, color }) => [name, color]);
+    expect(new Set(colors(8).map(([, color]) => color)).size).toBe(8);
+    expect(colors(8)).toEqual(expect.arrayContaining(colors(3)));
+  });
+
+  it('lends the schedule its colours, and finds others for subjects without books', () => {
+    const subjects = sortIntoSubjects([book('a', 'Biology')], [], []);
+    const names = ['Maths', 'Choir', ' BIOLOGY', 'maths'];
+    const [maths, choir, biology, mathsAgain] = names.map(colorsOf(names, subjects));
+    expect([biology, mathsAgain]).toEqual([subjects[0].color, maths]);
+    expect(new Set([maths, choir, biology]).size).toBe(3);
   });
 
   it('follows a move, until that subject is deleted', () => {

@@ -1,5 +1,5 @@
 import type { Group } from '@textbook/contract';
-import { byName, type LibraryBook, type LibrarySubject } from './subjects';
+import type { LibraryBook, LibrarySubject } from './subjects';
 
 /** `null` lets everything through. */
 export interface LibraryFilter {
@@ -36,14 +36,14 @@ function booksByShelf(books: LibraryBook[], groupIds: Set<string>): Map<string, 
   return shelves;
 }
 
-/** The library as one flat list: each subject, its classes, and their books, newest first. */
+/** The library as one flat list: each subject, its classes in the order given, and their books, newest first. */
 export function listRows(
   subjects: readonly LibrarySubject[],
   groups: readonly NamedGroup[],
   filter: LibraryFilter,
 ): LibraryRow[] {
   const groupIds = new Set(groups.map(({ id }) => id));
-  const shelves = [...[...groups].sort((a, b) => byName(a.name, b.name)), ...classless].filter(
+  const shelves = [...groups, ...classless].filter(
     (shelf) => filter.groupId === null || shelfId(shelf) === filter.groupId,
   );
 

@@ -1,6 +1,7 @@
 import { foldQuery } from '@textbook/book-text';
 import type { Placement, Subject } from '@textbook/contract';
 import type { Option } from '@/components/ui';
+import { byName } from '@/locales/formats';
 
 export const subjectColors = {
   sky: '#27b1fa',
@@ -36,19 +37,54 @@ export interface LibrarySubject {
 /** "Biology" and " BIOLOGY" are one subject. */
 export const subjectKey = (name: string): string => foldQuery(name) || name;
 
-export const byName = new Intl.Collator(undefined, { numeric: true }).compare;
-
-/** The same on every device, without being stored. */
-function defaultColor(key: string): string {
+/** The colour that the others use least. Of several, the name picks one, so most keep theirs. */
+export function freeColor(others: Iterable<LibrarySubject>, key = ''): string {
+  const uses = new Map<string, number>();
+  for (const { color } of others) uses.set(color, (uses.get(color) ?? 0) + 1);
   const colors = Object.values(subjectColors);
-  let sum = 0;
-  for (const character of key) sum += character.charCodeAt(0);
-  return colors[sum % colors.length] ?? subjectColors.sky;
+  const first = [...key].reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % colors.length;
+  return [...colors.slice(first), ...colors.slice(0, first)].reduce((best, color) =>
+    (uses.get(color) ?? 0) < (uses.get(best) ?? 0) ? color : best,
+  );
 }
 
-export function subjectNamed(name: string, color?: string): LibrarySubject {
-  const key = subjectKey(name);
-  return { key, name, color: color ?? defaultColor(key), ids: [], books: [] };
+type Named = (name: string, color?: string) => LibrarySubject;
+
+/** Finds subjects by any spelling of their name, and adds to `byKey` those that it lacks. */
+function finderIn(byKey: Map<string, LibrarySubject>): Named {
+  const bySpelling = new Map<string, LibrarySubject>();
+  return (name, color) => {
+    const known = bySpelling.get(name);
+    if (known) return known;
+    const key = subjectKey(name);
+    const subject = byKey.get(key) ?? {
+      key,
+      name,
+      color: color ?? freeColor(byKey.values(), key),
+      ids: [],
+      books: [],
+    };
+    byKey.set(key, subject);
+    bySpelling.set(name, subject);
+    return subject;
+  };
+}
+
+const keyed = (subjects: readonly LibrarySubject[]): Map<string, LibrarySubject> =>
+  new Map(subjects.map((subject) => [subject.key, subject]));
+
+/** The subject of this name, or a new one that would stand beside the others. */
+export const subjectNamed = (name: string, among: readonly LibrarySubject[]): LibrarySubject =>
+  finderIn(keyed(among))(name);
+
+/** Names that are not among the subjects get the free colours, in the order given. */
+export function colorsOf(
+  names: readonly string[],
+  among: readonly LibrarySubject[],
+): (name: string) => string {
+  const named = finderIn(keyed(among));
+  names.forEach((name) => named(name));
+  return (name) => named(name).color;
 }
 
 const oldestFirst = (a: LibraryBook, b: LibraryBook): number =>
@@ -61,30 +97,15 @@ export function sortIntoSubjects(
   placements: readonly Pick<Placement, 'id' | 'subjectId'>[],
 ): LibrarySubject[] {
   const byKey = new Map<string, LibrarySubject>();
-  const bySpelling = new Map<string, LibrarySubject>();
-  const named = (name: string, color?: string): LibrarySubject => {
-    const known = bySpelling.get(name);
-    if (known) return known;
-    const fresh = subjectNamed(name, color);
-    const subject = byKey.get(fresh.key) ?? fresh;
-    byKey.set(subject.key, subject);
-    bySpelling.set(name, subject);
-    return subject;
-  };
-
+  const named = finderIn(byKey);
   const byId = new Map(own.map(({ id, name, color }) => [id, named(name, color)]));
   byId.forEach((subject, id) => subject.ids.push(id));
   const moved = new Map(placements.map(({ id, subjectId }) => [id, byId.get(subjectId ?? '')]));
-  // In this order a subject keeps the spelling that it first arrived with.
+  // In this order a subject keeps the spelling and the colour that it first arrived with.
   for (const book of [...books].sort(oldestFirst)) {
     (moved.get(book.id) ?? named(book.subject)).books.push(book);
   }
   return [...byKey.values()].sort((a, b) => byName(a.name, b.name));
-}
-
-export function unusedColor(subjects: readonly LibrarySubject[]): string {
-  const used = new Set(subjects.map(({ color }) => color));
-  return Object.values(subjectColors).find((color) => !used.has(color)) ?? subjectColors.sky;
 }
 
 export const subjectOptions = (subjects: readonly LibrarySubject[]): Option<string>[] =>

@@ -40,7 +40,7 @@ function ThreadList({ notice, chosen }: { notice: ReactNode; chosen?: string }):
   const navigation = useNavigation();
   const account = useAccount();
   const { role } = useMe();
-  const fetched = useSync().since !== null;
+  const { since, status } = useSync();
   const count = useUnreadCount();
   const open = useOpenThread();
   const summaries = useThreadSummaries();
@@ -66,18 +66,18 @@ function ThreadList({ notice, chosen }: { notice: ReactNode; chosen?: string }):
         renderItem={({ item }) => (
           <ThreadCard summary={item} selected={item.thread.id === chosen} onOpen={open} />
         )}
-        onRefresh={() => account.catchUp().catch(() => undefined)}
+        onRefresh={account.catchUp}
         ListHeaderComponent={<>{notice}</>}
         ListEmptyComponent={
-          fetched ? (
+          since === null && status === 'connecting' ? (
+            <Loading />
+          ) : (
             <EmptyState
               icon="chatbubbles-outline"
               title={t('empty.title')}
               message={t(`empty.${role}`)}
               action={compose}
             />
-          ) : (
-            <Loading />
           )
         }
       />

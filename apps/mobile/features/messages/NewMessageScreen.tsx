@@ -14,14 +14,13 @@ import {
   Text,
 } from '@/components/ui';
 import { useMe } from '@/data';
+import { byName } from '@/locales/formats';
 import type { Contact } from './contacts';
 import { useContacts } from './state';
 import { useStartThread } from './useOpenThread';
 
 /** Up to this many people fit on a screen, and need no search. */
 const FEW = 8;
-
-const byName = new Intl.Collator().compare;
 
 function matches({ name, groups }: Contact, query: string): boolean {
   const text = foldQuery([name, ...groups].join(' '));

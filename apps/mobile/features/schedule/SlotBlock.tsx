@@ -51,7 +51,7 @@ export function SlotBlock({ block, color, top, height, onChoose }: Props): React
           <Text tone="muted" numberOfLines={1} style={type}>
             {wide ? times(slot) : start}
           </Text>
-          <Text tone="muted" numberOfLines={1} style={type}>
+          <Text tone="muted" numberOfLines={1} style={type} className={classes(overlaps && 'pr-4')}>
             {slot.room}
           </Text>
         </View>

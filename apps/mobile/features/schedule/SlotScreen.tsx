@@ -1,13 +1,13 @@
 import { maxLength, slotDetails } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useDiscardGuard } from '@/components/modals';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
 import {
   Button,
   FormField,
   FormTextField,
+  Pair,
   Screen,
   Select,
   TimeField,
@@ -17,6 +17,7 @@ import {
 } from '@/components/ui';
 import { useAccount, useRecords } from '@/data';
 import { submitTo } from '@/features/errors';
+import { useGroups } from '@/features/groups';
 import { newId } from '@/platform/ids';
 import { OverlapWarning } from './OverlapWarning';
 import { suggestPeriod, WEEKDAYS } from './week';
@@ -27,7 +28,7 @@ export function SlotScreen({ route }: ScreenProps<'Slot'>): ReactNode {
   const account = useAccount();
   const goBack = useGoBack();
   const slots = useRecords('slots');
-  const groups = useRecords('groups');
+  const groups = useGroups();
   // Held from the start, so that a change from another device cannot take the form away.
   const [edited] = useState(() => slots.find(({ id }) => id === route.params?.slotId));
   const [id] = useState(() => edited?.id ?? newId());
@@ -49,7 +50,6 @@ export function SlotScreen({ route }: ScreenProps<'Slot'>): ReactNode {
     { value: null, label: t('fields.noGroup') },
     ...groups
       .filter((group) => !group.archived || group.id === edited?.groupId)
-      .sort((a, b) => a.name.localeCompare(b.name))
       .map((group) => ({ value: group.id, label: group.name, detail: group.term })),
   ];
 
@@ -74,13 +74,12 @@ export function SlotScreen({ route }: ScreenProps<'Slot'>): ReactNode {
           />
         )}
       </FormField>
-      <View className="flex-row flex-wrap gap-3">
+      <Pair>
         {(['start', 'end'] as const).map((name) => (
           <FormField key={name} control={control} name={name}>
             {({ onChange, ...field }) => (
               <TimeField
                 label={t(`fields.${name}`)}
-                className="min-w-[150px] flex-1"
                 {...field}
                 onChange={(time) => {
                   onChange(time);
@@ -91,7 +90,7 @@ export function SlotScreen({ route }: ScreenProps<'Slot'>): ReactNode {
             )}
           </FormField>
         ))}
-      </View>
+      </Pair>
       <OverlapWarning control={control} others={slots.filter((slot) => slot.id !== id)} />
       <FormTextField
         control={control}

@@ -3,10 +3,11 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { classes, GUTTER, Text, useFormats, useIsWide } from '@/components/ui';
-import { useSubjectColor } from '@/features/library';
+import { useSubjectColors } from '@/features/library';
 import { layOutWeek, type Day } from './layout';
 import { SlotBlock } from './SlotBlock';
-import { toClock, weekdayOf } from './week';
+import { useToday } from './useToday';
+import { toClock } from './week';
 
 // In points at the usual text size. Five school days and a free weekend fit across a phone.
 const HOUR_HEIGHT = 80;
@@ -25,11 +26,13 @@ interface Props {
 export function WeekGrid({ slots, onChoose }: Props): ReactNode {
   const formats = useFormats();
   const wide = useIsWide();
-  const colorOf = useSubjectColor();
   const scale = Math.max(1, useWindowDimensions().fontScale);
   const { days, hours } = useMemo(
     () => layOutWeek(slots, Math.ceil((SHORTEST_BLOCK / HOUR_HEIGHT) * 60)),
     [slots],
+  );
+  const colorOf = useSubjectColors(
+    useMemo(() => days.flatMap(({ blocks }) => blocks.map(({ slot }) => slot.subject)), [days]),
   );
   const hourHeight = HOUR_HEIGHT * scale;
   const axisWidth = AXIS_WIDTH * scale;
@@ -92,7 +95,7 @@ export function WeekGrid({ slots, onChoose }: Props): ReactNode {
 function DayHeading({ day, style }: { day: Day<Slot>; style: ViewStyle }): ReactNode {
   const { t } = useTranslation('schedule');
   const formats = useFormats();
-  const today = day.weekday === weekdayOf(new Date());
+  const today = day.weekday === useToday();
   const name = formats.weekday(day.weekday);
   return (
     <View className="px-px" style={style}>

@@ -1,10 +1,13 @@
 import { maxLength, minLength } from '@textbook/contract';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { useWindowDimensions, View, type TextInput } from 'react-native';
 import { Chip, SearchField, Text } from '@/components/ui';
 import { readQuery } from './query';
 import type { QueryInput } from './useQueryInput';
+
+/** With less room than this beside it, the switch goes under the count. */
+const STATUS_WIDTH = 110;
 
 interface Props {
   label: string;
@@ -22,6 +25,7 @@ interface Props {
 /** The search field, with the count and the whole-word switch under it. */
 export function QueryBox({ input, summary, beside, onSubmit, ...field }: Props): ReactNode {
   const { t } = useTranslation('reader');
+  const { fontScale } = useWindowDimensions();
   const { kind } = readQuery(input.typed);
   const status = {
     empty: '',
@@ -44,13 +48,14 @@ export function QueryBox({ input, summary, beside, onSubmit, ...field }: Props):
         />
         {beside}
       </View>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-x-2">
         <Text
           role="status"
           aria-live="polite"
           variant="label"
           tone={kind === 'long' ? 'danger' : 'muted'}
           className="flex-1"
+          style={{ minWidth: STATUS_WIDTH * fontScale }}
         >
           {status}
         </Text>

@@ -2,6 +2,7 @@ import type { Book, Hit, MatchOptions } from '@textbook/book-text';
 import { useCallback, useEffect, useMemo } from 'react';
 import { useResolved } from '@/components/useResolved';
 import { useIndexOpener, type BookCopy } from '@/features/downloads';
+import { byName } from '@/locales/formats';
 import { searchStateOf } from './found';
 import type { QueryInput } from './useQueryInput';
 
@@ -34,7 +35,7 @@ async function searchShelf(
     }),
   );
   const books = fulfilled(outcomes).sort(
-    (a, b) => b.count - a.count || a.copy.title.localeCompare(b.copy.title),
+    (a, b) => b.count - a.count || byName(a.copy.title, b.copy.title),
   );
   const whole = books.filter(({ book, copy }) => searchStateOf(book, copy).kind === 'ready');
   return { query, books, skipped: copies.filter((copy) => !whole.some((b) => b.copy === copy)) };

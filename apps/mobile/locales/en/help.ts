@@ -29,7 +29,7 @@ export default {
     },
     search: {
       title: 'Search misses a word in a book',
-      body: 'Type at least two characters. Capitals and accents don’t matter. If whole-word matching is on, turn it off.\nScanned pages are read by the server after the upload, which can take a while. Connect once to fetch their text. Blurred print and handwriting may still be missed.\n“Search unavailable for this document” means that no text was found in it. You can still read it, and add notes and bookmarks.',
+      body: 'Type at least two characters. Capitals and accents don’t matter. If “Whole words” is on, turn it off.\nScanned pages are read by the server after the upload, which can take a while. Connect once to fetch their text. Blurred print and handwriting may still be missed.\n“Search unavailable for this document” means that no text was found in it. You can still read it, and add notes and bookmarks.',
     },
     sync: {
       title: 'My notes are missing on another device',

@@ -31,7 +31,7 @@ export default {
     },
     search: {
       title: 'La búsqueda no encuentra una palabra',
-      body: 'Escribe al menos dos caracteres. Las mayúsculas y los acentos no importan. Si buscas palabras completas, desactiva esa opción.\nEl servidor lee las páginas escaneadas después de subirlas, y puede tardar. Conéctate una vez para recibir su texto. La letra borrosa o manuscrita puede no reconocerse.\nSi la búsqueda no está disponible, no se encontró texto en el documento. Aun así puedes leerlo y añadir notas y marcadores.',
+      body: 'Escribe al menos dos caracteres. Las mayúsculas y las tildes no importan. Si «Palabras enteras» está activado, desactívalo.\nEl servidor lee las páginas escaneadas después de subirlas, y puede tardar. Conéctate una vez para recibir su texto. La letra borrosa o manuscrita puede no reconocerse.\nSi la búsqueda no está disponible, no se encontró texto en el documento. Aun así puedes leerlo y añadir notas y marcadores.',
     },
     sync: {
       title: 'Mis notas no aparecen en otro dispositivo',

@@ -17,7 +17,7 @@ export default {
   readOnly: 'Ya no hay un grupo en común: puedes leer esta conversación, pero no escribir en ella.',
   empty: {
     title: 'Aún no hay mensajes',
-    student: 'Pregunta algo a un profesor en privado.',
+    student: 'Pregunta algo a un docente en privado.',
     teacher: 'Escribe en privado a cualquier miembro de tus grupos.',
   },
   choose: {
@@ -35,10 +35,10 @@ export default {
   people: {
     search: 'Buscar por nombre o grupo',
     noMatch: 'Nadie coincide con «{{query}}»',
-    teacher: 'Profesor',
+    teacher: 'Docente',
     nobody: 'Aún no hay a quién escribir',
     empty: {
-      student: 'Únete a un grupo y podrás escribir a su profesor.',
+      student: 'Únete a un grupo y podrás escribir a su docente.',
       teacher: 'Cuando alguien se una a uno de tus grupos, podrás escribirle.',
     },
     toGroups: 'Ir a Grupos',

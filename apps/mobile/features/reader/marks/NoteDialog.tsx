@@ -1,7 +1,7 @@
 import { maxLength, noteDetails } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirmDiscard, Dialog } from '@/components/modals';
+import { confirmDiscard, Dialog, useDiscardGuard } from '@/components/modals';
 import { FormTextField, Text, useSchemaForm } from '@/components/ui';
 import type { Annotations, Draft } from './useAnnotations';
 
@@ -18,6 +18,8 @@ export function NoteDialog({ draft, annotations, onClose }: Props): ReactNode {
     text: draft.text ?? '',
   });
   const { isDirty, isSubmitting } = formState;
+  // A browser's Back button leaves the book, not just the dialog.
+  useDiscardGuard(isDirty);
 
   /** Emptied, a mark loses its note, and a note that is nothing more goes altogether. */
   async function write(text: string): Promise<boolean> {
