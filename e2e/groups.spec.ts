@@ -55,7 +55,8 @@ test('Acceptance 2: Join a group', async ({ school, open }) => {
   await expect(heading(student, 'No posts yet')).toBeVisible();
   await expect(button(student, 'Write a post')).toBeHidden();
   await expect(code(student)).toBeHidden();
-  await expect(button(teacher, '1 member')).toBeVisible();
+  await button(teacher, 'Group details').click();
+  await expect(heading(teacher, '1 member')).toBeVisible();
 });
 
 test('a removed member loses the wall, keeps their book, and can be let back', async ({

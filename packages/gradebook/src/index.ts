@@ -9,6 +9,6 @@ export { notationFor, type Notation } from './notation';
 export type { ExportOptions, Paper } from './options';
 export { layOut } from './print/layout';
 export type { Section } from './print/printout';
-export { isActive, rosterOf, type NameOrder, type RosterEntry } from './roster';
+export { isActive, nameOf, rosterOf, type NameOrder, type RosterEntry } from './roster';
 export { distributionOf, statisticsOf } from './statistics';
 export { buildTable, type Column, type GradeTable, type Row, type TableOptions } from './table';

@@ -11,7 +11,8 @@ export interface RosterEntry {
 
 const SUFFIX = /,? (jr|sr|ii|iii|iv)\.?$/i;
 
-const nameOf = (student: Student): string =>
+/** The register name if there is one, whether or not a classmate has it too. */
+export const nameOf = (student: Student): string =>
   oneLine(student.registerName ?? '') || oneLine(student.displayName);
 
 export const isActive = (student: Student): boolean => student.status !== 'removed';

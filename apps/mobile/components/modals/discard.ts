@@ -15,11 +15,15 @@ export function confirmDiscard(): Promise<boolean> {
 }
 
 /** Asks before leaving a screen with unsaved input. Call the result once it is saved, then leave. */
-export function useDiscardGuard(unsaved: boolean): () => void {
+export function useDiscardGuard(unsaved: boolean, onDiscard?: () => unknown): () => void {
   const navigation = useNavigation();
   const released = useRef(false);
   usePreventRemove(unsaved, async ({ data }) => {
-    if (released.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!released.current) {
+      if (!(await confirmDiscard())) return;
+      await onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
   return () => {
     released.current = true;

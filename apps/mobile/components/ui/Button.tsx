@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Badge } from './Badge';
 import { classes } from './classes';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
@@ -24,87 +22,77 @@ interface Shared extends Omit<TouchableProps, 'children'> {
   busy?: boolean;
 }
 
-interface ButtonProps extends Shared {
-  icon?: IconName;
-  compact?: boolean;
+interface FaceProps extends Shared {
+  variant: keyof typeof variants;
+  tone: Tone;
+  icon: IconName | undefined;
+  iconSize: number;
+  children?: ReactNode;
 }
 
-export function Button({
-  label,
-  icon,
-  variant = 'primary',
-  tone = variants[variant].tone,
-  compact,
-  busy,
-  disabled,
-  className,
-  ...props
-}: ButtonProps): ReactNode {
+function Face(props: FaceProps): ReactNode {
+  const { label, variant, tone, busy, disabled, icon, iconSize, className, children, ...rest } =
+    props;
   return (
     <Touchable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
       className={classes(
-        'flex-row items-center justify-center gap-2 rounded-xl py-2',
-        compact ? 'min-h-11 px-3.5' : 'min-h-[52px] px-5',
+        'items-center justify-center rounded-xl',
         variants[variant].ground,
         className,
       )}
-      {...props}
+      {...rest}
     >
-      {busy ? (
-        <Spinner tone={tone} />
-      ) : (
-        icon && <Icon name={icon} size={compact ? 18 : 20} tone={tone} />
+      {busy ? <Spinner tone={tone} /> : icon && <Icon name={icon} size={iconSize} tone={tone} />}
+      {children}
+    </Touchable>
+  );
+}
+
+export function Button({
+  icon,
+  variant = 'primary',
+  tone = variants[variant].tone,
+  compact,
+  className,
+  ...props
+}: Shared & { icon?: IconName; compact?: boolean }): ReactNode {
+  return (
+    <Face
+      {...{ icon, variant, tone, ...props }}
+      iconSize={compact ? 18 : 20}
+      className={classes(
+        'max-w-full flex-row gap-2 py-2',
+        compact ? 'min-h-11 px-3.5' : 'min-h-[52px] px-5',
+        className,
       )}
+    >
       <Text
         variant={compact ? 'label' : 'body'}
         weight="semibold"
         tone={tone}
         className="shrink text-center"
       >
-        {label}
+        {props.label}
       </Text>
-    </Touchable>
+    </Face>
   );
-}
-
-interface IconButtonProps extends Shared {
-  icon: IconName;
-  badge?: number;
 }
 
 /** A square button. Its label is for screen readers. */
 export function IconButton({
-  label,
-  icon,
   variant = 'secondary',
   tone = variant === 'plain' ? 'muted' : variants[variant].tone,
-  badge = 0,
-  busy,
-  disabled,
   className,
   ...props
-}: IconButtonProps): ReactNode {
+}: Shared & { icon: IconName }): ReactNode {
   return (
-    <Touchable
-      aria-label={label}
-      aria-busy={busy}
-      disabled={disabled || busy}
-      className={classes(
-        'size-11 items-center justify-center rounded-xl',
-        variants[variant].ground,
-        className,
-      )}
-      {...props}
-    >
-      {busy ? <Spinner tone={tone} /> : <Icon name={icon} size={23} tone={tone} />}
-      {badge > 0 && (
-        <View className="absolute -right-1.5 -top-1.5">
-          <Badge count={badge} tone="onDanger" />
-        </View>
-      )}
-    </Touchable>
+    <Face
+      {...{ variant, tone, ...props }}
+      iconSize={23}
+      className={classes('size-11', className)}
+    />
   );
 }

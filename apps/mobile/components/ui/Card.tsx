@@ -61,7 +61,7 @@ export function ListCard({
               </Text>
             </View>
           ) : null}
-          <Text variant={book ? 'book' : 'heading'} numberOfLines={3}>
+          <Text variant={book ? 'book' : 'heading'} numberOfLines={3} className="text-left">
             {title}
           </Text>
           {detail ? (

@@ -16,6 +16,19 @@ interface ContentProps {
   children?: ReactNode;
 }
 
+function Captioned({ detail, children }: Pick<ContentProps, 'detail' | 'children'>): ReactNode {
+  return (
+    <View className="flex-1">
+      {children}
+      {detail ? (
+        <Text variant="caption" tone="muted">
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
 export function RowContent({
   label,
   detail,
@@ -27,16 +40,11 @@ export function RowContent({
   return (
     <View className="min-h-[52px] flex-row items-center gap-3 py-2.5">
       {icon ? <RoundIcon name={icon} tone={destructive ? 'onDanger' : 'onAccent'} /> : leading}
-      <View className="flex-1">
-        <Text weight="medium" tone={destructive ? 'danger' : 'default'}>
+      <Captioned detail={detail}>
+        <Text weight="medium" tone={destructive ? 'danger' : 'default'} className="text-left">
           {label}
         </Text>
-        {detail ? (
-          <Text variant="caption" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      </Captioned>
       {children}
     </View>
   );
@@ -88,16 +96,11 @@ export function SectionTitle({ title, detail, leading, children }: SectionTitleP
   return (
     <View className="flex-row items-center gap-2 pt-2">
       {leading}
-      <View className="flex-1">
+      <Captioned detail={detail}>
         <Text role="heading" aria-level={2} variant="heading">
           {title}
         </Text>
-        {detail ? (
-          <Text variant="caption" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      </Captioned>
       {children}
     </View>
   );

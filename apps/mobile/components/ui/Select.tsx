@@ -8,6 +8,7 @@ import { ChoiceRow } from './CheckList';
 import { classes } from './classes';
 import { Field, fieldBox, type FieldProps } from './Field';
 import { Icon } from './Icon';
+import { nameModal } from './nameModal';
 import type { Option } from './options';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -69,7 +70,7 @@ export function Select<Value extends string | number | null>({
             }}
             flatListProps={{ id: listId, role: 'radiogroup', accessibilityLabel: field.label }}
             renderItem={(option: Option<Value>) => (
-              <View className="px-3.5">
+              <View ref={(row) => nameModal(row, field.label)} className="px-3.5">
                 <ChoiceRow
                   role="radio"
                   option={option}

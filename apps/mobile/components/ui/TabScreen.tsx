@@ -11,7 +11,6 @@ export interface HeaderAction {
   icon: IconName;
   label: string;
   onPress: () => unknown;
-  badge?: number;
   disabled?: boolean;
 }
 

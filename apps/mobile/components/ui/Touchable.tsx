@@ -29,7 +29,7 @@ export function Touchable({ onPress, className, ...props }: TouchableProps): Rea
     <Pressable
       role="button"
       className={classes(
-        props.disabled ? 'opacity-50' : 'web:hover:brightness-[1.04]',
+        props.disabled ? 'opacity-50' : 'web:hover:brightness-[0.97]',
         'active:opacity-60',
         className,
       )}

@@ -44,7 +44,8 @@ function Message({ text1, props, isVisible, hide }: ToastConfigParams<Content>):
   return (
     <View
       role="status"
-      className="mx-5 min-h-[52px] max-w-[480px] flex-row items-center gap-2.5 rounded-2xl border border-hairline bg-field px-4"
+      className="mx-5 min-h-[52px] max-w-[480px] flex-row items-center gap-2.5 rounded-2xl border border-muted/50 bg-field px-4"
+      style={{ boxShadow: '0 6px 24px rgba(0, 0, 0, 0.3)' }}
     >
       <Icon name={statusIcons[tone]} tone={tone} />
       <Text variant="label" className="shrink py-3">

@@ -8,7 +8,7 @@ import { MessageBox } from '@/features/conversation';
 import { attempt } from '@/features/errors';
 import { useNameIn, useTeaches } from '@/features/groups';
 import { newId } from '@/platform/ids';
-import { commentDrafts, emptyDraft, replyTargets, writeAt, type CommentDraft } from './drafts';
+import { commentDrafts, emptyDraft, replyTargets, stopReplying, type CommentDraft } from './drafts';
 import { KeptDraft } from './KeptDraft';
 import { QuoteCard } from './QuoteCard';
 import { commentBarrier } from './rules';
@@ -56,20 +56,32 @@ export function CommentBox({ group, post, onSent, ref }: Props): ReactNode {
       {parentId && (
         <View className="-my-2 flex-row items-center gap-2">
           <Icon name="return-down-forward" size={18} tone="accent" />
-          <Text variant="label" numberOfLines={1} className="flex-1">
+          <Text variant="label" numberOfLines={1} className="shrink">
             {parent ? t('replyingTo', { name: nameOf(parent.authorId) }) : t('deleted')}
-            <Text tone="muted" weight="regular">{`  ${parent?.body ?? ''}`}</Text>
+          </Text>
+          <Text
+            variant="label"
+            tone="muted"
+            weight="regular"
+            numberOfLines={1}
+            className="min-w-0 flex-1 text-left"
+          >
+            {parent?.body}
           </Text>
           <IconButton
             variant="plain"
             icon="close"
             label={t('cancelReply')}
-            onPress={() => writeAt(account, { postId: post.id, parentId: null })}
+            onPress={() => attempt(stopReplying(account, post.id, parentId))}
           />
         </View>
       )}
       {!parentId && !teaches && (
-        <View role="radiogroup" className="-my-1 flex-row flex-wrap gap-x-2">
+        <View
+          role="radiogroup"
+          aria-label={t('kindLabel')}
+          className="-my-1 flex-row flex-wrap gap-x-2"
+        >
           {(['comment', 'question'] as const).map((kind) => (
             <Chip
               key={kind}

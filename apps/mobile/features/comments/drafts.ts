@@ -1,5 +1,5 @@
 import type { Comment, Quote } from '@textbook/contract';
-import { defineLocal, type Account } from '@/data';
+import { defineLocal, selectRecord, type Account } from '@/data';
 
 export interface CommentDraft {
   body: string;
@@ -32,7 +32,7 @@ export async function startQuestion(account: Account, postId: string, quote: Quo
 }
 
 /** Puts an unsent comment back in its box, before anything typed there since. */
-export async function reopenDraft(account: Account, comment: Comment): Promise<void> {
+export async function reopenDraft(account: Account, comment: CommentDraft & Place): Promise<void> {
   const key = comment.parentId ?? comment.postId;
   const typed = account.local.get(commentDrafts, key) ?? emptyDraft;
   await Promise.all([
@@ -43,4 +43,18 @@ export async function reopenDraft(account: Account, comment: Comment): Promise<v
     }),
     writeAt(account, comment),
   ]);
+}
+
+/** A reply's draft waits under its comment. With that deleted, it moves to the post's own box. */
+export async function stopReplying(
+  account: Account,
+  postId: string,
+  parentId: string,
+): Promise<void> {
+  const place = { postId, parentId: null };
+  const draft = account.local.get(commentDrafts, parentId);
+  const parent = selectRecord(account.store.getState(), 'comments', parentId, postId);
+  if (parent || !draft) return writeAt(account, place);
+  await reopenDraft(account, { ...draft, ...place });
+  await account.local.set(commentDrafts, parentId, undefined);
 }

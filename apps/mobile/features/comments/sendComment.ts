@@ -25,22 +25,23 @@ export async function sendComment(account: Account, sending: Sending): Promise<v
     deleted: false,
   };
   const key = parentId ?? post.id;
+  const queued = account.outbox.add({
+    id,
+    kind: 'create',
+    lane: post.id,
+    route: 'addComment',
+    params: { id: post.id },
+    body: { ...draft, id, parentId },
+    preview: { comments: [comment] },
+  });
   try {
     await Promise.all([
-      account.outbox.add({
-        id,
-        kind: 'create',
-        lane: post.id,
-        route: 'addComment',
-        params: { id: post.id },
-        body: { ...draft, id, parentId },
-        preview: { comments: [comment] },
-      }),
+      queued,
       account.local.set(commentDrafts, key, undefined),
       writeAt(account, { postId: post.id, parentId: null }),
     ]);
   } catch (error) {
-    await account.local.set(commentDrafts, key, draft);
+    await queued.catch(() => account.local.set(commentDrafts, key, draft));
     throw error;
   }
 }

@@ -1,12 +1,12 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { confirmDiscard } from '@/components/modals';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
-import { FormField, Loading, Screen, toast } from '@/components/ui';
+import { FormField, Screen, toast } from '@/components/ui';
 import { useAccount, useSync } from '@/data';
+import { AfterFirstFetch } from '@/features/errors';
 import { QuoteCard } from '@/features/comments';
-import { attempt } from '@/features/errors';
 import { useTaughtGroups } from '@/features/groups';
 import { newId } from '@/platform/ids';
 import { blankDraft, isBlank, postDrafts, type PostDraft } from './drafts';
@@ -21,7 +21,7 @@ export function ComposeScreen({ route }: ScreenProps<'Compose'>): ReactNode {
   if (useSync().since !== null) return <Composer draftKey={route.params.from} />;
   return (
     <Screen title={t('compose.title')}>
-      <Loading />
+      <AfterFirstFetch />
     </Screen>
   );
 }
@@ -34,26 +34,19 @@ function Composer({ draftKey: key }: { draftKey: string }): ReactNode {
   const groups = useTaughtGroups();
 
   const saved = local.get(postDrafts, key) ?? blankDraft([key]);
-  const form = usePostForm({
-    ...saved,
-    groupIds: saved.groupIds.filter((id) => groups.some((group) => group.id === id)),
-  });
+  const form = usePostForm(
+    { ...saved, groupIds: saved.groupIds.filter((id) => groups.some((group) => group.id === id)) },
+    (values) =>
+      local.set(
+        postDrafts,
+        key,
+        isBlank(values) ? undefined : { ...values, id: local.get(postDrafts, key)?.id },
+      ),
+  );
   const [groupIds, schedule, quote] = useWatch({
     control: form.control,
     name: ['groupIds', 'schedule', 'quote'],
   });
-
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback({ values }) {
-          const draft = { ...values, id: local.get(postDrafts, key)?.id };
-          void attempt(local.set(postDrafts, key, isBlank(draft) ? undefined : draft));
-        },
-      }),
-    [form, local, key],
-  );
 
   async function send(content: PostContent): Promise<void> {
     let id = local.get(postDrafts, key)?.id ?? newId();

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '@/components/modals';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
 import { EmptyState, Screen, Segmented } from '@/components/ui';
-import { selectRecord, useAccount, useRecord } from '@/data';
+import { selectRecord, useAccount, useLocal, useRecord } from '@/data';
 import { QuoteCard } from '@/features/comments';
+import { attempt } from '@/features/errors';
 import { groupsWithCopies } from './copies';
+import { postEdits } from './drafts';
 import { PostEditor, usePostForm } from './PostEditor';
-import { scheduleAt, type PostContent } from './postForm';
+import { scheduleAt, type PostContent, type PostValues } from './postForm';
 import { changesTo } from './publish';
 
 export function EditPostScreen({ route }: ScreenProps<'EditPost'>): ReactNode {
@@ -24,6 +26,9 @@ export function EditPostScreen({ route }: ScreenProps<'EditPost'>): ReactNode {
   );
 }
 
+const editable = ({ body, materialIds, schedule }: PostValues): string =>
+  JSON.stringify([body, materialIds, schedule?.day, schedule?.time]);
+
 function EditPost({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation(['wall', 'common']);
   const account = useAccount();
@@ -35,8 +40,13 @@ function EditPost({ post }: { post: Post }): ReactNode {
   );
   const [scope, setScope] = useState<PostScope>('group');
   const schedule = scheduledFor ? scheduleAt(new Date(scheduledFor)) : null;
-  const form = usePostForm({ body, materialIds, quote, schedule, groupIds: [groupId] });
-  const releaseGuard = useDiscardGuard(form.formState.isDirty);
+  const original = { body, materialIds, quote, schedule, groupIds: [groupId] };
+  const kept = useLocal(postEdits, id);
+  const keep = (values?: PostValues): Promise<void> => account.local.set(postEdits, id, values);
+  const form = usePostForm(kept ?? original, (values) =>
+    keep(editable(values) === editable(original) ? undefined : values),
+  );
+  const releaseGuard = useDiscardGuard(kept !== undefined, () => attempt(keep(undefined)));
 
   async function save(content: PostContent): Promise<void> {
     // Copies may have been edited one by one, so "all" sends the text even if it is unchanged here.
@@ -46,6 +56,7 @@ function EditPost({ post }: { post: Post }): ReactNode {
       materialIds: content.materialIds,
     };
     await account.call('updatePost', { params: { id }, query: { scope }, body: changes });
+    await keep(undefined);
     releaseGuard();
     goBack();
   }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, Field } from '@/components/ui';
+import { describeGroup } from '@/features/groups';
 
 interface Props {
   groups: Group[];
@@ -17,12 +18,14 @@ export function GroupsField({ groups, value, onChange, error }: Props): ReactNod
   return (
     <Field label={t('compose.groups')} error={error}>
       <View role="group" aria-label={t('compose.groups')} className="flex-row flex-wrap gap-x-2">
-        {groups.map(({ id, name }) => {
+        {groups.map((group) => {
+          const { id, name } = group;
+          const hasTwin = groups.some((other) => other.name === name && other.id !== id);
           const chosen = value.includes(id);
           return (
             <Chip
               key={id}
-              label={name}
+              label={hasTwin ? `${name} · ${describeGroup(group)}` : name}
               icon={chosen ? 'checkmark' : 'add'}
               selected={chosen}
               onPress={() => onChange(chosen ? value.filter((one) => one !== id) : [...value, id])}

@@ -2,6 +2,7 @@ import { foldQuery } from '@textbook/book-text';
 import type { Material } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Dialog } from '@/components/modals';
 import { CheckList, SearchField, Text } from '@/components/ui';
 
@@ -19,6 +20,7 @@ export function MaterialPicker({ materials, value, onChange, onClose }: Props): 
   const { t } = useTranslation('wall');
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState(value);
+  const { height } = useWindowDimensions();
   const wanted = foldQuery(query.trim());
   const found = materials
     .filter(({ title, subject }) => foldQuery(`${title} ${subject}`).includes(wanted))
@@ -44,18 +46,24 @@ export function MaterialPicker({ materials, value, onChange, onClose }: Props): 
           {t('search.none')}
         </Text>
       ) : (
-        <CheckList
-          hideLabel
-          className="-mx-4"
-          label={t('attachments.title')}
-          options={found.map(({ id, title, subject, pageCount }) => ({
-            value: id,
-            label: title,
-            detail: `${subject} · ${t('attachments.pages', { count: pageCount })}`,
-          }))}
-          value={chosen}
-          onChange={setChosen}
-        />
+        // It scrolls by itself, so that Attach stays in view.
+        <ScrollView
+          nestedScrollEnabled
+          keyboardShouldPersistTaps="handled"
+          style={{ maxHeight: height * 0.4, marginHorizontal: -16 }}
+        >
+          <CheckList
+            hideLabel
+            label={t('attachments.title')}
+            options={found.map(({ id, title, subject, pageCount }) => ({
+              value: id,
+              label: title,
+              detail: `${subject} · ${t('attachments.pages', { count: pageCount })}`,
+            }))}
+            value={chosen}
+            onChange={setChosen}
+          />
+        </ScrollView>
       )}
     </Dialog>
   );

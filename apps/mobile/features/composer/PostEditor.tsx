@@ -1,5 +1,5 @@
 import { maxLength } from '@textbook/contract';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -8,11 +8,12 @@ import {
   FormTextField,
   Notice,
   Screen,
+  useIsWide,
   useSchemaForm,
   type HeaderAction,
 } from '@/components/ui';
 import { selectRecord, useAccount } from '@/data';
-import { submitTo } from '@/features/errors';
+import { attempt, submitTo } from '@/features/errors';
 import { UploadPdfButton } from '@/features/materials';
 import { AttachmentsField } from './AttachmentsField';
 import { postForm, type PostContent, type PostValues } from './postForm';
@@ -20,8 +21,19 @@ import { ScheduleField } from './ScheduleField';
 
 type PostFormState = UseFormReturn<PostValues, unknown, PostContent>;
 
-export function usePostForm(values: PostValues): PostFormState {
-  return useSchemaForm(postForm(useAccount().clock.now), values);
+/** `keep` is given every change, to save it on the device. */
+export function usePostForm(
+  initial: PostValues,
+  keep: (values: PostValues) => Promise<void>,
+): PostFormState {
+  const form = useSchemaForm(postForm(useAccount().clock.now), initial);
+  const onChange = useEffectEvent((values: PostValues) => void attempt(keep(values)));
+  useEffect(
+    () =>
+      form.subscribe({ formState: { values: true }, callback: ({ values }) => onChange(values) }),
+    [form],
+  );
+  return form;
 }
 
 interface Props {
@@ -45,6 +57,7 @@ export function PostEditor(props: Props): ReactNode {
   const { control, formState } = form;
   const { t } = useTranslation('wall');
   const { store } = useAccount();
+  const wide = useIsWide();
   const [uploading, setUploading] = useState(false);
 
   const submit = submitTo(form, async (content) => {
@@ -76,7 +89,9 @@ export function PostEditor(props: Props): ReactNode {
         name="body"
         hideLabel
         autoFocus
-        rows={6}
+        // What was typed during a slow send would be in neither the post nor the draft.
+        readOnly={formState.isSubmitting}
+        rows={wide ? 12 : 6}
         label={t('compose.body')}
         placeholder={t('compose.placeholder')}
         limit={maxLength.post}

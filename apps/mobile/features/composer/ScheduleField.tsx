@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DateField, Field, RowGroup, Switch, TimeField } from '@/components/ui';
+import { DateField, Field, Pair, RowGroup, Switch, TimeField } from '@/components/ui';
 import { useAccount } from '@/data';
 import { suggestedSchedule, type Schedule } from './postForm';
 
@@ -24,19 +24,19 @@ export function ScheduleField({ value, onChange, error }: Props): ReactNode {
           onChange={(later) => onChange(later ? suggestedSchedule(clock.now()) : null)}
         />
         {value && (
-          <View className="flex-row flex-wrap gap-3 pb-4 pt-3">
-            <DateField
-              label={t('schedule.day')}
-              value={value.day}
-              onChange={(day) => onChange({ ...value, day })}
-              className="grow basis-40"
-            />
-            <TimeField
-              label={t('schedule.time')}
-              value={value.time}
-              onChange={(time) => onChange({ ...value, time })}
-              className="grow basis-32"
-            />
+          <View className="pb-4 pt-3">
+            <Pair>
+              <DateField
+                label={t('schedule.day')}
+                value={value.day}
+                onChange={(day) => onChange({ ...value, day })}
+              />
+              <TimeField
+                label={t('schedule.time')}
+                value={value.time}
+                onChange={(time) => onChange({ ...value, time })}
+              />
+            </Pair>
           </View>
         )}
       </RowGroup>

@@ -10,6 +10,9 @@ export interface PostDraft extends PostValues {
 /** Under the id of what they were begun from: a group's wall, or a book. */
 export const postDrafts = defineLocal<PostDraft>('postDrafts');
 
+/** By post: changes to it that are not saved yet. */
+export const postEdits = defineLocal<PostValues>('postEdits');
+
 export function blankDraft(groupIds: string[]): PostDraft {
   return { body: '', groupIds, materialIds: [], quote: null, schedule: null };
 }

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { confirm } from '@/components/modals';
 import { Button, Icon, Text } from '@/components/ui';
 import { useAccount, type OutboxEntry } from '@/data';
+import { attempt } from '@/features/errors';
 
 interface Props {
   /** From `useDelivery`. Once the server has the text there is none, and nothing is shown. */
@@ -29,6 +31,13 @@ export function DeliveryLine({ delivery, onEdit }: Props): ReactNode {
     );
   }
 
+  async function discard(): Promise<void> {
+    const question = { title: t('discardTitle'), message: t('discardMessage') };
+    if (await confirm({ ...question, confirmLabel: t('discard'), destructive: true })) {
+      await attempt(outbox.discard(id));
+    }
+  }
+
   const link = { compact: true, variant: 'plain' } as const;
   return (
     <View role="alert" className="shrink">
@@ -42,7 +51,7 @@ export function DeliveryLine({ delivery, onEdit }: Props): ReactNode {
           {...link}
           tone={refusal ? 'accent' : 'danger'}
           label={t(refusal ? 'common:retry' : 'common:notSent')}
-          onPress={() => outbox.retry(id)}
+          onPress={() => attempt(outbox.retry(id))}
         />
         {refusal && onEdit && (
           <Button
@@ -54,7 +63,7 @@ export function DeliveryLine({ delivery, onEdit }: Props): ReactNode {
             }}
           />
         )}
-        <Button {...link} tone="muted" label={t('discard')} onPress={() => outbox.discard(id)} />
+        <Button {...link} tone="muted" label={t('discard')} onPress={discard} />
       </View>
     </View>
   );

@@ -1,3 +1,4 @@
+export { AfterFirstFetch } from './AfterFirstFetch';
 export { attempt, describeError, toastError } from './describeError';
 export { ErrorBoundary } from './ErrorBoundary';
 export { Failure, ScreenFailure } from './failures';

@@ -51,9 +51,16 @@ function AssessmentForm({
   const submit = submitTo(
     form,
     async (body) => {
-      if (assessment) await account.call('updateAssessment', { params: { id }, body });
-      else
-        await account.call('createAssessment', { params: { id: group.id }, body: { ...body, id } });
+      const saved =
+        assessment ??
+        (await account.call('createAssessment', {
+          params: { id: group.id },
+          body: { ...body, id },
+        }));
+      // A retry is answered with the first attempt's assessment, and the form may have changed since.
+      if (assessmentDetails.keyof().options.some((name) => saved[name] !== body[name])) {
+        await account.call('updateAssessment', { params: { id }, body });
+      }
       release();
       if (assessment) goBack();
       else
@@ -69,9 +76,13 @@ function AssessmentForm({
       title={t(assessment ? 'assessment.edit' : 'assessment.add')}
       subline={group.name}
       width="form"
-      footer={<Button label={t('common:save')} busy={formState.isSubmitting} onPress={submit} />}
+      footer={
+        <>
+          <Notice tone="danger" message={formState.errors.root?.message} />
+          <Button label={t('common:save')} busy={formState.isSubmitting} onPress={submit} />
+        </>
+      }
     >
-      <Notice tone="danger" message={formState.errors.root?.message} />
       <FormField control={control} name="kind">
         {(field) => (
           <Segmented

@@ -9,7 +9,7 @@ export function NoStudents({ group }: { group: Group }): ReactNode {
     <EmptyState
       icon="people-outline"
       title={t('noStudents.title')}
-      message={t('noStudents.message', { code: group.joinCode })}
+      message={group.archived ? undefined : t('noStudents.message', { code: group.joinCode })}
     />
   );
 }

@@ -1,8 +1,9 @@
 import type { Assessment, Group } from '@textbook/contract';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Loading, Screen } from '@/components/ui';
-import { useRecord, useSync } from '@/data';
+import { EmptyState, Screen } from '@/components/ui';
+import { useRecord } from '@/data';
+import { AfterFirstFetch } from '@/features/errors';
 import { useTaughtGroup } from './useGradebook';
 
 interface Routed<Params> {
@@ -12,18 +13,15 @@ interface Routed<Params> {
 /** Stands in for a screen whose records have not arrived yet, are gone, or are not this user's. */
 export function Unavailable(): ReactNode {
   const { t } = useTranslation('grades');
-  const { since } = useSync();
   return (
     <Screen title={t('title')}>
-      {since === null ? (
-        <Loading />
-      ) : (
+      <AfterFirstFetch>
         <EmptyState
           icon="lock-closed-outline"
           title={t('unavailable.title')}
           message={t('unavailable.message')}
         />
-      )}
+      </AfterFirstFetch>
     </Screen>
   );
 }

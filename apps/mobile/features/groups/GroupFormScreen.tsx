@@ -11,6 +11,12 @@ import { newId } from '@/platform/ids';
 import { useTaughtGroups } from './useGroups';
 import { WithGroup } from './WithGroup';
 
+const FIELDS = [
+  { name: 'name', limit: maxLength.groupName },
+  { name: 'subject', limit: maxLength.subject },
+  { name: 'term', limit: maxLength.term },
+] as const;
+
 export function GroupFormScreen({ route: { params } }: ScreenProps<'GroupForm'>): ReactNode {
   if (!params?.groupId) return <GroupForm />;
   return <WithGroup groupId={params.groupId}>{(group) => <GroupForm group={group} />}</WithGroup>;
@@ -31,7 +37,7 @@ function GroupForm({ group }: { group?: Group }): ReactNode {
 
   const save = submitTo(form, async (body) => {
     const saved = group ?? (await account.call('createGroup', { body: { ...body, id } }));
-    if (saved.name !== body.name || saved.subject !== body.subject || saved.term !== body.term) {
+    if (FIELDS.some(({ name }) => saved[name] !== body[name])) {
       await account.call('updateGroup', { params: { id }, body });
     }
     releaseGuard();
@@ -41,34 +47,20 @@ function GroupForm({ group }: { group?: Group }): ReactNode {
 
   return (
     <Screen title={t(group ? 'form.edit' : 'form.create')} width="form">
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('form.name')}
-        placeholder={t('form.nameExample')}
-        limit={maxLength.groupName}
-        autoFocus
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('subject')}
-      />
-      <FormTextField
-        control={control}
-        name="subject"
-        label={t('form.subject')}
-        placeholder={t('form.subjectExample')}
-        limit={maxLength.subject}
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('term')}
-      />
-      <FormTextField
-        control={control}
-        name="term"
-        label={t('form.term')}
-        placeholder={t('form.termExample')}
-        limit={maxLength.term}
-        enterKeyHint="done"
-        onSubmitEditing={save}
-      />
+      {FIELDS.map(({ name, limit }, index) => {
+        const next = FIELDS[index + 1];
+        return (
+          <FormTextField
+            key={name}
+            {...{ control, name, limit }}
+            label={t(`form.${name}`)}
+            placeholder={t(`form.${name}Example`)}
+            autoFocus={index === 0}
+            enterKeyHint={next ? 'next' : 'done'}
+            onSubmitEditing={next ? () => setFocus(next.name) : save}
+          />
+        );
+      })}
       <Notice tone="danger" message={formState.errors.root?.message} />
       <Button
         label={t(group ? 'common:save' : 'form.create')}

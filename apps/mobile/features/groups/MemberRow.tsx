@@ -6,6 +6,7 @@ import { Avatar, Button, IconButton, Row, Tag } from '@/components/ui';
 import { useAccount } from '@/data';
 import { attempt } from '@/features/errors';
 import { useStartThread } from '@/features/messages';
+import { describeMember } from './useGroups';
 import { useMuteAction } from './useMuteAction';
 
 /** A member as their teacher sees them. */
@@ -51,13 +52,14 @@ export function MemberRow({ member, archived }: { member: Member; archived: bool
 
   const active = member.status === 'active';
   return (
-    <Row label={name} detail={member.email} leading={<Avatar name={name} />}>
+    <Row label={name} detail={describeMember(member)} leading={<Avatar name={name} />}>
       {active && member.muted && <Tag tone="warning" label={t('members.muted')} />}
       {active && (
         <IconButton
           variant="plain"
           icon="ellipsis-horizontal"
           label={t('members.optionsFor', { name })}
+          className="-mx-2.5"
           onPress={openMenu}
         />
       )}

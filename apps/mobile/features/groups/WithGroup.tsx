@@ -2,8 +2,9 @@ import type { Group } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGoBack } from '@/components/navigation';
-import { EmptyState, Loading, Screen } from '@/components/ui';
-import { useRecord, useSync } from '@/data';
+import { EmptyState, Screen } from '@/components/ui';
+import { useRecord } from '@/data';
+import { AfterFirstFetch } from '@/features/errors';
 
 interface Props {
   groupId: string;
@@ -19,19 +20,16 @@ export function WithGroup({ groupId, children }: Props): ReactNode {
 function Gone(): ReactNode {
   const { t } = useTranslation(['groups', 'common']);
   const onPress = useGoBack();
-  const fetched = useSync().since !== null;
   return (
     <Screen title={t('title')}>
-      {fetched ? (
+      <AfterFirstFetch>
         <EmptyState
           icon="people-outline"
           title={t('gone.title')}
           message={t('gone.message')}
           action={{ label: t('common:close'), onPress }}
         />
-      ) : (
-        <Loading />
-      )}
+      </AfterFirstFetch>
     </Screen>
   );
 }

@@ -8,6 +8,10 @@ const collator = new Intl.Collator(undefined, { numeric: true });
 
 export const describeGroup = ({ subject, term }: Group): string => `${subject} · ${term}`;
 
+/** Tells a teacher who is behind a display name, which may be a nickname or a classmate's too. */
+export const describeMember = ({ registerName, email }: Member): string =>
+  [registerName, email].filter(Boolean).join('\n');
+
 /** The user's groups by name, archived ones included. */
 export function useGroups(): Group[] {
   const groups = useRecords('groups');

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '@/components/modals';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
-import { Button, EmptyState, Loading, Notice, Screen, toast, useSchemaForm } from '@/components/ui';
+import { Button, EmptyState, Notice, Screen, toast, useSchemaForm } from '@/components/ui';
 import { useAccountState, useMe } from '@/data';
+import { AfterFirstFetch } from '@/features/errors';
 import { DetailsFields } from './DetailsFields';
 import { titleFrom } from './pdfChecks';
 import { PdfField } from './PdfField';
@@ -22,7 +23,7 @@ export function UploadScreen({ route }: ScreenProps<'UploadMaterial'>): ReactNod
   return (
     <Screen title={t('upload.title')}>
       {teaches ? (
-        <Loading />
+        <AfterFirstFetch />
       ) : (
         <EmptyState icon="lock-closed" tone="muted" title={t('errors:api.forbidden')} />
       )}

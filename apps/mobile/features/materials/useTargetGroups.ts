@@ -1,11 +1,11 @@
 import type { Group } from '@textbook/contract';
-import { useAccount, useRecords } from '@/data';
+import { useAccount } from '@/data';
+import { useGroups } from '@/features/groups';
 
 /** The groups that the user can share with. An archived one is offered only if it already has it. */
 export function useTargetGroups(sharedWith: string[] = []): Group[] {
   const { userId } = useAccount();
-  return useRecords('groups')
+  return useGroups()
     .filter(({ teacherId }) => teacherId === userId)
-    .filter(({ id, archived }) => !archived || sharedWith.includes(id))
-    .sort((a, b) => a.name.localeCompare(b.name, undefined, { numeric: true }));
+    .filter(({ id, archived }) => !archived || sharedWith.includes(id));
 }

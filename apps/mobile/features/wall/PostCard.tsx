@@ -11,6 +11,7 @@ import { CommentCount } from './CommentCount';
 import { PostByline } from './PostByline';
 import { PostText } from './PostText';
 import { SeenBy } from './SeenBy';
+import { UnsavedEdit } from './UnsavedEdit';
 import { selectIsUnread } from './selectors';
 
 interface Props {
@@ -34,6 +35,7 @@ export const PostCard = memo(function PostCard(props: Props): ReactNode {
   return (
     <Card role="article">
       <PostByline group={group} post={post} unread={!opened && (unread || justRead)} />
+      {teaches && !group.archived && <UnsavedEdit postId={postId} />}
       <PostText post={post} onOpen={published ? open : undefined} />
       {quote && <QuoteCard quote={quote} source={{ postId }} />}
       {materialIds.map((id) => (

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ScreenProps } from '@/components/navigation';
-import { EmptyState, Loading, Screen, useIsWide } from '@/components/ui';
-import { useRecord, useSync } from '@/data';
+import { EmptyState, Screen, useIsWide } from '@/components/ui';
+import { useRecord } from '@/data';
+import { AfterFirstFetch } from '@/features/errors';
 import { KeptDraft, StrandedComments, Thread } from '@/features/comments';
 import { PostCard } from './PostCard';
 import { useAttention } from './useAttention';
@@ -25,19 +26,16 @@ export function OpenedPost({ postId, ...props }: Props): ReactNode {
   const { t } = useTranslation('wall');
   const post = useRecord('posts', postId);
   const group = useRecord('groups', post?.groupId ?? '');
-  const fetched = useSync().since !== null;
   if (post && group) return <Discussion {...{ group, post }} {...props} />;
   return (
     <Screen title={t('post.title')} onBack={props.inPane ? null : undefined}>
-      {fetched ? (
+      <AfterFirstFetch>
         <EmptyState
           icon="newspaper-outline"
           title={t('post.gone')}
           message={t('post.goneMessage')}
         />
-      ) : (
-        <Loading />
-      )}
+      </AfterFirstFetch>
       <StrandedComments />
       <KeptDraft postId={postId} />
     </Screen>

@@ -17,6 +17,7 @@ import {
 import { useAccount, useAccountState, useRecordsByKey } from '@/data';
 import { writeAt } from '@/features/comments';
 import { Ago } from '@/features/conversation';
+import { attempt } from '@/features/errors';
 import { useNameIn } from '@/features/groups';
 import { OpenedPost } from './PostScreen';
 import { selectQuestionsToAnswer } from './selectors';
@@ -33,7 +34,7 @@ export function QuestionsScreen(): ReactNode {
   const [chosen, setChosen] = useState<{ postId: string; commentId: string }>();
 
   function open({ id: commentId, postId }: Comment): void {
-    void writeAt(account, { postId, parentId: commentId });
+    void attempt(writeAt(account, { postId, parentId: commentId }));
     if (wide) setChosen({ postId, commentId });
     else navigate('Post', { postId, commentId });
   }
@@ -92,7 +93,7 @@ function QuestionCard({ group, question, selected, onPress }: CardProps): ReactN
       <View className="flex-row items-center gap-2.5">
         <Avatar name={name} size={34} />
         <View className="flex-1">
-          <Text variant="label" weight="semibold">
+          <Text variant="label" weight="semibold" className="text-left">
             {name}
           </Text>
           <Text variant="caption" tone="muted">

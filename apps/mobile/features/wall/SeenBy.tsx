@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { Sheet } from '@/components/modals';
 import { Avatar, Button, Row, SectionTitle } from '@/components/ui';
 import { useLocal } from '@/data';
-import { useNameIn } from '@/features/groups';
+import { describeMember, useMembers } from '@/features/groups';
 import { postReaders } from './useAttention';
 
 export function SeenBy({ group, postId }: { group: Group; postId: string }): ReactNode {
   const { t } = useTranslation('wall');
-  const nameOf = useNameIn(group);
+  const { active } = useMembers(group.id);
   const readers = useLocal(postReaders, postId);
   const [openFor, setOpenFor] = useState<string>();
   const total = readers ? readers.seen.length + readers.unseen.length : 0;
@@ -21,11 +21,15 @@ export function SeenBy({ group, postId }: { group: Group; postId: string }): Rea
     readers[which].length > 0 && (
       <View>
         <SectionTitle title={t(`readers.${which}`, { count: readers[which].length })} />
-        {readers[which]
-          .map((id) => ({ id, name: nameOf(id) }))
-          .sort((a, b) => a.name.localeCompare(b.name))
-          .map(({ id, name }) => (
-            <Row key={id} label={name} leading={<Avatar name={name} size={32} />} />
+        {active
+          .filter(({ userId }) => readers[which].includes(userId))
+          .map((member) => (
+            <Row
+              key={member.userId}
+              label={member.displayName}
+              detail={describeMember(member)}
+              leading={<Avatar name={member.displayName} size={32} />}
+            />
           ))}
       </View>
     );

@@ -3,10 +3,9 @@ import type { Group } from '@textbook/contract';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip, ChipRow, RoundIcon, Tag, Text, Touchable } from '@/components/ui';
+import { Chip, RoundIcon, Tag, Text, Touchable } from '@/components/ui';
 import { useAccount, useAccountState, useLocal } from '@/data';
 import { forgetIfPosted, postDrafts } from '@/features/composer';
-import { useMembers } from '@/features/groups';
 import { selectFeed, selectWaiting } from './selectors';
 
 /** The top of a teacher's wall: where to write, and the rest of the class one tap away. */
@@ -15,7 +14,6 @@ export function TeacherBar({ group }: { group: Group }): ReactNode {
   const { navigate } = useNavigation();
   const groupId = group.id;
   const draft = useLocal(postDrafts, groupId);
-  const members = useMembers(groupId).active.length;
   const questions = useAccountState((state) => selectWaiting(state)[groupId] ?? 0);
   const feed = useAccountState((state) => selectFeed(state, groupId));
   const scheduled = feed.scheduled.length;
@@ -42,12 +40,19 @@ export function TeacherBar({ group }: { group: Group }): ReactNode {
           {draft && <Tag tone="caution" label={t('draft')} />}
         </Touchable>
       )}
-      <ChipRow>
+      <View className="flex-row flex-wrap gap-x-2">
         <Chip
           icon="stats-chart-outline"
           label={t('groups:grades')}
           onPress={() => navigate('Grades', { groupId })}
         />
+        {!group.archived && (
+          <Chip
+            icon="cloud-upload-outline"
+            label={t('upload')}
+            onPress={() => navigate('UploadMaterial', { groupId })}
+          />
+        )}
         {questions > 0 && (
           <Chip
             icon="help-circle-outline"
@@ -62,12 +67,7 @@ export function TeacherBar({ group }: { group: Group }): ReactNode {
             onPress={() => navigate('ScheduledPosts', { groupId })}
           />
         )}
-        <Chip
-          icon="people-outline"
-          label={t('groups:members.count', { count: members })}
-          onPress={() => navigate('Group', { groupId })}
-        />
-      </ChipRow>
+      </View>
     </View>
   );
 }

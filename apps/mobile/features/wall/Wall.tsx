@@ -7,7 +7,14 @@ import type { ScreenProps } from '@/components/navigation';
 import { Button, EmptyState, List, Notice, RowGroup, Screen } from '@/components/ui';
 import { useAccount, useAccountState } from '@/data';
 import { StrandedComments } from '@/features/comments';
-import { describeGroup, JoinCode, TeacherRow, useTeaches, WithGroup } from '@/features/groups';
+import {
+  describeGroup,
+  JoinCode,
+  TeacherRow,
+  useMembers,
+  useTeaches,
+  WithGroup,
+} from '@/features/groups';
 import { PinnedStrip } from './PinnedStrip';
 import { PostCard } from './PostCard';
 import { selectFeed } from './selectors';
@@ -83,7 +90,8 @@ export function Wall({ group, onBack }: { group: Group; onBack?: null }): ReactN
 function WallHeader({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation(['wall', 'errors']);
   const teaches = useTeaches(group);
-  const { pinned } = useAccountState((state) => selectFeed(state, group.id));
+  const members = useMembers(group.id).active;
+  const { pinned, published } = useAccountState((state) => selectFeed(state, group.id));
   return (
     <View className="gap-3 pb-3">
       {group.archived && <Notice tone="muted" icon="archive" message={t('archived')} />}
@@ -95,6 +103,8 @@ function WallHeader({ group }: { group: Group }): ReactNode {
           <TeacherRow group={group} />
         </RowGroup>
       )}
+      {/* Until the class is in, and lessons have begun. */}
+      {(members.length === 0 || published.length === 0) && <JoinCode group={group} />}
       <StrandedComments />
       <PinnedStrip posts={pinned} />
     </View>
@@ -106,13 +116,10 @@ function EmptyWall({ group }: { group: Group }): ReactNode {
   const teaches = useTeaches(group);
   const message = teaches ? t('empty.teacher') : t('empty.student', { teacher: group.teacherName });
   return (
-    <View className="gap-3">
-      <JoinCode group={group} />
-      <EmptyState
-        icon="newspaper-outline"
-        title={t('empty.title')}
-        message={group.archived ? undefined : message}
-      />
-    </View>
+    <EmptyState
+      icon="newspaper-outline"
+      title={t('empty.title')}
+      message={group.archived ? undefined : message}
+    />
   );
 }

@@ -8,6 +8,7 @@ export default {
   deleted: 'This comment was deleted',
   state: { open: 'Open question', answered: 'Answered', closed: 'Question closed' },
   endorsed: 'Endorsed by the teacher',
+  kindLabel: 'What you are writing',
   kind: { comment: 'Comment', question: 'Question' },
   write: {
     comment: 'Add a comment',

@@ -25,6 +25,10 @@ export default {
     diskFull: 'Not enough space · nothing new is kept for offline use',
     saved: '{{status}} · showing what is saved',
   },
+  unfetched: {
+    title: 'Waiting for a connection',
+    message: 'This appears by itself once the device reaches your school’s server.',
+  },
   tabWithBadge: '{{title}}, {{count}} new',
   discard: {
     title: 'Discard your changes?',

@@ -6,4 +6,6 @@ export default {
   cannotOpen: 'No app on this device can open that',
   refused: 'Not sent: {{reason}}',
   discard: 'Discard',
+  discardTitle: 'Discard this text?',
+  discardMessage: 'It was not sent, and cannot be brought back.',
 };

@@ -16,7 +16,7 @@ export default {
   studentCount_other: '{{count}} students',
   assessmentCount_one: '{{count}} assessment',
   assessmentCount_other: '{{count}} assessments',
-  outOf: 'out of {{max}}',
+  outOf: 'Out of {{max}}',
   kind: { homework: 'Homework', quiz: 'Quiz' },
   order: { label: 'Sort by', first: 'First name', last: 'Last name' },
   unavailable: {
@@ -31,6 +31,7 @@ export default {
     title: 'No students yet',
     message: 'Give your class the code {{code}}. Students appear here as they join.',
   },
+  archived: 'This group is archived. Restore it to change its grades.',
   formerStudent: 'Former student',
   unsaved_one: '{{count}} score is not saved',
   unsaved_other: '{{count}} scores are not saved',

@@ -31,9 +31,9 @@ export default {
     name: 'Name',
     subject: 'Subject',
     term: 'Term',
-    nameExample: 'Biology 2B',
-    subjectExample: 'Biology',
-    termExample: 'Spring term',
+    nameExample: 'e.g. Biology 2B',
+    subjectExample: 'e.g. Biology',
+    termExample: 'e.g. Spring term',
   },
   code: {
     title: 'Join code',
@@ -76,7 +76,7 @@ export default {
     action: 'Archive group',
     title: 'Archive {{name}}?',
     message:
-      'Its wall becomes read-only and nobody can join. You can still export its grades, and restore it.',
+      'Its wall and grades become read-only, and nobody can join. You can still export the grades, and restore it.',
     confirm: 'Archive',
     restore: 'Restore group',
   },

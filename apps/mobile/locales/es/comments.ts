@@ -10,6 +10,7 @@ export default {
   deleted: 'Este comentario se eliminó',
   state: { open: 'Pregunta abierta', answered: 'Respondida', closed: 'Pregunta cerrada' },
   endorsed: 'Validada por el docente',
+  kindLabel: 'Qué estás escribiendo',
   kind: { comment: 'Comentario', question: 'Pregunta' },
   write: {
     comment: 'Añade un comentario',

@@ -27,6 +27,10 @@ export default {
     diskFull: 'No hay espacio suficiente · lo nuevo no se guarda para usarlo sin conexión',
     saved: '{{status}} · datos guardados',
   },
+  unfetched: {
+    title: 'Esperando conexión',
+    message: 'Aparecerá en cuanto el dispositivo llegue al servidor de tu centro.',
+  },
   tabWithBadge: '{{title}}, novedades: {{count}}',
   discard: {
     title: '¿Descartar los cambios?',

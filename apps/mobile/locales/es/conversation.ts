@@ -8,4 +8,6 @@ export default {
   cannotOpen: 'Ninguna app de este dispositivo puede abrirlo',
   refused: 'No enviado: {{reason}}',
   discard: 'Descartar',
+  discardTitle: '¿Descartar este texto?',
+  discardMessage: 'No se envió y no se podrá recuperar.',
 } satisfies typeof en;

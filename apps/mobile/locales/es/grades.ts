@@ -16,7 +16,7 @@ export default {
   studentCount_other: '{{count}} estudiantes',
   assessmentCount_one: '{{count}} actividad',
   assessmentCount_other: '{{count}} actividades',
-  outOf: 'sobre {{max}}',
+  outOf: 'Sobre {{max}}',
   kind: { homework: 'Tarea', quiz: 'Prueba' },
   order: { label: 'Ordenar por', first: 'Nombre', last: 'Apellido' },
   unavailable: {
@@ -31,6 +31,7 @@ export default {
     title: 'Aún no hay estudiantes',
     message: 'Da a tu clase el código {{code}}. Aparecerán aquí al unirse.',
   },
+  archived: 'Este grupo está archivado. Restáuralo para cambiar sus calificaciones.',
   formerStudent: 'Antiguo estudiante',
   unsaved_one: '{{count}} nota sin guardar',
   unsaved_other: '{{count}} notas sin guardar',

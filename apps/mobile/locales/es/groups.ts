@@ -33,9 +33,9 @@ export default {
     name: 'Nombre',
     subject: 'Asignatura',
     term: 'Periodo',
-    nameExample: 'Biología 2B',
-    subjectExample: 'Biología',
-    termExample: 'Segundo trimestre',
+    nameExample: 'p. ej., Biología 2B',
+    subjectExample: 'p. ej., Biología',
+    termExample: 'p. ej., Segundo trimestre',
   },
   code: {
     title: 'Código de acceso',
@@ -52,7 +52,7 @@ export default {
   },
   details: 'Detalles del grupo',
   teacher: 'Docente',
-  grades: 'Notas',
+  grades: 'Calificaciones',
   members: {
     unknown: 'Antiguo miembro',
     count_one: '{{count}} miembro',
@@ -78,7 +78,7 @@ export default {
     action: 'Archivar grupo',
     title: '¿Archivar {{name}}?',
     message:
-      'El muro pasa a ser de solo lectura y nadie puede unirse. Podrás exportar sus notas y restaurarlo.',
+      'El muro y las notas pasan a ser de solo lectura y nadie puede unirse. Podrás exportar las notas y restaurarlo.',
     confirm: 'Archivar',
     restore: 'Restaurar grupo',
   },

@@ -7,7 +7,8 @@ export default {
     teacher: 'Tu primera publicación llega al instante al dispositivo de cada miembro.',
   },
   write: 'Escribir una publicación',
-  prompt: 'Comparte algo con la clase…',
+  prompt: 'Escribe a tu clase…',
+  upload: 'Subir material',
   draft: 'Borrador',
   archived: 'Este grupo está archivado. Su muro es de solo lectura.',
   pinned: 'Fijada',
@@ -25,6 +26,8 @@ export default {
     closed: 'Comentarios cerrados',
     options: 'Opciones de la publicación',
     edit: 'Editar publicación',
+    unsavedEdit: 'Aún no has guardado tus cambios en esta publicación.',
+    resumeEdit: 'Terminar de editar',
     pin: 'Fijar arriba',
     unpin: 'Dejar de fijar',
     close: 'Cerrar los comentarios',
@@ -91,7 +94,7 @@ export default {
   },
   questions: {
     title: 'Preguntas abiertas',
-    hint: 'Primero las que más llevan esperando',
+    hint: 'Las más antiguas primero',
     none: 'No hay preguntas abiertas',
     noneMessage:
       'Una pregunta espera aquí hasta que la respondes o validas la respuesta de alguien.',

@@ -67,6 +67,18 @@ test('a blank, or a word, keeps its place in a bare column', () => {
 test('says when it took a row for a heading', () => {
   expect(paste('Score\n1\n2\n3').unplaced).toEqual(['1 heading']);
   expect(paste('Name\tScore\nAna Ruiz\t1').unplaced).toEqual(['1 heading']);
+  expect(paste('Biology 2B\t\n\t\nName\tScore\nZed\t2\nAna Ruiz\t1\nYan\t').unplaced).toEqual([
+    '1 heading',
+    '3 heading',
+    '4 unknownStudent',
+    '6 unknownStudent',
+  ]);
+});
+
+test('a dash is a blank', () => {
+  const plan = { placed: { 'Ben Cole': 9 }, unplaced: [] };
+  expect(paste('-\n9\n–')).toEqual(plan);
+  expect(paste('Ana Ruiz\t—\nBen Cole\t9')).toEqual(plan);
 });
 
 test('a bare column that is longer than the class places nothing', () => {

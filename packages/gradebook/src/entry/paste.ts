@@ -30,6 +30,9 @@ interface NamedRow extends PastedRow {
   nameCells: number[];
 }
 
+/** How registers show that there is no mark. */
+const NO_MARK = /^[-–—]$/;
+
 const filledCells = ({ cells }: PastedRow): string[] => cells.filter(Boolean);
 const isFilled = (row: PastedRow): boolean => filledCells(row).length > 0;
 
@@ -80,9 +83,13 @@ function byName(rows: NamedRow[], title: string): Assignment[] {
   for (const { entries } of rows.filter((row) => row.entries.length === 1)) {
     rowsOf.set(entries[0], (rowsOf.get(entries[0]) ?? 0) + 1);
   }
+  const tableStart =
+    rows.find(({ entries, cells }) => entries.length > 0 || cells.some(looksLikeScore))?.line ?? 2;
   const outcome = ({ entries: [entry, namesake], cells, line }: NamedRow): Outcome => {
-    if (!entry)
-      return { problem: line === 1 && !cells.some(looksLikeScore) ? 'heading' : 'unknownStudent' };
+    if (!entry) {
+      const isHeading = line < tableStart;
+      return { problem: isHeading ? 'heading' : 'unknownStudent' };
+    }
     if (namesake) return { problem: 'severalStudents' };
     if (rowsOf.get(entry) !== 1) return { problem: 'repeatedStudent' };
     if (otherColumns.length > 0) return { problem: 'severalScores' };
@@ -142,7 +149,10 @@ export function planPaste(text: string, roster: readonly RosterEntry[], target: 
     const result =
       'problem' in outcome
         ? outcome
-        : { entry: outcome.entry, ...parseScore(outcome.typed, target.maxScore) };
+        : {
+            entry: outcome.entry,
+            ...parseScore(outcome.typed.replace(NO_MARK, ''), target.maxScore),
+          };
     if ('problem' in result) {
       plan.unplaced.push({ line, text: filledCells(row).join('  '), problem: result.problem });
     } else if (result.score !== null) {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DateField, RowGroup, Segmented, Select, Switch } from '@/components/ui';
+import { DateField, Pair, RowGroup, Segmented, Select, Switch } from '@/components/ui';
 import { useRecords } from '@/data';
 import { useRoster } from '../useGradebook';
 import { withContent, type Choices } from './choices';
@@ -76,20 +76,22 @@ export function ChoicesForm({ groupId, choices, onChange }: Props): ReactNode {
           }
         />
         {byDate && (
-          <View className="flex-row flex-wrap gap-3 py-3">
-            <DateField
-              label={t('export.from')}
-              className="min-w-[150px] flex-1"
-              value={from}
-              onChange={(value) => onChange({ from: value })}
-            />
-            <DateField
-              label={t('export.to')}
-              className="min-w-[150px] flex-1"
-              error={to && to < from ? t('export.backwards') : undefined}
-              value={to}
-              onChange={(value) => onChange({ to: value })}
-            />
+          <View className="py-3">
+            <Pair>
+              <DateField
+                label={t('export.from')}
+
+                value={from}
+                onChange={(value) => onChange({ from: value })}
+              />
+              <DateField
+                label={t('export.to')}
+
+                error={to && to < from ? t('export.backwards') : undefined}
+                value={to}
+                onChange={(value) => onChange({ to: value })}
+              />
+            </Pair>
           </View>
         )}
         <Switch

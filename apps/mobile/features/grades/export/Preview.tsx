@@ -21,12 +21,31 @@ const LINE_STYLES = {
   note: { variant: 'caption', tone: 'muted' },
 } as const;
 
-const roomForWords = (heading: string): number =>
-  Math.min(160, 20 + 7.5 * Math.max(...heading.split(' ').map(({ length }) => length)));
+/** So that no word is broken, short of one as long as an address. */
+const roomForWords = (texts: string[]): number =>
+  Math.min(
+    180,
+    20 +
+      7.5 *
+        Math.max(
+          ...texts
+            .join(' ')
+            .split(/\s/)
+            .map(({ length }) => length),
+        ),
+  );
 
 function Excerpt({ section: { lines, columns, rows, total } }: { section: Section }): ReactNode {
   const { t } = useTranslation('grades');
   const { fontScale } = useWindowDimensions();
+  const shown = rows.slice(0, ROWS_SHOWN);
+  const widths = columns.map(
+    ({ heading, holds }, index) =>
+      Math.max(
+        WIDTHS[holds],
+        roomForWords([heading, ...shown.map((cells) => cells[index] ?? '')]),
+      ) * fontScale,
+  );
   const row = (cells: string[], key: number | string, shaded = false): ReactNode => (
     <View
       key={key}
@@ -36,17 +55,14 @@ function Excerpt({ section: { lines, columns, rows, total } }: { section: Sectio
         shaded ? 'items-end rounded-lg bg-field' : 'border-b border-hairline',
       )}
     >
-      {columns.map(({ heading, holds, width }, index) => (
+      {columns.map(({ holds, width }, index) => (
         <Text
           key={index}
           role={key === 'header' ? 'columnheader' : 'cell'}
           variant="caption"
           weight={shaded || holds === 'average' ? 'semibold' : 'regular'}
-          className={classes('px-2 py-1.5', holds !== 'text' && 'text-right')}
-          style={{
-            width: Math.max(WIDTHS[holds], roomForWords(heading)) * fontScale,
-            flexGrow: width,
-          }}
+          className={classes('px-2 py-1.5', holds === 'text' ? 'text-left' : 'text-right')}
+          style={{ width: widths[index], flexGrow: width }}
         >
           {cells[index]}
         </Text>
@@ -67,7 +83,7 @@ function Excerpt({ section: { lines, columns, rows, total } }: { section: Sectio
             'header',
             true,
           )}
-          {rows.slice(0, ROWS_SHOWN).map((cells, index) => row(cells, index))}
+          {shown.map((cells, index) => row(cells, index))}
           {total && row(total, 'total', true)}
         </View>
       </ScrollView>

@@ -9,9 +9,9 @@ import { NoAssessments } from './AssessmentList';
 import { ColumnHeading, Line, type LineProps } from './gridParts';
 import type { ViewProps } from './view';
 
-const LEAST_NAME_WIDTH = 104;
+const NAME_WIDTHS = { least: 104, roomy: 180 };
 const AVERAGE_WIDTH = 52;
-const CELL_WIDTHS = { phone: 62, roomy: 84 };
+const CELL_WIDTHS = { phone: 62, roomy: 84, most: 130 };
 
 /** Names, headings and averages stay in view, and the assessments between them turn like pages. */
 export function GradeGrid({ group, table, onRefresh }: ViewProps): ReactNode {
@@ -29,9 +29,12 @@ export function GradeGrid({ group, table, onRefresh }: ViewProps): ReactNode {
     );
   }
 
-  const cellWidth = CELL_WIDTHS[width < 600 ? 'phone' : 'roomy'] * fontScale;
+  const leastWidth = CELL_WIDTHS[width < 600 ? 'phone' : 'roomy'] * fontScale;
   const averageWidth = AVERAGE_WIDTH * fontScale;
-  const count = Math.max(1, Math.floor((width - LEAST_NAME_WIDTH - averageWidth) / cellWidth));
+  const count = Math.max(1, Math.floor((width - NAME_WIDTHS.least - averageWidth) / leastWidth));
+  // A few assessments take the room that the names can spare, for their headings.
+  const spare = (width - NAME_WIDTHS.roomy - averageWidth) / columns.length;
+  const cellWidth = Math.max(leastWidth, Math.min(spare, CELL_WIDTHS.most * fontScale));
   // Counted back from the newest, where the grid opens.
   const start = Math.max(0, columns.length - skipped - count);
   const shown = columns.slice(start, start + count);

@@ -6,6 +6,7 @@ import type { Routes } from '@/components/navigation';
 import { Button, Column, Screen, Segmented, type HeaderAction } from '@/components/ui';
 import { useAccount } from '@/data';
 import { attempt } from '@/features/errors';
+import { ArchivedNotice } from '../ArchivedNotice';
 import { forGroup } from '../guards';
 import { useGradeTable } from '../useGradebook';
 import { AssessmentList } from './AssessmentList';
@@ -24,7 +25,7 @@ export const GradesScreen = forGroup<Routes['Grades']>(function Grades({ group, 
   const Content = views[view];
   const { width, fontScale } = useWindowDimensions();
   // Two buttons, one above the other, would leave little of the list.
-  const isCramped = width / fontScale < 375;
+  const isCramped = !group.archived && width / fontScale < 375;
   const exporting: HeaderAction = {
     icon: 'share-outline',
     label: t('export.title'),
@@ -40,16 +41,19 @@ export const GradesScreen = forGroup<Routes['Grades']>(function Grades({ group, 
       footer={
         <View className="flex-row flex-wrap gap-2">
           {!isCramped && <Button variant="secondary" className="grow" {...exporting} />}
-          <Button
-            icon="add"
-            label={t('assessment.add')}
-            className="grow"
-            onPress={() => navigation.navigate('AssessmentForm', { groupId })}
-          />
+          {!group.archived && (
+            <Button
+              icon="add"
+              label={t('assessment.add')}
+              className="grow"
+              onPress={() => navigation.navigate('AssessmentForm', { groupId })}
+            />
+          )}
         </View>
       }
     >
-      <Column className="pb-2">
+      <Column className="gap-2 pb-2">
+        <ArchivedNotice group={group} />
         <Segmented
           label={t('view')}
           hideLabel

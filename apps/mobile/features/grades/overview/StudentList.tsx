@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { nameOf } from '@textbook/gradebook';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +7,7 @@ import { List, ListCard, Row, RowGroup, Segmented } from '@/components/ui';
 import { useAccount } from '@/data';
 import { attempt } from '@/features/errors';
 import { PercentRing } from '../figures/PercentRing';
+import { Namesake } from '../Namesake';
 import { NoStudents } from '../NoStudents';
 import { nameOrders, useNameOrder, useRoster } from '../useGradebook';
 import type { ViewProps } from './view';
@@ -44,14 +46,16 @@ export function StudentList({ group, table, onRefresh }: ViewProps): ReactNode {
       keyExtractor={({ student }) => student.id}
       renderItem={({ item: { student, name, percents, average } }) => (
         <ListCard
-          title={name}
+          title={nameOf(student)}
           detail={t('marked', {
             marked: percents.filter((percent) => percent !== null).length,
             total: percents.length,
           })}
           trailing={<PercentRing percent={average} label={t('average')} size={60} />}
           onPress={() => open(student.id)}
-        />
+        >
+          <Namesake {...{ name, student }} />
+        </ListCard>
       )}
       ListHeaderComponent={table.rows.length > 1 ? sorting : null}
       ListEmptyComponent={<NoStudents group={group} />}

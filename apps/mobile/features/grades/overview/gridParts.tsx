@@ -33,7 +33,7 @@ export function Line({ name, figures, onPress }: LineProps): ReactNode {
       )}
       {...(onPress && { onPress })}
     >
-      <Text variant="label" numberOfLines={2} className="flex-1 pl-3">
+      <Text variant="label" numberOfLines={2} className="min-w-0 flex-1 pl-3 text-left">
         {name}
       </Text>
       {figures.map(({ percent, width }, index) => (
@@ -42,7 +42,7 @@ export function Line({ name, figures, onPress }: LineProps): ReactNode {
           variant="label"
           weight={index === figures.length - 1 ? 'semibold' : 'regular'}
           tone={toneOf(percent)}
-          className="text-center"
+          className="shrink-0 text-center"
           style={{ width, fontVariant: ['tabular-nums'] }}
         >
           {percent === null ? '–' : formats.number(percent, 1)}

@@ -1,5 +1,5 @@
 import { planPaste } from '@textbook/gradebook';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '@/components/modals';
 import { useGoBack } from '@/components/navigation';
@@ -11,6 +11,7 @@ import { forAssessment } from '../guards';
 import { drafts, gradeKey, saveGrades } from '../saving';
 import { useNotation, useRoster } from '../useGradebook';
 import { useProblemText } from '../useProblemText';
+import { pastedCells } from './useColumnPaste';
 
 /** Far more than a column of any class. Past it, drawing the preview would freeze a phone. */
 const MOST_LINES = 2000;
@@ -23,7 +24,11 @@ export const PasteScreen = forAssessment(function Paste({ group, assessment }) {
   const problemText = useProblemText();
   const roster = useRoster(group.id);
   const grades = useRecordsByKey('grades', assessment.id);
-  const [text, setText] = useState('');
+  const [text, setText] = useState(account.local.get(pastedCells, assessment.id) ?? '');
+  useEffect(
+    () => void account.local.set(pastedCells, assessment.id, undefined),
+    [account, assessment.id],
+  );
   const [busy, setBusy] = useState(false);
   const release = useDiscardGuard(text.trim() !== '');
   const isTooLong = text.trimEnd().split('\n').length > MOST_LINES;

@@ -1,10 +1,11 @@
 import type { Assessment } from '@textbook/contract';
-import type { RosterEntry } from '@textbook/gradebook';
+import { nameOf, type RosterEntry } from '@textbook/gradebook';
 import { memo, useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, View, type TextInput } from 'react-native';
 import { classes, IconButton, Text, TextField } from '@/components/ui';
 import { haptics } from '@/platform/haptics';
+import { Namesake } from '../Namesake';
 import { ScoreStatus } from './ScoreStatus';
 import type { FocusChain } from './useFocusChain';
 import { useScoreField } from './useScoreField';
@@ -16,6 +17,7 @@ interface Props {
   assessment: Assessment;
   entry: RosterEntry;
   isLast: boolean;
+  readOnly: boolean;
   chain: FocusChain;
   onComment: (entry: RosterEntry) => void;
 }
@@ -25,6 +27,7 @@ export const ScoreRow = memo(function ScoreRow({
   assessment,
   entry,
   isLast,
+  readOnly,
   chain,
   onComment,
 }: Props): ReactNode {
@@ -47,7 +50,10 @@ export const ScoreRow = memo(function ScoreRow({
     >
       <View className="flex-row items-center gap-1">
         <View className="flex-1 pr-1">
-          <Text weight="semibold">{name}</Text>
+          <Text weight="semibold" className="text-left">
+            {nameOf(student)}
+          </Text>
+          <Namesake {...entry} />
           <ScoreStatus field={field} maxScore={assessment.maxScore} />
         </View>
         <View style={{ width: FIELD_WIDTH * Math.min(fontScale, 1.5) }}>
@@ -55,6 +61,7 @@ export const ScoreRow = memo(function ScoreRow({
             ref={attach}
             label={t('scores.of', { name })}
             hideLabel
+            readOnly={readOnly}
             aria-invalid={isWrong}
             value={field.text}
             onChange={field.type}
@@ -84,11 +91,17 @@ export const ScoreRow = memo(function ScoreRow({
           icon={field.comment ? 'chatbubble' : 'chatbubble-outline'}
           tone={field.comment ? 'accent' : 'muted'}
           label={t(field.comment ? 'comment.edit' : 'comment.add', { name })}
+          disabled={readOnly}
           onPress={() => onComment(entry)}
         />
       </View>
       {field.comment ? (
-        <Text variant="caption" tone="muted" numberOfLines={2} className="pr-3">
+        <Text
+          variant="caption"
+          tone="muted"
+          numberOfLines={readOnly ? undefined : 2}
+          className="pr-3"
+        >
           {field.comment}
         </Text>
       ) : null}

@@ -16,12 +16,14 @@ import {
 } from '@/components/ui';
 import { useAccount } from '@/data';
 import { attempt } from '@/features/errors';
+import { ArchivedNotice } from '../ArchivedNotice';
 import { forAssessment } from '../guards';
 import { NoStudents } from '../NoStudents';
 import { useRoster } from '../useGradebook';
 import { ClassFigures } from './ClassFigures';
 import { CommentDialog } from './CommentDialog';
 import { ScoreRow } from './ScoreRow';
+import { useColumnPaste } from './useColumnPaste';
 import { useFocusChain } from './useFocusChain';
 
 function useActions({ id: assessmentId, groupId, title }: Assessment): HeaderAction[] {
@@ -81,10 +83,12 @@ export const ScoresScreen = forAssessment(function Scores({ group, assessment })
   const actions = useActions(assessment);
   const [view, setView] = useState<'table' | 'analytics'>('table');
   const [commented, setCommented] = useState<RosterEntry>();
+  useColumnPaste(assessment, !group.archived && !commented);
   const { title, kind, date, maxScore } = assessment;
 
   const header = (
     <View className="gap-3 pb-3">
+      <ArchivedNotice group={group} />
       <Segmented
         label={t('view')}
         hideLabel
@@ -102,11 +106,11 @@ export const ScoresScreen = forAssessment(function Scores({ group, assessment })
     <Screen
       title={title}
       subline={[
-        t(`kind.${kind}`),
         t('outOf', { max: formats.number(maxScore) }),
+        t(`kind.${kind}`),
         formats.date(date),
       ].join(' · ')}
-      actions={actions}
+      actions={group.archived ? [] : actions}
       scroll={false}
     >
       <List
@@ -120,6 +124,7 @@ export const ScoresScreen = forAssessment(function Scores({ group, assessment })
             assessment={assessment}
             entry={item}
             isLast={index === roster.length - 1}
+            readOnly={group.archived}
             chain={chain}
             onComment={setCommented}
           />
