@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Locator, type Page, type Route } from '@playwright/test';
 
 type Scope = Page | Locator;
 type Name = string | RegExp;
@@ -49,4 +49,20 @@ export async function expectAccessible(page: Page) {
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
   expect(await page.evaluate(() => document.documentElement.scrollWidth <= innerWidth)).toBe(true);
+}
+
+export async function expectAccessibleInBothThemes(page: Page) {
+  const theme = () => page.locator('html').getAttribute('style');
+  await expectAccessible(page);
+  const before = await theme();
+  const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  await page.emulateMedia({ colorScheme: isDark ? 'light' : 'dark' });
+  await expect.poll(theme).not.toBe(before);
+  await expectAccessible(page);
+}
+
+/** For `page.route`: the server acts on the request, and the app never hears back. */
+export async function loseReply(route: Route) {
+  await route.fetch();
+  await route.abort();
 }

@@ -6,6 +6,7 @@ import {
   field,
   goOffline,
   goOnline,
+  loseReply,
   test,
   text,
   type Page,
@@ -150,4 +151,56 @@ test('a student who follows a link to the grades sees none', async ({ school, op
   const { students, scoresPath } = await classWithQuiz(school, { Ana: 15 });
   const page = await open(students[0]!, scoresPath);
   await expect(text(page, 'These grades are not available')).toBeVisible();
+});
+
+test('a column pasted into a score field is previewed', async ({ school, open }) => {
+  const { teacher, scoresPath, saved } = await classWithQuiz(school, { Ana: 3, Ben: 4, Cai: 5 });
+  const page = await open(teacher, scoresPath, { permissions: ['clipboard-write'] });
+  await score(page, 'Ana').click();
+  await page.evaluate(() => navigator.clipboard.writeText('\r\n7,5\r\n19\r\n'));
+  await page.keyboard.press('ControlOrMeta+v');
+  await button(page, 'Enter 2 scores').click();
+  await expect.poll(saved).toEqual({ Ana: 3, Ben: 7.5, Cai: 19 });
+});
+
+test('after a lost reply, a changed assessment is added once, as it now stands', async ({
+  school,
+  open,
+}) => {
+  const teacher = await school.teacher();
+  const { id } = await school.group(teacher);
+  const page = await open(teacher, `groups/${id}/grades/assessment`, { serviceWorkers: 'block' });
+  await page.route(`${school.url}/groups/${id}/assessments`, loseReply, { times: 1 });
+  await field(page, 'Title').fill('Cells');
+  await field(page, 'Maximum score').fill('20');
+  await button(page, 'Save').click();
+  await expect(text(page, 'No connection')).toBeVisible();
+  await field(page, 'Maximum score').fill('25');
+  await button(page, 'Save').click();
+  await expect(text(page, /^Out of 25/)).toBeVisible();
+  const { assessments } = await teacher.call('getGradebook', { params: { id } });
+  expect(assessments).toMatchObject([{ title: 'Cells', maxScore: 25 }]);
+});
+
+test('a long name leaves its figures under their headings', async ({ school, open }) => {
+  const { teacher, path } = await classWithQuiz(school, { Ana: 15, ['W'.repeat(40)]: 18 });
+  const page = await open(teacher, path, { viewport: { width: 320, height: 640 } });
+  await radio(page, 'Table').click();
+  const left = async (figure: string) => (await text(page, figure).first().boundingBox())!.x;
+  expect(await left('90.0')).toBe(await left('75.0'));
+});
+
+test('an archived gradebook can be read and exported, but not changed', async ({
+  school,
+  open,
+}) => {
+  const { teacher, group, path } = await classWithQuiz(school, { Ana: 15 });
+  await teacher.call('updateGroup', { params: { id: group.id }, body: { archived: true } });
+  const page = await open(teacher, path);
+  await expect(button(page, 'Export')).toBeVisible();
+  await expect(button(page, 'Add assessment')).toBeHidden();
+  await button(page, /Cells/).click();
+  await expect(score(page, 'Ana')).toHaveValue('15');
+  await expect(score(page, 'Ana')).not.toBeEditable();
+  await expect(button(page, 'More options')).toBeHidden();
 });

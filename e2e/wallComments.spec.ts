@@ -235,5 +235,17 @@ test('a refusal says why and keeps the text', async ({ given, open }) => {
   await student.goto(`groups/${group.id}`);
   await expect(text(student, 'A long answer')).toBeVisible();
   await button(student, 'Discard').click();
+  await button(student.getByRole('dialog'), 'Discard').click();
   await expect(text(student, 'A long answer')).toBeHidden();
+});
+
+test('a reply begun under a deleted comment moves to the main box', async ({ given, open }) => {
+  const { id } = await comment(given.ben, given.post, 'Which pages?');
+  const page = await open(given.ana, given.thread);
+  await button(page, 'Reply').click();
+  await box(page, 'Write a reply').fill('Twelve to fifteen');
+  await given.ben.call('deleteComment', { params: { id } });
+  await expect(text(page, 'This comment was deleted')).toBeVisible();
+  await button(page, 'Cancel reply').click();
+  await expect(box(page, 'Add a comment')).toHaveValue('Twelve to fifteen');
 });

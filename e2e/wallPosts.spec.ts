@@ -7,6 +7,7 @@ import {
   goOffline,
   goOnline,
   heading,
+  loseReply,
   test,
   text,
   type Page,
@@ -14,8 +15,6 @@ import {
 import { act, article, box, postsOf, publish } from './wallActions';
 
 const target = (page: Page, name: string) => page.getByRole('checkbox', { name });
-
-const loseReply = async (route) => void (await route.fetch(), await route.abort());
 
 test('Acceptance 7: Target groups', async ({ school, open }) => {
   const [marta, ana] = [await school.teacher(), await school.student()];
@@ -227,4 +226,53 @@ test('a scheduled post and its attachment are hidden until it appears', async ({
   await expect(article(student, 'Here are the answers')).toContainText('Mark scheme');
   await expect(heading(teacher, 'Nothing is scheduled')).toBeVisible();
   expect(await postsOf(ana, group)).toEqual(['Here are the answers']);
+});
+
+test('an edit survives a restart, until it is saved or discarded', async ({ school, open }) => {
+  const marta = await school.teacher();
+  const group = await school.group(marta);
+  await publish(marta, [group], 'Quiz on Monday');
+  const wall = `groups/${group.id}`;
+  const page = await open(marta, wall);
+  await act(page, 'Quiz', 'Edit post');
+  await goOffline(page);
+  await box(page, 'Post text').fill('Quiz on Friday');
+  await button(page, 'Save').click();
+  await expect(text(page, 'No connection')).toBeVisible();
+
+  await goOnline(page);
+  await page.goto(wall);
+  await button(article(page, 'Quiz on Monday'), 'Finish editing').click();
+  await expect(box(page, 'Post text')).toHaveValue('Quiz on Friday');
+  await button(page, 'Save').click();
+  await expect(article(page, 'Quiz on Friday')).not.toContainText('Finish editing');
+
+  await act(page, 'Quiz', 'Edit post');
+  await box(page, 'Post text').fill('No quiz');
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+  await expect(article(page, 'Quiz on Friday')).not.toContainText('Finish editing');
+  expect(await postsOf(marta, group)).toEqual(['Quiz on Friday']);
+});
+
+test('a wall leads to Upload Material, and shows its code until someone joins', async ({
+  school,
+  open,
+}) => {
+  const [marta, ana] = [await school.teacher(), await school.student()];
+  const group = await school.group(marta);
+  const page = await open(marta, `groups/${group.id}`);
+  await button(page, 'Upload Material').click();
+  await expect(target(page, 'Biology 2B')).toBeChecked();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, /Choose a PDF/).click();
+  const buffer = Buffer.from(await makePdf(['Leaves are green']));
+  await (await chooser).setFiles({ name: 'Leaves.pdf', mimeType: 'application/pdf', buffer });
+  await expect(field(page, 'Title')).toHaveValue('Leaves');
+  await button(page, 'Upload').click();
+
+  await expect(article(page, 'Leaves')).toBeVisible();
+  await expect(text(page, group.joinCode!)).toBeVisible();
+  await ana.call('joinGroup', { body: { code: group.joinCode! } });
+  await expect(text(page, group.joinCode!)).toBeHidden();
 });
