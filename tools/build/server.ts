@@ -38,7 +38,6 @@ export const server: Part = {
       outdir: output,
       external: Object.keys(manifest.dependencies),
       bundle: true,
-      splitting: true,
       platform: 'node',
       target: 'node20',
       format: 'esm',
