@@ -96,6 +96,7 @@ test('another server address leads to that server', async ({ page }) => {
     await page.goto('./');
     await button(page, /^Server:/).click();
     await field(page, 'Address').fill(new URL(other.url).host);
+    await expectAccessible(page);
     await button(page, 'Save').click();
     await expect(page).toHaveURL(`${other.url}/app/sign-in`);
   } finally {

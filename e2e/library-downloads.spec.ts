@@ -146,6 +146,7 @@ test('a removed member keeps a book, and is warned before removing it', async ({
   await openTab(page, 'Settings');
   await expect(text(page, '1 book on this device')).toBeVisible();
   await button(page, 'Remove downloads').click();
+  await expectAccessible(page);
   await expect(
     text(page, /“Cells” is no longer shared, and cannot be downloaded again/),
   ).toBeVisible();

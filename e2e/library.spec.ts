@@ -42,11 +42,15 @@ test('materials stand by subject and class, and can be filtered', async ({ schoo
   await expectSubjects(page, ['Biology', 'History']);
   await expectAccessible(page);
 
+  await page.getByRole('combobox', { name: 'Filter by subject' }).click();
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: 'All subjects' }).click();
   await choose(page, 'Filter by group', 'Science club');
   await expect(text(page, 'Cells')).toBeHidden();
   await expect(text(page, 'Pond life')).toBeVisible();
   await choose(page, 'Filter by subject', 'History');
   await expect(heading(page, 'Nothing matches these filters')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Show everything').click();
   await expect(text(page, 'Cells')).toBeVisible();
 });
@@ -66,6 +70,7 @@ test('subjects and moves made offline reach another device', async ({ school, op
   await button(phone, 'Save').click();
   await chooseFromMenu(phone, 'Cells', 'Move to another subject');
   await choose(phone, 'Subject', 'Exams');
+  await expectAccessible(phone);
   await button(phone, 'Move').click();
   await expect(text(phone, 'Moved to Exams')).toBeVisible();
   await phone.reload();
@@ -80,6 +85,7 @@ test('subjects and moves made offline reach another device', async ({ school, op
   await expectSubjects(phone, ['Finals']);
 
   await chooseFromMenu(phone, 'Finals', 'Delete subject');
+  await expectAccessible(phone);
   await button(phone, 'Delete').click();
   await expectSubjects(tablet, ['Biology']);
   await expect(text(tablet, 'Cells')).toBeVisible();

@@ -99,6 +99,7 @@ test('after three attempts a message waits for a tap', async ({ school, open }) 
   });
   await send(page, 'Hello?');
   await expect(button(page, 'Not sent – tap to retry')).toBeVisible();
+  await expectAccessible(page);
   expect(attempts).toBe(3);
 
   await page.unrouteAll();

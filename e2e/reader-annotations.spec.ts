@@ -57,6 +57,7 @@ test('Acceptance 5: Annotate offline', async ({ open, shared, sample }) => {
   await expectPage(page, 5);
   await expect(ink(page, 'highlight').first()).toHaveCSS('background-color', GREEN);
   await openPanel(page, 'Bookmarks');
+  await expectAccessible(page);
   await button(page, /^Page 12/).click();
   await expectPage(page, 12);
   expect(await onServer(shared.student)).toEqual([]);
@@ -121,6 +122,7 @@ test('a mark is recoloured, annotated and deleted, each with undo', async ({
 
   await clickAt(page, words.middle);
   await expect(page.getByRole('checkbox', { name: 'Green' })).toBeChecked();
+  await expectAccessible(page);
   await page.getByRole('checkbox', { name: 'Pink' }).click();
   await expect(ink(page, 'highlight')).toHaveCSS('background-color', PINK);
   await button(page, 'Undo').click();
@@ -157,6 +159,7 @@ test('a page without text takes a note and a bookmark', async ({ open, school })
   await field(page, 'Your note').fill('x'.repeat(2001));
   await button(page, 'Save').click();
   await expect(field(page, 'Your note')).toHaveAttribute('aria-invalid', 'true');
+  await expectAccessible(page);
   await field(page, 'Your note').fill('Draw this diagram');
   await button(page, 'Save').click();
 
@@ -166,9 +169,28 @@ test('a page without text takes a note and a bookmark', async ({ open, school })
   await button(page, 'Save').click();
   await openPanel(page, 'Notes');
   await expect(page.getByTestId('note')).toHaveText(/Page 1.*Draw it twice/);
+  await expectAccessible(page);
   await expect
     .poll(async () => (await onServer(student)).map(({ kind }) => kind).sort())
     .toEqual(['bookmark', 'note']);
+});
+
+test("the browser's Back button asks before it drops a half-written note", async ({
+  open,
+  shared,
+}) => {
+  const page = await open(shared.student);
+  await button(page, 'Download The Living World').click();
+  await expect(text(page, /^Downloaded/)).toBeVisible();
+  await text(page, 'The Living World').click();
+  await button(page, 'Add a note to this page').click();
+  await field(page, 'Your note').fill('Half a thought');
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Save').click();
+  await expect.poll(() => onServer(shared.student)).toMatchObject([{ text: 'Half a thought' }]);
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL('library');
 });
 
 test('a second device converges, and its older edit does not revive a deletion', async ({

@@ -142,6 +142,7 @@ test('the outline, the scrubber and a printed number lead to a page, with a way 
 
   await goToPage(page, 41);
   await expect(text(page, 'This book has no such page. It has pages 1 to 40.')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Cancel').click();
   await button(page, 'Back to page 1').click();
   await expectPage(page, 1);

@@ -70,6 +70,7 @@ test('a long press edits a slot, and the keyboard deletes it', async ({ school, 
   await page.mouse.down();
   await expect(button(page, 'Edit')).toBeVisible();
   await page.mouse.up();
+  await expectAccessible(page);
   await button(page, 'Edit').click();
   await field(page, 'Room').fill('x'.repeat(31));
   await button(page, 'Save').click();
@@ -108,6 +109,7 @@ test('leaving a half-filled slot asks first', async ({ school, open }) => {
   const page = await open(await school.student(), 'schedule/slot');
   await field(page, 'Subject').fill('Latin');
   await button(page, 'Back').click();
+  await expectAccessible(page);
   await button(page, 'Keep editing').click();
   await expect(field(page, 'Subject')).toHaveValue('Latin');
 });

@@ -158,16 +158,38 @@ test('one box in the Library searches every downloaded book, offline', async ({ 
 
   await button(page, 'Search inside your books').click();
   await searchBox(page).fill('photosinthesis');
+  await expect(button(page, /^Search for/)).toBeVisible();
+  await expectAccessible(page);
   await button(page, /^Search for “photosynthesis”/i).click();
   await expect(text(page, '16 results')).toBeVisible();
   await expectAccessible(page);
   await hits(page).filter({ hasText: 'pondweed' }).click();
   await expectPage(page, 2);
   await expect(ink(page, 'current-hit')).toBeVisible();
+  await expectAccessible(page);
 
   await button(page, 'Back').click();
   await button(page, 'Show all 15 results').click();
   await expect(text(page, '15 results')).toBeVisible();
+});
+
+test('a phrase that runs over a page end is one hit, marked on both pages', async ({
+  open,
+  school,
+}) => {
+  const { student, id } = await shareBook(
+    school,
+    await makePdf(['Leaves take in carbon', 'dioxide by day']),
+  );
+  const page = await download(await open(student, `read/${id}`));
+  await searchFor(page, 'carbon dioxide');
+  await expect(hits(page)).toHaveText(/^Page 1Leaves take in carbon dioxide by day$/);
+  await hits(page).click();
+  await expect(ink(page, 'current-hit')).toBeVisible();
+  await button(page, 'Next page').click();
+  await expectPage(page, 2);
+  await expect(ink(page, 'current-hit')).toBeVisible();
+  await expect(text(page, '1 of 1')).toBeVisible();
 });
 
 test('a scan becomes searchable on the device without a second download', async ({
@@ -200,6 +222,7 @@ test('a book without any text says that search is unavailable, and still reads',
   const page = await download(await open(student, `read/${id}`));
   await searchFor(page, 'anything');
   await expect(text(page, 'Search unavailable for this document')).toBeVisible({ timeout: 90_000 });
+  await expectAccessible(page);
   await button(page, 'Close search').click();
   await button(page, 'Next page').click();
   await expectPage(page, 2);

@@ -32,7 +32,6 @@ test('the theme follows the system until one is chosen', async ({ school, open }
 
   await page.emulateMedia({ colorScheme: 'light' });
   await expect(body).toHaveCSS('background-color', LIGHT_PAGE);
-  await expectAccessible(page);
 
   await page.getByRole('radio', { name: 'Dark' }).press('Space');
   await signOut(page);
@@ -59,6 +58,7 @@ test('a new name and password reach another device', async ({ school, open }) =>
 
   await button(page, 'Edit name').click();
   await field(page, 'Name').fill('Ana María');
+  await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(heading(other, 'Settings')).toBeVisible();
   await expect(text(other, 'Ana María')).toBeVisible();
@@ -109,6 +109,7 @@ test('a teacher can delete their account only once their groups are empty', asyn
   await field(page, 'Password').fill(teacher.password);
   await button(page, 'Delete forever').click();
   await expect(page.getByRole('alert')).toHaveText(/Remove the members of your groups first/);
+  await expectAccessible(page);
 
   await teacher.call('removeMember', { params: { id: group.id, userId: student.id } });
   await button(page, 'Delete forever').click();

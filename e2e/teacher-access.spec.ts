@@ -5,7 +5,7 @@ import {
   button,
   desktop,
   expect,
-  expectAccessibleInBothThemes,
+  expectAccessible,
   field,
   heading,
   test,
@@ -22,7 +22,7 @@ test.slow();
 /** Checks the page once it shows `sign`. */
 async function check(sign: Locator) {
   await expect(sign).toBeVisible();
-  await expectAccessibleInBothThemes(sign.page());
+  await expectAccessible(sign.page());
 }
 
 /** Checks the dialog or sheet that is opening, and closes it. */

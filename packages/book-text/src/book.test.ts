@@ -1,5 +1,5 @@
 import { describe, expect, test, vi } from 'vitest';
-import { chapterOf, findPage, openBook, printedLabel, splitIndex } from '.';
+import { chapterOf, findPage, openBook, printedLabel, splitIndex, suggestAmong } from '.';
 import { bookOf, indexOf } from './testing/books';
 
 const pages = ['A cell', 'no hit', 'Cells and cell\nwalls', '', 'the last CELL'];
@@ -84,6 +84,15 @@ test.each([
   const text =
     'PHOTOSYNTHESIS\nphotosynthesis uses carbon dioxide. München клетка cut cat cat X-ray';
   expect(await (await bookOf([text])).suggest(typed)).toBe(offered);
+});
+
+test('of several books, the one with the nearest word is heard', async () => {
+  const books = await Promise.all(
+    ['leaf', 'chloroplast', 'chromoplast'].map((text) => bookOf([text])),
+  );
+  expect(await suggestAmong(books, 'chromoplest')).toBe('chromoplast');
+  expect(await suggestAmong(books.slice(0, 2), 'chromoplest')).toBe('chloroplast');
+  expect(await suggestAmong(books, 'zebra')).toBeNull();
 });
 
 test.each([

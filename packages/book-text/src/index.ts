@@ -20,6 +20,7 @@ export { IndexFormatError } from './format/read';
 
 // Search results, and page labels and chapters (pass these `book.header`)
 export type { Hit, HitGroup, PlacedHit, SearchResults } from './search/results';
+export { suggestAmong } from './search/suggest';
 export { chapterOf, findPage, printedLabel } from './navigation';
 
 // The same matching for plain strings, such as notes and wall posts

@@ -3,8 +3,9 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TabRoutes } from '@/components/navigation';
-import { EmptyState, List, Loading, TabScreen, TwoPane, useIsWide } from '@/components/ui';
-import { useAccount, useAllLocal, useMe, useSync } from '@/data';
+import { EmptyState, List, TabScreen, TwoPane, useIsWide } from '@/components/ui';
+import { useAccount, useAllLocal, useMe } from '@/data';
+import { AfterFirstFetch } from '@/features/errors';
 import { drafts, useThreadSummaries, useUnreadCount } from './state';
 import { ThreadCard } from './ThreadCard';
 import { ThreadView } from './ThreadView';
@@ -40,7 +41,6 @@ function ThreadList({ notice, chosen }: { notice: ReactNode; chosen?: string }):
   const navigation = useNavigation();
   const account = useAccount();
   const { role } = useMe();
-  const { since, status } = useSync();
   const count = useUnreadCount();
   const open = useOpenThread();
   const summaries = useThreadSummaries();
@@ -69,16 +69,14 @@ function ThreadList({ notice, chosen }: { notice: ReactNode; chosen?: string }):
         onRefresh={account.catchUp}
         ListHeaderComponent={<>{notice}</>}
         ListEmptyComponent={
-          since === null && status === 'connecting' ? (
-            <Loading />
-          ) : (
+          <AfterFirstFetch>
             <EmptyState
               icon="chatbubbles-outline"
               title={t('empty.title')}
               message={t(`empty.${role}`)}
               action={compose}
             />
-          )
+          </AfterFirstFetch>
         }
       />
     </TabScreen>

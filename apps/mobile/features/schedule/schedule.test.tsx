@@ -7,6 +7,7 @@ import {
   press,
   restartApp,
   school,
+  setAppState,
   setOnline,
 } from '@/testing';
 
@@ -57,4 +58,18 @@ test('overlapping slots are saved offline, edited by long press, and synced', as
     const { slots } = await student.call('getChanges');
     expect(slots).toMatchObject([{ subject: 'Choir', weekday: 3, start: '09:30', room: 'Hall' }]);
   });
+});
+
+test('today moves on while the app is in the background', async () => {
+  await openApp(await school.student(), 'schedule');
+  const weekday = jest.spyOn(Date.prototype, 'getDay').mockReturnValue(0);
+  await fillSlot('Biology', '09:00', '10:00');
+  await press('Save');
+  await screen.findByLabelText('Sunday, today');
+
+  await setAppState('background');
+  weekday.mockReturnValue(1);
+  await setAppState('active');
+  await screen.findByLabelText('Monday, today');
+  weekday.mockRestore();
 });

@@ -1,4 +1,4 @@
-import type { Book } from '@textbook/book-text';
+import { suggestAmong, type Book } from '@textbook/book-text';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState } from '@/components/ui';
@@ -6,18 +6,6 @@ import type { QueryInput } from './useQueryInput';
 
 /** The first suggestion counts every word of a book, so it waits for a pause in the typing. */
 const PAUSE_MS = 250;
-
-async function suggest(
-  books: readonly Book[],
-  query: string,
-  options: QueryInput['options'],
-): Promise<string | null> {
-  for (const book of books) {
-    const word = await book.suggest(query, options);
-    if (word) return word;
-  }
-  return null;
-}
 
 /** Says that nothing was found, and offers the nearest word that is in one of the books. */
 export function NoHits({ books, input }: { books: readonly Book[]; input: QueryInput }): ReactNode {
@@ -28,7 +16,7 @@ export function NoHits({ books, input }: { books: readonly Book[]; input: QueryI
   useEffect(() => {
     if (!query) return;
     const timeout = setTimeout(async () => {
-      setOffer({ query, word: await suggest(books, query, options).catch(() => null) });
+      setOffer({ query, word: await suggestAmong(books, query, options).catch(() => null) });
     }, PAUSE_MS);
     return () => clearTimeout(timeout);
   }, [books, query, options]);

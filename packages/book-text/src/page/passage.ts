@@ -1,6 +1,6 @@
 import type { TextRange } from '../text/characters';
 import { findInText } from '../text/match';
-import { lowest } from './lowest';
+import { lowest } from '../lowest';
 import { rangeRects } from './rects';
 import { rangeText } from './selection';
 import type { PageContent, Rect } from './types';

@@ -1,4 +1,4 @@
-import { lowest } from './lowest';
+import { lowest } from '../lowest';
 import { PAGE_UNITS, type PageSize, type PageText, type Point, type Run } from './types';
 
 export const runEnd = (run: Run): number => run.start + run.edges.length - 1;

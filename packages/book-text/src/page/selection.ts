@@ -1,6 +1,6 @@
 import { clusterEnd, clusterStart, continuesWord, type TextRange } from '../text/characters';
 import { joinLines } from '../text/join-lines';
-import { lowest } from './lowest';
+import { lowest } from '../lowest';
 import { alongRun, edgeAt, nearestRun, outside, runEnd } from './runs';
 import type { PageContent, PageText, Point } from './types';
 

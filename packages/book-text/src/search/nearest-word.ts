@@ -6,7 +6,7 @@ const OUTER_PUNCTUATION = /^[\p{P} ]+|[\p{P} ]+$/gu;
 const SHORTEST_HALF = 3;
 
 /** Edits that turn one word into another, a swap of neighbours being one; `most + 1` if more. */
-function editDistance(a: string, b: string, most: number): number {
+export function editDistance(a: string, b: string, most: number): number {
   if (Math.abs(a.length - b.length) > most) return most + 1;
   let older: number[] = [];
   let above = Array.from({ length: b.length + 1 }, (_none, column) => column);

@@ -3,7 +3,7 @@ import type { StoredPage } from '../format/page-row';
 import { chapters } from '../navigation';
 import { rangeRects } from '../page/rects';
 import type { Rect } from '../page/types';
-import { firstWhere } from '../text/bisect';
+import { firstWhere } from '../bisect';
 import type { TextRange } from '../text/characters';
 import { sourceRange, type FoldedPage } from '../text/fold';
 import type { Matcher } from '../text/match';

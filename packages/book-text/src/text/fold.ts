@@ -1,4 +1,4 @@
-import { firstWhere } from './bisect';
+import { firstWhere } from '../bisect';
 import { clusterEnd, DOUBTFUL_SPACE, isUnspaced, TRAILING, type TextRange } from './characters';
 import { foldCharacter } from './fold-character';
 
