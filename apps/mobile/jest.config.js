@@ -1,6 +1,9 @@
 const { readdirSync } = require('node:fs');
 const { join, sep } = require('node:path');
 
+// Leaves Node's `fetch` in place of Expo's native one. Tests seed the server with it.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
 const STAND_INS = join(__dirname, 'testing/native');
 
 /** A file in testing/native stands in for the native package that it is named after. */

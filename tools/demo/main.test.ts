@@ -3,8 +3,8 @@ import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { signIn } from '@textbook/server/testing/client';
 import { expect, it, onTestFinished } from 'vitest';
-import { connect } from '../api';
 
 const SIGN_IN = /is at (http\S+).*Student +(\S+).*Password +(\S+)\n/s;
 
@@ -23,9 +23,8 @@ async function visitDemo(env: Record<string, string>) {
       if (SIGN_IN.test(output)) break;
     }
     const [, url, email, password] = SIGN_IN.exec(output)!;
-    const body = { email: email!, password: password! };
-    const { accessToken } = await connect(url!).call('signIn', { body });
-    return (await connect(url!, accessToken).call('listLibrary')).items;
+    const student = await signIn(url!, { email: email! }, password);
+    return (await student.call('listLibrary')).items;
   } finally {
     demo.kill();
     await exited;

@@ -1,7 +1,7 @@
-import type { Role, User } from '@textbook/contract';
-import { connect, type Api } from '../api';
+import type { Role } from '@textbook/contract';
+import { call, TestUser } from '@textbook/server/testing/client';
 
-export type Person = User & Api;
+export type Person = TestUser;
 
 export const PASSWORD = 'sample-school';
 
@@ -50,8 +50,7 @@ export function emailOf(name: string): string {
 export async function seedPeople(address: string): Promise<People> {
   const signUp = async (displayName: string, role: Role): Promise<Person> => {
     const body = { displayName, role, email: emailOf(displayName), password: PASSWORD };
-    const { user, accessToken } = await connect(address).call('signUp', { body });
-    return { ...user, ...connect(address, accessToken) };
+    return new TestUser(address, await call(address, 'signUp', { body }));
   };
   return {
     teacher: await signUp(names.teacher, 'teacher'),

@@ -1,17 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import type { Group, Material, MaterialDetails, Role } from '@textbook/contract';
-import { connect, type Api } from '../api';
-
-export const PASSWORD = 'correct horse battery';
+import type { Group, Role } from '@textbook/contract';
+import { signUp, TestUser } from '@textbook/server/testing/client';
 
 /** Someone with an account, who acts through the real API. */
-export interface Person {
-  id: string;
-  name: string;
-  email: string;
-  password: string;
-  call: Api['call'];
-  upload(pdf: Uint8Array, details?: Partial<MaterialDetails>): Promise<Material>;
+export class Person extends TestUser {
+  get name() {
+    return this.displayName;
+  }
+
+  override upload(...[pdf, details]: Parameters<TestUser['upload']>) {
+    return super.upload(pdf, { title: 'Biology reader', ...details });
+  }
 }
 
 /** Seeds a server. Every address is new, so tests share one server without meeting. */
@@ -40,25 +39,13 @@ export class School {
     members: Person[] = [],
     details: Partial<Pick<Group, 'name' | 'subject' | 'term'>> = {},
   ) {
-    const body = { name: 'Biology 2B', subject: 'Biology', term: 'Spring', ...details };
-    const group = await teacher.call('createGroup', { body });
-    for (const member of members)
-      await member.call('joinGroup', { body: { code: group.joinCode! } });
+    const group = await teacher.createGroup({ term: 'Spring', ...details });
+    for (const member of members) await member.join(group);
     return group;
   }
 
-  private async signUp(role: Role, name: string): Promise<Person> {
-    const credentials = { email: this.newEmail(), password: PASSWORD };
-    const body = { ...credentials, role, displayName: name };
-    const { user, accessToken } = await connect(this.url).call('signUp', { body });
-    const { call, upload } = connect(this.url, accessToken);
-    const usual = { title: 'Biology reader', subject: 'Biology', groupIds: [] };
-    return {
-      id: user.id,
-      name,
-      ...credentials,
-      call,
-      upload: (pdf, details) => upload(pdf, { ...usual, ...details }),
-    };
+  private async signUp(role: Role, displayName: string) {
+    const { tokens } = await signUp(this.url, role, { displayName, email: this.newEmail() });
+    return new Person(this.url, tokens);
   }
 }

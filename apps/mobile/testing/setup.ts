@@ -38,6 +38,11 @@ globalThis.WebSocket = class extends WebSocket {
   }
 };
 
+// Compiling the app can block a test for longer than the server keeps an idle connection.
+const { fetch } = globalThis;
+globalThis.fetch = (url, init) =>
+  fetch(url, { ...init, headers: { ...init?.headers, connection: 'close' } });
+
 beforeEach(() => {
   // The server answers when it likes, so updates cannot all be inside act(). Tests wait with findBy.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;

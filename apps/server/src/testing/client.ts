@@ -45,7 +45,7 @@ export function send(url: string, name: RouteName, { params, query, body, header
     if (value !== undefined && value !== null) target.searchParams.set(key, String(value));
   }
   const json = body !== undefined && !(body instanceof FormData);
-  return fetch(target, {
+  return fetch(target.href, {
     method: routes[name].method,
     headers: { ...(json && { 'content-type': 'application/json' }), ...headers },
     body: json ? JSON.stringify(body) : (body as FormData | undefined),
@@ -58,7 +58,8 @@ export async function call<Name extends RouteName>(url: string, name: Name, inpu
   if (!response.ok) throw new ApiRefusal(response.status, await response.json());
   const { reply }: Route = routes[name];
   if (!reply) return void (await response.arrayBuffer()) as Reply<Name>;
-  const body = await response.json();
+  // Under Jest, `response.json()` gives objects of another realm, which never compare equal.
+  const body = JSON.parse(await response.text());
   deepStrictEqual(body, reply.parse(body));
   return body as Reply<Name>;
 }
