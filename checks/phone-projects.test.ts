@@ -69,7 +69,23 @@ describe.each([
 
   test('keep books out of cloud backup', () => {
     expect(manifest()).toContain('android:allowBackup="false"');
+    expect(manifest()).toContain('android:dataExtractionRules="@xml/secure_store_data_extraction');
     expect(read('ios/Textbook/AppDelegate.swift')).toContain('isExcludedFromBackup = true');
+  });
+
+  test('register with no push vendor', () => {
+    expect(read('ios/Textbook/Textbook.entitlements')).not.toContain('aps-environment');
+    expect(manifest()).toContain('"firebase_messaging_auto_init_enabled" android:value="false"');
+  });
+
+  test('draw behind the system bars, and leave the back button to the app', () => {
+    expect(read('android/gradle.properties')).toContain('edgeToEdgeEnabled=true');
+    expect(manifest()).toContain('android:enableOnBackInvokedCallback="false"');
+  });
+
+  test("find react-native-pdf's Android viewer", () => {
+    expect(read('android/build.gradle')).toContain('jitpack.io');
+    expect(read('android/gradle.properties')).toContain('pickFirsts=**/libc++_shared.so');
   });
 
   test('may check for messages in the background', () => {
@@ -84,6 +100,9 @@ describe.each([
     expect(manifest()).toContain('android:windowSoftInputMode="adjustResize"');
     expect(infoPlist()).toContain(
       '<key>CFBundleLocalizations</key><array><string>en</string><string>es</string>',
+    );
+    expect(read('ios/Textbook/Supporting/es.lproj/InfoPlist.strings')).toContain(
+      'NSLocalNetworkUsageDescription',
     );
   });
 

@@ -40,9 +40,17 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
+  locales: {
+    es: {
+      ios: {
+        NSLocalNetworkUsageDescription: 'Textbook se conecta al servidor de tu centro en esta red.',
+      },
+    },
+  },
   web: { output: 'single', favicon: image('favicon') },
   plugins: [
     './withoutCloudBackup',
+    './withoutRemotePush',
     'expo-background-task',
     [
       'expo-build-properties',
@@ -58,7 +66,8 @@ const config: ExpoConfig = {
     ],
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-notifications', { icon: image('notification-icon'), color: palettes.light.accentInk }],
-    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    // Its backup rules also keep files out of a phone-to-phone copy, which ignores `allowBackup`.
+    ['expo-secure-store', { configureAndroidBackup: true, faceIDPermission: false }],
     [
       'expo-splash-screen',
       {
