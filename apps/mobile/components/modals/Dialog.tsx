@@ -1,33 +1,40 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type Action } from '../ui';
-import { ConfirmHost } from './confirm';
-import { DialogButtons, DialogFrame, type DialogFrameProps } from './DialogFrame';
+import { useQuestion } from './confirm';
+import { DialogButtons, DialogCard, DialogWindow, type DialogCardProps } from './DialogFrame';
 
-interface Props extends Omit<DialogFrameProps, 'children'> {
+interface Props extends Omit<DialogCardProps, 'children'> {
   /** The main button. Cancel stands beside it; without it there is only Close. */
   action?: Action & { busy?: boolean; disabled?: boolean };
   children?: ReactNode;
 }
 
-/** A dialog, open for as long as it is mounted. */
+/** A dialog, open for as long as it is mounted. A question asked meanwhile takes its place until answered. */
 export function Dialog({ action, children, ...frame }: Props): ReactNode {
   const { t } = useTranslation();
+  const question = useQuestion();
   return (
-    <DialogFrame {...frame}>
-      {children}
-      <DialogButtons>
-        <Button
-          variant="secondary"
-          label={t(action ? 'cancel' : 'close')}
-          onPress={frame.onClose}
-          className="grow"
-        />
-        {action && (
-          <Button variant={frame.destructive ? 'danger' : 'primary'} className="grow" {...action} />
-        )}
-      </DialogButtons>
-      <ConfirmHost />
-    </DialogFrame>
+    <DialogWindow {...(question ?? frame)}>
+      <DialogCard {...frame} hidden={question !== undefined}>
+        {children}
+        <DialogButtons>
+          <Button
+            variant="secondary"
+            label={t(action ? 'cancel' : 'close')}
+            onPress={frame.onClose}
+            className="grow"
+          />
+          {action && (
+            <Button
+              variant={frame.destructive ? 'danger' : 'primary'}
+              className="grow"
+              {...action}
+            />
+          )}
+        </DialogButtons>
+      </DialogCard>
+      {question && <DialogCard {...question} />}
+    </DialogWindow>
   );
 }

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RoundIcon, Text, type IconName } from '../ui';
 
-export interface DialogFrameProps {
+export interface DialogCardProps {
   title: string;
   message?: string;
   icon?: IconName;
@@ -14,14 +14,8 @@ export interface DialogFrameProps {
   children: ReactNode;
 }
 
-export function DialogFrame({
-  title,
-  message,
-  icon,
-  destructive,
-  onClose,
-  children,
-}: DialogFrameProps): ReactNode {
+/** Never put one in another: on iOS, two that close together leave the outer one over the app for good. */
+export function DialogWindow({ title, onClose, children }: DialogCardProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   return (
     // Not animated: iOS refuses to present a share sheet or picker while a modal is still fading.
@@ -37,36 +31,45 @@ export function DialogFrame({
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerClassName="grow items-center justify-center"
             contentContainerStyle={{
+              flexGrow: 1,
+              alignItems: 'center',
+              justifyContent: 'center',
               padding: GUTTER,
               paddingTop: top + GUTTER,
               paddingBottom: bottom + GUTTER,
             }}
           >
-            <View
-              onAccessibilityEscape={onClose}
-              className="w-full max-w-[400px] gap-4 rounded-3xl bg-card p-5"
-            >
-              <View className="items-center gap-2 pt-1">
-                {icon && (
-                  <RoundIcon name={icon} size={56} tone={destructive ? 'danger' : 'accent'} />
-                )}
-                <Text role="heading" variant="heading" className="mt-1 text-center">
-                  {title}
-                </Text>
-                {message ? (
-                  <Text tone="muted" className="text-center">
-                    {message}
-                  </Text>
-                ) : null}
-              </View>
-              {children}
-            </View>
+            {children}
           </ScrollView>
         </KeyboardAvoidingView>
       </View>
     </Modal>
+  );
+}
+
+/** A hidden card keeps what was typed in it. */
+export function DialogCard(props: DialogCardProps & { hidden?: boolean }): ReactNode {
+  const { title, message, icon, destructive, hidden, onClose, children } = props;
+  return (
+    <View
+      onAccessibilityEscape={onClose}
+      className="w-full max-w-[400px] gap-4 rounded-3xl bg-card p-5"
+      style={{ display: hidden ? 'none' : 'flex' }}
+    >
+      <View className="items-center gap-2 pt-1">
+        {icon && <RoundIcon name={icon} size={56} tone={destructive ? 'danger' : 'accent'} />}
+        <Text role="heading" variant="heading" className="mt-1 text-center">
+          {title}
+        </Text>
+        {message ? (
+          <Text tone="muted" className="text-center">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </View>
   );
 }
 

@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useDismissKey } from '@/platform/useDismissKey';
 import { GUTTER, IconButton, Text } from '../ui';
+import { takeFocus } from './takeFocus';
 import { useRelay } from './useRelay';
 
 const MAX_WIDTH = 560;
@@ -90,9 +91,6 @@ export function Sheet({ title, onClose, modal = true, children }: Props): ReactN
     </BottomSheetModal>
   );
 }
-
-/** Brings someone who uses a hardware keyboard into the sheet. */
-const takeFocus = (button: View | null): void => button?.focus();
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   const { t } = useTranslation();

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type IconName } from '../ui';
-import { DialogButtons, DialogFrame } from './DialogFrame';
+import { DialogButtons, DialogCard, DialogWindow, type DialogCardProps } from './DialogFrame';
 import { createHosts } from './hosts';
+import { takeFocus } from './takeFocus';
 
 interface Question {
   title: string;
@@ -21,32 +22,48 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => hosts.show({ ...question, resolve }));
 }
 
-/** One sits at the root, and one in each dialog, since iOS shows a second modal only from within the first. */
-export function ConfirmHost(): ReactNode {
+/** Makes the caller the one that shows questions, and gives the card of the present one. */
+export function useQuestion(): DialogCardProps | undefined {
   const { t } = useTranslation();
   const [request, clear] = hosts.useRequest();
-  if (!request) return null;
+  if (!request) return undefined;
 
-  const { confirmLabel, cancelLabel = t('cancel'), resolve, ...frame } = request;
+  const { confirmLabel, cancelLabel = t('cancel'), resolve, ...card } = request;
   const answer = (confirmed: boolean) => (): void => {
     clear();
     resolve(confirmed);
   };
-  return (
-    <DialogFrame
-      {...frame}
-      icon={frame.icon ?? (frame.destructive ? 'warning' : 'help')}
-      onClose={answer(false)}
-    >
+  return {
+    ...card,
+    icon: card.icon ?? (card.destructive ? 'warning' : 'help'),
+    onClose: answer(false),
+    children: (
       <DialogButtons>
-        <Button variant="secondary" label={cancelLabel} onPress={answer(false)} className="grow" />
         <Button
-          variant={frame.destructive ? 'danger' : 'primary'}
+          ref={takeFocus}
+          variant="secondary"
+          label={cancelLabel}
+          onPress={answer(false)}
+          className="grow"
+        />
+        <Button
+          variant={card.destructive ? 'danger' : 'primary'}
           label={confirmLabel}
           onPress={answer(true)}
           className="grow"
         />
       </DialogButtons>
-    </DialogFrame>
+    ),
+  };
+}
+
+/** Shows the questions that are asked while no dialog is open. */
+export function ConfirmHost(): ReactNode {
+  const question = useQuestion();
+  if (!question) return null;
+  return (
+    <DialogWindow {...question}>
+      <DialogCard {...question} />
+    </DialogWindow>
   );
 }

@@ -1,6 +1,6 @@
 import { useId, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StatusBar, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useTheme } from '@/contexts/ThemeContext';
 import { Dot } from './Badge';
@@ -12,6 +12,9 @@ import { nameModal } from './nameModal';
 import type { Option } from './options';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** The library adds this to where its anchor is, which in an edge-to-edge window already counts it. */
+const ANDROID_STATUS_BAR = StatusBar.currentHeight ?? 0;
 
 interface Props<Value> extends FieldProps {
   options: readonly Option<Value>[];
@@ -47,7 +50,11 @@ export function Select<Value extends string | number | null>({
     <Field {...field}>
       <View>
         {/* The library's own trigger has no role or state, so it only anchors the list. */}
-        <View aria-hidden className="pointer-events-none absolute inset-0 opacity-0 web:invisible">
+        <View
+          aria-hidden
+          className="pointer-events-none absolute size-full opacity-0 web:invisible"
+          style={{ top: -ANDROID_STATUS_BAR }}
+        >
           <Dropdown
             ref={dropdown}
             mode="auto"

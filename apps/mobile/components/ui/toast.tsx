@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { haptics } from '@/platform/haptics';
@@ -71,5 +72,8 @@ const config: ToastConfig = { message: (params) => <Message {...params} /> };
 
 export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  return <Toast type="message" config={config} position="bottom" bottomOffset={bottom + LIFT} />;
+  // The library avoids the keyboard on iOS alone, and Android no longer shrinks the window for it.
+  const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const offset = Math.max(bottom, keyboard) + LIFT;
+  return <Toast type="message" config={config} position="bottom" bottomOffset={offset} />;
 }
