@@ -60,15 +60,19 @@ function project(platform) {
       // Its build for Node, since there is no XMLHttpRequest here.
       '^axios$': require.resolve('axios'),
     },
-    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFiles: [
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/testing/hermes.ts',
+    ],
     setupFilesAfterEnv: ['<rootDir>/testing/leftoverTimers.ts', '<rootDir>/testing/setup.ts'],
   };
 }
 
 module.exports = {
   projects: [project('ios'), project('android')],
-  globalSetup: '<rootDir>/testing/startServer.js',
-  globalTeardown: '<rootDir>/testing/stopServer.js',
+  globalSetup: '<rootDir>/testing/globalSetup.js',
+  globalTeardown: '<rootDir>/testing/globalTeardown.js',
   maxWorkers: 2,
   workerIdleMemoryLimit: '1GB',
   testTimeout: 120_000,

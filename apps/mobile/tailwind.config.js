@@ -1,8 +1,13 @@
 const { cssVariables, fonts, palettes } = require('./contexts/tokens');
+const nativewind = require('nativewind/preset');
+
+// On phones the preset would make our colour `border-hairline` a width too, on all four sides.
+const preset = nativewind();
+delete preset.theme?.extend.borderWidth;
 
 module.exports = {
   content: ['./{app,components,contexts,features,platform}/**/!(*.test).{ts,tsx}'],
-  presets: [require('nativewind/preset')],
+  presets: [{ ...preset, nativewind: true }],
   darkMode: 'class',
   // Each weight is a font file of its own, so `font-semibold` names a family.
   corePlugins: { fontWeight: false },

@@ -1,5 +1,8 @@
 import { cleanup, configure } from '@testing-library/react-native';
 import { AppState, View } from 'react-native';
+// Under Jest, NativeWind leaves class names alone until this is loaded.
+import 'react-native-css-interop/dist/runtime/components';
+import { injectData } from 'react-native-css-interop/dist/runtime/native/styles';
 import { setUpTests } from 'react-native-reanimated';
 import { WebSocket } from 'ws';
 import { setDeviceLocale } from './native/expo-localization';
@@ -27,6 +30,7 @@ jest
   .mocked(View.prototype.measureInWindow)
   .mockImplementation((report) => report(20, 200, 350, 48));
 
+injectData(JSON.parse(process.env.TEST_STYLES!));
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 

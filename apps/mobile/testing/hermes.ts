@@ -1,0 +1,12 @@
+// What Node has and Hermes lacks. Code that needs one of these fails here as it would on a phone.
+const lacking: [object, string][] = [
+  [Intl, 'DisplayNames ListFormat Locale PluralRules RelativeTimeFormat Segmenter'],
+  [Intl.NumberFormat.prototype, 'formatRange formatToParts'],
+  [Intl.DateTimeFormat.prototype, 'formatRange'],
+  [Array.prototype, 'toSorted'],
+  [Set.prototype, 'difference intersection isDisjointFrom isSubsetOf isSupersetOf union'],
+];
+
+for (const [owner, names] of lacking) {
+  for (const name of names.split(' ')) Reflect.deleteProperty(owner, name);
+}
