@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import BlobUtil from 'react-native-blob-util';
+import { keepingAwake } from './keepAwake';
 import { StorageError, type Transfer, type TransferReply } from './transfer';
 
 /**
@@ -45,12 +46,13 @@ export function openBookFolder(accountKey: string): BookFolder {
       let received = 0;
       try {
         folder.create({ intermediates: true, idempotent: true });
-        await File.downloadFileAsync(url, file(name), {
+        const download = File.downloadFileAsync(url, file(name), {
           headers,
           signal,
           idempotent: true,
           onProgress: ({ bytesWritten }) => onProgress((received = bytesWritten)),
         });
+        await keepingAwake(download);
         return { status: 200, body: '' };
       } catch (error) {
         const status = REFUSAL.exec(String(error))?.[1];

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode, UploadType } from 'expo-file-system';
+import { keepingAwake } from './keepAwake';
 import type { Transfer, TransferReply } from './transfer';
 
 export interface Upload extends Transfer {
@@ -36,18 +37,20 @@ export async function pickFile(mimeType: string): Promise<PickedFile | null> {
       }
     },
     upload: ({ url, method, headers, fields, signal, onProgress }) =>
-      file.upload(url, {
-        httpMethod: method,
-        uploadType: UploadType.MULTIPART,
-        // A background session on iOS waits days for a connection, and so never reports its loss.
-        sessionType: 'foreground',
-        fieldName: 'file',
-        parameters: fields,
-        mimeType,
-        headers,
-        signal,
-        onProgress: ({ bytesSent }) => onProgress(bytesSent),
-      }),
+      keepingAwake(
+        file.upload(url, {
+          httpMethod: method,
+          uploadType: UploadType.MULTIPART,
+          // A background session on iOS waits days for a connection, and so never reports its loss.
+          sessionType: 'foreground',
+          fieldName: 'file',
+          parameters: fields,
+          mimeType,
+          headers,
+          signal,
+          onProgress: ({ bytesSent }) => onProgress(bytesSent),
+        }),
+      ),
     release() {
       if (file.exists) file.delete();
     },

@@ -1,0 +1,32 @@
+import { willPick } from 'expo-document-picker';
+import { awakeTags } from 'expo-keep-awake';
+import { serverUrl } from '@/testing/network';
+import { openBookFolder } from './bookFolder';
+import { pickFile } from './pickFile';
+
+const request = (signal: AbortSignal) => ({
+  url: `${serverUrl}/health`,
+  headers: {},
+  signal,
+  onProgress: () => undefined,
+});
+
+test('the screen stays on until the last transfer has ended, however it ends', async () => {
+  willPick('Cells.pdf', '%PDF-');
+  const file = (await pickFile('application/pdf'))!;
+  const cancel = new AbortController();
+
+  const download = openBookFolder('account').download(
+    'book',
+    request(new AbortController().signal),
+  );
+  const upload = file.upload({ ...request(cancel.signal), method: 'POST', fields: {} });
+  expect(awakeTags.size).toBe(2);
+
+  cancel.abort();
+  expect(await Promise.allSettled([download, upload])).toMatchObject([
+    { status: 'fulfilled' },
+    { status: 'rejected' },
+  ]);
+  expect(awakeTags.size).toBe(0);
+});
