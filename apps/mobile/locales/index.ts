@@ -1,5 +1,6 @@
 import { getLocales, type Locale } from 'expo-localization';
 import { createInstance } from 'i18next';
+import { useSyncExternalStore } from 'react';
 import { initReactI18next } from 'react-i18next';
 import { en } from './en';
 import { es } from './es';
@@ -37,3 +38,11 @@ void i18n.use(initReactI18next).init({
   // React renders text as text.
   interpolation: { escapeValue: false },
 });
+
+function watchLanguage(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
+/** For what needs no words: `useTranslation` copies the whole instance for each row that mounts. */
+export const useLanguage = (): string => useSyncExternalStore(watchLanguage, () => i18n.language);

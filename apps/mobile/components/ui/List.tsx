@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, type ReactNode, type Ref } from 'react';
+import { useCallback, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { useColumnStyle } from './layout';
 import { useRefreshControl } from './useRefreshControl';
@@ -13,8 +13,14 @@ interface Props<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
   ref?: Ref<ListRef<Item>>;
 }
 
+/** How far beyond its edges a list draws rows. */
+const DRAW_DISTANCE = 250;
+/** The first screenful is drawn in batches, and each costs a layout. FlashList's own are of two. */
+const firstBatches = { initialDrawBatchSize: 6 };
+
 /** A virtual list in the screen's column. Rows are recycled, so keep no state in them. */
-export function List<Item>({ onRefresh, gap = 12, ...props }: Props<Item>): ReactNode {
+export function List<Item>({ onRefresh, gap = 12, onLoad, ...props }: Props<Item>): ReactNode {
+  const [loaded, setLoaded] = useState(false);
   const Gap = useCallback(() => <View style={{ height: gap }} />, [gap]);
   return (
     <FlashList
@@ -24,6 +30,13 @@ export function List<Item>({ onRefresh, gap = 12, ...props }: Props<Item>): Reac
       // On by default, it would leave a row that arrives at the top scrolled out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={useRefreshControl(onRefresh)}
+      // Any early re-render would otherwise draw the rows out of sight before the first frame.
+      drawDistance={loaded ? DRAW_DISTANCE : 0}
+      overrideProps={firstBatches}
+      onLoad={(timing) => {
+        setLoaded(true);
+        onLoad?.(timing);
+      }}
       {...props}
     />
   );

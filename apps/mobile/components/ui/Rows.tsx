@@ -4,6 +4,7 @@ import { classes } from './classes';
 import { Icon, RoundIcon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useFirstRows } from './useFirstRows';
 
 interface ContentProps {
   label: string;
@@ -69,17 +70,16 @@ export function Row({ onPress, disabled, children, ...content }: RowProps): Reac
 
 /** Rows in one card, with hairlines between them. */
 export function RowGroup({ title, children }: { title?: string; children: ReactNode }): ReactNode {
+  const rows = useFirstRows(Children.toArray(children).filter(isValidElement), 10);
   return (
     <View className="gap-2">
       {title ? <SectionTitle title={title} /> : null}
       <View className="rounded-2xl bg-card px-4 py-0.5">
-        {Children.toArray(children)
-          .filter(isValidElement)
-          .map((row, index) => (
-            <View key={row.key} className={classes(index > 0 && 'border-t border-hairline')}>
-              {row}
-            </View>
-          ))}
+        {rows.map((row, index) => (
+          <View key={row.key} className={classes(index > 0 && 'border-t border-hairline')}>
+            {row}
+          </View>
+        ))}
       </View>
     </View>
   );

@@ -29,4 +29,5 @@ export { TextField } from './TextField';
 export { toast, ToastHost } from './toast';
 export type { Tone } from './tones';
 export { Touchable } from './Touchable';
+export { useFirstRows } from './useFirstRows';
 export { useFormats } from './useFormats';

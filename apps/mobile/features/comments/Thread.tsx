@@ -47,7 +47,6 @@ export function Thread({ group, post, commentId, children, ...frame }: Props): R
       <List
         {...listProps}
         gap={0}
-        drawDistance={250}
         data={rows}
         keyExtractor={({ id }) => id}
         onRefresh={account.catchUp}

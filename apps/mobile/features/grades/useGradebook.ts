@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Group } from '@textbook/contract';
 import {
   buildTable,
@@ -24,6 +25,7 @@ import {
   useRecord,
   useRecords,
 } from '@/data';
+import { useLanguage } from '@/locales';
 
 /** By group. */
 export const nameOrders = defineLocal<NameOrder>('gradeNameOrder');
@@ -37,10 +39,10 @@ export function useTaughtGroup(groupId: string): Group | undefined {
   return useAccount().userId === group?.teacherId ? group : undefined;
 }
 
-export function useNotation(): Notation {
-  const { language } = useTranslation().i18n;
-  return useMemo(() => notationFor(language), [language]);
-}
+/** Shared, since each makes its own `Intl` formatters and every score row asks for one. */
+const notationOf = weakMapMemoize(notationFor);
+
+export const useNotation = (): Notation => notationOf(useLanguage());
 
 /** Removed students too. */
 function useStudents(groupId: string): Student[] {

@@ -3,7 +3,14 @@ import type { Group } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState, Loading, TabScreen, type HeaderAction } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  Loading,
+  TabScreen,
+  useFirstRows,
+  type HeaderAction,
+} from '@/components/ui';
 import { useAccount, useMe, useSync } from '@/data';
 import { GroupCard } from './GroupCard';
 import { useGroups } from './useGroups';
@@ -25,6 +32,7 @@ export function GroupList({ waiting, selectedId, onOpen, children }: Props): Rea
   const fetched = useSync().since !== null;
   const groups = useGroups();
   const current = groups.filter((group) => !group.archived);
+  const firstRows = useFirstRows(current, 10);
   const archived = groups.filter((group) => group.archived);
   const [showsArchived, setShowsArchived] = useState(false);
 
@@ -59,7 +67,7 @@ export function GroupList({ waiting, selectedId, onOpen, children }: Props): Rea
     >
       <View className="gap-3">
         {children}
-        {current.map(card)}
+        {firstRows.map(card)}
         {current.length === 0 && !fetched && <Loading />}
         {current.length === 0 && fetched && (
           <EmptyState

@@ -1,10 +1,9 @@
 import type { Slot } from '@textbook/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { classes, Icon, Text, Touchable, useFormats, useIsWide } from '@/components/ui';
 import type { Block } from './layout';
-import { useSlotText } from './useSlotText';
+import type { SlotText } from './useSlotText';
 
 /** As the last two digits of a colour: faint enough for any text to read on it. */
 const TINT = '30';
@@ -12,22 +11,21 @@ const TINT = '30';
 interface Props {
   block: Block<Slot>;
   color: string;
+  text: SlotText;
   top: number;
   height: number;
   onChoose: (slot: Slot) => void;
 }
 
 /** A press does what a long press does, which is the way in for keyboards and screen readers. */
-export function SlotBlock({ block, color, top, height, onChoose }: Props): ReactNode {
+export function SlotBlock({ block, color, text, top, height, onChoose }: Props): ReactNode {
   const { slot, lane, lanes, overlaps } = block;
-  const { t } = useTranslation('schedule');
   const formats = useFormats();
-  const { times, details } = useSlotText();
   const wide = useIsWide();
   const type = wide ? { fontSize: 13, lineHeight: 17 } : { fontSize: 11, lineHeight: 14 };
   // Without AM or PM, which the hours at the side already tell.
   const [start] = formats.clock(slot.start).split(/\s/);
-  const spoken = [slot.subject, ...details(slot), ...(overlaps ? [t('overlap.mark')] : [])];
+  const spoken = [slot.subject, ...text.details(slot), ...(overlaps ? [text.overlapMark] : [])];
 
   return (
     <View
@@ -49,7 +47,7 @@ export function SlotBlock({ block, color, top, height, onChoose }: Props): React
             {slot.subject}
           </Text>
           <Text tone="muted" numberOfLines={1} style={type}>
-            {wide ? times(slot) : start}
+            {wide ? text.times(slot) : start}
           </Text>
           <Text tone="muted" numberOfLines={1} style={type} className={classes(overlaps && 'pr-4')}>
             {slot.room}

@@ -8,6 +8,7 @@ import { layOutWeek, type Day } from './layout';
 import { SlotBlock } from './SlotBlock';
 import { useToday } from './useToday';
 import { toClock } from './week';
+import { useSlotText } from './useSlotText';
 
 // In points at the usual text size. Five school days and a free weekend fit across a phone.
 const HOUR_HEIGHT = 80;
@@ -26,6 +27,7 @@ interface Props {
 export function WeekGrid({ slots, onChoose }: Props): ReactNode {
   const formats = useFormats();
   const wide = useIsWide();
+  const text = useSlotText();
   const scale = Math.max(1, useWindowDimensions().fontScale);
   const { days, hours } = useMemo(
     () => layOutWeek(slots, Math.ceil((SHORTEST_BLOCK / HOUR_HEIGHT) * 60)),
@@ -78,6 +80,7 @@ export function WeekGrid({ slots, onChoose }: Props): ReactNode {
                 <SlotBlock
                   key={block.slot.id}
                   block={block}
+                  text={text}
                   color={colorOf(block.slot.subject)}
                   top={offsetOf(block.from)}
                   height={offsetOf(block.to) - offsetOf(block.from)}

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useFormats } from '@/components/ui';
 import { useAllRecords } from '@/data';
 
-interface SlotText {
+export interface SlotText {
   /** `9:00 AM – 10:00 AM` */
   times: (slot: Slot) => string;
   /** Its day, times, room and group, as far as it has them. */
   details: (slot: Slot) => string[];
+  overlapMark: string;
 }
 
 export function useSlotText(): SlotText {
@@ -23,5 +24,5 @@ export function useSlotText(): SlotText {
       slot.room,
       groups.find(({ id }) => id === slot.groupId)?.name ?? '',
     ].filter(Boolean);
-  return { times, details };
+  return { times, details, overlapMark: t('overlap.mark') };
 }

@@ -64,8 +64,6 @@ export function useFeed(group: Group): FeedState {
       ref,
       data,
       keyExtractor: ({ id }) => id,
-      // Half the browser’s default: rows drawn ahead are drawn before the first frame.
-      drawDistance: 250,
       viewabilityConfig,
       onViewableItemsChanged: ({ viewableItems }) =>
         setInView(viewableItems.flatMap(({ index }) => index ?? [])),
