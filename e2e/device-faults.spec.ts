@@ -60,7 +60,10 @@ test('a comment whose send is cut short by a kill arrives once', async ({ school
   await expect(article(page, 'Which pages?')).toHaveCount(1);
 });
 
-test('on a full disk the app says so, shows news, and keeps typed text', async ({ school, open }) => {
+test('on a full disk the app says so, shows news, and keeps typed text', async ({
+  school,
+  open,
+}) => {
   const { teacher, student, group, post } = await classWithBook(school);
   const page = await open(student, `posts/${post.id}`);
   await expect(box(page, 'Add a comment')).toBeVisible();

@@ -85,6 +85,15 @@ test('where sockets are blocked, changes still arrive', async () => {
   await expect.poll(() => phone.records('comments')).toHaveLength(1);
 });
 
+test('a network that came back unannounced is found when the app resumes', async () => {
+  const { phone, post } = await classWithPost(server.url);
+  phone.setOnline(false);
+  await phone.comment(post, 'Which pages?');
+  phone.resume();
+  await phone.settled();
+  expect(phone.records('comments')).toMatchObject([{ body: 'Which pages?' }]);
+});
+
 test.each([DAY, -DAY])(
   'a clock off by %i ms neither wins forever nor loses',
   async (clockError) => {

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, FileMode, UploadType } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
 import { keepingAwake } from './keepAwake';
 import type { Transfer, TransferReply } from './transfer';
 
@@ -17,6 +17,12 @@ export interface PickedFile {
   upload(upload: Upload): Promise<TransferReply>;
   /** Deletes the picker's copy of the file. */
   release(): void;
+}
+
+/** Deletes the picker's copies that a kill kept from being released. For when the app starts. */
+export function clearPickedFiles(): void {
+  const folder = new Directory(Paths.cache, 'DocumentPicker');
+  if (folder.exists) folder.delete();
 }
 
 /** Opens the system's file picker. Gives `null` if the user backs out. */

@@ -2,6 +2,9 @@ import axios from 'axios';
 import { getDocumentAsync } from 'expo-document-picker';
 import type { PickedFile } from './pickFile';
 
+/** A browser reads the file where it is, and makes no copy. */
+export function clearPickedFiles(): void {}
+
 export async function pickFile(mimeType: string): Promise<PickedFile | null> {
   const { assets } = await getDocumentAsync({ type: mimeType, base64: false });
   if (!assets?.[0]?.file) return null;

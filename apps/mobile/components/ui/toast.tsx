@@ -37,6 +37,7 @@ export const toast = {
     haptics.error();
     show(message, { tone: 'danger', action });
   },
+  dismiss: (): void => Toast.hide(),
 };
 
 function Message({ text1, props, isVisible, hide }: ToastConfigParams<Content>): ReactNode {

@@ -89,15 +89,24 @@ export function runLink(options: Options): void {
     token.then(listen).catch(fail);
   }
 
-  const stopNetwork = environment.watchNetwork((connected) => {
-    if (connected === online) return;
+  function setOnline(connected: boolean): void {
+    if (connected === online || signal.aborted) return;
     online = connected;
     failures = 0;
     onStatus(connected ? 'connecting' : 'offline');
     connect();
+  }
+
+  const stopNetwork = environment.watchNetwork(setOnline);
+  const stopResume = environment.watchResume(() => {
+    // A suspended phone's socket dies without a word.
+    if (online !== false) return connect();
+    // Nor does iOS tell of a network that came back meanwhile, so only trying shows it.
+    catchUp().then(
+      () => setOnline(true),
+      () => undefined,
+    );
   });
-  // A suspended phone's socket dies without a word.
-  const stopResume = environment.watchResume(() => connect());
 
   signal.addEventListener('abort', () => {
     stopNetwork();

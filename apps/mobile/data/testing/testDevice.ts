@@ -14,6 +14,7 @@ export async function signedInDevice(serverUrl: string, email: string, { clockEr
   const disk = createUnreliableDisk();
   const erasedBooks: string[] = [];
   let online = true;
+  let resume = () => {};
   let tokens = {};
   const environment = {
     connection: disk.connect(),
@@ -29,7 +30,10 @@ export async function signedInDevice(serverUrl: string, email: string, { clockEr
       queueMicrotask(() => watchers.has(listener) && listener(online));
       return () => watchers.delete(listener);
     },
-    watchResume: () => () => undefined,
+    watchResume(listener) {
+      resume = listener;
+      return () => undefined;
+    },
     eraseBooks: async (key) => void erasedBooks.push(key),
     newId: randomUUID,
     now: () => Date.now() + clockError,
@@ -55,6 +59,8 @@ export async function signedInDevice(serverUrl: string, email: string, { clockEr
       online = connected;
       watchers.forEach((watcher) => watcher(connected));
     },
+    /** Brings the app back to the foreground. */
+    resume: () => resume(),
     /** Loses all that is in memory. */
     async restart() {
       await phone.account?.database.all('select 1');

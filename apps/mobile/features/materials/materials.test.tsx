@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { willPick } from 'expo-document-picker';
-import { Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import { fill, openApp, press, school, setServerReachable } from '@/testing';
 import { makeLockedPdf, makePdf } from '../../../../packages/book-extract/src/testing/pdfs';
+
+const pickedCopies = () => new Directory(Paths.cache, 'DocumentPicker').list();
 
 async function pick(name: string, content: Uint8Array | string) {
   willPick(name, content);
@@ -28,7 +30,7 @@ test('Acceptance 3: Share a material', async () => {
   expect((await student.call('listLibrary')).items).toMatchObject([
     { material: { title: 'Células', subject: 'Biology', pageCount: 40 } },
   ]);
-  expect(Paths.cache.list()).toEqual([]);
+  expect(pickedCopies()).toEqual([]);
 });
 
 test('a refusal gives its cause, and a typed title is kept', async () => {
@@ -37,7 +39,7 @@ test('a refusal gives its cause, and a typed title is kept', async () => {
   await fill('Subject', 'Biology');
   await pick('essay.pdf', 'A renamed Word file');
   await screen.findByText('This file is not a PDF');
-  expect(Paths.cache.list()).toEqual([]);
+  expect(pickedCopies()).toEqual([]);
 
   await pick('locked.pdf', await makeLockedPdf());
   await screen.findByText('locked.pdf');

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 let next: { name: string; content: Uint8Array | string } | undefined;
 
@@ -12,7 +12,9 @@ export async function getDocumentAsync() {
   if (!next) return { canceled: true, assets: null };
   const { name, content } = next;
   next = undefined;
-  const copy = new File(Paths.cache, `${randomUUID()}.pdf`);
+  const folder = new Directory(Paths.cache, 'DocumentPicker');
+  folder.create({ idempotent: true });
+  const copy = new File(folder, `${randomUUID()}.pdf`);
   copy.write(content);
   return { canceled: false, assets: [{ name, uri: copy.uri }] };
 }

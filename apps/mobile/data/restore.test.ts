@@ -1,0 +1,95 @@
+import { join } from 'node:path';
+import { collectionNames } from '@textbook/contract';
+import { startTestServer } from '@textbook/server/testing';
+import { expect, onTestFinished, test } from 'vitest';
+import { admin, newPlace, onSqlite } from '../../server/src/admin/testing/places';
+import { defineLocal } from './localValues';
+import { classWithPost, newNote, signedInDevice } from './testing/testDevice';
+
+const drafts = defineLocal<string>('drafts');
+
+const texts = (phone) =>
+  phone
+    .records('annotations')
+    .map(({ text }) => text)
+    .sort();
+const contents = (phone) => collectionNames.map((name) => new Set(phone.records(name)));
+
+async function serve(settings = {}) {
+  const server = await startTestServer(settings);
+  onTestFinished(() => server.close());
+  return server;
+}
+
+/** Ana's phone has seen a day that the restored server knows nothing of. */
+async function phoneAheadOfServer() {
+  const server = await serve();
+  const { phone, teacher, group, post, ana } = await classWithPost(server.url);
+  const [edited, unsent] = [newNote('Before'), newNote('Before')];
+  await phone.account.save('annotations', edited, unsent);
+  await phone.settled();
+  const backup = join((await newPlace(onSqlite)).dataDir, 'backup');
+  await admin(server.settings, 'backup', backup);
+
+  await teacher.call('updatePost', { params: { id: post.id }, body: { body: 'Read chapter 4' } });
+  await teacher.post(group, 'A later post');
+  await phone.account.save('annotations', { ...edited, text: 'Edited' }, newNote('Added'));
+  await phone.account.save('subjects', { id: edited.id, name: 'Art', color: '#112233' });
+  await phone.settled();
+  await phone.account.catchUp();
+  phone.setOnline(false);
+  await phone.account.save('annotations', { ...unsent, text: 'Unsent' });
+  await phone.comment(post, 'Which pages?');
+  await phone.account.local.set(drafts, post.id, 'And the');
+
+  await server.stop();
+  const place = await newPlace();
+  await admin(place, 'restore', backup);
+  const { url } = await serve({ ...place, port: server.settings.port });
+  phone.setOnline(true);
+  await expect.poll(() => phone.account).toBeNull();
+  return { phone, ana, url, edited };
+}
+
+test('after a restore a device equals the server, and has given back its own records', async () => {
+  const { phone, ana, url } = await phoneAheadOfServer();
+  await phone.signIn(ana);
+  await phone.settled();
+
+  const fresh = await signedInDevice(url, ana);
+  expect(texts(fresh)).toEqual(['Added', 'Edited', 'Unsent']);
+  expect(fresh.records('subjects')).toMatchObject([{ name: 'Art' }]);
+  expect(fresh.records('posts')).toMatchObject([{ body: 'Read chapter 3' }]);
+  expect(fresh.records('comments')).toMatchObject([{ body: 'Which pages?' }]);
+  await expect.poll(() => contents(phone)).toEqual(contents(fresh));
+
+  phone.setOnline(false);
+  await phone.restart();
+  expect(contents(phone)).toEqual(contents(fresh));
+  expect(Object.values(phone.account.local.all(drafts))).toEqual(['And the']);
+});
+
+test('a kill before its records are given back loses none of them', async () => {
+  const { phone, ana, url } = await phoneAheadOfServer();
+  phone.network.fate = (request) => (request.includes('/sync/') ? 'loseRequest' : 'deliver');
+  await phone.signIn(ana);
+  await expect.poll(() => phone.records('posts')).toHaveLength(1);
+  await phone.killAndStart();
+  expect(texts(phone)).toEqual(['Added', 'Edited', 'Unsent']);
+
+  phone.network.fate = () => 'deliver';
+  await phone.settled();
+  expect(texts(await signedInDevice(url, ana))).toEqual(['Added', 'Edited', 'Unsent']);
+});
+
+test('an edit made after the restore beats the one that a device gives back', async () => {
+  const { phone, ana, url, edited } = await phoneAheadOfServer();
+  const tablet = await signedInDevice(url, ana);
+  await tablet.account.save('annotations', { ...edited, text: 'Latest' });
+  await tablet.settled();
+  await phone.signIn(ana);
+  await phone.settled();
+  for (const each of [phone, tablet]) {
+    await expect.poll(() => texts(each)).toEqual(['Added', 'Latest', 'Unsent']);
+  }
+});
