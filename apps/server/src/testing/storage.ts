@@ -1,10 +1,12 @@
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import type { Settings } from '../settings';
 import { createTestDatabase } from './database';
 
 type Place = Pick<Settings, 'dataDir' | 'databaseUrl' | 's3'>;
+
+const STORED_PATH = /(files|scratch[\\/].+)[\\/]./;
 
 // Loaded only when needed, as in the server.
 const buckets = () => import('./bucket');
@@ -43,9 +45,8 @@ export function environmentOf({ dataDir, databaseUrl, s3 }: Place) {
 
 /** The names of all books and indexes, whole or not, in the folder or bucket and on their way. */
 export async function storedFiles({ dataDir, s3 }: Place) {
-  const folder = join(dataDir, s3 ? 'scratch' : 'files');
-  const entries = await readdir(folder, { recursive: true, withFileTypes: true });
-  const local = entries.filter((entry) => entry.isFile()).map(({ name }) => name);
+  const paths = await readdir(dataDir, { recursive: true });
+  const local = paths.filter((path) => STORED_PATH.test(path)).map((path) => basename(path));
   const names = s3 ? [...local, ...(await (await buckets()).listBucket(s3))] : local;
   return names.filter((name) => name !== 'token-secret');
 }

@@ -1,0 +1,61 @@
+import { makePdf, makeScannedPdf } from '@textbook/book-extract/testing';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { seedClass } from '../testing/client';
+import {
+  commentUntilFailure,
+  downloaded,
+  PATIENCE,
+  stores,
+  unaccountedFiles,
+} from '../testing/faults';
+import { follow } from '../testing/follower';
+import { beginUpload } from '../testing/slowUpload';
+import { spawnTestServer } from '../testing/spawn';
+import { createStorage, environmentOf } from '../testing/storage';
+
+describe.each(stores)('with books in $store', ({ bucket }) => {
+  test(
+    'kill -9 amid writes, an upload and indexing loses nothing',
+    { timeout: 180_000 },
+    async () => {
+      const storage = await createStorage({ bucket });
+      const server = await spawnTestServer(environmentOf(storage));
+      onTestFinished(() => server.close().then(storage.remove));
+      const {
+        teacher,
+        group,
+        students: [ana, ben],
+      } = await seedClass(server.url);
+      const post = await teacher.post(group, 'Hello');
+      const device = follow(ben);
+      onTestFinished(device.stop);
+
+      beginUpload(teacher).write(Buffer.alloc(1024 * 1024));
+      await expect.poll(() => unaccountedFiles(storage, teacher)).toHaveLength(1);
+      const { acknowledged, failed } = commentUntilFailure(ana, post);
+      await expect.poll(() => acknowledged.length).toBeGreaterThan(20);
+      const pdfs = [await makeScannedPdf(['Leaves make sugar']), await makePdf(['Cells'])];
+      const books = await Promise.all(
+        pdfs.map((pdf) => teacher.upload(pdf, { groupIds: [group.id] })),
+      );
+      await server.kill();
+      const unanswered = (await failed).map(({ id }) => id);
+      await server.restart();
+
+      await expect
+        .poll(() => device.texts('comments'))
+        .toEqual(expect.arrayContaining(acknowledged));
+      for (const id of unanswered) await ana.comment(post, id, { id });
+      const all = [...acknowledged, ...unanswered].sort();
+      await expect.poll(() => device.texts('comments')).toEqual(all);
+      const { items: wall } = await ana.call('listPosts', { params: group });
+      expect(wall.at(-1).commentCount).toBe(all.length);
+
+      for (const [index, book] of books.entries()) {
+        expect((await ana.indexed(book)).processing).toBe('ready');
+        expect(await downloaded(ana, book)).toEqual(pdfs[index]);
+      }
+      await expect.poll(() => unaccountedFiles(storage, teacher), PATIENCE).toEqual([]);
+    },
+  );
+});
