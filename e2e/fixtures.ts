@@ -1,7 +1,8 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { spawnTestServer } from '../apps/server/src/testing/spawn';
 import { School, type Person } from '../tools/testing/school';
-import { startServerProcess } from '../tools/testing/serverProcess';
 import { signIn } from './actions';
+import { startTwoServers } from './cluster/twoServers';
 
 export * from './actions';
 export { expect, type Page, type Person };
@@ -16,15 +17,40 @@ interface Fixtures {
   open(person: Person, path?: string, options?: BrowserContextOptions): Promise<Page>;
 }
 
-export const test = base.extend<Fixtures, { school: School }>({
-  school: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, use) => {
-      const server = await startServerProcess();
-      await use(new School(server.url));
-      await server.stop();
+/** Set by `cluster/playwright.config.ts`. */
+export interface Options {
+  /** Two servers on PostgreSQL with their books here, in place of one on SQLite. */
+  cluster: 'folder' | 'bucket' | undefined;
+  /** Kills one of the two in the middle of each test. */
+  killOne: boolean;
+}
+
+interface WorkerFixtures extends Options {
+  servers: Awaited<ReturnType<typeof spawnTestServer | typeof startTwoServers>>;
+  school: School;
+}
+
+export const test = base.extend<Fixtures & { killing: void }, WorkerFixtures>({
+  cluster: [undefined, { scope: 'worker', option: true }],
+  killOne: [false, { scope: 'worker', option: true }],
+
+  servers: [
+    async ({ cluster }, use) => {
+      const servers = await (cluster
+        ? startTwoServers({ bucket: cluster === 'bucket' })
+        : spawnTestServer({ DATABASE_URL: '' }));
+      await use(servers);
+      await servers.close();
     },
     { scope: 'worker', timeout: 120_000 },
+  ],
+
+  school: [({ servers }, use) => use(new School(servers.url)), { scope: 'worker' }],
+
+  killing: [
+    ({ servers, killOne }, use) =>
+      killOne && 'withOneKilled' in servers ? servers.withOneKilled(use) : use(),
+    { auto: true },
   ],
 
   baseURL: ({ school }, use) => use(`${school.url}/app/`),

@@ -14,7 +14,7 @@ import { requireSignIn } from './http/authentication';
 import { addContractRoutes } from './http/contractRoutes';
 import { sendError } from './http/errors';
 import type { Handlers } from './http/handler';
-import { logSerializers } from './http/logging';
+import { logSerializers, logStream } from './http/logging';
 import { addOpenApi } from './http/openApi';
 import { addWebApp } from './http/webApp';
 import type { Hub } from './realtime/hub';
@@ -42,7 +42,7 @@ const handlers: Handlers = {
 
 export function createApp({ logLevel, trustProxy }: Settings): FastifyInstance {
   return Fastify({
-    logger: { level: logLevel, serializers: logSerializers },
+    logger: { level: logLevel, serializers: logSerializers, stream: logStream },
     trustProxy: trustProxy ?? false,
     // Long enough for 200 MB on a slow line, while a silent connection goes much sooner.
     requestTimeout: 120 * MINUTE,

@@ -57,6 +57,8 @@ export function sqliteDialect(path: string): Dialect {
     database: {
       close: () => database.close(),
       prepare(sql) {
+        // On a full disk SQLite rolls back by itself, and a second try's error would hide the cause.
+        if (sql === 'rollback' && !database.inTransaction) return prepare(database, 'select 1');
         if (cache.size >= MOST_CACHED_STATEMENTS) cache.clear();
         const statement = cache.get(sql) ?? prepare(database, sql);
         cache.set(sql, statement);

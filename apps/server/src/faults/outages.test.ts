@@ -1,7 +1,13 @@
-import { makePdf, makeScannedPdf } from '@textbook/book-extract/testing';
+import { makePdf } from '@textbook/book-extract/testing';
 import { expect, onTestFinished, test } from 'vitest';
 import { seedClass, signIn } from '../testing/client';
-import { commentUntilFailure, downloaded, PATIENCE, unaccountedFiles } from '../testing/faults';
+import {
+  commentUntilFailure,
+  downloaded,
+  PATIENCE,
+  unaccountedFiles,
+  untilIndexing,
+} from '../testing/faults';
 import { follow } from '../testing/follower';
 import { startRelay } from '../testing/relay';
 import { spawnTestServer } from '../testing/spawn';
@@ -9,7 +15,7 @@ import { createStorage, environmentOf } from '../testing/storage';
 import { inMs, outcome } from '../testing/suite';
 
 const options = { timeout: 180_000 };
-const [pdf, scan] = [await makePdf(['Cells']), await makeScannedPdf(['Leaves make sugar'])];
+const pdf = await makePdf(['Cells']);
 
 /** A server that reaches one of its services through a relay. */
 async function schoolBehindRelay(variable: 'DATABASE_URL' | 'S3_ENDPOINT', query = '') {
@@ -37,9 +43,10 @@ test.runIf(process.env.DATABASE_URL).each([
     const post = await teacher.post(group, 'Hello');
     const [device, socket] = [follow(ben), await ben.listen()];
     onTestFinished(device.stop);
-    const book = await teacher.upload(scan);
     const { acknowledged, failed } = commentUntilFailure(ana, post);
     await expect.poll(() => acknowledged.length).toBeGreaterThan(20);
+    const book = await teacher.upload(pdf);
+    await untilIndexing(storage, book);
     await teacher.post(group, 'Later', { scheduledFor: inMs(1000) });
 
     relay[fault]();
@@ -72,7 +79,7 @@ test.runIf(process.env.S3_ENDPOINT)(
   async () => {
     const { storage, relay, server, teacher, group } = await schoolBehindRelay('S3_ENDPOINT');
     const unwanted = await teacher.upload(pdf);
-    const book = await teacher.upload(scan);
+    const book = await teacher.upload(pdf);
 
     relay.cut();
     expect(await outcome(teacher.upload(pdf))).toBe('unavailable');
@@ -82,7 +89,7 @@ test.runIf(process.env.S3_ENDPOINT)(
     await expect.poll(server.output).toMatch(/The file store failed.*Background work failed/);
 
     relay.restore();
-    expect(await downloaded(teacher, book)).toEqual(scan);
+    expect(await downloaded(teacher, book)).toEqual(pdf);
     expect((await teacher.indexed(book)).processing).toBe('ready');
     await expect.poll(() => unaccountedFiles(storage, teacher), PATIENCE).toEqual([]);
   },

@@ -131,16 +131,17 @@ test.runIf(process.env.DATABASE_URL).each(stores)(
     const [first, second] = cluster.servers;
     const { teacher, group, ana, ben } = await classAcross(cluster);
     const post = await teacher.post(group, 'Hello');
-    const scan = await makeScannedPdf(['Leaves make sugar', 'Roots take water']);
+    const scan = await makeScannedPdf(['Leaves make sugar']);
 
     // With the second away, the work is sure to be the first's.
     await second.kill('SIGTERM');
     beginUpload(teacher).write(Buffer.alloc(1024 * 1024));
-    const { acknowledged, failed } = commentUntilFailure(teacher, post);
     const book = await teacher.upload(scan, { groupIds: [group.id] });
     const indexVersion = async () =>
       (await teacher.call('getMaterial', { params: book })).indexVersion;
     await expect.poll(indexVersion, { ...PATIENCE, interval: 20 }).toBeGreaterThan(1);
+    const { acknowledged, failed } = commentUntilFailure(teacher, post);
+    await expect.poll(() => acknowledged.length).toBeGreaterThan(8);
     await teacher.post(group, 'Later', { scheduledFor: inMs(1000) });
     await first.kill();
     await second.restart();

@@ -25,6 +25,7 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
   if (status >= 500) request.log.error({ err: error, req: request }, message);
   // A client that is still sending reads no reply until the rest of its upload has been taken.
   request.raw.unpipe().resume();
+  reply.removeHeader('connection');
   reply.removeHeader('content-encoding').code(status).type('application/json');
   reply.send({ code, message } satisfies ErrorReply);
 }

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { openDatabase } from '../db/open';
 import type { TestUser } from './client';
 import { freshFetch } from './replica';
-import { storedFiles } from './storage';
+import { storedFiles, type Place } from './storage';
 
 /** For what waits on the 15 seconds of a dead server's claim, and then on a busy machine. */
 export const PATIENCE = { timeout: 90_000, interval: 200 };
@@ -24,16 +26,15 @@ export function commentUntilFailure(author: TestUser, post: { id: string }) {
       );
       if (error) return { id, error };
       acknowledged.push(id);
+      // Stays under the rate limit.
+      await sleep(40);
     }
   }
   return { acknowledged, failed: Promise.all(Array.from({ length: 4 }, write)) };
 }
 
 /** Where the stored files differ from those that the school's only teacher should have. */
-export async function unaccountedFiles(
-  place: Parameters<typeof storedFiles>[0],
-  teacher: TestUser,
-) {
+export async function unaccountedFiles(place: Place, teacher: TestUser) {
   const materials = Object.values((await freshFetch(teacher)).materials);
   const wanted = materials.flatMap(({ fileKey, textIndexKey }) => [fileKey, textIndexKey]);
   const stored = await storedFiles(place);
@@ -45,4 +46,12 @@ export async function unaccountedFiles(
 
 export async function downloaded(user: TestUser, { id }: { id: string }) {
   return Buffer.from(await (await user.send('downloadFile', { params: { id } })).arrayBuffer());
+}
+
+/** Resolves once a server has taken up the book's text, which then keeps it busy for a moment. */
+export async function untilIndexing(place: Place, { fileKey }: { fileKey: string }) {
+  const db = await openDatabase(place);
+  const jobs = db.selectFrom('jobs').select('id').where('fileKey', '=', fileKey);
+  while (await jobs.where('claim', 'is', null).executeTakeFirst()) await sleep(10);
+  await db.destroy();
 }

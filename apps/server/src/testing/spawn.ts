@@ -12,6 +12,8 @@ const main = join(
   '../main.ts',
 );
 
+export const FROM_SOURCE = [process.execPath, '--import', 'tsx', main];
+
 /**
  * A server in a process of its own, set up by `env`. A database, folder or bucket named there is used
  * as it is, which lets two servers share it. An empty `DATABASE_URL` means SQLite. It runs
@@ -19,7 +21,7 @@ const main = join(
  */
 export async function spawnTestServer(
   env: Record<string, string> = {},
-  { command = [process.execPath, '--import', 'tsx', main], cwd = process.cwd() } = {},
+  { command = FROM_SOURCE, cwd = process.cwd() } = {},
 ) {
   const storage = await createStorage({
     ...('DATABASE_URL' in env && { postgres: false }),

@@ -4,7 +4,7 @@ import { basename, join } from 'node:path';
 import type { Settings } from '../settings';
 import { createTestDatabase } from './database';
 
-type Place = Pick<Settings, 'dataDir' | 'databaseUrl' | 's3'>;
+export type Place = Pick<Settings, 'dataDir' | 'databaseUrl' | 's3'>;
 
 const STORED_PATH = /(files|scratch[\\/].+)[\\/]./;
 
