@@ -1,8 +1,9 @@
-// Saves a small school and its backup as this release writes them, for later releases to open:
+// Saves a small school, its backup and a device as this release writes them, for later ones to open:
 //   npx tsx tools/make-fixtures.ts
+import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { seedSampleSchool } from '../apps/server/src/admin/testing/sampleSchool';
 import { backUp } from '../apps/server/src/admin/transfer/backup';
 import { startServer } from '../apps/server/src/server';
@@ -26,3 +27,10 @@ try {
 }
 await backUp(settings, join(folder, 'backup'));
 await rm(join(dataDir, 'server.lock'));
+
+// The app runs only under Jest here, so its own test does the saving.
+const deviceTest = ['data/formats', '--selectProjects', 'iOS', '-t', 'what it has written'];
+execFileSync('npm', ['run', '-s', 'test:phones', '--', ...deviceTest], {
+  env: { ...process.env, FIXTURE_DIR: resolve(folder) },
+  stdio: 'inherit',
+});

@@ -12,7 +12,7 @@ import { selectAllRecords, selectRecord } from './records/selectors';
 import type { AccountStore } from './store';
 
 /** A whole record, less what is filled in on saving. A stored record will do. */
-export type PersonalEdit<Name extends PersonalCollection> = Omit<
+type PersonalEdit<Name extends PersonalCollection> = Omit<
   z.input<Routes[Name]['body']>['changes'][number],
   'updatedAt'
 > & { id: string };

@@ -2,8 +2,8 @@ import Database from 'better-sqlite3';
 import type { Connection } from '../database/database';
 
 /** Real SQL on a disk that can fill up, for an app that can die between any two statements. */
-export function createUnreliableDisk(image?: Buffer) {
-  const database = new Database(image ?? ':memory:');
+export function createUnreliableDisk() {
+  const database = new Database(':memory:');
   let living: Connection | undefined;
   let countdown: { writes: number; onDeath(): void } | undefined;
 
@@ -46,7 +46,6 @@ export function createUnreliableDisk(image?: Buffer) {
       const rowsOf = (table) => database.prepare(`select * from ${table}`).all();
       return JSON.stringify(tables.pluck().all().map(rowsOf));
     },
-    image: () => database.serialize(),
   };
   return disk;
 }

@@ -3,7 +3,7 @@ import { createServer, request as forward } from 'node:http';
 import { connect } from 'node:net';
 
 /** What becomes of a request on its way to the server and back. */
-export type Fate = 'deliver' | 'loseRequest' | 'loseReply' | 'loginPage' | 'badGateway';
+type Fate = 'deliver' | 'loseRequest' | 'loseReply' | 'loginPage' | 'badGateway';
 
 /** A loopback proxy between one device and the real server, which fails on demand. */
 export async function startUnreliableNetwork(serverUrl: string) {
