@@ -2,6 +2,7 @@ import { createContext, use, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { classes } from './classes';
 import { tones, type Tone } from './tones';
+import { MAX_TEXT_SCALE } from './useTextScale';
 
 const variants = {
   display: ['text-[36px] leading-[44px] tracking-[-0.8px]', 'font-semibold'],
@@ -22,6 +23,8 @@ const weights = { regular: 'font-sans', medium: 'font-medium', semibold: 'font-s
 const growthLimits: Partial<Record<keyof typeof variants, number>> = {
   display: 1.25,
   title: 1.5,
+  heading: 1.6,
+  book: 1.6,
   code: 1.4,
 };
 
@@ -40,7 +43,7 @@ export function Text({ variant, tone, weight, className, ...props }: TextProps):
   const color = (tone || !nested) && tones[tone ?? 'default'].text;
   const text = (
     <NativeText
-      maxFontSizeMultiplier={variant && growthLimits[variant]}
+      maxFontSizeMultiplier={size ? (growthLimits[variant ?? 'body'] ?? MAX_TEXT_SCALE) : undefined}
       className={classes(size, weight ? weights[weight] : family, color, className)}
       {...props}
     />

@@ -10,6 +10,7 @@ import { Field, fieldBox, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useFormats } from './useFormats';
+import { MAX_TEXT_SCALE } from './useTextScale';
 
 const LINE_HEIGHT = 22;
 const PADDING = 11;
@@ -67,6 +68,7 @@ export function TextField({
           secureTextEntry={secureTextEntry && !revealed}
           {...(secureTextEntry && { autoCapitalize: 'none', autoCorrect: false })}
           placeholderTextColor={colors.muted}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           keyboardAppearance={scheme}
           {...input}
           onChangeText={onChange}

@@ -31,3 +31,4 @@ export type { Tone } from './tones';
 export { Touchable } from './Touchable';
 export { useFirstRows } from './useFirstRows';
 export { useFormats } from './useFormats';
+export { useTextScale } from './useTextScale';

@@ -1,5 +1,6 @@
 import { Children, createContext, use, type ReactNode } from 'react';
 import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
+import { useTextScale } from './useTextScale';
 
 export const GUTTER = 20;
 
@@ -25,7 +26,7 @@ const PAIRED_WIDTH = 150;
 
 /** Two fields side by side, or one above the other on a small phone and with large text. */
 export function Pair({ children }: { children: ReactNode }): ReactNode {
-  const flexBasis = PAIRED_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = PAIRED_WIDTH * useTextScale();
   return (
     <View className="flex-row flex-wrap gap-2">
       {Children.map(children, (child) => (

@@ -9,7 +9,7 @@ interface Props extends Omit<ComponentProps<typeof Text>, 'children'> {
 }
 
 /** Opens an address outside the app, and says so if nothing on the device can. */
-export function visit(url: string): void {
+function visit(url: string): void {
   openLink(url).catch(() => toast.error(i18n.t('conversation:cannotOpen')));
 }
 

@@ -2,5 +2,5 @@ export { Ago } from './Ago';
 export { copyWords } from './copyWords';
 export { DeliveryLine } from './DeliveryLine';
 export { foldedStart } from './fold';
-export { LinkedText, visit } from './LinkedText';
+export { LinkedText } from './LinkedText';
 export { MessageBox } from './MessageBox';

@@ -3,15 +3,9 @@ import type { Group } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Button,
-  EmptyState,
-  Loading,
-  TabScreen,
-  useFirstRows,
-  type HeaderAction,
-} from '@/components/ui';
-import { useAccount, useMe, useSync } from '@/data';
+import { Button, EmptyState, TabScreen, useFirstRows, type HeaderAction } from '@/components/ui';
+import { useAccount, useMe } from '@/data';
+import { AfterFirstFetch } from '@/features/errors';
 import { GroupCard } from './GroupCard';
 import { useGroups } from './useGroups';
 
@@ -29,7 +23,6 @@ export function GroupList({ waiting, selectedId, onOpen, children }: Props): Rea
   const navigation = useNavigation();
   const { catchUp } = useAccount();
   const { role } = useMe();
-  const fetched = useSync().since !== null;
   const groups = useGroups();
   const current = groups.filter((group) => !group.archived);
   const firstRows = useFirstRows(current, 10);
@@ -68,14 +61,15 @@ export function GroupList({ waiting, selectedId, onOpen, children }: Props): Rea
       <View className="gap-3">
         {children}
         {firstRows.map(card)}
-        {current.length === 0 && !fetched && <Loading />}
-        {current.length === 0 && fetched && (
-          <EmptyState
-            icon="people-outline"
-            title={t('empty.title')}
-            message={t(`empty.${role}`)}
-            action={{ label, onPress }}
-          />
+        {current.length === 0 && (
+          <AfterFirstFetch>
+            <EmptyState
+              icon="people-outline"
+              title={t('empty.title')}
+              message={t(`empty.${role}`)}
+              action={{ label, onPress }}
+            />
+          </AfterFirstFetch>
         )}
         {archived.length > 0 && (
           <Button

@@ -2,9 +2,7 @@ import type { Group, Member } from '@textbook/contract';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useRecords, useRecordsByKey } from '@/data';
-
-/** "Year 9" comes before "Year 10". */
-const collator = new Intl.Collator(undefined, { numeric: true });
+import { byName } from '@/locales/formats';
 
 export const describeGroup = ({ subject, term }: Group): string => `${subject} · ${term}`;
 
@@ -15,7 +13,7 @@ export const describeMember = ({ registerName, email }: Member): string =>
 /** The user's groups by name, archived ones included. */
 export function useGroups(): Group[] {
   const groups = useRecords('groups');
-  return useMemo(() => [...groups].sort((a, b) => collator.compare(a.name, b.name)), [groups]);
+  return useMemo(() => [...groups].sort((a, b) => byName(a.name, b.name)), [groups]);
 }
 
 /** The groups that the user teaches and can still post to. */
@@ -35,7 +33,7 @@ export function useMembers(groupId: string): { active: Member[]; former: Member[
   return useMemo(() => {
     const named = members
       .filter(({ displayName }) => displayName !== '')
-      .sort((a, b) => collator.compare(a.displayName, b.displayName));
+      .sort((a, b) => byName(a.displayName, b.displayName));
     return {
       active: named.filter(({ status }) => status === 'active'),
       former: named.filter(({ status }) => status === 'removed'),

@@ -40,7 +40,7 @@ export function usePostMenu(post: Post): () => void {
         },
         scheduledFor !== null && {
           icon: 'paper-plane-outline',
-          label: t('schedule.now'),
+          label: t(count > 1 ? 'schedule.nowHere' : 'schedule.now'),
           onPress: update({ scheduledFor: null }),
         },
         {

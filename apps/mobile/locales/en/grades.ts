@@ -97,7 +97,7 @@ export default {
     hint: 'A column of scores in the order of your list, or names with scores beside them.',
     fromClipboard: 'Paste from clipboard',
     emptyClipboard: 'Nothing to paste. Copy the cells, or paste them into the box.',
-    tooLong: 'Paste at most {{limit}} rows',
+    tooLong: 'That is too much to paste. Copy only your class’s names and one column of scores.',
     byOrder: 'There are no names, so scores follow the order of your list. Check them below.',
     unplaced: 'Not placed',
     placed: 'To be entered',

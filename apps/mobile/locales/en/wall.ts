@@ -79,6 +79,7 @@ export default {
     title: 'Scheduled posts',
     count: '{{count}} scheduled',
     now: 'Post now',
+    nowHere: 'Post now in this group',
     none: 'Nothing is scheduled',
     noneMessage: 'Turn on “Schedule for later” when you write a post.',
   },

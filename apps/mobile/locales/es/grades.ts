@@ -96,7 +96,7 @@ export default {
     hint: 'Una columna de notas en el orden de tu lista, o nombres con su nota al lado.',
     fromClipboard: 'Pegar del portapapeles',
     emptyClipboard: 'No hay nada que pegar. Copia las celdas o pégalas en el cuadro.',
-    tooLong: 'Pega {{limit}} filas como máximo',
+    tooLong: 'Es demasiado para pegar. Copia solo los nombres de tu clase y una columna de notas.',
     byOrder: 'No hay nombres, así que las notas siguen el orden de tu lista. Revísalas abajo.',
     unplaced: 'Sin colocar',
     placed: 'Se anotarán',

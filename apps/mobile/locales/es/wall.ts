@@ -81,6 +81,7 @@ export default {
     title: 'Publicaciones programadas',
     count: 'Programadas: {{count}}',
     now: 'Publicar ahora',
+    nowHere: 'Publicar ahora en este grupo',
     none: 'No hay nada programado',
     noneMessage: 'Activa «Programar para más tarde» al escribir una publicación.',
   },

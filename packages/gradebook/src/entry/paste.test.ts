@@ -179,12 +179,18 @@ test('any text at all places at most one score in range for each student', () =>
     ' ',
     '/',
   );
+  const noise = fc.string({ unit: 'binary', minLength: 1, maxLength: 2 });
+  const unit = fc.oneof({ arbitrary: piece, weight: 5 }, noise);
   fc.assert(
-    fc.property(fc.string({ unit: piece, maxLength: 30, size: 'max' }), (text) => {
+    fc.property(fc.string({ unit, maxLength: 30, size: 'max' }), (text) => {
       const { placed } = planPaste(text, roster, { title: 'Cells', maxScore: 20 });
       expect(new Set(placed.map(({ entry }) => entry)).size).toBe(placed.length);
       expect(placed.every(({ score }) => score >= 0 && score <= 20)).toBe(true);
     }),
     { seed: 5, numRuns: 2000 },
   );
+});
+
+test.each([' ', '/', '"', 'a ', '7'])('a vast cell of %j is one row that has no place', (unit) => {
+  expect(paste(`x${unit.repeat(100_000)}x`).unplaced).toEqual(['1 notANumber']);
 });

@@ -3,6 +3,8 @@ export type ScoreProblem =
 
 export type ScoreReading = { score: number | null } | { problem: ScoreProblem };
 
+/** Past this it is prose, on which the patterns below would take quadratic time. */
+const LONGEST = 100;
 const DECIMAL = /^(-?)(\d*)(?:[.,](\d*))?$/;
 const MAYBE_THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 /** Arabic, Persian and Devanagari keypads. Each zero's code ends in a hexadecimal 0 or 6. */
@@ -35,7 +37,8 @@ function readDecimal(text: string, maximum: number): ScoreReading {
 
 /** Reads a score as teachers type it: "7,5", " 7.5 " or "15/20". Blank is no score, not zero. */
 export function parseScore(typed: string, maxScore: number): ScoreReading {
-  const text = inAscii(typed);
+  if (typed.trim().length > LONGEST) return { problem: 'notANumber' };
+  const text = inAscii(typed.trim());
   if (text === '') return { score: null };
 
   const [, score = text, outOf] = /^([^/]*?)\s*\/\s*([^/]+)$/.exec(text) ?? [];

@@ -7,8 +7,8 @@ import {
 } from '@textbook/gradebook';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Card, classes, RoundIcon, Text } from '@/components/ui';
+import { ScrollView, View } from 'react-native';
+import { Card, classes, RoundIcon, Text, useTextScale } from '@/components/ui';
 import type { Choices } from './choices';
 import { FORMAT_ICONS } from './FormatTiles';
 
@@ -37,14 +37,14 @@ const roomForWords = (texts: string[]): number =>
 
 function Excerpt({ section: { lines, columns, rows, total } }: { section: Section }): ReactNode {
   const { t } = useTranslation('grades');
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const shown = rows.slice(0, ROWS_SHOWN);
   const widths = columns.map(
     ({ heading, holds }, index) =>
       Math.max(
         WIDTHS[holds],
         roomForWords([heading, ...shown.map((cells) => cells[index] ?? '')]),
-      ) * fontScale,
+      ) * textScale,
   );
   const row = (cells: string[], key: number | string, shaded = false): ReactNode => (
     <View

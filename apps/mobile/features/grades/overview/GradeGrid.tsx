@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { Percent } from '@textbook/gradebook';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { Column, IconButton, List, Text, Touchable } from '@/components/ui';
+import { View } from 'react-native';
+import { Column, IconButton, List, Text, Touchable, useTextScale } from '@/components/ui';
 import { NoStudents } from '../NoStudents';
 import { NoAssessments } from './AssessmentList';
 import { ColumnHeading, Line, type LineProps } from './gridParts';
@@ -17,7 +17,7 @@ const CELL_WIDTHS = { phone: 62, roomy: 84, most: 130 };
 export function GradeGrid({ group, table, onRefresh }: ViewProps): ReactNode {
   const { t } = useTranslation('grades');
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const [width, setWidth] = useState(0);
   const [skipped, setSkipped] = useState(0);
   const { columns, rows } = table;
@@ -29,12 +29,12 @@ export function GradeGrid({ group, table, onRefresh }: ViewProps): ReactNode {
     );
   }
 
-  const leastWidth = CELL_WIDTHS[width < 600 ? 'phone' : 'roomy'] * fontScale;
-  const averageWidth = AVERAGE_WIDTH * fontScale;
+  const leastWidth = CELL_WIDTHS[width < 600 ? 'phone' : 'roomy'] * textScale;
+  const averageWidth = AVERAGE_WIDTH * textScale;
   const count = Math.max(1, Math.floor((width - NAME_WIDTHS.least - averageWidth) / leastWidth));
   // A few assessments take the room that the names can spare, for their headings.
   const spare = (width - NAME_WIDTHS.roomy - averageWidth) / columns.length;
-  const cellWidth = Math.max(leastWidth, Math.min(spare, CELL_WIDTHS.most * fontScale));
+  const cellWidth = Math.max(leastWidth, Math.min(spare, CELL_WIDTHS.most * textScale));
   // Counted back from the newest, where the grid opens.
   const start = Math.max(0, columns.length - skipped - count);
   const shown = columns.slice(start, start + count);

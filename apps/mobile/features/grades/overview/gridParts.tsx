@@ -1,8 +1,8 @@
 import type { Percent } from '@textbook/gradebook';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { classes, Text, Touchable, useFormats } from '@/components/ui';
+import { View } from 'react-native';
+import { classes, Text, Touchable, useFormats, useTextScale } from '@/components/ui';
 import { toneOf } from '../figures/tone';
 
 const HEADING_LINE = 18;
@@ -54,11 +54,11 @@ export function Line({ name, figures, onPress }: LineProps): ReactNode {
 
 /** Three lines at most. A word too long for the column is cut short, not broken in two. */
 export function ColumnHeading({ text }: { text: string }): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   return (
     <View
       className="flex-row flex-wrap justify-center gap-x-1 overflow-hidden"
-      style={{ maxHeight: 3 * HEADING_LINE * fontScale }}
+      style={{ maxHeight: 3 * HEADING_LINE * textScale }}
     >
       {text.split(' ').map((word, index) => (
         <Text key={index} variant="caption" tone="accent" numberOfLines={1} className="max-w-full">

@@ -15,6 +15,7 @@ import { pastedCells } from './useColumnPaste';
 
 /** Far more than a column of any class. Past it, drawing the preview would freeze a phone. */
 const MOST_LINES = 2000;
+const MOST_CHARACTERS = 300_000;
 
 export const PasteScreen = forAssessment(function Paste({ group, assessment }) {
   const { t } = useTranslation(['grades', 'common']);
@@ -31,7 +32,8 @@ export const PasteScreen = forAssessment(function Paste({ group, assessment }) {
   );
   const [busy, setBusy] = useState(false);
   const release = useDiscardGuard(text.trim() !== '');
-  const isTooLong = text.trimEnd().split('\n').length > MOST_LINES;
+  const isTooLong =
+    text.length > MOST_CHARACTERS || text.trimEnd().split(/\r\n?|\n/).length > MOST_LINES;
   const { matchedBy, placed, unplaced } = useMemo(
     () => planPaste(isTooLong ? '' : text, roster, assessment),
     [isTooLong, text, roster, assessment],
@@ -78,7 +80,7 @@ export const PasteScreen = forAssessment(function Paste({ group, assessment }) {
       <TextField
         label={t('paste.label')}
         hint={t('paste.hint')}
-        error={isTooLong ? t('paste.tooLong', { limit: MOST_LINES }) : undefined}
+        error={isTooLong ? t('paste.tooLong') : undefined}
         rows={4}
         value={text}
         onChange={setText}

@@ -2,8 +2,8 @@ import type { Assessment } from '@textbook/contract';
 import { nameOf, type RosterEntry } from '@textbook/gradebook';
 import { memo, useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, useWindowDimensions, View, type TextInput } from 'react-native';
-import { classes, IconButton, Text, TextField } from '@/components/ui';
+import { Platform, View, type TextInput } from 'react-native';
+import { classes, IconButton, Text, TextField, useTextScale } from '@/components/ui';
 import { haptics } from '@/platform/haptics';
 import { Namesake } from '../Namesake';
 import { ScoreStatus } from './ScoreStatus';
@@ -32,7 +32,7 @@ export const ScoreRow = memo(function ScoreRow({
   onComment,
 }: Props): ReactNode {
   const { t } = useTranslation(['grades', 'common']);
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const { name, student } = entry;
   const field = useScoreField(assessment, student.id);
   const attach = useCallback(
@@ -56,7 +56,7 @@ export const ScoreRow = memo(function ScoreRow({
           <Namesake {...entry} />
           <ScoreStatus field={field} maxScore={assessment.maxScore} />
         </View>
-        <View style={{ width: FIELD_WIDTH * Math.min(fontScale, 1.5) }}>
+        <View style={{ width: FIELD_WIDTH * Math.min(textScale, 1.5) }}>
           <TextField
             ref={attach}
             label={t('scores.of', { name })}
