@@ -61,9 +61,9 @@ export async function fill(label: string | RegExp, text: string) {
 /** Picks an option of a `Select`. */
 export async function choose(label: string, option: string | RegExp) {
   await press(label, 'combobox');
-  // The list is a window of its own on a phone, but here a child of its hidden anchor.
-  const query = { name: option, includeHiddenElements: true };
-  await fireEvent.press(await screen.findByRole('radio', query));
+  // The list is a window of its own on a phone, but here a child of its hidden, untouchable anchor.
+  const row = await screen.findByRole('radio', { name: option, includeHiddenElements: true });
+  await act(() => row.props.onClick());
 }
 
 /** Picks `HH:MM` in a `TimeField`, or `YYYY-MM-DD` in a `DateField`, with the system's picker. */
