@@ -1,4 +1,4 @@
-import { startServerProcess } from '../tools/testing/serverProcess';
+import { spawnTestServer } from '@textbook/server/testing/spawn';
 import {
   button,
   expect,
@@ -56,7 +56,7 @@ test('sign-up shows each problem beside its field, and keeps what was typed', as
 });
 
 test('a school with a teacher code asks teachers for it', async ({ page }) => {
-  const server = await startServerProcess({ TEACHER_CODE: 'staff-room' });
+  const server = await spawnTestServer({ DATABASE_URL: '', TEACHER_CODE: 'staff-room' });
   try {
     await page.goto(`${server.url}/app/sign-up`);
     await signUp(page, 'marta@school.test', { role: 'Teacher' });
@@ -70,7 +70,7 @@ test('a school with a teacher code asks teachers for it', async ({ page }) => {
     await expect(heading(page, 'Library')).toBeVisible();
   } finally {
     await page.close();
-    await server.stop();
+    await server.close();
   }
 });
 
@@ -91,7 +91,7 @@ test('sign-in says why it failed, and forgives case and spaces', async ({ page, 
 });
 
 test('another server address leads to that server', async ({ page }) => {
-  const other = await startServerProcess();
+  const other = await spawnTestServer({ DATABASE_URL: '' });
   try {
     await page.goto('./');
     await button(page, /^Server:/).click();
@@ -101,6 +101,6 @@ test('another server address leads to that server', async ({ page }) => {
     await expect(page).toHaveURL(`${other.url}/app/sign-in`);
   } finally {
     await page.close();
-    await other.stop();
+    await other.close();
   }
 });

@@ -1,6 +1,6 @@
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { startServerProcess } from '../tools/testing/serverProcess';
+import { spawnTestServer } from '@textbook/server/testing/spawn';
 import { button, expect, goOffline, goOnline, test } from './fixtures';
 
 test('a browser that keeps the app offline moves on to a new build', async ({ page }) => {
@@ -8,7 +8,7 @@ test('a browser that keeps the app offline moves on to a new build', async ({ pa
   cpSync('apps/mobile/dist', build, { recursive: true, filter: (path) => !path.endsWith('.gz') });
   const rewrite = (file: string, from: RegExp, to: string) =>
     writeFileSync(join(build, file), readFileSync(join(build, file), 'utf8').replace(from, to));
-  const server = await startServerProcess({ WEB_DIR: build });
+  const server = await spawnTestServer({ DATABASE_URL: '', WEB_DIR: build });
 
   try {
     await page.goto(server.url);
@@ -23,6 +23,6 @@ test('a browser that keeps the app offline moves on to a new build', async ({ pa
     await expect(page.locator('body')).toHaveAttribute('data-build', 'next');
   } finally {
     await page.close();
-    await server.stop();
+    await server.close();
   }
 });

@@ -1,1 +1,1 @@
-module.exports = () => globalThis.server.stop();
+module.exports = () => globalThis.server.close();
