@@ -1,13 +1,14 @@
 import { execFile } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { sql } from 'kysely';
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { runCommandLine } from './admin/commandLine';
-import { environmentOf } from './testing/storage';
+import { admin, newPlace } from './admin/testing/places';
 import { signUp, spawnTestServer, startTestServer } from './testing';
+import { createTestDatabase } from './testing/database';
 
 const main = fileURLToPath(new URL('main.ts', import.meta.url));
 const server = await spawnTestServer({ DATABASE_URL: '' });
@@ -68,6 +69,12 @@ test('a second server on a SQLite folder is refused, and a killed one leaves no 
   await signUp(server.url, 'student');
 });
 
+test('no other user can read what the server writes', () => {
+  for (const name of ['school.sqlite', 'school.sqlite-wal', 'files']) {
+    expect(statSync(elsewhere(name)).mode & 0o077).toBe(0);
+  }
+});
+
 test('a command makes no school in a mistyped folder', async () => {
   for (const DATA_DIR of [elsewhere('mistyped'), elsewhere('files')]) {
     await expect(runCommandLine(['support'], { DATA_DIR })).rejects.toThrow('There is no school');
@@ -82,5 +89,18 @@ test('a database of a newer release is refused', async () => {
   await newer.stop();
   const message = 'a newer release has written it';
   await expect(newer.restart()).rejects.toThrow(message);
-  await expect(runCommandLine(['support'], environmentOf(newer.settings))).rejects.toThrow(message);
+  await expect(admin(newer.settings, 'support')).rejects.toThrow(message);
+});
+
+describe.runIf(process.env.DATABASE_URL)('on PostgreSQL', () => {
+  test('a command makes no school in a mistyped database', async () => {
+    await expect(admin(await newPlace(), 'support')).rejects.toThrow('it holds no school');
+  });
+
+  test('a database that cannot store every script is refused', async () => {
+    const options = "encoding 'LATIN1' locale 'C' template template0";
+    const { url, drop } = await createTestDatabase(process.env.DATABASE_URL, options);
+    onTestFinished(drop);
+    await expect(runCommandLine(['support'], { DATABASE_URL: url })).rejects.toThrow('not UTF8');
+  });
 });

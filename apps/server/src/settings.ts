@@ -4,7 +4,7 @@ import type { S3Settings } from './storage/store';
 const GIB = 1024 ** 3;
 
 /** Set well above what a school brings. Past one comes a quick refusal that names it. */
-export const defaultLimits = {
+const defaultLimits = {
   requestsPerUserPerMinute: 6_000,
   signInsPerUser: 50,
   socketsPerUser: 50,

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { Kysely, Migrator, sql } from 'kysely';
 import { attempt } from '../failure';
@@ -16,6 +16,10 @@ export function isPostgres(databaseUrl: string | undefined): databaseUrl is stri
 
 export const sqlitePath = (dataDir: string): string => join(dataDir, 'school.sqlite');
 
+/** Unlike `existsSync`, it fails on a folder that this user may not open. */
+export const hasSqlite = (dataDir: string): boolean =>
+  Boolean(statSync(sqlitePath(dataDir), { throwIfNoEntry: false }));
+
 /** The URL is never shown, since it can hold a password. */
 const nameOf = ({ databaseUrl, dataDir }: DatabasePlace): string =>
   databaseUrl ? 'the database at DATABASE_URL' : resolve(sqlitePath(dataDir));
@@ -25,6 +29,14 @@ async function migrationsRun(db: Db): Promise<string[]> {
   if (!tables.some(({ name }) => name === 'kysely_migration')) return [];
   const { rows } = await sql<{ name: string }>`select name from kysely_migration`.execute(db);
   return rows.map(({ name }) => name);
+}
+
+/** In another encoding, the first emoji or Chinese name would fail to save. */
+async function requireUtf8(db: Db): Promise<void> {
+  const { rows } = await sql<{ server_encoding: string }>`show server_encoding`.execute(db);
+  if (rows[0]?.server_encoding !== 'UTF8') {
+    throw new Error('its encoding is not UTF8. Create it with `createdb -E UTF8 -T template0`.');
+  }
 }
 
 function connect(
@@ -38,6 +50,7 @@ function connect(
       : sqliteDialect(databaseUrl ?? sqlitePath(dataDir));
     const db = new Kysely<Tables>({ dialect });
     try {
+      if (isPostgres(databaseUrl)) await requireUtf8(db);
       const run = await migrationsRun(db);
       if (run.some((name) => !(name in migrations))) {
         throw new Error('a newer release has written it. Upgrade this program.');
@@ -65,7 +78,7 @@ export async function withSchool<Result>(
   place: DatabasePlace,
   use: (db: Db) => Promise<Result>,
 ): Promise<Result> {
-  if (!place.databaseUrl && !existsSync(sqlitePath(place.dataDir))) {
+  if (!place.databaseUrl && !hasSqlite(place.dataDir)) {
     throw new Error(
       `There is no school in ${resolve(place.dataDir)}. Give the server's DATA_DIR or DATABASE_URL.`,
     );

@@ -8,9 +8,9 @@ async function administer(url: string, statement: string) {
 }
 
 /** A new, empty PostgreSQL database on the server that `adminUrl` names. */
-export async function createTestDatabase(adminUrl: string) {
+export async function createTestDatabase(adminUrl: string, options = '') {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await administer(adminUrl, `create database ${name}`);
+  await administer(adminUrl, `create database ${name} ${options}`);
   const url = new URL(adminUrl);
   url.pathname = name;
   return { url: url.href, drop: () => administer(adminUrl, `drop database ${name} with (force)`) };

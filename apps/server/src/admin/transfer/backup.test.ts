@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { appendFile, readdir, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { makePdf } from '@textbook/book-extract/testing';
 import { afterEach, expect, test, vi } from 'vitest';
 import * as stores from '../../storage/open';
@@ -78,7 +79,7 @@ test('a backup is one moment, though books come and go and comments never stop',
   });
   let writing = true;
   const writer = (async () => {
-    for (let count = 0; writing; count++) await ana.comment(post, `Comment ${count}`);
+    while (writing) await Promise.all([ana.comment(post, 'Meanwhile'), sleep(20)]);
   })();
   const folder = await backUp().finally(() => (writing = false));
   await writer;
@@ -89,7 +90,7 @@ test('a backup is one moment, though books come and go and comments never stop',
   const titles = Object.values(materials).map(({ title }) => title);
   expect(titles.toSorted()).toEqual(['Draft 2', 'The Living World']);
   for (const material of Object.values(materials)) {
-    const bytes = await download(reader, await reader.indexed(material), 'File');
+    const bytes = await download(reader, material, 'File');
     expect(createHash('sha256').update(bytes).digest('hex')).toBe(material.sha256);
   }
   const wall = await reader.call('listPosts', { params: group });

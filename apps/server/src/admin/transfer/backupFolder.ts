@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { folderStore } from '../../storage/folderStore';
@@ -24,7 +24,7 @@ export async function seal(folder: string, keys: string[]): Promise<void> {
 
 export async function verify(folder: string): Promise<void> {
   const listPath = join(folder, CHECKSUMS);
-  if (!existsSync(listPath)) {
+  if (!statSync(listPath, { throwIfNoEntry: false })) {
     throw new Error(`${folder} is not a whole backup: it has no ${CHECKSUMS}.`);
   }
   const contents = await folderStore(folder);

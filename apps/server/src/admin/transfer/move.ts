@@ -1,8 +1,7 @@
-import { existsSync } from 'node:fs';
 import { rename } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { claimDataDir, movedPath } from '../../dataDir';
-import { isPostgres, sqlitePath, withSchool } from '../../db/open';
+import { hasSqlite, isPostgres, sqlitePath, withSchool } from '../../db/open';
 import type { Settings } from '../../settings';
 import { openFileStore } from '../../storage/open';
 import { copySchool, withEmptySchool } from './emptySchool';
@@ -12,7 +11,7 @@ export async function moveToPostgres(settings: Settings, dataDir: string): Promi
   if (!isPostgres(settings.databaseUrl)) {
     throw new Error('Set DATABASE_URL to the PostgreSQL database that the school should move to.');
   }
-  if (!existsSync(sqlitePath(dataDir))) throw new Error(`There is no SQLite school in ${dataDir}`);
+  if (!hasSqlite(dataDir)) throw new Error(`There is no SQLite school in ${dataDir}`);
 
   const release = await claimDataDir({ dataDir });
   try {
