@@ -30,7 +30,7 @@ interface WorkerFixtures extends Options {
   school: School;
 }
 
-export const test = base.extend<Fixtures & { killing: void }, WorkerFixtures>({
+export const test = base.extend<Fixtures & { killing: undefined }, WorkerFixtures>({
   cluster: [undefined, { scope: 'worker', option: true }],
   killOne: [false, { scope: 'worker', option: true }],
 
@@ -48,8 +48,10 @@ export const test = base.extend<Fixtures & { killing: void }, WorkerFixtures>({
   school: [({ servers }, use) => use(new School(servers.url)), { scope: 'worker' }],
 
   killing: [
-    ({ servers, killOne }, use) =>
-      killOne && 'withOneKilled' in servers ? servers.withOneKilled(use) : use(),
+    ({ servers, killOne }, use) => {
+      const run = () => use(undefined);
+      return killOne && 'withOneKilled' in servers ? servers.withOneKilled(run) : run();
+    },
     { auto: true },
   ],
 

@@ -70,6 +70,10 @@ test('no token or password reaches the log, at its most detailed', async () => {
   for (const path of ['/ws', '/nowhere', '/app/nowhere.js', '/%zz', '/groups']) {
     await (await fetch(`${logging.url}${path}?token=${accessToken}`)).text();
   }
+  const body = { currentPassword: `${PASSWORD}!`, newPassword: `${PASSWORD} too` };
+  await outcome(user.call('changePassword', { body }));
+  const headers = { 'x-token-transport': 'cookie', cookie: `refresh_token=${refreshToken}` };
+  await user.call('refresh', { headers });
   const broken = { method: 'POST', headers: { 'content-type': 'application/json' } };
   await (
     await fetch(`${logging.url}/auth/login`, { ...broken, body: `{"password": ${PASSWORD}` })

@@ -69,7 +69,7 @@ export function idList(max: number): z.ZodArray<typeof id> {
 const fraction = z.number().min(0).max(1);
 
 /** A rectangle in fractions of the displayed page, from its top left. */
-export const rect = z.object({ x: fraction, y: fraction, w: fraction, h: fraction });
+const rect = z.object({ x: fraction, y: fraction, w: fraction, h: fraction });
 export const rects = z.array(rect).max(maxCount.rects, problem('tooMany', maxCount.rects));
 
 export const pageNumber = z.int32().min(1);

@@ -72,7 +72,6 @@ export type Placement = z.infer<typeof placement>;
 /** That the user has seen a post. Its `id` is the post's. */
 const postViewEdit = z.object(edit);
 export const postView = postViewEdit.extend(stored);
-export type PostView = z.infer<typeof postView>;
 
 interface SyncRoute<Name, Edit extends z.ZodType, Stored extends z.ZodType> {
   method: 'POST';

@@ -5,7 +5,7 @@ import { fromNow, MINUTE, now } from '../time';
 import { Claim, LEASE_MS, type Retry } from './claim';
 import { repeat } from './repeat';
 
-export interface JobRunner {
+interface JobRunner {
   /** How many one process runs at once. */
   atOnce: number;
   /** Ends with `claim.finish`. If it throws, the job is tried again, later each time. */

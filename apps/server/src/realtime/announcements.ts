@@ -4,7 +4,7 @@ import { send } from '../db/send';
 import type { BusEvent } from './bus';
 
 /** A group's audience is whoever is in it at the commit. */
-export type Audience = { userId: string } | { groupId: string; only?: 'teacher' | 'members' };
+type Audience = { userId: string } | { groupId: string; only?: 'teacher' | 'members' };
 
 export interface Voice {
   /**

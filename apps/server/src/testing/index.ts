@@ -8,8 +8,6 @@
  *   await teacher.call('createPost', { body: { body: 'Hello', groupIds: [group.id] } });
  *   await server.close();
  */
-export { ApiRefusal, call, PASSWORD, seedClass, signIn, signUp, TestUser } from './client';
-export { createTestDatabase } from './database';
-export { createStorage, environmentOf } from './storage';
+export { call, PASSWORD, seedClass, signIn, signUp, TestUser } from './client';
 export { spawnTestServer, type SpawnedServer } from './spawn';
 export { startTestServer, type TestServer } from './start';
