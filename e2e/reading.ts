@@ -23,7 +23,7 @@ export const untilProcessed = (person: Person, id: string) =>
     .not.toBe('pending');
 
 /** Knows where a PDF's words are, in fractions of their page. */
-export async function wordFinder(pdf: Uint8Array) {
+async function wordFinder(pdf: Uint8Array) {
   const book = await openRows(splitIndex(await makeIndex(pdf)));
   return async (page: number, words: string) => {
     const text = await book.page(page);

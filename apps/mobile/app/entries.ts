@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 import type { Routes, ScreenProps } from '@/components/navigation';
 import type { IconName } from '@/components/ui';
 
-export interface ScreenEntry<Name extends keyof Routes> {
+interface ScreenEntry<Name extends keyof Routes> {
   component: ComponentType<ScreenProps<Name>>;
   /** Its address under `/app/`. Parameters that the path leaves out go in the query string. */
   path: string;

@@ -13,13 +13,13 @@
  */
 
 // Storing and opening an index
-export { openBook, openRows, type Book, type ReadRows, type SearchState } from './book';
+export { openBook, openRows, type Book, type SearchState } from './book';
 export { splitIndex } from './format/document';
-export type { BookLayout, IndexHeader, OutlineEntry } from './format/header';
+export type { BookLayout, OutlineEntry } from './format/header';
 export { IndexFormatError } from './format/read';
 
 // Search results, and page labels and chapters (pass these `book.header`)
-export type { Hit, HitGroup, PlacedHit, SearchResults } from './search/results';
+export type { Hit, SearchResults } from './search/results';
 export { suggestAmong } from './search/suggest';
 export { chapterOf, findPage, printedLabel } from './navigation';
 
@@ -31,7 +31,7 @@ export { snippetAround, type Snippet } from './text/snippet';
 
 // Selection
 export type { PageSize, PageText, Point, Rect } from './page/types';
-export { rangeHandles, rangeRects, underlineSide, type Caret, type Side } from './page/rects';
+export { rangeHandles, rangeRects, underlineSide, type Side } from './page/rects';
 export { findPassage } from './page/passage';
 export { offsetAt, rangeText, wordAt } from './page/selection';
 

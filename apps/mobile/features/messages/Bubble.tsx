@@ -2,7 +2,7 @@ import type { Message } from '@textbook/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { classes, Text, useFormats } from '@/components/ui';
+import { classes, Tag, Text, useFormats } from '@/components/ui';
 import { useAccount, useDelivery } from '@/data';
 import { DeliveryLine, LinkedText } from '@/features/conversation';
 import { dayOf, toDate } from '@/locales/formats';
@@ -22,12 +22,14 @@ interface Props {
   message: Message;
   previous?: Message;
   next?: Message;
+  /** Above 0 on the first of that many unread messages. */
+  unreadFromHere: number;
   partnerName: string;
   canWrite: boolean;
 }
 
 export const Bubble = memo(function Bubble(props: Props): ReactNode {
-  const { message, previous, next, partnerName, canWrite } = props;
+  const { message, previous, next, unreadFromHere, partnerName, canWrite } = props;
   const { t } = useTranslation('messages');
   const formats = useFormats();
   const { userId, local } = useAccount();
@@ -45,6 +47,11 @@ export const Bubble = memo(function Bubble(props: Props): ReactNode {
   return (
     <View className={classes('gap-1', mine ? 'items-end' : 'items-start', endsRun && 'pb-2')}>
       {(!previous || dayOfMessage(previous) !== day) && <DayLine day={day} />}
+      {unreadFromHere > 0 && (
+        <View className="flex-row self-center pb-2 pt-1">
+          <Tag label={t('unread', { count: unreadFromHere })} />
+        </View>
+      )}
       <View
         className={classes(
           'max-w-[85%] rounded-[18px] px-3.5 py-2',

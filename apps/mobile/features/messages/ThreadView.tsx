@@ -45,7 +45,7 @@ function Conversation({ thread, onBack }: { thread: Thread; onBack?: null }): Re
   const name = partner.name || t('deletedAccount');
   const contact = useContacts().get(partner.id);
   const { last, unread } = summaryOf(thread, useRecordsByKey('messages', thread.id), userId);
-  useReading(thread.id, unread);
+  const missed = useReading(thread.id, unread);
 
   return (
     <Screen
@@ -56,7 +56,12 @@ function Conversation({ thread, onBack }: { thread: Thread; onBack?: null }): Re
       footer={contact ? <Composer threadId={thread.id} /> : <ReadOnly threadId={thread.id} />}
     >
       {last ? (
-        <Transcript threadId={thread.id} partnerName={name} canWrite={contact !== undefined} />
+        <Transcript
+          threadId={thread.id}
+          missed={missed}
+          partnerName={name}
+          canWrite={contact !== undefined}
+        />
       ) : (
         contact && (
           <Column>

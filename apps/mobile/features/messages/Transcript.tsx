@@ -10,11 +10,13 @@ const FROM_BOTTOM = { startRenderingFromBottom: true, autoscrollToBottomThreshol
 
 interface Props {
   threadId: string;
+  /** What was unread when the thread came into view, oldest first. */
+  missed: readonly Message[];
   partnerName: string;
   canWrite: boolean;
 }
 
-export function Transcript({ threadId, ...thread }: Props): ReactNode {
+export function Transcript({ threadId, missed, ...thread }: Props): ReactNode {
   const { userId } = useAccount();
   const unordered = useRecords('messages', threadId);
   const messages = useMemo(() => [...unordered].sort(oldestFirst), [unordered]);
@@ -40,6 +42,7 @@ export function Transcript({ threadId, ...thread }: Props): ReactNode {
           message={item}
           previous={messages[index - 1]}
           next={messages[index + 1]}
+          unreadFromHere={item.id === missed[0]?.id ? missed.length : 0}
           {...thread}
         />
       )}

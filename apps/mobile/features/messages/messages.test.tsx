@@ -1,5 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fill, openApp, press, school, setOnline, setServerReachable } from '@/testing';
+import {
+  fill,
+  openApp,
+  press,
+  school,
+  setAppState,
+  setOnline,
+  setServerReachable,
+} from '@/testing';
 import { conversationIn } from '../../../../tools/testing/conversation';
 
 test('a student starts a thread with a teacher, and sees the answer', async () => {
@@ -17,6 +25,24 @@ test('a student starts a thread with a teacher, and sees the answer', async () =
   await waitFor(async () => expect((await stored())[1]!.readAt).not.toBeNull());
   await press('Back');
   await screen.findByRole('button', { name: /^Marta Rivera, On Friday/ });
+});
+
+test('a thread marks what was unread when it came into view', async () => {
+  const { teacher, student, threadId, say, stored } = await conversationIn(school);
+  await say(teacher, 'One');
+  await say(teacher, 'Two');
+  await openApp(student, `messages/${threadId}`);
+  await say(teacher, 'Read as it comes');
+  await waitFor(async () =>
+    expect((await stored()).filter(({ readAt }) => readAt)).toHaveLength(3),
+  );
+  expect(screen.getByText('2 unread messages')).toBeOnTheScreen();
+
+  await setAppState('background');
+  await say(teacher, 'While away');
+  await setAppState('active');
+  await screen.findByText('1 unread message');
+  expect(screen.queryByText('2 unread messages')).toBeNull();
 });
 
 test('a first thread needs a connection, and says so', async () => {

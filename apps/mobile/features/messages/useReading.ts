@@ -1,18 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Message } from '@textbook/contract';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useAccount } from '@/data';
 import { reportCrash } from '@/platform/crashReports';
 import { useInForeground } from '@/platform/useInForeground';
 import { markRead } from './actions';
 import { onScreen } from './state';
 
-/** While a thread can be seen, its messages count as read and do not notify. */
-export function useReading(threadId: string, unread: readonly Message[]): void {
+/**
+ * While a thread can be seen, its messages count as read and do not notify. Gives those that were
+ * unread when it last came into view.
+ */
+export function useReading(threadId: string, unread: readonly Message[]): readonly Message[] {
   const account = useAccount();
   const inFront = useInForeground();
   const seen = useIsFocused() && inFront;
   const newestUnread = unread.at(-1)?.id;
+  const [missed, setMissed] = useState(unread);
+  if (!seen && newestUnread && newestUnread !== missed.at(-1)?.id) setMissed(unread);
   const mark = useEffectEvent(() => void markRead(account, unread).catch(reportCrash));
 
   useEffect(() => {
@@ -24,4 +29,6 @@ export function useReading(threadId: string, unread: readonly Message[]): void {
   useEffect(() => {
     if (seen && newestUnread) mark();
   }, [seen, newestUnread]);
+
+  return missed;
 }

@@ -16,15 +16,12 @@ import { useRecentSearches } from './useRecentSearches';
 import { useSummary } from './useSummary';
 
 /** One box for every downloaded book and the notes in them. */
-export function LibrarySearchScreen({
-  route,
-  navigation,
-}: ScreenProps<'LibrarySearch'>): ReactNode {
+export function LibrarySearchScreen({ navigation }: ScreenProps<'LibrarySearch'>): ReactNode {
   const { t } = useTranslation('reader');
   const summarise = useSummary();
   const copies = useDownloadedBooks();
   const annotations = useAllRecords('annotations');
-  const input = useQueryInput(route.params);
+  const input = useQueryInput();
   const results = useLibrarySearch(copies, input);
   const { remember } = useRecentSearches();
   const searched = useMemo(() => results?.books.map(({ book }) => book) ?? [], [results]);

@@ -1,7 +1,7 @@
-export type LibrarySearchParams = { query?: string } | undefined;
+export {};
 
 declare module '@/components/navigation' {
   interface Routes {
-    LibrarySearch: LibrarySearchParams;
+    LibrarySearch: undefined;
   }
 }

@@ -9,7 +9,7 @@ import type { QueryInput } from './useQueryInput';
 /** The rest of a book's hits are a tap away, in its own search. */
 const HITS_SHOWN = 3;
 
-export interface Shelved {
+interface Shelved {
   copy: BookCopy;
   book: Book;
 }

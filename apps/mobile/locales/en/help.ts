@@ -21,7 +21,7 @@ export default {
     },
     joinCode: {
       title: 'My group code is not found',
-      body: 'A code has six letters and digits, and never a zero or a one: try the letters O and I. Capitals and spaces don’t matter.\nYour teacher may have changed the code, so ask for the current one.\nIf you were removed from the group, the code works again only after your teacher lets you back.',
+      body: 'A code has six letters and digits, and never O, I, zero or one: what looks like them may be a Q, a D, an L or a J. Capitals and spaces don’t matter.\nYour teacher may have changed the code, so ask for the current one.\nIf you were removed from the group, the code works again only after your teacher lets you back.',
     },
     download: {
       title: 'A book won’t download',

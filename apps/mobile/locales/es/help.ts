@@ -23,7 +23,7 @@ export default {
     },
     joinCode: {
       title: 'No se encuentra el código de mi grupo',
-      body: 'Un código tiene seis letras y cifras, y nunca un cero ni un uno: prueba con las letras O e I. Las mayúsculas y los espacios no importan.\nPuede que tu docente haya cambiado el código; pídele el actual.\nSi te quitaron del grupo, el código no sirve hasta que tu docente te readmita.',
+      body: 'Un código tiene seis letras y cifras, y nunca O, I, cero ni uno: lo que se les parezca puede ser una Q, una D, una L o una J. Las mayúsculas y los espacios no importan.\nPuede que tu docente haya cambiado el código; pídele el actual.\nSi te quitaron del grupo, el código no sirve hasta que tu docente te readmita.',
     },
     download: {
       title: 'Un libro no se descarga',

@@ -2,7 +2,7 @@ import { indexPage, openRows, splitIndex, writeIndex, type IndexContent } from '
 
 export const SIZE = { width: 600, height: 800 };
 /** In page units: every character is this wide, and every line this high. */
-export const [ADVANCE, LEADING, MARGIN] = [32, 64, 256];
+const [ADVANCE, LEADING, MARGIN] = [32, 64, 256];
 
 /** Sets text in a monospaced grid, on a page turned clockwise by `turn` quarters. */
 export function typeset(text: string, turn = 0) {

@@ -10,7 +10,7 @@ import {
 import type { Grip } from '../stage/grips';
 
 /** What a drag starts from: the word or the caret position under it, or a handle. */
-export type Hold = 'word' | 'caret' | Grip['end'];
+type Hold = 'word' | 'caret' | Grip['end'];
 
 export interface Selection {
   range: TextRange | null;
