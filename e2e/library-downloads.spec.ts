@@ -80,21 +80,28 @@ test('a browser that denies storage says so', async ({ school, open }) => {
   await expect(text(page, /will not keep books here. Use HTTPS/)).toBeVisible();
 });
 
-test('neither a cancel nor a kill leaves a stray file', async ({ school, open }) => {
+test('a cancel ends a download, a kill does not, and neither leaves a stray file', async ({
+  school,
+  open,
+}) => {
   const { student, pdf } = await sharedBook(school);
   const page = await open(student);
-  await page.route(INDEX, () => undefined);
-  for (const interrupt of [
-    () => button(page, 'Cancel the download of Cells').click(),
-    () => page.reload(),
-  ]) {
-    await button(page, 'Download Cells').click();
+  async function downloadAllButIndex() {
+    await page.route(INDEX, () => undefined, { times: 1 });
+    await Promise.all([page.waitForRequest(INDEX), button(page, 'Download Cells').click()]);
     await expect(text(page, 'Downloading 99%')).toBeVisible();
     await expectFiles(page, [pdf.length]);
-    await interrupt();
-    await expect(text(page, 'Not downloaded')).toBeVisible();
-    await expectFiles(page, []);
   }
+
+  await downloadAllButIndex();
+  await button(page, 'Cancel the download of Cells').click();
+  await expect(text(page, 'Not downloaded')).toBeVisible();
+  await expectFiles(page, []);
+
+  await downloadAllButIndex();
+  await page.reload();
+  await expect(text(page, 'Downloaded')).toBeVisible();
+  await expectFiles(page, [pdf.length]);
 });
 
 test('an expired token is refreshed during a download', async ({ school, open }) => {

@@ -25,7 +25,7 @@ export interface DeviceState {
   local: LocalTables;
 }
 
-type OpenRoute = 'health' | 'contactSupport';
+type OpenRoute = 'contactSupport';
 
 /** What the app is before and between sign-ins. */
 export interface Device {
@@ -35,6 +35,8 @@ export interface Device {
   /** The origin to sign in at. Empty until a phone is told. */
   server(): string;
   setServer(origin: string): Promise<void>;
+  /** Whether one of our servers is there. */
+  answersAt(origin: string): Promise<boolean>;
   /** For the routes that need no sign-in. */
   call<Name extends OpenRoute>(name: Name, call: Call<Name>): Promise<Reply<Name>>;
   signIn(body: Call<'signIn'>['body']): Promise<void>;
@@ -128,6 +130,13 @@ export async function openDevice(environment: Environment): Promise<Device> {
     preferences,
     server,
     setServer: (origin) => preferences.set(session, 'server', origin),
+    answersAt: (origin) =>
+      createHttp(origin, vault.transport)
+        .send('health', {})
+        .then(
+          () => true,
+          () => false,
+        ),
     call: (name, call) => http().send(name, call),
     signIn: (body) => authenticate(() => http().send('signIn', { body })),
     signUp: (body) => authenticate(() => http().send('signUp', { body })),

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/modals';
 import { Button, TextField } from '@/components/ui';
 import { useDevice, useServer } from '@/data';
-import { createHttp } from '@/data/api/http';
 import { toastError } from '@/features/errors';
 import { visitServer } from '@/platform/serverSite';
 import { readServerAddress } from './serverAddress';
@@ -29,15 +28,6 @@ export function ServerButton(): ReactNode {
   );
 }
 
-function answers(origin: string): Promise<boolean> {
-  return createHttp(origin, 'body')
-    .send('health', {})
-    .then(
-      () => true,
-      () => false,
-    );
-}
-
 function ServerDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation(['auth', 'common']);
   const device = useDevice();
@@ -50,7 +40,7 @@ function ServerDialog({ onClose }: { onClose: () => void }): ReactNode {
     if ('problem' in address) return setProblem(address.problem);
     if (visitServer) return visitServer(address.origin);
     setBusy(true);
-    if (await answers(address.origin))
+    if (await device.answersAt(address.origin))
       await device.setServer(address.origin).then(onClose, toastError);
     else setProblem('unreachable');
     setBusy(false);

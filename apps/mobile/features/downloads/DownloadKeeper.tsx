@@ -20,5 +20,9 @@ export function DownloadKeeper(): null {
     if (live) void downloads.refresh();
   }, [downloads, live, materials, downloaded]);
 
+  useEffect(() => {
+    if (live) downloads.resume();
+  }, [downloads, live]);
+
   return null;
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState, Loading, Notice, ProgressRing, useFormats } from '@/components/ui';
+import { Button, EmptyState, Notice, ProgressRing, useFormats } from '@/components/ui';
+import { AfterFirstFetch } from '@/features/errors';
 import { useDownload } from './useDownload';
 import { useDownloadStatus } from './useDownloadStatus';
 
@@ -16,7 +17,7 @@ export function DownloadPrompt({ materialId }: { materialId: string }): ReactNod
   if (!shared) {
     return <EmptyState icon="cloud-offline" tone="muted" title={label} message={t('prompt.ask')} />;
   }
-  if (!details) return <Loading />;
+  if (!details) return <AfterFirstFetch>{null}</AfterFirstFetch>;
   return (
     <EmptyState
       icon="cloud-download"

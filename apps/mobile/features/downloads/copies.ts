@@ -34,6 +34,9 @@ export type DownloadState = 'none' | 'downloading' | 'downloaded' | 'stale' | 'e
 export const copies = defineLocal<BookCopy>('bookCopies');
 export const attempts = defineLocal<Attempt>('downloadAttempts', { volatile: true });
 
+/** By material: the downloads that are under way, or were when the app last closed. */
+export const unfinished = defineLocal<true>('unfinishedDownloads');
+
 type Edition = Pick<Material, 'version' | 'sha256'>;
 
 export function stateOf(

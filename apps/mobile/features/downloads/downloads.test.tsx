@@ -125,15 +125,21 @@ test('a download can be cancelled and started again at once', async () => {
   await expectStored(pdf);
 });
 
-test('what a kill left behind is swept at the next start', async () => {
-  const { folder, expectStored } = await openWithBook();
-  holdDownloads();
+test('after a kill, its leftovers are swept and the download starts again', async () => {
+  const { pdf, folder, expectStored } = await openWithBook();
+  const release = holdDownloads();
   await press('Download Cells');
   await waitFor(() => expect(folder.list()).toHaveLength(1));
   await openIndexRows(await account()).write('half-written', ['row']);
+  setOnline(false);
   await restartApp();
   await screen.findByText('Not downloaded');
   await expectStored();
+
+  release();
+  setOnline(true);
+  await screen.findByText('Downloaded');
+  await expectStored(pdf);
 });
 
 test('a book whose file the system deleted can be downloaded again', async () => {

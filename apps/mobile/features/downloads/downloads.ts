@@ -2,13 +2,15 @@ import type { Material } from '@textbook/contract';
 import { coalesce, selectRecord, useAccount, type Account } from '@/data';
 import { newId } from '@/platform/ids';
 import { openBookStore, type BookStore } from './bookStore';
-import { attempts, copies, type Attempt, type BookCopy } from './copies';
+import { attempts, copies, stateOf, unfinished, type Attempt, type BookCopy } from './copies';
 import { failureOf, fetchFile, fetchIndex, type Job } from './fetchParts';
 
 export interface Downloads {
   store: BookStore;
   /** Downloads a material, or its update. It never rejects: a failure becomes the item's state. */
   start(materialId: string): Promise<void>;
+  /** Starts again what a kill or a sign-out cut short. */
+  resume(): void;
   cancel(materialId: string): void;
   /** Annotations stay. */
   remove(materialIds: string[]): Promise<void>;
@@ -23,6 +25,9 @@ function createDownloads(account: Account): Downloads {
   const materialOf = (id: string): Material | undefined =>
     selectRecord(account.store.getState(), 'materials', id);
   const show = (id: string, attempt?: Attempt): void => void local.set(attempts, id, attempt);
+  // If this cannot be saved, the download goes on all the same.
+  const note = (id: string, value?: true): void =>
+    void local.set(unfinished, id, value).catch(() => undefined);
 
   /** The copy that it replaces is kept until this one is on disk. */
   async function record(copy: BookCopy): Promise<void> {
@@ -63,6 +68,7 @@ function createDownloads(account: Account): Downloads {
     if (!material || running.has(id)) return;
     const controller = new AbortController();
     running.set(id, controller);
+    note(id, true);
     show(id, { progress: 0 });
     const failure = await download({ account, store, material, signal: controller.signal }).then(
       () => undefined,
@@ -74,12 +80,22 @@ function createDownloads(account: Account): Downloads {
     }
     if (controller.signal.aborted) return;
     running.delete(id);
+    note(id);
     show(id, failure && { failure });
+  }
+
+  function resume(): void {
+    for (const id of Object.keys(local.all(unfinished))) {
+      const state = stateOf(materialOf(id), local.get(copies, id), undefined);
+      if (materialOf(id) && state !== 'downloaded') void start(id);
+      else note(id);
+    }
   }
 
   function cancel(id: string): void {
     running.get(id)?.abort();
     running.delete(id);
+    note(id);
     show(id, undefined);
   }
 
@@ -126,8 +142,8 @@ function createDownloads(account: Account): Downloads {
     }
   });
 
-  account.signal.addEventListener('abort', () => [...running.keys()].forEach(cancel));
-  return { store, start, cancel, remove, refresh };
+  account.signal.addEventListener('abort', () => running.forEach((each) => each.abort()));
+  return { store, start, resume, cancel, remove, refresh };
 }
 
 const byAccount = new WeakMap<Account, Downloads>();
