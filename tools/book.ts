@@ -1,6 +1,6 @@
-import { resolve } from 'node:path';
 import { indexFully, openIndex } from '@textbook/book-extract';
 import type { Book } from '@textbook/book-text';
+import { typedPath } from './typed-path';
 
 async function allHits(book: Book, query: string): Promise<object[]> {
   const results = await book.search(query);
@@ -16,9 +16,7 @@ if (command !== 'search' || !file || queries.length === 0) {
 }
 
 try {
-  // npm runs scripts from the project's root, and keeps the caller's folder in INIT_CWD.
-  const path = resolve(process.env.INIT_CWD ?? '', file);
-  const { gzipped } = await indexFully(path, { ocrFolder: process.env.OCR_DIR });
+  const { gzipped } = await indexFully(typedPath(file), { ocrFolder: process.env.OCR_DIR });
   const book = await openIndex(gzipped);
   for (const query of queries) {
     console.log(JSON.stringify({ query, hits: await allHits(book, query) }));

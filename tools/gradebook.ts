@@ -8,6 +8,7 @@ import {
   exportPrint,
   type ExportOptions,
 } from '@textbook/gradebook';
+import { typedPath } from './typed-path';
 
 const USAGE =
   'Usage: npm run -s gradebook -- FILE.json OUT.xlsx|OUT.docx|OUT.html [--comments] [--reports] [--letter] [--by-last-name]';
@@ -31,7 +32,7 @@ async function main(): Promise<void> {
     locale: 'en',
     labels: englishLabels,
   };
-  const gradebook = JSON.parse(new TextDecoder().decode(await readFile(input)));
+  const gradebook = JSON.parse(new TextDecoder().decode(await readFile(typedPath(input))));
   if (
     !gradebook?.group ||
     ![gradebook.students, gradebook.assessments, gradebook.grades].every(Array.isArray)
@@ -45,7 +46,7 @@ async function main(): Promise<void> {
     order: values['by-last-name'] ? 'last' : 'first',
   });
   await writeFile(
-    output,
+    typedPath(output),
     format === 'html'
       ? exportPrint(table, options).html
       : (await exportOffice(table, format, options)).bytes,
