@@ -111,7 +111,7 @@ test('pasted scores are previewed with the rows that have no place, and can be u
 test('a maximum cannot go below a score, and deleting asks first', async ({ school, open }) => {
   const { teacher, path } = await classWithQuiz(school, { Ana: 15, Ben: 18 });
   const page = await open(teacher, path);
-  await button(page, /^Quiz · Jan 4, 2027 Cells Out of 20 · 2 of 2 marked/).click();
+  await button(page, /^Quiz · Jan 4, 2027 Cells 2 of 2 marked Out of 20/).click();
 
   await fromMenu(page, 'Edit assessment');
   await field(page, 'Maximum score').fill('16');

@@ -37,7 +37,8 @@ export default {
   unsaved_other: '{{count}} scores are not saved',
   removed: 'Removed from the group',
   grid: {
-    range: '{{first}}–{{last}} of {{total}}',
+    range_one: '{{first}} of {{total}}',
+    range_other: '{{first}}–{{last}} of {{total}}',
     earlier: 'Earlier assessments',
     later: 'Later assessments',
   },

@@ -18,7 +18,7 @@ export default {
     reply: 'Escribe una respuesta',
     answer: 'Responde a la pregunta',
   },
-  replyingTo: 'Respondiendo a {{name}}',
+  replyingTo: 'Para {{name}}',
   cancelReply: 'Cancelar la respuesta',
   reply: 'Responder',
   answer: 'Responder',

@@ -37,7 +37,8 @@ export default {
   unsaved_other: '{{count}} notas sin guardar',
   removed: 'Fuera del grupo',
   grid: {
-    range: '{{first}}–{{last}} de {{total}}',
+    range_one: '{{first}} de {{total}}',
+    range_other: '{{first}}–{{last}} de {{total}}',
     earlier: 'Actividades anteriores',
     later: 'Actividades posteriores',
   },

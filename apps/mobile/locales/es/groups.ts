@@ -52,7 +52,7 @@ export default {
   },
   details: 'Detalles del grupo',
   teacher: 'Docente',
-  grades: 'Calificaciones',
+  grades: 'Notas',
   members: {
     unknown: 'Antiguo miembro',
     count_one: '{{count}} miembro',

@@ -24,7 +24,7 @@ const LINE_STYLES = {
 /** So that no word is broken, short of one as long as an address. */
 const roomForWords = (texts: string[]): number =>
   Math.min(
-    180,
+    140,
     20 +
       7.5 *
         Math.max(

@@ -27,10 +27,13 @@ function AssessmentCard({ groupId, column, total }: CardProps): ReactNode {
       status={`${t(`kind.${assessment.kind}`)} · ${formats.date(assessment.date)}`}
       statusTone={marked === total && total > 0 ? 'success' : 'accent'}
       title={assessment.title}
-      detail={`${t('outOf', { max: formats.number(assessment.maxScore) })} · ${t('marked', { marked, total })}`}
+      detail={t('marked', { marked, total })}
       trailing={<PercentRing percent={average} label={t('classAverage')} />}
       onPress={() => navigation.navigate('Scores', { groupId, assessmentId: assessment.id })}
     >
+      <Text variant="caption" tone="muted">
+        {t('outOf', { max: formats.number(assessment.maxScore) })}
+      </Text>
       {unsaved > 0 && (
         <Text variant="label" tone="danger">
           {t('unsaved', { count: unsaved })}

@@ -61,6 +61,7 @@ export function GradeGrid({ group, table, onRefresh }: ViewProps): ReactNode {
             />
             <Text variant="label" tone="muted" aria-live="polite">
               {t('grid.range', {
+                count: shown.length,
                 first: start + 1,
                 last: start + shown.length,
                 total: columns.length,
@@ -75,7 +76,12 @@ export function GradeGrid({ group, table, onRefresh }: ViewProps): ReactNode {
           </View>
         )}
         <View className="flex-row" onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-          <Text variant="caption" tone="muted" className="flex-1 self-end py-1 pl-3">
+          <Text
+            variant="caption"
+            tone="muted"
+            numberOfLines={1}
+            className="min-w-0 flex-1 self-end py-1 pl-3"
+          >
             {t('student')}
           </Text>
           {shown.map(({ assessment, heading }) => (
