@@ -106,6 +106,11 @@ describe.each([
     );
   });
 
+  test('are never mirrored', () => {
+    expect(read('android/app/src/main/res/values/strings.xml')).toMatch(/_supportsRTL".*>false</);
+    expect(infoPlist()).toContain('<key>ExpoLocalization_supportsRTL</key><false/>');
+  });
+
   test('set up Crashlytics only when they can', () => {
     expect(read('android/app/build.gradle').includes('com.google.firebase.crashlytics')).toBe(
       firebase,

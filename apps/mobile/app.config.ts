@@ -64,7 +64,8 @@ const config: ExpoConfig = {
         ios: firebase.enabled ? { useFrameworks: 'dynamic' } : {},
       },
     ],
-    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    // A mirrored layout, on a phone set to Arabic, would also mirror the marks on a book's page.
+    ['expo-localization', { supportedLocales: ['en', 'es'], supportsRTL: false }],
     ['expo-notifications', { icon: image('notification-icon'), color: palettes.light.accentInk }],
     // Its backup rules also keep files out of a phone-to-phone copy, which ignores `allowBackup`.
     ['expo-secure-store', { configureAndroidBackup: true, faceIDPermission: false }],
