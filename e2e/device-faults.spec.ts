@@ -78,7 +78,11 @@ test('on a full disk the app says so, shows news, and keeps typed text', async (
 
   await teacher.call('addComment', { params: { id: post.id }, body: { body: 'Pages 14 to 18' } });
   await expect(article(page, 'Pages 14 to 18')).toBeVisible();
-  await box(page, 'Add a comment').fill('Thank you');
+  await expect(async () => {
+    await box(page, 'Add a comment').clear();
+    await box(page, 'Add a comment').pressSequentially('Thank you');
+    await expect(text(page, /^Not enough space\. Remove/)).toBeVisible({ timeout: 500 });
+  }).toPass();
   await expect(box(page, 'Add a comment')).toHaveValue('Thank you');
 
   await cdp.send('Storage.overrideQuotaForOrigin', { origin: school.url });

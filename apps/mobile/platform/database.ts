@@ -1,4 +1,4 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteBindParams, type SQLiteDatabase } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
 /**
@@ -12,11 +12,30 @@ const SETTINGS = `
   pragma journal_mode = wal;
   pragma wal_autocheckpoint = 125`;
 
+type Connection = Pick<SQLiteDatabase, 'execAsync' | 'getAllAsync'> & {
+  runAsync(sql: string, params: SQLiteBindParams): Promise<unknown>;
+};
+
+/** In browsers, `runAsync` replaces the cause of any failure with "Error finalizing statement". */
+function keepingCauses(database: SQLiteDatabase): Connection {
+  return {
+    execAsync: database.execAsync.bind(database),
+    getAllAsync: database.getAllAsync.bind(database),
+    async runAsync(sql, params) {
+      const statement = await database.prepareAsync(sql);
+      return statement
+        .executeAsync(params)
+        .finally(() => statement.finalizeAsync().catch(() => undefined));
+    },
+  };
+}
+
 /** One file serves every account, since in browsers expo-sqlite has room for only six files. */
-export async function openDeviceDatabase(): Promise<SQLiteDatabase> {
-  const connection = await openDatabaseAsync('textbook.db');
+export async function openDeviceDatabase(): Promise<Connection> {
+  const database = await openDatabaseAsync('textbook.db');
+  const inBrowser = Platform.OS === 'web';
   // Browsers lack the shared memory that a write-ahead log needs under any other locking mode.
-  if (Platform.OS === 'web') await connection.execAsync('pragma locking_mode = exclusive');
-  await connection.execAsync(SETTINGS);
-  return connection;
+  if (inBrowser) await database.execAsync('pragma locking_mode = exclusive');
+  await database.execAsync(SETTINGS);
+  return inBrowser ? keepingCauses(database) : database;
 }

@@ -32,7 +32,7 @@ export function Thread({ group, post, commentId, children, ...frame }: Props): R
 
   const reply = useCallback(
     (parentId: string) => {
-      void writeAt(account, { postId: post.id, parentId });
+      writeAt(account, { postId: post.id, parentId }).catch(() => undefined);
       box.current?.focus();
     },
     [account, post.id],

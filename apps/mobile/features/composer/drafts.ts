@@ -33,7 +33,7 @@ export function forgetIfPosted({ local, store }: Account, key: string): void {
       ({ batchId, body }) => batchId === draft.id && body === draft.body.trim(),
     );
   if (draft.groupIds.length > 0 && draft.groupIds.every(isOn))
-    void local.set(postDrafts, key, undefined);
+    local.set(postDrafts, key, undefined).catch(() => undefined);
 }
 
 /** Points a book's draft at a passage. The book is attached, so every group can open it. */

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { classes, Tag, Text, useFormats } from '@/components/ui';
 import { useAccount, useDelivery } from '@/data';
 import { DeliveryLine, LinkedText } from '@/features/conversation';
+import { toastError } from '@/features/errors';
 import { dayOf, toDate } from '@/locales/formats';
 import { drafts } from './state';
 
@@ -41,7 +42,7 @@ export const Bubble = memo(function Bubble(props: Props): ReactNode {
 
   function rewrite(): void {
     const typed = local.get(drafts, message.threadId) ?? '';
-    void local.set(drafts, message.threadId, `${message.body}\n${typed}`.trim());
+    local.set(drafts, message.threadId, `${message.body}\n${typed}`.trim()).catch(toastError);
   }
 
   return (

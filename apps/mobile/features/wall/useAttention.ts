@@ -28,7 +28,8 @@ export function useAttention(group: Group, posts: Post[], onRead?: (ids: string[
     const unseen = published.filter(({ id }) => !views[id]);
     if (unseen.length === 0) return;
     onRead?.(unseen.filter((post) => selectIsUnread(state, group, post)).map(({ id }) => id));
-    void account.save('postViews', ...unseen.map(({ id }) => ({ id })));
+    // If that cannot be saved, they stay unread.
+    account.save('postViews', ...unseen.map(({ id }) => ({ id }))).catch(() => undefined);
   });
 
   const askForReaders = useEffectEvent(() => {
