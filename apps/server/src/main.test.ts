@@ -53,6 +53,13 @@ test('a folder that cannot be written is named', async () => {
   await expect(runCommandLine([], { DATA_DIR })).rejects.toThrow(`Cannot use DATA_DIR ${DATA_DIR}`);
 });
 
+test('a SQLite binary that cannot be loaded is named', async () => {
+  const failingLoad =
+    "process.dlopen=(d=>(m,f)=>d(m,f.replace('better_sqlite3','gone')))(process.dlopen)";
+  const NODE_OPTIONS = `--import=data:text/javascript,${encodeURIComponent(failingLoad)}`;
+  expect(await failure({ NODE_OPTIONS })).toMatch(/^SQLite is not built for Node .* Install/);
+});
+
 test('a database that is not there is named, and no password is shown', async () => {
   const DATABASE_URL = `postgres://school:hunter2@/school?host=${server.dataDir}`;
   expect(await failure({ DATABASE_URL })).toMatch(/^Cannot open .*DATABASE_URL(?!.*hunter2)/);

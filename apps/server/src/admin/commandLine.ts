@@ -1,3 +1,4 @@
+import Database from 'better-sqlite3';
 import manifest from '../../../../package.json' with { type: 'json' };
 import { describeVariables, settingsFrom } from '../environment';
 import type { Settings } from '../settings';
@@ -62,6 +63,16 @@ ${table([...commands].map(([name, command]) => [syntaxOf(name, command), command
 Settings, as environment variables. Give every command the same ones as the server:
 ${table(describeVariables())}`;
 
+/** Its binary is loaded on first use, where a failure would be blamed on DATA_DIR. */
+function requireSqlite(): void {
+  try {
+    new Database(':memory:').close();
+  } catch (cause) {
+    const remedy = 'Install this package again, with --allow-scripts=better-sqlite3.';
+    throw new Error(`SQLite is not built for Node ${process.version}. ${remedy}`, { cause });
+  }
+}
+
 /** Gives what to print. */
 export async function runCommandLine(words: string[], env: NodeJS.ProcessEnv): Promise<string> {
   const [name = 'serve', ...rest] = words;
@@ -72,5 +83,7 @@ export async function runCommandLine(words: string[], env: NodeJS.ProcessEnv): P
   if (!command) throw new Error(`There is no command "${name}". See ${manifest.name} --help`);
   const fits = command.takes ? rest.length === 1 && /^[^-]/.test(rest.join()) : rest.length === 0;
   if (!fits) throw new Error(`Usage: ${manifest.name} ${syntaxOf(name, command)}`);
-  return command.run(settingsFrom(env), rest.join());
+  const settings = settingsFrom(env);
+  requireSqlite();
+  return command.run(settings, rest.join());
 }
