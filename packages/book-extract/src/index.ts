@@ -5,6 +5,5 @@
  * as ESM to `book-worker.js` in the same folder.
  */
 export { openIndex, type BuiltIndex } from './built-index';
-export { createExtractor, indexFully, type Extractor, type ExtractorOptions } from './extractor';
-export { DEFAULT_LIMITS, type Limits } from './limits';
+export { createExtractor, indexFully, type Extractor } from './extractor';
 export { PdfRefusal, type RefusalReason } from './refusal';
