@@ -40,6 +40,7 @@ test('a thread marks what was unread when it came into view', async () => {
 
   await setAppState('background');
   await say(teacher, 'While away');
+  await screen.findByText('While away');
   await setAppState('active');
   await screen.findByText('1 unread message');
   expect(screen.queryByText('2 unread messages')).toBeNull();
