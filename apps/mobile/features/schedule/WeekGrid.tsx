@@ -1,14 +1,14 @@
 import type { Slot } from '@textbook/contract';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
-import { classes, GUTTER, Text, useFormats, useIsWide } from '@/components/ui';
+import { ScrollView, View, type ViewStyle } from 'react-native';
+import { classes, GUTTER, Text, useFormats, useIsWide, useTextScale } from '@/components/ui';
 import { useSubjectColors } from '@/features/library';
 import { layOutWeek, type Day } from './layout';
 import { SlotBlock } from './SlotBlock';
+import { useSlotText } from './useSlotText';
 import { useToday } from './useToday';
 import { toClock } from './week';
-import { useSlotText } from './useSlotText';
 
 // In points at the usual text size. Five school days and a free weekend fit across a phone.
 const HOUR_HEIGHT = 80;
@@ -28,7 +28,7 @@ export function WeekGrid({ slots, onChoose }: Props): ReactNode {
   const formats = useFormats();
   const wide = useIsWide();
   const text = useSlotText();
-  const scale = Math.max(1, useWindowDimensions().fontScale);
+  const scale = Math.max(1, useTextScale());
   const { days, hours } = useMemo(
     () => layOutWeek(slots, Math.ceil((SHORTEST_BLOCK / HOUR_HEIGHT) * 60)),
     [slots],

@@ -10,8 +10,8 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View, VirtualizedList } from 'react-native';
-import { GUTTER, Text, useFormats } from '@/components/ui';
+import { Keyboard, View, VirtualizedList } from 'react-native';
+import { GUTTER, Text, useFormats, useTextScale } from '@/components/ui';
 import { useResolved } from '@/components/useResolved';
 import type { Found } from './found';
 import { HitRow, hitRowHeight } from './HitRow';
@@ -41,8 +41,8 @@ function Rows({ layout, found, notes, current, onHit, onNote }: Props): ReactNod
   const pageName = usePageName();
   const list = useRef<VirtualizedList<PlacedRow<HitSection> | undefined>>(null);
   const inView = useRef({ top: 0, height: 0 });
-  const { fontScale } = useWindowDimensions();
-  const heights = { heading: 18 + Math.ceil(20 * fontScale), row: hitRowHeight(fontScale) + GAP };
+  const textScale = useTextScale();
+  const heights = { heading: 18 + Math.ceil(20 * textScale), row: hitRowHeight(textScale) + GAP };
 
   const sections = useMemo<HitSection[]>(() => {
     const untitled = notes.length > 0 ? t('search.inBook') : null;

@@ -1,8 +1,8 @@
 import { maxLength, minLength } from '@textbook/contract';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type TextInput } from 'react-native';
-import { Chip, SearchField, Text } from '@/components/ui';
+import { View, type TextInput } from 'react-native';
+import { Chip, SearchField, Text, useTextScale } from '@/components/ui';
 import { readQuery } from './query';
 import type { QueryInput } from './useQueryInput';
 
@@ -25,7 +25,7 @@ interface Props {
 /** The search field, with the count and the whole-word switch under it. */
 export function QueryBox({ input, summary, beside, onSubmit, ...field }: Props): ReactNode {
   const { t } = useTranslation('reader');
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const { kind } = readQuery(input.typed);
   const status = {
     empty: '',
@@ -55,7 +55,7 @@ export function QueryBox({ input, summary, beside, onSubmit, ...field }: Props):
           variant="label"
           tone={kind === 'long' ? 'danger' : 'muted'}
           className="flex-1"
-          style={{ minWidth: STATUS_WIDTH * fontScale }}
+          style={{ minWidth: STATUS_WIDTH * textScale }}
         >
           {status}
         </Text>
