@@ -11,7 +11,7 @@ import { signUp, spawnTestServer, startTestServer } from './testing';
 import { createTestDatabase } from './testing/database';
 
 const main = fileURLToPath(new URL('main.ts', import.meta.url));
-const server = await spawnTestServer({ DATABASE_URL: '' });
+const server = await spawnTestServer({ DATABASE_URL: '', S3_BUCKET: '' });
 afterAll(() => server.close());
 const elsewhere = (name: string) => join(server.dataDir, name);
 
