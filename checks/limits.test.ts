@@ -6,7 +6,7 @@ import { maxCount, maxLength } from '@textbook/contract';
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { addBomb, drawPdf, show } from '../packages/book-extract/src/testing/drawing';
 import { openDatabase } from '../apps/server/src/db/open';
-import { defaultLimits } from '../apps/server/src/settings';
+import { defaultSettings } from '../apps/server/src/settings';
 import { seedClass, signUp } from '../apps/server/src/testing/client';
 import { PATIENCE, unaccountedFiles } from '../apps/server/src/testing/faults';
 import { beginUpload, END_OF_UPLOAD } from '../apps/server/src/testing/slowUpload';
@@ -106,7 +106,7 @@ test.each([
 test('a teacher’s storage', async () => {
   const { id } = await teacher.upload(pdf);
   const material = db.updateTable('materials').where('id', '=', id);
-  await material.set({ sizeBytes: defaultLimits.storageBytesPerTeacher }).execute();
+  await material.set({ sizeBytes: defaultSettings.limits.storageBytesPerTeacher }).execute();
   expect(await outcome(teacher.upload(pdf))).toBe('storageQuota');
   await teacher.call('deleteMaterial', { params: { id } });
 });
@@ -115,14 +115,14 @@ test('requests without a pause', async () => {
   const runaway = await signUp(server.url, 'student');
   let [sent, code] = [0, 'ok'];
   async function hammer() {
-    while (code === 'ok' && sent++ < 4 * defaultLimits.requestsPerUserPerMinute) {
+    while (code === 'ok' && sent++ < 4 * defaultSettings.limits.requestsPerUserPerMinute) {
       const answer = await outcome(runaway.call('listGroups'));
       if (answer !== 'ok') code = answer;
     }
   }
   await Promise.all(many(16, hammer));
   expect(code).toBe('throttled');
-  expect(sent).toBeGreaterThan(defaultLimits.requestsPerUserPerMinute);
+  expect(sent).toBeGreaterThan(defaultSettings.limits.requestsPerUserPerMinute);
   await ana.comment(post, 'Others go on');
 });
 
