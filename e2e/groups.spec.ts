@@ -9,6 +9,7 @@ import {
   goOnline,
   heading,
   openTab,
+  signIn,
   test,
   text,
   type Page,
@@ -156,4 +157,20 @@ test('a student leaves a group', async ({ school, open }) => {
   await expect(heading(student, 'No groups yet')).toBeVisible();
   await expect(text(teacher, 'Left')).toBeVisible();
   await expect(button(teacher, 'Let back in')).toBeHidden();
+});
+
+test('a device that has fetched nothing does not claim there are no groups', async ({
+  school,
+  page,
+}) => {
+  const marta = await school.teacher();
+  await school.group(marta);
+  await page.context().route(`${school.url}/changes*`, (route) => route.abort());
+  await page.goto('./');
+  await signIn(page, marta);
+  await openTab(page, 'Groups');
+  await expect(heading(page, 'Waiting for a connection')).toBeVisible();
+  await page.context().unrouteAll();
+  await page.reload();
+  await expect(button(page, /Biology 2B/)).toBeVisible();
 });

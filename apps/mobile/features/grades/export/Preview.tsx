@@ -22,18 +22,10 @@ const LINE_STYLES = {
 } as const;
 
 /** So that no word is broken, short of one as long as an address. */
-const roomForWords = (texts: string[]): number =>
-  Math.min(
-    140,
-    20 +
-      7.5 *
-        Math.max(
-          ...texts
-            .join(' ')
-            .split(/\s/)
-            .map(({ length }) => length),
-        ),
-  );
+function roomForWords(texts: string[]): number {
+  const lengths = texts.flatMap((text) => text.split(/\s/)).map(({ length }) => length);
+  return Math.min(140, 20 + 7.5 * Math.max(...lengths));
+}
 
 function Excerpt({ section: { lines, columns, rows, total } }: { section: Section }): ReactNode {
   const { t } = useTranslation('grades');
