@@ -1,5 +1,5 @@
 import type { Call, Reply, RouteName, User } from '@textbook/contract';
-import { routes } from '@textbook/contract';
+import { personalRoutes, routes } from '@textbook/contract';
 import { createCredentials } from './api/credentials';
 import { createHttp, type AnyCall } from './api/http';
 import { createTransfers, type Transfers } from './api/transfers';
@@ -88,12 +88,20 @@ export async function openAccount(options: Options): Promise<Account> {
     return reply;
   }
 
+  let epochChecked = false;
   const clock = createClock(environment.now, () => sync().clockOffset);
   const outbox = createOutbox({
     ledger: createLedger(database, key, store),
     environment,
     signal,
-    deliver,
+    async deliver(name, call) {
+      // A restored server's reply would overwrite the records held, before they are given back.
+      if (name in personalRoutes && !epochChecked) {
+        await catchUp();
+        epochChecked = true;
+      }
+      return deliver(name, call);
+    },
     isOnline: () => sync().status !== 'offline',
     since: () => sync().since ?? undefined,
   });

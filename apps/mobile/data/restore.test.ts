@@ -93,3 +93,36 @@ test('an edit made after the restore beats the one that a device gives back', as
     await expect.poll(() => texts(each)).toEqual(['Added', 'Latest', 'Unsent']);
   }
 });
+
+test('the latest version is given back, though another device gave an older one first', async () => {
+  const server = await serve();
+  const { phone, ana } = await classWithPost(server.url);
+  const note = newNote('First');
+  await phone.account.save('annotations', note);
+  await phone.settled();
+  const backup = join((await newPlace(onSqlite)).dataDir, 'backup');
+  await admin(server.settings, 'backup', backup);
+
+  await phone.account.save('annotations', { ...note, text: 'Second' });
+  await phone.settled();
+  const tablet = await signedInDevice(server.url, ana);
+  tablet.setOnline(false);
+  await phone.account.save('annotations', { ...note, text: 'Third' });
+  await phone.settled();
+  phone.setOnline(false);
+  await phone.account.save('annotations', newNote('Unsent'));
+
+  await server.stop();
+  const place = await newPlace();
+  await admin(place, 'restore', backup);
+  await serve({ ...place, port: server.settings.port });
+  for (const each of [tablet, phone]) {
+    each.setOnline(true);
+    await expect.poll(() => each.account).toBeNull();
+    await each.signIn(ana);
+    await each.settled();
+  }
+  for (const each of [phone, tablet]) {
+    await expect.poll(() => texts(each)).toEqual(['Third', 'Unsent']);
+  }
+});
