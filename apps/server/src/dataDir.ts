@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { access, constants, mkdir } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import Database from 'better-sqlite3';
-import type { DatabasePlace } from './db/open';
+import { hasSqlite, isPostgres, type DatabasePlace } from './db/open';
 import { attempt } from './failure';
 
 /** What a move to PostgreSQL renames the SQLite database to. */
@@ -32,4 +32,12 @@ export function claimDataDir({ dataDir, databaseUrl }: DatabasePlace): Promise<(
     }
     return lock(dataDir);
   });
+}
+
+/** Serving PostgreSQL beside a SQLite school that was never moved would show an empty school. */
+export function refuseUnmovedSchool({ dataDir, databaseUrl }: DatabasePlace): void {
+  if (!isPostgres(databaseUrl) || !hasSqlite(dataDir)) return;
+  throw new Error(
+    `Cannot use DATABASE_URL: DATA_DIR ${resolve(dataDir)} holds a SQLite school. Move it with move-to-postgres, or unset DATABASE_URL.`,
+  );
 }

@@ -62,8 +62,18 @@ test('a SQLite binary that cannot be loaded is named', async () => {
 
 test('a database that is not there is named, and no password is shown', async () => {
   const DATABASE_URL = `postgres://school:hunter2@/school?host=${server.dataDir}`;
-  expect(await failure({ DATABASE_URL })).toMatch(/^Cannot open .*DATABASE_URL(?!.*hunter2)/);
+  const DATA_DIR = elsewhere('empty');
+  expect(await failure({ DATABASE_URL, DATA_DIR })).toMatch(
+    /^Cannot open .*DATABASE_URL(?!.*hunter2)/,
+  );
   expect(await failure({}, DATABASE_URL)).toContain('postgres://school:…@/school');
+});
+
+test('PostgreSQL is refused while the folder holds a SQLite school', async () => {
+  const DATABASE_URL = `postgres://school@/school?host=${server.dataDir}`;
+  await expect(runCommandLine([], { DATABASE_URL, DATA_DIR: server.dataDir })).rejects.toThrow(
+    /holds a SQLite school.*move-to-postgres/,
+  );
 });
 
 test('a second server on a SQLite folder is refused, and a killed one leaves no lock', async () => {

@@ -1,7 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import { createExtractor } from '@textbook/book-extract';
 import { addRoutes, createApp } from './app';
-import { claimDataDir } from './dataDir';
+import { claimDataDir, refuseUnmovedSchool } from './dataDir';
 import { isPostgres, openDatabase } from './db/open';
 import { createWriter } from './db/writer';
 import { attempt } from './failure';
@@ -37,6 +37,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
 
   try {
     closers.push(await claimDataDir(settings));
+    refuseUnmovedSchool(settings);
     const app = createApp(settings);
     const report = (err: unknown): void => app.log.error({ err }, 'Background work failed');
 
