@@ -1,7 +1,7 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { rm, writeFile } from 'node:fs/promises';
+import { rm, statfs, writeFile } from 'node:fs/promises';
 import { makePdf } from '@textbook/book-extract/testing';
 import { expect, onTestFinished, test } from 'vitest';
 import { seedClass } from '../apps/server/src/testing/client';
@@ -49,12 +49,19 @@ test.runIf(canMount)(
   'a book that the disk has no room for is refused, and the school goes on',
   async () => {
     const { place, teacher, group } = await schoolOnSmallDisk();
+    let leastFree = Infinity;
+    const watch = setInterval(async () => {
+      const disk = await statfs(place.dataDir).catch(() => undefined);
+      if (disk) leastFree = Math.min(leastFree, disk.bavail * disk.bsize);
+    }, 2);
+    onTestFinished(() => clearInterval(watch));
     // The first would fit, but leave the database too little.
     for (const mebibytes of [60, 150]) {
       expect(await outcome(teacher.upload(padded(mebibytes)))).toBe('serverFull');
       expect(await unaccountedFiles(place, teacher)).toEqual([]);
       await teacher.post(group, 'Still here');
     }
+    expect(leastFree).toBeGreaterThan(60 * MIB);
     expect((await teacher.indexed(await teacher.upload(pdf))).processing).toBe('ready');
   },
 );

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
 import { statfs } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import type { MultipartFile } from '@fastify/multipart';
 import { PdfRefusal, type RefusalReason } from '@textbook/book-extract';
@@ -66,18 +67,24 @@ function readJson(text: string): unknown {
   }
 }
 
+async function roomBeside(path: string): Promise<number> {
+  const { bavail, bsize } = await statfs(dirname(path));
+  return bavail * bsize - SPARE_DISK_BYTES;
+}
+
 async function saveTo(
   path: string,
   { file }: MultipartFile,
   freeBytes: number,
 ): Promise<{ sizeBytes: number; sha256: string }> {
+  const room = await roomBeside(path);
   const hash = createHash('sha256');
   let sizeBytes = 0;
   async function* measured(): AsyncGenerator<Buffer> {
     try {
       for await (const chunk of file) {
         sizeBytes += chunk.length;
-        if (sizeBytes > Math.min(maxUploadBytes, freeBytes)) break;
+        if (sizeBytes > Math.min(maxUploadBytes, freeBytes, room)) break;
         hash.update(chunk);
         yield chunk;
       }
@@ -88,8 +95,9 @@ async function saveTo(
   await pipeline(measured, createWriteStream(path, FLUSHED_AS_IT_COMES));
   if (sizeBytes > maxUploadBytes) refuse('fileTooLarge');
   if (sizeBytes > freeBytes) refuse('storageQuota');
-  const { bavail, bsize } = await statfs(path);
-  if (bavail * bsize < SPARE_DISK_BYTES) throw new Outage('serverFull', 'The disk is nearly full');
+  // Asked again, since other uploads may have taken the same room.
+  if (sizeBytes > room || (await roomBeside(path)) < 0)
+    throw new Outage('serverFull', 'The disk is nearly full');
   return { sizeBytes, sha256: hash.digest('hex') };
 }
 
