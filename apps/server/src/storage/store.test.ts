@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, utimes, writeFile } from 'node:fs/promises';
 import { hostname } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
@@ -55,6 +55,19 @@ test('scratch files of dead processes go, and those in use stay', async () => {
     expect(await readFile(path, 'utf8')).toBe('in use');
   });
   expect(await readdir(folder)).toEqual([`${process.ppid}.x`]);
+});
+
+test("another host's scratch files go after a day", async () => {
+  const root = join(storage.dataDir, 'shared-scratch');
+  const folder = join(root, `not-${hostname()}`);
+  await mkdir(folder, { recursive: true });
+  for (const hours of [23, 25]) {
+    const [path, written] = [join(folder, `1.${hours}`), new Date(Date.now() - hours * 3_600_000)];
+    await writeFile(path, '');
+    await utimes(path, written, written);
+  }
+  await openScratch(root);
+  expect(await readdir(folder)).toEqual(['1.23']);
 });
 
 test.runIf(storage.s3)('a wrong bucket or key is named at the start', async () => {
