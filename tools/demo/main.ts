@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { settingsFrom } from '../../apps/server/src/environment';
 import { startServer } from '../../apps/server/src/server';
 import { defaultSettings } from '../../apps/server/src/settings';
 import { emailOf, names, PASSWORD } from './people';
@@ -8,6 +9,7 @@ import { seedSchool } from './school';
 
 // DATA_DIR and DATABASE_URL are not read, so that known passwords never reach a real school.
 const { DEMO_DIR, HOST, PORT } = process.env;
+const settings = settingsFrom({ HOST, PORT });
 const folder = DEMO_DIR || '.demo-data';
 const dataDir = join(folder, 'school');
 
@@ -21,12 +23,7 @@ async function seed(): Promise<void> {
 }
 
 if (!existsSync(dataDir)) await seed();
-const server = await startServer({
-  ...defaultSettings,
-  dataDir,
-  host: HOST || defaultSettings.host,
-  port: Number(PORT || defaultSettings.port),
-});
+const server = await startServer({ ...settings, dataDir });
 for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
 
 console.log(`The sample school is at ${server.url}
