@@ -34,7 +34,7 @@ export type DownloadState = 'none' | 'downloading' | 'downloaded' | 'stale' | 'e
 export const copies = defineLocal<BookCopy>('bookCopies');
 export const attempts = defineLocal<Attempt>('downloadAttempts', { volatile: true });
 
-/** By material: the downloads that are under way, or were when the app last closed. */
+/** By material: the downloads to start again if the app closes before they end. */
 export const unfinished = defineLocal<true>('unfinishedDownloads');
 
 type Edition = Pick<Material, 'version' | 'sha256'>;

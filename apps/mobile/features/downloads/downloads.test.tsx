@@ -1,9 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Directory, disk, File, Paths } from 'expo-file-system';
 import { openAppDevice } from '@/data';
 import { openApp, openTab, press, restartApp, school, setOnline } from '@/testing';
 import { makePdf } from '../../../../packages/book-extract/src/testing/pdfs';
 import { copies } from './copies';
+import { downloadsOf } from './downloads';
 import { openIndexRows } from './indexRows';
 
 const account = async () => (await openAppDevice()).store.getState().account!;
@@ -140,6 +141,46 @@ test('after a kill, its leftovers are swept and the download starts again', asyn
   setOnline(true);
   await screen.findByText('Downloaded');
   await expectStored(pdf);
+});
+
+test('a download that is cut short twice waits to be asked for', async () => {
+  const { pdf, folder, expectStored } = await openWithBook();
+  const release = holdDownloads();
+  await press('Download Cells');
+  await waitFor(() => expect(folder.list()).toHaveLength(1));
+  await restartApp();
+  await screen.findByText('Downloading 0%');
+  await restartApp();
+  await waitFor(async () => expect((await account()).store.getState().sync.status).toBe('live'));
+  await screen.findByText('Not downloaded');
+
+  release();
+  await download();
+  await expectStored(pdf);
+});
+
+test.each([
+  ['title', { title: 'Old title' }],
+  ['index', { indexVersion: 1 }],
+])('a new %s that cannot be saved is not tried for ever', async (_what, outdated) => {
+  const { id, copy } = await openWithBook();
+  await download();
+  await waitFor(async () => expect((await copy()).processing).toBe('ready'));
+  const [before, signedIn] = [await copy(), await account()];
+  const { local } = signedIn;
+  const set = local.set;
+  const saves = jest.spyOn(local, 'set').mockImplementation(async (...change) => {
+    await set(...change);
+    throw new Error('database or disk is full');
+  });
+
+  await act(() => set(copies, id, { ...before, ...outdated }));
+  await waitFor(() => expect(saves).toHaveBeenCalled());
+  await act(downloadsOf(signedIn).refresh);
+  saves.mockClear();
+  await act(downloadsOf(signedIn).refresh);
+  expect(saves).not.toHaveBeenCalled();
+  expect(await copy()).toMatchObject({ title: 'Cells', indexName: before.indexName });
 });
 
 test('a book whose file the system deleted can be downloaded again', async () => {

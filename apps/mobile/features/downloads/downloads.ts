@@ -9,7 +9,7 @@ export interface Downloads {
   store: BookStore;
   /** Downloads a material, or its update. It never rejects: a failure becomes the item's state. */
   start(materialId: string): Promise<void>;
-  /** Starts again what a kill or a sign-out cut short. */
+  /** Starts again what a kill or a sign-out cut short, but only once: it may be what crashed. */
   resume(): void;
   cancel(materialId: string): void;
   /** Annotations stay. */
@@ -22,6 +22,8 @@ function createDownloads(account: Account): Downloads {
   const { local } = account;
   const store = openBookStore(account);
   const running = new Map<string, AbortController>();
+  /** Their index was fetched but not recorded. Undoing that asks for a refresh, which must end. */
+  const unrecorded = new WeakSet<Material>();
   const materialOf = (id: string): Material | undefined =>
     selectRecord(account.store.getState(), 'materials', id);
   const show = (id: string, attempt?: Attempt): void => void local.set(attempts, id, attempt);
@@ -63,12 +65,12 @@ function createDownloads(account: Account): Downloads {
     }
   }
 
-  async function start(id: string): Promise<void> {
+  async function run(id: string, { resumable }: { resumable: boolean }): Promise<void> {
     const material = materialOf(id);
     if (!material || running.has(id)) return;
     const controller = new AbortController();
     running.set(id, controller);
-    note(id, true);
+    note(id, resumable || undefined);
     show(id, { progress: 0 });
     const failure = await download({ account, store, material, signal: controller.signal }).then(
       () => undefined,
@@ -87,7 +89,7 @@ function createDownloads(account: Account): Downloads {
   function resume(): void {
     for (const id of Object.keys(local.all(unfinished))) {
       const state = stateOf(materialOf(id), local.get(copies, id), undefined);
-      if (materialOf(id) && state !== 'downloaded') void start(id);
+      if (materialOf(id) && state !== 'downloaded') void run(id, { resumable: false });
       else note(id);
     }
   }
@@ -118,7 +120,10 @@ function createDownloads(account: Account): Downloads {
     const copy = local.get(copies, materialId);
     if (copy?.fileName !== fileName) return;
     const differs = Object.entries(changes).some(([key, to]) => copy[key as keyof BookCopy] !== to);
-    if (differs) await record({ ...copy, ...changes });
+    if (!differs) return;
+    // Only a new index is undone if it cannot be saved, since the saved copy needs the old one.
+    const amended = { ...copy, ...changes };
+    await (changes.indexName ? record(amended) : local.set(copies, materialId, amended));
   }
 
   async function refreshCopy(copy: BookCopy): Promise<void> {
@@ -126,12 +131,16 @@ function createDownloads(account: Account): Downloads {
     if (!material) return;
     const { title, subject, sha256, indexVersion, processing } = material;
     await amend(copy, { title, subject });
-    if (sha256 !== copy.sha256) return;
+    if (sha256 !== copy.sha256 || unrecorded.has(material)) return;
     if (indexVersion <= copy.indexVersion) return amend(copy, { processing });
     const indexName = newId();
     const release = store.hold({ indexName });
     await fetchIndex({ account, store, material, signal: account.signal }, indexName)
-      .then((indexBytes) => amend(copy, { indexName, indexBytes, indexVersion, processing }))
+      .then((indexBytes) =>
+        amend(copy, { indexName, indexBytes, indexVersion, processing }).catch(
+          () => void unrecorded.add(material),
+        ),
+      )
       .finally(release);
   }
 
@@ -143,12 +152,13 @@ function createDownloads(account: Account): Downloads {
   });
 
   account.signal.addEventListener('abort', () => running.forEach((each) => each.abort()));
+  const start = (id: string): Promise<void> => run(id, { resumable: true });
   return { store, start, resume, cancel, remove, refresh };
 }
 
 const byAccount = new WeakMap<Account, Downloads>();
 
-function downloadsOf(account: Account): Downloads {
+export function downloadsOf(account: Account): Downloads {
   const downloads = byAccount.get(account) ?? createDownloads(account);
   byAccount.set(account, downloads);
   return downloads;
