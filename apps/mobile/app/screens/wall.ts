@@ -1,3 +1,4 @@
+import { DraftKeeper } from '@/features/comments';
 import { ComposeScreen, EditPostScreen } from '@/features/composer';
 import {
   PostScreen,
@@ -18,4 +19,5 @@ export const wall: FeatureEntry = {
     Compose: { component: ComposeScreen, path: 'compose/:from' },
     Questions: { component: QuestionsScreen, path: 'questions' },
   },
+  Companion: DraftKeeper,
 };

@@ -8,7 +8,7 @@ import { MessageBox } from '@/features/conversation';
 import { attempt } from '@/features/errors';
 import { useNameIn, useTeaches } from '@/features/groups';
 import { newId } from '@/platform/ids';
-import { commentDrafts, emptyDraft, replyTargets, stopReplying, type CommentDraft } from './drafts';
+import { commentDrafts, emptyDraft, replyTargets, writeAt, type CommentDraft } from './drafts';
 import { KeptDraft } from './KeptDraft';
 import { QuoteCard } from './QuoteCard';
 import { commentBarrier } from './rules';
@@ -72,7 +72,7 @@ export function CommentBox({ group, post, onSent, ref }: Props): ReactNode {
             variant="plain"
             icon="close"
             label={t('cancelReply')}
-            onPress={() => attempt(stopReplying(account, post.id, parentId))}
+            onPress={() => attempt(writeAt(account, { postId: post.id, parentId: null }))}
           />
         </View>
       )}

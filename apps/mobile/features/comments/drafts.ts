@@ -17,9 +17,26 @@ export const replyTargets = defineLocal<string>('replyTargets');
 
 type Place = Pick<Comment, 'postId' | 'parentId'>;
 
+/** A reply's draft waits under its comment. With that deleted, it moves to the post's own box. */
+async function rescueReply(
+  { local, store }: Account,
+  postId: string,
+  parentId: string,
+): Promise<void> {
+  const reply = local.get(commentDrafts, parentId);
+  if (!reply || selectRecord(store.getState(), 'comments', parentId, postId)) return;
+  const typed = local.get(commentDrafts, postId) ?? emptyDraft;
+  await local.set(commentDrafts, postId, { ...typed, body: `${reply.body}\n${typed.body}`.trim() });
+  await local.set(commentDrafts, parentId, undefined);
+}
+
 /** Points a post's box at a comment, or back at the post. */
-export function writeAt({ local }: Account, { postId, parentId }: Place): Promise<void> {
-  return local.set(replyTargets, postId, parentId ?? undefined);
+export async function writeAt(account: Account, { postId, parentId }: Place): Promise<void> {
+  const left = account.local.get(replyTargets, postId);
+  await Promise.all([
+    account.local.set(replyTargets, postId, parentId ?? undefined),
+    left && left !== parentId && rescueReply(account, postId, left),
+  ]);
 }
 
 /** Turns a post's box into a question about a passage, keeping what was typed there. */
@@ -45,16 +62,13 @@ export async function reopenDraft(account: Account, comment: CommentDraft & Plac
   ]);
 }
 
-/** A reply's draft waits under its comment. With that deleted, it moves to the post's own box. */
-export async function stopReplying(
-  account: Account,
-  postId: string,
-  parentId: string,
-): Promise<void> {
-  const place = { postId, parentId: null };
-  const draft = account.local.get(commentDrafts, parentId);
-  const parent = selectRecord(account.store.getState(), 'comments', parentId, postId);
-  if (parent || !draft) return writeAt(account, place);
-  await reopenDraft(account, { ...draft, ...place });
-  await account.local.set(commentDrafts, parentId, undefined);
+/** Follows deletions until the result is called. A reply that is in its box stays there. */
+export function keepRepliesReachable(account: Account): () => void {
+  return account.onChanges(({ comments = [] }) => {
+    for (const { id, postId, deleted } of comments) {
+      if (!deleted || account.local.get(replyTargets, postId) === id) continue;
+      // On a full disk the text still moves in memory.
+      rescueReply(account, postId, id).catch(() => undefined);
+    }
+  });
 }

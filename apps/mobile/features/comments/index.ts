@@ -1,3 +1,4 @@
+export { DraftKeeper } from './DraftKeeper';
 export { startQuestion, writeAt } from './drafts';
 export { KeptDraft } from './KeptDraft';
 export { QuoteCard } from './QuoteCard';
