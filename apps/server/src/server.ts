@@ -72,7 +72,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
       repeat(10 * MINUTE, () => eraseDeletedComments(db), report),
       repeat(10 * MINUTE, () => forgetExpiredSessions(db), report),
       repeat(10 * MINUTE, () => forgetLapsedThrottles(db), report),
-      repeat(100, () => hub.tend(), report),
+      repeat(200, () => hub.tend(), report),
     );
 
     await addRoutes(app, services, hub);

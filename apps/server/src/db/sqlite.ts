@@ -2,6 +2,7 @@ import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteDialect, type Dialect, type SqliteStatement } from 'kysely';
 
 const MOST_CACHED_STATEMENTS = 1000;
+const CACHE_KIB = 48 * 1024;
 
 /** SQLite has neither type, so columns declared with them are read as PostgreSQL reads them. */
 const REVIVERS: Record<string, (stored: unknown) => unknown> = {
@@ -51,6 +52,7 @@ export function sqliteDialect(path: string): Dialect {
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('secure_delete = FAST');
+  database.pragma(`cache_size = -${CACHE_KIB}`);
 
   const cache = new Map<string, SqliteStatement>();
   const dialect = new SqliteDialect({

@@ -1,25 +1,51 @@
 import { pipeline, Transform, type Readable } from 'node:stream';
+import { setTimeout as sleep } from 'node:timers/promises';
 
-/** About a megabyte, and a millisecond. */
-const CHUNKS_IN_A_TURN = 4;
+/** With the shortest pause, this comes to more than a gigabit line carries. */
+const BYTES_IN_A_TURN = 256 * 1024;
+const SHORTEST_PAUSE_MS = 1;
+const LONGEST_PAUSE_MS = 20;
 
-/** The chunks of all downloads that wait for a turn of the event loop, oldest first. */
-const waiting: (() => void)[] = [];
+/** The chunks of all transfers that wait for their turn, oldest first. */
+const waiting: { bytes: number; release(): void }[] = [];
+let room = BYTES_IN_A_TURN;
+let pauseMs = SHORTEST_PAUSE_MS;
+let pausing = false;
 
-function releaseNext(): void {
-  const released = waiting.splice(0, CHUNKS_IN_A_TURN);
-  if (waiting.length > 0) setImmediate(releaseNext);
-  for (const release of released) release();
+function releaseWhatFits(): void {
+  while (room > 0) {
+    const chunk = waiting.shift();
+    if (!chunk) return;
+    room -= chunk.bytes;
+    chunk.release();
+  }
+  if (!pausing) void pause();
 }
 
-/**
- * Lets a few chunks, of all downloads, out in each turn of the event loop. An idle server turns as fast
- * as it can send, and a busy one answers other requests first, however many pupils download.
- */
+/** A pause that ends late shows a busy server, and makes the next one longer. */
+async function pause(): Promise<void> {
+  pausing = true;
+  const dueAt = performance.now() + pauseMs;
+  await sleep(pauseMs);
+  const lateMs = Math.max(0, performance.now() - dueAt);
+  pauseMs = Math.min(SHORTEST_PAUSE_MS + Math.floor(2 * lateMs), LONGEST_PAUSE_MS);
+  pausing = false;
+  room = BYTES_IN_A_TURN;
+  releaseWhatFits();
+}
+
+/** Resolves when a book's transfer may move on. Other requests come first, however many wait. */
+export function turnToMove(bytes: number): Promise<void> {
+  return new Promise((release) => {
+    waiting.push({ bytes, release });
+    releaseWhatFits();
+  });
+}
+
 export function paced(download: Readable): Readable {
   const gate = new Transform({
-    transform(chunk, _encoding, done) {
-      if (waiting.push(() => done(null, chunk)) === 1) setImmediate(releaseNext);
+    transform(chunk: Buffer, _encoding, done) {
+      void turnToMove(chunk.length).then(() => done(null, chunk));
     },
   });
   // A failure at either end destroys the gate with it, which is how the reply hears of it.

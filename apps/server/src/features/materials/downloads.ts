@@ -1,4 +1,4 @@
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 import type { Row } from '../../db/schema';
 import type { Context, Handlers } from '../../http/handler';
 import { paced } from '../../http/pacing';
@@ -49,7 +49,10 @@ async function download(
     'content-length': range ? range.end - range.start + 1 : size,
   });
   if (range) reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${size}`);
-  return paced(stream);
+  if (request.method !== 'HEAD') return paced(stream);
+  // Fastify would read the whole book only to throw it away.
+  stream.destroy();
+  return Readable.from([]);
 }
 
 export const downloadFile: Handlers['downloadFile'] = (context) =>

@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { makePdf, makeScannedPdf } from '@textbook/book-extract/testing';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { seedClass } from '../../testing/client';
 import { inMs, outcome, serverForFile, strayFiles } from '../../testing/suite';
 
@@ -66,6 +66,19 @@ test('a download is an attachment of known length, and can be resumed', async ()
   expect((await download({ range: 'bytes=-5' })).bytes).toEqual(pdf.subarray(-5));
   expect((await download({ range: 'bytes=999999-' })).status).toBe(416);
   expect((await download({ range: 'bytes=10-', 'if-range': '"older"' })).bytes).toEqual(pdf);
+});
+
+test('a HEAD request gives the length, and leaves the book unread', async () => {
+  const { ana, book } = await sharedBook();
+  await ana.indexed(book);
+  const read = vi.spyOn(server.services.files, 'read');
+  onTestFinished(() => read.mockRestore());
+  const reply = await fetch(`${url}/materials/${book.id}/file`, {
+    method: 'HEAD',
+    headers: { authorization: `Bearer ${ana.tokens.accessToken}` },
+  });
+  expect(reply.headers.get('content-length')).toBe(`${pdf.length}`);
+  expect(await read.mock.results[0].value).toMatchObject({ destroyed: true, readableEnded: false });
 });
 
 test('retries of an upload, even at the same time, make one material and one post', async () => {

@@ -11,6 +11,7 @@ import type { z } from 'zod';
 import type { Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
 import { invalidField } from '../../http/errors';
+import { turnToMove } from '../../http/pacing';
 import { addJob } from '../../jobs/claim';
 import { Outage } from '../../outage';
 import { refuse } from '../../refusal';
@@ -85,6 +86,7 @@ async function saveTo(
       for await (const chunk of file) {
         sizeBytes += chunk.length;
         if (sizeBytes > Math.min(maxUploadBytes, freeBytes, room)) break;
+        await turnToMove(chunk.length);
         hash.update(chunk);
         yield chunk;
       }
