@@ -91,6 +91,7 @@ export default {
     repeatedStudent: 'This student is on more than one row',
     severalScores: 'There are several columns of scores. Paste one, with the names.',
     tooManyRows: 'There are more rows than students. Paste the names too.',
+    unclearTop: 'Delete row 1 if it is a heading, or make it a dash if it is a student’s.',
   },
   paste: {
     title: 'Paste scores',

@@ -90,6 +90,7 @@ export default {
     repeatedStudent: 'Este estudiante está en más de una fila',
     severalScores: 'Hay varias columnas de notas. Pega solo una, con los nombres.',
     tooManyRows: 'Hay más filas que estudiantes. Pega también los nombres.',
+    unclearTop: 'Borra la fila 1 si es un encabezado, o pon un guion si es de un estudiante.',
   },
   paste: {
     title: 'Pegar notas',

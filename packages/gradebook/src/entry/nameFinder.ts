@@ -6,11 +6,15 @@ export type NameFinder = (name: string) => RosterEntry[];
 const asWritten = (name: string): string =>
   name.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
 
+/** Unicode does not take these apart into a letter and an accent. */
+const PLAIN_LETTERS: Record<string, string> = { ł: 'l', ø: 'o', đ: 'd', ı: 'i', ß: 'ss' };
+
 /** Without accents, punctuation or word order, so that "Núñez, José" is "jose nunez". */
 export const loosely = (name: string): string =>
   asWritten(name)
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’`´.\u200b-\u200f]/g, '')
+    .replace(/[^ -~]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .split(/[\s,;:"“”\-–]+/)
     .filter(Boolean)
     .sort()

@@ -47,6 +47,10 @@ test.each([
   ['semicolons', 'Ana Ruiz;15\nBen Cole;7,5\nJosé Núñez;0'],
   ['commas and quotes', '"Ruiz, Ana",15\nBen Cole,"7,5"\nJosé Núñez,0'],
   ['typed lines', 'Ana Ruiz 15/20\nCole, Ben 7,5\n\nJosé Núñez: 0'],
+  ['a typed list', '1. Ana Ruiz:15\n2) Ben Cole = 7,5\n• José Núñez 0'],
+  ['typed lines, one with a comma', 'Ana Ruiz 15\nBen Cole, 7.5\nJosé Núñez 0'],
+  ['a line typed under pasted cells', 'Ana Ruiz\t15\nBen Cole\t7.5\nJosé Núñez 0'],
+  ['other separators in comments', 'Ana Ruiz,15,good; neat\nBen Cole,7.5,a\tb\nJosé Núñez,0,'],
   ['a header row', 'Name\tScore\nAna Ruiz\t15\nBen Cole\t7.5\nJosé Núñez\t0'],
   [
     'several assessments, by title',
@@ -61,6 +65,23 @@ test('a blank, or a word, keeps its place in a bare column', () => {
   expect(paste('absent\n9\n12\n')).toEqual({
     placed: { 'Ben Cole': 9, 'José Núñez': 12 },
     unplaced: ['1 notANumber'],
+  });
+});
+
+test('a word on top that may be a heading shifts no score to the next student', () => {
+  expect(paste('Score\n15\n7')).toEqual({
+    placed: {},
+    unplaced: ['1 notANumber', '2 unclearTop', '3 unclearTop'],
+  });
+  expect(paste('Cells\n15\n7').placed).toEqual({ 'Ana Ruiz': 15, 'Ben Cole': 7 });
+});
+
+test('letters with a stroke match their plain forms', () => {
+  expect(
+    paste('Lukasz Zak\t1\nYILDIZ WEISS\t2', classOf('Łukasz Żak', 'Yıldız Weiß')).placed,
+  ).toEqual({
+    'Łukasz Żak': 1,
+    'Yıldız Weiß': 2,
   });
 });
 

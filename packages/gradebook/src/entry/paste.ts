@@ -11,7 +11,8 @@ export type PasteProblem =
   | 'severalStudents'
   | 'repeatedStudent'
   | 'severalScores'
-  | 'tooManyRows';
+  | 'tooManyRows'
+  | 'unclearTop';
 
 export interface PastePlan {
   /** Without names, rows are matched to students by their order. */
@@ -32,6 +33,8 @@ interface NamedRow extends PastedRow {
 
 /** How registers show that there is no mark. */
 const NO_MARK = /^[-–—]$/;
+/** Words that stand in a student's row, and never over a column. */
+const ABSENCE = /^(abs|absent|excused|missing|n\/a|ausente|falta|np)\.?$/i;
 
 const filledCells = ({ cells }: PastedRow): string[] => cells.filter(Boolean);
 const isFilled = (row: PastedRow): boolean => filledCells(row).length > 0;
@@ -100,23 +103,21 @@ function byName(rows: NamedRow[], title: string): Assignment[] {
 
 function byOrder(rows: PastedRow[], roster: readonly RosterEntry[], title: string): Assignment[] {
   const length = rows.filter(isFilled).at(-1)?.line ?? 0;
-  // A word on top is a heading only if the class leaves no room for it: it may be "absent".
   const [top = ''] = rows[0] ? filledCells(rows[0]) : [];
-  const isWord = top !== '' && !looksLikeScore(top);
+  const isWord = top !== '' && !looksLikeScore(top) && !NO_MARK.test(top) && !ABSENCE.test(top);
   const skipped = Number(
     isWord && (rows.length > roster.length || loosely(top) === loosely(title)),
   );
-  // With rows to spare there is no telling which are too many, and all after them would shift.
-  const fits = length - skipped <= roster.length;
+  const outcome = (row: PastedRow, index: number): Outcome => {
+    if (index < skipped) return { problem: 'heading' };
+    const entry = roster[index - skipped];
+    // In both cases a wrong guess would give every score to the next student.
+    if (!entry || length - skipped > roster.length) return { problem: 'tooManyRows' };
+    if (isWord && !skipped && index > 0) return { problem: 'unclearTop' };
+    return { entry, typed: filledCells(row).join('') };
+  };
   return rows
-    .map((row, index): Assignment => {
-      if (index < skipped) return [row, { problem: 'heading' }];
-      const entry = fits && roster[index - skipped];
-      return [
-        row,
-        entry ? { entry, typed: filledCells(row).join('') } : { problem: 'tooManyRows' },
-      ];
-    })
+    .map((row, index): Assignment => [row, outcome(row, index)])
     .filter(([row]) => isFilled(row));
 }
 
