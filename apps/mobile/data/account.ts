@@ -121,7 +121,9 @@ export async function openAccount(options: Options): Promise<Account> {
       const before = sync().status;
       const syncedAt = before === 'live' ? clock.now().toISOString() : sync().syncedAt;
       store.dispatch(syncChanged({ status, syncedAt }));
-      if (status !== 'unreachable' && before !== 'live') outbox.hurry();
+      if (status === 'unreachable' || before === 'live') return;
+      outbox.hurry();
+      if (status === 'live') outbox.retryPersonal().catch(environment.report);
     },
   });
 

@@ -77,12 +77,32 @@ test('comments wait offline, fail after three real attempts, and keep their orde
   expect(items.map(({ body }) => body)).toEqual(['First', 'Second']);
 });
 
-test('where sockets are blocked, changes still arrive', async () => {
+test('where sockets are blocked, changes still arrive and the server counts as reached', async () => {
   const { phone, post, teacher } = await classWithPost(server.url);
   phone.network.blocksSockets = true;
-  phone.network.dropSockets();
+  await phone.restart();
+  await phone.settled();
   await teacher.comment(post, 'Pages 14 to 18');
   await expect.poll(() => phone.records('comments')).toHaveLength(1);
+  expect(phone.state.sync.status).toBe('live');
+
+  phone.network.fate = () => 'loginPage';
+  await expect.poll(() => phone.state.sync.status).toBe('unreachable');
+  phone.network.fate = () => 'deliver';
+  await phone.settled();
+});
+
+test('a refused note is offered again at the next connection', async () => {
+  const { phone, students } = await classWithPost(server.url);
+  phone.network.fate = (request) => (request.includes('/sync/') ? 'tooLarge' : 'deliver');
+  await phone.account.save('annotations', newNote('Hm'));
+  await expect.poll(() => phone.state.outbox).toMatchObject([{ state: 'refused' }]);
+
+  phone.network.fate = () => 'deliver';
+  phone.network.dropSockets();
+  await expect.poll(() => phone.state.outbox).toEqual([]);
+  const { items } = await students[0].call('annotations', { body: { changes: [] } });
+  expect(items).toMatchObject([{ text: 'Hm' }]);
 });
 
 test('a network that came back unannounced is found when the app resumes', async () => {

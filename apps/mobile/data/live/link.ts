@@ -30,6 +30,8 @@ export function runLink(options: Options): void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   /** Rises with each disconnection, so that callbacks of an earlier socket do nothing. */
   let generation = 0;
+  /** Whether catch-ups get through although sockets do not. */
+  let polling = false;
 
   function after(delay: number, action: () => void): void {
     clearTimeout(timer);
@@ -43,19 +45,33 @@ export function runLink(options: Options): void {
     socket = undefined;
   }
 
+  /** Some school networks block sockets. Each failed try then serves as a poll. */
+  async function poll(): Promise<void> {
+    const answered = await catchUp().then(
+      () => true,
+      () => false,
+    );
+    if (answered === polling || signal.aborted || !online) return;
+    polling = answered;
+    onStatus(answered ? 'live' : 'unreachable');
+  }
+
   function connect(rejectedToken?: string): void {
     disconnect();
     if (signal.aborted || !online) return;
     const mine = generation;
     const current = (): boolean => mine === generation;
+    let heard = false;
 
     function fail(error?: unknown, token?: string): void {
       if (!current()) return;
+      // Not after a rejected token, which shows that sockets do get through.
+      if (polling || (socket && !heard && !token)) void poll();
       disconnect();
       if (error && !(error instanceof ApiError)) environment.report(error);
       // A token's routine expiry is no reason to wait or to tell the user.
       if (++failures === 1 && token) return connect(token);
-      onStatus(failures > 1 ? 'unreachable' : 'connecting');
+      if (!polling) onStatus(failures > 1 ? 'unreachable' : 'connecting');
       after(environment.retryDelay(failures), () => connect(token));
     }
 
@@ -66,23 +82,20 @@ export function runLink(options: Options): void {
       await (changes ? keep(changes) : catchUp());
       if (frame.type !== 'ready' || !current()) return;
       failures = 0;
+      polling = false;
       onStatus('live');
     }
 
     function listen(token: string): void {
       if (!current()) return;
-      let heard = false;
       socket = environment.openSocket(`${server.replace(/^http/, 'ws')}/ws?token=${token}`);
       after(SILENCE_MS, fail);
       socket.onmessage = ({ data }) => {
         heard = true;
         if (current()) receive(data).catch(fail);
       };
-      socket.onclose = ({ code }) => {
-        // Some school networks block sockets. Each failed try then serves as a poll.
-        if (current() && !heard) catchUp().catch(() => undefined);
+      socket.onclose = ({ code }) =>
         fail(undefined, code === socketUnauthenticated ? token : undefined);
-      };
     }
 
     const token = rejectedToken ? credentials.renew(rejectedToken) : credentials.accessToken();
@@ -93,6 +106,7 @@ export function runLink(options: Options): void {
     if (connected === online || signal.aborted) return;
     online = connected;
     failures = 0;
+    polling = false;
     onStatus(connected ? 'connecting' : 'offline');
     connect();
   }

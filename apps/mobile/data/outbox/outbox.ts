@@ -1,7 +1,7 @@
 import type { Changes } from '@textbook/contract';
 import { listChanges } from '../records/tables';
 import { createCourier, type CourierOptions } from './courier';
-import type { OutboxEntry, QueuedWrite } from './entry';
+import { isPersonal, type OutboxEntry, type QueuedWrite } from './entry';
 
 /** Writes that wait for the server, across restarts. */
 export interface Outbox {
@@ -14,6 +14,8 @@ export interface Outbox {
 
 export interface RunningOutbox extends Outbox {
   hurry(): void;
+  /** Offers refused personal records again. No screen has a Retry for them. */
+  retryPersonal(): Promise<void>;
   /** Ends `create`s whose records have arrived: the server had them, though no reply said so. */
   confirm(changes: Changes): Promise<void>;
 }
@@ -61,6 +63,13 @@ export function createOutbox(options: Omit<CourierOptions, 'isSaved'>): RunningO
       courier.dispatch();
     },
     hurry: () => courier.hurry(),
+    async retryPersonal() {
+      const refused = ledger
+        .entries()
+        .filter((each) => each.state === 'refused' && isPersonal(each));
+      await ledger.put(refused.map(restarted));
+      courier.dispatch();
+    },
     async confirm(changes) {
       const creates = ledger.entries().filter(({ kind }) => kind === 'create');
       if (creates.length === 0) return;

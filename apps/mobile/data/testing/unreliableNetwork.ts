@@ -3,7 +3,7 @@ import { createServer, request as forward } from 'node:http';
 import { connect } from 'node:net';
 
 /** What becomes of a request on its way to the server and back. */
-type Fate = 'deliver' | 'loseRequest' | 'loseReply' | 'loginPage' | 'badGateway';
+type Fate = 'deliver' | 'loseRequest' | 'loseReply' | 'loginPage' | 'badGateway' | 'tooLarge';
 
 /** A loopback proxy between one device and the real server, which fails on demand. */
 export async function startUnreliableNetwork(serverUrl: string) {
@@ -17,6 +17,7 @@ export async function startUnreliableNetwork(serverUrl: string) {
     if (fate === 'loseRequest') return void response.destroy();
     if (fate === 'loginPage') return void response.end('<html>Welcome to School Wi-Fi</html>');
     if (fate === 'badGateway') return void response.writeHead(502).end('Bad Gateway');
+    if (fate === 'tooLarge') return void response.writeHead(413).end('Content Too Large');
     const { method, url: path, headers } = request;
     const onward = forward({ hostname, port, method, path, headers }, (reply) => {
       if (fate === 'loseReply') return void reply.resume().on('end', () => response.destroy());
