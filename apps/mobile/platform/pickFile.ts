@@ -19,10 +19,15 @@ export interface PickedFile {
   release(): void;
 }
 
-/** Deletes the picker's copies that a kill kept from being released. For when the app starts. */
+/** Where the picker copies a file to, and where iOS copies it again as a multipart body. */
+const COPY_FOLDERS = ['DocumentPicker', 'uploads'];
+
+/** Deletes the copies that a kill kept from being released. For when the app starts. */
 export function clearPickedFiles(): void {
-  const folder = new Directory(Paths.cache, 'DocumentPicker');
-  if (folder.exists) folder.delete();
+  for (const name of COPY_FOLDERS) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
 }
 
 /** Opens the system's file picker. Gives `null` if the user backs out. */

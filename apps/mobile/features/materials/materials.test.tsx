@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { willPick } from 'expo-document-picker';
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { fill, openApp, press, school, setServerReachable } from '@/testing';
 import { makeLockedPdf, makePdf } from '../../../../packages/book-extract/src/testing/pdfs';
 
@@ -78,6 +78,17 @@ test('a teacher shares, replaces and deletes a private material', async () => {
   await press('Delete material');
   await press('Delete');
   await screen.findByText('No materials yet');
+});
+
+test('the copies that a kill during an upload left are gone at the next start', async () => {
+  const left = ['DocumentPicker', 'uploads'].map((name) => {
+    new Directory(Paths.cache, name).create({ idempotent: true });
+    const file = new File(Paths.cache, name, 'copy');
+    file.write('%PDF-');
+    return file;
+  });
+  await openApp();
+  expect(left.map(({ exists }) => exists)).toEqual([false, false]);
 });
 
 test('a student who follows a link to the upload form is not offered it', async () => {
