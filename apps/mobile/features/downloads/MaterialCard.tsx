@@ -41,6 +41,11 @@ export function MaterialCard({ materialId, onMenu }: Props): ReactNode {
         </View>
       }
     >
+      {download.shared && download.copy?.processing === 'pending' && (
+        <Text variant="caption" tone="muted">
+          {t('searchPending')}
+        </Text>
+      )}
       {advice ? (
         <Text aria-live="polite" variant="caption" tone="danger">
           {advice}

@@ -3,7 +3,7 @@ import { Directory, disk, File, Paths } from 'expo-file-system';
 import { openAppDevice } from '@/data';
 import { openApp, openTab, press, restartApp, school, setOnline } from '@/testing';
 import { makePdf } from '../../../../packages/book-extract/src/testing/pdfs';
-import { copies } from './copies';
+import { attempts, copies } from './copies';
 import { downloadsOf } from './downloads';
 import { openIndexRows } from './indexRows';
 
@@ -66,6 +66,31 @@ test('a downloaded book is searchable after a restart without a connection', asy
   await screen.findByText('Downloaded');
   const book = await openIndexRows(await account()).open((await copy()).indexName);
   expect((await (await book.search('LEAVES')).hits(0, 5)).map(({ page }) => page)).toEqual([2]);
+});
+
+test('a download waits for the text of a new book, and says so if it ends without', async () => {
+  const { teacher, id, copy } = await openWithBook();
+  const { keep, local } = await account();
+  const ready = await waitFor(async () => {
+    const material = await teacher.call('getMaterial', { params: { id } });
+    expect(material.processing).toBe('ready');
+    return material;
+  });
+  const stampIn = (year: number) => ready.stamp.replace(/^\d+/, String(year));
+  const pending = { ...ready, processing: 'pending', indexVersion: 1, stamp: stampIn(3000) };
+  await act(() => keep({ materials: [pending] }));
+
+  await press('Download Cells');
+  await screen.findByText(/has not all arrived/);
+  await downloadsOf(await account()).store.sweep();
+  expect(local.get(attempts, id)).toEqual({ progress: 0.99 });
+  setOnline(false);
+  await screen.findByRole('button', { name: /^Downloaded Cells.*has not all arrived/ });
+
+  setOnline(true);
+  await act(() => keep({ materials: [{ ...ready, stamp: stampIn(3001) }] }));
+  await waitFor(() => expect(screen.queryByText(/has not all arrived/)).toBeNull());
+  expect((await copy()).indexVersion).toBe(ready.indexVersion);
 });
 
 test('a better index is fetched without the book', async () => {
@@ -196,14 +221,14 @@ test('a book whose file the system deleted can be downloaded again', async () =>
 test('an expired token is refreshed, though a phone gives only the status', async () => {
   await openWithBook();
   const real = File.downloadFileAsync;
-  const attempts = jest
+  const requests = jest
     .spyOn(File, 'downloadFileAsync')
     .mockImplementationOnce((url, to) =>
       real(url, to, { headers: { authorization: 'Bearer old' } }),
     );
   await download();
-  expect(attempts).toHaveBeenCalledTimes(2);
-  attempts.mockRestore();
+  expect(requests).toHaveBeenCalledTimes(2);
+  requests.mockRestore();
 });
 
 test('the old copy stays until its update is whole', async () => {

@@ -1,6 +1,7 @@
 import type { Material } from '@textbook/contract';
 import { coalesce, selectRecord, useAccount, type Account } from '@/data';
 import { newId } from '@/platform/ids';
+import { awaitText } from './awaitText';
 import { openBookStore, type BookStore } from './bookStore';
 import { attempts, copies, stateOf, unfinished, type Attempt, type BookCopy } from './copies';
 import { failureOf, fetchFile, fetchIndex, type Job } from './fetchParts';
@@ -63,6 +64,7 @@ function createDownloads(account: Account): Downloads {
     } finally {
       await release();
     }
+    await awaitText(account, id);
   }
 
   async function run(id: string, { resumable }: { resumable: boolean }): Promise<void> {

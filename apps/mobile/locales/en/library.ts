@@ -5,6 +5,7 @@ export default {
   search: 'Search inside your books',
   pages_one: '{{count}} page',
   pages_other: '{{count}} pages',
+  searchPending: 'Its text for search has not all arrived yet.',
   moreFor: 'More options for {{title}}',
   empty: {
     new: {

@@ -7,6 +7,7 @@ export default {
   search: 'Buscar dentro de tus libros',
   pages_one: '{{count}} página',
   pages_other: '{{count}} páginas',
+  searchPending: 'Aún no ha llegado todo su texto para buscar.',
   moreFor: 'Más opciones de {{title}}',
   empty: {
     new: {
