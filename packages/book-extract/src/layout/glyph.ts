@@ -44,6 +44,10 @@ export function upright({ left, right, top, bottom }: Box, turn: Turn): Box {
 export const isLetter = ({ text }: Glyph): boolean =>
   /^[a-zA-Z]/.test(text) || /^\p{L}/u.test(text);
 
+/** Whether it ends in an Arabic letter that joins the one after it. */
+export const joinsNext = ({ text }: Glyph): boolean =>
+  text >= '\u0626' && /(?![اةدذرزژو])[\u0626-\u064a\u067e-\u06cc]\p{M}*$/u.test(text);
+
 export const heightOf = (box: Box): number => box.bottom - box.top;
 export const widthOf = (box: Box): number => box.right - box.left;
 export const middleOf = (box: Box): number => (box.left + box.right) / 2;

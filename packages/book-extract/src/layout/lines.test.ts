@@ -54,6 +54,24 @@ test('a space hidden under a ligature does not split its word', () => {
   expect(findInText(text, 'define')).toHaveLength(1);
 });
 
+test('a footnote number is not part of its word, and an exponent stays with its letter', () => {
+  const raised = (x) => row('2', { x, y: 98, size: 7 });
+  const { text } = pageOf(row('Mitosis'), raised(135));
+  expect(findInText(text, 'mitosis', { wholeWord: true })).toHaveLength(1);
+  expect(pageOf(row('mc'), raised(110)).text).toBe('mc2');
+});
+
+test('letters drawn later, in another font, fill their holes', () => {
+  expect(pageOf(row('Erd s wrote'), row('ő', { x: 115 })).text).toBe('Erdős wrote');
+});
+
+test.each([
+  ['िकताब', 'किताब'],
+  ['िस्थत', 'स्थित'],
+])('an Indic vowel drawn before its consonants is read after them: %#', (drawn, typed) => {
+  expect(pageOf(row(drawn)).text).toBe(typed);
+});
+
 test('a drop capital joins its word', () => {
   const { text } = pageOf(
     row('D', { x: 85, size: 30 }),

@@ -1,8 +1,10 @@
 import { attachAccents } from './accents';
 import { joinColumns, setRubyAside } from './east-asian';
 import { areLevel, heightOf, type Glyph, type Line } from './glyph';
+import { mergeLayers } from './layers';
 import { intoReadingOrder } from './right-to-left';
 import { drawsSpaces, settleSpaces } from './spaces';
+import { attachVowelSigns } from './vowel-signs';
 
 function cutIntoLines(glyphs: Glyph[]): Line[] {
   const lines: Line[] = [];
@@ -34,8 +36,8 @@ function joinDropCapitals(lines: Line[]): Line[] {
 
 /** Lines keep the order they were drawn in, which follows a page's columns. */
 export function intoLines(glyphs: Glyph[]): Line[] {
-  const { text, ruby } = setRubyAside(attachAccents(glyphs));
-  const lines = [text, ruby].flatMap((part) => joinColumns(cutIntoLines(part)));
+  const { text, ruby } = setRubyAside(attachVowelSigns(attachAccents(glyphs)));
+  const lines = [text, ruby].flatMap((part) => joinColumns(cutIntoLines(part).map(mergeLayers)));
   const spacesAreDrawn = drawsSpaces(glyphs);
   for (const line of lines) settleSpaces(line, spacesAreDrawn);
   return intoReadingOrder(joinDropCapitals(lines));

@@ -1,5 +1,5 @@
-import { middleOf, type Glyph, type Line } from './glyph';
-import { areApart } from './spaces';
+import { middleOf, type Glyph, type Line, type Space } from './glyph';
+import { spaceByGap } from './spaces';
 
 export const RIGHT_TO_LEFT = /(?=\p{L})[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u;
 const BRACKETS = ['()', '[]', '{}', '«»'];
@@ -18,10 +18,12 @@ const WITHIN_RIGHT_TO_LEFT = /D*L(?:[^RB]*(?:[LD]|B[^RB]*B))*|D+(?:SD+)*/g;
 const WITHIN_LEFT_TO_RIGHT = /R(?:[^L]*R)?/g;
 
 /** A glyph, or the space between two. */
-type Item = Glyph | null;
+type Item = Glyph | Space;
+
+const isGlyph = (item: Item | undefined): item is Glyph => typeof item === 'object';
 
 const kindsOf = (items: Item[]): string =>
-  items.map((item) => (item ? kindOf(item) : '_')).join('');
+  items.map((item) => (isGlyph(item) ? kindOf(item) : '_')).join('');
 
 function fromTheLeft(line: Line): Item[] {
   const drawnAt = new Map(line.map((glyph, index) => [glyph, index]));
@@ -32,8 +34,8 @@ function fromTheLeft(line: Line): Item[] {
     // A tail can reach across a space, so the gap decides only where PDFium had the two apart.
     const step = (drawnAt.get(glyph) ?? 0) - (drawnAt.get(left) ?? 0);
     const later = step === 1 ? glyph : step === -1 ? left : undefined;
-    const spaced = later ? ['drawn', 'guessed'].includes(later.space) : areApart(left, glyph);
-    return spaced ? [null, glyph] : [glyph];
+    const space = later?.space ?? spaceByGap(left, glyph);
+    return space === 'none' ? [glyph] : [space, glyph];
   });
 }
 
@@ -56,7 +58,7 @@ function mapStretches(
 
 const asDrawn = (items: Item[]): Item[] => items;
 const reversed = (items: Item[]): Item[] =>
-  items.map((item) => item && { ...item, leftwards: true }).reverse();
+  items.map((item) => (isGlyph(item) ? { ...item, leftwards: true } : item)).reverse();
 const readLeftwards = (items: Item[]): Item[] =>
   mapStretches(items, WITHIN_RIGHT_TO_LEFT, asDrawn, reversed).reverse().flat();
 const readRightwards = (items: Item[]): Item[] =>
@@ -65,7 +67,9 @@ const readRightwards = (items: Item[]): Item[] =>
 /** Files differ on whether a mirrored bracket is named by its look or its meaning. Spacing tells. */
 function bracketFor({ text, leftwards }: Glyph, before?: Item, after?: Item): string {
   const pair = leftwards && BRACKETS.find((brackets) => brackets.includes(text));
-  const [opens, closes] = [after, before].map((item) => !!item && 'RLD'.includes(kindOf(item)));
+  const [opens, closes] = [after, before].map(
+    (item) => isGlyph(item) && 'RLD'.includes(kindOf(item)),
+  );
   return pair && opens !== closes ? pair.charAt(opens ? 0 : 1) : text;
 }
 
@@ -82,12 +86,12 @@ export function intoReadingOrder(lines: Line[]): Line[] {
     pageRunsLeft ??= isMostlyRightToLeft(lines.flat());
     const read = pageRunsLeft || isMostlyRightToLeft(line) ? readLeftwards : readRightwards;
     return read(fromTheLeft(line)).flatMap((item, index, items) => {
-      if (!item) return [];
+      if (!isGlyph(item)) return [];
       const [before, after] = [items[index - 1], items[index + 1]];
       return {
         ...item,
         text: bracketFor(item, before, after),
-        space: before === null ? 'guessed' : 'none',
+        space: typeof before === 'string' ? before : 'none',
       };
     });
   });

@@ -1,4 +1,12 @@
-import { gapBetween, heightOf, isLetter, type Glyph, type Line, type Space } from './glyph';
+import {
+  gapBetween,
+  heightOf,
+  isLetter,
+  joinsNext,
+  type Glyph,
+  type Line,
+  type Space,
+} from './glyph';
 
 // Gaps, as shares of the height of the line.
 const TRACKING = 0.025;
@@ -6,20 +14,27 @@ const NARROWEST_SPACE = 0.1;
 const THIN_SPACE = 0.14;
 const WORD_GAP = 0.2;
 const WIDEST_TRACKING = 0.38;
-const WIDEST_CLUSTER = 0.9;
+const WIDEST_CLUSTER = 2;
 
 const LIGATURE = /^(f[fijlt]+|Th|[\ufb00-\ufb06])$/;
+
+const isHangul = ({ text }: Glyph): boolean => text >= '\uac00' && text < '\ud7b0';
+const isThai = ({ text }: Glyph): boolean => text >= '\u0e00' && text < '\u0e80';
 
 const gapShare = (a: Glyph, b: Glyph): number =>
   gapBetween(a, b) / Math.max(heightOf(a), heightOf(b));
 
-/** Whether two glyphs stand so far apart that a reader sees a space. */
-export const areApart = (a: Glyph, b: Glyph): boolean => gapShare(a, b) > NARROWEST_SPACE;
+/** What a reader sees between two glyphs that were not drawn one after the other. */
+export const spaceByGap = (a: Glyph, b: Glyph): Space =>
+  gapShare(a, b) > NARROWEST_SPACE ? 'guessed' : 'none';
 
 /** Some programs draw every space. Others, TeX among them, only leave a gap. */
 export function drawsSpaces(glyphs: Glyph[]): boolean {
   let balance = 0;
-  for (const { space } of glyphs) balance += space === 'drawn' ? 4 : space === 'guessed' ? -1 : 0;
+  glyphs.forEach(({ space }, index) => {
+    if (space === 'drawn') balance += 4;
+    else if (space === 'guessed' && !glyphs[index - 1]?.rough) balance--;
+  });
   return balance >= 0;
 }
 
@@ -44,10 +59,27 @@ function spaceBetween(last: Glyph, glyph: Glyph, gap: number, spacesAreDrawn: bo
   if (last.rough || (glyph.rough && glyph.left < last.left)) {
     return space === 'guessed' && spacesAreDrawn && gap < WIDEST_CLUSTER ? 'doubtful' : space;
   }
+  if (space === 'none' && gap <= NARROWEST_SPACE) return 'none';
   // Page layout programs hide a space under a ligature, to keep their count of characters.
-  if (space !== 'none') return gap < TRACKING && LIGATURE.test(last.text) ? 'doubtful' : space;
-  if (gap <= NARROWEST_SPACE) return 'none';
-  return gap > THIN_SPACE ? 'guessed' : 'doubtful';
+  // Persian keeps two letters from joining by a space that takes no room.
+  if (gap < TRACKING && (LIGATURE.test(last.text) || joinsNext(last))) return 'doubtful';
+  if (space === 'drawn') return space;
+  // Korean is set a little apart from other letters and signs, and Thai is spread to fill its line.
+  const setApart = isHangul(last) !== isHangul(glyph) || isThai(last);
+  if (setApart && spacesAreDrawn && gap < WIDEST_TRACKING) return 'doubtful';
+  return space === 'guessed' || gap > THIN_SPACE ? 'guessed' : 'doubtful';
+}
+
+/** Whether a raised digit touches a word of three letters or more, on the side that `step` leads to. */
+function isNoteNumber(line: Line, index: number, step: 1 | -1): boolean {
+  const [digit, letter] = [line[index], line[index + step]];
+  if (!digit || !letter || letter.bottom - digit.bottom < 0.2 * heightOf(letter)) return false;
+  const word = step > 0 ? line.slice(index + 1, index + 4) : line.slice(0, index).slice(-3);
+  return (
+    /^\d$/.test(digit.text) &&
+    word.length === 3 &&
+    word.every((glyph, place) => isLetter(glyph) && (place === 0 || glyph.space === 'none'))
+  );
 }
 
 /** Corrects PDFium's view of where the words of a line part. */
@@ -58,6 +90,10 @@ export function settleSpaces(line: Line, spacesAreDrawn: boolean): void {
     if (!last || glyph.staysInLine) return;
     const gap = gapShare(last, glyph);
     glyph.space = spaceBetween(last, glyph, gap, spacesAreDrawn);
+    if (glyph.space === 'none' && glyph.bottom !== last.bottom) {
+      if (isNoteNumber(line, index, -1) || isNoteNumber(line, index - 1, 1))
+        glyph.space = 'doubtful';
+    }
     if (glyph.space === 'drawn' || gap > WIDEST_TRACKING) {
       doubtSpreadLetters(steps);
       steps = [];

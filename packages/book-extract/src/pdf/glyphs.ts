@@ -3,19 +3,31 @@ import { isLoneAccent } from '../layout/accents';
 import {
   gapBetween,
   heightOf,
+  joinsNext,
   upright,
   widthOf,
   type Box,
   type Glyph,
   type Space,
 } from '../layout/glyph';
+import { isStretch, ligatureAsTyped, TATWEEL } from './arabic';
 import { characterAt, LINE_END, SOFT_HYPHEN } from './characters';
 import { pdfium } from './pdfium';
-import { displayOf, loadTextPage, looseBox, origin, settingAt, type Setting } from './text-page';
+import {
+  displayOf,
+  inkBox,
+  loadTextPage,
+  looseBox,
+  origin,
+  settingAt,
+  type Setting,
+} from './text-page';
 
 // Fonts state their heights so loosely that marks would overlap the next line.
 const ASCENT = 0.86;
 const DESCENT = 0.24;
+/** The most room that a letter leaves before its ink. */
+const BEARING = 0.15;
 
 const isOnPage = (box: Box, { width, height }: PageSize): boolean =>
   box.right > 0 && box.bottom > 0 && box.left < width && box.top < height;
@@ -72,8 +84,15 @@ export function readGlyphs(page: number, size: PageSize): Glyph[] {
   let space: Space = 'none';
   let lineEnded = false;
 
+  function stretches({ glyph, setting }: Drawn, index: number): boolean {
+    if (!joinsNext(glyph)) return false;
+    const ink = upright(display(inkBox(textPage, index)), glyph.turn);
+    return isStretch(ink, upright(display(origin(textPage, index)), glyph.turn), setting.em);
+  }
+
   for (let index = 0, count = pdfium.FPDFText_CountChars(textPage); index < count; index++) {
-    const character = characterAt(textPage, index);
+    const character =
+      previous && stretches(previous, index) ? TATWEEL : characterAt(textPage, index);
     lineEnded ||= character === LINE_END;
     if (character === LINE_END || character === '') continue;
     const shown = display(looseBox(textPage, index));
@@ -95,11 +114,13 @@ export function readGlyphs(page: number, size: PageSize): Glyph[] {
       const { em, slanted } = setting;
       // The size of a Type 3 font says nothing, and shows itself by glyphs that dwarf it.
       const measured = !slanted && heightOf(box) < 4 * em;
+      // Of a character that the file spells out, PDFium gives only the ink.
+      const inked = measured && box.left > pen.left && box.left - pen.left < BEARING * em;
       const glyph: Glyph = {
         text,
         turn,
         space,
-        left: box.left,
+        left: inked ? pen.left : box.left,
         right: box.right,
         top: measured ? pen.top - ASCENT * em : box.top,
         bottom: measured ? pen.top + DESCENT * em : box.bottom,
@@ -114,5 +135,8 @@ export function readGlyphs(page: number, size: PageSize): Glyph[] {
     lineEnded = false;
   }
   pdfium.FPDFText_ClosePage(textPage);
+  for (const glyph of glyphs) {
+    if (glyph.text.length > 1 && !glyph.rough) glyph.text = ligatureAsTyped(glyph.text);
+  }
   return withoutRepeats(glyphs);
 }

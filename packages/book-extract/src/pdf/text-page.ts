@@ -25,6 +25,16 @@ export function looseBox(textPage: number, index: number): Box {
   };
 }
 
+export function inkBox(textPage: number, index: number): Box {
+  pdfium.FPDFText_GetCharBox(textPage, index, scratch, scratch + 8, scratch + 16, scratch + 24);
+  return {
+    left: scratchDouble(0),
+    right: scratchDouble(1),
+    bottom: scratchDouble(2),
+    top: scratchDouble(3),
+  };
+}
+
 /** Where on the baseline a character starts, as a box without size. */
 export function origin(textPage: number, index: number): Box {
   pdfium.FPDFText_GetCharOrigin(textPage, index, scratch, scratch + 8);
