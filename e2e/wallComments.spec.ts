@@ -194,6 +194,58 @@ test('three failed attempts wait for a tap', async ({ given: { ana, post, thread
   expect(await commentsOf(ana, post)).toEqual(['Anyone there?']);
 });
 
+test('a comment that fails after its author left the thread is pointed out', async ({
+  given: { ana, group, post },
+  open,
+}) => {
+  const page = await open(ana, 'groups', { serviceWorkers: 'block' });
+  await page.route('**/posts/*/comments', (route) => route.abort());
+  await button(page, new RegExp(group.name)).click();
+  await button(page, 'Comment').click();
+  await send(page, 'Anyone there?');
+  await button(page, 'Back').click();
+  await expect(text(page, '1 comment was not sent')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(heading(page, 'Groups')).toBeVisible();
+
+  await page.unrouteAll();
+  await button(page, 'Show').click();
+  await button(page, 'Not sent – tap to retry').click();
+  await expect.poll(() => commentsOf(ana, post)).toEqual(['Anyone there?']);
+  await button(page, 'Back').click();
+  await expect(heading(page, 'Groups')).toBeVisible();
+  await expect(text(page, '1 comment was not sent')).toBeHidden();
+});
+
+test('a comment that waits for a connection can be taken back', async ({ given, open }) => {
+  const page = await open(given.ana, given.thread);
+  await expect(article(page, 'Read chapter 3')).toBeVisible();
+  await goOffline(page);
+  for (const words of ['Wrong class', 'Right class']) await send(page, words);
+  await act(page, 'Wrong class', 'Delete comment');
+  await button(page, 'Delete').click();
+  await expect(text(page, 'Wrong class')).toBeHidden();
+  await send(page, 'And another thing');
+
+  await goOnline(page);
+  await expect(text(page, 'Sending…')).toHaveCount(0);
+  expect(await commentsOf(given.ben, given.post)).toEqual(['Right class', 'And another thing']);
+  await expect(text(page, '2 comments')).toBeVisible();
+});
+
+test('a reply to a reply names its author, and joins the same branch', async ({ given, open }) => {
+  const { marta, ana, ben, post, thread } = given;
+  const { id } = await comment(marta, post, 'Any questions?');
+  await comment(ben, post, 'Which pages?', { parentId: id });
+  const page = await open(ana, thread);
+  await button(article(page, 'Which pages?'), 'Reply').click();
+  await expect(text(page, 'Replying to Ben Cole')).toBeVisible();
+  await send(page, 'Twelve to fifteen', 'Write a reply');
+  await expect(text(page, '3 comments')).toBeVisible();
+  const { items } = await ben.call('listComments', { params: post });
+  expect(items.map(({ parentId }) => parentId)).toEqual([null, id, id]);
+});
+
 test('a refusal says why and keeps the text', async ({ given, open }) => {
   const { marta, ana, group, post, thread } = given;
   await comment(ana, post, 'First!');

@@ -228,6 +228,19 @@ test('a scheduled post and its attachment are hidden until it appears', async ({
   expect(await postsOf(ana, group)).toEqual(['Here are the answers']);
 });
 
+test('a mistake below the fold comes into view', async ({ school, open }) => {
+  const marta = await school.teacher();
+  const group = await school.group(marta);
+  const page = await open(marta, `compose/${group.id}`, { viewport: { width: 320, height: 568 } });
+  await page.getByRole('switch', { name: 'Schedule for later' }).click();
+  await field(page, 'Date').fill('2020-03-02');
+  await box(page, 'Post text').fill('Line\n'.repeat(12));
+  await box(page, 'Post text').scrollIntoViewIfNeeded();
+  await expect(field(page, 'Date')).not.toBeInViewport();
+  await button(page, 'Schedule').click();
+  await expect(text(page, 'Choose a time in the future')).toBeInViewport();
+});
+
 test('an edit survives a restart, until it is saved or discarded', async ({ school, open }) => {
   const marta = await school.teacher();
   const group = await school.group(marta);

@@ -13,21 +13,36 @@ interface Props extends Omit<TouchableProps, 'children'> {
   color?: string;
   /** Given, the chip is a checkbox; left out, a button. */
   selected?: boolean;
+  /** Wraps a long label instead of cutting it, where its end may be what tells two chips apart. */
+  whole?: boolean;
 }
 
-export function Chip({ label, icon, color, selected, className, ...props }: Props): ReactNode {
+export function Chip({
+  label,
+  icon,
+  color,
+  selected,
+  whole,
+  className,
+  ...props
+}: Props): ReactNode {
   const tone = selected ? 'onAccent' : 'default';
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
-      className={classes('min-h-11 min-w-11 max-w-[280px] justify-center rounded-xl', className)}
+      className={classes(
+        'min-h-11 min-w-11 justify-center rounded-xl',
+        whole ? 'max-w-full py-1' : 'max-w-[280px]',
+        className,
+      )}
       {...props}
     >
       <View
         className={classes(
           'min-h-9 flex-row items-center justify-center gap-1.5 rounded-[10px] px-3',
           selected ? 'bg-accent' : 'bg-field',
+          whole && 'py-1.5',
         )}
       >
         {color ? (
@@ -35,7 +50,7 @@ export function Chip({ label, icon, color, selected, className, ...props }: Prop
         ) : (
           icon && <Icon name={icon} size={16} tone={tone} />
         )}
-        <Text variant="label" tone={tone} numberOfLines={1} className="shrink">
+        <Text variant="label" tone={tone} numberOfLines={whole ? undefined : 1} className="shrink">
           {label}
         </Text>
       </View>

@@ -9,6 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, ColumnContext, GUTTER, useIsWide, type ColumnWidth } from './layout';
 import { useRefreshControl } from './useRefreshControl';
+import { RevealContext, useReveal } from './useReveal';
 
 /** What the app has to say under every screen's header, such as that it is offline. */
 export const ScreenBanner = createContext<ReactNode>(null);
@@ -39,6 +40,7 @@ export function ScreenFrame({
   const bottomInset = aboveTabBar ? 0 : insets.bottom;
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const { scroller, content, reveal } = useReveal();
 
   const footerBar = footer ? (
     <View
@@ -67,13 +69,16 @@ export function ScreenFrame({
         {scroll ? (
           <>
             <KeyboardAwareScrollView
+              ref={scroller}
               style={{ flex: 1 }}
               contentContainerStyle={{ flexGrow: 1 }}
               bottomOffset={(footer ? footerHeight : 0) + 2 * GUTTER}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
             >
-              <Column className="grow gap-4 pb-6 pt-1">{children}</Column>
+              <Column ref={content} className="grow gap-4 pb-6 pt-1">
+                <RevealContext value={reveal}>{children}</RevealContext>
+              </Column>
             </KeyboardAwareScrollView>
             <KeyboardStickyView offset={{ opened: aboveTabBar ? tabBarHeight : bottomInset }}>
               {footerBar}

@@ -24,6 +24,8 @@ export interface TextFieldProps
   limit?: number;
   /** Makes the field multiline: it starts this many rows tall and grows with its text. */
   rows?: number;
+  /** Where it stops growing, and scrolls. */
+  maxRows?: number;
   icon?: IconName;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -38,6 +40,7 @@ export function TextField({
   onChange,
   limit,
   rows,
+  maxRows = MAX_ROWS,
   icon,
   trailing,
   secureTextEntry,
@@ -92,7 +95,7 @@ export function TextField({
             rows !== undefined && {
               lineHeight: LINE_HEIGHT,
               minHeight: heightOf(rows),
-              maxHeight: heightOf(Math.max(rows, MAX_ROWS)),
+              maxHeight: heightOf(Math.max(rows, maxRows)),
               textAlignVertical: 'top',
             },
             style,

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { use, useImperativeHandle, useRef, type ReactNode } from 'react';
 import {
   useController,
   useForm,
@@ -11,9 +11,11 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
+import { View } from 'react-native';
 import type { z } from 'zod';
 import { TextField, type TextFieldProps } from './TextField';
 import { useFieldMessage } from './useFieldMessage';
+import { RevealContext } from './useReveal';
 
 /** A form that is checked by one of the contract's schemas, and submits what the schema returns. */
 export function useSchemaForm<Input extends FieldValues, Output>(
@@ -41,9 +43,16 @@ export function FormField<Input extends FieldValues, Name extends FieldPath<Inpu
 }: Binding<Input, Name, Output> & {
   children: (field: Bound<FieldPathValue<Input, Name>>) => ReactNode;
 }): ReactNode {
-  const { field, fieldState } = useController(binding);
+  const {
+    field: { value, onChange, ref },
+    fieldState,
+  } = useController(binding);
   const error = useFieldMessage(fieldState.error?.message);
-  return children({ value: field.value, onChange: field.onChange, error });
+  const reveal = use(RevealContext);
+  const frame = useRef<View>(null);
+  // A form focuses its first wrong field. These take no focus, so they come into view instead.
+  useImperativeHandle(ref, () => ({ focus: () => frame.current && reveal?.(frame.current) }));
+  return <View ref={frame}>{children({ value, onChange, error })}</View>;
 }
 
 export function FormTextField<Input extends FieldValues, Output>({

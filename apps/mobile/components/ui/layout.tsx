@@ -1,4 +1,4 @@
-import { Children, createContext, use, type ReactNode } from 'react';
+import { Children, createContext, use, type ReactNode, type Ref } from 'react';
 import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
 import { useTextScale } from './useTextScale';
 
@@ -17,7 +17,7 @@ export function useColumnStyle(): ViewStyle {
 }
 
 /** Lines content up with the header, in a screen that does not scroll by itself. */
-export function Column({ style, ...props }: ViewProps): ReactNode {
+export function Column({ style, ...props }: ViewProps & { ref?: Ref<View> }): ReactNode {
   return <View style={[useColumnStyle(), style]} {...props} />;
 }
 

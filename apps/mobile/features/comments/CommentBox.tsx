@@ -17,18 +17,22 @@ import { sendComment } from './sendComment';
 interface Props {
   group: Group;
   post: Post;
+  /** The comment whose Reply was tapped, which may itself be a reply. */
+  tappedId?: string;
   onSent: (commentId: string) => void;
   ref: Ref<TextInput>;
 }
 
 /** Where a comment, question or reply is written. Every keystroke is saved on the device. */
-export function CommentBox({ group, post, onSent, ref }: Props): ReactNode {
+export function CommentBox({ group, post, tappedId, onSent, ref }: Props): ReactNode {
   const { t } = useTranslation(['comments', 'errors']);
   const account = useAccount();
   const teaches = useTeaches(group);
   const nameOf = useNameIn(group);
   const parentId = useLocal(replyTargets, post.id) ?? null;
   const parent = useRecord('comments', parentId ?? '', post.id);
+  const tapped = useRecord('comments', tappedId ?? '', post.id);
+  const addressed = tapped?.parentId === parentId ? tapped : parent;
   const draft = useLocal(commentDrafts, parentId ?? post.id) ?? emptyDraft;
   const barrier = commentBarrier(account.userId, group, post);
 
@@ -57,7 +61,7 @@ export function CommentBox({ group, post, onSent, ref }: Props): ReactNode {
         <View className="-my-2 flex-row items-center gap-2">
           <Icon name="return-down-forward" size={18} tone="accent" />
           <Text variant="label" numberOfLines={1} className="shrink">
-            {parent ? t('replyingTo', { name: nameOf(parent.authorId) }) : t('deleted')}
+            {addressed ? t('replyingTo', { name: nameOf(addressed.authorId) }) : t('deleted')}
           </Text>
           <Text
             variant="label"
@@ -66,7 +70,7 @@ export function CommentBox({ group, post, onSent, ref }: Props): ReactNode {
             numberOfLines={1}
             className="min-w-0 flex-1 text-left"
           >
-            {parent?.body}
+            {addressed?.body}
           </Text>
           <IconButton
             variant="plain"

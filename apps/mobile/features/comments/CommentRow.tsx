@@ -23,7 +23,7 @@ interface Props {
   /** Marks the comment that a search or the list of questions led to. */
   marked: boolean;
   /** Absent where the user cannot comment. */
-  onReply?: (parentId: string) => void;
+  onReply?: (comment: Comment) => void;
 }
 
 export const CommentRow = memo(function CommentRow(props: Props): ReactNode {
@@ -83,7 +83,7 @@ export const CommentRow = memo(function CommentRow(props: Props): ReactNode {
             tone={answers || replyBegun ? 'accent' : 'muted'}
             label={t(replyBegun ? 'resumeReply' : answers ? 'answer' : 'reply')}
             className="-mb-1.5 -ml-3.5 -mt-2 self-start"
-            onPress={() => onReply(root.id)}
+            onPress={() => onReply(comment)}
           />
         ) : (
           <View className="h-1.5" />

@@ -3,22 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Button, Card, Text } from '@/components/ui';
-import { selectRecord, useAccountState, type AccountState, type OutboxEntry } from '@/data';
+import { useAccountState, type AccountState, type OutboxEntry } from '@/data';
 import { copyWords, DeliveryLine } from '@/features/conversation';
+import { isStranded, queuedComment } from './selectors';
 
-function selectStranded(state: AccountState): OutboxEntry[] {
-  return state.outbox.filter(({ preview }) =>
-    preview?.comments?.some(
-      ({ postId, groupId }) => !selectRecord(state, 'posts', postId, groupId),
-    ),
-  );
+function selectStranded(state: AccountState, groupId?: string): OutboxEntry[] {
+  return state.outbox.filter((entry) => {
+    const comment = queuedComment(entry);
+    return comment && (!groupId || comment.groupId === groupId) && isStranded(state, comment);
+  });
 }
 
-/** Unsent comments whose post is gone, and which no thread can show. */
-export function StrandedComments(): ReactNode {
+/** Unsent comments whose post is gone: one group's, or all. */
+export function StrandedComments({ groupId }: { groupId?: string }): ReactNode {
   const { t } = useTranslation('comments');
-  return useAccountState(selectStranded, shallowEqual).map((delivery) => {
-    const body = delivery.preview?.comments?.[0]?.body ?? '';
+  const stranded = useAccountState((state) => selectStranded(state, groupId), shallowEqual);
+  return stranded.map((delivery) => {
+    const body = queuedComment(delivery)?.body ?? '';
     return (
       <Card key={delivery.id}>
         <Text variant="overline" tone="muted">

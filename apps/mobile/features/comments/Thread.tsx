@@ -1,5 +1,5 @@
-import type { Group, Post } from '@textbook/contract';
-import { useCallback, useMemo, useRef, type ComponentProps, type ReactNode } from 'react';
+import type { Comment, Group, Post } from '@textbook/contract';
+import { useCallback, useMemo, useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { List, Screen, Text } from '@/components/ui';
@@ -28,11 +28,13 @@ export function Thread({ group, post, commentId, children, ...frame }: Props): R
   const rows = useMemo(() => threadRows(comments), [comments]);
   const { listProps, reveal } = useThreadScroll(rows, commentId);
   const box = useRef<TextInput>(null);
+  const [tappedId, setTappedId] = useState<string>();
   const open = commentBarrier(account.userId, group, post) === null;
 
   const reply = useCallback(
-    (parentId: string) => {
-      writeAt(account, { postId: post.id, parentId }).catch(() => undefined);
+    ({ id, parentId }: Comment) => {
+      setTappedId(id);
+      writeAt(account, { postId: post.id, parentId: parentId ?? id }).catch(() => undefined);
       box.current?.focus();
     },
     [account, post.id],
@@ -42,7 +44,7 @@ export function Thread({ group, post, commentId, children, ...frame }: Props): R
     <Screen
       {...frame}
       scroll={false}
-      footer={<CommentBox ref={box} group={group} post={post} onSent={reveal} />}
+      footer={<CommentBox ref={box} {...{ group, post, tappedId }} onSent={reveal} />}
     >
       <List
         {...listProps}

@@ -27,7 +27,6 @@ test.each([
   ['the teacher, to an answer', 'teacher', reply, question, ['endorse', 'moderate', 'delete']],
   ['the teacher, to a mere reply', 'teacher', reply, aComment(), ['moderate', 'delete']],
   ['the teacher, to their own', 'teacher', { ...reply, authorId: 'teacher' }, question, ['delete']],
-  ['an author, before delivery', 'student', { ...question, stamp: '' }, question, []],
 ])('what %s may do', (_, userId, comment, root, expected) => {
   const powers = (group) =>
     Object.entries(powersOver(userId, group, comment, root)).flatMap(([power, held]) =>
@@ -35,4 +34,9 @@ test.each([
     );
   expect(powers(aGroup())).toEqual(expected);
   expect(powers(aGroup({ archived: true }))).toEqual([]);
+});
+
+test('a comment that is still on its way can only be deleted', () => {
+  const powers = powersOver('student', aGroup(), { ...question, stamp: '' }, question);
+  expect(Object.entries(powers).filter(([, held]) => held)).toEqual([['delete', true]]);
 });

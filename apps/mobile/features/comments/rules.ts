@@ -26,6 +26,6 @@ export function powersOver(
     close: own && comment.questionState === 'open',
     reopen: own && comment.questionState !== null && comment.questionState !== 'open',
     moderate: teaches && !own,
-    delete: own || teaches,
+    delete: own || teaches || !isDelivered(comment),
   };
 }

@@ -1,6 +1,12 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { Comment } from '@textbook/contract';
-import { selectByKey, selectTable, type AccountState } from '@/data';
+import {
+  selectByKey,
+  selectRecord,
+  selectTable,
+  type AccountState,
+  type OutboxEntry,
+} from '@/data';
 import { inOrder, isDelivered, isOpenQuestion } from './threadRows';
 
 interface Tally {
@@ -26,3 +32,11 @@ export const selectOpenQuestions = createSelector(
       .flatMap((bucket) => tally(bucket).openQuestions)
       .sort(inOrder),
 );
+
+/** The comment that an outbox entry is to create, if it is one. */
+export const queuedComment = ({ kind, preview }: OutboxEntry): Comment | undefined =>
+  kind === 'create' ? preview?.comments?.[0] : undefined;
+
+/** Its post is gone, so no thread can show it. */
+export const isStranded = (state: AccountState, { postId, groupId }: Comment): boolean =>
+  !selectRecord(state, 'posts', postId, groupId);

@@ -45,3 +45,16 @@ export async function sendComment(account: Account, sending: Sending): Promise<v
     throw error;
   }
 }
+
+/** Replaces a queued comment with its deletion, since an attempt may have got through unanswered. */
+export function withdrawComment({ outbox }: Account, comment: Comment): Promise<void> {
+  const { id, postId } = comment;
+  return outbox.add({
+    id,
+    kind: 'edit',
+    lane: postId,
+    route: 'deleteComment',
+    params: { id },
+    preview: { comments: [{ ...comment, body: '', quote: null, deleted: true }] },
+  });
+}

@@ -6,6 +6,8 @@ import { copyWords } from '@/features/conversation';
 import { attempt } from '@/features/errors';
 import { useMuteAction } from '@/features/groups';
 import { powersOver } from './rules';
+import { withdrawComment } from './sendComment';
+import { isDelivered } from './threadRows';
 
 export function useCommentMenu(
   group: Group,
@@ -29,7 +31,9 @@ export function useCommentMenu(
         confirmLabel: t('common:delete'),
         destructive: true,
       });
-      if (agreed) await attempt(account.call('deleteComment', { params }));
+      if (!agreed) return;
+      if (isDelivered(comment)) await attempt(account.call('deleteComment', { params }));
+      else await attempt(withdrawComment(account, comment));
     }
 
     showMenu({

@@ -25,6 +25,7 @@ export function GroupsField({ groups, value, onChange, error }: Props): ReactNod
           return (
             <Chip
               key={id}
+              whole
               label={hasTwin ? `${name} · ${describeGroup(group)}` : name}
               icon={chosen ? 'checkmark' : 'add'}
               selected={chosen}

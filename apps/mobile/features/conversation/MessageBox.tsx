@@ -1,9 +1,12 @@
 import { countCharacters } from '@textbook/contract';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { useWindowDimensions, View, type TextInput } from 'react-native';
 import { IconButton, TextField } from '@/components/ui';
 import { isSendKey } from '@/platform/sendKey';
+
+/** On a phone this short, a taller box would push its last lines under the keyboard. */
+const SHORT_WINDOW = { height: 750, rows: 4 };
 
 interface Props {
   /** Also the placeholder. */
@@ -19,6 +22,7 @@ interface Props {
 /** A growing text box with a Send button, for the footer of a screen. */
 export function MessageBox({ onSend, ...field }: Props): ReactNode {
   const { t } = useTranslation('conversation');
+  const { height } = useWindowDimensions();
   const text = field.value.trim();
   const excess = countCharacters(text) - field.limit;
   const ready = text !== '' && excess <= 0;
@@ -28,6 +32,7 @@ export function MessageBox({ onSend, ...field }: Props): ReactNode {
       <TextField
         hideLabel
         rows={1}
+        maxRows={height < SHORT_WINDOW.height ? SHORT_WINDOW.rows : undefined}
         placeholder={field.label}
         className="flex-1"
         error={excess > 0 ? t('tooLong', { count: excess }) : undefined}

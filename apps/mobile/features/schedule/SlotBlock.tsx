@@ -25,6 +25,7 @@ export function SlotBlock({ block, color, text, top, height, onChoose }: Props):
   const type = wide ? { fontSize: 13, lineHeight: 17 } : { fontSize: 11, lineHeight: 14 };
   // Without AM or PM, which the hours at the side already tell.
   const [start] = formats.clock(slot.start).split(/\s/);
+  const places = text.places(slot);
   const spoken = [slot.subject, ...text.details(slot), ...(overlaps ? [text.overlapMark] : [])];
 
   return (
@@ -50,7 +51,7 @@ export function SlotBlock({ block, color, text, top, height, onChoose }: Props):
             {wide ? text.times(slot) : start}
           </Text>
           <Text tone="muted" numberOfLines={1} style={type} className={classes(overlaps && 'pr-4')}>
-            {slot.room}
+            {wide ? places.join(' · ') : places[0]}
           </Text>
         </View>
         {overlaps && (

@@ -6,7 +6,9 @@ import { useAllRecords } from '@/data';
 export interface SlotText {
   /** `9:00 AM – 10:00 AM` */
   times: (slot: Slot) => string;
-  /** Its day, times, room and group, as far as it has them. */
+  /** Its room and group, as far as it has them. */
+  places: (slot: Slot) => string[];
+  /** Its day, times and places. */
   details: (slot: Slot) => string[];
   overlapMark: string;
 }
@@ -17,12 +19,12 @@ export function useSlotText(): SlotText {
   const groups = useAllRecords('groups');
   const times = ({ start, end }: Slot): string =>
     t('times', { start: formats.clock(start), end: formats.clock(end) });
-  const details = (slot: Slot): string[] =>
-    [
-      formats.weekday(slot.weekday),
-      times(slot),
-      slot.room,
-      groups.find(({ id }) => id === slot.groupId)?.name ?? '',
-    ].filter(Boolean);
-  return { times, details, overlapMark: t('overlap.mark') };
+  const places = ({ room, groupId }: Slot): string[] =>
+    [room, groups.find(({ id }) => id === groupId)?.name ?? ''].filter(Boolean);
+  const details = (slot: Slot): string[] => [
+    formats.weekday(slot.weekday),
+    times(slot),
+    ...places(slot),
+  ];
+  return { times, places, details, overlapMark: t('overlap.mark') };
 }

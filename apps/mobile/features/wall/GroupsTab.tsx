@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Row, RowGroup, TwoPane, useIsWide } from '@/components/ui';
 import { useAccountState } from '@/data';
+import { UnsentNotice } from '@/features/comments';
 import { GroupList, useGroups, useTaughtGroups } from '@/features/groups';
 import { selectQuestionsToAnswer, selectWaiting, selectWaitingTotal } from './selectors';
 import { Wall } from './Wall';
@@ -29,6 +30,7 @@ export function GroupsTab(): ReactNode {
       selectedId={shown?.id}
       onOpen={wide ? setChosenId : (groupId) => navigate('Wall', { groupId })}
     >
+      <UnsentNotice />
       {teaches && (
         <RowGroup>
           <Row icon="help" label={t('questions.title')} onPress={() => navigate('Questions')}>

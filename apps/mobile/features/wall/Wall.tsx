@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { ScreenProps } from '@/components/navigation';
 import { Button, EmptyState, List, Notice, RowGroup, Screen } from '@/components/ui';
 import { useAccount, useAccountState } from '@/data';
-import { StrandedComments } from '@/features/comments';
+import { StrandedComments, UnsentNotice } from '@/features/comments';
 import {
   describeGroup,
   JoinCode,
@@ -105,7 +105,8 @@ function WallHeader({ group }: { group: Group }): ReactNode {
       )}
       {/* Until the class is in, and lessons have begun. */}
       {(members.length === 0 || published.length === 0) && <JoinCode group={group} />}
-      <StrandedComments />
+      <UnsentNotice groupId={group.id} />
+      <StrandedComments groupId={group.id} />
       <PinnedStrip posts={pinned} />
     </View>
   );

@@ -39,4 +39,7 @@ export default {
   },
   keptDraft: 'Your draft is kept',
   stranded: 'Your unsent comment',
+  unsent_one: '{{count}} comment was not sent',
+  unsent_other: '{{count}} comments were not sent',
+  showUnsent: 'Show',
 };

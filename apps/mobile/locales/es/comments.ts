@@ -41,4 +41,7 @@ export default {
   },
   keptDraft: 'Tu borrador se conserva',
   stranded: 'Tu comentario sin enviar',
+  unsent_one: '{{count}} comentario no se envió',
+  unsent_other: '{{count}} comentarios no se enviaron',
+  showUnsent: 'Ver',
 } satisfies typeof en;
