@@ -36,7 +36,12 @@ export function Sheet({ title, onClose, modal = true, children }: Props): ReactN
   const sheet = useRef<BottomSheetModal>(null);
   const content = useRelay(children);
 
-  useEffect(() => sheet.current?.present(), []);
+  useEffect(() => {
+    const shown = sheet.current;
+    shown?.present();
+    // Left to itself, a sheet that is unmounted before it has begun to rise stays for good.
+    return () => shown?.dismiss();
+  }, []);
   useDismissKey(onClose);
 
   return (
