@@ -9,6 +9,8 @@ import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { PutObjectCommand } from '@aws-sdk/client-s3';
+import { s3Client } from '../apps/server/src/storage/s3Client';
 import { createBucket } from '../apps/server/src/testing/bucket';
 
 const HOST = '127.0.0.1';
@@ -62,9 +64,16 @@ const env = {
   S3_SECRET_ACCESS_KEY: keys.secretKey,
 };
 
+/** It makes buckets some time before it has a volume to keep a file in. */
+async function storeAFile(): Promise<boolean> {
+  const s3 = await createBucket(env);
+  await s3Client(s3).send(new PutObjectCommand({ Bucket: s3.bucket, Key: 'ready', Body: 'yes' }));
+  return true;
+}
+
 try {
   await once(weed, 'spawn');
-  for (let tries = 1; !(await createBucket(env).catch(() => false)); tries++) {
+  for (let tries = 1; !(await storeAFile().catch(() => false)); tries++) {
     if (tries === START_TRIES || weed.exitCode !== null) throw new Error(`No SeaweedFS:\n${log}`);
     await sleep(250);
   }

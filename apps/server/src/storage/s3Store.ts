@@ -2,6 +2,7 @@ import { createWriteStream } from 'node:fs';
 import { open } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   DeleteObjectCommand,
   GetObjectCommand,
@@ -16,6 +17,9 @@ import type { Scratch } from './scratch';
 import type { FileStore, S3Settings } from './store';
 
 const INSUFFICIENT_STORAGE = 507;
+/** The statuses by which a store asks for another try. */
+const TRY_AGAIN = [500, 503];
+const RETRY_PAUSES_MS = [250, 1000];
 
 /** Whatever is wrong with the store, the caller did nothing wrong and may try again. */
 function storeFailed(error: Partial<S3ServiceException>): never {
@@ -46,14 +50,23 @@ export async function s3Store(settings: S3Settings, scratch: Scratch): Promise<F
     );
   };
 
-  async function put(Key: string, path: string): Promise<void> {
+  async function putOnce(Key: string, path: string): Promise<void> {
     const file = await open(path);
     try {
       const content = { ContentLength: (await file.stat()).size, Body: file.createReadStream() };
-      await client.send(new PutObjectCommand({ Bucket, Key, ...content })).catch(storeFailed);
+      await client.send(new PutObjectCommand({ Bucket, Key, ...content }));
     } finally {
       await file.close();
     }
+  }
+
+  /** The SDK retries other requests itself, but cannot rewind a stream. */
+  function put(key: string, path: string, [pause, ...later] = RETRY_PAUSES_MS): Promise<void> {
+    return putOnce(key, path).catch(async (error: Partial<S3ServiceException>) => {
+      if (!pause || !TRY_AGAIN.includes(error.$metadata?.httpStatusCode ?? 0)) storeFailed(error);
+      await sleep(pause);
+      return put(key, path, later);
+    });
   }
 
   return {
