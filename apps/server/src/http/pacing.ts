@@ -1,8 +1,8 @@
 import { pipeline, Transform, type Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-/** With the shortest pause, this comes to more than a gigabit line carries. */
-const BYTES_IN_A_TURN = 256 * 1024;
+/** This fills a gigabit line with the shortest pause, and a fifth of one with the longest. */
+const BYTES_IN_A_TURN = 512 * 1024;
 const SHORTEST_PAUSE_MS = 1;
 const LONGEST_PAUSE_MS = 20;
 
