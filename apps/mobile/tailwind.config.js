@@ -9,6 +9,8 @@ module.exports = {
   content: ['./{app,components,contexts,features,platform}/**/!(*.test).{ts,tsx}'],
   presets: [{ ...preset, nativewind: true }],
   darkMode: 'class',
+  // Otherwise every element of the page gets 50 CSS variables, which slows each change of screen.
+  experimental: { optimizeUniversalDefaults: process.env.NATIVEWIND_OS === 'web' },
   // Each weight is a font file of its own, so `font-semibold` names a family.
   corePlugins: { fontWeight: false },
   theme: {
