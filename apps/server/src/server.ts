@@ -9,6 +9,7 @@ import { createTokenSigner, forgetExpiredSessions, loadSecret } from './features
 import { materialJobs } from './features/materials';
 import { forgetLapsedThrottles } from './features/throttles';
 import { eraseDeletedComments, publishDuePosts } from './features/wall';
+import { givingWayTo } from './http/pacing';
 import { JobQueue } from './jobs/queue';
 import { repeat } from './jobs/repeat';
 import { localBus } from './realtime/bus';
@@ -55,10 +56,11 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     closers.push(() => bus.close());
     if (!shared) closers.push(repeat(1000, () => collectMail(db, hub), report));
 
+    const write = createWriter(db, bus);
     const services: Services = {
       settings,
       db,
-      transact: createWriter(db, bus),
+      transact: (work) => givingWayTo(write(work)),
       files,
       jobs: new JobQueue(db, report),
       extractor: createExtractor({ ocrFolder: settings.ocrDir }),

@@ -11,6 +11,7 @@ const waiting: { bytes: number; release(): void }[] = [];
 let room = BYTES_IN_A_TURN;
 let pauseMs = SHORTEST_PAUSE_MS;
 let pausing = false;
+let writesUnderWay = 0;
 
 function releaseWhatFits(): void {
   while (room > 0) {
@@ -22,16 +23,22 @@ function releaseWhatFits(): void {
   if (!pausing) void pause();
 }
 
-/** A pause that ends late shows a busy server, and makes the next one longer. */
+/** A pause that ends late, or with writes queued, shows a busy server. The next one is longer. */
 async function pause(): Promise<void> {
   pausing = true;
   const dueAt = performance.now() + pauseMs;
   await sleep(pauseMs);
   const lateMs = Math.max(0, performance.now() - dueAt);
-  pauseMs = Math.min(SHORTEST_PAUSE_MS + Math.floor(2 * lateMs), LONGEST_PAUSE_MS);
+  pauseMs = Math.min(SHORTEST_PAUSE_MS + Math.floor(2 * lateMs) + writesUnderWay, LONGEST_PAUSE_MS);
   pausing = false;
   room = BYTES_IN_A_TURN;
   releaseWhatFits();
+}
+
+/** Slows transfers until `write` is done. */
+export function givingWayTo<Result>(write: Promise<Result>): Promise<Result> {
+  writesUnderWay++;
+  return write.finally(() => writesUnderWay--);
 }
 
 /** Resolves when a book's transfer may move on. Other requests come first, however many wait. */

@@ -36,9 +36,9 @@ function changeCount({ db, stamp }: Write, postId: string, by: number): Promise<
 export const addComment: Handlers['addComment'] = ({ transact, settings, viewer, params, body }) =>
   transact(async (write) => {
     const { db, stamp } = write;
-    const { post, standing } = await findPost(db, viewer.id, params.id);
+    const { post, standing, usedId } = await findPost(db, viewer.id, params.id, body.id);
     const { id: postId, groupId } = post;
-    const earlier = body.id && (await commentById(db, body.id));
+    const earlier = usedId && (await commentById(db, usedId));
     if (earlier) {
       const isRetry = earlier.authorId === viewer.id && earlier.postId === postId;
       return isRetry ? toComment(earlier) : refuse('idTaken');
