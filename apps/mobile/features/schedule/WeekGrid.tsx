@@ -101,7 +101,7 @@ function DayHeading({ day, style }: { day: Day<Slot>; style: ViewStyle }): React
   const today = day.weekday === useToday();
   const name = formats.weekday(day.weekday);
   return (
-    <View className="px-px" style={style}>
+    <View style={style}>
       <View className={classes('rounded-lg py-1.5', today && 'bg-accent')}>
         <Text
           role="heading"
@@ -110,7 +110,7 @@ function DayHeading({ day, style }: { day: Day<Slot>; style: ViewStyle }): React
           variant="caption"
           weight="semibold"
           tone={today ? 'onAccent' : 'muted'}
-          className="text-center"
+          className="-mx-1 text-center"
           style={{ fontSize: 12 }}
         >
           {formats.weekday(day.weekday, 'short')}
