@@ -42,6 +42,7 @@ function project(platform) {
   };
   return {
     ...preset,
+    displayName: platform,
     rootDir: __dirname,
     testMatch: ['**/*.test.tsx'],
     transform: {
