@@ -5,7 +5,7 @@ import { claimDataDir, refuseUnmovedSchool } from './dataDir';
 import { isPostgres, openDatabase } from './db/open';
 import { createWriter } from './db/writer';
 import { attempt } from './failure';
-import { createTokenSigner, forgetExpiredSessions, loadSecret } from './features/accounts';
+import { forgetExpiredSessions, loadSecret } from './features/accounts';
 import { materialJobs } from './features/materials';
 import { forgetLapsedThrottles } from './features/throttles';
 import { eraseDeletedComments, publishDuePosts } from './features/wall';
@@ -20,6 +20,7 @@ import type { Services } from './services';
 import type { Settings } from './settings';
 import { openFileStore } from './storage/open';
 import { MINUTE } from './time';
+import { createTokenSigner } from './tokens';
 
 export interface RunningServer {
   url: string;

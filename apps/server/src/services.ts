@@ -1,10 +1,10 @@
 import type { Extractor } from '@textbook/book-extract';
 import type { Db } from './db/schema';
 import type { Writer } from './db/writer';
-import type { TokenSigner } from './features/accounts';
 import type { JobQueue } from './jobs/queue';
 import type { Settings } from './settings';
 import type { FileStore } from './storage/store';
+import type { TokenSigner } from './tokens';
 
 /** What the features work with. */
 export interface Services {

@@ -33,6 +33,7 @@ export const errors = {
   limitReached: { status: 422, message: 'A limit has been reached' },
   requestTooLarge: { status: 413, message: 'This is too large to send' },
   throttled: { status: 429, message: 'Too many attempts. Wait a few minutes and try again.' },
+  appTooOld: { status: 426, message: 'This app is too old for your school’s server. Update it.' },
   serverFull: { status: 507, message: 'The server is out of space. Tell your school.' },
   unavailable: { status: 503, message: 'The server is busy. Try again shortly.' },
   internal: { status: 500, message: 'Something went wrong on the server' },

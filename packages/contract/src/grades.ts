@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { fieldTimes } from './edits';
 import { id, instant, line, optionalText, replicated, timestamp } from './fields';
 import { group } from './groups';
 import { maxLength, maxScoreLimit } from './limits';
@@ -25,6 +26,7 @@ export const grade = z.object({
   score: z.number().nullable(),
   comment: z.string(),
   updatedAt: timestamp,
+  fieldTimes,
   ...replicated,
 });
 export type Grade = z.infer<typeof grade>;

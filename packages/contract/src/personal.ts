@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { fieldTimes } from './edits';
 import {
   id,
   instant,
@@ -13,9 +14,9 @@ import { maxCount, maxLength } from './limits';
 import { problem } from './problems';
 import { defineRoutes, list } from './route';
 
-// Records that only their user sees and edits, offline too. The later `updatedAt` wins.
+// Records that only their user sees and edits, offline too. See `mergeEdit`.
 
-const edit = { id, updatedAt: instant, deleted: z.boolean().default(false) };
+const edit = { id, updatedAt: instant, fieldTimes, deleted: z.boolean().default(false) };
 const stored = { userId: id, ...replicated };
 
 export const highlightColors = ['yellow', 'green', 'blue', 'pink', 'orange'] as const;
@@ -90,7 +91,7 @@ function syncRoute<const Name extends string, Edit extends z.ZodType, Stored ext
   return {
     method: 'POST',
     path: `/sync/${name}`,
-    summary: `Save ${name}; gives the winner for each, and all that changed after \`since\``,
+    summary: `Save ${name}; gives each record as it then stands, and all that changed after \`since\``,
     body: z.object({
       changes: z.array(edited).max(maxCount.syncBatch, problem('tooMany', maxCount.syncBatch)),
       since: instant.optional(),

@@ -36,6 +36,7 @@ export default {
     limitReached: 'Se ha alcanzado un límite',
     requestTooLarge: 'Es demasiado grande para enviarlo',
     throttled: 'Demasiados intentos. Espera unos minutos y vuelve a probar.',
+    appTooOld: 'Esta aplicación es demasiado antigua para el servidor de tu centro. Actualízala.',
     serverFull: 'El servidor se ha quedado sin espacio. Avisa a tu centro.',
     unavailable: 'El servidor está ocupado. Inténtalo en un momento.',
     internal: 'Algo ha fallado en el servidor',

@@ -1,6 +1,6 @@
 import type { WebSocket } from '@fastify/websocket';
 import { heartbeatIntervalMs, socketUnauthenticated, type Frame } from '@textbook/contract';
-import type { AccessClaims } from '../features/accounts';
+import type { AccessClaims } from '../tokens';
 import type { BusEvent, BusListener } from './bus';
 
 /** Standard close codes, after which a client reconnects. */

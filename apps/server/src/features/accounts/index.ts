@@ -7,7 +7,6 @@ import { contactSupport } from './support';
 export { hashPassword } from './passwords';
 export { loadSecret } from './secret';
 export { endSessions, findViewer, forgetExpiredSessions } from './sessions';
-export { createTokenSigner, type AccessClaims, type TokenSigner } from './tokens';
 export { toUser } from './user';
 
 export const accountHandlers = {

@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { text } from 'node:stream/consumers';
 import type { Db } from '../../db/schema';
 import type { FileStore } from '../../storage/store';
-import { digest, random } from './tokens';
+import { digest, random } from '../../tokens';
 
 const KEY = 'token-secret';
 

@@ -4,7 +4,7 @@ import type { Db, Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
 import type { Viewer } from '../../http/handler';
 import { DAY, fromNow, isoTime, now } from '../../time';
-import { digest, familyOf, firstRefreshToken, type TokenSigner } from './tokens';
+import { digest, familyOf, firstRefreshToken, type TokenSigner } from '../../tokens';
 
 /** How long a sign-in lasts unused: past a summer holiday. */
 export const SESSION_MS = 180 * DAY;

@@ -7,7 +7,7 @@ import { limitGuesses, limitUses } from '../throttles';
 import { knownDevice, rememberDevice } from './knownDevices';
 import { hashPassword, passwordMatches } from './passwords';
 import { endSession, findSession, rotateToken, startSession, type Session } from './sessions';
-import { digest } from './tokens';
+import { digest } from '../../tokens';
 import { handOverTokens, heldToken, takeBackToken, type Exchange } from './transport';
 
 function findByEmail(db: Db, email: string): Promise<Row<'users'> | undefined> {

@@ -1,0 +1,64 @@
+import type { RecordOf } from './changes';
+import { mergeFields, type Dated } from './edits';
+import type { PersonalCollection } from './personal';
+
+/** The collections whose records can be edited without a connection. */
+export type OfflineCollection = PersonalCollection | 'grades';
+
+interface Rules<Item> {
+  /** The fields that an edit can name. */
+  fields: (keyof Item & string)[];
+  /** What a deleted record holds in place of the user's own words. */
+  blanks?: Partial<Item>;
+  /** Mends two edits that are each valid, but not together. */
+  reconcile?(merged: Item, latest: Item): Item;
+}
+
+const rules: { [Name in OfflineCollection]: Rules<RecordOf<Name>> } = {
+  annotations: {
+    fields: ['materialId', 'page', 'kind', 'color', 'rects', 'text', 'passage', 'deleted'],
+    blanks: { text: null, passage: null, rects: [] },
+  },
+  slots: {
+    fields: ['weekday', 'start', 'end', 'subject', 'room', 'groupId', 'deleted'],
+    blanks: { subject: '', room: '' },
+    reconcile: (slot, { start, end }) => (slot.end > slot.start ? slot : { ...slot, start, end }),
+  },
+  subjects: { fields: ['name', 'color', 'deleted'], blanks: { name: '' } },
+  placements: { fields: ['subjectId', 'deleted'], blanks: { subjectId: null } },
+  postViews: { fields: ['deleted'] },
+  grades: { fields: ['score', 'comment'] },
+};
+
+export const editableFields = (name: OfflineCollection): readonly string[] => rules[name].fields;
+
+type AnyItem = Dated & { deleted?: boolean } & Record<string, unknown>;
+
+/**
+ * The record after an edit, the same on the server and in a device's preview: `held` itself if the
+ * edit wins nothing. An edit to a personal record carries the whole record and names some fields of
+ * it, so that it can also create the record, or bring it back if it was deleted earlier.
+ */
+export function mergeEdit<Item extends Dated>(
+  name: OfflineCollection,
+  held: Item | undefined,
+  edit: Partial<Item> & Dated,
+): Item {
+  const { fields, blanks = {}, reconcile } = rules[name] as Rules<AnyItem>;
+  const [old, change] = [held as AnyItem | undefined, edit as AnyItem];
+  // Whoever edits a record wants it, so an edit made after a deletion undoes that.
+  const named = change.fieldTimes && {
+    fieldTimes: { deleted: change.updatedAt, ...change.fieldTimes },
+  };
+  const dated = { ...change, ...named };
+
+  let merged = mergeFields(fields, old ?? { ...change, fieldTimes: {} }, dated);
+  if (merged === old) return merged as Item;
+  if (merged.deleted) return { ...(merged as Item), ...blanks };
+  if (old?.deleted) {
+    const erased = Object.keys(blanks).map((field) => [field, change[field]]);
+    merged = { ...merged, ...Object.fromEntries(erased) };
+  }
+  const latest = old && old.updatedAt > change.updatedAt ? old : change;
+  return (reconcile?.(merged, latest) ?? merged) as Item;
+}
