@@ -1,5 +1,6 @@
 import { indexFully, openIndex } from '@textbook/book-extract';
 import type { Book } from '@textbook/book-text';
+import { blocksOn } from './book-blocks';
 import { typedPath } from './typed-path';
 
 async function allHits(book: Book, query: string): Promise<object[]> {
@@ -9,18 +10,23 @@ async function allHits(book: Book, query: string): Promise<object[]> {
   return hits.map(({ page, snippet, rects }) => ({ page, snippet: snippet.text, rects }));
 }
 
-const [command, file, ...queries] = process.argv.slice(2);
-if (command !== 'search' || !file || queries.length === 0) {
-  console.error('Usage: npm run -s book -- search FILE.pdf QUERY…');
+/** Each gives the line for one query or page. */
+const COMMANDS: Record<string, (book: Book, argument: string) => Promise<object>> = {
+  search: async (book, query) => ({ query, hits: await allHits(book, query) }),
+  blocks: blocksOn,
+};
+
+const [name = '', file, ...rest] = process.argv.slice(2);
+const command = COMMANDS[name];
+if (!command || !file || rest.length === 0) {
+  console.error('Usage: npm run -s book -- search FILE.pdf QUERY… | blocks FILE.pdf PAGE…');
   process.exit(2);
 }
 
 try {
   const { gzipped } = await indexFully(typedPath(file), { ocrFolder: process.env.OCR_DIR });
   const book = await openIndex(gzipped);
-  for (const query of queries) {
-    console.log(JSON.stringify({ query, hits: await allHits(book, query) }));
-  }
+  for (const argument of rest) console.log(JSON.stringify(await command(book, argument)));
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;

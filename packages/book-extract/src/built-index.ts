@@ -24,6 +24,8 @@ export interface BuiltIndex {
 
 export const EMPTY_PAGE = indexPage({ text: '', runs: [] });
 
+export const NO_TRAITS = { language: '', bodySize: 0 };
+
 const CHUNK = 256 * 1024;
 
 function* inChunks(rows: Iterable<string>): Generator<string> {

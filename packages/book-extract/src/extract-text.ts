@@ -1,5 +1,5 @@
 import type { BookLayout, IndexContent } from '@textbook/book-text';
-import { EMPTY_PAGE } from './built-index';
+import { EMPTY_PAGE, NO_TRAITS } from './built-index';
 import { PageQueue } from './page-queue';
 import type { ExtractedPage } from './pdf/page-text';
 import { labelsFrom } from './printed-numbers';
@@ -55,6 +55,7 @@ class Extraction {
     return {
       ...layout,
       labels: layout.labels.length > 0 ? layout.labels : labelsFrom(printed),
+      ...NO_TRAITS,
       extracted: true,
       scan: { total: pending.length, pending },
       pages: pages.map((page) => page?.indexed ?? EMPTY_PAGE),
@@ -78,5 +79,5 @@ export async function extractText(
     Promise.all([extraction.work(leader), extras(extraction.pageCount / PAGES_PER_WORKER)]);
 
   await Promise.all([started.then(lead), extras(fileBytes / BYTES_PER_WORKER)]);
-  return (await started).content();
+  return leader.run('finish', (await started).content());
 }

@@ -1,7 +1,7 @@
 import { stat } from 'node:fs/promises';
 import { availableParallelism, constants } from 'node:os';
 
-import { EMPTY_PAGE, pack, unpack, type BuiltIndex } from './built-index';
+import { EMPTY_PAGE, NO_TRAITS, pack, unpack, type BuiltIndex } from './built-index';
 import { extractText } from './extract-text';
 import { DEFAULT_LIMITS, type Limits } from './limits';
 import { scanBatch } from './scan-batch';
@@ -52,7 +52,13 @@ export function createExtractor({ ocrFolder, limits }: ExtractorOptions = {}): E
       const job = { ...settings, path };
       const layout = await inspectors.use(job, signal, (worker) => worker.run('layout'));
       const pages = layout.sizes.map(() => EMPTY_PAGE);
-      return pack({ ...layout, extracted: false, scan: { total: 0, pending: [] }, pages });
+      return pack({
+        ...layout,
+        ...NO_TRAITS,
+        extracted: false,
+        scan: { total: 0, pending: [] },
+        pages,
+      });
     },
     async extractText(path, signal) {
       const job = { ...settings, path };
@@ -67,10 +73,13 @@ export function createExtractor({ ocrFolder, limits }: ExtractorOptions = {}): E
       return pack(content);
     },
     async *readScans(path, stored, signal) {
-      const index = await unpack(stored);
+      let index = await unpack(stored);
       // The worker is given up after each batch, so that a long scan takes turns with a short one.
       while (index.scan.pending.length > 0) {
-        await scanners.use({ ...settings, path }, signal, (worker) => scanBatch(index, worker));
+        const before = index;
+        index = await scanners.use({ ...settings, path }, signal, (worker) =>
+          scanBatch(before, worker),
+        );
         yield await pack(index);
       }
     },

@@ -7,7 +7,7 @@ const FIRST_BATCH = 4;
 const LARGEST_BATCH = 32;
 
 /** Reads the next few scanned pages into the index. One that defeats its worker stays as it was. */
-export async function scanBatch(index: IndexContent, worker: PdfWorker): Promise<void> {
+export async function scanBatch(index: IndexContent, worker: PdfWorker): Promise<IndexContent> {
   const { total, pending } = index.scan;
   const batch = Math.min(Math.max(total - pending.length, FIRST_BATCH), LARGEST_BATCH);
   for (const page of pending.splice(0, batch)) {
@@ -18,4 +18,5 @@ export async function scanBatch(index: IndexContent, worker: PdfWorker): Promise
       if (!(error instanceof PdfRefusal)) throw error;
     }
   }
+  return worker.run('finish', index);
 }

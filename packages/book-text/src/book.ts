@@ -1,6 +1,7 @@
 import { partRows, readParts } from './format/document';
 import { readHeader, type IndexHeader } from './format/header';
 import { StoredPage } from './format/page-row';
+import type { PageStructure } from './page/structure';
 import type { PageText } from './page/types';
 import { Vocabulary } from './search/nearest-word';
 import { SearchResults } from './search/results';
@@ -47,8 +48,8 @@ export class Book {
     return { kind: 'scanning', done: scan.total - scan.pending.length, total: scan.total };
   }
 
-  /** A page's text and geometry, for the selection functions. */
-  async page(page: number): Promise<PageText> {
+  /** A page's text and geometry, for the selection functions, with its styles, blocks and links. */
+  async page(page: number): Promise<PageText & PageStructure> {
     const [text] = await this.loadPages([page]);
     if (!text) throw new RangeError(`The book has no page ${page}`);
     return text;

@@ -35,8 +35,12 @@ export { rangeHandles, rangeRects, underlineSide, type Side } from './page/rects
 export { findPassage } from './page/passage';
 export { offsetAt, rangeText, wordAt } from './page/selection';
 
+// Styles, blocks and links
+export { blockText } from './page/structure';
+export type { Block, BlockKind, Link, PageStructure, Style, Typeface } from './page/structure';
+
 // Building an index
 export { hasText, readIndex, writeIndex, type IndexContent } from './format/document';
 export { DOUBTFUL_SPACE } from './text/characters';
-export { indexPage, type IndexedPage } from './format/page-row';
+export { finishPage, indexPage, readPage, type IndexedPage } from './format/page-row';
 export { PAGE_UNITS, type PageContent, type Run } from './page/types';

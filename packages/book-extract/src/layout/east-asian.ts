@@ -61,5 +61,6 @@ export function joinColumns(lines: Line[]): Line[] {
 }
 
 function turnedDown(glyph: Glyph): Glyph {
-  return { ...upright(glyph, 1), text: glyph.text, turn: (glyph.turn + 1) % 4, space: 'none' };
+  const { text, face, turn } = glyph;
+  return { ...upright(glyph, 1), text, face, turn: (turn + 1) % 4, space: 'none' };
 }

@@ -1,3 +1,5 @@
+import type { PageSize, Rect, Typeface } from '@textbook/book-text';
+
 /** Clockwise quarter turns of text on the displayed page, from 0 to 3. */
 export type Turn = number;
 
@@ -12,6 +14,11 @@ export interface Box {
 /** A space is in the file, or is guessed from a gap, or may as well not be one. */
 export type Space = 'none' | 'drawn' | 'guessed' | 'doubtful';
 
+/** What a font says of the text that is set in it. */
+export type Face = Pick<Typeface, 'bold' | 'italic' | 'code' | 'math'>;
+
+export const PLAIN: Face = { bold: false, italic: false, code: false, math: false };
+
 /** One drawn character. Its box is as high as its line, not just as its ink. */
 export interface Glyph extends Box {
   /** More than one character for a ligature, or for a letter with its accents. */
@@ -19,6 +26,7 @@ export interface Glyph extends Box {
   turn: Turn;
   /** What parts it from the glyph before. */
   space: Space;
+  face: Face;
   /** Set where the file spells out a cluster itself. PDFium then knows only part of its width. */
   rough?: boolean;
   /** Set where the text is only the font's own code for the glyph, which may be right or not. */
@@ -40,6 +48,14 @@ export function upright({ left, right, top, bottom }: Box, turn: Turn): Box {
   return { left: -bottom, right: -top, top: left, bottom: right };
 }
 
+/** Undoes `upright`. */
+export const asDisplayed = (box: Box, turn: Turn): Box => upright(box, (4 - turn) % 4);
+
+export function rectOf(box: Box, { width, height }: PageSize): Rect {
+  const [x, y] = [box.left / width, box.top / height];
+  return { x, y, w: widthOf(box) / width, h: heightOf(box) / height };
+}
+
 // The first test is much quicker, and this runs for every glyph.
 export const isLetter = ({ text }: Glyph): boolean =>
   /^[a-zA-Z]/.test(text) || /^\p{L}/u.test(text);
@@ -51,6 +67,26 @@ export const joinsNext = ({ text }: Glyph): boolean =>
 export const heightOf = (box: Box): number => box.bottom - box.top;
 export const widthOf = (box: Box): number => box.right - box.left;
 export const middleOf = (box: Box): number => (box.left + box.right) / 2;
+
+/** A glyph's box reaches this far above and below its baseline, in ems. */
+export const ASCENT = 0.86;
+export const DESCENT = 0.24;
+
+/** A glyph's type size in points. */
+export const sizeOf = (glyph: Box): number => heightOf(glyph) / (ASCENT + DESCENT);
+export const baselineOf = (glyph: Box): number => glyph.bottom - DESCENT * sizeOf(glyph);
+
+/** The smallest box around some, of which there must be one. */
+export function around(boxes: readonly Box[]): Box {
+  const box = { left: Infinity, right: -Infinity, top: Infinity, bottom: -Infinity };
+  for (const { left, right, top, bottom } of boxes) {
+    if (left < box.left) box.left = left;
+    if (right > box.right) box.right = right;
+    if (top < box.top) box.top = top;
+    if (bottom > box.bottom) box.bottom = bottom;
+  }
+  return box;
+}
 
 /** The room between two boxes along their line; negative where they overlap. */
 export const gapBetween = (a: Box, b: Box): number => Math.max(b.left - a.right, a.left - b.right);

@@ -1,5 +1,6 @@
 import { findInText, rangeRects } from '@textbook/book-text';
 import { expect, test } from 'vitest';
+import { around, PLAIN } from './glyph';
 import { intoLines } from './lines';
 import { pageContent } from './page-content';
 
@@ -14,7 +15,18 @@ function row(text, { x = 100, y = 100, size = 10, tracking = 0 } = {}) {
 }
 
 const visual = (text) => [...text].reverse().join('');
-const pageOf = (...rows) => pageContent(intoLines(rows.flat()), { width: 512, height: 512 });
+const SIZE = { width: 512, height: 512 };
+const pageOf = (...rows) =>
+  pageContent(
+    [
+      {
+        kind: 'paragraph',
+        lines: intoLines(rows.flat().map((glyph) => ({ ...glyph, face: PLAIN }))),
+        box: around(rows.flat()),
+      },
+    ],
+    SIZE,
+  );
 
 test.each([
   [visual('שלום עולם'), 'שלום עולם'],

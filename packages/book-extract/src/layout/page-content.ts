@@ -1,20 +1,25 @@
 import {
   DOUBTFUL_SPACE,
   PAGE_UNITS,
+  type Block,
   type PageContent,
   type PageSize,
+  type PageStructure,
   type Run,
 } from '@textbook/book-text';
+import type { LineBlock } from '../blocks/block';
 import {
   gapBetween,
   heightOf,
   middleOf,
+  rectOf,
   usualHeight,
   type Box,
   type Glyph,
   type Line,
   type Turn,
 } from './glyph';
+import { StyleWriter } from './styles';
 
 /** A gap wider than this many line heights is between columns or cells, and is never marked. */
 const WIDEST_SPACE = 2;
@@ -51,13 +56,20 @@ function follows(last: Written, glyph: Glyph): boolean {
 class ContentWriter {
   text = '';
   readonly runs: Run[] = [];
+  readonly styles = new StyleWriter();
   private readonly size: PageSize;
 
   constructor(size: PageSize) {
     this.size = size;
   }
 
-  writeLine(line: Line): void {
+  writeBlock({ kind, lines, box }: LineBlock): Block {
+    const start = this.text.length + Number(this.text !== '' && lines.length > 0);
+    for (const line of lines) this.writeLine(line);
+    return { kind, start, end: this.text.length, rect: rectOf(box, this.size) };
+  }
+
+  private writeLine(line: Line): void {
     const usual = bandOf(line);
     if (!usual) return;
     if (this.text) this.text += '\n';
@@ -65,6 +77,7 @@ class ContentWriter {
     for (const glyph of line) {
       const ownBand = last && fitsBand(glyph, last.band) ? last.band : glyph;
       last = this.writeGlyph(glyph, fitsBand(glyph, usual) ? usual : ownBand, last);
+      this.styles.add(glyph, usual, this.text.length - glyph.text.length);
     }
   }
 
@@ -99,9 +112,13 @@ class ContentWriter {
   }
 }
 
-/** The text and geometry of lines that are in reading order. */
-export function pageContent(lines: Line[], size: PageSize): PageContent {
+/** The text, geometry and styles of blocks that are in reading order. */
+export function pageContent(
+  found: LineBlock[],
+  size: PageSize,
+): PageContent & Omit<PageStructure, 'links'> {
   const writer = new ContentWriter(size);
-  for (const line of lines) writer.writeLine(line);
-  return { text: writer.text, runs: writer.runs };
+  const blocks = found.map((block) => writer.writeBlock(block));
+  const { text, runs, styles } = writer;
+  return { text, runs, styles: styles.endAt(text.length), blocks };
 }

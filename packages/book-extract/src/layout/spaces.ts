@@ -74,9 +74,10 @@ function spaceBetween(last: Glyph, glyph: Glyph, gap: number, spacesAreDrawn: bo
 function isNoteNumber(line: Line, index: number, step: 1 | -1): boolean {
   const [digit, letter] = [line[index], line[index + step]];
   if (!digit || !letter || letter.bottom - digit.bottom < 0.2 * heightOf(letter)) return false;
-  const word = step > 0 ? line.slice(index + 1, index + 4) : line.slice(0, index).slice(-3);
+  if (!/^\d$/.test(digit.text)) return false;
+  const first = step > 0 ? index + 1 : Math.max(0, index - 3);
+  const word = line.slice(first, step > 0 ? index + 4 : index);
   return (
-    /^\d$/.test(digit.text) &&
     word.length === 3 &&
     word.every((glyph, place) => isLetter(glyph) && (place === 0 || glyph.space === 'none'))
   );

@@ -1,6 +1,8 @@
 import type { PageSize } from '@textbook/book-text';
 import { isLoneAccent } from '../layout/accents';
 import {
+  ASCENT,
+  DESCENT,
   gapBetween,
   heightOf,
   joinsNext,
@@ -12,6 +14,7 @@ import {
 } from '../layout/glyph';
 import { isStretch, ligatureAsTyped, TATWEEL } from './arabic';
 import { characterAt, LINE_END, SOFT_HYPHEN } from './characters';
+import { findMonospaced, PageFonts } from './fonts';
 import { pdfium } from './pdfium';
 import {
   displayOf,
@@ -23,9 +26,6 @@ import {
   type Setting,
 } from './text-page';
 
-// Fonts state their heights so loosely that marks would overlap the next line.
-const ASCENT = 0.86;
-const DESCENT = 0.24;
 /** The most room that a letter leaves before its ink. */
 const BEARING = 0.15;
 
@@ -79,6 +79,7 @@ export function readGlyphs(page: number, size: PageSize): Glyph[] {
   const rotation = pdfium.FPDFPage_GetRotation(page);
   const display = displayOf(page);
   const textPage = loadTextPage(page);
+  const fonts = new PageFonts();
   const glyphs: Glyph[] = [];
   let previous: Drawn | undefined;
   let space: Space = 'none';
@@ -120,8 +121,10 @@ export function readGlyphs(page: number, size: PageSize): Glyph[] {
         text,
         turn,
         space,
+        face: sibling?.glyph.face ?? fonts.faceOf(object, setting),
         left: inked ? pen.left : box.left,
         right: box.right,
+        // Fonts state their heights so loosely that marks would overlap the next line.
         top: measured ? pen.top - ASCENT * em : box.top,
         bottom: measured ? pen.top + DESCENT * em : box.bottom,
         staysInLine: slanted && !lineEnded && previous?.setting.slanted === true,
@@ -138,5 +141,6 @@ export function readGlyphs(page: number, size: PageSize): Glyph[] {
   for (const glyph of glyphs) {
     if (glyph.text.length > 1 && !glyph.rough) glyph.text = ligatureAsTyped(glyph.text);
   }
+  findMonospaced(glyphs);
   return withoutRepeats(glyphs);
 }

@@ -1,10 +1,12 @@
 import { indexPage, type IndexedPage, type PageSize } from '@textbook/book-text';
+import { findBlocks } from '../blocks/find-blocks';
 import type { Glyph } from '../layout/glyph';
 import { intoLines } from '../layout/lines';
 import { pageContent } from '../layout/page-content';
 import { marginNumbers } from '../printed-numbers';
 import { UNREADABLE } from './characters';
 import { readGlyphs } from './glyphs';
+import { readLinks } from './links';
 import { loadPage } from './open';
 import { pdfium, scratch, scratchFloat } from './pdfium';
 
@@ -49,6 +51,7 @@ export function extractPage(document: number, number: number, size: PageSize): E
     glyphs.length === 0
       ? pdfium.FPDFPage_CountObjects(page) > 0
       : glyphs.length <= LONGEST_STAMP && isPicture(page, size);
-  const content = pageContent(intoLines(glyphs), size);
-  return { indexed: indexPage(content), needsScan, numbers: marginNumbers(content.text) };
+  const content = pageContent(findBlocks(intoLines(glyphs), [], size), size);
+  const indexed = indexPage({ ...content, links: readLinks(document, page, size) });
+  return { indexed, needsScan, numbers: marginNumbers(content.text) };
 }

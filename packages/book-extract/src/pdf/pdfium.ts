@@ -25,13 +25,20 @@ export const scratch = pdfium.malloc(64);
 export const scratchFloat = (index: number): number => runtime.HEAPF32[scratch / 4 + index] ?? 0;
 export const scratchDouble = (index: number): number => runtime.HEAPF64[scratch / 8 + index] ?? 0;
 
-/** Reads a string from a call that says how many bytes it needs, and then fills them. */
-export function readString(fill: (buffer: number, bytes: number) => number): string {
+/** Reads bytes from a call that says how many it needs, and then fills them. */
+export function readBytes(fill: (buffer: number, bytes: number) => number): Buffer {
   const bytes = fill(0, 0);
-  if (bytes <= 2) return '';
   const buffer = pdfium.malloc(bytes);
   fill(buffer, bytes);
-  const text = Buffer.from(runtime.HEAPU8.buffer, buffer, bytes - 2).toString('utf16le');
+  const copy = Buffer.from(runtime.HEAPU8.subarray(buffer, buffer + bytes));
   pdfium.free(buffer);
-  return text;
+  return copy;
+}
+
+/** The same for a string that ends in a zero. */
+export function readString(
+  fill: (buffer: number, bytes: number) => number,
+  encoding: 'utf16le' | 'utf8' = 'utf16le',
+): string {
+  return readBytes(fill).toString(encoding).slice(0, -1);
 }

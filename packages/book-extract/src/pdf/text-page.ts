@@ -6,6 +6,8 @@ export interface Setting {
   /** On the page as its content describes it, before the page's own rotation. */
   turn: Turn;
   slanted: boolean;
+  /** Whether upright letters are sheared, in place of an italic font. */
+  sheared: boolean;
   /** The font size in points. */
   em: number;
   /** Whether its font fails to say what its codes mean. */
@@ -52,6 +54,7 @@ export function settingAt(textPage: number, index: number): Setting {
   return {
     turn: (Math.round(quarters) + 4) % 4 || 0,
     slanted: Math.abs(quarters - Math.round(quarters)) > 0.1,
+    sheared: Math.abs(a * c + b * d) > 0.1 * Math.hypot(a, b) * Math.hypot(c, d),
     em: Math.abs((fontSize * (a * d - b * c)) / Math.hypot(a, b)),
     unmapped: pdfium.FPDFText_HasUnicodeMapError(textPage, index) === 1,
   };

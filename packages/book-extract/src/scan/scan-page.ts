@@ -1,8 +1,10 @@
 import { indexPage, type IndexedPage, type PageSize } from '@textbook/book-text';
 import type { Worker } from 'tesseract.js';
+import { findBlocks } from '../blocks/find-blocks';
 import { areLevel, gapBetween, upright, type Line, type Turn } from '../layout/glyph';
 import { intoLines } from '../layout/lines';
 import { pageContent } from '../layout/page-content';
+import { readLinks } from '../pdf/links';
 import { loadPage } from '../pdf/open';
 import { readableGlyphs } from '../pdf/page-text';
 import { renderGrey } from '../pdf/render';
@@ -65,5 +67,7 @@ export async function scanPage(
       (word) => !own.some((glyph) => areLevel(glyph, word) && gapBetween(glyph, word) < 0),
     ),
   );
-  return indexPage(pageContent([...intoLines(own), ...scanned], size));
+  const lines = [...intoLines(own), ...scanned].filter((line) => line.length > 0);
+  const content = pageContent(findBlocks(lines, [], size), size);
+  return indexPage({ ...content, links: readLinks(document, page, size) });
 }

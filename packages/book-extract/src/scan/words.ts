@@ -1,5 +1,5 @@
 import type { Line as ReadLine, Page as Reading, Word } from 'tesseract.js';
-import type { Line, Turn } from '../layout/glyph';
+import { PLAIN, type Line, type Turn } from '../layout/glyph';
 import { RIGHT_TO_LEFT } from '../layout/right-to-left';
 
 // Tesseract's confidence, from 0 to 100. It reads pictures and stains as doubtful words.
@@ -38,6 +38,7 @@ export function asLine(
       text: text.trim(),
       turn,
       space: 'drawn',
+      face: PLAIN,
       leftwards: RIGHT_TO_LEFT.test(text),
       left: x + bbox.x0 / scale,
       right: x + bbox.x1 / scale,

@@ -70,7 +70,7 @@ export class PdfWorker {
     }
     const { scanMs, stepMs } = this.job.limits;
     this.child.send(request);
-    return nextReply(this.child, request.task === 'scan' ? scanMs : stepMs);
+    return nextReply(this.child, ['scan', 'finish'].includes(request.task) ? scanMs : stepMs);
   }
 
   private start(): ChildProcess {

@@ -1,5 +1,6 @@
-import type { PageSize } from '@textbook/book-text';
+import type { IndexContent, PageSize } from '@textbook/book-text';
 import type { Worker } from 'tesseract.js';
+import { finishIndex } from '../finish-index';
 import { readLayout } from '../pdf/book-layout';
 import { openPdf } from '../pdf/open';
 import { extractPage } from '../pdf/page-text';
@@ -13,6 +14,7 @@ export interface Tasks {
   layout(): ReturnType<typeof readLayout>;
   text(page: number, size: PageSize): ReturnType<typeof extractPage>;
   scan(page: number, size: PageSize): ReturnType<typeof scanPage>;
+  finish(index: IndexContent): IndexContent;
 }
 
 export function tasksFor({ path, limits, ocrFolder }: WorkerJob): Tasks {
@@ -23,6 +25,7 @@ export function tasksFor({ path, limits, ocrFolder }: WorkerJob): Tasks {
     open: () => void pdf(),
     layout: () => readLayout(pdf(), limits.pages),
     text: (page, size) => extractPage(pdf(), page, size),
+    finish: finishIndex,
     async scan(page, size) {
       recogniser ??= await startRecogniser(ocrFolder);
       return scanPage(recogniser, pdf(), page, size);

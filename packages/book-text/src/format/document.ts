@@ -1,13 +1,19 @@
-import type { FoldedPage } from '../text/fold';
-import { readHeader, writeHeader, type BookLayout, type BookProgress } from './header';
+import {
+  readHeader,
+  writeHeader,
+  type BookLayout,
+  type BookProgress,
+  type BookTraits,
+} from './header';
 import type { IndexedPage } from './page-row';
-import { check, isCount, isIntegers, isList, readJson } from './read';
+import { check, isList, readJson } from './read';
+import { readSearchPage, writeSearchPage, type SearchPage } from './text-part';
 
 // Row 0 is the header, rows 1 to N are the N pages, and the rest are parts of the folded text.
 const PAGES_IN_PART = 128;
 
 /** A whole index, as the server builds it. */
-export interface IndexContent extends BookLayout, BookProgress {
+export interface IndexContent extends BookLayout, BookProgress, BookTraits {
   pages: IndexedPage[];
 }
 
@@ -19,23 +25,13 @@ export function partRows(pageCount: number): number[] {
 export const hasText = (pages: IndexedPage[]): boolean =>
   pages.some(({ folded }) => folded.text !== '');
 
-function writeFolded({ text, hyphens, breaks, start, end, hyphenated }: FoldedPage): unknown[] {
-  return [text, hyphens, breaks, start, end, Number(hyphenated)];
-}
-
-function readFolded([text, hyphens, breaks, start, end, hyphenated]: unknown[]): FoldedPage {
-  check(typeof text === 'string' && isIntegers(hyphens) && isIntegers(breaks), 'text part');
-  check(isCount(start, text.length) && isCount(end, text.length), 'text part');
-  return { text, hyphens, breaks, start, end, hyphenated: hyphenated === 1 };
-}
-
 /** The lines of an index document, each with its line end, made one at a time. */
 export function* writeIndex({ pages, ...header }: IndexContent): Generator<string> {
   yield `${writeHeader({ ...header, hasText: hasText(pages) })}\n`;
   for (const { row } of pages) yield `${row}\n`;
   for (let first = 0; first < pages.length; first += PAGES_IN_PART) {
     const part = pages.slice(first, first + PAGES_IN_PART);
-    yield `${JSON.stringify(part.map(({ folded }) => writeFolded(folded)))}\n`;
+    yield `${JSON.stringify(part.map(({ folded }) => writeSearchPage(folded)))}\n`;
   }
 }
 
@@ -50,11 +46,11 @@ export function splitIndex(document: string): string[] {
   return rows;
 }
 
-export function readParts(rows: readonly (string | undefined)[], pageCount: number): FoldedPage[] {
+export function readParts(rows: readonly (string | undefined)[], pageCount: number): SearchPage[] {
   const pages = rows.flatMap((row) => {
     const part = readJson(row, 'text part');
     check(isList(part) && part.every(isList), 'text part');
-    return part.map(readFolded);
+    return part.map(readSearchPage);
   });
   check(pages.length === pageCount, 'text part');
   return pages;
@@ -63,7 +59,7 @@ export function readParts(rows: readonly (string | undefined)[], pageCount: numb
 /** Reads back what `writeIndex` wrote, to go on building it. */
 export function readIndex(document: string): IndexContent {
   const rows = splitIndex(document);
-  const { hasText: _derived, ...header } = readHeader(rows[0]);
+  const { hasText: _derived, version: _read, ...header } = readHeader(rows[0]);
   const pageCount = header.sizes.length;
   const pages = readParts(rows.slice(pageCount + 1), pageCount).map((folded, index) => ({
     row: rows[index + 1] ?? '',

@@ -2,7 +2,9 @@ import type { PageSize } from '../page/types';
 import { check, IndexFormatError, isCount, isIntegers, isList, isRecord, readJson } from './read';
 
 const FORMAT = 'textbook-index';
-const VERSION = 1;
+/** Version 2 only adds fields, so an app that knows version 1 still reads it. */
+const READ_VERSION = 1;
+const WRITE_VERSION = 2;
 
 export interface OutlineEntry {
   title: string;
@@ -27,12 +29,23 @@ export interface BookProgress {
   scan: { total: number; pending: number[] };
 }
 
-export interface IndexHeader extends BookLayout, BookProgress {
+/** What the text of a whole book shows. */
+export interface BookTraits {
+  /** An ISO 639-1 code, or "" where it is unknown. */
+  language: string;
+  /** The size of its ordinary type in PDF points, or 0 where it is unknown. */
+  bodySize: number;
+}
+
+export interface IndexHeader extends BookLayout, BookProgress, BookTraits {
+  /** Pages have styles, blocks and links from version 2. */
+  version: number;
   hasText: boolean;
 }
 
-export function writeHeader(header: IndexHeader): string {
-  return JSON.stringify({ format: FORMAT, version: VERSION, ...header });
+export function writeHeader(header: Omit<IndexHeader, 'version'>): string {
+  const versions = { version: READ_VERSION, writeVersion: WRITE_VERSION };
+  return JSON.stringify({ format: FORMAT, ...versions, ...header });
 }
 
 const isLength = (value: unknown): boolean => Number.isFinite(value) && Number(value) > 0;
@@ -43,8 +56,8 @@ const isSize = (size: unknown): size is PageSize =>
 export function readHeader(row: string | undefined): IndexHeader {
   const header = readJson(row, 'header');
   check(isRecord(header) && header.format === FORMAT, 'header');
-  if (header.version !== VERSION) {
-    throw new IndexFormatError(`The book's index is not in version ${VERSION} of the format`);
+  if (header.version !== READ_VERSION) {
+    throw new IndexFormatError("The book's index needs a newer app");
   }
   const { sizes, labels, outline, extracted, scan, hasText } = header;
   check(isList(sizes) && sizes.length > 0 && sizes.every(isSize), 'page size');
@@ -61,5 +74,8 @@ export function readHeader(row: string | undefined): IndexHeader {
   const { total, pending } = scan;
   check(isIntegers(pending) && pending.every(isPage), 'scan progress');
   check(isCount(total, sizes.length) && total >= pending.length, 'scan progress');
-  return { sizes, labels, outline, extracted, scan: { total, pending }, hasText };
+  const { writeVersion: version = 1, language = '', bodySize = 0 } = header;
+  check(isCount(version) && typeof language === 'string' && typeof bodySize === 'number', 'header');
+  const progress = { extracted, scan: { total, pending } };
+  return { version, sizes, labels, outline, ...progress, language, bodySize, hasText };
 }

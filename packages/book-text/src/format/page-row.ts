@@ -1,41 +1,93 @@
 import { bodyOf } from '../page/body';
+import type { Block, Link, PageStructure, Style } from '../page/structure';
 import type { PageContent, PageSize, PageText, Run } from '../page/types';
-import { foldPage, type Anchors, type FoldedPage } from '../text/fold';
+import { foldPage, type Anchors } from '../text/fold';
 import { readRuns, writeRuns } from './geometry';
 import { check, isIntegers, isList, readJson } from './read';
+import {
+  readBlocks,
+  readLinks,
+  readStyles,
+  writeBlocks,
+  writeLinks,
+  writeStyles,
+} from './structure';
+import { foldStructure, type SearchPage } from './text-part';
 
 /** A page as it goes into an index: its own row, and its share of the text that search reads. */
 export interface IndexedPage {
   row: string;
-  folded: FoldedPage;
+  folded: SearchPage;
 }
 
-export function indexPage(content: PageContent): IndexedPage {
-  const { anchors, ...folded } = foldPage(content.text, bodyOf(content));
-  return { row: `${JSON.stringify([content.text, anchors])}\t${writeRuns(content)}`, folded };
+// The fields of a row, which tabs part. Version 1 has the first two.
+const [TEXT, RUNS, STYLES, BLOCKS, LINKS] = [0, 1, 2, 3, 4];
+
+export function indexPage(content: PageContent & Partial<PageStructure>): IndexedPage {
+  const { text, styles = [], blocks = [], links = [] } = content;
+  const { anchors, ...folded } = foldPage(text, bodyOf(content));
+  const fields = [
+    JSON.stringify([text, anchors]),
+    writeRuns(content),
+    writeStyles(styles),
+    writeBlocks(blocks),
+    writeLinks(links),
+  ];
+  return { row: fields.join('\t'), folded: { ...folded, styles: [], blocks: [] } };
 }
 
-/** A page's row. Snippets need only its text, so its geometry is read on first use. */
-export class StoredPage implements PageText {
+/** A page with its final blocks, and with what ranking needs, once the whole book is known. */
+export function finishPage(
+  { row, folded }: IndexedPage,
+  size: PageSize,
+  bodySize: number,
+  blocks?: readonly Block[],
+): IndexedPage {
+  const fields = row.split('\t');
+  if (blocks && fields.length > BLOCKS) fields[BLOCKS] = writeBlocks(blocks);
+  const page = new StoredPage(fields.join('\t'), size);
+  return {
+    row: fields.join('\t'),
+    folded: { ...folded, ...foldStructure(page, folded, bodySize) },
+  };
+}
+
+/** A page's row. Snippets need only its text, so each other field is read on first use. */
+export class StoredPage implements PageText, PageStructure {
   readonly text: string;
   readonly anchors: Anchors;
   readonly size: PageSize;
-  private geometry: string | Run[];
+  private readonly fields: string[];
+  private readonly read: { runs?: Run[]; styles?: Style[]; blocks?: Block[]; links?: Link[] } = {};
 
   constructor(row: string | undefined, size: PageSize) {
-    const [words, geometry = ''] = row?.split('\t', 2) ?? [];
-    const fields = readJson(words, 'page');
-    check(isList(fields), 'page');
-    const [text, anchors] = fields;
+    this.fields = row?.split('\t') ?? [];
+    const words = readJson(this.fields[TEXT], 'page');
+    check(isList(words), 'page');
+    const [text, anchors] = words;
     check(typeof text === 'string' && isIntegers(anchors), 'page');
     this.text = text;
     this.anchors = anchors;
     this.size = size;
-    this.geometry = geometry;
   }
 
   get runs(): Run[] {
-    if (typeof this.geometry === 'string') this.geometry = readRuns(this.geometry, this.text);
-    return this.geometry;
+    return (this.read.runs ??= readRuns(this.fields[RUNS] ?? '', this.text));
+  }
+
+  get styles(): Style[] {
+    return (this.read.styles ??= readStyles(this.fields[STYLES], this.text.length));
+  }
+
+  get blocks(): Block[] {
+    return (this.read.blocks ??= readBlocks(this.fields[BLOCKS], this.text.length));
+  }
+
+  get links(): Link[] {
+    return (this.read.links ??= readLinks(this.fields[LINKS]));
   }
 }
+
+/** A page of an index that is being built, as a device will read it. */
+export const readPage = ({ row }: IndexedPage, size: PageSize): StoredPage =>
+  new StoredPage(row, size);

@@ -30,6 +30,8 @@ export function indexOf(texts: string[], more: Partial<IndexContent> = {}) {
     outline: [],
     extracted: true,
     scan: { total: 0, pending: [] },
+    language: '',
+    bodySize: 0,
     pages: texts.map((text) => indexPage(typeset(text))),
     ...more,
   };

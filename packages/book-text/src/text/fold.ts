@@ -104,21 +104,20 @@ export function foldText(source: string): Folded & { anchors: Anchors } {
 export const foldQuery = (query: string): string => foldText(query.replace(/\s+/g, ' ')).text;
 
 function sourceOffset(anchors: Anchors, offset: number): number {
-  let lead = 0;
-  for (let at = 0; at < anchors.length; at += 2) {
-    const folded = anchors[at] ?? 0;
-    if (folded > offset) break;
-    lead = (anchors[at + 1] ?? 0) - folded;
-  }
-  return offset + lead;
+  const next = 2 * firstWhere(anchors.length >> 1, (pair) => (anchors[2 * pair] ?? 0) > offset);
+  return offset + (anchors[next - 1] ?? 0) - (anchors[next - 2] ?? 0);
+}
+
+/** Leads from offsets in the source to those in its folded text, which is `length` long. */
+export function foldedOffsets(anchors: Anchors, length: number): (offset: number) => number {
+  return (offset) => firstWhere(length, (at) => sourceOffset(anchors, at) >= offset);
 }
 
 /** Folds a page whose `body` is this range of `source`. */
 export function foldPage(source: string, body: TextRange): FoldedPage & { anchors: Anchors } {
   const folded = foldText(source);
   const hyphenated = BROKEN_WORD.test(source.slice(body.start, body.end).slice(-2));
-  const foldedOffset = (offset: number): number =>
-    firstWhere(folded.text.length, (at) => sourceOffset(folded.anchors, at) >= offset);
+  const foldedOffset = foldedOffsets(folded.anchors, folded.text.length);
   const [start, end] = [foldedOffset(body.start), foldedOffset(body.end - Number(hyphenated))];
   return { ...folded, start, end, hyphenated };
 }
