@@ -3,7 +3,7 @@ import { toast } from '@/components/ui';
 import { defineBackgroundCatchUp } from '@/features/push';
 import { i18n } from '@/locales';
 import { startCrashReports } from '@/platform/crashReports';
-import { keepAppOffline } from '@/platform/offlineCopy';
+import { cacheAppForOffline } from '@/platform/offlineCopy';
 import { clearPickedFiles } from '@/platform/pickFile';
 
 /** What happens once per process, before the first render. */
@@ -12,7 +12,7 @@ export function launch(): void {
   defineBackgroundCatchUp();
   clearPickedFiles();
   void SplashScreen.preventAutoHideAsync();
-  keepAppOffline((restart) =>
+  cacheAppForOffline((restart) =>
     toast.info(i18n.t('update.ready'), { label: i18n.t('update.restart'), onPress: restart }),
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useAsync } from 'react-async-hook';
 
 interface Resolved<Value> {
   /** What the present `load` gave. */
@@ -8,21 +8,13 @@ interface Resolved<Value> {
   failed: boolean;
 }
 
-/** Runs a memoised `load` whenever it changes, and drops the answers of those it replaced. */
+/** `useAsync` for a memoised `load`, without its one render that pairs a new input with an old result. */
 export function useResolved<Value>(load: () => Promise<Value> | undefined): Resolved<Value> {
-  const [settled, setSettled] = useState<{ load: unknown; value?: Value; failed: boolean }>();
-
-  useEffect(() => {
-    let wanted = true;
-    load()?.then(
-      (value) => wanted && setSettled({ load, value, failed: false }),
-      () => wanted && setSettled({ load, failed: true }),
-    );
-    return () => {
-      wanted = false;
-    };
-  }, [load]);
-
-  const current = settled?.load === load ? settled : undefined;
-  return { value: current?.value, latest: settled?.value, failed: current?.failed ?? false };
+  const { result, error, loading, currentParams } = useAsync(
+    async (current: typeof load) => current(),
+    [load],
+    { setLoading: (state) => ({ ...state, loading: true }) },
+  );
+  const settled = !loading && currentParams?.[0] === load;
+  return { value: settled ? result : undefined, latest: result, failed: settled && !!error };
 }

@@ -6,13 +6,13 @@ import { createTransfers, type Transfers } from './api/transfers';
 import { createClock, type Clock } from './clock';
 import type { AccountRow } from './database/accountRows';
 import { until, type Database } from './database/database';
+import { createOfflineEdits, type OfflineEdits } from './edits';
 import type { Environment } from './environment';
 import { createCatchUp } from './live/catchUp';
 import { runLink } from './live/link';
 import { createLocalValues, loadLocalValues, type LocalValues } from './localValues';
-import { createLedger, loadOutbox } from './outbox/ledger';
+import { createQueue, loadOutbox } from './outbox/queue';
 import { createOutbox, type Outbox } from './outbox/outbox';
-import { createPersonalRecords, type PersonalRecords } from './personalRecords';
 import { loadRecords } from './records/recordRows';
 import { createReplica, type Replica } from './records/replica';
 import {
@@ -24,7 +24,7 @@ import {
 } from './store';
 
 /** One user on one server, from sign-in to sign-out. */
-export interface Account extends PersonalRecords, Replica {
+export interface Account extends OfflineEdits, Replica {
   /** Names this account's rows and folders on the device. */
   key: string;
   server: string;
@@ -70,10 +70,10 @@ export async function openAccount(options: Options): Promise<Account> {
   const send = <Name extends RouteName>(name: Name, call: AnyCall): Promise<Reply<Name>> =>
     credentials.authorized((token) => http.send(name, call, { token, signal }));
 
-  const { keepPage, ...replica } = createReplica(database, key, store);
+  const { applyPage, ...replica } = createReplica(database, key, store);
   const catchUp = createCatchUp({
     store,
-    keepPage,
+    applyPage,
     deviceTime: environment.now,
     fetchPage: (query) => send('getChanges', { query }),
     onRestored: () => resend(),
@@ -83,15 +83,15 @@ export async function openAccount(options: Options): Promise<Account> {
     const reply = await send(name, call);
     if (routes[name].method === 'GET') return reply;
     // The write has succeeded, so a failed catch-up is left for the link to repeat.
-    const kept = await replica.keepReply(name, reply);
-    if (!kept && name !== 'deleteAccount') await catchUp().catch(() => undefined);
+    const applied = await replica.applyReply(name, reply);
+    if (!applied && name !== 'deleteAccount') await catchUp().catch(() => undefined);
     return reply;
   }
 
   let epochChecked = false;
   const clock = createClock(environment.now, () => sync().clockOffset);
   const outbox = createOutbox({
-    ledger: createLedger(database, key, store),
+    queue: createQueue(database, key, store),
     environment,
     signal,
     async deliver(name, call) {
@@ -105,31 +105,31 @@ export async function openAccount(options: Options): Promise<Account> {
     isOnline: () => sync().status !== 'offline',
     since: () => sync().since ?? undefined,
   });
-  const { resend, ...personal } = createPersonalRecords({ userId, store, outbox, clock });
+  const { resend, ...edits } = createOfflineEdits({ userId, store, outbox, clock });
   replica.onChanges((changes) => void outbox.confirm(changes).catch(environment.report));
 
-  if (user) await replica.keep({ users: [user] });
+  if (user) await replica.apply({ users: [user] });
 
   runLink({
     server,
     environment,
     credentials,
     signal,
-    keep: replica.keep,
+    apply: replica.apply,
     catchUp,
     onStatus(status) {
       const before = sync().status;
       const syncedAt = before === 'live' ? clock.now().toISOString() : sync().syncedAt;
       store.dispatch(syncChanged({ status, syncedAt }));
       if (status === 'unreachable' || before === 'live') return;
-      outbox.hurry();
+      outbox.skipBackoff();
       if (status === 'live') outbox.retryPersonal().catch(environment.report);
     },
   });
 
   return {
     ...replica,
-    ...personal,
+    ...edits,
     key,
     server,
     userId,

@@ -3,19 +3,21 @@ import { expect, test } from 'vitest';
 import { backoff } from './backoff';
 import { createClock } from './clock';
 
+const YEAR = 365 * 86_400_000;
+
 test('an edit is later than what it changes and than the last edit, however the clock jumps', () => {
   const instant = fc.integer({ min: 1.7e12, max: 1.9e12 });
   fc.assert(
-    fc.property(fc.array(fc.tuple(instant, instant)), (edits) => {
+    fc.property(fc.array(fc.tuple(instant, fc.integer({ min: -YEAR, max: 1000 }))), (edits) => {
       let deviceTime = 0;
       let last = '';
       const clock = createClock(
         () => deviceTime,
         () => 0,
       );
-      for (const [time, changed] of edits) {
+      for (const [time, ahead] of edits) {
         deviceTime = time;
-        const previous = new Date(changed).toISOString();
+        const previous = new Date(time + ahead).toISOString();
         const stamp = clock.editTime(previous);
         expect(stamp > previous && stamp > last).toBe(true);
         last = stamp;
@@ -23,6 +25,19 @@ test('an edit is later than what it changes and than the last edit, however the 
     }),
     { seed: 2 },
   );
+});
+
+test('edits are dated rightly again once a server that was a year fast is corrected', () => {
+  let offset = YEAR;
+  const clock = createClock(
+    () => 1.8e12,
+    () => offset,
+  );
+  const misdated = clock.editTime();
+  offset = 0;
+  expect(Date.parse(clock.editTime())).toBe(1.8e12);
+  expect(clock.editTime(misdated) > misdated).toBe(true);
+  expect(Date.parse(clock.editTime())).toBe(1.8e12 + 2);
 });
 
 test('retries slow down to a ceiling, and are spread out', () => {

@@ -1,5 +1,6 @@
 import { configureStore, createAction, type Reducer, type Store } from '@reduxjs/toolkit';
 import type { Call, Reply, Tokens, User } from '@textbook/contract';
+import pLimit from 'p-limit';
 import { openAccount, type Account } from './account';
 import { createHttp, type Http } from './api/http';
 import {
@@ -14,7 +15,6 @@ import { migrate } from './database/migrations';
 import type { Environment } from './environment';
 import { createLocalValues, defineLocal, loadLocalValues, type LocalValues } from './localValues';
 import { createRevoker } from './revoker';
-import { createSerial } from './serial';
 import { local, type LocalTables } from './store';
 
 export interface DeviceState {
@@ -72,7 +72,7 @@ export async function openDevice(environment: Environment): Promise<Device> {
   const http = (): Http => createHttp(server(), vault.transport);
 
   // Signing in, signing out and revoking all touch the one vault, so they take turns.
-  const serial = createSerial();
+  const serial = pLimit(1);
   const revoker = createRevoker(environment, preferences, serial);
   let lifetime = new AbortController();
 

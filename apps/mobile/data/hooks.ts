@@ -10,7 +10,7 @@ import {
   selectRecords,
   type ParentOf,
 } from './records/selectors';
-import type { Bucket } from './records/tables';
+import type { Bucket } from '@textbook/replica';
 import type { AccountState, SyncState } from './store';
 
 export const useAccountState = useSelector.withTypes<AccountState>();

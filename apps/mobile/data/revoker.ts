@@ -1,8 +1,8 @@
+import type { Limit } from 'p-limit';
 import { ApiError } from './api/ApiError';
 import { createHttp } from './api/http';
 import type { Environment } from './environment';
 import { defineLocal, type LocalValues } from './localValues';
-import type { Serial } from './serial';
 
 /** Tells the server of a sign-out, later if the device was offline at the time. */
 export interface Revoker {
@@ -18,7 +18,7 @@ const signOut = defineLocal<string>('unsentSignOut');
 export function createRevoker(
   { vault, watchNetwork, report }: Environment,
   preferences: LocalValues,
-  serial: Serial,
+  serial: Limit,
 ): Revoker {
   const cancel = (): Promise<void> => preferences.set(signOut, 'server', undefined);
 

@@ -7,7 +7,7 @@ import {
 } from '@reduxjs/toolkit';
 import { neverSynced, type SyncPoint } from './database/accountRows';
 import type { OutboxEntry } from './outbox/entry';
-import { applyWrites, emptyTables, type Tables, type Write } from './records/tables';
+import { applyWrites, emptyTables, type Tables, type Write } from '@textbook/replica';
 
 // The reducers copy by hand: Immer would walk and freeze tens of thousands of records at start-up.
 

@@ -1,5 +1,5 @@
 /** Has the browser keep a copy of the app, and reports when a newer build has replaced it. */
-export function keepAppOffline(onUpdate: (restart: () => void) => void): void {
+export function cacheAppForOffline(onUpdate: (restart: () => void) => void): void {
   // Browsers offer service workers only over HTTPS and on localhost.
   if (__DEV__ || !('serviceWorker' in navigator)) return;
   const { serviceWorker } = navigator;

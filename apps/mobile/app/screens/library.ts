@@ -1,4 +1,4 @@
-import { DownloadKeeper } from '@/features/downloads';
+import { DownloadUpdater } from '@/features/downloads';
 import { EditScreen, UploadScreen } from '@/features/materials';
 import type { FeatureEntry } from '../entries';
 
@@ -7,5 +7,5 @@ export const library: FeatureEntry = {
     UploadMaterial: { component: UploadScreen, path: 'upload' },
     EditMaterial: { component: EditScreen, path: 'materials/:materialId/edit' },
   },
-  Companion: DownloadKeeper,
+  Companion: DownloadUpdater,
 };

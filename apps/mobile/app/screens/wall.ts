@@ -1,4 +1,4 @@
-import { DraftKeeper } from '@/features/comments';
+import { ReplyDraftWatcher } from '@/features/comments';
 import { ComposeScreen, EditPostScreen } from '@/features/composer';
 import {
   PostScreen,
@@ -19,5 +19,5 @@ export const wall: FeatureEntry = {
     Compose: { component: ComposeScreen, path: 'compose/:from' },
     Questions: { component: QuestionsScreen, path: 'questions' },
   },
-  Companion: DraftKeeper,
+  Companion: ReplyDraftWatcher,
 };

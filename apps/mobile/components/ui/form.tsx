@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { readProblem } from '@textbook/contract';
 import { use, useImperativeHandle, useRef, type ReactNode } from 'react';
 import {
   useController,
@@ -11,10 +12,11 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { z } from 'zod';
 import { TextField, type TextFieldProps } from './TextField';
-import { useFieldMessage } from './useFieldMessage';
+import { useFormats } from './useFormats';
 import { RevealContext } from './useReveal';
 
 /** A form that is checked by one of the contract's schemas, and submits what the schema returns. */
@@ -23,6 +25,15 @@ export function useSchemaForm<Input extends FieldValues, Output>(
   defaultValues: DefaultValues<Input>,
 ): UseFormReturn<Input, unknown, Output> {
   return useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+}
+
+/** A field's error in the user's language. Text that is not one of the contract's problems is shown as it is. */
+function useFieldMessage(message: string | undefined): string | undefined {
+  const { t } = useTranslation('errors');
+  const formats = useFormats();
+  const problem = message && readProblem(message);
+  if (!problem) return message;
+  return t(`field.${problem.key}`, { limit: formats.number(problem.limit ?? 0) });
 }
 
 interface Binding<Input extends FieldValues, Name, Output> {

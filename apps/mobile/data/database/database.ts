@@ -1,5 +1,5 @@
+import pLimit from 'p-limit';
 import { StorageError } from '@/platform/transfer';
-import { createSerial, type Serial } from '../serial';
 
 type Value = string | number | null;
 
@@ -25,8 +25,8 @@ const FULL = /disk is full|disk I\/O error/;
 
 /** expo-sqlite lets other queries slip into an open transaction, so all of them take turns. */
 export function createDatabase(connection: Connection): Database {
-  const inTurn = createSerial();
-  const serial: Serial = (work) =>
+  const inTurn = pLimit(1);
+  const serial = <T>(work: () => Promise<T>): Promise<T> =>
     inTurn(work).catch((error: unknown) => {
       throw FULL.test(String(error)) ? new StorageError('noSpace') : error;
     });

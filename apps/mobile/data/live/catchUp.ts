@@ -1,11 +1,11 @@
 import type { Reply } from '@textbook/contract';
 import type { RunningReplica } from '../records/replica';
-import { coalesce } from '../serial';
+import { coalesce } from '../coalesce';
 import type { AccountStore } from '../store';
 
 interface Options {
   store: AccountStore;
-  keepPage: RunningReplica['keepPage'];
+  applyPage: RunningReplica['applyPage'];
   deviceTime(): number;
   fetchPage(query: { since?: string; cursor?: string }): Promise<Reply<'getChanges'>>;
   /** The server has gone back to a backup, and the records held are about to be replaced. */
@@ -14,7 +14,7 @@ interface Options {
 
 /** Fetches what changed. `since` moves only after the last page, so a kill just repeats some. */
 export function createCatchUp(options: Options): () => Promise<void> {
-  const { store, keepPage, deviceTime, fetchPage, onRestored } = options;
+  const { store, applyPage, deviceTime, fetchPage, onRestored } = options;
 
   async function catchUp(): Promise<void> {
     const { records, sync } = store.getState();
@@ -24,11 +24,11 @@ export function createCatchUp(options: Options): () => Promise<void> {
       const { epoch, since, next, now, ...changes } = page;
       if (epoch !== (store.getState().sync.epoch ?? epoch)) {
         await onRestored();
-        await keepPage({ point: { epoch, since: null } });
+        await applyPage({ point: { epoch, since: null } });
         return catchUp();
       }
       const clockOffset = Date.parse(now) - deviceTime();
-      await keepPage({
+      await applyPage({
         changes,
         point: { epoch, clockOffset, ...(next === null && { since, syncedAt: now }) },
         // A fetch from nothing names no deletions, so what was held before it has to go.

@@ -3,7 +3,7 @@ import { ApiError } from '../api/ApiError';
 import type { Credentials } from '../api/credentials';
 import type { Environment } from '../environment';
 import type { LinkStatus } from '../store';
-import { changesIn, readFrame } from './frames';
+import { changesIn, readFrame } from '@textbook/replica';
 
 const SILENCE_MS = 2 * heartbeatIntervalMs + 10_000;
 
@@ -12,7 +12,7 @@ interface Options {
   environment: Environment;
   credentials: Credentials;
   signal: AbortSignal;
-  keep(changes: Changes): Promise<void>;
+  apply(changes: Changes): Promise<void>;
   catchUp(): Promise<void>;
   onStatus(status: LinkStatus): void;
 }
@@ -22,7 +22,7 @@ interface Options {
  * the socket, wait, connect, and catch up.
  */
 export function runLink(options: Options): void {
-  const { server, environment, credentials, signal, keep, catchUp, onStatus } = options;
+  const { server, environment, credentials, signal, apply, catchUp, onStatus } = options;
   let online: boolean | undefined;
   let failures = 0;
   let socket: WebSocket | undefined;
@@ -79,7 +79,7 @@ export function runLink(options: Options): void {
       after(SILENCE_MS, fail);
       const frame = readFrame(data);
       const changes = changesIn(frame);
-      await (changes ? keep(changes) : catchUp());
+      await (changes ? apply(changes) : catchUp());
       if (frame.type !== 'ready' || !current()) return;
       failures = 0;
       polling = false;

@@ -19,6 +19,8 @@ interface Queueing {
   lane: string;
   /** Records that screens show until the server has answered. Their `stamp` is ignored. */
   preview?: Changes;
+  /** The fields that the write changes, if the rest of a preview is to come from the server's record. */
+  fields?: string[];
 }
 
 export type QueuedWrite = {

@@ -1,6 +1,6 @@
 import type { Changes } from '@textbook/contract';
-import { listChanges } from '../records/tables';
-import { createCourier, type CourierOptions } from './courier';
+import { listChanges } from '@textbook/replica';
+import { createSender, type SenderOptions } from './sender';
 import { isPersonal, type OutboxEntry, type QueuedWrite } from './entry';
 
 /** Writes that wait for the server, across restarts. */
@@ -13,25 +13,25 @@ export interface Outbox {
 }
 
 export interface RunningOutbox extends Outbox {
-  hurry(): void;
+  skipBackoff(): void;
   /** Offers refused personal records again. No screen has a Retry for them. */
   retryPersonal(): Promise<void>;
   /** Ends `create`s whose records have arrived: the server had them, though no reply said so. */
   confirm(changes: Changes): Promise<void>;
 }
 
-export function createOutbox(options: Omit<CourierOptions, 'isSaved'>): RunningOutbox {
-  const { ledger } = options;
+export function createOutbox(options: Omit<SenderOptions, 'isSaved'>): RunningOutbox {
+  const { queue } = options;
   const unsaved = new Set<number>();
-  const courier = createCourier({ ...options, isSaved: ({ position }) => !unsaved.has(position) });
-  let lastPosition = ledger.entries().at(-1)?.position ?? 0;
+  const sender = createSender({ ...options, isSaved: ({ position }) => !unsaved.has(position) });
+  let lastPosition = queue.entries().at(-1)?.position ?? 0;
 
   function restarted(entry: OutboxEntry): OutboxEntry {
     return { ...entry, state: 'sending', attempts: 0, refusal: undefined };
   }
 
   function failedIn(lanes: string[]): OutboxEntry[] {
-    return ledger.entries().filter(({ lane, state }) => state === 'failed' && lanes.includes(lane));
+    return queue.entries().filter(({ lane, state }) => state === 'failed' && lanes.includes(lane));
   }
 
   return {
@@ -46,37 +46,37 @@ export function createOutbox(options: Omit<CourierOptions, 'isSaved'>): RunningO
       const byId = new Map([...earlier, ...entries].map((entry) => [entry.id, entry]));
       for (const { position } of entries) unsaved.add(position);
       try {
-        await ledger.put([...byId.values()]);
+        await queue.put([...byId.values()]);
       } finally {
         for (const { position } of entries) unsaved.delete(position);
-        courier.dispatch();
+        sender.start();
       }
     },
     async retry(id) {
-      const entry = ledger.entries().find((each) => each.id === id);
+      const entry = queue.entries().find((each) => each.id === id);
       if (!entry) return;
-      await ledger.put([...new Set([entry, ...failedIn([entry.lane])])].map(restarted));
-      courier.hurry(entry.lane);
+      await queue.put([...new Set([entry, ...failedIn([entry.lane])])].map(restarted));
+      sender.skipBackoff(entry.lane);
     },
     async discard(id) {
-      await ledger.remove(ledger.entries().filter((entry) => entry.id === id));
-      courier.dispatch();
+      await queue.remove(queue.entries().filter((entry) => entry.id === id));
+      sender.start();
     },
-    hurry: () => courier.hurry(),
+    skipBackoff: () => sender.skipBackoff(),
     async retryPersonal() {
-      const refused = ledger
+      const refused = queue
         .entries()
         .filter((each) => each.state === 'refused' && isPersonal(each));
-      await ledger.put(refused.map(restarted));
-      courier.dispatch();
+      await queue.put(refused.map(restarted));
+      sender.start();
     },
     async confirm(changes) {
-      const creates = ledger.entries().filter(({ kind }) => kind === 'create');
+      const creates = queue.entries().filter(({ kind }) => kind === 'create');
       if (creates.length === 0) return;
       const arrived = new Set(
         listChanges(changes).map(([, record]) => 'id' in record && record.id),
       );
-      await ledger.remove(creates.filter(({ id }) => arrived.has(id)));
+      await queue.remove(creates.filter(({ id }) => arrived.has(id)));
     },
   };
 }

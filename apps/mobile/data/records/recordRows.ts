@@ -7,7 +7,7 @@ import {
   type AnyRecord,
   type Tables,
   type Write,
-} from './tables';
+} from '@textbook/replica';
 
 // Rows cross to and from SQLite as one JSON text, which is many times faster than one by one.
 

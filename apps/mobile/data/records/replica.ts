@@ -5,34 +5,33 @@ import {
   type Route,
   type RouteName,
 } from '@textbook/contract';
+import { applyWrites, merge, removalsOf, type Tables, type Tombstones } from '@textbook/replica';
+import pLimit from 'p-limit';
 import { saveSyncPoint, type SyncPoint } from '../database/accountRows';
 import type { Database } from '../database/database';
-import { createSerial } from '../serial';
 import { recordsWritten, syncChanged, type AccountStore } from '../store';
 import { createBacklog, type Step } from './backlog';
-import { merge, removalsOf, type Tombstones } from './merge';
 import { storeWrites } from './recordRows';
-import { applyWrites, type Tables } from './tables';
 
 /** The one path for server records, whether from a reply, a frame or a catch-up. */
 export interface Replica {
-  keep(changes: Changes): Promise<void>;
-  /** Keeps the records in a route's reply. Says whether the route gives any. */
-  keepReply(name: RouteName, reply: unknown): Promise<boolean>;
+  apply(changes: Changes): Promise<void>;
+  /** Applies the records in a route's reply. Says whether the route gives any. */
+  applyReply(name: RouteName, reply: unknown): Promise<boolean>;
   /** Hears of each batch once it is stored. A record may be in more than one. */
   onChanges(listener: (changes: Changes) => void): () => void;
 }
 
 interface Page {
   changes?: Changes;
-  /** How far the device has got once these are kept. */
+  /** How far the device has got once these are stored. */
   point?: Partial<SyncPoint>;
   /** Earlier tables, whose records go unless they have changed since or come again. */
   outdated?: Tables;
 }
 
 export interface RunningReplica extends Replica {
-  keepPage(page: Page): Promise<void>;
+  applyPage(page: Page): Promise<void>;
 }
 
 export function createReplica(
@@ -40,12 +39,12 @@ export function createReplica(
   account: string,
   store: AccountStore,
 ): RunningReplica {
-  const serial = createSerial();
+  const serial = pLimit(1);
   const save = createBacklog(database);
   const tombstones: Tombstones = new Map();
   const listeners = new Set<(changes: Changes) => void>();
 
-  const keepPage: RunningReplica['keepPage'] = ({ changes = {}, point, outdated }) =>
+  const applyPage: RunningReplica['applyPage'] = ({ changes = {}, point, outdated }) =>
     serial(async () => {
       const { records, sync } = store.getState();
       const removals = outdated ? removalsOf(records, outdated) : [];
@@ -64,17 +63,17 @@ export function createReplica(
       for (const listener of listeners) listener(changes);
     });
 
-  const keep: Replica['keep'] = (changes) => keepPage({ changes });
+  const apply: Replica['apply'] = (changes) => applyPage({ changes });
 
   return {
-    keep,
-    keepPage,
-    async keepReply(name, reply) {
+    apply,
+    applyPage,
+    async applyReply(name, reply) {
       const { keeps }: Route = routes[name];
       if (!keeps) return false;
       const { items = [reply] } = reply as { items?: unknown[] };
       // Parsing drops what only replies carry, such as a post's comment count, which would go stale.
-      await keep(changesSchema.parse({ [keeps]: items }));
+      await apply(changesSchema.parse({ [keeps]: items }));
       return true;
     },
     onChanges(listener) {

@@ -1,32 +1,61 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import type { CollectionName, RecordOf } from '@textbook/contract';
-import { showsPreview } from '../outbox/entry';
-import type { AccountState } from '../store';
+import {
+  mergeEdit,
+  withTimesUpTo,
+  type CollectionName,
+  type OfflineCollection,
+  type RecordOf,
+} from '@textbook/contract';
 import {
   applyWrites,
   listChanges,
   NO_PARENT,
   writeOf,
+  type AnyRecord,
   type Bucket,
   type NestedCollection,
-} from './tables';
+  type Tables,
+} from '@textbook/replica';
+import { MAX_CLOCK_SKEW_MS } from '../clock';
+import { showsPreview, type OutboxEntry } from '../outbox/entry';
+import type { AccountState } from '../store';
 
 /** Nested collections are read by parent: a group, post, thread, assessment or material. */
 export type ParentOf<Name extends CollectionName> = Name extends NestedCollection
   ? [parent: string]
   : [];
 
-const selectPreviews = createSelector([(state: AccountState) => state.outbox], (outbox) =>
-  outbox
-    .filter(showsPreview)
-    .flatMap(({ preview }) => listChanges(preview ?? {}))
-    .map(([collection, record]) => writeOf(collection, record)),
+const LONG_AGO = new Date(0).toISOString();
+
+/** A record as it will be once the server has a queued write. Memoised, so that its row stays put. */
+const overlay = weakMapMemoize(
+  (name: CollectionName, held: AnyRecord | undefined, preview: AnyRecord, fields?: string[]) => {
+    if (!held) return preview;
+    if ('updatedAt' in held && 'updatedAt' in preview) {
+      // As on the server, any edit beats a time that a fast clock gave.
+      const limit = new Date(Date.parse(preview.updatedAt) + MAX_CLOCK_SKEW_MS).toISOString();
+      return mergeEdit(name as OfflineCollection, withTimesUpTo(held, limit, LONG_AGO), preview);
+    }
+    if (!fields) return preview;
+    const changed = Object.entries(preview).filter(([field]) => fields.includes(field));
+    return { ...held, ...Object.fromEntries(changed) };
+  },
 );
+
+function withPreviews(records: Tables, outbox: readonly OutboxEntry[]): Tables {
+  const writes = outbox.filter(showsPreview).flatMap(({ preview = {}, fields }) =>
+    listChanges(preview).map(([name, record]) => {
+      const { parent, key } = writeOf(name, record);
+      return writeOf(name, overlay(name, records[name][parent]?.[key], record, fields));
+    }),
+  );
+  return applyWrites(records, writes);
+}
 
 /** The server's records with the outbox's previews over them. */
 const selectVisible = createSelector(
-  [(state: AccountState) => state.records, selectPreviews],
-  (records, previews) => applyWrites(records, previews),
+  [(state: AccountState) => state.records, (state: AccountState) => state.outbox],
+  withPreviews,
   { devModeChecks: { identityFunctionCheck: 'never', inputStabilityCheck: 'never' } },
 );
 

@@ -9,7 +9,7 @@ import { attempt } from '@/features/errors';
 import { useNameIn, useTeaches } from '@/features/groups';
 import { newId } from '@/platform/ids';
 import { commentDrafts, emptyDraft, replyTargets, writeAt, type CommentDraft } from './drafts';
-import { KeptDraft } from './KeptDraft';
+import { StrandedDraft } from './StrandedDraft';
 import { QuoteCard } from './QuoteCard';
 import { commentBarrier } from './rules';
 import { sendComment } from './sendComment';
@@ -49,7 +49,7 @@ export function CommentBox({ group, post, tappedId, onSent, ref }: Props): React
     return (
       <>
         <Notice tone="muted" icon="lock-closed" message={t(`errors:api.${barrier}`)} />
-        <KeptDraft postId={post.id} />
+        <StrandedDraft postId={post.id} />
       </>
     );
   }

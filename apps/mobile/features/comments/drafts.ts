@@ -1,5 +1,6 @@
 import type { Comment, Quote } from '@textbook/contract';
-import { defineLocal, selectRecord, type Account } from '@/data';
+import { useEffect } from 'react';
+import { defineLocal, selectRecord, useAccount, type Account } from '@/data';
 
 export interface CommentDraft {
   body: string;
@@ -15,7 +16,7 @@ export const commentDrafts = defineLocal<CommentDraft>('commentDrafts');
 /** By post: the comment that its box is replying to. */
 export const replyTargets = defineLocal<string>('replyTargets');
 
-type Place = Pick<Comment, 'postId' | 'parentId'>;
+type Target = Pick<Comment, 'postId' | 'parentId'>;
 
 /** A reply's draft waits under its comment. With that deleted, it moves to the post's own box. */
 async function rescueReply(
@@ -31,7 +32,7 @@ async function rescueReply(
 }
 
 /** Points a post's box at a comment, or back at the post. */
-export async function writeAt(account: Account, { postId, parentId }: Place): Promise<void> {
+export async function writeAt(account: Account, { postId, parentId }: Target): Promise<void> {
   const left = account.local.get(replyTargets, postId);
   await Promise.all([
     account.local.set(replyTargets, postId, parentId ?? undefined),
@@ -49,7 +50,7 @@ export async function startQuestion(account: Account, postId: string, quote: Quo
 }
 
 /** Puts an unsent comment back in its box, before anything typed there since. */
-export async function reopenDraft(account: Account, comment: CommentDraft & Place): Promise<void> {
+export async function reopenDraft(account: Account, comment: CommentDraft & Target): Promise<void> {
   const key = comment.parentId ?? comment.postId;
   const typed = account.local.get(commentDrafts, key) ?? emptyDraft;
   await Promise.all([
@@ -62,13 +63,20 @@ export async function reopenDraft(account: Account, comment: CommentDraft & Plac
   ]);
 }
 
-/** Follows deletions until the result is called. A reply that is in its box stays there. */
-export function keepRepliesReachable(account: Account): () => void {
-  return account.onChanges(({ comments = [] }) => {
-    for (const { id, postId, deleted } of comments) {
-      if (!deleted || account.local.get(replyTargets, postId) === id) continue;
-      // On a full disk the text still moves in memory.
-      rescueReply(account, postId, id).catch(() => undefined);
-    }
-  });
+/** Rescues the drafts of replies to deleted comments, whether or not their thread is open. */
+export function ReplyDraftWatcher(): null {
+  const account = useAccount();
+  useEffect(
+    () =>
+      account.onChanges(({ comments = [] }) => {
+        for (const { id, postId, deleted } of comments) {
+          // A reply that is in its box stays there.
+          if (!deleted || account.local.get(replyTargets, postId) === id) continue;
+          // On a full disk the text still moves in memory.
+          rescueReply(account, postId, id).catch(() => undefined);
+        }
+      }),
+    [account],
+  );
+  return null;
 }

@@ -1,6 +1,5 @@
-export { DraftKeeper } from './DraftKeeper';
-export { startQuestion, writeAt } from './drafts';
-export { KeptDraft } from './KeptDraft';
+export { ReplyDraftWatcher, startQuestion, writeAt } from './drafts';
+export { StrandedDraft } from './StrandedDraft';
 export { QuoteCard } from './QuoteCard';
 export { selectOpenQuestions, selectTally } from './selectors';
 export { StrandedComments } from './StrandedComments';

@@ -21,13 +21,13 @@ import { ScheduleField } from './ScheduleField';
 
 type PostFormState = UseFormReturn<PostValues, unknown, PostContent>;
 
-/** `keep` is given every change, to save it on the device. */
+/** `saveDraft` is given every change, to save it on the device. */
 export function usePostForm(
   initial: PostValues,
-  keep: (values: PostValues) => Promise<void>,
+  saveDraft: (values: PostValues) => Promise<void>,
 ): PostFormState {
   const form = useSchemaForm(postForm(useAccount().clock.now), initial);
-  const onChange = useEffectEvent((values: PostValues) => void attempt(keep(values)));
+  const onChange = useEffectEvent((values: PostValues) => void attempt(saveDraft(values)));
   useEffect(
     () =>
       form.subscribe({ formState: { values: true }, callback: ({ values }) => onChange(values) }),

@@ -24,17 +24,17 @@ export function openBookStore(account: Account): BookStore {
   const held = new Set<Partial<BookCopy>>();
   const allCopies = (): BookCopy[] => Object.values(account.local.all(copies));
 
-  async function sweepPlace(place: BookFolder | IndexRows): Promise<void> {
-    const names = await place.list();
+  async function sweepStorage(storage: BookFolder | IndexRows): Promise<void> {
+    const names = await storage.list();
     // After a sign-out, new names may belong to the same account's next sign-in.
     if (account.signal.aborted) return;
     const wanted = [...allCopies(), ...held].flatMap((one) => [one.fileName, one.indexName]);
     const strays = names.filter((name) => !wanted.includes(name));
-    await Promise.allSettled(strays.map((name) => place.remove(name)));
+    await Promise.allSettled(strays.map((name) => storage.remove(name)));
   }
 
   const sweep = coalesce(async () => {
-    await Promise.allSettled([files, indexes].map(sweepPlace));
+    await Promise.allSettled([files, indexes].map(sweepStorage));
   });
 
   return {

@@ -70,7 +70,7 @@ test('a downloaded book is searchable after a restart without a connection', asy
 
 test('a download waits for the text of a new book, and says so if it ends without', async () => {
   const { teacher, id, copy } = await openWithBook();
-  const { keep, local } = await account();
+  const { apply, local } = await account();
   const ready = await waitFor(async () => {
     const material = await teacher.call('getMaterial', { params: { id } });
     expect(material.processing).toBe('ready');
@@ -78,7 +78,7 @@ test('a download waits for the text of a new book, and says so if it ends withou
   });
   const stampIn = (year: number) => ready.stamp.replace(/^\d+/, String(year));
   const pending = { ...ready, processing: 'pending', indexVersion: 1, stamp: stampIn(3000) };
-  await act(() => keep({ materials: [pending] }));
+  await act(() => apply({ materials: [pending] }));
 
   await press('Download Cells');
   await screen.findByText(/has not all arrived/);
@@ -88,7 +88,7 @@ test('a download waits for the text of a new book, and says so if it ends withou
   await screen.findByRole('button', { name: /^Downloaded Cells.*has not all arrived/ });
 
   setOnline(true);
-  await act(() => keep({ materials: [{ ...ready, stamp: stampIn(3001) }] }));
+  await act(() => apply({ materials: [{ ...ready, stamp: stampIn(3001) }] }));
   await waitFor(() => expect(screen.queryByText(/has not all arrived/)).toBeNull());
   expect((await copy()).indexVersion).toBe(ready.indexVersion);
 });

@@ -1,6 +1,6 @@
 /** Books on the device: fetching them, keeping them, and opening them without a connection. */
 export type { BookCopy } from './copies';
-export { DownloadKeeper } from './DownloadKeeper';
+export { DownloadUpdater } from './DownloadUpdater';
 export { DownloadPrompt } from './DownloadPrompt';
 export { MaterialCard } from './MaterialCard';
 export { MaterialRow } from './MaterialRow';

@@ -1,5 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { assessmentDetails, maxLength, type Assessment, type Group } from '@textbook/contract';
+import {
+  assessmentDetails,
+  maxLength,
+  type Assessment,
+  type Body,
+  type Group,
+} from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '@/components/modals';
@@ -14,7 +20,7 @@ import {
   Segmented,
   useSchemaForm,
 } from '@/components/ui';
-import { useAccount, useRecord } from '@/data';
+import { useAccount, usePatch, useRecord } from '@/data';
 import { submitTo } from '@/features/errors';
 import { dayOf } from '@/locales/formats';
 import { newId } from '@/platform/ids';
@@ -45,22 +51,20 @@ function AssessmentForm({
       maxScore: notation.score(assessment?.maxScore ?? null),
     },
   );
+  const patch = usePatch<'updateAssessment', Body<'createAssessment'>>(
+    'updateAssessment',
+    assessment,
+  );
   const { control, formState } = form;
   const release = useDiscardGuard(formState.isDirty);
 
   const submit = submitTo(
     form,
     async (body) => {
-      const saved =
-        assessment ??
-        (await account.call('createAssessment', {
-          params: { id: group.id },
-          body: { ...body, id },
-        }));
+      const creation = { params: { id: group.id }, body: { ...body, id } };
       // A retry is answered with the first attempt's assessment, and the form may have changed since.
-      if (assessmentDetails.keyof().options.some((name) => saved[name] !== body[name])) {
-        await account.call('updateAssessment', { params: { id }, body });
-      }
+      const created = assessment ? [] : [await account.call('createAssessment', creation)];
+      await patch({ params: { id } }, body, ...created);
       release();
       if (assessment) goBack();
       else

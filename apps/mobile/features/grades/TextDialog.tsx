@@ -29,8 +29,12 @@ export function TextDialog({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm(z.object({ text: schema }), { text: initial });
-  const { isDirty, isSubmitting, errors } = form.formState;
-  const submit = submitTo(form, ({ text }) => onSave(text).then(onClose));
+  const { isDirty, isSubmitting, submitCount, errors } = form.formState;
+  const submit = submitTo(form, async ({ text }) => {
+    // An untouched text is not saved, or it would undo a change made elsewhere meanwhile.
+    if (text !== form.formState.defaultValues?.text || submitCount > 0) await onSave(text);
+    onClose();
+  });
   const cancel = async (): Promise<void> => {
     if (!isDirty || (await confirmDiscard())) onClose();
   };

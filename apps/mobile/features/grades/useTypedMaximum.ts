@@ -6,7 +6,7 @@ import { useRecordsByKey } from '@/data';
 import { useNotation, useRoster } from './useGradebook';
 import { useProblemText } from './useProblemText';
 
-const MOST_NAMED = 5;
+const MAX_NAMED = 5;
 
 /** A maximum is typed like a score, and must leave room for every score, queued ones included. */
 export function useTypedMaximum(groupId: string, assessmentId: string): z.ZodType<number, string> {
@@ -35,8 +35,8 @@ export function useTypedMaximum(groupId: string, assessmentId: string): z.ZodTyp
     .superRefine((maximum, context) => {
       const above = scoresAbove(maximum);
       if (above.length === 0) return;
-      const named = above.slice(0, MOST_NAMED).join(', ');
-      const count = above.length - MOST_NAMED;
+      const named = above.slice(0, MAX_NAMED).join(', ');
+      const count = above.length - MAX_NAMED;
       const scores = count > 0 ? t('assessment.andMore', { scores: named, count }) : named;
       context.addIssue(t('assessment.belowScores', { scores }));
     });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '@/components/modals';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
 import { Button, FormTextField, Notice, Screen, useSchemaForm } from '@/components/ui';
-import { useAccount } from '@/data';
+import { useAccount, usePatch } from '@/data';
 import { submitTo } from '@/features/errors';
 import { newId } from '@/platform/ids';
 import { useTaughtGroups } from './useGroups';
@@ -32,14 +32,14 @@ function GroupForm({ group }: { group?: Group }): ReactNode {
   const [sibling] = useTaughtGroups();
   const { name = '', subject = '', term = sibling?.term ?? '' } = group ?? {};
   const form = useSchemaForm(routes.createGroup.body, { name, subject, term });
+  const patch = usePatch('updateGroup', group && form.getValues());
   const { control, setFocus, formState } = form;
   const releaseGuard = useDiscardGuard(formState.isDirty);
 
   const save = submitTo(form, async (body) => {
-    const saved = group ?? (await account.call('createGroup', { body: { ...body, id } }));
-    if (FIELDS.some(({ name }) => saved[name] !== body[name])) {
-      await account.call('updateGroup', { params: { id }, body });
-    }
+    // A retry is answered with the first attempt's group, and the form may have changed since.
+    const created = group ? [] : [await account.call('createGroup', { body: { ...body, id } })];
+    await patch({ params: { id } }, body, ...created);
     releaseGuard();
     if (group) goBack();
     else navigation.dispatch(StackActions.replace('Wall', { groupId: id }));

@@ -5,14 +5,17 @@ import { subjectKey, type LibraryBook, type LibrarySubject } from './subjects';
 
 type Look = Pick<Subject, 'name' | 'color'>;
 
-/** Adds a subject, or changes one. A subject that a teacher named becomes the user's own. */
+/** Adds a subject, or changes one from what its form opened with. A subject that a teacher named becomes the user's own. */
 export async function saveSubject(
   account: Account,
   look: Look,
   subject?: LibrarySubject,
 ): Promise<string> {
-  const [subjectId = newId(), ...twins] = subject?.ids ?? [];
-  await account.save('subjects', ...[subjectId, ...twins].map((id) => ({ id, ...look })));
+  const [subjectId = newId()] = subject?.ids ?? [];
+  if (!subject?.ids.length) await account.save('subjects', { id: subjectId, ...look });
+  else
+    for (const id of subject.ids)
+      await account.update('subjects', { id, name: subject.name, color: subject.color }, look);
   // Books that were here only by name would be left behind under the old one.
   if (subject && subjectKey(look.name) !== subject.key) {
     await account.save('placements', ...subject.books.map(({ id }) => ({ id, subjectId })));

@@ -31,7 +31,7 @@ async function send<Name extends 'uploadMaterial' | 'replaceMaterialFile'>(
     file.upload({ ...transfer, method, fields }),
   );
   const material = readReply('getMaterial', reply.status, jsonOrNothing(reply.body));
-  await account.keepReply(name, material);
+  await account.applyReply(name, material);
   return material;
 }
 

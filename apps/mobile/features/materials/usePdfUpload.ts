@@ -37,7 +37,7 @@ export function usePdfUpload(): PdfUpload {
   useEffect(() => () => file?.release(), [file]);
   useEffect(() => () => running.current?.abort(), []);
 
-  function keep(picked: PickedFile | undefined, refusal?: string): PickedFile | undefined {
+  function select(picked: PickedFile | undefined, refusal?: string): PickedFile | undefined {
     chosen.current = picked && { file: picked, uploadId: newId() };
     setFile(picked);
     setProblem(refusal);
@@ -48,9 +48,9 @@ export function usePdfUpload(): PdfUpload {
     const picked = await pickFile('application/pdf');
     if (!picked) return undefined;
     const refusal = await refusalOf(picked);
-    if (!refusal) return keep(picked);
+    if (!refusal) return select(picked);
     picked.release();
-    return keep(undefined, describeError(new ApiError(refusal)));
+    return select(undefined, describeError(new ApiError(refusal)));
   }
 
   const send: PdfUpload['send'] = async (how) => {
@@ -87,7 +87,7 @@ export function usePdfUpload(): PdfUpload {
     file,
     progress,
     problem,
-    choose: () => choose().catch(() => keep(undefined, t('upload.unreadable'))),
+    choose: () => choose().catch(() => select(undefined, t('upload.unreadable'))),
     send,
     cancel: stop,
   };

@@ -24,6 +24,7 @@ export function NotificationSettings(): ReactNode {
         route: 'updateProfile',
         body: { pushEnabled },
         preview: { users: [{ ...me, pushEnabled }] },
+        fields: ['pushEnabled'],
       })
       .catch(toastError);
   }

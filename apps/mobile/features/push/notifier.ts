@@ -1,4 +1,5 @@
-import { ApiError, createSerial, selectRecord, type Account } from '@/data';
+import pLimit from 'p-limit';
+import { ApiError, selectRecord, type Account } from '@/data';
 import { onScreen } from '@/features/messages';
 import { i18n } from '@/locales';
 import { reportCrash } from '@/platform/crashReports';
@@ -11,9 +12,9 @@ export interface Notifier {
   settled(): Promise<void>;
 }
 
-// Shared by accounts, so that one's farewell cannot undo the next one's registration.
-const registrations = createSerial();
-const tray = createSerial();
+// Shared by accounts, so that one's sign-out cannot undo the next one's registration.
+const registrations = pLimit(1);
+const tray = pLimit(1);
 
 function quietly(work: Promise<void>): void {
   work.catch((error: unknown) => error instanceof ApiError || reportCrash(error));

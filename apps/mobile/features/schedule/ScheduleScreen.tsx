@@ -21,7 +21,7 @@ export function ScheduleScreen(): ReactNode {
     await account.remove('slots', slot);
     toast.info(t('deleted', { subject: slot.subject }), {
       label: t('common:undo'),
-      onPress: () => account.save('slots', slot).catch(toastError),
+      onPress: () => account.restore('slots', slot).catch(toastError),
     });
   }
 

@@ -41,7 +41,9 @@ export function SlotScreen({ route }: ScreenProps<'Slot'>): ReactNode {
   const release = useDiscardGuard(formState.isDirty);
 
   const save = submitTo(form, async (details) => {
-    await account.save('slots', { ...details, id });
+    await (edited
+      ? account.update('slots', edited, details)
+      : account.save('slots', { ...details, id }));
     release();
     goBack();
   });

@@ -12,7 +12,7 @@ import {
   Text,
   useSchemaForm,
 } from '@/components/ui';
-import { useAccount, useMe } from '@/data';
+import { useMe, usePatch } from '@/data';
 import { submitTo } from '@/features/errors';
 
 export function ProfileCard(): ReactNode {
@@ -39,10 +39,11 @@ export function ProfileCard(): ReactNode {
 
 function NameDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation(['settings', 'auth', 'common']);
-  const account = useAccount();
-  const form = useSchemaForm(routes.updateProfile.body, { displayName: useMe().displayName });
+  const { displayName } = useMe();
+  const form = useSchemaForm(routes.updateProfile.body, { displayName });
+  const patch = usePatch('updateProfile', form.getValues());
   const { isSubmitting, errors } = form.formState;
-  const submit = submitTo(form, (body) => account.call('updateProfile', { body }).then(onClose));
+  const submit = submitTo(form, (values) => patch({}, values).then(onClose));
   return (
     <Dialog
       icon="person"

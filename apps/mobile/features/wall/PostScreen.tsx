@@ -6,7 +6,7 @@ import type { ScreenProps } from '@/components/navigation';
 import { EmptyState, Screen, useIsWide } from '@/components/ui';
 import { useRecord } from '@/data';
 import { AfterFirstFetch } from '@/features/errors';
-import { KeptDraft, StrandedComments, Thread } from '@/features/comments';
+import { StrandedDraft, StrandedComments, Thread } from '@/features/comments';
 import { PostCard } from './PostCard';
 import { useAttention } from './useAttention';
 
@@ -37,7 +37,7 @@ export function OpenedPost({ postId, ...props }: Props): ReactNode {
         />
       </AfterFirstFetch>
       <StrandedComments />
-      <KeptDraft postId={postId} />
+      <StrandedDraft postId={postId} />
     </Screen>
   );
 }

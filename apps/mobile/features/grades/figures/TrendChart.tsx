@@ -8,7 +8,7 @@ import { ChartCard } from './ChartCard';
 const HEIGHT = 130;
 const AXIS_WIDTH = 32;
 const INSET = 10;
-const MOST_DOTS = 24;
+const MAX_DOTS = 24;
 
 /** Needs at least two percents. */
 export function TrendChart({ percents }: { percents: number[] }): ReactNode {
@@ -38,7 +38,7 @@ export function TrendChart({ percents }: { percents: number[] }): ReactNode {
           color={colors.accent}
           dataPointsColor={colors.accent}
           dataPointsRadius={4}
-          hideDataPoints={percents.length > MOST_DOTS}
+          hideDataPoints={percents.length > MAX_DOTS}
           areaChart
           startFillColor={colors.accent}
           endFillColor={colors.accent}

@@ -14,8 +14,8 @@ import { useProblemText } from '../useProblemText';
 import { pastedCells } from './useColumnPaste';
 
 /** Far more than a column of any class. Past it, drawing the preview would freeze a phone. */
-const MOST_LINES = 2000;
-const MOST_CHARACTERS = 300_000;
+const MAX_LINES = 2000;
+const MAX_CHARACTERS = 300_000;
 
 export const PasteScreen = forAssessment(function Paste({ group, assessment }) {
   const { t } = useTranslation(['grades', 'common']);
@@ -33,7 +33,7 @@ export const PasteScreen = forAssessment(function Paste({ group, assessment }) {
   const [busy, setBusy] = useState(false);
   const release = useDiscardGuard(text.trim() !== '');
   const isTooLong =
-    text.length > MOST_CHARACTERS || text.trimEnd().split(/\r\n?|\n/).length > MOST_LINES;
+    text.length > MAX_CHARACTERS || text.trimEnd().split(/\r\n?|\n/).length > MAX_LINES;
   const { matchedBy, placed, unplaced } = useMemo(
     () => planPaste(isTooLong ? '' : text, roster, assessment),
     [isTooLong, text, roster, assessment],

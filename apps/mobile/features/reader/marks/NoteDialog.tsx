@@ -24,7 +24,7 @@ export function NoteDialog({ draft, annotations, onClose }: Props): ReactNode {
   /** Emptied, a mark loses its note, and a note that is nothing more goes altogether. */
   async function write(text: string): Promise<boolean> {
     if (text === (draft.text ?? '')) return true;
-    if (text || draft.kind !== 'note') return annotations.save({ ...draft, text: text || null });
+    if (text || draft.kind !== 'note') return annotations.save(draft, { text: text || null });
     return annotations.remove(...annotations.all.filter(({ id }) => id === draft.id));
   }
 

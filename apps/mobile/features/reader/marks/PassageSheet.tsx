@@ -38,10 +38,11 @@ export function PassageSheet(props: Props): ReactNode {
   };
 
   /** Marking the same words again changes their mark, and lays no second one over it. */
-  function save(next: Draft): Promise<boolean> {
+  function save(opened: Draft, changes: Partial<Draft>): Promise<boolean> {
+    const next = { ...opened, ...changes };
     const isTwin = ({ page: on, kind, rects }: Annotation): boolean =>
       on === page && kind === next.kind && JSON.stringify(rects) === JSON.stringify(next.rects);
-    return annotations.save({ ...(!mark && annotations.all.find(isTwin)), ...next });
+    return annotations.save(mark ?? annotations.all.find(isTwin) ?? opened, changes);
   }
 
   const copyWords = closing(async () => {
@@ -57,12 +58,12 @@ export function PassageSheet(props: Props): ReactNode {
       mark={mark}
       onClose={onClose}
       onColor={(color) =>
-        closing(() => color !== mark?.color && save({ ...draft('highlight'), color }))()
+        closing(() => color !== mark?.color && save(draft('highlight'), { color }))()
       }
       onUnderline={closing(() =>
         mark?.kind === 'underline'
-          ? save({ ...mark, kind: 'highlight', color: mark.color ?? 'yellow' })
-          : save({ ...draft('underline'), kind: 'underline' }),
+          ? save(mark, { kind: 'highlight', color: mark.color ?? 'yellow' })
+          : save(draft('underline'), { kind: 'underline' }),
       )}
       actions={[
         {

@@ -12,8 +12,8 @@ export type Draft = Pick<Annotation, 'page' | 'kind'> &
 export interface Annotations {
   /** In the order of the book. */
   all: readonly Annotation[];
-  /** Adds a mark, or with an `id` changes one and offers to undo that. */
-  save: (draft: Draft) => Promise<boolean>;
+  /** Adds `draft` with `changes`. With an `id` it is a mark, and only `changes` are written, with an undo. */
+  save: (draft: Draft, changes?: Partial<Draft>) => Promise<boolean>;
   remove: (...annotations: Annotation[]) => Promise<boolean>;
   toggleBookmark: (page: number) => Promise<boolean>;
 }
@@ -40,26 +40,31 @@ export function useAnnotations(materialId: string): Annotations {
     }
   }
 
-  function offerUndo(message: string, before: Annotation[]): void {
-    const onPress = (): Promise<boolean> => attempt(account.save('annotations', ...before));
+  function offerUndo(message: string, undo: () => Promise<void>): void {
+    const onPress = (): Promise<boolean> => attempt(undo());
     toast.info(message, { label: t('undo', { ns: 'common' }), onPress });
   }
 
-  async function save({ id = newId(), ...draft }: Draft): Promise<boolean> {
+  async function save(draft: Draft, changes: Partial<Draft> = {}): Promise<boolean> {
     if ((draft.rects?.length ?? 0) > maxCount.rects) {
       toast.error(t('marks.tooLong'));
       return false;
     }
-    const before = all.find((other) => other.id === id);
-    const saved = await attempt(account.save('annotations', { ...draft, id, materialId }));
-    if (saved && before) offerUndo(t('marks.changed'), [before]);
+    const before = { ...draft, id: draft.id ?? newId(), materialId };
+    const after = { ...before, ...changes };
+    if (!draft.id) return attempt(account.save('annotations', after));
+    const saved = await attempt(account.update('annotations', before, after));
+    if (saved) offerUndo(t('marks.changed'), () => account.update('annotations', after, before));
     return saved;
   }
 
   async function remove(...annotations: Annotation[]): Promise<boolean> {
     const removed = await attempt(account.remove('annotations', ...annotations));
     const [first] = annotations;
-    if (removed && first) offerUndo(t(`marks.removed.${first.kind}`), annotations);
+    if (removed && first)
+      offerUndo(t(`marks.removed.${first.kind}`), () =>
+        account.restore('annotations', ...annotations),
+      );
     return removed;
   }
 

@@ -3,8 +3,8 @@ import { useAccountState, useAllLocal, useRecords } from '@/data';
 import { copies } from './copies';
 import { useDownloads } from './downloads';
 
-/** Looks after the downloaded books for as long as their account is signed in. */
-export function DownloadKeeper(): null {
+/** While signed in: clears stray files, fetches better indexes and resumes downloads. */
+export function DownloadUpdater(): null {
   const downloads = useDownloads();
   const materials = useRecords('materials');
   const downloaded = useAllLocal(copies);

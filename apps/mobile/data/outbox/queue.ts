@@ -2,8 +2,8 @@ import type { Database, Queries } from '../database/database';
 import { outboxChanged, type AccountStore } from '../store';
 import type { OutboxEntry } from './entry';
 
-/** Keeps the outbox's rows and the store in step. Screens see a change before it is written. */
-export interface Ledger {
+/** The outbox's entries, in the database and the store alike. Screens see a change before it is written. */
+export interface Queue {
   entries(): readonly OutboxEntry[];
   /** Adds or replaces by id. If that cannot be saved, it is undone and the error thrown. */
   put(entries: OutboxEntry[]): Promise<void>;
@@ -20,8 +20,8 @@ export async function loadOutbox(database: Queries, account: string): Promise<Ou
   return rows.map(({ json }) => JSON.parse(json) as OutboxEntry);
 }
 
-export function createLedger(database: Database, account: string, store: AccountStore): Ledger {
-  const entries: Ledger['entries'] = () => store.getState().outbox;
+export function createQueue(database: Database, account: string, store: AccountStore): Queue {
+  const entries: Queue['entries'] = () => store.getState().outbox;
 
   function replace(old: readonly OutboxEntry[], fresh: readonly OutboxEntry[]): OutboxEntry[] {
     const ids = new Set(old.map(({ id }) => id));

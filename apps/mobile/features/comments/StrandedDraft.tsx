@@ -9,7 +9,7 @@ import { commentDrafts, replyTargets } from './drafts';
 const PREVIEW_CHARACTERS = 160;
 
 /** What the user was typing when a post stopped taking comments. */
-export function KeptDraft({ postId }: { postId: string }): ReactNode {
+export function StrandedDraft({ postId }: { postId: string }): ReactNode {
   const { t } = useTranslation('comments');
   const parentId = useLocal(replyTargets, postId);
   const body = useLocal(commentDrafts, parentId ?? postId)?.body ?? '';

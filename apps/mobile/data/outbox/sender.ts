@@ -3,20 +3,20 @@ import { ApiError } from '../api/ApiError';
 import type { AnyCall } from '../api/http';
 import type { Environment } from '../environment';
 import { isPersonal, type OutboxEntry } from './entry';
-import type { Ledger } from './ledger';
+import type { Queue } from './queue';
 
-const ATTEMPTS = 3;
+const MAX_ATTEMPTS = 3;
 
-/** Sends what the ledger holds, a request at a time in each lane. */
-export interface Courier {
+/** Sends what the queue holds, a request at a time in each lane. */
+export interface Sender {
   /** Starts lanes that are idle. */
-  dispatch(): void;
+  start(): void;
   /** Also starts lanes that are waiting out a failure: the server is back, or the user tapped. */
-  hurry(lane?: string): void;
+  skipBackoff(lane?: string): void;
 }
 
-export interface CourierOptions {
-  ledger: Ledger;
+export interface SenderOptions {
+  queue: Queue;
   environment: Pick<Environment, 'retryDelay' | 'report'>;
   signal: AbortSignal;
   isOnline(): boolean;
@@ -27,44 +27,44 @@ export interface CourierOptions {
   since(): string | undefined;
 }
 
-export function createCourier(options: CourierOptions): Courier {
-  const { ledger, environment, signal, isOnline, isSaved, deliver, since } = options;
+export function createSender(options: SenderOptions): Sender {
+  const { queue, environment, signal, isOnline, isSaved, deliver, since } = options;
   const busy = new Set<string>();
-  const resting = new Map<string, ReturnType<typeof setTimeout>>();
-  signal.addEventListener('abort', () => resting.forEach((timer) => clearTimeout(timer)));
+  const backoffs = new Map<string, ReturnType<typeof setTimeout>>();
+  signal.addEventListener('abort', () => backoffs.forEach((timer) => clearTimeout(timer)));
 
   const waitingIn = (lane: string): OutboxEntry[] =>
-    ledger.entries().filter((entry) => entry.lane === lane && entry.state === 'sending');
+    queue.entries().filter((entry) => entry.lane === lane && entry.state === 'sending');
 
   function combined(batch: OutboxEntry[]): AnyCall {
     const changes = batch.flatMap(({ body }) => (body as { changes: unknown[] }).changes);
     return { body: { changes, since: since() } };
   }
 
-  function rest(lane: string, failures: number): void {
-    resting.set(
+  function backOff(lane: string, failures: number): void {
+    backoffs.set(
       lane,
-      setTimeout(() => hurry(lane), environment.retryDelay(failures)),
+      setTimeout(() => skipBackoff(lane), environment.retryDelay(failures)),
     );
   }
 
   async function refuse(batch: OutboxEntry[], refusal: ErrorCode): Promise<void> {
-    const entries = ledger.current(batch);
+    const entries = queue.current(batch);
     // An edit to something that no longer exists has no screen left to be shown on.
-    if (refusal === 'notFound' && batch[0]?.kind === 'edit') return ledger.remove(entries);
-    await ledger.put(entries.map((entry) => ({ ...entry, state: 'refused', refusal })));
+    if (refusal === 'notFound' && batch[0]?.kind === 'edit') return queue.remove(entries);
+    await queue.put(entries.map((entry) => ({ ...entry, state: 'refused', refusal })));
   }
 
   async function countFailure(sent: OutboxEntry): Promise<void> {
-    const [head] = ledger.current([sent]);
+    const [head] = queue.current([sent]);
     if (!head || !isOnline()) return;
     const attempts = head.attempts + 1;
-    if (head.kind === 'create' && attempts >= ATTEMPTS) {
+    if (head.kind === 'create' && attempts >= MAX_ATTEMPTS) {
       // Those behind it fail with it, or they would overtake it.
-      return ledger.put(waitingIn(head.lane).map((entry) => ({ ...entry, state: 'failed' })));
+      return queue.put(waitingIn(head.lane).map((entry) => ({ ...entry, state: 'failed' })));
     }
-    rest(head.lane, attempts);
-    await ledger.put([{ ...head, attempts }]);
+    backOff(head.lane, attempts);
+    await queue.put([{ ...head, attempts }]);
   }
 
   async function sendFrom(head: OutboxEntry): Promise<void> {
@@ -80,39 +80,39 @@ export function createCourier(options: CourierOptions): Courier {
       }
       return countFailure(head);
     }
-    await ledger.remove(ledger.current(batch));
+    await queue.remove(queue.current(batch));
   }
 
-  function dispatch(): void {
+  function start(): void {
     if (signal.aborted || !isOnline()) return;
     const seen = new Set<string>();
-    for (const entry of ledger.entries()) {
+    for (const entry of queue.entries()) {
       const { lane, state } = entry;
       if (state !== 'sending' || seen.has(lane)) continue;
       seen.add(lane);
-      if (busy.has(lane) || resting.has(lane) || !isSaved(entry)) continue;
+      if (busy.has(lane) || backoffs.has(lane) || !isSaved(entry)) continue;
       busy.add(lane);
       void sendFrom(entry)
         .catch((error: unknown) => {
           if (signal.aborted) return;
-          if (!resting.has(lane)) rest(lane, ATTEMPTS);
+          if (!backoffs.has(lane)) backOff(lane, MAX_ATTEMPTS);
           environment.report(error);
         })
         .finally(() => {
           busy.delete(lane);
-          dispatch();
+          start();
         });
     }
   }
 
-  function hurry(only?: string): void {
-    for (const [lane, timer] of resting) {
+  function skipBackoff(only?: string): void {
+    for (const [lane, timer] of backoffs) {
       if (only !== undefined && lane !== only) continue;
       clearTimeout(timer);
-      resting.delete(lane);
+      backoffs.delete(lane);
     }
-    dispatch();
+    start();
   }
 
-  return { dispatch, hurry };
+  return { start, skipBackoff };
 }

@@ -32,6 +32,7 @@ test('leaving a group takes its wall, and rejoining lets it back', () => {
   const wall = [post('p', 2), comment('c', 'p', 3)];
   expect(receive(group(1), ...wall, group(4, true))).toEqual([]);
   expect(receive(group(1), group(4, true), ...wall)).toEqual([]);
+  expect(receive(group(1), comment('c', 'unfetched', 3), group(4, true))).toEqual([]);
   expect(receive(group(1), ...wall, group(4, true), group(5), ...wall, group(4, true))).toEqual([
     'g@5',
     'p@2',

@@ -18,18 +18,18 @@ export const emptyTables = Object.fromEntries(collectionNames.map((name) => [nam
 interface Layout<R> {
   key?: keyof R;
   parent?: keyof R;
-  /** The collection of the parent, where these records go when it goes. */
-  heldBy?: CollectionName;
+  /** The parent's collection, if deleting the parent deletes these records. */
+  parentIn?: CollectionName;
 }
 
 /** Collections not listed are keyed by `id`, in one bucket. */
 const layouts = {
-  members: { key: 'userId', parent: 'groupId', heldBy: 'groups' },
-  posts: { parent: 'groupId', heldBy: 'groups' },
-  comments: { parent: 'postId', heldBy: 'posts' },
-  messages: { parent: 'threadId', heldBy: 'threads' },
-  assessments: { parent: 'groupId', heldBy: 'groups' },
-  grades: { key: 'studentId', parent: 'assessmentId', heldBy: 'assessments' },
+  members: { key: 'userId', parent: 'groupId', parentIn: 'groups' },
+  posts: { parent: 'groupId', parentIn: 'groups' },
+  comments: { parent: 'postId', parentIn: 'posts' },
+  messages: { parent: 'threadId', parentIn: 'threads' },
+  assessments: { parent: 'groupId', parentIn: 'groups' },
+  grades: { key: 'studentId', parent: 'assessmentId', parentIn: 'assessments' },
   annotations: { parent: 'materialId' },
 } as const satisfies { [Name in CollectionName]?: Layout<RecordOf<Name>> };
 
@@ -61,15 +61,15 @@ export function writeOf(collection: CollectionName, record: AnyRecord): Write {
   };
 }
 
-/** Each record with its collection, holders first. */
+/** Each record with its collection, parents first. */
 export function listChanges(changes: Changes): [CollectionName, AnyRecord][] {
   return collectionNames.flatMap((name) =>
     (changes[name] ?? []).map((record): [CollectionName, AnyRecord] => [name, record]),
   );
 }
 
-export function holderOf(collection: CollectionName): CollectionName | undefined {
-  return layoutOf[collection]?.heldBy;
+export function parentCollectionOf(collection: CollectionName): CollectionName | undefined {
+  return layoutOf[collection]?.parentIn;
 }
 
 export function applyWrites(tables: Tables, writes: readonly Write[]): Tables {

@@ -1,7 +1,7 @@
 import { collectionNames, type Changes, type CollectionName } from '@textbook/contract';
 import {
   applyWrites,
-  holderOf,
+  parentCollectionOf,
   listChanges,
   NO_PARENT,
   writeOf,
@@ -17,39 +17,53 @@ import {
  */
 export type Tombstones = Map<string, string>;
 
-// Holders are named by their children's `parent` alone, and only two keys need theirs to be unique.
+/** Names a tombstone. Ids are unique alone; a member's or grade's key is so only within its parent. */
 function nameOf({ collection, parent, key }: Address): string {
   const scoped = collection === 'members' || collection === 'grades';
   return `${collection}/${scoped ? parent : NO_PARENT}/${key}`;
 }
 
 function isOrphan(write: Write, record: AnyRecord, tombstones: Tombstones): boolean {
-  const holder = holderOf(write.collection);
-  if (!holder) return false;
+  const parents = parentCollectionOf(write.collection);
+  if (!parents) return false;
   const gone = (collection: CollectionName, key: string): boolean =>
     tombstones.has(nameOf({ collection, parent: NO_PARENT, key }));
   return (
-    gone(holder, write.parent) || ('groupId' in record && gone('groups', record.groupId ?? ''))
+    gone(parents, write.parent) || ('groupId' in record && gone('groups', record.groupId ?? ''))
   );
 }
 
-/** Deletions of all that a deleted record held. */
+/** Deletions of all that belongs to a deleted record. */
 function cascade(tables: Tables, { collection, key }: Address): Write[] {
-  return collectionNames
-    .filter((name) => holderOf(name) === collection)
-    .flatMap((name) =>
-      Object.keys(tables[name][key] ?? {}).flatMap((child) => {
-        const write = { collection: name, parent: key, key: child, record: null };
-        return [write, ...cascade(tables, write)];
-      }),
-    );
+  return collectionNames.flatMap((name) => {
+    const parents = parentCollectionOf(name);
+    if (parents === collection)
+      return Object.keys(tables[name][key] ?? {}).map((child) => ({
+        collection: name,
+        parent: key,
+        key: child,
+        record: null,
+      }));
+    if (collection !== 'groups' || !parents) return [];
+    // By `groupId`, since a group that is held in part can have comments without their post.
+    return Object.values(tables[name])
+      .flatMap((bucket) => Object.values(bucket))
+      .filter((record) => 'groupId' in record && record.groupId === key)
+      .map((record) => ({ ...writeOf(name, record), record: null }));
+  });
 }
 
 /**
  * What to write so that every record ends at its latest stamp, in whatever order replies and
- * frames arrive. It notes deletions in `tombstones`.
+ * frames arrive. It notes deletions in `tombstones`. With `replaceEqual` a record also replaces one
+ * with the same stamp, which may lack the fields of a newer contract.
  */
-export function merge(tables: Tables, tombstones: Tombstones, changes: Changes): Write[] {
+export function merge(
+  tables: Tables,
+  tombstones: Tombstones,
+  changes: Changes,
+  { replaceEqual = false } = {},
+): Write[] {
   const writes: Write[] = [];
   for (const [collection, record] of listChanges(changes)) {
     const write = writeOf(collection, record);
@@ -60,8 +74,10 @@ export function merge(tables: Tables, tombstones: Tombstones, changes: Changes):
       if (held && held.stamp > record.stamp) continue;
       if (record.stamp > deletedAt) tombstones.set(name, record.stamp);
       writes.push(write);
-    } else if (record.stamp > (held?.stamp ?? '') && record.stamp > deletedAt) {
-      if (isOrphan(write, record, tombstones)) continue;
+    } else {
+      const isNewer =
+        record.stamp > (held?.stamp ?? '') || (replaceEqual && record.stamp === held?.stamp);
+      if (!isNewer || record.stamp <= deletedAt || isOrphan(write, record, tombstones)) continue;
       tombstones.delete(name);
       writes.push(write);
     }

@@ -1,0 +1,3 @@
+export * from './frames';
+export * from './merge';
+export * from './tables';
