@@ -54,10 +54,12 @@ const table = {
   ],
   signIn: [anyone, ({ email }) => ({ body: { email, password: PASSWORD } })],
   refresh: [anyone, ({ tokens }) => ({ body: { refreshToken: tokens.refreshToken } })],
+  findDeletedAccounts: [anyone, () => ({ body: { userIds: [randomUUID()] } })],
   signOut: [anyone, () => ({ body: { refreshToken: 'unknown' } })],
   contactSupport: [anyone, ({ email }) => ({ body: { email, body: 'Help' } })],
   updateProfile: [anyone, () => ({ body: { pushEnabled: false } })],
   changePassword: [anyone, () => ({ body: { currentPassword: PASSWORD, newPassword: PASSWORD } })],
+  getTeacherCode: [[403, 403, 403, 200, 200, 200]],
   putPushToken: [anyone, () => ({ body: { token: 'local', platform: 'ios' } })],
   deletePushToken: [anyone],
   getChanges: [anyone],
@@ -131,7 +133,15 @@ test('the table has every route', () => {
 
 test('only these routes are open without signing in', () => {
   const open = Object.keys(routes).filter((name) => routes[name].public);
-  expect(open).toEqual(['health', 'signUp', 'signIn', 'refresh', 'signOut', 'contactSupport']);
+  expect(open).toEqual([
+    'health',
+    'signUp',
+    'signIn',
+    'refresh',
+    'signOut',
+    'findDeletedAccounts',
+    'contactSupport',
+  ]);
 });
 
 describe.each(Object.entries(table))('%s', (name, [statuses, input = () => ({})]) => {

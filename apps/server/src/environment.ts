@@ -38,14 +38,14 @@ const variables = {
   TEACHER_CODE: z
     .string()
     .optional()
-    .describe('What signing up as a teacher requires. Without it, anyone may'),
+    .describe('What signing up as a teacher requires. Without it, one is made and printed'),
   TRUST_PROXY: z
     .string()
     .refine(
       (list) => list.split(',').every((entry) => isProxy(entry.trim())),
       'must list the addresses or ranges of your proxies, such as 127.0.0.1,10.0.0.0/8',
     )
-    .optional()
+    .default(defaults.trustProxy)
     .describe('Addresses or ranges, comma-separated, whose X-Forwarded headers are believed'),
   TOKEN_SECRET: z
     .string()

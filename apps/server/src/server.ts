@@ -5,7 +5,7 @@ import { claimDataDir, refuseUnmovedSchool } from './dataDir';
 import { isPostgres, openDatabase } from './db/open';
 import { createWriter } from './db/writer';
 import { attempt } from './failure';
-import { forgetExpiredSessions, loadSecret } from './features/accounts';
+import { forgetExpiredSessions, loadSecret, SWEEP_INTERVAL_MS } from './features/accounts';
 import { materialJobs } from './features/materials';
 import { forgetLapsedThrottles } from './features/throttles';
 import { eraseDeletedComments, publishDuePosts } from './features/wall';
@@ -73,7 +73,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     closers.push(
       repeat(500, () => publishDuePosts(services), report),
       repeat(10 * MINUTE, () => eraseDeletedComments(db), report),
-      repeat(10 * MINUTE, () => forgetExpiredSessions(db), report),
+      repeat(SWEEP_INTERVAL_MS, () => forgetExpiredSessions(db), report),
       repeat(10 * MINUTE, () => forgetLapsedThrottles(db), report),
       repeat(200, () => hub.tend(), report),
     );

@@ -1,5 +1,6 @@
 import { createHash, createHmac, randomBytes } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
+import { MINUTE } from './time';
 
 export interface AccessClaims {
   userId: string;
@@ -21,6 +22,9 @@ export interface TokenSigner {
   mac(input: string): string;
 }
 
+/** Between servers of one school. */
+const MAX_CLOCK_SKEW_MS = 5 * MINUTE;
+
 export const random = (): string => randomBytes(32).toString('base64url');
 
 export const firstRefreshToken = (): string => `${random()}.${random()}`;
@@ -38,7 +42,10 @@ export function createTokenSigner(secret: string, accessTokenSeconds: number): T
     verify(accessToken) {
       try {
         const claims: { sub: string; sid: string; exp: number } = verify(String(accessToken));
-        return { userId: claims.sub, sessionId: claims.sid, expiresAt: claims.exp * 1000 };
+        const expiresAt = claims.exp * 1000;
+        // One that was signed while the clock was fast must not last until then.
+        if (expiresAt > Date.now() + accessTokenSeconds * 1000 + MAX_CLOCK_SKEW_MS) return null;
+        return { userId: claims.sub, sessionId: claims.sid, expiresAt };
       } catch {
         return null;
       }

@@ -1,6 +1,16 @@
 import { z } from 'zod';
-import { email, id, line, newPassword, password, replicated, text, timestamp } from './fields';
-import { maxLength } from './limits';
+import {
+  email,
+  id,
+  idList,
+  line,
+  newPassword,
+  password,
+  replicated,
+  text,
+  timestamp,
+} from './fields';
+import { maxCount, maxLength } from './limits';
 import { defineRoutes } from './route';
 
 export const role = z.enum(['student', 'teacher']);
@@ -19,7 +29,8 @@ export type User = z.infer<typeof user>;
 
 /**
  * With this header set to `cookie`, the refresh token travels in an HttpOnly cookie and in no
- * body. Browsers use it, since they have no keychain.
+ * body. Browsers use it, since they have no keychain. With `session-cookie`, that cookie ends
+ * when the browser closes.
  */
 export const tokenTransportHeader = 'x-token-transport';
 
@@ -86,6 +97,20 @@ export const accountRoutes = defineRoutes({
     path: '/me/delete',
     summary: 'Delete your account',
     body: z.object({ password }),
+  },
+  findDeletedAccounts: {
+    method: 'POST',
+    path: '/auth/deleted',
+    summary: 'Which of these accounts have been deleted, so that a device can erase what it holds',
+    public: true,
+    body: z.object({ userIds: idList(maxCount.accountsOnDevice).min(1) }),
+    reply: z.object({ userIds: z.array(id) }),
+  },
+  getTeacherCode: {
+    method: 'GET',
+    path: '/teacher-code',
+    summary: 'The code with which a colleague signs up as a teacher',
+    reply: z.object({ teacherCode: z.string() }),
   },
   putPushToken: {
     method: 'PUT',

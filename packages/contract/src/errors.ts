@@ -31,6 +31,12 @@ export const errors = {
   scoreAboveMax: { status: 422, message: 'The score is above the maximum' },
   maxBelowScore: { status: 409, message: 'A higher score has already been given' },
   limitReached: { status: 422, message: 'A limit has been reached' },
+  personalDataFull: {
+    status: 422,
+    message: 'Your notes and marks have reached their limit. Delete some first.',
+  },
+  tooManyOwnComments: { status: 422, message: 'You have written too many comments on this post' },
+  sendingTooFast: { status: 429, message: 'You are sending too fast. Wait a moment.' },
   requestTooLarge: { status: 413, message: 'This is too large to send' },
   throttled: { status: 429, message: 'Too many attempts. Wait a few minutes and try again.' },
   appTooOld: { status: 426, message: 'This app is too old for your school’s server. Update it.' },

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
+  annotation,
   countCharacters,
   describeProblem,
   fields,
@@ -39,6 +40,35 @@ describe('typed input', () => {
     expect(fields.instant.safeParse('yesterday').success).toBe(false);
   });
 
+  test.each([
+    '\u200b',
+    '\u200d\u200c',
+    ' \u2060\ufeff\n',
+    '\u3164',
+    '\u2800',
+    '\u202e\u00ad\ufe0f',
+    '\u0007',
+    '\u{e0061}',
+  ])('the invisible text %j counts as empty', (typed) => {
+    expect(complaint(fields.line(60), typed)).toBe('This is required');
+    expect(complaint(fields.text(60), typed)).toBe('This is required');
+    expect(fields.optionalText(60).parse(typed)).toBe('');
+  });
+
+  test.each(['می\u200cخواهم', 'അവന്\u200d', '❤\ufe0f', '👩\u200d🔬', '.'])(
+    '%j keeps its joiners',
+    (typed) => expect(fields.line(60).parse(typed)).toBe(typed),
+  );
+
+  test.each(['0027-01-06', '0202-01-06', '9999-01-06'])('the date %s is refused', (day) => {
+    const assessment = { kind: 'quiz', title: 'Cells', maxScore: 20, date: day };
+    const post = { body: 'Hi', groupIds: [crypto.randomUUID()], scheduledFor: `${day}T08:00:00Z` };
+    expect(complaint(routes.createAssessment.body, assessment)).toMatch(/^Check the year/);
+    expect(complaint(routes.updateAssessment.body, assessment)).toMatch(/^Check the year/);
+    expect(complaint(routes.createPost.body, post)).toMatch(/^Check the year/);
+    expect(complaint(routes.updatePost.body, post)).toMatch(/^Check the year/);
+  });
+
   test('a slot must end after it starts', () => {
     const slot = { weekday: 1, start: '10:00', end: '09:00', subject: 'Maths' };
     expect(complaint(slotDetails, slot)).toBe('End must be after start');
@@ -61,6 +91,33 @@ describe('characters', () => {
     expect(fields.line(3).safeParse(family.repeat(3)).success).toBe(true);
     expect(complaint(fields.line(3), family.repeat(4))).toBe('Use at most 3 characters');
     expect(fields.line(3).safeParse('e' + '\u0301'.repeat(100)).success).toBe(false);
+  });
+
+  test.each(['प्रकाश संश्लेषण की प्रक्रिया ', 'क्षि', '光', '🌱', '👍🏽', '🇪🇸', `Look! ${family}`])(
+    '4,000 characters of %j fit',
+    (words) => {
+      const text = firstCharacters(words.repeat(4000), 4000);
+      expect(fields.text(4000).parse(text)).toBe(text.trim());
+    },
+  );
+
+  test('4,000 family emoji take too much room', () => {
+    expect(complaint(fields.text(4000), family.repeat(4000))).toMatch(/^This takes too much room/);
+  });
+
+  test('a record that was stored under laxer rules still opens', () => {
+    const id = crypto.randomUUID();
+    const held = {
+      id,
+      userId: id,
+      updatedAt: '2027-01-04T08:00:00.000Z',
+      stamp: '',
+      deleted: false,
+    };
+    const note = { materialId: id, page: 1, kind: 'note', text: family.repeat(2000) };
+    expect(annotation.parse({ ...held, ...note })).toMatchObject(note);
+    const quiz = { groupId: id, kind: 'quiz', title: '\u200b', date: '0027-01-06', maxScore: 20 };
+    expect(routes.createAssessment.reply.parse({ ...held, ...quiz })).toMatchObject(quiz);
   });
 
   test('cutting keeps whole characters', () => {

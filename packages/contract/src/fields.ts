@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { countCharacters } from './characters';
+import { countBytes, countCharacters, isBlank } from './characters';
 import { maxCount, maxLength, minLength } from './limits';
 import { problem } from './problems';
 
@@ -15,20 +15,47 @@ export const instant = z.iso
 /** An instant in a reply: always UTC with milliseconds. */
 export const timestamp = z.string().meta({ format: 'date-time' });
 
+const YEARS = { first: 1900, last: 2199 };
+
+/** A year typed as "27" is stored by date pickers as 0027. */
+function hasLikelyYear(date: string): boolean {
+  const year = Number(date.slice(0, 4));
+  return year >= YEARS.first && year <= YEARS.last;
+}
+
+/** A day that someone chose. */
+export const date = z.iso
+  .date({ error: problem('date'), abort: true })
+  .refine(hasLikelyYear, problem('year'));
+
+/** An instant that someone chose. */
+export const chosenInstant = instant.refine(hasLikelyYear, problem('year'));
+
 /** The longest emoji has 15 code units. Past that, a "character" is only a pile of accents. */
 const MAX_UNITS_PER_CHARACTER = 16;
+
+/** On average. Hindi takes about 7, an emoji with a skin tone 8, and a family of four 25. */
+const MAX_BYTES_PER_CHARACTER = 12;
+/** A name or title may be nothing but the longest emoji. */
+const SMALL_TEXT_BYTES = 2048;
 
 /** NUL and lone surrogates, which PostgreSQL and UTF-8 cannot hold. */
 const UNSTORABLE = /[\0\ud800-\udfff]/gu;
 
+const tidied = (tidy: (value: string) => string): z.ZodString =>
+  z
+    .string(problem('required'))
+    .overwrite((value) => tidy(value.replace(UNSTORABLE, '')).trim())
+    .overwrite((value) => (isBlank(value) ? '' : value));
+
 function bounded(max: number, tidy: (value: string) => string): z.ZodString {
+  const maxBytes = Math.max(max * MAX_BYTES_PER_CHARACTER, SMALL_TEXT_BYTES);
   const fits = (value: string): boolean =>
     value.length <= max ||
     (value.length <= max * MAX_UNITS_PER_CHARACTER && countCharacters(value) <= max);
-  return z
-    .string(problem('required'))
-    .overwrite((value) => tidy(value.replace(UNSTORABLE, '')).trim())
-    .refine(fits, problem('tooLong', max))
+  return tidied(tidy)
+    .refine(fits, { error: problem('tooLong', max), abort: true })
+    .refine((value) => value.length <= max || countBytes(value) <= maxBytes, problem('tooBulky'))
     .meta({ maxLength: max });
 }
 
@@ -43,8 +70,10 @@ export const optionalText = (max: number): z.ZodString =>
 export const line = (max: number): z.ZodString => optionalLine(max).min(1, problem('required'));
 export const text = (max: number): z.ZodString => optionalText(max).min(1, problem('required'));
 
-export const email = line(maxLength.email)
-  .toLowerCase()
+/** Its length is in code units, since it is indexed. The server matches its accents in any spelling. */
+export const email = tidied((value) => value.toLowerCase())
+  .min(1, problem('required'))
+  .max(maxLength.email, problem('tooLong', maxLength.email))
   .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, problem('email'));
 
 /** Keyboards differ in how they spell "é", so passwords are normalised, but never trimmed. */

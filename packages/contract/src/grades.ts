@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { fieldTimes } from './edits';
-import { id, instant, line, optionalText, replicated, timestamp } from './fields';
+import { date, id, instant, line, optionalText, replicated, timestamp } from './fields';
 import { group } from './groups';
 import { maxLength, maxScoreLimit } from './limits';
 import { problem } from './problems';
@@ -39,7 +39,7 @@ const points = z
 export const assessmentDetails = z.object({
   kind: assessmentKind,
   title: line(maxLength.assessmentTitle),
-  date: z.iso.date(problem('date')),
+  date,
   maxScore: points.positive(problem('notPositive')),
 });
 

@@ -27,6 +27,7 @@ export const maxCount = {
   attachments: 20,
   rects: 200,
   syncBatch: 100,
+  accountsOnDevice: 1000,
 } as const;
 
 export const maxUploadBytes = 200 * 1024 * 1024;

@@ -36,7 +36,11 @@ const annotationEdit = z.object({
   /** The book's words under the mark. */
   passage: optionalText(maxLength.passage).nullable().default(null),
 });
-export const annotation = annotationEdit.extend(stored);
+export const annotation = annotationEdit.extend({
+  text: z.string().nullable().default(null),
+  passage: z.string().nullable().default(null),
+  ...stored,
+});
 export type Annotation = z.infer<typeof annotation>;
 
 const clockTime = z.string(problem('time')).regex(/^([01]\d|2[0-3]):[0-5]\d$/, problem('time'));
@@ -60,7 +64,12 @@ export const subjectDetails = z.object({
 const subjectEdit = subjectDetails.extend(edit);
 
 // A tombstone's texts are empty, which the rules for typed input would refuse.
-export const slot = z.object({ ...slotEdit.shape, subject: z.string(), ...stored });
+export const slot = z.object({
+  ...slotEdit.shape,
+  subject: z.string(),
+  room: z.string(),
+  ...stored,
+});
 export type Slot = z.infer<typeof slot>;
 export const subject = subjectEdit.extend({ name: z.string(), ...stored });
 export type Subject = z.infer<typeof subject>;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import {
+  chosenInstant,
   id,
   idList,
-  instant,
   optionalText,
   pageNumber,
   rects,
@@ -22,6 +22,8 @@ export const quote = z.object({
   text: optionalText(maxLength.passage),
   rects: rects.default([]),
 });
+/** Replies hold what was stored, which the rules for typed input may since have come to refuse. */
+const storedQuote = quote.extend({ text: z.string() });
 export type Quote = z.infer<typeof quote>;
 
 export const post = z.object({
@@ -33,7 +35,7 @@ export const post = z.object({
   /** For the post that announces an upload, the material's title. */
   body: z.string(),
   materialIds: z.array(id),
-  quote: quote.nullable(),
+  quote: storedQuote.nullable(),
   /** When it appeared on the wall. */
   createdAt: timestamp,
   editedAt: timestamp.nullable(),
@@ -60,7 +62,7 @@ export const comment = z.object({
   parentId: id.nullable(),
   kind: commentKind,
   body: z.string(),
-  quote: quote.nullable(),
+  quote: storedQuote.nullable(),
   createdAt: timestamp,
   /** `null` for all but questions. */
   questionState: z.enum(['open', 'answered', 'closed']).nullable(),
@@ -91,7 +93,7 @@ export const wallRoutes = defineRoutes({
       groupIds: idList(maxCount.targetGroups).min(1, problem('chooseGroup')),
       materialIds: idList(maxCount.attachments).default([]),
       quote: quote.nullable().default(null),
-      scheduledFor: instant.nullable().default(null),
+      scheduledFor: chosenInstant.nullable().default(null),
     }),
     reply: list(countedPost),
     keeps: 'posts',
@@ -107,7 +109,7 @@ export const wallRoutes = defineRoutes({
         materialIds: idList(maxCount.attachments),
         pinned: z.boolean(),
         commentsClosed: z.boolean(),
-        scheduledFor: instant.nullable(),
+        scheduledFor: chosenInstant.nullable(),
       })
       .partial(),
     reply: list(countedPost),

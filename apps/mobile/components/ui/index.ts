@@ -32,3 +32,4 @@ export { Touchable } from './Touchable';
 export { useFirstRows } from './useFirstRows';
 export { useFormats } from './useFormats';
 export { useTextScale } from './useTextScale';
+export { useFieldMessage } from './useFieldMessage';

@@ -1,4 +1,4 @@
-import { problem, quote, routes, type Post } from '@textbook/contract';
+import { fields as contractFields, problem, quote, routes, type Post } from '@textbook/contract';
 import { z } from 'zod';
 import { clockOf, dayOf } from '@/locales/formats';
 
@@ -30,8 +30,9 @@ export function postForm(now: () => Date): z.ZodType<PostContent, PostValues> {
   return fields.transform(({ schedule, ...content }, context) => {
     if (!schedule) return { ...content, scheduledFor: null };
     const moment = new Date(`${schedule.day}T${schedule.time}`);
-    if (moment > now()) return { ...content, scheduledFor: moment.toISOString() };
-    context.addIssue({ code: 'custom', path: ['schedule'], message: problem('past') });
+    const wrongDay = contractFields.date.safeParse(schedule.day).error?.issues[0]?.message;
+    if (!wrongDay && moment > now()) return { ...content, scheduledFor: moment.toISOString() };
+    context.addIssue({ code: 'custom', path: ['schedule'], message: wrongDay ?? problem('past') });
     return z.NEVER;
   });
 }

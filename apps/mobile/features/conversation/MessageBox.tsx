@@ -1,8 +1,8 @@
-import { countCharacters } from '@textbook/contract';
+import { countCharacters, fields, isBlank } from '@textbook/contract';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type TextInput } from 'react-native';
-import { IconButton, TextField } from '@/components/ui';
+import { IconButton, TextField, useFieldMessage } from '@/components/ui';
 import { isSendKey } from '@/platform/sendKey';
 
 /** On a phone this short, a taller box would push its last lines under the keyboard. */
@@ -25,7 +25,9 @@ export function MessageBox({ onSend, ...field }: Props): ReactNode {
   const { height } = useWindowDimensions();
   const text = field.value.trim();
   const excess = countCharacters(text) - field.limit;
-  const ready = text !== '' && excess <= 0;
+  const issue = fields.optionalText(field.limit).safeParse(text).error?.issues[0];
+  const problem = useFieldMessage(issue?.message);
+  const ready = !isBlank(text) && !issue;
 
   return (
     <View className="flex-row items-start gap-2">
@@ -35,7 +37,7 @@ export function MessageBox({ onSend, ...field }: Props): ReactNode {
         maxRows={height < SHORT_WINDOW.height ? SHORT_WINDOW.rows : undefined}
         placeholder={field.label}
         className="flex-1"
-        error={excess > 0 ? t('tooLong', { count: excess }) : undefined}
+        error={excess > 0 ? t('tooLong', { count: excess }) : problem}
         onKeyPress={(event) => {
           if (!isSendKey(event)) return;
           event.preventDefault();

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { fields } from '@textbook/contract';
 import { isPostgres, withSchool } from '../db/open';
 import { createWriter, type Write } from '../db/writer';
-import { endSessions, hashPassword } from '../features/accounts';
+import { endSessions, findByEmail, hashPassword } from '../features/accounts';
 import { mailboxBus } from '../realtime/mailbox';
 import { notifyingBus } from '../realtime/postgresBus';
 import type { Settings } from '../settings';
@@ -21,12 +21,12 @@ function changeAccount(
   change: { passwordHash?: string; disabled?: boolean },
 ): Promise<void> {
   return transact(settings, async (write) => {
-    const user = await write.db
-      .updateTable('users')
-      .set(change)
-      .where('email', '=', fields.email.safeParse(typedEmail).data ?? typedEmail)
-      .returning('id')
-      .executeTakeFirstOrThrow(() => new Error(`No account has the address ${typedEmail}`));
+    const [user] = await findByEmail(
+      write.db,
+      fields.email.safeParse(typedEmail).data ?? typedEmail,
+    );
+    if (!user) throw new Error(`No account has the address ${typedEmail}`);
+    await write.db.updateTable('users').set(change).where('id', '=', user.id).execute();
     if (change.disabled !== false) await endSessions(write, user.id);
   });
 }

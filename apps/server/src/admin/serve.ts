@@ -1,5 +1,6 @@
 import { setFlagsFromString } from 'node:v8';
 import { reasonFor } from '../failure';
+import { alwaysNeedsTeacherCode, readTeacherCode } from '../features/accounts';
 import { startServer } from '../server';
 import type { Settings } from '../settings';
 
@@ -13,5 +14,9 @@ export async function serve(settings: Settings): Promise<string> {
       process.exit(1);
     });
   process.once('SIGINT', stop).once('SIGTERM', stop);
-  return `Listening on ${server.url}`;
+  const listening = `Listening on ${server.url}`;
+  if (settings.teacherCode) return listening;
+  const where = alwaysNeedsTeacherCode(settings) ? '' : ' through a proxy';
+  const code = await readTeacherCode(server.services);
+  return `${listening}\nTo sign up as a teacher${where}, use the teacher code ${code}`;
 }

@@ -6,7 +6,7 @@ import type {
   Quote,
   Role,
 } from '@textbook/contract';
-import type { ColumnType, Kysely, Selectable } from 'kysely';
+import type { ColumnType, Generated, Kysely, Selectable } from 'kysely';
 
 // Ids and instants are text. A `stamp` is the clock's value in the write that last changed the row.
 
@@ -22,6 +22,14 @@ export interface Tables {
     ms: number;
     /** Names this run of history. A restore starts another, since it undoes what devices hold. */
     epoch: string;
+  };
+  /** One row. */
+  school: {
+    /** Used unless the settings give one. */
+    teacherCode: string;
+    /** When the clock was last found to be plausible, and how often it has not been since. */
+    trustedTime: string;
+    clockDoubts: number;
   };
   users: {
     id: string;
@@ -49,6 +57,14 @@ export interface Tables {
     pushUpdatedAt: string | null;
   };
   throttles: { key: string; count: number; resetAt: string };
+  /** How much of its limits an account has used. */
+  usage: {
+    userId: string;
+    /** The size of its live personal records. */
+    personalBytes: Generated<number>;
+    /** In milliseconds: see `limitSending`. */
+    sendDebtUntil: Generated<number>;
+  };
   supportRequests: { id: string; email: string; body: string; createdAt: string };
   groups: {
     id: string;

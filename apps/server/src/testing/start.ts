@@ -16,7 +16,12 @@ export async function startTestServer({
     logLevel: 'error',
     ...storage,
     ...overrides,
-    limits: { ...defaultSettings.limits, requestsPerUserPerMinute: Infinity, ...limits },
+    limits: {
+      ...defaultSettings.limits,
+      requestsPerUserPerMinute: Infinity,
+      sendsInBurst: 1e6,
+      ...limits,
+    },
   };
   let running = await startServer(settings);
   settings.port = Number(new URL(running.url).port);

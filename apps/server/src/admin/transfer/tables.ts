@@ -7,7 +7,9 @@ type AnyRow = Record<string, unknown>;
 /** Each table's key, with a table after those it refers to. A new table must be added to compile. */
 const KEYS: { [Name in Table]: (keyof Tables[Name] & string)[] } = {
   clock: ['ms'],
+  school: ['teacherCode'],
   users: ['id'],
+  usage: ['userId'],
   sessions: ['id'],
   throttles: ['key'],
   supportRequests: ['id'],
@@ -53,7 +55,8 @@ function toStored(row: AnyRow): AnyRow {
 /** Copies between two transactions, of either kind of database, into one that has no accounts. */
 export async function copyTables(from: Db, to: Db, except: Table[] = []): Promise<void> {
   // Even a school without accounts has rows in these.
-  for (const table of ['clock', 'throttles'] as const) await to.deleteFrom(table).execute();
+  for (const table of ['clock', 'school', 'throttles'] as const)
+    await to.deleteFrom(table).execute();
   for (const table of Object.keys(KEYS) as Table[]) {
     if (except.includes(table)) continue;
     for await (const rows of batchesOf(from, table)) {

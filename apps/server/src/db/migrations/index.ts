@@ -1,5 +1,9 @@
 import type { Migration } from 'kysely';
 import * as firstRelease from './001-first-release';
+import * as limitsAndTeacherCode from './003-limits-and-teacher-code';
 
 /** Run in the order of their names. A released migration never changes: add the next one. */
-export const migrations: Record<string, Migration> = { '001-first-release': firstRelease };
+export const migrations: Record<string, Migration> = {
+  '001-first-release': firstRelease,
+  '003-limits-and-teacher-code': limitsAndTeacherCode,
+};

@@ -8,8 +8,8 @@ import { endSessions } from './sessions';
 
 /** The row stays, with nothing of the person in it, for the messages and marks that refer to it. */
 export const deleteAccount: Handlers['deleteAccount'] = async (context) => {
-  const { db, transact, viewer, body, request } = context;
-  await confirmPassword(db, viewer, request.ip, body.password);
+  const { transact, viewer, body } = context;
+  await confirmPassword(context, body.password);
 
   await transact(async (write) => {
     // First, since the frames that follow are built from this row.
@@ -22,8 +22,15 @@ export const deleteAccount: Handlers['deleteAccount'] = async (context) => {
     await deleteMaterialsOf(write, viewer.id);
     await anonymiseComments(write, viewer.id);
     await write.db.deleteFrom('personalRecords').where('userId', '=', viewer.id).execute();
-    await write.db.deleteFrom('supportRequests').where('email', '=', viewer.email).execute();
+    await write.db.deleteFrom('usage').where('userId', '=', viewer.id).execute();
     await announceRename(write, viewer.id);
     await endSessions(write, viewer.id);
   });
+};
+
+/** A device that holds an account's books and notes asks, since no sign-in is left to tell it. */
+export const findDeletedAccounts: Handlers['findDeletedAccounts'] = async ({ db, body }) => {
+  const named = db.selectFrom('users').select('id').where('id', 'in', body.userIds);
+  const deleted = await named.where('email', 'is', null).execute();
+  return { userIds: deleted.map(({ id }) => id) };
 };

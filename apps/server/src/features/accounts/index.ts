@@ -1,13 +1,16 @@
-import { deleteAccount } from './deletion';
+import { deleteAccount, findDeletedAccounts } from './deletion';
 import { changePassword, updateProfile } from './profile';
 import { deletePushToken, putPushToken } from './pushTokens';
 import { refresh, signIn, signOut, signUp } from './signIn';
 import { contactSupport } from './support';
+import { getTeacherCode } from './teacherCode';
 
+export { forgetExpiredSessions, SWEEP_INTERVAL_MS } from './expiry';
 export { hashPassword } from './passwords';
 export { loadSecret } from './secret';
-export { endSessions, findViewer, forgetExpiredSessions } from './sessions';
-export { toUser } from './user';
+export { endSessions, findViewer } from './sessions';
+export { alwaysNeedsTeacherCode, readTeacherCode } from './teacherCode';
+export { findByEmail, toUser } from './user';
 
 export const accountHandlers = {
   signUp,
@@ -17,6 +20,8 @@ export const accountHandlers = {
   updateProfile,
   changePassword,
   deleteAccount,
+  findDeletedAccounts,
+  getTeacherCode,
   putPushToken,
   deletePushToken,
   contactSupport,

@@ -9,7 +9,7 @@ import { authCookie, type Exchange } from './transport';
 const COOKIE = 'known_device';
 const LIFE_MS = 365 * DAY;
 /** For a tablet that several classes use. */
-const MOST_ACCOUNTS = 100;
+const MAX_ACCOUNTS = 100;
 const PART_LENGTH = 16;
 
 type Account = Pick<Row<'users'>, 'passwordHash'>;
@@ -31,7 +31,7 @@ export function knownDevice(exchange: Exchange, account: Account): string | unde
 
 export function rememberDevice(exchange: Exchange, account: Account): void {
   const [deviceId = randomBytes(PART_LENGTH / 2).toString('hex'), ...held] = heldParts(exchange);
-  const tags = [...new Set([tagOf(exchange, deviceId, account), ...held])].slice(0, MOST_ACCOUNTS);
-  const options = { ...authCookie, maxAge: LIFE_MS / 1000 };
+  const tags = [...new Set([tagOf(exchange, deviceId, account), ...held])].slice(0, MAX_ACCOUNTS);
+  const options = { ...authCookie(exchange), maxAge: LIFE_MS / 1000 };
   exchange.reply.setCookie(COOKIE, [deviceId, ...tags].join('.'), options);
 }

@@ -27,8 +27,8 @@ export const updateProfile: Handlers['updateProfile'] = ({ transact, viewer, bod
   });
 
 export const changePassword: Handlers['changePassword'] = async (context) => {
-  const { db, transact, viewer, body, request } = context;
-  await confirmPassword(db, viewer, request.ip, body.currentPassword);
+  const { transact, viewer, body } = context;
+  await confirmPassword(context, body.currentPassword);
   const passwordHash = await hashPassword(body.newPassword);
   await transact(async (write) => {
     await write.db.updateTable('users').set({ passwordHash }).where('id', '=', viewer.id).execute();

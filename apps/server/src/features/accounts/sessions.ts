@@ -3,11 +3,10 @@ import { precompiled } from '../../db/precompiled';
 import type { Db, Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
 import type { Viewer } from '../../http/handler';
-import { DAY, fromNow, isoTime, now } from '../../time';
-import { digest, familyOf, firstRefreshToken, type TokenSigner } from '../../tokens';
-
-/** How long a sign-in lasts unused: past a summer holiday. */
-export const SESSION_MS = 180 * DAY;
+import type { Limits } from '../../settings';
+import { fromNow, isoTime } from '../../time';
+import { digest, familyOf, firstRefreshToken } from '../../tokens';
+import { expiryTime } from './expiry';
 
 export interface Session {
   sessionId: string;
@@ -32,11 +31,16 @@ export async function findViewer(db: Db, sessionId: string): Promise<Viewer | un
     : undefined;
 }
 
-/** Past `most` sign-ins, the one unused for longest ends. */
-export async function startSession(write: Write, userId: string, most: number): Promise<Session> {
+/** Past the limit on sign-ins, the one unused for longest ends. */
+export async function startSession(
+  write: Write,
+  userId: string,
+  lifetimeMs: number,
+  { signInsPerUser }: Limits,
+): Promise<Session> {
   const own = write.db.selectFrom('sessions').select('id').where('userId', '=', userId);
   const others = await own.orderBy('expiresAt', 'desc').execute();
-  for (const { id } of others.slice(most - 1)) await endSession(write, { id, userId });
+  for (const { id } of others.slice(signInsPerUser - 1)) await endSession(write, { id, userId });
 
   const session = { sessionId: randomUUID(), refreshToken: firstRefreshToken() };
   await write.db
@@ -46,18 +50,21 @@ export async function startSession(write: Write, userId: string, most: number): 
       userId,
       familyHash: digest(familyOf(session.refreshToken)),
       tokenHash: digest(session.refreshToken),
-      expiresAt: fromNow(SESSION_MS),
+      expiresAt: fromNow(lifetimeMs),
     })
     .execute();
   return session;
 }
 
-export function findSession(db: Db, refreshToken: string): Promise<Row<'sessions'> | undefined> {
+export async function findSession(
+  db: Db,
+  refreshToken: string,
+): Promise<Row<'sessions'> | undefined> {
   return db
     .selectFrom('sessions')
     .selectAll()
     .where('familyHash', '=', digest(familyOf(refreshToken)))
-    .where('expiresAt', '>', now())
+    .where('expiresAt', '>', await expiryTime(db))
     .executeTakeFirst();
 }
 
@@ -67,11 +74,10 @@ export function findSession(db: Db, refreshToken: string): Promise<Row<'sessions
  */
 export async function rotateToken(
   write: Write,
-  signer: TokenSigner,
   session: Row<'sessions'>,
-  presented: string,
+  { token: presented, successor: refreshToken }: { token: string; successor: string },
+  lifetimeMs: number,
 ): Promise<Session | null> {
-  const refreshToken = signer.successor(presented);
   const tokenHash = digest(refreshToken);
   if (session.tokenHash !== digest(presented) && session.tokenHash !== tokenHash) {
     await endSession(write, session);
@@ -79,7 +85,7 @@ export async function rotateToken(
   }
   await write.db
     .updateTable('sessions')
-    .set({ tokenHash, expiresAt: fromNow(SESSION_MS) })
+    .set({ tokenHash, expiresAt: fromNow(lifetimeMs) })
     .where('id', '=', session.id)
     .execute();
   return { sessionId: session.id, refreshToken };
@@ -98,8 +104,4 @@ export async function endSessions(write: Write, userId: string, keep = ''): Prom
   const own = write.db.deleteFrom('sessions').where('userId', '=', userId);
   await own.where('id', '!=', keep).execute();
   write.disconnect(userId);
-}
-
-export async function forgetExpiredSessions(db: Db): Promise<void> {
-  await db.deleteFrom('sessions').where('expiresAt', '<=', now()).execute();
 }

@@ -1,46 +1,32 @@
 import { randomUUID } from 'node:crypto';
 import type { Tokens } from '@textbook/contract';
-import type { Db, Row } from '../../db/schema';
-import type { Context, Handlers } from '../../http/handler';
+import type { Row } from '../../db/schema';
+import type { Handlers } from '../../http/handler';
 import { refuse } from '../../refusal';
-import { limitGuesses, limitUses } from '../throttles';
+import { countUse, limitGuesses, type Guesser } from '../throttles';
 import { knownDevice, rememberDevice } from './knownDevices';
-import { hashPassword, passwordMatches } from './passwords';
+import { findByPassword, guessedAt, hashPassword } from './passwords';
 import { endSession, findSession, rotateToken, startSession, type Session } from './sessions';
-import { digest } from '../../tokens';
-import { handOverTokens, heldToken, takeBackToken, type Exchange } from './transport';
-
-function findByEmail(db: Db, email: string): Promise<Row<'users'> | undefined> {
-  return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
-}
+import { checkTeacherCode } from './teacherCode';
+import { handOverTokens, heldToken, lifetimeOf, takeBackToken, type Exchange } from './transport';
+import { findByEmail } from './user';
 
 function admit(exchange: Exchange, user: Row<'users'>, session: Session): Tokens {
   rememberDevice(exchange, user);
   return handOverTokens(exchange, user, session);
 }
 
-const tidyCode = (code = ''): string => code.normalize('NFKC').replace(/\s/g, '').toLowerCase();
-
-async function checkTeacherCode({ db, settings, body, request }: Context<'signUp'>): Promise<void> {
-  if (body.role !== 'teacher' || !settings.teacherCode) return;
-  const typed = tidyCode(body.teacherCode) || refuse('teacherCodeRequired');
-  const guesser = { secret: 'teacherCode', by: request.ip, address: request.ip } as const;
-  const matches = async (): Promise<boolean> =>
-    digest(typed) === digest(tidyCode(settings.teacherCode));
-  if (!(await limitGuesses(db, guesser, matches))) refuse('teacherCodeWrong');
-}
-
 export const signUp: Handlers['signUp'] = async (context) => {
-  const { db, transact, settings, body, request } = context;
-  await checkTeacherCode(context);
-  await limitUses(db, 'signUp', request.ip);
+  const { transact, settings, body, request } = context;
+  if (body.role === 'teacher') await checkTeacherCode(context);
+  await transact((write) => countUse(write, 'signUp', request.ip));
   const passwordHash = await hashPassword(body.password);
 
   const { user, session } = await transact(async (write) => {
-    if (await findByEmail(write.db, body.email)) refuse('emailTaken');
+    if ((await findByEmail(write.db, body.email)).length > 0) refuse('emailTaken');
     const user = {
       id: randomUUID(),
-      email: body.email,
+      email: body.email.normalize('NFC'),
       passwordHash,
       displayName: body.displayName,
       role: body.role,
@@ -51,34 +37,39 @@ export const signUp: Handlers['signUp'] = async (context) => {
       activityStamp: write.stamp,
     };
     await write.db.insertInto('users').values(user).execute();
-    return { user, session: await startSession(write, user.id, settings.limits.signInsPerUser) };
+    return {
+      user,
+      session: await startSession(write, user.id, lifetimeOf(context), settings.limits),
+    };
   });
   return admit(context, user, session);
 };
 
 export const signIn: Handlers['signIn'] = async (context) => {
   const { db, transact, settings, body, request } = context;
-  const account = await findByEmail(db, body.email);
-  const deviceId = account && knownDevice(context, account);
-  const guesser = deviceId
-    ? ({ secret: 'passwordOnKnownDevice', by: body.email, address: deviceId } as const)
-    : ({ secret: 'password', by: body.email, address: request.ip } as const);
-  const checkedHash = await limitGuesses(
-    db,
-    guesser,
-    async () =>
-      (await passwordMatches(account?.passwordHash, body.password)) && account?.passwordHash,
-  );
-  if (!checkedHash) refuse('wrongCredentials');
+  const accounts = await findByEmail(db, body.email);
+  const deviceId = accounts[0] && knownDevice(context, accounts[0]);
+  const by = guessedAt(body.email.normalize('NFC'), accounts[0]);
+  const guesser: Guesser = deviceId
+    ? { secret: 'passwordOnKnownDevice', by, address: deviceId }
+    : { secret: 'password', by, address: request.ip };
+  const checked = await findByPassword(db, guesser, accounts, body.password);
 
-  const { user, session } = await transact(async (write) => {
-    // The password may have been changed while it was being checked.
-    const user = await findByEmail(write.db, body.email);
-    if (user?.passwordHash !== checkedHash) refuse('wrongCredentials');
-    if (user.disabled) refuse('accountDisabled');
-    return { user, session: await startSession(write, user.id, settings.limits.signInsPerUser) };
-  });
-  return admit(context, user, session);
+  const admitted = await transact((write) =>
+    limitGuesses(write, guesser, async () => {
+      if (!checked) return undefined;
+      // The password may have been changed while it was being checked.
+      const current = await findByEmail(write.db, body.email);
+      const user = current.find(({ passwordHash }) => passwordHash === checked.passwordHash);
+      if (!user) return undefined;
+      if (user.disabled) refuse('accountDisabled');
+      return {
+        user,
+        session: await startSession(write, user.id, lifetimeOf(context), settings.limits),
+      };
+    }),
+  );
+  return admitted ? admit(context, admitted.user, admitted.session) : refuse('wrongCredentials');
 };
 
 export const refresh: Handlers['refresh'] = async (context) => {
@@ -87,7 +78,11 @@ export const refresh: Handlers['refresh'] = async (context) => {
     const held = (await findSession(write.db, token)) ?? refuse('unauthenticated');
     const owner = write.db.selectFrom('users').selectAll().where('id', '=', held.userId);
     const user = await owner.executeTakeFirstOrThrow();
-    return { user, session: await rotateToken(write, context.signer, held, token) };
+    const successor = context.signer.successor(token);
+    return {
+      user,
+      session: await rotateToken(write, held, { token, successor }, lifetimeOf(context)),
+    };
   });
   // Refused only now, since a refusal inside the write would undo the ending of the sign-in.
   if (!session || user.disabled) refuse('unauthenticated');

@@ -35,9 +35,11 @@ async function enter(
 }
 
 export const joinGroup: Handlers['joinGroup'] = async (context) => {
-  const { db, transact, viewer, request } = context;
+  const { transact, viewer, request } = context;
   const guesser = { secret: 'joinCode', by: viewer.id, address: request.ip } as const;
-  const group = await limitGuesses(db, guesser, () => transact((write) => enter(write, context)));
+  const group = await transact((write) =>
+    limitGuesses(write, guesser, () => enter(write, context)),
+  );
   return group ?? refuse('codeNotFound');
 };
 
