@@ -1,17 +1,19 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './tools/chromium';
+import { findChromium, findHeadlessShell } from './tools/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  // A worker, with its browser and server, keeps more than one core busy.
+  workers: Math.ceil(availableParallelism() * 0.75),
   // Generous, since these only bound a failure: every wait ends as soon as its condition holds.
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findHeadlessShell() ?? findChromium() },
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'UTC',

@@ -32,11 +32,40 @@ export async function signIn(page: Page, { email, password }: { email: string; p
   await page.keyboard.press('Enter');
 }
 
+/** Goes to an address under `/app/` without starting the app again, as Back and Forward do. */
+export function navigate(page: Page, path: string) {
+  return page.evaluate((path) => {
+    history.pushState(null, '', new URL(path, `${location.origin}/app/`));
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+}
+
+/**
+ * Holds back the app's first call to install its service worker, until `installServiceWorker`.
+ * Copying the whole app costs the browser as much as starting it, and few tests use the copy.
+ */
+export function deferServiceWorker(page: Page) {
+  return page.addInitScript(() => {
+    const { serviceWorker } = navigator;
+    if (!serviceWorker || serviceWorker.controller) return;
+    const register = serviceWorker.register.bind(serviceWorker);
+    const wanted = new Promise((resolve) => addEventListener('service-worker-wanted', resolve));
+    serviceWorker.register = (...args) => wanted.then(() => register(...args));
+  });
+}
+
+/** Waits until the browser holds its copy of the app. */
+export async function installServiceWorker(page: Page) {
+  const state = () => {
+    dispatchEvent(new Event('service-worker-wanted'));
+    return navigator.serviceWorker.controller?.state;
+  };
+  await expect.poll(() => page.evaluate(state), { intervals: [100] }).toBe('activated');
+}
+
 /** Airplane mode, once the browser holds its copy of the app, so that `page.reload()` works. */
 export async function goOffline(page: Page) {
-  await expect
-    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
-    .toBe('activated');
+  await installServiceWorker(page);
   await page.context().setOffline(true);
 }
 

@@ -1,7 +1,7 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { spawnTestServer } from '../apps/server/src/testing/spawn';
 import { School, type Person } from '../tools/testing/school';
-import { signIn } from './actions';
+import { deferServiceWorker, navigate, signIn } from './actions';
 import { startTwoServers } from './cluster/twoServers';
 
 export * from './actions';
@@ -11,7 +11,7 @@ export const desktop = { viewport: { width: 1280, height: 800 } };
 
 interface Fixtures {
   /**
-   * A browser of someone's own, signed in through the form. `path` is an address under `/app/`.
+   * A browser of someone's own, signed in on a fresh install. `path` is an address under `/app/`.
    * An uncaught error in it fails the test.
    */
   open(person: Person, path?: string, options?: BrowserContextOptions): Promise<Page>;
@@ -64,10 +64,11 @@ export const test = base.extend<Fixtures & { killing: undefined }, WorkerFixture
       const page = await browser.newPage({ baseURL, ...options });
       pages.push(page);
       page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+      await deferServiceWorker(page);
       await page.goto('./');
       await signIn(page, person);
       await expect(page.getByRole('tablist')).toBeVisible();
-      if (path) await page.goto(path);
+      if (path) await navigate(page, path);
       return page;
     });
     await Promise.all(pages.map((page) => page.close()));

@@ -1,4 +1,5 @@
 import { conversationIn } from '../tools/testing/conversation';
+import { findChromium } from '../tools/chromium';
 import {
   button,
   expect,
@@ -6,6 +7,7 @@ import {
   goOffline,
   goOnline,
   heading,
+  installServiceWorker,
   openTab,
   test,
   text,
@@ -17,6 +19,9 @@ declare global {
     shown: Notification[];
   }
 }
+
+// The headless shell has no notifications.
+test.use({ launchOptions: { executablePath: findChromium() } });
 
 const allowed = { permissions: ['notifications'] };
 
@@ -97,8 +102,8 @@ test('a browser that cannot notify from a page does it through the worker', asyn
   const { teacher, student, say } = await conversationIn(school);
   const page = await open(teacher, undefined, allowed);
   await watchTray(page);
-  await page.evaluate(async () => {
-    await navigator.serviceWorker.ready;
+  await installServiceWorker(page);
+  await page.evaluate(() => {
     window.Notification = new Proxy(Notification, {
       construct() {
         throw new TypeError('Illegal constructor');
