@@ -5,7 +5,7 @@ import { settingsFrom } from '../../apps/server/src/environment';
 import { startServer } from '../../apps/server/src/server';
 import { defaultSettings } from '../../apps/server/src/settings';
 import { emailOf, names, PASSWORD } from './people';
-import { seedSchool } from './school';
+import { seedSchool } from './seed';
 
 // DATA_DIR and DATABASE_URL are not read, so that known passwords never reach a real school.
 const { DEMO_DIR, HOST, PORT } = process.env;

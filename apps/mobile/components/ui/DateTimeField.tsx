@@ -1,17 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { DateTimeInput } from './DateTimeInput';
+import type { DateTimeInputProps } from './DateTimeInput.types';
 import { Field, fieldBox, type FieldProps } from './Field';
 
-interface Props extends FieldProps {
-  /** Empty while nothing is chosen. */
-  value: string;
-  onChange: (value: string) => void;
-}
-
-export interface DateTimeInputProps extends Pick<Props, 'label' | 'value' | 'onChange'> {
-  mode: 'date' | 'time';
-}
+type Props = FieldProps & Pick<DateTimeInputProps, 'value' | 'onChange'>;
 
 function DateTimeField({ mode, value, onChange, ...field }: Props & DateTimeInputProps): ReactNode {
   return (

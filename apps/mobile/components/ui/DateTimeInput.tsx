@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { clockOf, dayOf, toDate } from '@/locales/formats';
-import type { DateTimeInputProps } from './DateTimeField';
+import type { DateTimeInputProps } from './DateTimeInput.types';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { DateTimeInputProps } from './DateTimeField';
+import type { DateTimeInputProps } from './DateTimeInput.types';
 
 export function DateTimeInput({ mode, label, value, onChange }: DateTimeInputProps): ReactNode {
   return (
