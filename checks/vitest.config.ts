@@ -1,6 +1,13 @@
 import { defineConfig } from 'vitest/config';
+import { noSkips } from '../tools/testing/noSkips';
 
 // Checks that need more than a fresh clone has: real books, LibreOffice, PostgreSQL, a store.
+// Those in `release` take minutes each, and have their own configuration.
 export default defineConfig({
-  test: { include: ['checks/**/*.test.ts'], testTimeout: 600_000, hookTimeout: 600_000 },
+  test: {
+    include: ['checks/*.test.ts'],
+    reporters: ['default', noSkips()],
+    testTimeout: 600_000,
+    hookTimeout: 600_000,
+  },
 });

@@ -12,9 +12,9 @@ import { openIndex } from '@textbook/book-extract';
 import { makePdf, makeScannedPdf } from '@textbook/book-extract/testing';
 import { seedClass, spawnTestServer } from '@textbook/server/testing';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
-import { signIn } from '../e2e/actions';
-import manifest from '../package.json';
-import { findChromium } from '../tools/chromium';
+import { signIn } from '../../e2e/actions';
+import manifest from '../../package.json';
+import { findChromium } from '../../tools/chromium';
 
 const checkout = process.cwd();
 const scratch = await mkdtemp(join(tmpdir(), 'textbook-install-'));

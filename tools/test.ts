@@ -1,0 +1,22 @@
+// `npm test`: its stages side by side. Each stage's output is printed whole, in this order.
+import { availableParallelism, getPriority, setPriority } from 'node:os';
+import concurrently from 'concurrently';
+
+/** Longest first, so that the short ones fill the cores at the end. */
+const STAGES = ['test:browser', 'test:phones', 'test:unit', 'lint', 'types'];
+
+/** The server reads scans at the lowest priority, 19, and would starve beside tests at the usual 0. */
+const PRIORITY = 15;
+
+setPriority(Math.max(PRIORITY, getPriority()));
+
+const { result } = concurrently(
+  STAGES.map((name) => ({ name, command: `npm run ${name}` })),
+  {
+    maxProcesses: availableParallelism() < 4 ? 2 : 3,
+    group: true,
+    prefix: 'none',
+    timings: true,
+  },
+);
+await result.catch(() => (process.exitCode = 1));
