@@ -1,21 +1,63 @@
-import { blockText, finishPage, readPage, type IndexContent } from '@textbook/book-text';
+import {
+  blockText,
+  finishPage,
+  readPage,
+  type Block,
+  type BlockKind,
+  type IndexContent,
+  type PageContent,
+  type PageStructure,
+} from '@textbook/book-text';
+import { LARGE_TYPE, MAX_HEADING_LENGTH } from './blocks/kinds';
+import { findRunningHeads } from './blocks/running-heads';
 import { EMPTY_PAGE } from './built-index';
 import { commonest } from './commonest';
 import { languageOf } from './language';
 
+type Page = PageContent & PageStructure;
+
+/** A slide's title may come again on the next slide, but a running head is never so large. */
+const MAX_HEAD_SIZE = 1.25;
+
+function typeSize({ styles }: Page, { start, end }: Block): number {
+  const shares = styles.filter((style) => style.start < end && style.end > start);
+  return (
+    commonest(shares, (style) => [
+      style.size,
+      Math.min(style.end, end) - Math.max(style.start, start),
+    ]) ?? 0
+  );
+}
+
+/** A title page has no ordinary type of its own to show that its lines are large. */
+function settledKind(page: Page, block: Block, running: boolean, bodySize: number): BlockKind {
+  const short = block.kind === 'paragraph' && block.end - block.start <= MAX_HEADING_LENGTH;
+  if (!running && !short) return block.kind;
+  const size = typeSize(page, block) / bodySize;
+  if (running && size <= MAX_HEAD_SIZE) return 'margin';
+  return short && size > LARGE_TYPE && /\p{L}{2}/u.test(blockText(page, block))
+    ? 'heading'
+    : block.kind;
+}
+
 /** Adds to an index what only the whole book shows. It runs again whenever more scans are read. */
 export function finishIndex(index: IndexContent): IndexContent {
-  const pages = index.sizes.flatMap((size, at) => {
-    const page = index.pages[at];
-    return page ? readPage(page, size) : [];
+  const pages = index.sizes.map((size, at) => readPage(index.pages[at] ?? EMPTY_PAGE, size));
+  const styles = pages.flatMap((page) => page.styles);
+  // Listings are often smaller than the text, and may be longer.
+  const bodySize =
+    commonest(styles, ({ size, code, start, end }) => [size, (end - start) / (code ? 10 : 1)]) ?? 0;
+  const heads = findRunningHeads(pages);
+  const paragraphs: string[] = [];
+  const finished = pages.map((page, at) => {
+    const blocks = page.blocks.map((block) => ({
+      ...block,
+      kind: settledKind(page, block, heads.has(block), bodySize),
+    }));
+    for (const { kind, start, end } of blocks) {
+      if (kind === 'paragraph' || kind === 'item') paragraphs.push(page.text.slice(start, end));
+    }
+    return finishPage(index.pages[at] ?? EMPTY_PAGE, page.size, bodySize, blocks);
   });
-  const styles = pages.flatMap((page) => page.styles).filter(({ code }) => !code);
-  const bodySize = commonest(styles, ({ size, start, end }) => [size, end - start]) ?? 0;
-  const paragraphs = pages.flatMap((page) =>
-    page.blocks.filter(({ kind }) => kind === 'paragraph').map((block) => blockText(page, block)),
-  );
-  const finished = pages.map(({ size }, at) =>
-    finishPage(index.pages[at] ?? EMPTY_PAGE, size, bodySize),
-  );
   return { ...index, pages: finished, bodySize, language: languageOf(paragraphs) };
 }

@@ -1,32 +1,113 @@
-import type { BlockKind, PageSize } from '@textbook/book-text';
-import { around, asDisplayed, heightOf, usualHeight, type Box, type Line } from '../layout/glyph';
-import type { LineBlock } from './block';
+import type { PageSize } from '@textbook/book-text';
+import { commonest } from '../commonest';
+import { around, asDisplayed, upright, type Box, type Line, type Turn } from '../layout/glyph';
+import { areaOf, areNear, type Area, type Drawing, type LineBlock } from './block';
+import { kindOf, markFootnotes } from './kinds';
+import { marginRows } from './margins';
+import { inReadingOrder } from './order';
+import { goesOnInNextColumn, intoParagraphs } from './paragraphs';
+import { alignedTables, drawnPictures, fillPictures, gatherPictures, isRule } from './pictures';
+import { bodySizeOf, intoRows, isProse, type Row } from './rows';
 
-const isAll = (line: Line, flag: 'bold' | 'code'): boolean =>
-  line.filter(({ face }) => face[flag]).length > 0.9 * line.length;
+const turnOf = (line: Line): Turn => line[0]?.turn ?? 0;
 
-function kindOf(line: Line, usual: number): BlockKind {
-  if (usualHeight(line) > 1.15 * usual || isAll(line, 'bold')) return 'heading';
-  return isAll(line, 'code') ? 'code' : 'paragraph';
+/** A typescript is monospaced throughout, and is prose all the same. */
+function unmarkTypescript(rows: Row[]): void {
+  const typed = rows.filter(
+    (row) => row.code && isProse(row) && !/[=_{}<>]|\w\(|\)\)/.test(row.text),
+  );
+  if (typed.length > 0.6 * rows.length) for (const row of rows) row.code = false;
 }
 
-export function findBlocks(lines: Line[], _drawings: Box[], size: PageSize): LineBlock[] {
-  const usual = usualHeight(lines.flat());
-  const blocks: LineBlock[] = [];
-  for (const line of lines) {
-    const box = asDisplayed(around(line), line[0]?.turn ?? 0);
-    const outer = box.bottom < 0.09 * size.height || box.top > 0.92 * size.height;
-    const kind = outer ? 'margin' : kindOf(line, usual);
-    const last = blocks.at(-1);
-    const above = around(last?.lines.at(-1) ?? line);
-    const indented =
-      kind === 'paragraph' &&
-      box.left > above.left + 0.5 * heightOf(box) &&
-      above.right < box.right - usual;
-    if (last?.kind === kind && Math.abs(box.top - above.bottom) < 0.5 * usual && !indented) {
-      last.lines.push(line);
-      last.box = around([last.box, box]);
-    } else blocks.push({ kind, lines: [line], box });
+function joinColumns(areas: Area[]): Area[] {
+  const joined: Area[] = [];
+  for (const area of areas) {
+    const last = joined.at(-1);
+    const flows =
+      area.kind === 'paragraph' && (last?.kind === 'paragraph' || last?.kind === 'item');
+    if (flows && goesOnInNextColumn(last.rows, area.rows)) {
+      joined[joined.length - 1] = areaOf(last.kind, [...last.rows, ...area.rows]);
+    } else {
+      joined.push(area);
+    }
   }
-  return blocks;
+  return joined;
+}
+
+/** The blocks of the text that is upright on `page`, with the pictures among it. */
+function findAreas(lines: Line[], drawings: Drawing[], page: Box): Area[] {
+  const rows = intoRows(lines);
+  unmarkTypescript(rows);
+  const em = bodySizeOf(rows);
+  const margins = marginRows(rows, page, em);
+  const inner = rows.filter((row) => !margins.includes(row));
+  const marks = drawings.filter(
+    (drawing) => !isRule(drawing) || !margins.some((row) => areNear(row, drawing, 0, em)),
+  );
+  const { pictures, rest } = fillPictures(
+    [...drawnPictures(marks, inner, em), ...alignedTables(inner)],
+    inner,
+  );
+  const texts = intoParagraphs(rest).map((paragraph) => areaOf(kindOf(paragraph, em), paragraph));
+  const small = marks.filter(
+    (mark) => isRule(mark) || !inner.some((row) => row.words > 0 && areNear(row, mark, 0)),
+  );
+  const body = inReadingOrder(gatherPictures(pictures, texts, small, em));
+  markFootnotes(body, marks.filter(isRule), em);
+
+  const edges = margins.map((row) => areaOf('margin', [row]));
+  const middle = (page.top + page.bottom) / 2;
+  return [
+    ...edges.filter(({ top }) => top < middle),
+    ...joinColumns(body.filter(({ kind }) => kind !== 'footnote')),
+    ...body.filter(({ kind }) => kind === 'footnote'),
+    ...edges.filter(({ top }) => top >= middle),
+  ];
+}
+
+/** Text across the page's own is a picture's label, a stamp in the margin, or a block by itself. */
+function addTurned(blocks: LineBlock[], lines: Line[]): void {
+  const body = around(blocks.filter(({ kind }) => kind !== 'margin').map(({ box }) => box));
+  for (const line of lines) {
+    const box = asDisplayed(around(line), turnOf(line));
+    const reach = 2 * Math.min(box.right - box.left, box.bottom - box.top);
+    const picture = blocks.find(
+      (block) => block.kind === 'picture' && areNear(block.box, box, reach),
+    );
+    picture?.lines.push(line);
+    if (picture) picture.box = around([picture.box, box]);
+    else
+      blocks.push({
+        kind: areNear(body, box, 0) || line.length > 80 ? 'paragraph' : 'margin',
+        lines: [line],
+        box,
+      });
+  }
+}
+
+/** Sorts all of a page's lines into blocks, in reading order. */
+export function findBlocks(lines: Line[], drawings: Drawing[], size: PageSize): LineBlock[] {
+  const sheet = { left: 0, top: 0, right: size.width, bottom: size.height };
+  const text = lines.filter((line) => !line[0]?.ruby);
+  const turn = commonest(text, (line) => [turnOf(line), line.length]) ?? 0;
+  const areas = findAreas(
+    text.filter((line) => turnOf(line) === turn),
+    drawings
+      .filter((drawing) => areNear(drawing, sheet, 0))
+      .map((drawing) => ({ ...upright(drawing, turn), plain: drawing.plain })),
+    upright(sheet, turn),
+  );
+  const blocks = areas.map((area) => ({
+    kind: area.kind,
+    lines: area.rows.flatMap((row) => row.lines),
+    box: asDisplayed(area, turn),
+  }));
+  addTurned(
+    blocks,
+    text.filter((line) => turnOf(line) !== turn),
+  );
+
+  const ruby = lines.filter((line) => line[0]?.ruby);
+  const rubyBox = around(ruby.map((line) => asDisplayed(around(line), turnOf(line))));
+  return ruby.length > 0 ? [...blocks, { kind: 'footnote', lines: ruby, box: rubyBox }] : blocks;
 }

@@ -35,7 +35,8 @@ export function setRubyAside(glyphs: Glyph[]): { text: Glyph[]; ruby: Glyph[] } 
       glyphs
         .slice(Math.max(0, index - RUBY_REACH), index + RUBY_REACH)
         .some((base) => isRubyOf(glyph, base));
-    (isRuby ? ruby : text).push(glyph);
+    if (isRuby) ruby.push({ ...glyph, ruby: true });
+    else text.push(glyph);
   });
   return { text, ruby };
 }
@@ -61,6 +62,6 @@ export function joinColumns(lines: Line[]): Line[] {
 }
 
 function turnedDown(glyph: Glyph): Glyph {
-  const { text, face, turn } = glyph;
-  return { ...upright(glyph, 1), text, face, turn: (turn + 1) % 4, space: 'none' };
+  const { text, face, ruby, turn } = glyph;
+  return { ...upright(glyph, 1), text, face, ruby, turn: (turn + 1) % 4, space: 'none' };
 }

@@ -33,6 +33,8 @@ export interface Glyph extends Box {
   unmapped?: boolean;
   /** Set in slanted text, whose glyphs follow each other without being level. */
   staysInLine?: boolean;
+  /** Set in a small reading over or beside a Japanese word. */
+  ruby?: boolean;
   /** Set once the glyph is known to be read from right to left. */
   leftwards?: boolean;
 }

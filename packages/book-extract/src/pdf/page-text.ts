@@ -1,10 +1,11 @@
 import { indexPage, type IndexedPage, type PageSize } from '@textbook/book-text';
 import { findBlocks } from '../blocks/find-blocks';
-import type { Glyph } from '../layout/glyph';
+import { asDisplayed, type Glyph } from '../layout/glyph';
 import { intoLines } from '../layout/lines';
 import { pageContent } from '../layout/page-content';
 import { marginNumbers } from '../printed-numbers';
 import { UNREADABLE } from './characters';
+import { readDrawings } from './drawings';
 import { readGlyphs } from './glyphs';
 import { readLinks } from './links';
 import { loadPage } from './open';
@@ -36,8 +37,7 @@ function isPicture(page: number, { width, height }: PageSize): boolean {
 const GIBBERISH = 0.08;
 
 /** The glyphs whose meaning is known. None on a page of gibberish, which reads better as a scan. */
-export function readableGlyphs(page: number, size: PageSize): Glyph[] {
-  const glyphs = readGlyphs(page, size);
+export function readableGlyphs(glyphs: Glyph[]): Glyph[] {
   const readable = glyphs.filter(({ text }) => !text.includes(UNREADABLE));
   const guessed = glyphs.filter(({ unmapped }) => unmapped).length > glyphs.length / 2;
   return readable.length > glyphs.length * (guessed ? 1 - GIBBERISH : 0.5) ? readable : [];
@@ -46,12 +46,18 @@ export function readableGlyphs(page: number, size: PageSize): Glyph[] {
 export function extractPage(document: number, number: number, size: PageSize): ExtractedPage {
   const page = loadPage(document, number);
   if (!page) return { indexed: indexPage(pageContent([], size)), needsScan: false, numbers: [] };
-  const glyphs = readableGlyphs(page, size);
+  const drawn = readGlyphs(page, size);
+  const glyphs = readableGlyphs(drawn);
   const needsScan =
     glyphs.length === 0
       ? pdfium.FPDFPage_CountObjects(page) > 0
       : glyphs.length <= LONGEST_STAMP && isPicture(page, size);
-  const content = pageContent(findBlocks(intoLines(glyphs), [], size), size);
+  // The large brackets of a formula have no text, and belong in its picture.
+  const signs = drawn
+    .filter(({ text }) => text.includes(UNREADABLE))
+    .map((glyph) => ({ ...asDisplayed(glyph, glyph.turn), plain: false }));
+  const drawings = [...readDrawings(page), ...signs];
+  const content = pageContent(findBlocks(intoLines(glyphs), drawings, size), size);
   const indexed = indexPage({ ...content, links: readLinks(document, page, size) });
   return { indexed, needsScan, numbers: marginNumbers(content.text) };
 }

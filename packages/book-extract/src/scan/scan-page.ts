@@ -4,6 +4,7 @@ import { findBlocks } from '../blocks/find-blocks';
 import { areLevel, gapBetween, upright, type Line, type Turn } from '../layout/glyph';
 import { intoLines } from '../layout/lines';
 import { pageContent } from '../layout/page-content';
+import { readGlyphs } from '../pdf/glyphs';
 import { readLinks } from '../pdf/links';
 import { loadPage } from '../pdf/open';
 import { readableGlyphs } from '../pdf/page-text';
@@ -61,7 +62,7 @@ export async function scanPage(
   size: PageSize,
 ): Promise<IndexedPage> {
   const page = loadPage(document, number);
-  const own = readableGlyphs(page, size);
+  const own = readableGlyphs(readGlyphs(page, size));
   const scanned = (await readBestTurn(recogniser, page, size)).map((line) =>
     line.filter(
       (word) => !own.some((glyph) => areLevel(glyph, word) && gapBetween(glyph, word) < 0),

@@ -1,0 +1,45 @@
+import { around, heightOf, type Box } from '../layout/glyph';
+import { sharedHeight } from './block';
+import { PAGE_NUMBER, SENTENCE_END } from './labels';
+import type { Row } from './rows';
+
+/** Running heads and feet lie within this share of the page from its edge. */
+export const MARGIN = 0.2;
+/** Body text seldom comes this near. */
+const OUTER_MARGIN = 0.07;
+/** In ems. */
+const APART = 0.5;
+
+const NUMBER_AT_AN_END = /^\p{Nd}{1,5} | \p{Nd}{1,5}$/u;
+
+/** The rows nearest one edge, if they stand apart. `depth` is a box's distance from that edge. */
+function outermost(rows: Row[], depth: (box: Box) => number): Row[] {
+  const [first] = rows.toSorted((a, b) => depth(a) - depth(b));
+  if (!first) return [];
+  const level = rows.filter((row) => sharedHeight(row, first) > 0.3 * heightOf(first));
+  const band = around(level);
+  const end = depth(band) + heightOf(band) + APART * first.size;
+  return rows.every((row) => level.includes(row) || depth(row) > end) ? level : [];
+}
+
+/** The running heads and page numbers that one page shows by itself. The whole book shows more. */
+export function marginRows(rows: Row[], page: Box, bodySize: number): Row[] {
+  const depths = [(box: Box) => box.top - page.top, (box: Box) => page.bottom - box.bottom];
+  return depths.flatMap((depth) => {
+    const level = outermost(rows, depth);
+    const inward = depth(around(level)) / heightOf(page);
+    if (inward > MARGIN || level.some(({ size }) => size > 1.25 * bodySize)) return [];
+    const numbered = level.some(
+      ({ text, gaps }) =>
+        PAGE_NUMBER.test(text) ||
+        (gaps.length > 0 &&
+          NUMBER_AT_AN_END.test(text) &&
+          gaps.some((gap) => gap.right - gap.left > 3 * bodySize)),
+    );
+    const plain = level.every(
+      ({ text, size, bold, startsRaised }) =>
+        size < 0.95 * bodySize && !bold && !startsRaised && !SENTENCE_END.test(text),
+    );
+    return numbered || (plain && inward < OUTER_MARGIN) ? level : [];
+  });
+}
