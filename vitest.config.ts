@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
-import { noSkips } from './tools/testing/noSkips';
+import { noSkips } from './tools/testing/noSkips.ts';
 
 /** CI runs these a second time, with PostgreSQL and S3, and then nothing in them may be skipped. */
 const repeated = process.env.DATABASE_URL ? [] : ['apps/server', 'apps/mobile/data'];
@@ -11,6 +11,8 @@ export default defineConfig({
   test: {
     include: ['{apps,packages,tools}/**/*.test.ts'],
     reporters: ['default', ...(process.env.FORBID_SKIPS ? [noSkips(repeated)] : [])],
+    // Most files start a server and its book workers besides.
+    maxWorkers: '50%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 15_000 } },

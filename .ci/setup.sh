@@ -50,12 +50,14 @@ side_by_side_with_s3() {
   nice -n 15 npx tsx tools/with-seaweedfs.ts npx concurrently --group --prefix none --timings "$@"
 }
 
-step 'System packages, SeaweedFS and npm install'
+step 'System packages, SeaweedFS, npm install and the builds'
 install_system_packages &
 system_packages=$!
 from_conda_forge seaweedfs seaweedfs &
 seaweedfs=$!
 node tools/install.js
+npm run -s build
 wait "$system_packages"
 wait "$seaweedfs"
+export TEST_SERVER_BUILD=$PWD/apps/server/dist/main.js
 export WEED=$scratch/seaweedfs/bin/weed

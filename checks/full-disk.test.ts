@@ -7,7 +7,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { seedClass } from '../apps/server/src/testing/client';
 import { downloaded, PATIENCE, unaccountedFiles } from '../apps/server/src/testing/faults';
 import { follow } from '../apps/server/src/testing/follower';
-import { FROM_SOURCE, spawnTestServer } from '../apps/server/src/testing/spawn';
+import { SERVER_COMMAND, spawnTestServer } from '../apps/server/src/testing/spawn';
 import { createStorage, environmentOf } from '../apps/server/src/testing/storage';
 import { outcome } from '../apps/server/src/testing/suite';
 
@@ -37,7 +37,7 @@ async function schoolOnSmallDisk() {
   ];
   // Its log is on the same disk.
   const logged = ': > "$0"; tail -f --pid=$$ "$0" & exec "$@" >> "$0" 2>&1';
-  const command = [...inside, 'sh', '-c', logged, `${storage.dataDir}/log`, ...FROM_SOURCE];
+  const command = [...inside, 'sh', '-c', logged, `${storage.dataDir}/log`, ...SERVER_COMMAND];
   const server = await spawnTestServer(environmentOf(storage), { command });
   onTestFinished(server.close);
   const dataDir = `/proc/${holder.pid}/root${storage.dataDir}`;

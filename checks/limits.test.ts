@@ -10,7 +10,7 @@ import { defaultSettings } from '../apps/server/src/settings';
 import { seedClass, signUp } from '../apps/server/src/testing/client';
 import { PATIENCE, unaccountedFiles } from '../apps/server/src/testing/faults';
 import { beginUpload, END_OF_UPLOAD } from '../apps/server/src/testing/slowUpload';
-import { FROM_SOURCE, spawnTestServer } from '../apps/server/src/testing/spawn';
+import { SERVER_COMMAND, spawnTestServer } from '../apps/server/src/testing/spawn';
 import { createStorage, environmentOf } from '../apps/server/src/testing/storage';
 import { inMs, outcome } from '../apps/server/src/testing/suite';
 
@@ -21,7 +21,7 @@ const CAPS = [`--data=${1536 * MIB}`, '--cpu=90'];
 
 const storage = await createStorage({ postgres: false, bucket: false });
 const env = { ...environmentOf(storage), NODE_OPTIONS: `--max-old-space-size=${HEAP_MB}` };
-const server = await spawnTestServer(env, { command: ['prlimit', ...CAPS, ...FROM_SOURCE] });
+const server = await spawnTestServer(env, { command: ['prlimit', ...CAPS, ...SERVER_COMMAND] });
 const db = await openDatabase(storage);
 afterAll(() => db.destroy().then(server.close).then(storage.remove));
 

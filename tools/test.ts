@@ -1,6 +1,9 @@
 // `npm test`: its stages side by side. Each stage's output is printed whole, in this order.
 import { availableParallelism, getPriority, setPriority } from 'node:os';
+import { resolve } from 'node:path';
 import concurrently from 'concurrently';
+import { bin } from '../package.json';
+import { build } from './build';
 
 /** Longest first, so that the short ones fill the cores at the end. */
 const STAGES = ['test:browser', 'test:phones', 'test:unit', 'lint', 'types'];
@@ -9,6 +12,9 @@ const STAGES = ['test:browser', 'test:phones', 'test:unit', 'lint', 'types'];
 const PRIORITY = 15;
 
 setPriority(Math.max(PRIORITY, getPriority()));
+
+await build('server');
+process.env.TEST_SERVER_BUILD = resolve(bin['student-teacher-textbook']);
 
 const { result } = concurrently(
   STAGES.map((name) => ({ name, command: `npm run ${name}` })),

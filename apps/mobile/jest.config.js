@@ -1,4 +1,5 @@
 const { readdirSync } = require('node:fs');
+const { availableParallelism } = require('node:os');
 const { join, sep } = require('node:path');
 
 // Leaves Node's `fetch` in place of Expo's native one. Tests seed the server with it.
@@ -74,7 +75,8 @@ module.exports = {
   projects: [project('ios'), project('android')],
   globalSetup: '<rootDir>/testing/globalSetup.js',
   globalTeardown: '<rootDir>/testing/globalTeardown.js',
-  maxWorkers: 2,
+  // One for each platform. More would each compile the same modules, when the cache is empty.
+  maxWorkers: availableParallelism() < 4 ? 1 : 2,
   workerIdleMemoryLimit: '1GB',
   testTimeout: 120_000,
 };

@@ -1,7 +1,6 @@
 import { execFile } from 'node:child_process';
 import { existsSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { sql } from 'kysely';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
@@ -9,15 +8,16 @@ import { runCommandLine } from './admin/commandLine';
 import { admin, newPlace } from './admin/testing/places';
 import { signUp, spawnTestServer, startTestServer } from './testing';
 import { createTestDatabase } from './testing/database';
+import { SERVER_COMMAND } from './testing/spawn';
 
-const main = fileURLToPath(new URL('main.ts', import.meta.url));
 const server = await spawnTestServer({ DATABASE_URL: '', S3_BUCKET: '' });
 afterAll(() => server.close());
 const elsewhere = (name: string) => join(server.dataDir, name);
 
 /** The one line that the program fails with. */
 async function failure(env: NodeJS.ProcessEnv, ...words: string[]) {
-  const run = promisify(execFile)(process.execPath, ['--import', 'tsx', main, ...words], {
+  const [program, ...parameters] = [...SERVER_COMMAND, ...words];
+  const run = promisify(execFile)(program, parameters, {
     env: { PORT: '0', LOG_LEVEL: 'error', DATA_DIR: elsewhere('other'), ...env },
     timeout: 50_000,
   });

@@ -12,16 +12,18 @@ const main = join(
   '../main.ts',
 );
 
-export const FROM_SOURCE = [process.execPath, '--import', 'tsx', main];
+/** A whole run names a fresh build, which starts several times quicker, as do its book workers. */
+export const SERVER_COMMAND = process.env.TEST_SERVER_BUILD
+  ? [process.execPath, process.env.TEST_SERVER_BUILD]
+  : [process.execPath, '--import', 'tsx', main];
 
 /**
  * A server in a process of its own, set up by `env`. A database, folder or bucket named there is used
- * as it is, which lets two servers share it. An empty `DATABASE_URL` means SQLite. It runs
- * from source, unless `command` names a build.
+ * as it is, which lets two servers share it. An empty `DATABASE_URL` means SQLite.
  */
 export async function spawnTestServer(
   env: Record<string, string> = {},
-  { command = FROM_SOURCE, cwd = process.cwd() } = {},
+  { command = SERVER_COMMAND, cwd = process.cwd() } = {},
 ) {
   const storage = await createStorage({
     ...('DATABASE_URL' in env && { postgres: false }),
