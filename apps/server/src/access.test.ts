@@ -145,11 +145,13 @@ test('only these routes are open without signing in', () => {
 });
 
 describe.each(Object.entries(table))('%s', (name, [statuses, input = () => ({})]) => {
-  test.runIf(!routes[name].public)('needs a valid access token', async () => {
-    for (const headers of [{}, { authorization: 'Bearer not.a.token' }]) {
-      expect(await statusOf(send(server.url, name, { ...input(pupil), headers }))).toBe(401);
-    }
-  });
+  if (!routes[name].public) {
+    test('needs a valid access token', async () => {
+      for (const headers of [{}, { authorization: 'Bearer not.a.token' }]) {
+        expect(await statusOf(send(server.url, name, { ...input(pupil), headers }))).toBe(401);
+      }
+    });
+  }
 
   test('answers each person as the table says', async () => {
     const found = {};
