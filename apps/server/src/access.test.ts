@@ -90,6 +90,8 @@ const table = {
   replaceMaterialFile: [teacher, () => on(material, uploadForm(pdf))],
   deleteMaterial: [teacher, () => on(material)],
 
+  getGroupContents: [members, () => on(group)],
+  getPost: [members, () => on(post)],
   listPosts: [members, () => on(group)],
   createPost: [teacher, () => ({ body: { body: 'Hello', groupIds: [group.id] } })],
   updatePost: [teacher, () => on(post, { pinned: true })],

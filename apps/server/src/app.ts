@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance } from 'fastify';
@@ -16,6 +17,7 @@ import { sendError } from './http/errors';
 import type { Handlers } from './http/handler';
 import { logSerializers, logStream } from './http/logging';
 import { addOpenApi } from './http/openApi';
+import { exchangeVersions } from './http/versions';
 import { addWebApp } from './http/webApp';
 import type { Hub } from './realtime/hub';
 import { addSocketRoute } from './realtime/socketRoute';
@@ -57,9 +59,17 @@ export async function addRoutes(app: FastifyInstance, services: Services, hub: H
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => refuse('notFound'));
   await addSocketRoute(app, services, hub);
+  exchangeVersions(app);
   requireSignIn(app, services);
   await addOpenApi(app);
   await app.register(async (api) => {
+    // Below the threshold, a reply fits a few packets as it is.
+    await api.register(compress, {
+      encodings: ['gzip'],
+      threshold: 4096,
+      zlibOptions: { level: 3 },
+      globalDecompression: false,
+    });
     await api.register(cookie);
     await api.register(multipart);
     addContractRoutes(api, handlers, services);

@@ -68,6 +68,9 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
       signer: createTokenSigner(secret, settings.accessTokenSeconds),
     };
 
+    // Even an empty write corrects the dates that a fast clock has left.
+    await write(async () => undefined).catch(report);
+
     closers.push(() => services.jobs.stop());
     await services.jobs.start(materialJobs(services), { alone: !shared });
     closers.push(
@@ -75,7 +78,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
       repeat(10 * MINUTE, () => eraseDeletedComments(db), report),
       repeat(SWEEP_INTERVAL_MS, () => forgetExpiredSessions(db), report),
       repeat(10 * MINUTE, () => forgetLapsedThrottles(db), report),
-      repeat(200, () => hub.tend(), report),
+      repeat(200, () => hub.sweep(), report),
     );
 
     await addRoutes(app, services, hub);

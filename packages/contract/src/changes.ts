@@ -9,23 +9,26 @@ import { annotation, placement, postView, slot, subject } from './personal';
 import { defineRoutes, listQuery, paging } from './route';
 import { comment, post } from './wall';
 
-/** Everything a device keeps, by collection. A record comes after the one that holds it. */
+/**
+ * Everything a device keeps, by collection, in the order of a catch-up: the Library first, and a
+ * record after the one that holds it.
+ */
 const collections = z.object({
   /** Only the viewer. */
   users: z.array(user),
   groups: z.array(group),
-  members: z.array(member),
   materials: z.array(material),
-  posts: z.array(post),
-  comments: z.array(comment),
-  threads: z.array(thread),
-  messages: z.array(message),
-  assessments: z.array(assessment),
-  grades: z.array(grade),
-  annotations: z.array(annotation),
-  slots: z.array(slot),
   subjects: z.array(subject),
   placements: z.array(placement),
+  slots: z.array(slot),
+  members: z.array(member),
+  posts: z.array(post),
+  comments: z.array(comment),
+  assessments: z.array(assessment),
+  grades: z.array(grade),
+  threads: z.array(thread),
+  messages: z.array(message),
+  annotations: z.array(annotation),
   postViews: z.array(postView),
 });
 
@@ -36,20 +39,34 @@ export type RecordOf<Name extends CollectionName> = z.infer<typeof collections>[
 export const changes = collections.partial();
 export type Changes = z.infer<typeof changes>;
 
+const changesPage = changes.extend({ ...paging, now: timestamp, epoch: z.string() });
+
 export const changeRoutes = defineRoutes({
   /**
    * Gives every record that the user may see with a stamp after `since`, deletions included,
    * and all the live records of a group joined since then. Without `since` it gives all live
    * records. While `next` is set, ask again with the same `since` and that cursor; keep the new
    * `since` only from the last page. When a group, post or assessment is deleted, what it holds
-   * goes with it, and is not listed. A new `epoch` means that the school was restored from a backup:
+   * goes with it, and need not be listed. A new `epoch` means that the school was restored from a backup:
    * drop what was fetched, start again without `since`, and send all personal records again.
    */
   getChanges: {
     method: 'GET',
     path: '/changes',
     summary: 'All that changed for you',
-    query: listQuery,
-    reply: changes.extend({ ...paging, now: timestamp, epoch: z.string() }),
+    query: listQuery.extend({
+      backfill: z
+        .enum(['true', 'false'])
+        .optional()
+        .describe('With false, what groups held before `since` is left to /groups/:id/contents'),
+    }),
+    reply: changesPage,
+  },
+  getGroupContents: {
+    method: 'GET',
+    path: '/groups/:id/contents',
+    summary: 'All that a group holds for you: members, posts, comments, assessments and grades',
+    query: listQuery.pick({ cursor: true }),
+    reply: changesPage,
   },
 });

@@ -10,7 +10,7 @@ export const frame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('post.new'), post }),
   z.object({ type: z.literal('comment.new'), comment }),
   z.object({ type: z.literal('comment.deleted'), comment }),
-  /** A material differs by viewer, so the device fetches it. */
+  /** The material itself differs by viewer, and comes in a `changed` frame. */
   z.object({ type: z.literal('material.shared'), materialId: id, groupId: id }),
   /** Any other records that changed: edits, pins, members, the user's other devices. */
   z.object({ type: z.literal('changed'), changes }),

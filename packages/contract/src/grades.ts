@@ -86,12 +86,18 @@ export const gradeRoutes = defineRoutes({
   putGrade: {
     method: 'PUT',
     path: '/assessments/:id/grades/:studentId',
-    summary: 'Set a score and comment; the later `updatedAt` wins',
-    body: z.object({
-      score: points.nonnegative(problem('negative')).nullable(),
-      comment: optionalText(maxLength.gradeComment).default(''),
-      updatedAt: instant.optional(),
-    }),
+    summary: 'Set a score, a comment or both; for each, the later `updatedAt` wins',
+    body: z
+      .object({
+        score: points.nonnegative(problem('negative')).nullable().optional(),
+        comment: optionalText(maxLength.gradeComment).optional(),
+        updatedAt: instant.optional(),
+        fieldTimes,
+      })
+      .refine(({ score, comment }) => score !== undefined || comment !== undefined, {
+        path: ['score'],
+        error: problem('required'),
+      }),
     reply: grade,
     keeps: 'grades',
   },

@@ -8,6 +8,8 @@ import { defineRoutes, list, listQuery } from './route';
 export const group = z.object({
   id,
   teacherId: id,
+  /** Whether the viewer is its teacher. */
+  teaches: z.boolean(),
   teacherName: z.string(),
   teacherEmail: z.string(),
   name: z.string(),
@@ -19,6 +21,8 @@ export const group = z.object({
   archived: z.boolean(),
   /** When the viewer joined. For the teacher, when the group was created. */
   joinedAt: timestamp,
+  /** Rises when more of its history becomes the viewer's to see, which must then be fetched. */
+  joinedStamp: timestamp,
   /** Whether the viewer is muted. */
   muted: z.boolean(),
   ...replicated,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { setEdit } from './edits';
 import { id, idList, line, replicated, timestamp } from './fields';
 import { maxCount, maxLength } from './limits';
 import { defineRoutes, list, listQuery } from './route';
@@ -67,7 +68,7 @@ export const materialRoutes = defineRoutes({
     method: 'PATCH',
     path: '/materials/:id',
     summary: 'Change a material’s title, subject or groups',
-    body: materialDetails.partial(),
+    body: materialDetails.extend({ groupIds: setEdit(maxCount.targetGroups) }).partial(),
     reply: material,
     keeps: 'materials',
   },

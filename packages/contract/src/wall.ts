@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { setEdit } from './edits';
 import {
   chosenInstant,
   id,
@@ -83,6 +84,7 @@ export const wallRoutes = defineRoutes({
     query: listQuery,
     reply: list(countedPost),
   },
+  getPost: { method: 'GET', path: '/posts/:id', summary: 'One post', reply: countedPost },
   createPost: {
     method: 'POST',
     path: '/posts',
@@ -106,7 +108,7 @@ export const wallRoutes = defineRoutes({
     body: z
       .object({
         body: text(maxLength.post),
-        materialIds: idList(maxCount.attachments),
+        materialIds: setEdit(maxCount.attachments),
         pinned: z.boolean(),
         commentsClosed: z.boolean(),
         scheduledFor: chosenInstant.nullable(),

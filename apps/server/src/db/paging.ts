@@ -1,13 +1,46 @@
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import { refuse } from '../refusal';
 
 /** The values, in the columns that order a list, of the last row given. */
 export type Position = string[];
 
+/** The item that passes this is a page's last, which leaves the page at about 1 MB. */
+const PAGE_BYTES = 950_000;
+
+/** Rows are read some at a time, since there is no knowing beforehand how many will fit. */
+const FIRST_READ = 64;
+const MAX_READ = 250;
+
+/** What one page still has room for. Several reads can fill it between them. */
+export class PageLimit {
+  private readonly maxItems: number;
+  private items = 0;
+  private bytes = 0;
+
+  constructor(maxItems: number) {
+    this.maxItems = maxItems;
+  }
+
+  get reached(): boolean {
+    return this.items >= this.maxItems || this.bytes >= PAGE_BYTES;
+  }
+
+  /** How many rows to read next: about what fits, and one to show whether more follow. */
+  get nextRead(): number {
+    const fitting = this.items ? ((PAGE_BYTES - this.bytes) * this.items) / this.bytes : FIRST_READ;
+    return Math.max(0, Math.min(Math.ceil(fitting), this.maxItems - this.items, MAX_READ)) + 1;
+  }
+
+  count(item: unknown): void {
+    this.items++;
+    this.bytes += Buffer.byteLength(JSON.stringify(item));
+  }
+}
+
 export interface Range {
   after?: Position;
-  size: number;
+  limit: PageLimit;
 }
 
 export interface Page<Item> {
@@ -16,43 +49,66 @@ export interface Page<Item> {
   next: Position | null;
 }
 
-/** Reads on from a position, so that a page costs the same however deep it lies. */
-export async function readPage<Schema, Table extends keyof Schema, Found, Item>(
-  query: SelectQueryBuilder<Schema, Table, Found>,
-  order: { table: Table & string; by: (keyof Found & string)[]; direction?: 'asc' | 'desc' },
-  { after, size }: Range,
-  toItem: (row: Found) => Item,
-): Promise<Page<Item>> {
-  const { table, by, direction = 'asc' } = order;
-  const columns = by.map((name) => sql.ref(`${table}.${name}`));
-  let page = columns.reduce((sorted, column) => sorted.orderBy(column, direction), query);
-  if (after) {
-    if (after.length !== by.length) refuseCursor();
-    const beyond = sql.raw(direction === 'asc' ? '>' : '<');
-    page = page.where(sql<boolean>`(${sql.join(columns)}) ${beyond} (${sql.join(after)})`);
-  }
-  const rows = (await page.limit(size + 1).execute()) as Found[];
-  const last = rows.length > size ? rows[size - 1] : undefined;
-  return {
-    items: rows.slice(0, size).map(toItem),
-    next: last ? by.map((name) => String(last[name])) : null,
-  };
-}
+type Direction = 'asc' | 'desc';
 
 /**
- * The rows that a caller lacks: without `since` the live ones, with it those changed later, and
- * both if the caller joined their group later.
+ * Reads on from a position, so that a page costs the same however deep it lies. Rows for which
+ * `toItem` gives nothing are left out.
  */
-export function changedSince(table: string, since?: string, joinedAt = ''): RawBuilder<boolean> {
-  const live = sql<boolean>`not ${sql.ref(`${table}.deleted`)}`;
-  if (since === undefined) return live;
-  const changed = sql<boolean>`${sql.ref(`${table}.stamp`)} > ${since}`;
-  return joinedAt > since ? sql`(${live} or ${changed})` : changed;
+export async function readPage<Schema, Table extends keyof Schema, Found, Item>(
+  query: SelectQueryBuilder<Schema, Table, Found>,
+  order: { table: Table & string; by: (keyof Found & string)[]; direction?: Direction },
+  { after, limit }: Range,
+  toItem: (row: Found) => Item | undefined,
+): Promise<Page<Item>> {
+  const { table, by, direction = 'asc' } = order;
+  if (after && after.length !== by.length) refuseCursor();
+  const columns = by.map((name) => sql.ref(`${table}.${name}`));
+  const sorted = columns.reduce((partly, column) => partly.orderBy(column, direction), query);
+  const beyond = sql.raw(direction === 'asc' ? '>' : '<');
+  const positionOf = (row: Found): Position => by.map((name) => String(row[name]));
+
+  const items: Item[] = [];
+  let last: Found | undefined;
+  for (;;) {
+    const from = last ? positionOf(last) : after;
+    const rest = from
+      ? sorted.where(sql<boolean>`(${sql.join(columns)}) ${beyond} (${sql.join(from)})`)
+      : sorted;
+    const wanted = limit.nextRead;
+    const rows = (await rest.limit(wanted).execute()) as Found[];
+    for (const row of rows) {
+      if (last && limit.reached) return { items, next: positionOf(last) };
+      last = row;
+      const item = toItem(row);
+      if (item === undefined) continue;
+      limit.count(item);
+      items.push(item);
+    }
+    if (rows.length < wanted) return { items, next: null };
+  }
 }
 
-/** `changedSince` for a record in hand. */
-export function isNews(record: { stamp: string; deleted: boolean }, since?: string): boolean {
-  return since === undefined ? !record.deleted : record.stamp > since;
+/** `readPage` for items that are already in memory. */
+export function pageOf<Item>(
+  all: Item[],
+  { by, direction = 'asc' }: { by: (item: Item) => Position; direction?: Direction },
+  { after, limit }: Range,
+): Page<Item> {
+  const follows = (a: string, b: string): boolean => (direction === 'asc' ? a > b : a < b);
+  const rest = all
+    .map((item) => ({ item, key: by(item).join(' ') }))
+    .filter(({ key }) => !after || follows(key, after.join(' ')))
+    .sort((a, b) => (follows(a.key, b.key) ? 1 : -1));
+
+  const items: Item[] = [];
+  for (const { item } of rest) {
+    const last = items.at(-1);
+    if (last && limit.reached) return { items, next: by(last) };
+    limit.count(item);
+    items.push(item);
+  }
+  return { items, next: null };
 }
 
 export function refuseCursor(): never {

@@ -1,6 +1,5 @@
 import { PostgresDialect, type Dialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
-import { needsNoAnswer } from './send';
 
 export const connectionOptions = (connectionString: string): pg.ClientConfig => ({
   connectionString,
@@ -11,39 +10,30 @@ export const connectionOptions = (connectionString: string): pg.ClientConfig => 
   keepAliveInitialDelayMillis: 10_000,
 });
 
-const MOST_PREPARED_STATEMENTS = 500;
+const MAX_PREPARED_STATEMENTS = 500;
 
 /** Names each statement, so that a connection parses and plans it once and not on every use. */
 function statementNames(): (text: string) => string | undefined {
   const names = new Map<string, string>();
   return (text) => {
-    if (!names.has(text) && names.size < MOST_PREPARED_STATEMENTS) {
+    if (!names.has(text) && names.size < MAX_PREPARED_STATEMENTS) {
       names.set(text, `s${names.size}`);
     }
     return names.get(text);
   };
 }
 
-/** One use of a connection. A failure that nobody waited for fails all that follows it. */
+/** One use of a connection. */
 function lease(
   client: pg.PoolClient,
   nameOf: ReturnType<typeof statementNames>,
 ): PostgresPoolClient {
-  let unheard: unknown;
-
-  async function query(text: string, values: unknown[]): Promise<unknown> {
-    const answer = client.query({ name: nameOf(text), text, values });
-    answer.catch((error: unknown) => {
-      if (needsNoAnswer(text)) unheard ??= error;
+  const query = (text: string, values: unknown[]): Promise<unknown> =>
+    client.query({ name: nameOf(text), text, values }).catch((error: unknown) => {
       // After a timeout the connection still waits for its answer, and must not be used again.
       if (!(error instanceof pg.DatabaseError)) void client.end();
+      throw error;
     });
-    if (needsNoAnswer(text)) return { rows: [] };
-    // Answers come in order, so by this one's every earlier failure is known.
-    return answer.finally(() => {
-      if (unheard) throw unheard;
-    });
-  }
 
   // Kysely's type also covers cursors, which nothing here uses.
   return { query, release: client.release } as PostgresPoolClient;
@@ -57,7 +47,6 @@ export function postgresDialect(connectionString: string): Dialect {
   const pool = new pg.Pool({
     ...connectionOptions(connectionString),
     types,
-    pipeline: true,
     // A server that freezes in the middle of a write must not keep the clock from the others.
     idle_in_transaction_session_timeout: 30_000,
   });

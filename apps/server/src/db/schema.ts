@@ -1,5 +1,6 @@
 import type {
   Assessment,
+  CollectionName,
   Comment,
   Material,
   PersonalCollection,
@@ -8,7 +9,8 @@ import type {
 } from '@textbook/contract';
 import type { ColumnType, Generated, Kysely, Selectable } from 'kysely';
 
-// Ids and instants are text. A `stamp` is the clock's value in the write that last changed the row.
+// Ids and instants are text. A column named `…At` is a date, by the wall clock. A `…Stamp` orders
+// writes and is no date. A row's `stamp` is that of the write that last changed it.
 
 /** Written as JSON text, read as a value. */
 type Json<Value> = ColumnType<Value, string, string>;
@@ -19,7 +21,10 @@ export type JobKind = 'extractText' | 'readScans' | 'removeFile';
 export interface Tables {
   /** One row. Every write locks it first, so stamps become visible in their own order. */
   clock: {
+    /** The last stamp given. */
     ms: number;
+    /** The last date given, so that no two writes share one. */
+    dateMs: number;
     /** Names this run of history. A restore starts another, since it undoes what devices hold. */
     epoch: string;
   };
@@ -31,6 +36,8 @@ export interface Tables {
     trustedTime: string;
     clockDoubts: number;
   };
+  /** The last write to each collection of a user or a group. A catch-up reads only the newer ones. */
+  activity: { holderId: string; collection: CollectionName; stamp: string };
   users: {
     id: string;
     /** `null`, like the hash, once the account is deleted. */
@@ -42,8 +49,6 @@ export interface Tables {
     disabled: boolean;
     createdAt: string;
     stamp: string;
-    /** The last write that told this user anything. It lets a catch-up skip their own records. */
-    activityStamp: string;
   };
   /** A sign-in on one device, with its push token. */
   sessions: {
@@ -77,10 +82,6 @@ export interface Tables {
     archived: boolean;
     createdAt: string;
     stamp: string;
-    /** The last write that told this group anything but comments. It lets a catch-up skip the rest. */
-    activityStamp: string;
-    /** The last write that added or deleted a comment, which most of a group's writes do. */
-    commentStamp: string;
   };
   /** The teacher has one too. Three viewers see different parts of it, so it has three stamps. */
   memberships: {
@@ -91,8 +92,9 @@ export interface Tables {
     left: boolean;
     muted: boolean;
     registerName: string | null;
-    firstJoinedAt: string;
     joinedAt: string;
+    joinedStamp: string;
+    firstJoinedStamp: string;
     /** For the teacher: any change. */
     stamp: string;
     /** For classmates: the name. */
@@ -121,7 +123,7 @@ export interface Tables {
   shares: {
     materialId: string;
     groupId: string;
-    firstSharedAt: string;
+    firstSharedStamp: string;
     stamp: string;
     deleted: boolean;
   };
@@ -184,6 +186,7 @@ export interface Tables {
     score: number | null;
     comment: string;
     updatedAt: string;
+    fieldTimes: NullableJson<Record<string, string>>;
     stamp: string;
   };
   /** The server only keeps and orders these, so their own fields are one JSON value. */
@@ -193,6 +196,7 @@ export interface Tables {
     id: string;
     fields: Json<Record<string, unknown>>;
     updatedAt: string;
+    fieldTimes: NullableJson<Record<string, string>>;
     stamp: string;
     deleted: boolean;
   };

@@ -1,7 +1,7 @@
 import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteDialect, type Dialect, type SqliteStatement } from 'kysely';
 
-const MOST_CACHED_STATEMENTS = 1000;
+const MAX_CACHED_STATEMENTS = 1000;
 const CACHE_KIB = 48 * 1024;
 
 /** SQLite has neither type, so columns declared with them are read as PostgreSQL reads them. */
@@ -61,7 +61,7 @@ export function sqliteDialect(path: string): Dialect {
       prepare(sql) {
         // On a full disk SQLite rolls back by itself, and a second try's error would hide the cause.
         if (sql === 'rollback' && !database.inTransaction) return prepare(database, 'select 1');
-        if (cache.size >= MOST_CACHED_STATEMENTS) cache.clear();
+        if (cache.size >= MAX_CACHED_STATEMENTS) cache.clear();
         const statement = cache.get(sql) ?? prepare(database, sql);
         cache.set(sql, statement);
         return statement;

@@ -1,16 +1,23 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { CompiledQuery, sql } from 'kysely';
-import { Announcements, type Voice } from '../realtime/announcements';
-import type { Bus } from '../realtime/bus';
+import { sql } from 'kysely';
+import { markActivity, toEvents, type Announcement } from '../realtime/announcements';
+import type { Bus, BusEvent } from '../realtime/bus';
 import { isoTime } from '../time';
+import { MAX_SKEW_MS, takeTicks, type Ticks } from './clock';
+import { correctFutureDates } from './futureDates';
 import type { Db } from './schema';
-import { send } from './send';
 
 /** All of it happens or none. No other runs meanwhile, on any server, so what it reads stays true. */
-export interface Write extends Voice {
+export interface Write {
   db: Db;
-  /** Later than that of every write before it. */
+  /** Orders writes: later than that of every write before it. It is no date. */
   stamp: string;
+  /** The date of this write, by the wall clock. */
+  now: string;
+  /** Runs `prepare` when the work is done, and sends what it gives after the commit. */
+  announce(prepare: () => Announcement[] | Promise<Announcement[]>): void;
+  /** Closes a user's sockets after the commit: those of one sign-in, or all. */
+  disconnect(userId: string, sessionId?: string): void;
 }
 
 export type Writer = <Result>(work: (write: Write) => Promise<Result>) => Promise<Result>;
@@ -21,39 +28,67 @@ interface Waiting {
   reject(error: unknown): void;
 }
 
-/** Under PostgreSQL's 64 subtransactions, past which every reader slows. */
-const MOST_IN_A_COMMIT = 32;
+interface Outcome {
+  result: unknown;
+  announcements: Announcement[];
+  disconnections: BusEvent[];
+}
 
-/** Locks the clock, and gives the first of `count` milliseconds that no other write has. */
-async function takeStamps(db: Db, count: number): Promise<number> {
+/** Under PostgreSQL's 64 subtransactions, past which every reader slows. */
+const MAX_WRITES_PER_COMMIT = 32;
+
+async function runWrite(db: Db, ticks: Ticks, turn: number, { work }: Waiting): Promise<Outcome> {
+  const pending: Parameters<Write['announce']>[0][] = [];
+  const disconnections: BusEvent[] = [];
+  const result = await work({
+    db,
+    stamp: isoTime(ticks.stampMs + turn),
+    now: isoTime(ticks.dateMs + turn),
+    announce: (prepare) => pending.push(prepare),
+    disconnect: (userId, sessionId) => disconnections.push({ disconnect: { userId, sessionId } }),
+  });
+  const announcements: Announcement[][] = [];
+  for (const prepare of pending) announcements.push(await prepare());
+  return { result, announcements: announcements.flat(), disconnections };
+}
+
+/** A stamp only ever rises. Dates go back with the wall clock, and take those given since along. */
+async function startBatch(db: Db, count: number): Promise<{ ticks: Ticks; events: BusEvent[] }> {
   const now = Date.now();
-  const { ms } = await db
-    .updateTable('clock')
-    .set({ ms: sql`case when ms < ${now} then ${now} else ms + 1 end + ${count - 1}` })
-    .returning('ms')
-    .executeTakeFirstOrThrow();
-  return ms - (count - 1);
+  const ticks = await takeTicks(db, now, count);
+  if (ticks.dateMs <= Date.now() + MAX_SKEW_MS) return { ticks, events: [] };
+  const events = await correctFutureDates(db, now, isoTime(ticks.stampMs));
+  await db.updateTable('clock').set({ dateMs: 0 }).execute();
+  return { ticks: await takeTicks(db, now, count), events };
 }
 
 /** Runs writes in turn. One that fails is undone alone. Gives what to call after the commit. */
 async function runBatch(db: Db, bus: Bus, batch: Waiting[]): Promise<(() => void)[]> {
-  const first = await takeStamps(db, batch.length);
-  const news = new Announcements();
-  const outcomes: (() => void)[] = [];
+  const { ticks, events } = await startBatch(db, batch.length);
+  const outcomes: Outcome[] = [];
+  const replies: (() => void)[] = [];
 
-  for (const [turn, { work, resolve, reject }] of batch.entries()) {
-    if (batch.length > 1) await send(db, CompiledQuery.raw('savepoint write'));
+  for (const [turn, waiting] of batch.entries()) {
+    if (batch.length > 1) await sql`savepoint write`.execute(db);
     try {
-      const result = await news.gather((say) => work({ db, stamp: isoTime(first + turn), ...say }));
-      outcomes.push(() => resolve(result));
+      const outcome = await runWrite(db, ticks, turn, waiting);
+      outcomes.push(outcome);
+      replies.push(() => waiting.resolve(outcome.result));
     } catch (error) {
       if (batch.length === 1) throw error;
       await sql`rollback to savepoint write`.execute(db).catch(() => Promise.reject(error));
-      outcomes.push(() => reject(error));
+      replies.push(() => waiting.reject(error));
     }
   }
-  const events = await news.address(db, isoTime(first + batch.length - 1));
-  return [await bus.publish(db, events), ...outcomes];
+
+  const announcements = outcomes.flatMap((outcome) => outcome.announcements);
+  await markActivity(db, announcements, isoTime(ticks.stampMs + batch.length - 1));
+  const deliver = await bus.publish(db, [
+    ...outcomes.flatMap(({ disconnections }) => disconnections),
+    ...events,
+    ...(await toEvents(db, announcements)),
+  ]);
+  return [deliver, ...replies];
 }
 
 /**
@@ -69,7 +104,7 @@ export function createWriter(database: Db, bus: Bus): Writer {
     while (waiting.length > 0) {
       // SQLite never yields, so this is when other requests get to run, and to join the batch.
       await nextTurn();
-      const batch = waiting.splice(0, MOST_IN_A_COMMIT);
+      const batch = waiting.splice(0, MAX_WRITES_PER_COMMIT);
       try {
         const committed = await database.transaction().execute((db) => runBatch(db, bus, batch));
         for (const settle of committed) settle();

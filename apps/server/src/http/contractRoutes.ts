@@ -2,8 +2,10 @@ import { errorReply, fields, routes, type Route, type RouteName } from '@textboo
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import type { Writer } from '../db/writer';
+import { requireSession } from '../features/accounts';
 import type { Services } from '../services';
-import type { Handlers } from './handler';
+import type { Handlers, Viewer } from './handler';
 
 const MIB = 1024 * 1024;
 
@@ -29,6 +31,11 @@ function schemaOf(name: string, route: Route): FastifySchema {
     ...(route.body && { body: route.body }),
     response: { ...(success ? { 200: success } : { 204: z.undefined() }), default: errorReply },
   };
+}
+
+function asViewer(transact: Writer, viewer: Viewer | null): Writer {
+  if (!viewer) return transact;
+  return (work) => transact((write) => requireSession(write, viewer).then(() => work(write)));
 }
 
 export function addContractRoutes(
@@ -60,10 +67,13 @@ export function addContractRoutes(
       url: route.path,
       schema: schemaOf(name, route),
       config: { public: route.public, upload: route.upload },
+      ...(route.download && { compress: false }),
       bodyLimit: route.path.startsWith('/sync/') ? 8 * MIB : MIB,
       async handler(request, reply) {
         const { viewer, params, query, body } = request;
-        const result = await handle({ viewer, params, query, body, request, reply, ...services });
+        const context = { viewer, params, query, body, request, reply, ...services };
+        context.transact = asViewer(services.transact, viewer);
+        const result = await handle(context);
         return route.reply || route.download ? reply.send(result) : reply.code(204).send();
       },
     });

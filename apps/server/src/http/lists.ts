@@ -1,4 +1,4 @@
-import { fromCursor, toCursor, type Page, type Range } from '../db/paging';
+import { fromCursor, PageLimit, toCursor, type Page, type Range } from '../db/paging';
 import type { Viewer } from './handler';
 
 export interface List<Item> {
@@ -7,19 +7,24 @@ export interface List<Item> {
   next: string | null;
 }
 
+/** For the few records that a write gives back. */
 export const wholeList = <Item>(viewer: Viewer, items: Item[]): List<Item> => ({
   items,
   since: viewer.asOf,
   next: null,
 });
 
-/** The cursor carries the first page's `since`, so nothing that changes while paging is missed. */
+/**
+ * A page ends at `size` items or about 1 MB. The cursor carries the first page's `since`, so
+ * nothing that changes while paging is missed.
+ */
 export async function pagedList<Item>(
   viewer: Viewer,
-  { cursor, size = 200 }: { cursor?: string; size?: number },
-  read: (range: Range, startedAt: string) => Promise<Page<Item>>,
+  { cursor, size = Infinity }: { cursor?: string; size?: number },
+  read: (range: Range, startedAt: string) => Page<Item> | Promise<Page<Item>>,
 ): Promise<List<Item>> {
   const [since = viewer.asOf, ...after] = cursor ? fromCursor(cursor) : [];
-  const { items, next } = await read({ after: cursor ? after : undefined, size }, since);
+  const range = { after: cursor ? after : undefined, limit: new PageLimit(size) };
+  const { items, next } = await read(range, since);
   return { items, since, next: next && toCursor([since, ...next]) };
 }

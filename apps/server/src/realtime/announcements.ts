@@ -1,94 +1,71 @@
-import type { Frame } from '@textbook/contract';
+import type { CollectionName, Frame } from '@textbook/contract';
+import { inBatches } from '../db/rows';
 import type { Db } from '../db/schema';
-import { send } from '../db/send';
 import type { BusEvent } from './bus';
 
-/** A group's audience is whoever is in it at the commit. */
-type Audience = { userId: string } | { groupId: string; only?: 'teacher' | 'members' };
+export type GroupRole = 'teacher' | 'member';
 
-export interface Voice {
-  /**
-   * Sends a frame once the write is committed, and marks the audience as having something to catch
-   * up on. So every change to a record must be told to all who may see it.
-   */
-  tell(audience: Audience, frame: Frame): void;
-  /** Closes a user's sockets once the write is committed: those of one sign-in, or all. */
-  disconnect(userId: string, sessionId?: string): void;
+export const roleOf = ({ teaches }: { teaches: boolean }): GroupRole =>
+  teaches ? 'teacher' : 'member';
+
+/** A group's audience is whoever has that role in it at the commit. */
+export type Audience = { userId: string } | { groupId: string; role: GroupRole };
+
+export interface Announcement {
+  to: Audience;
+  /** What the audience has to catch up on, should it miss the frame. */
+  collection?: CollectionName;
+  frame: Frame;
 }
 
-/** For a change that differs from viewer to viewer. Each user gets it once for a commit. */
+/** Stands in for records that are too many to send, or that must be fetched with their history. */
 export const stale: Frame = { type: 'stale' };
 
-type Told = [Audience, Frame];
-
-const isComment = ([, { type }]: Told): boolean =>
-  type === 'comment.new' || type === 'comment.deleted';
-
-const usersOf = (told: Told[]): string[] => [
-  ...new Set(told.flatMap(([to]) => ('userId' in to ? to.userId : []))),
-];
-const groupsOf = (told: Told[]): string[] => [
-  ...new Set(told.flatMap(([to]) => ('groupId' in to ? to.groupId : []))),
-];
-
-async function markActivity(db: Db, told: Told[], stamp: string): Promise<void> {
-  const marks = [
-    ['users', 'activityStamp', usersOf(told)],
-    ['groups', 'activityStamp', groupsOf(told.filter((one) => !isComment(one)))],
-    ['groups', 'commentStamp', groupsOf(told.filter(isComment))],
-  ] as const;
-  for (const [table, column, ids] of marks.filter(([, , ids]) => ids.length > 0)) {
-    const update = db.updateTable(table).set({ [column]: stamp });
-    await send(db, update.where('id', 'in', ids).compile());
+/** Notes which collections of which users and groups have changed, so a catch-up reads no other. */
+export async function markActivity(db: Db, all: Announcement[], stamp: string): Promise<void> {
+  const marks = new Map(
+    all.flatMap(({ to, collection }) => {
+      const holderId = 'userId' in to ? to.userId : to.groupId;
+      return collection ? [[holderId + collection, { holderId, collection, stamp }] as const] : [];
+    }),
+  );
+  for (const rows of inBatches([...marks.values()])) {
+    await db
+      .insertInto('activity')
+      .values(rows)
+      .onConflict((old) => old.columns(['holderId', 'collection']).doUpdateSet({ stamp }))
+      .execute();
   }
 }
 
-/** What the writes of one transaction have to say, gathered until it ends. */
-export class Announcements {
-  private readonly told: Told[] = [];
-  private readonly disconnections: BusEvent[] = [];
-
-  /** Keeps what `work` says, unless it fails. */
-  async gather<Result>(work: (voice: Voice) => Promise<Result>): Promise<Result> {
-    const own = new Announcements();
-    const result = await work({
-      tell: (audience, frame) => own.told.push([audience, frame]),
-      disconnect: (userId, sessionId) =>
-        own.disconnections.push({ disconnect: { userId, sessionId } }),
-    });
-    this.told.push(...own.told);
-    this.disconnections.push(...own.disconnections);
-    return result;
+async function usersByRole(db: Db, groupIds: string[]): Promise<Map<string, string[]>> {
+  const users = new Map<string, string[]>();
+  if (groupIds.length === 0) return users;
+  const memberships = await db
+    .selectFrom('memberships')
+    .select(['groupId', 'userId', 'teaches'])
+    .where('groupId', 'in', groupIds)
+    .where('active', '=', true)
+    .execute();
+  for (const membership of memberships) {
+    const key = membership.groupId + roleOf(membership);
+    if (!users.get(key)?.push(membership.userId)) users.set(key, [membership.userId]);
   }
+  return users;
+}
 
-  /** Marks each audience as having news, and names the users that each frame goes to. */
-  async address(db: Db, stamp: string): Promise<BusEvent[]> {
-    await markActivity(db, this.told, stamp);
+/** Names the users that each frame goes to. Equal frames become one event. */
+export async function toEvents(db: Db, all: Announcement[]): Promise<BusEvent[]> {
+  const groupIds = new Set(all.flatMap(({ to }) => ('groupId' in to ? to.groupId : [])));
+  const inGroups = await usersByRole(db, [...groupIds]);
 
-    const groupIds = groupsOf(this.told);
-    const memberships =
-      groupIds.length === 0
-        ? []
-        : await db
-            .selectFrom('memberships')
-            .select(['groupId', 'userId', 'teaches'])
-            .where('groupId', 'in', groupIds)
-            .where('active', '=', true)
-            .execute();
-
-    function usersIn(audience: Audience): string[] {
-      if ('userId' in audience) return [audience.userId];
-      return memberships
-        .filter(({ groupId }) => groupId === audience.groupId)
-        .filter(({ teaches }) => !audience.only || teaches === (audience.only === 'teacher'))
-        .map(({ userId }) => userId);
-    }
-
-    const recipients = new Map<Frame, string[]>();
-    for (const [audience, frame] of this.told) {
-      recipients.set(frame, [...(recipients.get(frame) ?? []), ...usersIn(audience)]);
-    }
-    const frames = [...recipients].map(([frame, to]) => ({ to: [...new Set(to)], frame }));
-    return [...this.disconnections, ...frames];
+  const events = new Map<string, { frame: Frame; users: Set<string> }>();
+  for (const { to, frame } of all) {
+    const key = JSON.stringify(frame);
+    const event = events.get(key) ?? { frame, users: new Set() };
+    const users = 'userId' in to ? [to.userId] : (inGroups.get(to.groupId + to.role) ?? []);
+    for (const userId of users) event.users.add(userId);
+    events.set(key, event);
   }
+  return [...events.values()].map(({ frame, users }) => ({ to: [...users], frame }));
 }

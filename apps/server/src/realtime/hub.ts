@@ -8,7 +8,7 @@ const SERVICE_RESTART = 1012;
 export const TRY_AGAIN_LATER = 1013;
 
 /** A socket this far behind is dropped. Its device catches up when it reconnects. */
-const MOST_BUFFERED_BYTES = 1024 * 1024;
+const MAX_BUFFERED_BYTES = 1024 * 1024;
 
 const encode = (frame: Frame): Buffer => Buffer.from(JSON.stringify(frame));
 const READY = encode({ type: 'ready' });
@@ -23,7 +23,7 @@ interface Connection extends AccessClaims {
 
 function send({ socket, ready }: Connection, frame: Buffer): void {
   if (!ready || socket.readyState !== socket.OPEN) return;
-  if (socket.bufferedAmount > MOST_BUFFERED_BYTES) socket.terminate();
+  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
   else socket.send(frame, { binary: false });
 }
 
@@ -73,7 +73,7 @@ export class Hub implements BusListener {
   }
 
   /** Sends heartbeats, and closes silent or expired sockets. Called often, each call is short. */
-  tend(): void {
+  sweep(): void {
     const [time, uptime] = [Date.now(), performance.now()];
     for (const connection of this.connections) {
       const { socket, expiresAt, nextBeatAt, answeredPing } = connection;

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import pg from 'pg';
 import { connectionOptions } from '../db/postgres';
-import { send } from '../db/send';
 import { repeat } from '../jobs/repeat';
 import type { Bus, BusEvent, BusListener } from './bus';
 
@@ -34,8 +33,7 @@ export const notifyingBus: Bus = {
   async publish(transaction, events) {
     if (events.length > 0) {
       const payloads = sql`unnest(${toPayloads(events)}::text[])`;
-      const notify = sql`select pg_notify(${CHANNEL}, part) from ${payloads} as part`;
-      await send(transaction, notify.compile(transaction));
+      await sql`select pg_notify(${CHANNEL}, part) from ${payloads} as part`.execute(transaction);
     }
     return () => undefined;
   },
@@ -80,7 +78,7 @@ export async function postgresBus(
   }
 
   /** Sockets close when events stop, to find another server, and again for those opened since. */
-  async function tend(): Promise<void> {
+  async function watch(): Promise<void> {
     if (!listening) return listen().then(() => listener.interrupted());
     try {
       await listening.query('select');
@@ -93,12 +91,12 @@ export async function postgresBus(
   }
 
   await listen(checkPeers);
-  const stopTending = repeat(1000, tend, report);
+  const stopWatching = repeat(1000, watch, report);
 
   return {
     ...notifyingBus,
     async close() {
-      await stopTending();
+      await stopWatching();
       await listening?.end();
     },
   };

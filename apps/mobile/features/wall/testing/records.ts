@@ -15,7 +15,9 @@ export const aGroup = (fields: Partial<Group> = {}): Group => ({
   subject: 'Biology',
   term: 'Spring',
   archived: false,
+  teaches: false,
   joinedAt: at(0),
+  joinedStamp: at(0),
   muted: false,
   ...fields,
 });

@@ -5,6 +5,7 @@ import { anonymiseComments } from '../wall';
 import { confirmPassword } from './passwords';
 import { announceRename } from './profile';
 import { endSessions } from './sessions';
+import { users } from './user';
 
 /** The row stays, with nothing of the person in it, for the messages and marks that refer to it. */
 export const deleteAccount: Handlers['deleteAccount'] = async (context) => {
@@ -12,12 +13,8 @@ export const deleteAccount: Handlers['deleteAccount'] = async (context) => {
   await confirmPassword(context, body.password);
 
   await transact(async (write) => {
-    // First, since the frames that follow are built from this row.
-    await write.db
-      .updateTable('users')
-      .set({ email: null, passwordHash: null, displayName: '', disabled: true, stamp: write.stamp })
-      .where('id', '=', viewer.id)
-      .execute();
+    const blank = { email: null, passwordHash: null, displayName: '', disabled: true };
+    await users.update(write, viewer, blank);
     await withdrawFromGroups(write, viewer);
     await deleteMaterialsOf(write, viewer.id);
     await anonymiseComments(write, viewer.id);

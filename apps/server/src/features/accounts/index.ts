@@ -8,9 +8,9 @@ import { getTeacherCode } from './teacherCode';
 export { forgetExpiredSessions, SWEEP_INTERVAL_MS } from './expiry';
 export { hashPassword } from './passwords';
 export { loadSecret } from './secret';
-export { endSessions, findViewer } from './sessions';
+export { endSessions, findViewer, requireSession } from './sessions';
 export { alwaysNeedsTeacherCode, readTeacherCode } from './teacherCode';
-export { findByEmail, toUser } from './user';
+export { findByEmail, users } from './user';
 
 export const accountHandlers = {
   signUp,

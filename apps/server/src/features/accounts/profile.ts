@@ -1,27 +1,20 @@
 import type { Write } from '../../db/writer';
 import type { Handlers } from '../../http/handler';
-import { announceRenameToGroups } from '../groups';
-import { announceRenameToThreads } from '../messages';
+import { renameInGroups } from '../groups';
+import { renameInThreads } from '../messages';
 import { confirmPassword, hashPassword } from './passwords';
 import { endSessions } from './sessions';
-import { toUser } from './user';
+import { toUser, users } from './user';
 
 /** Other people's records carry the user's name, so they change with it. */
 export async function announceRename(write: Write, userId: string): Promise<void> {
-  await announceRenameToGroups(write, userId);
-  await announceRenameToThreads(write, userId);
+  await renameInGroups(write, userId);
+  await renameInThreads(write, userId);
 }
 
 export const updateProfile: Handlers['updateProfile'] = ({ transact, viewer, body }) =>
   transact(async (write) => {
-    const row = await write.db
-      .updateTable('users')
-      .set({ ...body, stamp: write.stamp })
-      .where('id', '=', viewer.id)
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    const user = toUser(row);
-    write.tell({ userId: user.id }, { type: 'changed', changes: { users: [user] } });
+    const user = toUser(await users.update(write, viewer, body));
     if (body.displayName !== undefined) await announceRename(write, user.id);
     return user;
   });

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { precompiled } from '../../db/precompiled';
 import type { Db, Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
 import type { Viewer } from '../../http/handler';
+import { refuse } from '../../refusal';
 import type { Limits } from '../../settings';
 import { fromNow, isoTime } from '../../time';
 import { digest, familyOf, firstRefreshToken } from '../../tokens';
@@ -13,22 +13,24 @@ export interface Session {
   refreshToken: string;
 }
 
-const userOfSession = precompiled((db, sessionId: string) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .selectAll('users')
-    .select((eb) => eb.selectFrom('clock').select('ms').$asScalar().as('clock'))
-    .select((eb) => eb.selectFrom('clock').select('epoch').$asScalar().as('epoch'))
-    .where('sessions.id', '=', sessionId),
-);
-
 /** Looked up on every request, so that a sign-out holds at once, on every server. */
 export async function findViewer(db: Db, sessionId: string): Promise<Viewer | undefined> {
-  const [row] = await userOfSession(db, sessionId);
+  const row = await db
+    .selectFrom(['sessions', 'users', 'clock'])
+    .selectAll('users')
+    .select(['clock.ms as clock', 'clock.epoch'])
+    .where('sessions.id', '=', sessionId)
+    .whereRef('users.id', '=', 'sessions.userId')
+    .executeTakeFirst();
   return row && !row.disabled
     ? Object.assign(row, { sessionId, asOf: isoTime(row.clock) })
     : undefined;
+}
+
+/** A request can outlast its sign-in, and even its account, so each of its writes checks again. */
+export async function requireSession({ db }: Write, { sessionId }: Viewer): Promise<void> {
+  const session = db.selectFrom('sessions').select('id').where('id', '=', sessionId);
+  if (!(await session.executeTakeFirst())) refuse('unauthenticated');
 }
 
 /** Past the limit on sign-ins, the one unused for longest ends. */

@@ -9,7 +9,7 @@ import { findByPassword, guessedAt, hashPassword } from './passwords';
 import { endSession, findSession, rotateToken, startSession, type Session } from './sessions';
 import { checkTeacherCode } from './teacherCode';
 import { handOverTokens, heldToken, lifetimeOf, takeBackToken, type Exchange } from './transport';
-import { findByEmail } from './user';
+import { findByEmail, users } from './user';
 
 function admit(exchange: Exchange, user: Row<'users'>, session: Session): Tokens {
   rememberDevice(exchange, user);
@@ -24,7 +24,7 @@ export const signUp: Handlers['signUp'] = async (context) => {
 
   const { user, session } = await transact(async (write) => {
     if ((await findByEmail(write.db, body.email)).length > 0) refuse('emailTaken');
-    const user = {
+    const user = await users.put(write, {
       id: randomUUID(),
       email: body.email.normalize('NFC'),
       passwordHash,
@@ -32,11 +32,8 @@ export const signUp: Handlers['signUp'] = async (context) => {
       role: body.role,
       pushEnabled: true,
       disabled: false,
-      createdAt: write.stamp,
-      stamp: write.stamp,
-      activityStamp: write.stamp,
-    };
-    await write.db.insertInto('users').values(user).execute();
+      createdAt: write.now,
+    });
     return {
       user,
       session: await startSession(write, user.id, lifetimeOf(context), settings.limits),

@@ -1,5 +1,6 @@
 import type { User } from '@textbook/contract';
 import type { Db, Row } from '../../db/schema';
+import { userCollection } from '../../sync/userCollection';
 
 export function toUser(row: Row<'users'>): User {
   const { id, email, displayName, role, createdAt, pushEnabled, stamp } = row;
@@ -14,6 +15,13 @@ export function toUser(row: Row<'users'>): User {
     deleted: false,
   };
 }
+
+export const users = userCollection({
+  name: 'users',
+  table: 'users',
+  viewers: ['id'],
+  view: toUser,
+});
 
 /**
  * Keyboards differ in how they spell "é". New accounts are stored in NFC, but 0.1.0 stored what was

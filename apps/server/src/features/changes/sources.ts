@@ -1,106 +1,127 @@
-import {
-  collectionNames,
-  personalRoutes,
-  type CollectionName,
-  type PersonalCollection,
-  type RecordOf,
-} from '@textbook/contract';
-import { isNews, type Page, type Range } from '../../db/paging';
+import { collectionNames, type CollectionName } from '@textbook/contract';
+import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
-import type { Viewer } from '../../http/handler';
-import { later } from '../../time';
-import { toUser } from '../accounts';
-import { readAssessmentChanges, readGradeChanges } from '../grades';
-import { placesOf, readMembers, toGroup, type Place } from '../groups';
-import { readMaterials } from '../library';
-import { readMessageChanges, readThreadChanges } from '../messages';
-import { readPersonalChanges } from '../personal';
-import { readCommentChanges, readPostChanges } from '../wall';
+import type { GroupViewer, HeldByGroups, HeldByUsers, Reader } from '../../sync/collection';
+import { users } from '../accounts';
+import { assessments, grades } from '../grades';
+import { groups, listAccess, members } from '../groups';
+import { materials } from '../library';
+import { messages, threads } from '../messages';
+import { personalCollections } from '../personal';
+import { comments, posts } from '../wall';
 
-/** One run of records that an index gives in order, such as the comments of one group. */
+/** Each collection of the contract must be here to compile. */
+const collections: { [Name in CollectionName]: HeldByGroups<Name> | HeldByUsers<Name> } = {
+  users,
+  groups,
+  members,
+  materials,
+  posts,
+  comments,
+  threads,
+  messages,
+  assessments,
+  grades,
+  ...personalCollections,
+};
+
+/** A run of records, with its place in the order of a catch-up. */
 export interface Source {
-  /** Sorts as the contract orders collections, holders first. */
+  /** The collection's rank in the contract, the group or user that holds the records, and a number. */
   key: string;
   collection: CollectionName;
-  read(range: Range): Promise<Page<unknown>>;
+  read: Reader<unknown>;
 }
 
-const byKey = (a: Source, b: Source): number => (a.key < b.key ? -1 : 1);
+export const SOURCE_KEY = /^\d+:[\w-]+:\d+$/;
 
-function source<Name extends CollectionName>(
-  collection: Name,
-  part: string,
-  read: (range: Range) => Promise<Page<RecordOf<Name>>>,
-): Source {
+function toSources(collection: CollectionName, holder: string, all: Reader<unknown>[]): Source[] {
   const rank = String(collectionNames.indexOf(collection)).padStart(2, '0');
-  return { key: `${rank}.${part}`, collection, read };
+  return all.map((read, part) => ({ key: `${rank}:${holder}:${part}`, collection, read }));
 }
 
-/** For collections that the limits keep to a few thousand records. */
-const whole = <Item>(items: Item[]): Page<Item> => ({ items, next: null });
-
-function commentSource(db: Db, place: Place, since: string | undefined): Source {
-  return source('comments', place.id, (range) => readCommentChanges(db, place, since, range));
-}
-
-function groupSources(db: Db, place: Place, since: string | undefined): Source[] {
-  const { id, teaches } = place;
-  const wall = [
-    source('members', id, async () => whole(await readMembers(db, place, since))),
-    source('posts', id, (range) => readPostChanges(db, place, since, range)),
-  ];
-  const register = [
-    source('assessments', id, (range) => readAssessmentChanges(db, place, since, range)),
-    source('grades', id, (range) => readGradeChanges(db, place, since, range)),
-  ];
-  return teaches ? [...wall, ...register] : wall;
-}
-
-function ownSources(db: Db, viewer: Viewer, since: string | undefined): Source[] {
-  const userId = viewer.id;
-  return [
-    source('users', '', async () => whole([toUser(viewer)].filter((user) => isNews(user, since)))),
-    source('threads', '', (range) => readThreadChanges(db, userId, since, range)),
-    ...(['senderId', 'recipientId'] as const).map((as) =>
-      source('messages', as, (range) => readMessageChanges(db, { userId, as }, since, range)),
-    ),
-    ...(Object.keys(personalRoutes) as PersonalCollection[]).map((collection) =>
-      source(collection, '', (range) =>
-        readPersonalChanges(db, { userId, collection }, since, range),
-      ),
-    ),
-  ];
-}
-
-/**
- * Where this viewer's changes can be. Groups and users that no write has told anything since are
- * left out, so a catch-up with nothing to fetch costs the one query here.
- */
-export async function sourcesFor(
+export function groupSources(
   db: Db,
-  viewer: Viewer,
+  viewer: GroupViewer,
   since: string | undefined,
-  startedAt: string,
-): Promise<Source[]> {
-  const isNew = (stamp: string): boolean => stamp > (since ?? '');
-  const places = await placesOf(db, viewer.id);
-  // A group joined between two pages is left for the next catch-up, which brings it whole.
-  const current = places.filter(({ active, joinedAt }) => active && joinedAt <= startedAt);
-  const busy = current.filter(({ activityStamp, joinedAt }) =>
-    isNew(later(activityStamp, joinedAt)),
-  );
-  const comments = current
-    .filter((place) => isNew(place.commentStamp) || busy.includes(place))
-    .map((place) => commentSource(db, place, since));
-  if (busy.length === 0 && !isNew(viewer.activityStamp)) return comments.sort(byKey);
+  names: CollectionName[] = collectionNames,
+): Source[] {
+  return names.flatMap((name) => {
+    const collection = collections[name];
+    if (collection.heldBy !== 'group') return [];
+    return toSources(name, viewer.groupId, collection.readers(db, viewer, since));
+  });
+}
 
-  const news = <Item extends { stamp: string; deleted: boolean }>(records: Item[]): Page<Item> =>
-    whole(records.filter((record) => isNews(record, since)));
+function userSources(
+  db: Db,
+  userId: string,
+  since: string | undefined,
+  names: CollectionName[] = collectionNames,
+): Source[] {
+  return names.flatMap((name) => {
+    const collection = collections[name];
+    if (collection.heldBy !== 'user') return [];
+    return toSources(name, userId, collection.readers(db, userId, since));
+  });
+}
+
+interface Activity {
+  holderId: string;
+  collection: CollectionName;
+  /** `null` for a collection of the user's own. */
+  teaches: boolean | null;
+}
+
+/** The collections that have changed since, of this user and of their groups. */
+function activitySince(db: Db, userId: string, since: string): Promise<Activity[]> {
+  const recent = db
+    .selectFrom('activity')
+    .select(['holderId', 'collection'])
+    .where('activity.stamp', '>', since);
+  return recent
+    .innerJoin('memberships', 'groupId', 'holderId')
+    .select('teaches')
+    .where('userId', '=', userId)
+    .where('active', '=', true)
+    .$castTo<Activity>()
+    .unionAll(recent.select(sql.lit(null).as('teaches')).where('holderId', '=', userId))
+    .execute();
+}
+
+interface CatchUp {
+  since: string | undefined;
+  /** The clock at the first page. */
+  startedAt: string;
+  /** Whether a group that is new to the caller comes with all that it holds. */
+  backfill: boolean;
+}
+
+/** Where a user's changes can be. With nothing to fetch, a catch-up costs one query. */
+export async function changedSources(
+  db: Db,
+  userId: string,
+  { since, startedAt, backfill }: CatchUp,
+): Promise<Source[]> {
+  const activity = since === undefined ? undefined : await activitySince(db, userId, since);
+  const own = activity?.filter(({ teaches }) => teaches === null).map((one) => one.collection);
+
+  const mayHaveJoined = backfill && (own?.includes('groups') ?? true);
+  const joined = (mayHaveJoined ? await listAccess(db, { userId }) : []).filter(
+    ({ active, joinedStamp }) => active && joinedStamp > (since ?? ''),
+  );
+  const joinedIds = new Set(joined.map(({ groupId }) => groupId));
+
   return [
-    source('groups', '', async () => news(places.map(toGroup))),
-    source('materials', '', async () => news(await readMaterials(db, viewer.id))),
-    ...comments,
-    ...busy.flatMap((place) => groupSources(db, place, since)),
-    ...(isNew(viewer.activityStamp) ? ownSources(db, viewer, since) : []),
-  ].sort(byKey);
+    ...userSources(db, userId, since, own),
+    // A group joined between two pages is left for the next catch-up, which brings it whole.
+    ...joined
+      .filter(({ joinedStamp }) => joinedStamp <= startedAt)
+      .flatMap((access) => groupSources(db, access, since)),
+    ...(activity ?? []).flatMap(({ holderId: groupId, collection, teaches }) =>
+      teaches === null || joinedIds.has(groupId)
+        ? []
+        : groupSources(db, { groupId, teaches, joinedStamp: '' }, since, [collection]),
+    ),
+  ];
 }

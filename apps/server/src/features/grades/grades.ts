@@ -1,75 +1,56 @@
 import { errors, type Grade } from '@textbook/contract';
-import { readPage, type Page, type Range } from '../../db/paging';
-import type { Db, Row } from '../../db/schema';
 import type { Handlers } from '../../http/handler';
 import { refuse } from '../../refusal';
-import { earlier } from '../../time';
-import { findPlace, readMembers, teacherOf, toGroup, type Place } from '../groups';
+import { applyEdits } from '../../sync/offlineEdits';
+import { findAccess, memberOf, members, toGroup } from '../groups';
 import { liveAssessment } from './assessments';
+import { assessments, grades, toGrade } from './collections';
 
-const toGrade = (row: Row<'grades'>): Grade => ({ ...row, deleted: false });
+const byText = (a = '', b = ''): number => (a < b ? -1 : Number(a > b));
 
 export const getGradebook: Handlers['getGradebook'] = async ({ db, viewer, params }) => {
-  const place = await teacherOf(db, viewer.id, params.id);
-  const students = (await readMembers(db, place))
+  const access = await memberOf(db, viewer.id, params.id);
+  const columns = await assessments.readAll(db, access);
+  const students = (await members.readAll(db, access))
     .filter(({ status }) => status === 'active')
+    .sort((a, b) => byText(a.joinedAt, b.joinedAt))
     .map(({ userId, displayName, email = '', registerName = null }) => {
       return { id: userId, displayName, email, registerName };
     });
-  const assessments = await db
-    .selectFrom('assessments')
-    .selectAll()
-    .where('groupId', '=', place.id)
-    .where('deleted', '=', false)
-    .orderBy('date')
-    .orderBy('id')
-    .execute();
-  const listed = new Set([...students, ...assessments].map(({ id }) => id));
-  const rows = await db.selectFrom('grades').selectAll().where('groupId', '=', place.id).execute();
-  const grades = rows.filter((row) => listed.has(row.studentId) && listed.has(row.assessmentId));
-  return { group: toGroup(place), students, assessments, grades: grades.map(toGrade) };
+  const listed = new Set([...students, ...columns].map(({ id }) => id));
+  return {
+    group: toGroup(access),
+    students,
+    assessments: columns.sort((a, b) => byText(a.date, b.date) || byText(a.id, b.id)),
+    grades: (await grades.readAll(db, access)).filter(
+      ({ studentId, assessmentId }) => listed.has(studentId) && listed.has(assessmentId),
+    ),
+  };
 };
 
 /** A removed pupil can be marked too: the score may have been entered offline before they went. */
 export const putGrade: Handlers['putGrade'] = ({ transact, viewer, params, body }) =>
   transact(async (write) => {
-    const { db, stamp } = write;
+    const { db } = write;
     const { id: assessmentId, studentId } = params;
     const { groupId, maxScore } = await liveAssessment(db, viewer.id, assessmentId);
-    if ((await findPlace(db, studentId, groupId))?.teaches !== false) refuse('notFound');
+    if ((await findAccess(db, studentId, groupId))?.teaches !== false) refuse('notFound');
 
-    const updatedAt = earlier(body.updatedAt ?? stamp, stamp);
-    const held = await db
+    const row = await db
       .selectFrom('grades')
       .selectAll()
       .where('assessmentId', '=', assessmentId)
       .where('studentId', '=', studentId)
       .executeTakeFirst();
-    if (held && held.updatedAt >= updatedAt) return toGrade(held);
-    if ((body.score ?? 0) > maxScore) {
+    const held = row && toGrade(row);
+    const edit = { ...body, updatedAt: body.updatedAt ?? write.now };
+    const merged = applyEdits<Grade>(write, 'grades', held, [edit]);
+    if (merged === held) return held;
+
+    const { score = null, comment = '', updatedAt, fieldTimes = null } = merged;
+    if ((score ?? 0) > maxScore) {
       refuse('scoreAboveMax', `${errors.scoreAboveMax.message} of ${maxScore}`);
     }
-
-    const mark = { score: body.score, comment: body.comment, updatedAt, stamp };
-    const row = { assessmentId, studentId, groupId, ...mark };
-    await db
-      .insertInto('grades')
-      .values(row)
-      .onConflict((old) => old.columns(['assessmentId', 'studentId']).doUpdateSet(mark))
-      .execute();
-    const grade = toGrade(row);
-    write.tell({ groupId, only: 'teacher' }, { type: 'changed', changes: { grades: [grade] } });
-    return grade;
+    const mark = { score, comment, updatedAt, fieldTimes };
+    return toGrade(await grades.put(write, { assessmentId, studentId, groupId, ...mark }));
   });
-
-export function readGradeChanges(
-  db: Db,
-  place: Place,
-  since: string | undefined,
-  range: Range,
-): Promise<Page<Grade>> {
-  const inGroup = db.selectFrom('grades').selectAll().where('groupId', '=', place.id);
-  const grades = inGroup.where('stamp', '>', since ?? '');
-  // A write sets one grade, so a stamp alone places it.
-  return readPage(grades, { table: 'grades', by: ['stamp'] }, range, toGrade);
-}

@@ -1,8 +1,7 @@
 import { createAssessment, deleteAssessment, updateAssessment } from './assessments';
 import { getGradebook, putGrade } from './grades';
 
-export { readAssessmentChanges } from './assessments';
-export { readGradeChanges } from './grades';
+export { assessments, grades } from './collections';
 
 export const gradeHandlers = {
   getGradebook,

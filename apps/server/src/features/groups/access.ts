@@ -1,25 +1,28 @@
 import type { Db } from '../../db/schema';
 import { refuse } from '../../refusal';
-import { placesOf, type Place } from './places';
+import { listAccess, type GroupAccess } from './collections';
 
-export async function findPlace(
+export async function findAccess(
   db: Db,
   userId: string,
   groupId: string,
-): Promise<Place | undefined> {
-  return (await placesOf(db, userId, groupId))[0];
+): Promise<GroupAccess | undefined> {
+  return (await listAccess(db, { userId, id: groupId }))[0];
 }
 
 /** To anyone who is not in it, a group and all that it holds do not exist. */
-export async function memberOf(db: Db, userId: string, groupId: string): Promise<Place> {
-  const place = await findPlace(db, userId, groupId);
-  return place?.active ? place : refuse('notFound');
+export async function memberOf(db: Db, userId: string, groupId: string): Promise<GroupAccess> {
+  const access = await findAccess(db, userId, groupId);
+  return access?.active ? access : refuse('notFound');
 }
 
 /** Goes by who teaches this group, never by the account's role. */
-export async function teacherOf(db: Db, userId: string, groupId: string): Promise<Place> {
-  const place = await memberOf(db, userId, groupId);
-  return place.teaches ? place : refuse('forbidden');
+export function requireTeacher<Group extends { teaches: boolean }>(group: Group): Group {
+  return group.teaches ? group : refuse('forbidden');
+}
+
+export async function teacherOf(db: Db, userId: string, groupId: string): Promise<GroupAccess> {
+  return requireTeacher(await memberOf(db, userId, groupId));
 }
 
 export function requireOpen<Group extends { archived: boolean }>(group: Group): Group {

@@ -1,15 +1,15 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { joinCodeLength, type Group } from '@textbook/contract';
-import { isNews } from '../../db/paging';
+import { pageOf } from '../../db/paging';
 import type { Db, Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
-import type { Handlers } from '../../http/handler';
-import { wholeList } from '../../http/lists';
-import { stale } from '../../realtime/announcements';
+import type { Context, Handlers } from '../../http/handler';
+import { pagedList } from '../../http/lists';
 import { refuse } from '../../refusal';
+import { isNews } from '../../sync/collection';
 import { teacherOf } from './access';
+import { groups, listAccess, toGroup } from './collections';
 import { addMembership, checkRoom } from './memberships';
-import { placesOf, toGroup, type Place } from './places';
 
 /** Without I and O, which are read off a whiteboard as 1 and 0. */
 const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
@@ -23,27 +23,24 @@ async function unusedCode(db: Db): Promise<string> {
 
 async function changeGroup(
   write: Write,
-  place: Place,
+  { viewer, params }: Context<'updateGroup' | 'changeJoinCode'>,
   change: Partial<Row<'groups'>>,
 ): Promise<Group> {
-  const stamped = { ...change, stamp: write.stamp };
-  await write.db.updateTable('groups').set(stamped).where('id', '=', place.id).execute();
-  write.tell({ groupId: place.id }, stale);
-  return toGroup({ ...place, ...stamped });
+  const access = await teacherOf(write.db, viewer.id, params.id);
+  return toGroup({ ...access, ...(await groups.update(write, access, change)) });
 }
 
 export const listGroups: Handlers['listGroups'] = async ({ db, viewer, query }) => {
-  const groups = (await placesOf(db, viewer.id)).map(toGroup);
-  groups.sort((a, b) => a.joinedAt.localeCompare(b.joinedAt));
-  return wholeList(
-    viewer,
-    groups.filter((group) => isNews(group, query.since)),
+  const all = (await listAccess(db, { userId: viewer.id })).map(toGroup);
+  const news = all.filter((group) => isNews(group, query.since));
+  return pagedList(viewer, query, (range) =>
+    pageOf(news, { by: ({ joinedStamp, id }) => [joinedStamp, id] }, range),
   );
 };
 
 export const createGroup: Handlers['createGroup'] = ({ transact, settings, viewer, body }) =>
   transact(async (write) => {
-    const { db, stamp } = write;
+    const { db } = write;
     if (viewer.role !== 'teacher') refuse('forbidden');
     const { id = randomUUID(), ...details } = body;
     const sameId = db.selectFrom('groups').select('teacherId').where('id', '=', id);
@@ -53,24 +50,23 @@ export const createGroup: Handlers['createGroup'] = ({ transact, settings, viewe
     if (!existing) {
       const membership = { groupId: id, userId: viewer.id };
       await checkRoom(db, settings.limits, membership);
-      const stamps = { createdAt: stamp, stamp, activityStamp: stamp, commentStamp: stamp };
-      const own = { id, teacherId: viewer.id, joinCode: await unusedCode(db), archived: false };
-      await db
-        .insertInto('groups')
-        .values({ ...details, ...own, ...stamps })
-        .execute();
+      await groups.put(write, {
+        ...details,
+        id,
+        teacherId: viewer.id,
+        joinCode: await unusedCode(db),
+        archived: false,
+        createdAt: write.now,
+      });
       await addMembership(write, membership, true);
     }
     return toGroup(await teacherOf(db, viewer.id, id));
   });
 
-export const updateGroup: Handlers['updateGroup'] = ({ transact, viewer, params, body }) =>
-  transact(async (write) =>
-    changeGroup(write, await teacherOf(write.db, viewer.id, params.id), body),
-  );
+export const updateGroup: Handlers['updateGroup'] = (context) =>
+  context.transact((write) => changeGroup(write, context, context.body));
 
-export const changeJoinCode: Handlers['changeJoinCode'] = ({ transact, viewer, params }) =>
-  transact(async (write) => {
-    const place = await teacherOf(write.db, viewer.id, params.id);
-    return changeGroup(write, place, { joinCode: await unusedCode(write.db) });
-  });
+export const changeJoinCode: Handlers['changeJoinCode'] = (context) =>
+  context.transact(async (write) =>
+    changeGroup(write, context, { joinCode: await unusedCode(write.db) }),
+  );

@@ -1,10 +1,17 @@
 import { changeJoinCode, createGroup, listGroups, updateGroup } from './groups';
 import { joinGroup, leaveGroup, listMembers, removeMember, updateMember } from './members';
 
-export { findPlace, memberOf, requireOpen, sharesClass, teacherOf, teacherOfAll } from './access';
-export { announceRenameToGroups, withdrawFromGroups } from './accountChanges';
-export { placesOf, toGroup, type Place } from './places';
-export { readMembers } from './memberRecords';
+export {
+  findAccess,
+  memberOf,
+  requireOpen,
+  requireTeacher,
+  sharesClass,
+  teacherOf,
+  teacherOfAll,
+} from './access';
+export { renameInGroups, withdrawFromGroups } from './accountChanges';
+export { groups, listAccess, members, toGroup } from './collections';
 
 export const groupHandlers = {
   listGroups,

@@ -1,14 +1,15 @@
 import type { Group } from '@textbook/contract';
-import type { Db, Row } from '../../db/schema';
+import { readPage } from '../../db/paging';
+import type { Db } from '../../db/schema';
 import type { Write } from '../../db/writer';
 import type { Context, Handlers } from '../../http/handler';
-import { wholeList } from '../../http/lists';
+import { pagedList } from '../../http/lists';
 import { refuse } from '../../refusal';
+import { mayBeNews } from '../../sync/collection';
 import { limitGuesses } from '../throttles';
-import { findPlace, memberOf, requireOpen, teacherOf } from './access';
-import { announceMember, membersOf, readMembers } from './memberRecords';
+import { findAccess, memberOf, requireOpen, teacherOf } from './access';
+import { forTeacher, members, selectMembers, toGroup, type MemberRow } from './collections';
 import { addMembership, changeMembership, checkRoom } from './memberships';
-import { toGroup } from './places';
 
 /** To a removed member the code is as unknown as a wrong one. */
 async function enter(
@@ -19,18 +20,15 @@ async function enter(
   const withCode = db.selectFrom('groups').selectAll().where('joinCode', '=', body.code);
   const group = await withCode.executeTakeFirst();
   if (!group) return null;
-  const place = await findPlace(db, viewer.id, group.id);
-  if (place?.active) return toGroup(place);
-  if (place && !place.left) return null;
+  const access = await findAccess(db, viewer.id, group.id);
+  if (access?.active) return toGroup(access);
+  if (access && !access.left) return null;
 
   requireOpen(group);
   const key = { groupId: group.id, userId: viewer.id };
   await checkRoom(db, settings.limits, key);
-  if (place) await changeMembership(write, { ...place, ...key }, { active: true, left: false });
-  else {
-    await addMembership(write, key, false);
-    await announceMember(write, group.id, viewer.id);
-  }
+  if (access) await changeMembership(write, access, { active: true, left: false });
+  else await addMembership(write, key, false);
   return toGroup(await memberOf(db, viewer.id, group.id));
 }
 
@@ -45,24 +43,32 @@ export const joinGroup: Handlers['joinGroup'] = async (context) => {
 
 export const leaveGroup: Handlers['leaveGroup'] = ({ transact, viewer, params }) =>
   transact(async (write) => {
-    const place = (await findPlace(write.db, viewer.id, params.id)) ?? refuse('notFound');
-    if (place.teaches) refuse('forbidden');
+    const access = (await findAccess(write.db, viewer.id, params.id)) ?? refuse('notFound');
+    if (access.teaches) refuse('forbidden');
     // A retry finds them gone. It must not turn a removal into a departure, which a code undoes.
-    if (!place.active) return;
-    const membership = { ...place, groupId: place.id, userId: viewer.id };
-    await changeMembership(write, membership, { active: false, left: true });
+    if (access.active) await changeMembership(write, access, { active: false, left: true });
   });
 
-export const listMembers: Handlers['listMembers'] = async ({ db, viewer, params, query }) =>
-  wholeList(viewer, await readMembers(db, await teacherOf(db, viewer.id, params.id), query.since));
+export const listMembers: Handlers['listMembers'] = async ({ db, viewer, params, query }) => {
+  const access = await teacherOf(db, viewer.id, params.id);
+  const rows = selectMembers(db)
+    .where('groupId', '=', access.groupId)
+    .where(mayBeNews(members.storage, query.since, access.joinedStamp));
+  return pagedList(viewer, query, (range) =>
+    readPage(rows, { table: 'memberships', by: ['firstJoinedStamp', 'userId'] }, range, (row) =>
+      members.view(access, row),
+    ),
+  );
+};
 
 async function pupilOf(
   db: Db,
   { viewer, params }: Context<'updateMember' | 'removeMember'>,
-): Promise<Row<'memberships'>> {
+): Promise<MemberRow> {
   await teacherOf(db, viewer.id, params.id);
-  const pupil = membersOf(db, params.id).where('userId', '=', params.userId);
-  return (await pupil.executeTakeFirst()) ?? refuse('notFound');
+  const inGroup = selectMembers(db).where('groupId', '=', params.id);
+  const pupil = await inGroup.where('userId', '=', params.userId).executeTakeFirst();
+  return pupil ?? refuse('notFound');
 }
 
 export const updateMember: Handlers['updateMember'] = (context) =>
@@ -72,11 +78,12 @@ export const updateMember: Handlers['updateMember'] = (context) =>
     const returns = status === 'active' && !pupil.active;
     if (returns && pupil.left) refuse('forbidden', 'They left, and can come back with the code');
     if (returns) await checkRoom(write.db, context.settings.limits, pupil);
-    return changeMembership(write, pupil, {
+    await changeMembership(write, pupil, {
       muted,
       registerName: registerName === '' ? null : registerName,
       active: returns || pupil.active,
     });
+    return forTeacher(await pupilOf(write.db, context));
   });
 
 export const removeMember: Handlers['removeMember'] = (context) =>

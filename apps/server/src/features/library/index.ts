@@ -1,3 +1,3 @@
+export { materials, ownMaterial, readMaterials, visibleMaterial } from './collection';
 export { libraryHandlers } from './handlers';
-export { ownMaterial, readMaterials, visibleMaterial } from './materialViews';
-export { announceMaterial, share, sharedGroupIds, unshare } from './shares';
+export { share, sharedGroupIds, unshare } from './shares';

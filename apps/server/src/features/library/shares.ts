@@ -1,6 +1,6 @@
 import type { Db } from '../../db/schema';
 import type { Write } from '../../db/writer';
-import { stale } from '../../realtime/announcements';
+import { materials } from './collection';
 
 export async function sharedGroupIds(db: Db, materialId: string): Promise<string[]> {
   const live = db.selectFrom('shares').select('groupId').where('deleted', '=', false);
@@ -12,7 +12,7 @@ export async function share(write: Write, materialId: string, groupId: string): 
   const live = { stamp: write.stamp, deleted: false };
   const added = await write.db
     .insertInto('shares')
-    .values({ materialId, groupId, firstSharedAt: write.stamp, ...live })
+    .values({ materialId, groupId, firstSharedStamp: write.stamp, ...live })
     .onConflict((earlier) =>
       earlier
         .columns(['materialId', 'groupId'])
@@ -21,7 +21,14 @@ export async function share(write: Write, materialId: string, groupId: string): 
     )
     .returning('groupId')
     .executeTakeFirst();
-  if (added) write.tell({ groupId }, { type: 'material.shared', materialId, groupId });
+  if (!added) return;
+  materials.announce(write, materialId);
+  write.announce(() =>
+    (['teacher', 'member'] as const).map((role) => ({
+      to: { groupId, role },
+      frame: { type: 'material.shared', materialId, groupId },
+    })),
+  );
 }
 
 export async function unshare(write: Write, materialId: string, groupId: string): Promise<void> {
@@ -31,14 +38,5 @@ export async function unshare(write: Write, materialId: string, groupId: string)
     .where('materialId', '=', materialId)
     .where('groupId', '=', groupId)
     .execute();
-  write.tell({ groupId }, stale);
-}
-
-/** For a change to the material's own row. */
-export async function announceMaterial(
-  write: Write,
-  { id, ownerId }: { id: string; ownerId: string },
-): Promise<void> {
-  write.tell({ userId: ownerId }, stale);
-  for (const groupId of await sharedGroupIds(write.db, id)) write.tell({ groupId }, stale);
+  materials.announce(write, materialId);
 }

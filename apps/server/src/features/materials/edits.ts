@@ -1,21 +1,20 @@
-import type { Material } from '@textbook/contract';
+import { editSet, type Material } from '@textbook/contract';
 import type { Write } from '../../db/writer';
 import type { Handlers } from '../../http/handler';
 import { teacherOfAll } from '../groups';
-import { announceMaterial, ownMaterial, readMaterials, unshare } from '../library';
+import { materials, ownMaterial, readMaterials, unshare } from '../library';
 import { postMaterial } from '../wall';
 import { discardFiles } from './storedFiles';
 
 export const updateMaterial: Handlers['updateMaterial'] = ({ transact, viewer, params, body }) =>
   transact(async (write) => {
     const old = await ownMaterial(write.db, viewer.id, params.id);
-    const { groupIds = old.groupIds, ...details } = body;
+    const { groupIds: groupEdit, ...details } = body;
+    const groupIds = editSet(old.groupIds, groupEdit);
     const added = groupIds.filter((groupId) => !old.groupIds.includes(groupId));
     await teacherOfAll(write.db, viewer.id, added);
 
-    const update = write.db.updateTable('materials').set({ ...details, stamp: write.stamp });
-    await update.where('id', '=', old.id).execute();
-    await announceMaterial(write, old);
+    await materials.update(write, old, details);
     for (const groupId of old.groupIds) {
       if (!groupIds.includes(groupId)) await unshare(write, old.id, groupId);
     }
@@ -24,12 +23,7 @@ export const updateMaterial: Handlers['updateMaterial'] = ({ transact, viewer, p
   });
 
 async function remove(write: Write, material: Material): Promise<void> {
-  await write.db
-    .updateTable('materials')
-    .set({ title: '', subject: '', deleted: true, stamp: write.stamp })
-    .where('id', '=', material.id)
-    .execute();
-  await announceMaterial(write, material);
+  await materials.update(write, material, { title: '', subject: '', deleted: true });
   for (const groupId of material.groupIds) await unshare(write, material.id, groupId);
   await discardFiles(write.db, material);
 }

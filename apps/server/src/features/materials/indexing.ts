@@ -5,25 +5,15 @@ import type { Write } from '../../db/writer';
 import { addJob, type Claim } from '../../jobs/claim';
 import type { JobRunners } from '../../jobs/queue';
 import type { Services } from '../../services';
-import { announceMaterial } from '../library';
+import { materials } from '../library';
 import { withStoredIndex } from './storedFiles';
 
 /** Tries in a row that saved nothing, crashes included, before a book is left as it is. */
-const MOST_ATTEMPTS = 8;
+const MAX_ATTEMPTS = 8;
 
 function materialOf(db: Db, { job }: Claim): Promise<Row<'materials'>> {
   const material = db.selectFrom('materials').selectAll().where('fileKey', '=', job.fileKey);
   return material.executeTakeFirstOrThrow();
-}
-
-async function change(
-  write: Write,
-  material: Row<'materials'>,
-  values: Partial<Row<'materials'>>,
-): Promise<void> {
-  const update = write.db.updateTable('materials').set({ ...values, stamp: write.stamp });
-  await update.where('id', '=', material.id).execute();
-  await announceMaterial(write, material);
 }
 
 /** A book with text of its own is ready at once. A scan is pending until its last page is read. */
@@ -38,7 +28,11 @@ async function saveIndex(services: Services, claim: Claim, index: BuiltIndex): P
       await (kind === 'readScans' && index.pagesToScan > 0 ? claim.progress(db) : claim.finish(db));
       await keep(db);
       const old = await materialOf(db, claim);
-      await change(write, old, { ...stored, indexVersion: old.indexVersion + 1, processing });
+      await materials.update(write, old, {
+        ...stored,
+        indexVersion: old.indexVersion + 1,
+        processing,
+      });
       await addJob(db, 'removeFile', old.textIndexKey);
       if (kind === 'extractText' && index.pagesToScan > 0) await addJob(db, 'readScans', fileKey);
     }),
@@ -48,7 +42,8 @@ async function saveIndex(services: Services, claim: Claim, index: BuiltIndex): P
 async function giveUp(write: Write, claim: Claim): Promise<void> {
   await claim.finish(write.db);
   const material = await materialOf(write.db, claim);
-  if (material.processing === 'pending') await change(write, material, { processing: 'failed' });
+  if (material.processing === 'pending')
+    await materials.update(write, material, { processing: 'failed' });
 }
 
 export function materialJobs(services: Services): JobRunners {
@@ -58,7 +53,7 @@ export function materialJobs(services: Services): JobRunners {
     (step: (path: string, claim: Claim) => Promise<void>) =>
     async (claim: Claim): Promise<void> => {
       try {
-        if (claim.job.attempts <= MOST_ATTEMPTS) {
+        if (claim.job.attempts <= MAX_ATTEMPTS) {
           return await files.withPath(claim.job.fileKey, (path) => step(path, claim));
         }
       } catch (error) {

@@ -19,7 +19,7 @@ import type { Services } from '../../services';
 import { withNewFile, withStoredIndex, type StoredIndex } from './storedFiles';
 
 const FIELD_BYTES = 16 * 1024;
-const MOST_FIELDS = 16;
+const MAX_FIELDS = 16;
 /** Books leave this much of the disk to the database, so that the rest of the school goes on. */
 const SPARE_DISK_BYTES = 64 * 1024 * 1024;
 /** A whole book flushed at once would hold up the database's commits on the same disk. */
@@ -37,11 +37,11 @@ export type ReceivedPdf = StoredIndex &
 
 /** Reads a form up to the start of its file, so that the rest can be refused before it is stored. */
 export async function openUpload(request: FastifyRequest): Promise<MultipartFile> {
-  if (Number(request.headers['content-length']) > maxUploadBytes + FIELD_BYTES * MOST_FIELDS) {
+  if (Number(request.headers['content-length']) > maxUploadBytes + FIELD_BYTES * MAX_FIELDS) {
     refuse('fileTooLarge');
   }
   // One byte more, since the parser calls a file that only reaches its limit truncated.
-  const limits = { fileSize: maxUploadBytes + 1, fieldSize: FIELD_BYTES, fields: MOST_FIELDS };
+  const limits = { fileSize: maxUploadBytes + 1, fieldSize: FIELD_BYTES, fields: MAX_FIELDS };
   const part = await request.file({ limits }).catch(() => undefined);
   return part ?? refuse('invalid', 'Send multipart/form-data: the fields, and then `file`');
 }

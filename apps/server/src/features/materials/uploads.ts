@@ -2,11 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { routes, type Material } from '@textbook/contract';
 import type { Db } from '../../db/schema';
 import type { Handlers } from '../../http/handler';
-import { stale } from '../../realtime/announcements';
 import { checkLimit, refuse } from '../../refusal';
 import type { Limits } from '../../settings';
 import { teacherOfAll } from '../groups';
-import { announceMaterial, ownMaterial, readMaterials } from '../library';
+import { materials, ownMaterial, readMaterials } from '../library';
 import { postMaterial } from '../wall';
 import { openUpload, readFields, receivePdf } from './receive';
 import { discardFiles } from './storedFiles';
@@ -49,9 +48,6 @@ export const uploadMaterial: Handlers['uploadMaterial'] = async (context) => {
     return earlier;
   }
   const admit = async (current: Db): Promise<number> => {
-    // An upload can outlast its sign-in, and even its account.
-    const signIn = current.selectFrom('sessions').select('id').where('id', '=', viewer.sessionId);
-    if (!(await signIn.executeTakeFirst())) refuse('unauthenticated');
     await teacherOfAll(current, viewer.id, groupIds);
     return freeBytes(current, settings.limits, viewer.id, id);
   };
@@ -59,10 +55,9 @@ export const uploadMaterial: Handlers['uploadMaterial'] = async (context) => {
   await receivePdf(context, upload, await admit(db), async (write, pdf) => {
     if (await earlierUpload(write.db, viewer.id, id)) return false;
     if (pdf.sizeBytes > (await admit(write.db))) refuse('storageQuota');
-    const first = { version: 1, indexVersion: 1, createdAt: write.stamp, stamp: write.stamp };
+    const first = { version: 1, indexVersion: 1, createdAt: write.now };
     const material = { id, ownerId: viewer.id, ...details, ...pdf, ...first, deleted: false };
-    await write.db.insertInto('materials').values(material).execute();
-    write.tell({ userId: viewer.id }, stale);
+    await materials.put(write, material);
     await postMaterial(write, material, groupIds);
     return true;
   });
@@ -81,13 +76,8 @@ export const replaceMaterialFile: Handlers['replaceMaterialFile'] = async (conte
     if (old.sha256 === pdf.sha256) return false;
     if (pdf.sizeBytes > (await room(write.db))) refuse('storageQuota');
     const next = { version: old.version + 1, indexVersion: old.indexVersion + 1 };
-    await write.db
-      .updateTable('materials')
-      .set({ ...pdf, ...next, stamp: write.stamp })
-      .where('id', '=', id)
-      .execute();
+    await materials.update(write, old, { ...pdf, ...next });
     await discardFiles(write.db, old);
-    await announceMaterial(write, old);
     return true;
   });
   return ownMaterial(db, viewer.id, id);

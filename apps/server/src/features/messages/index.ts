@@ -1,8 +1,8 @@
 import { listMessages, markThreadRead, sendMessage } from './messages';
 import { listThreads, openThread } from './threads';
 
-export { readMessageChanges } from './messages';
-export { announceRenameToThreads, readThreadChanges } from './threads';
+export { messages, threads } from './collections';
+export { renameInThreads } from './threads';
 
 export const messageHandlers = {
   listThreads,

@@ -1,6 +1,6 @@
 import { sync } from './sync';
 
-export { readPersonalChanges, readPlacements } from './records';
+export { personalCollections, readPlacements } from './collections';
 
 export const personalHandlers = {
   annotations: sync('annotations'),

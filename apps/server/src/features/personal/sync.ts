@@ -1,102 +1,79 @@
 import type { PersonalCollection, RecordOf } from '@textbook/contract';
-import { countRows } from '../../db/count';
-import type { Db } from '../../db/schema';
+import { PageLimit } from '../../db/paging';
+import { countRows } from '../../db/rows';
 import type { Write } from '../../db/writer';
-import type { Context, Viewer } from '../../http/handler';
+import type { Context } from '../../http/handler';
 import type { List } from '../../http/lists';
-import { stale } from '../../realtime/announcements';
 import { checkLimit } from '../../refusal';
-import { earlier } from '../../time';
-import { readPersonalChanges, rowsOf, toRecord, type PersonalRow, type Shelf } from './records';
+import { isNews } from '../../sync/collection';
+import { applyEdits } from '../../sync/offlineEdits';
+import { personalCollections, rowsOf, toRow } from './collections';
 
-type Edit = Context<PersonalCollection>['body']['changes'][number];
+type SyncContext = Context<PersonalCollection>;
 
-const PAGE_SIZE = 2000;
+const RECORDS_PER_PAGE = 2000;
 
-/** A batch can be megabytes, which would fill a slow socket. */
-const MOST_IN_A_FRAME = 10;
-
-/** What a tombstone keeps of the user's own words. */
-const BLANKS: Record<PersonalCollection, object> = {
-  annotations: { text: null, passage: null, rects: [] },
-  slots: { subject: '', room: '' },
-  subjects: { name: '' },
-  placements: { subjectId: null },
-  postViews: {},
-};
-
-/** Applies edits in their own order, and gives the record that then stands for each. */
-async function merge(
+/** Gives the record that then stands for each edit. */
+async function saveEdits<Name extends PersonalCollection>(
   write: Write,
-  shelf: Shelf,
-  edits: Edit[],
-  limit: number,
-): Promise<PersonalRow[]> {
-  const { db, stamp } = write;
-  const ids = edits.map(({ id }) => id);
-  const held = await rowsOf(db, shelf).selectAll().where('id', 'in', ids).execute();
-  const winners = new Map(held.map((row) => [row.id, row]));
-
-  for (const edit of edits.toSorted((a, b) => a.updatedAt.localeCompare(b.updatedAt))) {
-    const { id, updatedAt: claimed, deleted, ...written } = edit;
-    // A clock that runs ahead must not win for ever.
-    const updatedAt = earlier(claimed, stamp);
-    const rival = winners.get(id);
-    if (rival && rival.stamp !== stamp && rival.updatedAt >= updatedAt) continue;
-    const fields = deleted ? { ...written, ...BLANKS[shelf.collection] } : written;
-    winners.set(id, { ...shelf, id, fields, updatedAt, stamp, deleted });
+  name: Name,
+  { viewer, body, settings }: SyncContext,
+): Promise<RecordOf<Name>[]> {
+  type Item = RecordOf<Name>;
+  const collection = personalCollections[name];
+  const own = rowsOf(write.db, viewer.id, name);
+  const edits = new Map<string, [Item, ...Item[]]>();
+  for (const edit of body.changes as Item[]) {
+    if (!edits.get(edit.id)?.push(edit)) edits.set(edit.id, [edit]);
   }
-
-  const won = [...winners.values()].filter((row) => row.stamp === stamp);
-  if (won.length > 0) await store(write, shelf, won);
-  if (winners.size > held.length) {
-    checkLimit(await countRows(rowsOf(db, shelf)), limit, `${shelf.collection} for one person`);
-  }
-  return [...winners.values()];
-}
-
-async function store(write: Write, shelf: Shelf, rows: PersonalRow[]): Promise<void> {
-  await write.db
-    .insertInto('personalRecords')
-    .values(rows.map((row) => ({ ...row, fields: JSON.stringify(row.fields) })))
-    .onConflict((old) =>
-      old.columns(['userId', 'collection', 'id']).doUpdateSet(({ ref }) => ({
-        fields: ref('excluded.fields').$castTo<string>(),
-        updatedAt: ref('excluded.updatedAt'),
-        stamp: ref('excluded.stamp'),
-        deleted: ref('excluded.deleted'),
-      })),
-    )
+  const rows = await own
+    .selectAll()
+    .where('id', 'in', [...edits.keys()])
     .execute();
-  const changes = { [shelf.collection]: rows.map(toRecord) };
-  const frame = rows.length > MOST_IN_A_FRAME ? stale : ({ type: 'changed', changes } as const);
-  write.tell({ userId: shelf.userId }, frame);
+  const held = new Map(rows.map((row) => [row.id, collection.view(row)]));
+
+  const merged = [...edits].map(([id, some]) => applyEdits(write, name, held.get(id), some));
+  const changed = merged
+    .filter((record) => record !== held.get(record.id))
+    .map((record) => toRow(viewer.id, name, record));
+  await collection.putAll(write, changed);
+  if (edits.size > held.size) {
+    const limit = settings.limits.personalRecordsPerUser;
+    checkLimit(await countRows(own), limit, `${name} for one person`);
+  }
+  for (const row of changed) held.set(row.id, collection.view({ ...row, stamp: write.stamp }));
+  return [...held.values()];
 }
 
-/** The route has no cursor, so a full page ends with a whole write, and `since` leads on. */
+/** The route has no cursor, so a page ends with a whole write, and `since` leads on. */
 async function readChanges<Name extends PersonalCollection>(
-  db: Db,
-  viewer: Viewer,
-  shelf: Shelf<Name>,
-  since: string | undefined,
+  name: Name,
+  { db, viewer, body: { since } }: SyncContext,
 ): Promise<List<RecordOf<Name>>> {
-  const page = await readPersonalChanges(db, shelf, since, { size: PAGE_SIZE });
-  const [cut] = page.next ?? [];
-  const items = page.items.filter(({ stamp }) => stamp !== cut);
-  const next = (cut && items.at(-1)?.stamp) ?? null;
-  return { items, since: next ?? viewer.asOf, next };
+  const collection = personalCollections[name];
+  const [read] = collection.readers(db, viewer.id, since);
+  const page = await read?.({ limit: new PageLimit(RECORDS_PER_PAGE) });
+  const [cut] = page?.next ?? [];
+  if (!page || !cut) return { items: page?.items ?? [], since: viewer.asOf, next: null };
+
+  const earlier = page.items.filter(({ stamp }) => stamp !== cut);
+  const last = earlier.at(-1)?.stamp;
+  if (last) return { items: earlier, since: last, next: last };
+  const rows = await rowsOf(db, viewer.id, name).selectAll().where('stamp', '=', cut).execute();
+  const items = rows.map(collection.view).filter((record) => isNews(record, since));
+  return { items, since: cut, next: cut };
 }
 
 export function sync<Name extends PersonalCollection>(
-  collection: Name,
-): (context: Context<PersonalCollection>) => Promise<List<RecordOf<Name>>> {
-  return async ({ db, transact, settings, viewer, body: { changes, since } }) => {
-    const shelf = { userId: viewer.id, collection };
-    const limit = settings.limits.personalRecordsPerUser;
-    const winners =
-      changes.length > 0 ? await transact((write) => merge(write, shelf, changes, limit)) : [];
-    const changed = await readChanges(db, viewer, shelf, since);
-    const records = [...winners.map(toRecord<Name>), ...changed.items];
+  name: Name,
+): (context: SyncContext) => Promise<List<RecordOf<Name>>> {
+  return async (context) => {
+    const saved =
+      context.body.changes.length > 0
+        ? await context.transact((write) => saveEdits(write, name, context))
+        : [];
+    const changed = await readChanges(name, context);
+    const records = [...saved, ...changed.items];
     return { ...changed, items: [...new Map(records.map((one) => [one.id, one])).values()] };
   };
 }

@@ -1,15 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { Db, Row } from '../../db/schema';
-import { send } from '../../db/send';
 import type { Write } from '../../db/writer';
 import type { Handlers } from '../../http/handler';
 import { checkLimit, refuse } from '../../refusal';
+import type { Standing } from '../../sync/groupCollection';
 import { requireOpen } from '../groups';
 import { sharedGroupIds } from '../library';
-import { commentById, findComment, findPost, requireLive, type Standing } from './access';
+import { commentById, comments, posts, requireLive, toComment } from './collections';
 import { deletionMark } from './erasure';
-import { answerQuestion, reopenIfUnanswered, saveComment } from './questions';
-import { toComment } from './records';
+import { answerQuestion, reopenIfUnanswered } from './questions';
 
 function checkMayComment(post: Row<'posts'>, standing: Standing): void {
   requireLive(post);
@@ -25,20 +24,21 @@ async function topOfThread(db: Db, postId: string, parentId: string): Promise<st
   return parent?.postId === postId ? (parent.parentId ?? parent.id) : refuse('notFound');
 }
 
-function changeCount({ db, stamp }: Write, postId: string, by: number): Promise<void> {
-  const update = db
+/** Only lists carry the count, so the post's own record does not change. */
+async function changeCount({ db, stamp }: Write, postId: string, by: number): Promise<void> {
+  await db
     .updateTable('posts')
     .set((eb) => ({ commentCount: eb('commentCount', '+', by), countStamp: stamp }))
-    .where('id', '=', postId);
-  return send(db, update.compile());
+    .where('id', '=', postId)
+    .execute();
 }
 
 export const addComment: Handlers['addComment'] = ({ transact, settings, viewer, params, body }) =>
   transact(async (write) => {
-    const { db, stamp } = write;
-    const { post, standing, usedId } = await findPost(db, viewer.id, params.id, body.id);
+    const { db } = write;
+    const { row: post, standing } = await posts.find(db, viewer.id, params.id);
     const { id: postId, groupId } = post;
-    const earlier = usedId && (await commentById(db, usedId));
+    const earlier = body.id && (await commentById(db, body.id));
     if (earlier) {
       const isRetry = earlier.authorId === viewer.id && earlier.postId === postId;
       return isRetry ? toComment(earlier) : refuse('idTaken');
@@ -53,7 +53,7 @@ export const addComment: Handlers['addComment'] = ({ transact, settings, viewer,
 
     const parentId = body.parentId && (await topOfThread(db, postId, body.parentId));
     const kind = parentId ? 'comment' : body.kind;
-    const row: Row<'comments'> = {
+    const values: Omit<Row<'comments'>, 'stamp'> = {
       id: body.id ?? randomUUID(),
       postId,
       groupId,
@@ -63,31 +63,28 @@ export const addComment: Handlers['addComment'] = ({ transact, settings, viewer,
       kind,
       body: body.body,
       quote,
-      createdAt: stamp,
+      createdAt: write.now,
       questionState: kind === 'question' ? 'open' : null,
       endorsed: false,
       eraseAt: null,
-      stamp,
       deleted: false,
     };
-    const stored = { ...row, quote: quote && JSON.stringify(quote) };
-    await send(db, db.insertInto('comments').values(stored).compile());
+    const row = await comments.put(write, values, (comment) => ({ type: 'comment.new', comment }));
     await changeCount(write, postId, 1);
-
-    const comment = toComment(row);
-    write.tell({ groupId }, { type: 'comment.new', comment });
     if (parentId && standing.teaches) await answerQuestion(write, parentId);
-    return comment;
+    return toComment(row);
   });
 
 export const deleteComment: Handlers['deleteComment'] = ({ transact, viewer, params }) =>
   transact(async (write) => {
-    const { comment, standing } = await findComment(write.db, viewer.id, params.id);
-    if (!standing.teaches && comment.authorId !== viewer.id) refuse('forbidden');
-    if (comment.deleted) return;
+    const { row, standing } = await comments.find(write.db, viewer.id, params.id);
+    if (!standing.teaches && row.authorId !== viewer.id) refuse('forbidden');
+    if (row.deleted) return;
 
-    const tombstone = await saveComment(write, comment.id, deletionMark(write));
-    await changeCount(write, comment.postId, -1);
-    write.tell({ groupId: comment.groupId }, { type: 'comment.deleted', comment: tombstone });
-    if (comment.parentId) await reopenIfUnanswered(write, comment.parentId, standing.teacherId);
+    await comments.update(write, row, deletionMark(), (comment) => ({
+      type: 'comment.deleted',
+      comment,
+    }));
+    await changeCount(write, row.postId, -1);
+    if (row.parentId) await reopenIfUnanswered(write, row.parentId, standing.teacherId);
   });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Body, Material } from '@textbook/contract';
-import { countRows } from '../../db/count';
+import { countRows } from '../../db/rows';
 import type { Db, Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
 import type { Handlers } from '../../http/handler';
@@ -9,43 +9,39 @@ import { checkLimit, refuse } from '../../refusal';
 import { now } from '../../time';
 import { teacherOfAll } from '../groups';
 import { ownMaterial } from '../library';
-import { announceAppearance, announceChange, attachedIds } from './publishing';
-import { toCountedPost } from './records';
+import { posts, toCountedPost } from './collections';
+import { attachedIds, postAppeared, shareAttachments } from './publishing';
 
 type Draft = Required<Body<'createPost'>>;
 
 /** The first group's post takes the draft's id. */
 async function addPosts(write: Write, authorId: string, draft: Draft): Promise<Row<'posts'>[]> {
-  const { id: batchId, groupIds, body, materialIds, quote, scheduledFor } = draft;
-  const { stamp } = write;
-  const posts: Row<'posts'>[] = [];
+  const { id: batchId, groupIds, body, materialIds, quote } = draft;
+  const scheduledFor = draft.scheduledFor && draft.scheduledFor > now() ? draft.scheduledFor : null;
+  const added: Row<'posts'>[] = [];
   for (const groupId of groupIds) {
-    const post = await write.db
-      .insertInto('posts')
-      .values({
-        id: posts.length === 0 ? batchId : randomUUID(),
-        batchId,
-        groupId,
-        authorId,
-        body,
-        materialIds: JSON.stringify(materialIds),
-        quote: quote && JSON.stringify(quote),
-        createdAt: stamp,
-        scheduledFor: scheduledFor && scheduledFor > now() ? scheduledFor : null,
-        pinned: false,
-        commentsClosed: false,
-        commentCount: 0,
-        countStamp: stamp,
-        stamp,
-        deleted: false,
-      })
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    if (post.scheduledFor) announceChange(write, post);
-    else await announceAppearance(write, post);
-    posts.push(post);
+    const values = {
+      id: added.length === 0 ? batchId : randomUUID(),
+      batchId,
+      groupId,
+      authorId,
+      body,
+      materialIds,
+      quote,
+      createdAt: write.now,
+      editedAt: null,
+      scheduledFor,
+      pinned: false,
+      commentsClosed: false,
+      commentCount: 0,
+      countStamp: write.stamp,
+      deleted: false,
+    };
+    const post = await posts.put(write, values, scheduledFor ? undefined : postAppeared);
+    if (!scheduledFor) await shareAttachments(write, post);
+    added.push(post);
   }
-  return posts;
+  return added;
 }
 
 /** Shares a material with these groups, by way of a post on each wall. */
@@ -59,21 +55,21 @@ export async function postMaterial(
 }
 
 async function earlierPosts(db: Db, authorId: string, draft: Draft): Promise<Row<'posts'>[]> {
-  const posts = await db
+  const earlier = await db
     .selectFrom('posts')
     .selectAll()
     .where((eb) => eb('batchId', '=', draft.id).or('id', '=', draft.id))
     .execute();
-  if (posts.some((post) => post.authorId !== authorId || post.batchId !== draft.id)) {
+  if (earlier.some((post) => post.authorId !== authorId || post.batchId !== draft.id)) {
     refuse('idTaken');
   }
-  const place = ({ groupId }: Row<'posts'>): number => draft.groupIds.indexOf(groupId);
-  return posts.sort((a, b) => place(a) - place(b));
+  const rank = ({ groupId }: Row<'posts'>): number => draft.groupIds.indexOf(groupId);
+  return earlier.sort((a, b) => rank(a) - rank(b));
 }
 
 export const createPost: Handlers['createPost'] = async ({ transact, settings, viewer, body }) => {
   const draft = { ...body, id: body.id ?? randomUUID() };
-  const posts = await transact(async (write) => {
+  const added = await transact(async (write) => {
     const { db } = write;
     const earlier = await earlierPosts(db, viewer.id, draft);
     if (earlier.length > 0) return earlier;
@@ -86,5 +82,5 @@ export const createPost: Handlers['createPost'] = async ({ transact, settings, v
     }
     return addPosts(write, viewer.id, draft);
   });
-  return wholeList(viewer, posts.map(toCountedPost));
+  return wholeList(viewer, added.map(toCountedPost));
 };

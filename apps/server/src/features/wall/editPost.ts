@@ -1,15 +1,15 @@
-import type { Body } from '@textbook/contract';
+import { editSet, maxCount, type Body } from '@textbook/contract';
 import type { Db, Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
 import type { Context, Handlers } from '../../http/handler';
 import { wholeList } from '../../http/lists';
+import { checkLimit } from '../../refusal';
 import { now } from '../../time';
-import { requireOpen } from '../groups';
+import { requireOpen, requireTeacher } from '../groups';
 import { ownMaterial, share } from '../library';
-import { findPost, requireLive, requireTeacher } from './access';
+import { posts, requireLive, toCountedPost } from './collections';
 import { deletionMark } from './erasure';
-import { announceChange, publish, savePost } from './publishing';
-import { toCountedPost } from './records';
+import { publish } from './publishing';
 
 /** The post's live copies on other walls, if the scope takes them in. */
 async function otherCopies(
@@ -34,29 +34,34 @@ async function edit(
   old: Row<'posts'>,
   change: Body<'updatePost'>,
 ): Promise<Row<'posts'>> {
-  const { body = old.body, materialIds = old.materialIds, pinned, commentsClosed } = change;
+  const { body = old.body, pinned, commentsClosed } = change;
+  const materialIds = editSet(old.materialIds, change.materialIds);
+  checkLimit(materialIds.length, maxCount.attachments, 'attachments');
   // Only what is newly attached is shared, so an edit never brings back what was unshared.
   const added = materialIds.filter((id) => !old.materialIds.includes(id));
   for (const id of added) await ownMaterial(write.db, old.authorId, id);
   const reworded = body !== old.body || String(materialIds) !== String(old.materialIds);
   const waiting = old.scheduledFor !== null;
 
-  const post = await savePost(write, old.id, {
+  const post = await posts.update(write, old, {
     body,
-    materialIds: JSON.stringify(materialIds),
+    materialIds,
     pinned,
     commentsClosed,
-    ...(waiting ? { scheduledFor: change.scheduledFor } : reworded && { editedAt: write.stamp }),
+    ...(waiting ? { scheduledFor: change.scheduledFor } : reworded && { editedAt: write.now }),
   });
   if (waiting && (post.scheduledFor ?? '') <= now()) return publish(write, post);
   if (!waiting) for (const id of added) await share(write, id, post.groupId);
-  announceChange(write, post);
   return post;
 }
 
 export const updatePost: Handlers['updatePost'] = (context) =>
   context.transact(async (write) => {
-    const { post, standing } = await findPost(write.db, context.viewer.id, context.params.id);
+    const { row: post, standing } = await posts.find(
+      write.db,
+      context.viewer.id,
+      context.params.id,
+    );
     requireTeacher(standing);
     requireOpen(standing);
     const copies = await otherCopies(write.db, requireLive(post), context, { archivedToo: false });
@@ -68,13 +73,18 @@ export const updatePost: Handlers['updatePost'] = (context) =>
 /** Taking something down is possible even in an archived group. */
 export const deletePost: Handlers['deletePost'] = (context) =>
   context.transact(async (write) => {
-    const { post, standing } = await findPost(write.db, context.viewer.id, context.params.id);
+    const { row: post, standing } = await posts.find(
+      write.db,
+      context.viewer.id,
+      context.params.id,
+    );
     requireTeacher(standing);
     const copies = await otherCopies(write.db, post, context, { archivedToo: true });
-    const blank = { body: '', materialIds: '[]', quote: null, pinned: false, commentCount: 0 };
+    const blank = { body: '', materialIds: [], quote: null, pinned: false, commentCount: 0 };
     for (const { id } of post.deleted ? copies : [post, ...copies]) {
-      announceChange(write, await savePost(write, id, { ...blank, deleted: true }));
-      const comments = write.db.updateTable('comments').set(deletionMark(write));
+      await posts.update(write, { id }, { ...blank, deleted: true });
+      // Devices drop these with the post, so they need no new stamp.
+      const comments = write.db.updateTable('comments').set(deletionMark());
       await comments.where('postId', '=', id).where('deleted', '=', false).execute();
     }
   });

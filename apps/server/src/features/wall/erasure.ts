@@ -1,13 +1,13 @@
 import type { Db, Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
-import { stale } from '../../realtime/announcements';
 import { DAY, fromNow, now } from '../../time';
+import { comments } from './collections';
 
 /** A deleted comment is never served, but the school may need it in a case of bullying. */
 const KEPT_MS = 30 * DAY;
 
-export function deletionMark({ stamp }: Write): Partial<Omit<Row<'comments'>, 'quote'>> {
-  return { deleted: true, eraseAt: fromNow(KEPT_MS), stamp };
+export function deletionMark(): Pick<Row<'comments'>, 'deleted' | 'eraseAt'> {
+  return { deleted: true, eraseAt: fromNow(KEPT_MS) };
 }
 
 export async function eraseDeletedComments(db: Db): Promise<void> {
@@ -18,12 +18,6 @@ export async function eraseDeletedComments(db: Db): Promise<void> {
 export async function anonymiseComments(write: Write, authorId: string): Promise<void> {
   const groups = write.db.selectFrom('memberships').select('groupId');
   for (const { groupId } of await groups.where('userId', '=', authorId).execute()) {
-    await write.db
-      .updateTable('comments')
-      .set({ anonymous: true, stamp: write.stamp })
-      .where('groupId', '=', groupId)
-      .where('authorId', '=', authorId)
-      .execute();
-    write.tell({ groupId }, stale);
+    await comments.updateAll(write, { groupId, authorId }, { anonymous: true });
   }
 }

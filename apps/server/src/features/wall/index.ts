@@ -2,15 +2,16 @@ import { addComment, deleteComment } from './comments';
 import { createPost } from './createPost';
 import { deletePost, updatePost } from './editPost';
 import { endorseReply, setQuestionState } from './questions';
-import { getPostReaders, listComments, listPosts } from './reading';
+import { getPost, getPostReaders, listComments, listPosts } from './reading';
 
+export { comments, posts } from './collections';
 export { anonymiseComments, eraseDeletedComments } from './erasure';
 export { postMaterial } from './createPost';
-export { readCommentChanges, readPostChanges } from './reading';
 export { publishDuePosts } from './publishing';
 
 export const wallHandlers = {
   listPosts,
+  getPost,
   createPost,
   updatePost,
   deletePost,

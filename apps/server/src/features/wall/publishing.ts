@@ -1,41 +1,26 @@
-import type { Updateable } from 'kysely';
-import type { Row, Tables } from '../../db/schema';
+import type { Frame, Post } from '@textbook/contract';
+import type { Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
 import type { Services } from '../../services';
 import { now } from '../../time';
 import { share } from '../library';
-import { toPost } from './records';
+import { posts } from './collections';
 
 type Attaching = Pick<Row<'posts'>, 'materialIds' | 'quote'>;
 
 export const attachedIds = ({ materialIds, quote }: Attaching): string[] =>
   quote ? [...materialIds, quote.materialId] : materialIds;
 
-export function savePost(
-  write: Write,
-  id: string,
-  change: Updateable<Tables['posts']>,
-): Promise<Row<'posts'>> {
-  const update = write.db.updateTable('posts').set({ ...change, stamp: write.stamp });
-  return update.where('id', '=', id).returningAll().executeTakeFirstOrThrow();
-}
-
-export function announceChange(write: Write, post: Row<'posts'>): void {
-  write.tell(
-    { groupId: post.groupId, only: post.scheduledFor ? 'teacher' : undefined },
-    { type: 'changed', changes: { posts: [toPost(post)] } },
-  );
-}
+export const postAppeared = (post: Post): Frame => ({ type: 'post.new', post });
 
 /** For a post that is on the wall as of this write. */
-export async function announceAppearance(write: Write, post: Row<'posts'>): Promise<void> {
+export async function shareAttachments(write: Write, post: Row<'posts'>): Promise<void> {
   for (const materialId of attachedIds(post)) await share(write, materialId, post.groupId);
-  write.tell({ groupId: post.groupId }, { type: 'post.new', post: toPost(post) });
 }
 
 /** Puts a scheduled post on the wall, without the materials that were deleted while it waited. */
 export async function publish(write: Write, scheduled: Row<'posts'>): Promise<Row<'posts'>> {
-  const { id, quote, materialIds } = scheduled;
+  const { quote, materialIds } = scheduled;
   const deleted = await write.db
     .selectFrom('materials')
     .select('id')
@@ -44,13 +29,14 @@ export async function publish(write: Write, scheduled: Row<'posts'>): Promise<Ro
     .execute();
   const exists = (materialId: string): boolean => !deleted.some((gone) => gone.id === materialId);
 
-  const post = await savePost(write, id, {
+  const change = {
     scheduledFor: null,
-    createdAt: write.stamp,
-    materialIds: JSON.stringify(materialIds.filter(exists)),
+    createdAt: write.now,
+    materialIds: materialIds.filter(exists),
     ...(quote && !exists(quote.materialId) && { quote: null }),
-  });
-  await announceAppearance(write, post);
+  };
+  const post = await posts.update(write, scheduled, change, postAppeared);
+  await shareAttachments(write, post);
   return post;
 }
 

@@ -1,0 +1,90 @@
+import type { Group, Member } from '@textbook/contract';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Db, Row, Tables } from '../../db/schema';
+import { derivedCollection, type Scope } from '../../sync/derivedCollection';
+import { groupCollection } from '../../sync/groupCollection';
+import { later } from '../../time';
+
+/** A group, with one user's membership of it, past or present. */
+export interface GroupAccess
+  extends
+    Row<'groups'>,
+    Omit<Row<'memberships'>, 'stamp' | 'nameStamp' | 'firstJoinedStamp' | 'registerName'> {
+  teacherName: string;
+  teacherEmail: string | null;
+}
+
+export function listAccess(db: Db, { userId, id }: Scope): Promise<GroupAccess[]> {
+  let query = db
+    .selectFrom('memberships')
+    .innerJoin('groups', 'groups.id', 'memberships.groupId')
+    .innerJoin('users', 'users.id', 'groups.teacherId')
+    .selectAll('groups')
+    .select(['groupId', 'userId', 'teaches', 'active', 'left', 'muted'])
+    .select(['joinedAt', 'joinedStamp', 'accessStamp'])
+    .select(['users.displayName as teacherName', 'users.email as teacherEmail']);
+  if (userId) query = query.where('userId', '=', userId);
+  if (id) query = query.where('groupId', '=', id);
+  return query.execute();
+}
+
+export function toGroup(access: GroupAccess): Group {
+  const { id, teacherId, teaches, createdAt, joinedAt, joinedStamp, accessStamp } = access;
+  const known = { id, teacherId, teaches, createdAt, joinedAt, joinedStamp };
+  if (!access.active) {
+    const blank = { teacherName: '', teacherEmail: '', name: '', subject: '', term: '' };
+    return { ...known, ...blank, archived: false, muted: false, stamp: accessStamp, deleted: true };
+  }
+  const { teacherName, name, subject, term, archived, muted, joinCode } = access;
+  return {
+    ...known,
+    teacherName,
+    teacherEmail: access.teacherEmail ?? '',
+    name,
+    subject,
+    term,
+    ...(teaches && joinCode && { joinCode }),
+    archived,
+    muted,
+    stamp: later(access.stamp, accessStamp),
+    deleted: false,
+  };
+}
+
+export const groups = derivedCollection({
+  name: 'groups',
+  read: async (db, scope) =>
+    (await listAccess(db, scope)).map((row) => ({ userId: row.userId, record: toGroup(row) })),
+});
+
+export type MemberRow = Row<'memberships'> & Pick<Row<'users'>, 'displayName' | 'email'>;
+
+/** Everyone who is or was in a group, its teacher aside. */
+export function selectMembers(
+  db: Db,
+): SelectQueryBuilder<Tables, 'memberships' | 'users', MemberRow> {
+  return db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .selectAll('memberships')
+    .select(['users.displayName', 'users.email'])
+    .where('teaches', '=', false);
+}
+
+function forClassmates({ groupId, userId, displayName, nameStamp }: MemberRow): Member {
+  return { groupId, userId, displayName, stamp: nameStamp, deleted: false };
+}
+
+export function forTeacher(row: MemberRow): Member {
+  const { active, left, joinedAt, email, registerName, muted, stamp } = row;
+  const status = active ? 'active' : 'removed';
+  const standing = { status, left, joinedAt, email: email ?? '', registerName, muted } as const;
+  return { ...forClassmates(row), ...standing, stamp };
+}
+
+export const members = groupCollection({
+  name: 'members',
+  table: 'memberships',
+  select: selectMembers,
+  views: { teacher: forTeacher, member: forClassmates },
+});
