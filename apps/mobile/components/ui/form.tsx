@@ -28,7 +28,7 @@ export function useSchemaForm<Input extends FieldValues, Output>(
 }
 
 /** A field's error in the user's language. Text that is not one of the contract's problems is shown as it is. */
-function useFieldMessage(message: string | undefined): string | undefined {
+export function useFieldMessage(message: string | undefined): string | undefined {
   const { t } = useTranslation('errors');
   const formats = useFormats();
   const problem = message && readProblem(message);
