@@ -1,6 +1,6 @@
-import { BLOCK_KINDS, type Style } from '../page/structure';
-import { foldedOffsets, type FoldedPage } from '../text/fold';
-import type { StoredPage } from './page-row';
+import { BLOCK_KINDS, type PageStructure, type Style } from '../page/structure';
+import type { PageText } from '../page/types';
+import { foldedOffsets, type Anchors, type FoldedPage } from '../text/fold';
 import { check, isCount, isIntegers } from './read';
 
 export const EMPHASIS = { bold: 1, italic: 2, code: 4 };
@@ -22,7 +22,7 @@ const emphasisOf = ({ bold, italic, code }: Style): number =>
   (bold ? EMPHASIS.bold : 0) + (italic ? EMPHASIS.italic : 0) + (code ? EMPHASIS.code : 0);
 
 export function foldStructure(
-  page: StoredPage,
+  page: PageText & PageStructure & { anchors: Anchors },
   folded: FoldedPage,
   bodySize: number,
 ): FoldedStructure {
