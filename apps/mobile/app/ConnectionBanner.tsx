@@ -4,12 +4,25 @@ import { View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import { useAccountState } from '@/data';
 
+/** Says what keeps the device from being up to date, if anything does. */
 export function ConnectionBanner(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'errors']);
   const status = useAccountState(({ sync }) => sync.status);
   const diskFull = useAccountState(({ sync }) => sync.diskFull);
+  const overQuota = useAccountState(({ outbox }) =>
+    outbox.some(({ refusal }) => refusal === 'personalDataFull'),
+  );
   const cutOff = status === 'offline' || status === 'unreachable';
-  if (!cutOff && !diskFull) return null;
+
+  function message(): string | undefined {
+    if (cutOff) return t('link.saved', { status: t(`link.${status}`) });
+    if (status === 'appTooOld' || status === 'serverTooOld') return t(`errors:api.${status}`);
+    if (diskFull) return t('link.diskFull');
+    return overQuota ? t('errors:api.personalDataFull') : undefined;
+  }
+
+  const text = message();
+  if (!text) return null;
   return (
     <View
       role="status"
@@ -18,7 +31,7 @@ export function ConnectionBanner(): ReactNode {
     >
       <Icon name={cutOff ? 'cloud-offline-outline' : 'warning-outline'} size={15} tone="muted" />
       <Text variant="caption" tone="muted" className="flex-1">
-        {cutOff ? t('link.saved', { status: t(`link.${status}`) }) : t('link.diskFull')}
+        {text}
       </Text>
     </View>
   );

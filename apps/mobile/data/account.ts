@@ -1,15 +1,17 @@
 import type { Call, Reply, RouteName, User } from '@textbook/contract';
 import { personalRoutes, routes } from '@textbook/contract';
+import { hasCode } from './api/ApiError';
 import { createCredentials } from './api/credentials';
 import { createHttp, type AnyCall } from './api/http';
+import type { OnSkipped } from './api/readReply';
 import { createTransfers, type Transfers } from './api/transfers';
 import { createClock, type Clock } from './clock';
 import type { AccountRow } from './database/accountRows';
 import { until, type Database } from './database/database';
 import { createOfflineEdits, type OfflineEdits } from './edits';
 import type { Environment } from './environment';
-import { createCatchUp } from './live/catchUp';
 import { runLink } from './live/link';
+import { createSync, type Sync } from './live/sync';
 import { createLocalValues, loadLocalValues, type LocalValues } from './localValues';
 import { createQueue, loadOutbox } from './outbox/queue';
 import { createOutbox, type Outbox } from './outbox/outbox';
@@ -24,7 +26,7 @@ import {
 } from './store';
 
 /** One user on one server, from sign-in to sign-out. */
-export interface Account extends OfflineEdits, Replica {
+export interface Account extends OfflineEdits, Replica, Pick<Sync, 'catchUp' | 'openGroup'> {
   /** Names this account's rows and folders on the device. */
   key: string;
   server: string;
@@ -38,7 +40,6 @@ export interface Account extends OfflineEdits, Replica {
   signal: AbortSignal;
   /** Calls the server now, or throws an `ApiError`. A write's effect is in the store on return. */
   call<Name extends RouteName>(name: Name, call: Call<Name>): Promise<Reply<Name>>;
-  catchUp(): Promise<void>;
   transfer: Transfers;
 }
 
@@ -67,15 +68,21 @@ export async function openAccount(options: Options): Promise<Account> {
   const { vault } = environment;
   const http = createHttp(server, vault.transport);
   const credentials = createCredentials({ http, vault, userId, signal, onEnded: onSignInEnded });
-  const send = <Name extends RouteName>(name: Name, call: AnyCall): Promise<Reply<Name>> =>
-    credentials.authorized((token) => http.send(name, call, { token, signal }));
+  const send = <Name extends RouteName>(
+    name: Name,
+    call: AnyCall,
+    onSkipped?: OnSkipped,
+  ): Promise<Reply<Name>> =>
+    credentials.authorized((token) => http.send(name, call, { token, signal, onSkipped }));
 
   const { applyPage, ...replica } = createReplica(database, key, store);
-  const catchUp = createCatchUp({
+  const { fetchChanges, catchUp, openGroup } = createSync({
     store,
+    environment,
+    signal,
     applyPage,
-    deviceTime: environment.now,
-    fetchPage: (query) => send('getChanges', { query }),
+    send,
+    serverVersion: http.serverVersion,
     onRestored: () => resend(),
   });
 
@@ -84,7 +91,7 @@ export async function openAccount(options: Options): Promise<Account> {
     if (routes[name].method === 'GET') return reply;
     // The write has succeeded, so a failed catch-up is left for the link to repeat.
     const applied = await replica.applyReply(name, reply);
-    if (!applied && name !== 'deleteAccount') await catchUp().catch(() => undefined);
+    if (!applied && name !== 'deleteAccount') await fetchChanges().catch(() => undefined);
     return reply;
   }
 
@@ -97,10 +104,14 @@ export async function openAccount(options: Options): Promise<Account> {
     async deliver(name, call) {
       // A restored server's reply would overwrite the records held, before they are given back.
       if (name in personalRoutes && !epochChecked) {
-        await catchUp();
+        await fetchChanges();
         epochChecked = true;
       }
-      return deliver(name, call);
+      await deliver(name, call).catch(async (error: unknown) => {
+        // The server has the write, whatever it replied.
+        if (!hasCode(error, 'unreadableReply')) throw error;
+        await fetchChanges().catch(() => undefined);
+      });
     },
     isOnline: () => sync().status !== 'offline',
     since: () => sync().since ?? undefined,
@@ -121,7 +132,7 @@ export async function openAccount(options: Options): Promise<Account> {
       const before = sync().status;
       const syncedAt = before === 'live' ? clock.now().toISOString() : sync().syncedAt;
       store.dispatch(syncChanged({ status, syncedAt }));
-      if (status === 'unreachable' || before === 'live') return;
+      if (before === 'live' || !['connecting', 'live'].includes(status)) return;
       outbox.skipBackoff();
       if (status === 'live') outbox.retryPersonal().catch(environment.report);
     },
@@ -141,6 +152,7 @@ export async function openAccount(options: Options): Promise<Account> {
     signal,
     call: (name, call) => deliver(name, call as AnyCall),
     catchUp,
+    openGroup,
     transfer: createTransfers(http, credentials),
   };
 }

@@ -2,6 +2,7 @@ import { configureStore, createAction, type Reducer, type Store } from '@reduxjs
 import type { Call, Reply, Tokens, User } from '@textbook/contract';
 import pLimit from 'p-limit';
 import { openAccount, type Account } from './account';
+import { mismatchOf } from './api/ApiError';
 import { createHttp, type Http } from './api/http';
 import {
   addAccountRow,
@@ -135,7 +136,8 @@ export async function openDevice(environment: Environment): Promise<Device> {
         .send('health', {})
         .then(
           () => true,
-          () => false,
+          // Signing in then says which side has to be updated.
+          (error: unknown) => mismatchOf(error) !== undefined,
         ),
     call: (name, call) => http().send(name, call),
     signIn: (body) => authenticate(() => http().send('signIn', { body })),

@@ -1,4 +1,5 @@
 import type { CollectionName, RecordOf, User } from '@textbook/contract';
+import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { selectLocal, type Local } from './localValues';
 import type { OutboxEntry } from './outbox/entry';
@@ -11,6 +12,12 @@ import {
   type ParentOf,
 } from './records/selectors';
 import type { Bucket } from '@textbook/replica';
+import {
+  selectCurrentRecordsAreWhole,
+  selectGradebookIsWhole,
+  selectGroupIsWhole,
+  selectOwnRecordsAreWhole,
+} from './records/wholeness';
 import type { AccountState, SyncState } from './store';
 
 export const useAccountState = useSelector.withTypes<AccountState>();
@@ -55,9 +62,30 @@ export function useDelivery(id: string): OutboxEntry | undefined {
   return useAccountState(({ outbox }) => outbox.find((entry) => entry.id === id));
 }
 
-/** `since` is `null` until the first fetch is whole. `syncedAt` is when it was last up to date. */
+/** `syncedAt` is when it was last up to date. */
 export function useSync(): SyncState {
   return useAccountState(({ sync }) => sync);
+}
+
+export const useOwnRecordsAreWhole = (): boolean => useAccountState(selectOwnRecordsAreWhole);
+
+export const useCurrentRecordsAreWhole = (): boolean =>
+  useAccountState(selectCurrentRecordsAreWhole);
+
+/** Whether the device holds all of a group. If it is archived, asking has it fetched and kept. */
+export function useGroupIsWhole(groupId: string): boolean {
+  const { openGroup } = useAccount();
+  const exists = useRecord('groups', groupId) !== undefined;
+  useEffect(() => {
+    if (exists) openGroup(groupId);
+  }, [openGroup, groupId, exists]);
+  return useAccountState((state) => selectGroupIsWhole(state, groupId));
+}
+
+/** The same for figures and exports: also false if a record of it needs a newer app. */
+export function useGradebookIsWhole(groupId: string): boolean {
+  useGroupIsWhole(groupId);
+  return useAccountState((state) => selectGradebookIsWhole(state, groupId));
 }
 
 export function useLocal<Value>(local: Local<Value>, key: string): Value | undefined {

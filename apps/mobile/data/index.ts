@@ -1,6 +1,7 @@
 /**
- * The device keeps a copy of all that its user may see, in SQLite and mirrored in the store.
- * Screens read the store through `hooks.ts`, and never fetch. They write through `useAccount()`:
+ * The device keeps a copy of what its user may see, in SQLite and mirrored in the store.
+ * Screens read the store through `hooks.ts`, and never fetch; they can ask whether a part is whole.
+ * They write through `useAccount()`:
  *
  * - `call` for writes that need a connection, and `usePatch` for a form that edits a shared record;
  * - `outbox.add` for writes that can wait, shown meanwhile as their previews;
@@ -9,7 +10,7 @@
  */
 export type { Account } from './account';
 export { ApiError, hasCode, type FailureCode } from './api/ApiError';
-export { readReply } from './api/http';
+export { readReply } from './api/readReply';
 export { closeAppDevice, openAppDevice } from './appDevice';
 export { coalesce } from './coalesce';
 export type { Device } from './device';
@@ -19,5 +20,6 @@ export { defineLocal, selectLocal } from './localValues';
 export type { OutboxEntry } from './outbox/entry';
 export * from './providers';
 export * from './records/selectors';
+export * from './records/wholeness';
 export type { AccountState } from './store';
 export { usePatch } from './usePatch';

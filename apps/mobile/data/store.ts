@@ -5,6 +5,7 @@ import {
   type Store,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import type { VersionMismatch } from './api/ApiError';
 import { neverSynced, type SyncPoint } from './database/accountRows';
 import type { OutboxEntry } from './outbox/entry';
 import { applyWrites, emptyTables, type Tables, type Write } from '@textbook/replica';
@@ -13,8 +14,11 @@ import { applyWrites, emptyTables, type Tables, type Write } from '@textbook/rep
 
 export type LocalTables = Readonly<Record<string, Readonly<Record<string, unknown>>>>;
 
-/** `offline`: no network. `unreachable`: a network, but no server. `live`: up to date. */
-export type LinkStatus = 'connecting' | 'live' | 'unreachable' | 'offline';
+/**
+ * `offline`: no network. `unreachable`: a network, but no server. `live`: up to date.
+ * A mismatch: a server, but one side has to be updated.
+ */
+export type LinkStatus = 'connecting' | 'live' | 'unreachable' | 'offline' | VersionMismatch;
 
 export interface SyncState extends SyncPoint {
   status: LinkStatus;

@@ -84,7 +84,7 @@ export const accountRoutes = defineRoutes({
     summary: 'Change your name or your notification choice',
     body: z.object({ displayName, pushEnabled: z.boolean() }).partial(),
     reply: user,
-    keeps: 'users',
+    collection: 'users',
   },
   changePassword: {
     method: 'PUT',

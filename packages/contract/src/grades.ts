@@ -68,7 +68,7 @@ export const gradeRoutes = defineRoutes({
     summary: 'Add an assessment',
     body: assessmentDetails.extend({ id: id.optional() }),
     reply: assessment,
-    keeps: 'assessments',
+    collection: 'assessments',
   },
   updateAssessment: {
     method: 'PATCH',
@@ -76,7 +76,7 @@ export const gradeRoutes = defineRoutes({
     summary: 'Edit an assessment; a maximum below a score is refused, naming who has it',
     body: assessmentDetails.partial(),
     reply: assessment,
-    keeps: 'assessments',
+    collection: 'assessments',
   },
   deleteAssessment: {
     method: 'DELETE',
@@ -99,6 +99,6 @@ export const gradeRoutes = defineRoutes({
         error: problem('required'),
       }),
     reply: grade,
-    keeps: 'grades',
+    collection: 'grades',
   },
 });

@@ -78,7 +78,7 @@ export const groupRoutes = defineRoutes({
     summary: 'Create a group',
     body: groupDetails.extend({ id: id.optional() }),
     reply: group,
-    keeps: 'groups',
+    collection: 'groups',
   },
   joinGroup: {
     method: 'POST',
@@ -86,7 +86,7 @@ export const groupRoutes = defineRoutes({
     summary: 'Join a group by its code',
     body: z.object({ code: typedCode }),
     reply: group,
-    keeps: 'groups',
+    collection: 'groups',
   },
   updateGroup: {
     method: 'PATCH',
@@ -94,14 +94,14 @@ export const groupRoutes = defineRoutes({
     summary: 'Rename, archive or restore a group',
     body: groupDetails.extend({ archived: z.boolean() }).partial(),
     reply: group,
-    keeps: 'groups',
+    collection: 'groups',
   },
   changeJoinCode: {
     method: 'POST',
     path: '/groups/:id/code',
     summary: 'Replace the join code',
     reply: group,
-    keeps: 'groups',
+    collection: 'groups',
   },
   leaveGroup: { method: 'POST', path: '/groups/:id/leave', summary: 'Leave a group' },
   listMembers: {
@@ -123,7 +123,7 @@ export const groupRoutes = defineRoutes({
       })
       .partial(),
     reply: member,
-    keeps: 'members',
+    collection: 'members',
   },
   removeMember: {
     method: 'DELETE',

@@ -61,7 +61,7 @@ export const materialRoutes = defineRoutes({
     summary: 'Upload a PDF to groups (`groupIds` is a JSON array), with a post on each wall',
     upload: materialDetails.extend({ id: id.optional() }),
     reply: material,
-    keeps: 'materials',
+    collection: 'materials',
   },
   getMaterial: { method: 'GET', path: '/materials/:id', summary: 'One material', reply: material },
   updateMaterial: {
@@ -70,7 +70,7 @@ export const materialRoutes = defineRoutes({
     summary: 'Change a material’s title, subject or groups',
     body: materialDetails.extend({ groupIds: setEdit(maxCount.targetGroups) }).partial(),
     reply: material,
-    keeps: 'materials',
+    collection: 'materials',
   },
   replaceMaterialFile: {
     method: 'PUT',
@@ -78,7 +78,7 @@ export const materialRoutes = defineRoutes({
     summary: 'Replace the file, as a new version',
     upload: z.object({}),
     reply: material,
-    keeps: 'materials',
+    collection: 'materials',
   },
   deleteMaterial: {
     method: 'DELETE',

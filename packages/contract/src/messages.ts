@@ -38,7 +38,7 @@ export const messageRoutes = defineRoutes({
     summary: 'Find or start the thread with your teacher, or with a member of your group',
     body: z.object({ userId: id }),
     reply: thread,
-    keeps: 'threads',
+    collection: 'threads',
   },
   listMessages: {
     method: 'GET',
@@ -53,7 +53,7 @@ export const messageRoutes = defineRoutes({
     summary: 'Send a message',
     body: z.object({ id: id.optional(), body: text(maxLength.message) }),
     reply: message,
-    keeps: 'messages',
+    collection: 'messages',
   },
   markThreadRead: {
     method: 'POST',

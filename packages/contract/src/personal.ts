@@ -89,7 +89,7 @@ interface SyncRoute<Name, Edit extends z.ZodType, Stored extends z.ZodType> {
   summary: string;
   body: z.ZodObject<{ changes: z.ZodArray<Edit>; since: z.ZodOptional<typeof instant> }>;
   reply: ReturnType<typeof list<Stored>>;
-  keeps: Name;
+  collection: Name;
 }
 
 function syncRoute<const Name extends string, Edit extends z.ZodType, Stored extends z.ZodType>(
@@ -106,7 +106,7 @@ function syncRoute<const Name extends string, Edit extends z.ZodType, Stored ext
       since: instant.optional(),
     }),
     reply: list(record),
-    keeps: name,
+    collection: name,
   };
 }
 

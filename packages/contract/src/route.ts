@@ -17,7 +17,7 @@ export interface Route {
   /** The media type of a reply that is a stored file. */
   download?: string;
   /** The collection that the reply, a record or a list of them, belongs to on a device. */
-  keeps?: string;
+  collection?: string;
 }
 
 /** Checks a table of routes and keeps their literal types. */

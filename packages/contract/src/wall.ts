@@ -98,7 +98,7 @@ export const wallRoutes = defineRoutes({
       scheduledFor: chosenInstant.nullable().default(null),
     }),
     reply: list(countedPost),
-    keeps: 'posts',
+    collection: 'posts',
   },
   updatePost: {
     method: 'PATCH',
@@ -115,7 +115,7 @@ export const wallRoutes = defineRoutes({
       })
       .partial(),
     reply: list(countedPost),
-    keeps: 'posts',
+    collection: 'posts',
   },
   deletePost: {
     method: 'DELETE',
@@ -148,7 +148,7 @@ export const wallRoutes = defineRoutes({
       quote: quote.nullable().default(null),
     }),
     reply: comment,
-    keeps: 'comments',
+    collection: 'comments',
   },
   setQuestionState: {
     method: 'PUT',
@@ -156,7 +156,7 @@ export const wallRoutes = defineRoutes({
     summary: 'Close or reopen your question',
     body: z.object({ state: z.enum(['open', 'closed']) }),
     reply: comment,
-    keeps: 'comments',
+    collection: 'comments',
   },
   endorseReply: {
     method: 'PUT',
@@ -164,7 +164,7 @@ export const wallRoutes = defineRoutes({
     summary: 'Endorse a reply as the answer, or take that back; gives the reply and its question',
     body: z.object({ endorsed: z.boolean() }),
     reply: list(comment),
-    keeps: 'comments',
+    collection: 'comments',
   },
   deleteComment: {
     method: 'DELETE',

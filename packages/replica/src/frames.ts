@@ -22,8 +22,8 @@ export function changesIn(received: Frame): Changes | null {
     case 'changed':
       return received.changes;
     case 'heartbeat':
-      return {};
     case 'material.shared':
+      return {};
     case 'stale':
     case 'ready':
       return null;

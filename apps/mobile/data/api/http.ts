@@ -1,15 +1,19 @@
 import {
+  contractVersion,
+  contractVersionHeader,
+  oldestServerVersion,
   pathOf,
   routes,
   tokenTransportHeader,
   type Call,
   type Reply,
-  type Route,
   type RouteName,
 } from '@textbook/contract';
-import axios from 'axios';
+import axios, { type AxiosResponse } from 'axios';
 import type { TokenVault } from '@/platform/tokenVault.types';
-import { ApiError, errorFromReply } from './ApiError';
+import { ApiError } from './ApiError';
+import { isJsonObject, readReply, type OnSkipped } from './readReply';
+import { abortOnSilence } from './silence';
 
 /** A `Call` to a route that is known only at run time. */
 export interface AnyCall {
@@ -18,59 +22,94 @@ export interface AnyCall {
   body?: unknown;
 }
 
+interface SendOptions {
+  token?: string;
+  signal?: AbortSignal;
+  onSkipped?: OnSkipped;
+}
+
 export interface Http {
   send<Name extends RouteName>(
     name: Name,
     call: Call<Name> | AnyCall,
-    options?: { token?: string; signal?: AbortSignal },
+    options?: SendOptions,
   ): Promise<Reply<Name>>;
   urlOf<Name extends RouteName>(name: Name, call: Call<Name>): string;
+  /** The contract version of the server's last reply. */
+  serverVersion(): number | undefined;
 }
 
-const TIMEOUT_MS = 30_000;
+const MAX_SILENCE_MS = 30_000;
 
-/** Checks a reply against the contract, so that nothing else's answer is taken for the server's. */
-export function readReply<Name extends RouteName>(
-  name: Name,
-  status: number,
-  body: unknown,
-): Reply<Name> {
-  if (status >= 300) throw errorFromReply(status, body);
-  const { reply }: Route = routes[name];
-  const parsed = reply?.safeParse(body) ?? { success: status === 204, data: undefined };
-  if (!parsed.success) throw new ApiError('noConnection');
-  return parsed.data as Reply<Name>;
-}
+export const versionHeader = { [contractVersionHeader]: String(contractVersion) };
+
+const versionOf = ({ headers }: AxiosResponse): number | undefined =>
+  Number(headers[contractVersionHeader]) || undefined;
 
 export function createHttp(server: string, transport: TokenVault['transport']): Http {
   const client = axios.create({
     baseURL: server,
-    timeout: TIMEOUT_MS,
     validateStatus: null,
-    headers: transport === 'cookie' ? { [tokenTransportHeader]: transport } : {},
+    headers: {
+      ...versionHeader,
+      ...(transport === 'cookie' && { [tokenTransportHeader]: transport }),
+    },
   });
+  let serverVersion: number | undefined;
+
+  async function request(
+    name: RouteName,
+    call: AnyCall,
+    { token, signal: outer }: SendOptions,
+  ): Promise<AxiosResponse<unknown>> {
+    const { method } = routes[name];
+    // Android adds a body of no known type to a write that has none.
+    const data = method === 'GET' || method === 'DELETE' ? undefined : (call.body ?? {});
+    const response = await abortOnSilence(MAX_SILENCE_MS, outer, (signal, onProgress) =>
+      client.request<unknown>({
+        method,
+        url: pathOf(name, call.params),
+        params: call.query,
+        data,
+        headers: token ? { authorization: `Bearer ${token}` } : {},
+        signal,
+        onUploadProgress: data === undefined ? undefined : onProgress,
+        onDownloadProgress: onProgress,
+      }),
+    ).catch(() => {
+      throw new ApiError('noConnection');
+    });
+    const version = versionOf(response);
+    if (version && version < oldestServerVersion) throw new ApiError('serverTooOld');
+    serverVersion = version ?? serverVersion;
+    return response;
+  }
+
+  /** The first contract names no version. Its `/health` tells it from a Wi-Fi login page. */
+  async function checkServer(signal?: AbortSignal): Promise<void> {
+    const response = await request('health', {}, { signal });
+    if (versionOf(response)) return;
+    serverVersion = undefined;
+    const isOurs = routes.health.reply.safeParse(response.data).success;
+    throw new ApiError(isOurs ? 'serverTooOld' : 'noConnection');
+  }
+
   return {
-    async send(name, call, { token, signal } = {}) {
-      const { params, query, body } = call as AnyCall;
-      const { method } = routes[name];
-      const response = await client
-        .request<unknown>({
-          method,
-          url: pathOf(name, params),
-          params: query,
-          // Android adds a body of no known type to a write that has none.
-          data: method === 'GET' || method === 'DELETE' ? undefined : (body ?? {}),
-          headers: token ? { authorization: `Bearer ${token}` } : {},
-          signal,
-        })
-        .catch(() => {
-          throw new ApiError('noConnection');
-        });
-      return readReply(name, response.status, response.data);
+    async send(name, call, options = {}) {
+      // Before a write, since an old server would take an edit of one field for the whole record.
+      if (!serverVersion && routes[name].method !== 'GET') await checkServer(options.signal);
+      const response = await request(name, call as AnyCall, options);
+      const { status, data } = response;
+      if (!versionOf(response) && isJsonObject(data)) {
+        await checkServer(options.signal);
+        if (status < 300) throw new ApiError('noConnection');
+      }
+      return readReply(name, status, data, options.onSkipped);
     },
     urlOf(name, call) {
       const { params, query } = call as AnyCall;
       return client.getUri({ url: pathOf(name, params), params: query });
     },
+    serverVersion: () => serverVersion,
   };
 }

@@ -2,10 +2,11 @@ import { routes, type Call, type RouteName } from '@textbook/contract';
 import { StorageError, type Transfer, type TransferReply } from '@/platform/transfer';
 import { ApiError } from './ApiError';
 import type { Credentials } from './credentials';
-import type { Http } from './http';
+import { versionHeader, type Http } from './http';
+import { abortOnSilence } from './silence';
 
 /** An upload is given longer, since after its last byte the server checks the file. */
-const STALL_MS = { download: 30_000, upload: 120_000 };
+const MAX_SILENCE_MS = { download: 30_000, upload: 120_000 };
 
 type Watching = Pick<Transfer, 'signal' | 'onProgress'>;
 type Move = (transfer: Transfer) => Promise<TransferReply>;
@@ -20,41 +21,28 @@ export type Transfers = <Name extends RouteName>(
   move: Move,
 ) => Promise<TransferReply>;
 
-/** A large file may take hours, so the limit is on silence and not on the whole. */
-async function untilStalled(transfer: Transfer, limit: number, move: Move): Promise<TransferReply> {
-  const controller = new AbortController();
-  const stop = (): void => controller.abort();
-  let timer = setTimeout(stop, limit);
-  transfer.signal.addEventListener('abort', stop);
-  if (transfer.signal.aborted) stop();
-
-  function onProgress(bytes: number): void {
-    clearTimeout(timer);
-    timer = setTimeout(stop, limit);
-    transfer.onProgress(bytes);
-  }
-
-  try {
-    return await move({ ...transfer, signal: controller.signal, onProgress });
-  } catch (error) {
-    throw error instanceof StorageError ? error : new ApiError('noConnection');
-  } finally {
-    clearTimeout(timer);
-    transfer.signal.removeEventListener('abort', stop);
-  }
-}
-
 export function createTransfers(http: Http, credentials: Credentials): Transfers {
   return (name, call, move) =>
     credentials.authorized(async (token) => {
-      const { signal, onProgress } = call;
       const request = {
         url: http.urlOf(name, call),
-        headers: { authorization: `Bearer ${token}` },
+        headers: { ...versionHeader, authorization: `Bearer ${token}` },
       };
-      const limit = STALL_MS[routes[name].method === 'GET' ? 'download' : 'upload'];
-      const reply = await untilStalled({ ...request, signal, onProgress }, limit, move);
+      const limit = MAX_SILENCE_MS[routes[name].method === 'GET' ? 'download' : 'upload'];
+      const reply = await abortOnSilence(limit, call.signal, (signal, onProgress) =>
+        move({
+          ...request,
+          signal,
+          onProgress(bytes) {
+            onProgress();
+            call.onProgress(bytes);
+          },
+        }),
+      ).catch((error: unknown) => {
+        throw error instanceof StorageError ? error : new ApiError('noConnection');
+      });
       if (reply.status === 401) throw new ApiError('unauthenticated');
+      if (reply.status === 426) throw new ApiError('appTooOld');
       return reply;
     });
 }

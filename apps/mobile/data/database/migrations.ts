@@ -42,6 +42,24 @@ const migrations: string[][] = [
       primary key (account, book, position)
     )`,
   ],
+  [
+    `alter table accounts add column own_versions text`,
+    `alter table accounts add column held_groups text not null default '{}'`,
+    // Under the first contract `joinedAt` was a stamp.
+    `update records set json = json_set(json,
+      '$.joinedStamp', json ->> 'joinedAt',
+      '$.teaches', json(iif(
+        json ->> 'teacherId' = (select user_id from accounts where key = records.account),
+        'true', 'false')))
+    where collection = 'groups'`,
+    // A finished catch-up brought every group that had been joined by then, whole.
+    `update accounts set own_versions = '1/1', held_groups = (
+      select json_group_object(
+        records.key, json_object('joinedStamp', json ->> 'joinedStamp', 'versions', '1/1'))
+      from records
+      where account = accounts.key and collection = 'groups' and json ->> 'joinedStamp' <= since)
+    where since is not null`,
+  ],
 ];
 
 export function migrate(database: Database): Promise<void> {

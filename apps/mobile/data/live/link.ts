@@ -1,5 +1,5 @@
 import { heartbeatIntervalMs, socketUnauthenticated, type Changes } from '@textbook/contract';
-import { ApiError } from '../api/ApiError';
+import { ApiError, mismatchOf } from '../api/ApiError';
 import type { Credentials } from '../api/credentials';
 import type { Environment } from '../environment';
 import type { LinkStatus } from '../store';
@@ -30,8 +30,8 @@ export function runLink(options: Options): void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   /** Rises with each disconnection, so that callbacks of an earlier socket do nothing. */
   let generation = 0;
-  /** Whether catch-ups get through although sockets do not. */
-  let polling = false;
+  /** How catch-ups fare while sockets do not get through. */
+  let polled: LinkStatus = 'unreachable';
 
   function after(delay: number, action: () => void): void {
     clearTimeout(timer);
@@ -47,13 +47,13 @@ export function runLink(options: Options): void {
 
   /** Some school networks block sockets. Each failed try then serves as a poll. */
   async function poll(): Promise<void> {
-    const answered = await catchUp().then(
-      () => true,
-      () => false,
+    const status = await catchUp().then(
+      () => 'live' as const,
+      (error: unknown) => mismatchOf(error) ?? ('unreachable' as const),
     );
-    if (answered === polling || signal.aborted || !online) return;
-    polling = answered;
-    onStatus(answered ? 'live' : 'unreachable');
+    if (status === polled || signal.aborted || !online) return;
+    polled = status;
+    onStatus(status);
   }
 
   function connect(rejectedToken?: string): void {
@@ -66,12 +66,13 @@ export function runLink(options: Options): void {
     function fail(error?: unknown, token?: string): void {
       if (!current()) return;
       // Not after a rejected token, which shows that sockets do get through.
+      const polling = polled !== 'unreachable';
       if (polling || (socket && !heard && !token)) void poll();
       disconnect();
       if (error && !(error instanceof ApiError)) environment.report(error);
       // A token's routine expiry is no reason to wait or to tell the user.
       if (++failures === 1 && token) return connect(token);
-      if (!polling) onStatus(failures > 1 ? 'unreachable' : 'connecting');
+      if (!polling) onStatus(mismatchOf(error) ?? (failures > 1 ? 'unreachable' : 'connecting'));
       after(environment.retryDelay(failures), () => connect(token));
     }
 
@@ -82,7 +83,7 @@ export function runLink(options: Options): void {
       await (changes ? apply(changes) : catchUp());
       if (frame.type !== 'ready' || !current()) return;
       failures = 0;
-      polling = false;
+      polled = 'unreachable';
       onStatus('live');
     }
 
@@ -106,7 +107,7 @@ export function runLink(options: Options): void {
     if (connected === online || signal.aborted) return;
     online = connected;
     failures = 0;
-    polling = false;
+    polled = 'unreachable';
     onStatus(connected ? 'connecting' : 'offline');
     connect();
   }

@@ -1,10 +1,5 @@
-import {
-  personalRoutes,
-  type Call,
-  type Changes,
-  type ErrorCode,
-  type RouteName,
-} from '@textbook/contract';
+import { personalRoutes, type Call, type Changes, type RouteName } from '@textbook/contract';
+import type { FailureCode } from '../api/ApiError';
 import type { AnyCall } from '../api/http';
 
 interface Queueing {
@@ -32,7 +27,8 @@ export interface OutboxEntry extends Queueing, AnyCall {
   position: number;
   attempts: number;
   state: 'sending' | 'failed' | 'refused';
-  refusal?: ErrorCode;
+  /** Why it was refused or, while it is still `sending`, why the server has it wait. */
+  refusal?: FailureCode;
 }
 
 export const isPersonal = ({ route }: OutboxEntry): boolean => route in personalRoutes;

@@ -1,5 +1,5 @@
-import { maxCount, type ErrorCode, type RouteName } from '@textbook/contract';
-import { ApiError } from '../api/ApiError';
+import { maxCount, type RouteName } from '@textbook/contract';
+import { ApiError, hasCode, mismatchOf, type FailureCode } from '../api/ApiError';
 import type { AnyCall } from '../api/http';
 import type { Environment } from '../environment';
 import { isPersonal, type OutboxEntry } from './entry';
@@ -48,11 +48,18 @@ export function createSender(options: SenderOptions): Sender {
     );
   }
 
-  async function refuse(batch: OutboxEntry[], refusal: ErrorCode): Promise<void> {
+  async function refuse(batch: OutboxEntry[], refusal: FailureCode): Promise<void> {
     const entries = queue.current(batch);
     // An edit to something that no longer exists has no screen left to be shown on.
     if (refusal === 'notFound' && batch[0]?.kind === 'edit') return queue.remove(entries);
     await queue.put(entries.map((entry) => ({ ...entry, state: 'refused', refusal })));
+  }
+
+  /** The server answered, and takes it shortly, so this is no attempt. */
+  async function slowDown(sent: OutboxEntry): Promise<void> {
+    backOff(sent.lane, 2);
+    const unmarked = queue.current([sent]).filter(({ refusal }) => !refusal);
+    await queue.put(unmarked.map((entry) => ({ ...entry, refusal: 'sendingTooFast' })));
   }
 
   async function countFailure(sent: OutboxEntry): Promise<void> {
@@ -61,10 +68,12 @@ export function createSender(options: SenderOptions): Sender {
     const attempts = head.attempts + 1;
     if (head.kind === 'create' && attempts >= MAX_ATTEMPTS) {
       // Those behind it fail with it, or they would overtake it.
-      return queue.put(waitingIn(head.lane).map((entry) => ({ ...entry, state: 'failed' })));
+      return queue.put(
+        waitingIn(head.lane).map((entry) => ({ ...entry, state: 'failed', refusal: undefined })),
+      );
     }
     backOff(head.lane, attempts);
-    await queue.put([{ ...head, attempts }]);
+    await queue.put([{ ...head, attempts, refusal: undefined }]);
   }
 
   async function sendFrom(head: OutboxEntry): Promise<void> {
@@ -75,9 +84,10 @@ export function createSender(options: SenderOptions): Sender {
       await deliver(head.route, isPersonal(head) ? combined(batch) : head);
     } catch (error) {
       if (signal.aborted) return;
-      if (error instanceof ApiError && error.code !== 'noConnection' && !error.transient) {
-        return refuse(batch, error.code);
-      }
+      // Not an attempt: it waits for the update, and goes when the link is back.
+      if (mismatchOf(error)) return backOff(head.lane, Infinity);
+      if (hasCode(error, 'sendingTooFast')) return slowDown(head);
+      if (error instanceof ApiError && !error.transient) return refuse(batch, error.code);
       return countFailure(head);
     }
     await queue.remove(queue.current(batch));

@@ -25,7 +25,9 @@ export interface Replica {
 interface Page {
   changes?: Changes;
   /** How far the device has got once these are stored. */
-  point?: Partial<SyncPoint>;
+  point?(before: SyncPoint): Partial<SyncPoint>;
+  /** Whether these replace held records of the same stamp, which may lack newer fields. */
+  replaceEqual?: boolean;
   /** Earlier tables, whose records go unless they have changed since or come again. */
   outdated?: Tables;
 }
@@ -44,11 +46,14 @@ export function createReplica(
   const tombstones: Tombstones = new Map();
   const listeners = new Set<(changes: Changes) => void>();
 
-  const applyPage: RunningReplica['applyPage'] = ({ changes = {}, point, outdated }) =>
+  const applyPage: RunningReplica['applyPage'] = ({ changes = {}, outdated, ...page }) =>
     serial(async () => {
       const { records, sync } = store.getState();
+      const point = page.point?.(sync);
+      // A restored server has taken back some deletions.
+      if (point?.since === null) tombstones.clear();
       const removals = outdated ? removalsOf(records, outdated) : [];
-      const writes = merge(applyWrites(records, removals), tombstones, changes);
+      const writes = merge(applyWrites(records, removals), tombstones, changes, page);
       const batches = [removals, writes].filter(({ length }) => length > 0);
       const steps = batches.map(
         (batch): Step =>
@@ -69,11 +74,11 @@ export function createReplica(
     apply,
     applyPage,
     async applyReply(name, reply) {
-      const { keeps }: Route = routes[name];
-      if (!keeps) return false;
+      const { collection }: Route = routes[name];
+      if (!collection) return false;
       const { items = [reply] } = reply as { items?: unknown[] };
       // Parsing drops what only replies carry, such as a post's comment count, which would go stale.
-      await apply(changesSchema.parse({ [keeps]: items }));
+      await apply(changesSchema.parse({ [collection]: items }));
       return true;
     },
     onChanges(listener) {

@@ -6,7 +6,7 @@ import { Chip, Icon, IconButton, Notice, Text } from '@/components/ui';
 import { useAccount, useLocal, useRecord } from '@/data';
 import { MessageBox } from '@/features/conversation';
 import { attempt } from '@/features/errors';
-import { useNameIn, useTeaches } from '@/features/groups';
+import { useNameIn } from '@/features/groups';
 import { newId } from '@/platform/ids';
 import { commentDrafts, emptyDraft, replyTargets, writeAt, type CommentDraft } from './drafts';
 import { StrandedDraft } from './StrandedDraft';
@@ -27,14 +27,14 @@ interface Props {
 export function CommentBox({ group, post, tappedId, onSent, ref }: Props): ReactNode {
   const { t } = useTranslation(['comments', 'errors']);
   const account = useAccount();
-  const teaches = useTeaches(group);
+  const { teaches } = group;
   const nameOf = useNameIn(group);
   const parentId = useLocal(replyTargets, post.id) ?? null;
   const parent = useRecord('comments', parentId ?? '', post.id);
   const tapped = useRecord('comments', tappedId ?? '', post.id);
   const addressed = tapped?.parentId === parentId ? tapped : parent;
   const draft = useLocal(commentDrafts, parentId ?? post.id) ?? emptyDraft;
-  const barrier = commentBarrier(account.userId, group, post);
+  const barrier = commentBarrier(group, post);
 
   const change = (part: Partial<CommentDraft>): void =>
     void attempt(account.local.set(commentDrafts, parentId ?? post.id, { ...draft, ...part }));

@@ -35,7 +35,7 @@ export const CommentRow = memo(function CommentRow(props: Props): ReactNode {
   const delivery = useDelivery(id);
   const openMenu = useCommentMenu(group);
   const replyBegun = useAccountState((state) => !!selectLocal(state, commentDrafts)[id]?.body);
-  const answers = questionState === 'open' && group.teacherId === account.userId;
+  const answers = questionState === 'open' && group.teaches;
 
   return (
     <View

@@ -29,7 +29,7 @@ export function Thread({ group, post, commentId, children, ...frame }: Props): R
   const { listProps, reveal } = useThreadScroll(rows, commentId);
   const box = useRef<TextInput>(null);
   const [tappedId, setTappedId] = useState<string>();
-  const open = commentBarrier(account.userId, group, post) === null;
+  const open = commentBarrier(group, post) === null;
 
   const reply = useCallback(
     ({ id, parentId }: Comment) => {

@@ -2,9 +2,9 @@ import type { Comment, ErrorCode, Group, Post } from '@textbook/contract';
 import { isDelivered } from './threadRows';
 
 /** What the server would refuse a comment with, so that the app can say so first. */
-export function commentBarrier(userId: string, group: Group, post: Post): ErrorCode | null {
+export function commentBarrier(group: Group, post: Post): ErrorCode | null {
   if (group.archived) return 'groupArchived';
-  if (userId === group.teacherId) return null;
+  if (group.teaches) return null;
   if (group.muted) return 'muted';
   return post.commentsClosed ? 'commentsClosed' : null;
 }
@@ -20,7 +20,7 @@ export function powersOver(
 ): Record<Power, boolean> {
   const live = isDelivered(comment) && !group.archived;
   const own = live && comment.authorId === userId;
-  const teaches = live && group.teacherId === userId;
+  const teaches = live && group.teaches;
   return {
     endorse: teaches && !own && comment.parentId !== null && root?.kind === 'question',
     close: own && comment.questionState === 'open',

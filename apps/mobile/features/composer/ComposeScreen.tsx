@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { confirmDiscard } from '@/components/modals';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
 import { FormField, Screen, toast } from '@/components/ui';
-import { useAccount, useSync } from '@/data';
-import { AfterFirstFetch } from '@/features/errors';
+import { useAccount, useOwnRecordsAreWhole } from '@/data';
+import { Unfetched } from '@/features/errors';
 import { QuoteCard } from '@/features/comments';
 import { useTaughtGroups } from '@/features/groups';
 import { newId } from '@/platform/ids';
@@ -18,10 +18,10 @@ import { publish } from './publish';
 export function ComposeScreen({ route }: ScreenProps<'Compose'>): ReactNode {
   const { t } = useTranslation('wall');
   // A link can open this before the device knows the teacher's groups.
-  if (useSync().since !== null) return <Composer draftKey={route.params.from} />;
+  if (useOwnRecordsAreWhole()) return <Composer draftKey={route.params.from} />;
   return (
     <Screen title={t('compose.title')}>
-      <AfterFirstFetch />
+      <Unfetched />
     </Screen>
   );
 }

@@ -4,20 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '@/components/modals';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
 import { EmptyState, Screen, Segmented } from '@/components/ui';
-import { selectRecord, useAccount, useLocal, useRecord } from '@/data';
+import { selectRecord, useAccount, useLocal, usePatch, useRecord } from '@/data';
 import { QuoteCard } from '@/features/comments';
 import { attempt } from '@/features/errors';
-import { groupsWithCopies } from './copies';
 import { postEdits } from './drafts';
 import { PostEditor, usePostForm } from './PostEditor';
 import { scheduleAt, type PostContent, type PostValues } from './postForm';
-import { changesTo } from './publish';
+import { copiesOf, editableIn, type EditablePost } from './publish';
 
 export function EditPostScreen({ route }: ScreenProps<'EditPost'>): ReactNode {
   const { t } = useTranslation('wall');
-  const { store } = useAccount();
+  const { store, local } = useAccount();
+  const { postId } = route.params;
   // Read once: if the post is deleted on another device, what was typed here stays on screen.
-  const [post] = useState(() => selectRecord(store.getState(), 'posts', route.params.postId));
+  const [post] = useState(() => {
+    const held = selectRecord(store.getState(), 'posts', postId);
+    return held && (local.get(postEdits, postId)?.opened ?? held);
+  });
   if (post) return <EditPost post={post} />;
   return (
     <Screen title={t('post.edit')}>
@@ -29,34 +32,43 @@ export function EditPostScreen({ route }: ScreenProps<'EditPost'>): ReactNode {
 const editable = ({ body, materialIds, schedule }: PostValues): string =>
   JSON.stringify([body, materialIds, schedule?.day, schedule?.time]);
 
+/** The pickers know no seconds, so a time that has some must not count as changed. */
+const asInForm = ({ body, materialIds, scheduledFor }: Post): EditablePost => ({
+  body,
+  materialIds,
+  scheduledFor: scheduledFor && `${scheduledFor.slice(0, 16)}:00.000Z`,
+});
+
 function EditPost({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation(['wall', 'common']);
   const account = useAccount();
   const goBack = useGoBack();
   const { id, groupId, body, materialIds, quote, scheduledFor } = post;
   const group = useRecord('groups', groupId);
-  const [count] = useState(
-    () => groupsWithCopies(account, post).filter(({ archived }) => !archived).length,
+  const [others] = useState(() =>
+    copiesOf(account, post).filter(
+      (copy) =>
+        copy.id !== id && !selectRecord(account.store.getState(), 'groups', copy.groupId)?.archived,
+    ),
   );
+  const count = others.length + 1;
+  const patch = usePatch('updatePost', asInForm(post));
   const [scope, setScope] = useState<PostScope>('group');
   const schedule = scheduledFor ? scheduleAt(new Date(scheduledFor)) : null;
   const original = { body, materialIds, quote, schedule, groupIds: [groupId] };
-  const kept = useLocal(postEdits, id);
-  const keep = (values?: PostValues): Promise<void> => account.local.set(postEdits, id, values);
-  const form = usePostForm(kept ?? original, (values) =>
-    keep(editable(values) === editable(original) ? undefined : values),
+  const draft = useLocal(postEdits, id);
+  const saveDraft = (values?: PostValues): Promise<void> =>
+    account.local.set(postEdits, id, values && { ...values, opened: post });
+  const form = usePostForm(draft ?? original, (values) =>
+    saveDraft(editable(values) === editable(original) ? undefined : values),
   );
-  const releaseGuard = useDiscardGuard(kept !== undefined, () => attempt(keep(undefined)));
+  const releaseGuard = useDiscardGuard(draft !== undefined, () => attempt(saveDraft(undefined)));
 
   async function save(content: PostContent): Promise<void> {
-    // Copies may have been edited one by one, so "all" sends the text even if it is unchanged here.
-    const changes = {
-      ...changesTo(post, content),
-      body: content.body,
-      materialIds: content.materialIds,
-    };
-    await account.call('updatePost', { params: { id }, query: { scope }, body: changes });
-    await keep(undefined);
+    // Copies may have been edited one by one, and "all" makes each what the form shows.
+    const copies = scope === 'all' ? others.map(asInForm) : [];
+    await patch({ params: { id }, query: { scope } }, editableIn(post, content), ...copies);
+    await saveDraft(undefined);
     releaseGuard();
     goBack();
   }

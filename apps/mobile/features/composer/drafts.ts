@@ -1,4 +1,4 @@
-import type { Quote } from '@textbook/contract';
+import type { Post, Quote } from '@textbook/contract';
 import { defineLocal, selectRecords, type Account } from '@/data';
 import type { PostValues } from './postForm';
 
@@ -10,8 +10,13 @@ export interface PostDraft extends PostValues {
 /** Under the id of what they were begun from: a group's wall, or a book. */
 export const postDrafts = defineLocal<PostDraft>('postDrafts');
 
+export interface PostEdit extends PostValues {
+  /** The post as the edit found it. Without that, it is taken as it is now. */
+  opened?: Post;
+}
+
 /** By post: changes to it that are not saved yet. */
-export const postEdits = defineLocal<PostValues>('postEdits');
+export const postEdits = defineLocal<PostEdit>('postEdits');
 
 export function blankDraft(groupIds: string[]): PostDraft {
   return { body: '', groupIds, materialIds: [], quote: null, schedule: null };

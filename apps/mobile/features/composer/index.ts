@@ -1,4 +1,4 @@
 export { ComposeScreen } from './ComposeScreen';
-export { groupsWithCopies } from './copies';
+export { copiesOf } from './publish';
 export { draftQuote, forgetIfPosted, postDrafts, postEdits } from './drafts';
 export { EditPostScreen } from './EditPostScreen';

@@ -1,16 +1,23 @@
-import type { Body, Post } from '@textbook/contract';
-import type { Account } from '@/data';
+import { editBetween, type Post } from '@textbook/contract';
+import { selectRecords, type Account } from '@/data';
 import type { PostContent } from './postForm';
 
-/** The part of `wanted` that differs from a post. What is already on the wall stays there. */
-export function changesTo(post: Post, wanted: PostContent): Body<'updatePost'> | null {
-  const { body, materialIds, scheduledFor } = wanted;
-  const changes = {
-    ...(body !== post.body && { body }),
-    ...(materialIds.join() !== post.materialIds.join() && { materialIds }),
-    ...(post.scheduledFor !== null && scheduledFor !== post.scheduledFor && { scheduledFor }),
-  };
-  return Object.keys(changes).length > 0 ? changes : null;
+export type EditablePost = Pick<Post, 'body' | 'materialIds'> & Partial<Pick<Post, 'scheduledFor'>>;
+
+/** What an edit can make of a post. One that is already on the wall stays there. */
+export function editableIn(
+  post: Pick<Post, 'scheduledFor'>,
+  { body, materialIds, scheduledFor }: PostContent,
+): EditablePost {
+  return { body, materialIds, ...(post.scheduledFor !== null && { scheduledFor }) };
+}
+
+/** A post and its copies on other walls, of those that the device holds. */
+export function copiesOf({ store }: Account, { batchId }: Post): Post[] {
+  const state = store.getState();
+  return selectRecords(state, 'groups').flatMap(({ id }) =>
+    selectRecords(state, 'posts', id).filter((post) => post.batchId === batchId),
+  );
 }
 
 /**
@@ -27,9 +34,9 @@ export async function publish(
   const copies = items.filter((post) => !post.deleted);
   for (const post of copies) {
     const params = { id: post.id };
-    const body = changesTo(post, wanted);
+    const body = editBetween<EditablePost>(post, editableIn(post, wanted));
     if (!wanted.groupIds.includes(post.groupId)) await account.call('deletePost', { params });
-    else if (body) await account.call('updatePost', { params, body });
+    else if (Object.keys(body).length > 0) await account.call('updatePost', { params, body });
   }
   return wanted.groupIds.filter((groupId) => !copies.some((post) => post.groupId === groupId));
 }

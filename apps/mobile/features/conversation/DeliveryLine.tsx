@@ -24,8 +24,9 @@ export function DeliveryLine({ delivery, onEdit }: Props): ReactNode {
     return (
       <View role="status" className="flex-row items-center gap-1 py-0.5">
         <Icon name="time-outline" size={14} tone="muted" />
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" className="shrink">
           {t('common:sending')}
+          {refusal && ` ${t(`errors:api.${refusal}`)}`}
         </Text>
       </View>
     );

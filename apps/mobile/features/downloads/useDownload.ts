@@ -1,5 +1,5 @@
 import type { Material } from '@textbook/contract';
-import { useAccountState, useLocal, useRecord } from '@/data';
+import { useOwnRecordsAreWhole, useLocal, useRecord } from '@/data';
 import {
   attempts,
   copies,
@@ -32,7 +32,7 @@ export function useDownload(materialId: string): Download {
   const copy = useLocal(copies, materialId);
   const attempt = useLocal(attempts, materialId);
   // Until the first fetch after signing in is whole, a missing material says nothing.
-  const knowsAll = useAccountState(({ sync }) => sync.since !== null);
+  const knowsAll = useOwnRecordsAreWhole();
   const state = stateOf(material, copy, attempt);
   return {
     state,

@@ -6,11 +6,7 @@ import { StorageError } from '@/platform/transfer';
 
 /** What to tell the user about a failure. One that is the app's own fault is reported. */
 export function describeError(error: unknown): string {
-  if (error instanceof ApiError) {
-    return i18n.t(error.code === 'noConnection' ? 'noConnection' : `api.${error.code}`, {
-      ns: 'errors',
-    });
-  }
+  if (error instanceof ApiError) return i18n.t(`api.${error.code}`, { ns: 'errors' });
   if (error instanceof StorageError) return i18n.t('noSpace', { ns: 'errors' });
   reportCrash(error);
   return i18n.t('unknown', { ns: 'errors' });

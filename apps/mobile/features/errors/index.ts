@@ -1,4 +1,4 @@
-export { AfterFirstFetch } from './AfterFirstFetch';
+export { AfterFirstFetch, Unfetched } from './AfterFirstFetch';
 export { attempt, describeError, toastError } from './describeError';
 export { ErrorBoundary } from './ErrorBoundary';
 export { Failure, ScreenFailure } from './failures';

@@ -2,8 +2,8 @@ import type { Assessment, Group } from '@textbook/contract';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '@/components/ui';
-import { useRecord } from '@/data';
-import { AfterFirstFetch } from '@/features/errors';
+import { useGradebookIsWhole, useGroupIsWhole, useRecord } from '@/data';
+import { AfterFirstFetch, Unfetched } from '@/features/errors';
 import { useTaughtGroup } from './useGradebook';
 
 interface Routed<Params> {
@@ -26,13 +26,36 @@ export function Unavailable(): ReactNode {
   );
 }
 
+/** A gradebook that was fetched and is still not whole has records that need a newer app. */
+function Incomplete({ group, fetched }: { group: Group; fetched: boolean }): ReactNode {
+  const { t } = useTranslation('grades');
+  return (
+    <Screen title={t('title')} subline={group.name}>
+      {fetched ? (
+        <EmptyState
+          icon="arrow-up-circle-outline"
+          title={t('needsUpdate.title')}
+          message={t('needsUpdate.message')}
+        />
+      ) : (
+        <Unfetched />
+      )}
+    </Screen>
+  );
+}
+
 /** Makes a screen of a component that needs a group which the user teaches. */
 export function forGroup<Params extends { groupId: string }>(
   Content: ComponentType<Params & { group: Group }>,
 ): (props: Routed<Params>) => ReactNode {
   return function GroupScreen({ route: { params } }) {
     const group = useTaughtGroup(params.groupId);
-    return group ? <Content key={group.id} {...params} group={group} /> : <Unavailable />;
+    const fetched = useGroupIsWhole(params.groupId);
+    const whole = useGradebookIsWhole(params.groupId);
+    if (!group) return <Unavailable />;
+    if (!whole && (fetched || group.archived))
+      return <Incomplete group={group} fetched={fetched} />;
+    return <Content key={group.id} {...params} group={group} />;
   };
 }
 

@@ -2,72 +2,55 @@ import type { Assessment, Grade } from '@textbook/contract';
 import { parseScore } from '@textbook/gradebook';
 import {
   defineLocal,
+  gradeKey,
   selectLocal,
   selectRecord,
   type Account,
   type AccountState,
+  type GradeEdit,
   type OutboxEntry,
 } from '@/data';
 
-export type GradeEdit = Pick<Grade, 'studentId'> & Partial<Pick<Grade, 'score' | 'comment'>>;
-
-/** A score being typed, and the one that it started from. */
+/** A score being typed. */
 interface Draft {
+  studentId: string;
   text: string;
+  /** The score that it started from. */
   before: number | null;
+  /** The last text that was acted on, and the score that this left. */
+  saved?: { text: string; score: number | null };
 }
 
-/** Kept outside the rows, which are recycled as the list scrolls. */
+/** By `gradeKey`. Kept outside the rows, which are recycled as the list scrolls. */
 export const drafts = defineLocal<Draft>('scoreDrafts', { volatile: true });
 
-/** Names a grade's draft, and its write in the outbox. */
-export const gradeKey = (assessmentId: string, studentId: string): string =>
-  `grade/${assessmentId}/${studentId}`;
+const scoreIn = (state: AccountState, assessmentId: string, studentId: string): number | null =>
+  selectRecord(state, 'grades', studentId, assessmentId)?.score ?? null;
 
-const gradeOf = ({ store }: Account, assessmentId: string, studentId: string): Grade | undefined =>
-  selectRecord(store.getState(), 'grades', studentId, assessmentId);
+/** A draft lapses once its score is changed in another way, such as on another device. */
+export function selectDraft(
+  state: AccountState,
+  assessmentId: string,
+  studentId: string,
+): Draft | undefined {
+  const draft = selectLocal(state, drafts)[gradeKey(assessmentId, studentId)];
+  if (!draft || draft.saved?.text !== draft.text) return draft;
+  return draft.saved.score === scoreIn(state, assessmentId, studentId) ? draft : undefined;
+}
 
 /** What the teacher entered in a write that the server refused. */
 export const refusedEdit = (
   entry: OutboxEntry | undefined,
-): Pick<Grade, 'score' | 'comment'> | undefined =>
-  entry?.state === 'refused' ? entry.preview?.grades?.[0] : undefined;
-
-function refusedIn({ store }: Account, key: string): ReturnType<typeof refusedEdit> {
-  return refusedEdit(store.getState().outbox.find(({ id }) => id === key));
-}
+): Partial<Pick<Grade, 'score' | 'comment'>> | undefined =>
+  entry?.state === 'refused' ? (entry.body as Partial<Grade>) : undefined;
 
 /** Queues the edits, which show at once. Resolves when they are safe on the device. */
 export function saveGrades(
   account: Account,
-  assessment: Assessment,
-  edits: GradeEdit[],
+  { id: assessmentId, groupId }: Assessment,
+  edits: Omit<GradeEdit, 'assessmentId' | 'groupId'>[],
 ): Promise<void> {
-  const { id: assessmentId, groupId } = assessment;
-  const writes = edits.map(({ studentId, ...change }) => {
-    const id = gradeKey(assessmentId, studentId);
-    const current = gradeOf(account, assessmentId, studentId);
-    const { score, comment } = {
-      score: null,
-      comment: '',
-      ...current,
-      ...refusedIn(account, id),
-      ...change,
-    };
-    const body = { score, comment, updatedAt: account.clock.editTime(current?.updatedAt) };
-    return {
-      id,
-      kind: 'edit' as const,
-      lane: assessmentId,
-      route: 'putGrade' as const,
-      params: { id: assessmentId, studentId },
-      body,
-      preview: {
-        grades: [{ assessmentId, studentId, groupId, ...body, stamp: '', deleted: false }],
-      },
-    };
-  });
-  return account.outbox.add(...writes);
+  return account.saveGrades(...edits.map((edit) => ({ ...edit, assessmentId, groupId })));
 }
 
 export function typeScore(
@@ -76,31 +59,47 @@ export function typeScore(
   studentId: string,
   text: string,
 ): Promise<void> {
-  const key = gradeKey(assessmentId, studentId);
-  const { before } = account.local.get(drafts, key) ?? {
-    before: gradeOf(account, assessmentId, studentId)?.score ?? null,
+  const state = account.store.getState();
+  const draft = selectDraft(state, assessmentId, studentId) ?? {
+    studentId,
+    before: scoreIn(state, assessmentId, studentId),
   };
-  return account.local.set(drafts, key, { text, before });
+  return account.local.set(drafts, gradeKey(assessmentId, studentId), { ...draft, text });
 }
 
 /**
- * Saves what has been typed so far. Text that is no score brings back the earlier one, so that a
- * refused "25" does not leave its "2" behind. Resolves to whether the text was a score.
+ * Saves what has been typed so far. Text that is no score takes back what this draft saved, so that a
+ * refused "25" does not leave its "2" behind. Resolves to whether the draft has served its purpose.
  */
 export async function saveDraft(
   account: Account,
   assessment: Assessment,
   studentId: string,
 ): Promise<boolean> {
+  const { local, store } = account;
+  const state = store.getState();
   const key = gradeKey(assessment.id, studentId);
-  const draft = account.local.get(drafts, key);
-  if (!draft) return false;
-  const reading = parseScore(draft.text, assessment.maxScore);
+  const draft = selectDraft(state, assessment.id, studentId);
+  if (!draft) return true;
+  const { text, saved } = draft;
+  const stored = scoreIn(state, assessment.id, studentId);
+  const before = saved?.score === stored ? draft.before : stored;
+  const reading = parseScore(text, assessment.maxScore);
   const isScore = 'score' in reading;
-  const score = isScore ? reading.score : draft.before;
-  const stored = gradeOf(account, assessment.id, studentId)?.score ?? null;
-  if (score !== stored || (isScore && refusedIn(account, key))) {
-    await saveGrades(account, assessment, [{ studentId, score }]);
+  const score = isScore ? reading.score : before;
+  if (saved?.text === text && score === stored) return isScore;
+
+  const refused = refusedEdit(state.outbox.find(({ id }) => id === key));
+  const changes = score !== stored || (isScore && refused);
+  const saving = changes && saveGrades(account, assessment, [{ studentId, score }]);
+  try {
+    await Promise.all([
+      saving,
+      local.set(drafts, key, { ...draft, before, saved: { text, score } }),
+    ]);
+  } catch (error) {
+    await local.set(drafts, key, { ...(local.get(drafts, key) ?? draft), saved });
+    throw error;
   }
   return isScore;
 }
@@ -113,9 +112,11 @@ export async function finishDraft(
 ): Promise<void> {
   const key = gradeKey(assessment.id, studentId);
   const draft = account.local.get(drafts, key);
-  const saved = await saveDraft(account, assessment, studentId);
-  if (saved && account.local.get(drafts, key) === draft)
+  if (!draft) return;
+  const done = await saveDraft(account, assessment, studentId);
+  if (done && account.local.get(drafts, key)?.text === draft.text) {
     await account.local.set(drafts, key, undefined);
+  }
 }
 
 /** How many of an assessment's scores were typed wrongly, or refused by the server. */
@@ -125,9 +126,10 @@ export function countUnsaved(
 ): number {
   const mistyped = Object.entries(selectLocal(state, drafts))
     .filter(
-      ([key, { text }]) =>
-        key.startsWith(gradeKey(id, '')) && 'problem' in parseScore(text, maxScore),
+      ([key, { studentId }]) =>
+        key === gradeKey(id, studentId) && selectDraft(state, id, studentId),
     )
+    .filter(([, { text }]) => 'problem' in parseScore(text, maxScore))
     .map(([key]) => key);
   const refused = state.outbox.filter((entry) => entry.lane === id && entry.state === 'refused');
   return new Set([...mistyped, ...refused.map((entry) => entry.id)]).size;

@@ -19,7 +19,6 @@ import { shallowEqual } from 'react-redux';
 import {
   defineLocal,
   selectRecords,
-  useAccount,
   useAccountState,
   useLocal,
   useRecord,
@@ -36,7 +35,7 @@ export const useNameOrder = (groupId: string): NameOrder =>
 /** The group, if this user teaches it. */
 export function useTaughtGroup(groupId: string): Group | undefined {
   const group = useRecord('groups', groupId);
-  return useAccount().userId === group?.teacherId ? group : undefined;
+  return group?.teaches ? group : undefined;
 }
 
 /** Shared, since each makes its own `Intl` formatters and every score row asks for one. */

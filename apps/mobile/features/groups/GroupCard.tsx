@@ -2,7 +2,8 @@ import type { Group } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Icon, ListCard, Text, type Tone } from '@/components/ui';
-import { describeGroup, useMembers, useTeaches } from './useGroups';
+import { selectGroupIsWhole, useAccountState } from '@/data';
+import { describeGroup, useMembers } from './useGroups';
 
 interface Props {
   group: Group;
@@ -14,7 +15,8 @@ interface Props {
 
 export function GroupCard({ group, waiting, ...card }: Props): ReactNode {
   const { t } = useTranslation('groups');
-  const teaches = useTeaches(group);
+  const { teaches } = group;
+  const whole = useAccountState((state) => selectGroupIsWhole(state, group.id));
   const { active } = useMembers(group.id);
 
   function statusOf(): [string, Tone] {
@@ -40,11 +42,13 @@ export function GroupCard({ group, waiting, ...card }: Props): ReactNode {
       }
       {...card}
     >
-      <Text variant="caption" tone="muted">
-        {teaches
-          ? t('members.count', { count: active.length })
-          : `${group.teacherName} · ${group.teacherEmail}`}
-      </Text>
+      {(whole || !teaches) && (
+        <Text variant="caption" tone="muted">
+          {teaches
+            ? t('members.count', { count: active.length })
+            : `${group.teacherName} · ${group.teacherEmail}`}
+        </Text>
+      )}
     </ListCard>
   );
 }

@@ -15,12 +15,12 @@ import { describeGroup, useMembers } from './useGroups';
 import { WithGroup } from './WithGroup';
 
 export function GroupScreen({ route }: ScreenProps<'Group'>): ReactNode {
-  const { userId, catchUp } = useAccount();
+  const { catchUp } = useAccount();
   return (
     <WithGroup groupId={route.params.groupId}>
       {(group) => (
         <Screen title={group.name} subline={describeGroup(group)} onRefresh={catchUp}>
-          {group.teacherId === userId ? <ForTeacher group={group} /> : <ForMember group={group} />}
+          {group.teaches ? <ForTeacher group={group} /> : <ForMember group={group} />}
         </Screen>
       )}
     </WithGroup>

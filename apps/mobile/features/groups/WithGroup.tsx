@@ -3,18 +3,28 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGoBack } from '@/components/navigation';
 import { EmptyState, Screen } from '@/components/ui';
-import { useRecord } from '@/data';
-import { AfterFirstFetch } from '@/features/errors';
+import { useGroupIsWhole, useRecord } from '@/data';
+import { AfterFirstFetch, Unfetched } from '@/features/errors';
+import { describeGroup } from './useGroups';
 
 interface Props {
   groupId: string;
+  /** Null in a pane, which has no back button. */
+  onBack?: null;
   children: (group: Group) => ReactNode;
 }
 
-/** Shows a group's screen, or why not: a member can be removed while looking at it. */
-export function WithGroup({ groupId, children }: Props): ReactNode {
+/** Shows a group's screen, or why not: a member can be removed, and an archived group is fetched first. */
+export function WithGroup({ groupId, onBack, children }: Props): ReactNode {
   const group = useRecord('groups', groupId);
-  return group ? children(group) : <Gone />;
+  const whole = useGroupIsWhole(groupId);
+  if (!group) return <Gone />;
+  if (whole || !group.archived) return children(group);
+  return (
+    <Screen title={group.name} subline={describeGroup(group)} onBack={onBack}>
+      <Unfetched />
+    </Screen>
+  );
 }
 
 function Gone(): ReactNode {

@@ -1,7 +1,7 @@
 import type { Group, Member } from '@textbook/contract';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount, useRecords, useRecordsByKey } from '@/data';
+import { useRecords, useRecordsByKey } from '@/data';
 import { byName } from '@/locales/formats';
 
 export const describeGroup = ({ subject, term }: Group): string => `${subject} · ${term}`;
@@ -18,13 +18,7 @@ export function useGroups(): Group[] {
 
 /** The groups that the user teaches and can still post to. */
 export function useTaughtGroups(): Group[] {
-  const { userId } = useAccount();
-  return useGroups().filter(({ teacherId, archived }) => teacherId === userId && !archived);
-}
-
-/** A teacher who joined a colleague's group is an ordinary member there. */
-export function useTeaches(group: Group): boolean {
-  return group.teacherId === useAccount().userId;
+  return useGroups().filter(({ teaches, archived }) => teaches && !archived);
 }
 
 /** For the group's teacher: who is in it, and who was, by name. */

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '@/components/modals';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
 import { Button, EmptyState, Notice, Screen, toast, useSchemaForm } from '@/components/ui';
-import { useAccount, useRecord } from '@/data';
+import { useAccount, usePatch, useRecord } from '@/data';
 import { submitTo } from '@/features/errors';
-import { changeDetails } from './changeDetails';
 import { DetailsFields } from './DetailsFields';
 import { useTargetGroups } from './useTargetGroups';
 
@@ -24,17 +23,17 @@ export function EditScreen({ route }: ScreenProps<'EditMaterial'>): ReactNode {
 
 function EditForm({ material }: { material: Material }): ReactNode {
   const { t } = useTranslation(['library', 'common']);
-  const account = useAccount();
   const goBack = useGoBack();
   const [opened] = useState(material);
   const { title, subject, groupIds } = opened;
   const groups = useTargetGroups(groupIds);
   const form = useSchemaForm(materialDetails, { title, subject, groupIds });
+  const patch = usePatch('updateMaterial', { title, subject, groupIds });
   const { isDirty, isSubmitting, errors } = form.formState;
   const allowLeaving = useDiscardGuard(isDirty);
 
   const save = submitTo(form, async (details) => {
-    await changeDetails(account, opened, details);
+    await patch({ params: { id: opened.id } }, details);
     toast.success(t('material.saved'));
     allowLeaving();
     goBack();

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '@/components/modals';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
 import { Button, EmptyState, Notice, Screen, toast, useSchemaForm } from '@/components/ui';
-import { useAccountState, useMe } from '@/data';
-import { AfterFirstFetch } from '@/features/errors';
+import { useOwnRecordsAreWhole, useMe } from '@/data';
+import { Unfetched } from '@/features/errors';
 import { DetailsFields } from './DetailsFields';
 import { titleFrom } from './pdfChecks';
 import { PdfField } from './PdfField';
@@ -18,12 +18,12 @@ export function UploadScreen({ route }: ScreenProps<'UploadMaterial'>): ReactNod
   const { t } = useTranslation(['library', 'errors']);
   const teaches = useMe().role === 'teacher';
   // A link can open this screen before the groups have arrived.
-  const loading = useAccountState(({ sync }) => sync.since === null);
+  const loading = !useOwnRecordsAreWhole();
   if (teaches && !loading) return <UploadForm groupId={route.params?.groupId} />;
   return (
     <Screen title={t('upload.title')}>
       {teaches ? (
-        <AfterFirstFetch />
+        <Unfetched />
       ) : (
         <EmptyState icon="lock-closed" tone="muted" title={t('errors:api.forbidden')} />
       )}

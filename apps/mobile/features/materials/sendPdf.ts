@@ -1,7 +1,12 @@
-import { routes, type Call, type Material, type MaterialDetails } from '@textbook/contract';
+import {
+  editBetween,
+  routes,
+  type Call,
+  type Material,
+  type MaterialDetails,
+} from '@textbook/contract';
 import { readReply, type Account } from '@/data';
 import type { PickedFile, Upload } from '@/platform/pickFile';
-import { changeDetails } from './changeDetails';
 
 export interface Sending extends Pick<Upload, 'signal' | 'onProgress'> {
   account: Account;
@@ -42,7 +47,9 @@ export async function uploadMaterial(
   const fields = { ...details, id: sending.uploadId, groupIds: JSON.stringify(details.groupIds) };
   const material = await send(sending, 'uploadMaterial', {}, fields);
   // A retry is answered with the first attempt's material, and the form may have changed since.
-  return changeDetails(sending.account, material, details);
+  const body = editBetween(material, details);
+  if (Object.keys(body).length === 0) return material;
+  return sending.account.call('updateMaterial', { params: { id: material.id }, body });
 }
 
 export function replaceFile(sending: Sending, id: string): Promise<Material> {

@@ -7,7 +7,7 @@ import { useAccount, useLocal, useRecord, useRecordsByKey, useSync } from '@/dat
 import { MessageBox } from '@/features/conversation';
 import { toastError } from '@/features/errors';
 import { sendMessage } from './actions';
-import { drafts, summaryOf, useContacts } from './state';
+import { drafts, summaryOf, useContacts, useKnowsAllContacts } from './state';
 import { partnerOf } from './threads';
 import { Transcript } from './Transcript';
 import { useReading } from './useReading';
@@ -44,6 +44,8 @@ function Conversation({ thread, onBack }: { thread: Thread; onBack?: null }): Re
   const partner = partnerOf(thread, userId);
   const name = partner.name || t('deletedAccount');
   const contact = useContacts().get(partner.id);
+  // In doubt it is for the server to refuse.
+  const canWrite = (!useKnowsAllContacts() && partner.name !== '') || contact !== undefined;
   const { last, unread } = summaryOf(thread, useRecordsByKey('messages', thread.id), userId);
   const missed = useReading(thread.id, unread);
 
@@ -53,17 +55,12 @@ function Conversation({ thread, onBack }: { thread: Thread; onBack?: null }): Re
       subline={contact?.groups.join(' · ')}
       onBack={onBack}
       scroll={false}
-      footer={contact ? <Composer threadId={thread.id} /> : <ReadOnly threadId={thread.id} />}
+      footer={canWrite ? <Composer threadId={thread.id} /> : <ReadOnly threadId={thread.id} />}
     >
       {last ? (
-        <Transcript
-          threadId={thread.id}
-          missed={missed}
-          partnerName={name}
-          canWrite={contact !== undefined}
-        />
+        <Transcript threadId={thread.id} missed={missed} partnerName={name} canWrite={canWrite} />
       ) : (
-        contact && (
+        canWrite && (
           <Column>
             <EmptyState
               icon="lock-closed-outline"

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { contactsOf } from './contacts';
 
 const group = (id: string, teacherId: string) =>
-  ({ id, name: id, teacherId, teacherName: teacherId }) as Group;
+  ({ id, name: id, teacherId, teaches: teacherId === 'me', teacherName: teacherId }) as Group;
 const member = (groupId: string, userId: string, more: Partial<Member> = {}) =>
   ({ groupId, userId, displayName: userId, status: 'active', ...more }) as Member;
 
@@ -16,7 +16,7 @@ test('a teacher in another teacher’s group is an ordinary member there', () =>
     member('First aid', 'me'),
     member('First aid', 'classmate'),
   ];
-  expect([...contactsOf('me', groups, members).values()]).toEqual([
+  expect([...contactsOf(groups, members).values()]).toEqual([
     { id: 'nurse', name: 'nurse', teaches: true, groups: ['First aid'] },
     { id: 'ana', name: 'ana', teaches: false, groups: ['Biology', 'Botany'] },
   ]);
@@ -29,5 +29,5 @@ test('removed members and deleted accounts cannot be written to', () => {
     member('Biology', 'moved', { status: 'removed' }),
     member('Botany', 'moved'),
   ];
-  expect([...contactsOf('me', groups, members).keys()]).toEqual(['nurse', 'moved']);
+  expect([...contactsOf(groups, members).keys()]).toEqual(['nurse', 'moved']);
 });

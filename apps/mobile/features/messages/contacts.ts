@@ -15,7 +15,6 @@ export interface Contact {
  * by id. Classmates are not among them.
  */
 export function contactsOf(
-  userId: string,
   groups: readonly Group[],
   members: readonly Member[],
 ): Map<string, Contact> {
@@ -30,7 +29,7 @@ export function contactsOf(
 
   const taught = new Map<string, Group>();
   for (const group of groups) {
-    if (group.teacherId === userId) taught.set(group.id, group);
+    if (group.teaches) taught.set(group.id, group);
     else add(group.teacherId, group.teacherName, group);
   }
   for (const member of members) {

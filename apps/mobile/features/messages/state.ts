@@ -3,6 +3,7 @@ import type { Message, Thread } from '@textbook/contract';
 import { useMemo } from 'react';
 import {
   defineLocal,
+  selectGroupIsWhole,
   selectRecords,
   selectTable,
   useAccount,
@@ -61,8 +62,15 @@ export function useUnreadCount(): number {
 }
 
 export function useContacts(): ReadonlyMap<string, Contact> {
-  const { userId } = useAccount();
   const groups = useAllRecords('groups');
   const members = useAllRecords('members');
-  return useMemo(() => contactsOf(userId, groups, members), [userId, groups, members]);
+  return useMemo(() => contactsOf(groups, members), [groups, members]);
 }
+
+/** False while the user teaches a group whose members the device lacks, such as an archived one. */
+export const useKnowsAllContacts = (): boolean =>
+  useAccountState((state) =>
+    selectRecords(state, 'groups').every(
+      ({ id, teaches }) => !teaches || selectGroupIsWhole(state, id),
+    ),
+  );

@@ -1,5 +1,5 @@
 import type { Message, Thread } from '@textbook/contract';
-import type { Account } from '@/data';
+import { selectOwnRecordsAreWhole, type Account } from '@/data';
 import { summaryOf } from '@/features/messages';
 
 export interface UnreadChange {
@@ -22,7 +22,8 @@ export function watchUnread(
 
   function compare(): UnreadChange[] {
     // Without the outbox's previews: withdrawing one would make a read message look new.
-    const { records, sync } = store.getState();
+    const state = store.getState();
+    const { records } = state;
     if (records === seen) return [];
     seen = records;
     const threads = Object.values(records.threads).flatMap(Object.values) as Thread[];
@@ -33,7 +34,9 @@ export function watchUnread(
       known.set(thread.id, unread);
       if (unread === before || unread.length + before.length === 0) return [];
       const had = new Set(before.map(({ id }) => id));
-      const arrived = sync.since === null ? [] : unread.filter(({ id }) => !had.has(id));
+      const arrived = selectOwnRecordsAreWhole(state)
+        ? unread.filter(({ id }) => !had.has(id))
+        : [];
       return { thread, unread, arrived };
     });
   }

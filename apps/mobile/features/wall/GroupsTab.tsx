@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Row, RowGroup, TwoPane, useIsWide } from '@/components/ui';
 import { useAccountState } from '@/data';
 import { UnsentNotice } from '@/features/comments';
-import { GroupList, useGroups, useTaughtGroups } from '@/features/groups';
+import { GroupList, useGroups, useTaughtGroups, WithGroup } from '@/features/groups';
 import { selectQuestionsToAnswer, selectWaiting, selectWaitingTotal } from './selectors';
 import { Wall } from './Wall';
 
@@ -41,5 +41,10 @@ export function GroupsTab(): ReactNode {
     </GroupList>
   );
   if (!shown) return list;
-  return <TwoPane list={list} detail={<Wall key={shown.id} group={shown} onBack={null} />} />;
+  const wall = (
+    <WithGroup groupId={shown.id} onBack={null}>
+      {(group) => <Wall key={group.id} group={group} onBack={null} />}
+    </WithGroup>
+  );
+  return <TwoPane list={list} detail={wall} />;
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Dot, IconButton, Text, useFormats } from '@/components/ui';
 import { Ago } from '@/features/conversation';
-import { useTeaches } from '@/features/groups';
 import { usePostMenu } from './usePostMenu';
 
 interface Props {
@@ -16,7 +15,7 @@ interface Props {
 export function PostByline({ group, post, unread }: Props): ReactNode {
   const { t } = useTranslation('wall');
   const formats = useFormats();
-  const manages = useTeaches(group) && !group.archived;
+  const manages = group.teaches && !group.archived;
   const { scheduledFor, createdAt, editedAt, pinned } = post;
 
   return (

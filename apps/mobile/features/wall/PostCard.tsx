@@ -6,7 +6,6 @@ import { Card } from '@/components/ui';
 import { useAccountState } from '@/data';
 import { QuoteCard } from '@/features/comments';
 import { MaterialRow } from '@/features/downloads';
-import { useTeaches } from '@/features/groups';
 import { CommentCount } from './CommentCount';
 import { PostByline } from './PostByline';
 import { PostText } from './PostText';
@@ -27,7 +26,7 @@ export const PostCard = memo(function PostCard(props: Props): ReactNode {
   const { group, post, opened = false, justRead = false } = props;
   const { id: postId, quote, materialIds, scheduledFor } = post;
   const navigation = useNavigation();
-  const teaches = useTeaches(group);
+  const { teaches } = group;
   const unread = useAccountState((state) => selectIsUnread(state, group, post));
   const published = scheduledFor === null;
   const open = opened ? undefined : (): void => navigation.navigate('Post', { postId });

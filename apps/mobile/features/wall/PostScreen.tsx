@@ -1,11 +1,19 @@
 import type { Group, Post } from '@textbook/contract';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ScreenProps } from '@/components/navigation';
 import { EmptyState, Screen, useIsWide } from '@/components/ui';
-import { useRecord } from '@/data';
-import { AfterFirstFetch } from '@/features/errors';
+import {
+  ApiError,
+  selectGroupIsWhole,
+  selectRecords,
+  useAccount,
+  useAccountState,
+  useGroupIsWhole,
+  useRecord,
+} from '@/data';
+import { AfterFirstFetch, Unfetched } from '@/features/errors';
 import { StrandedDraft, StrandedComments, Thread } from '@/features/comments';
 import { PostCard } from './PostCard';
 import { useAttention } from './useAttention';
@@ -21,21 +29,54 @@ interface Props {
   inPane?: boolean;
 }
 
+/**
+ * A link names only its post. Where that may be in an archived group that the device does not hold,
+ * the server is asked which. `undefined` until that is known, and `null` for none.
+ */
+function useArchivedGroupOf(postId: string, missing: boolean): string | null | undefined {
+  const account = useAccount();
+  const [groupId, setGroupId] = useState<string | null>();
+  const status = useAccountState(({ sync }) => sync.status);
+  const lacksGroups = useAccountState((state) =>
+    selectRecords(state, 'groups').some(
+      ({ id, archived }) => archived && !selectGroupIsWhole(state, id),
+    ),
+  );
+  const asks = missing && lacksGroups && groupId === undefined;
+  useEffect(() => {
+    if (!asks || status !== 'live') return;
+    account.call('getPost', { params: { id: postId } }).then(
+      (post) => setGroupId(post.groupId),
+      // A failure is tried again when the link comes back.
+      (error: unknown) => error instanceof ApiError && !error.transient && setGroupId(null),
+    );
+  }, [account, postId, asks, status]);
+  return asks ? undefined : (groupId ?? null);
+}
+
 /** A post with its comments. */
 export function OpenedPost({ postId, ...props }: Props): ReactNode {
   const { t } = useTranslation('wall');
   const post = useRecord('posts', postId);
-  const group = useRecord('groups', post?.groupId ?? '');
-  if (post && group) return <Discussion {...{ group, post }} {...props} />;
+  const located = useArchivedGroupOf(postId, post === undefined);
+  const groupId = post?.groupId ?? located ?? '';
+  const group = useRecord('groups', groupId);
+  const whole = useGroupIsWhole(groupId);
+  const waiting = group ? group.archived && !whole : located === undefined;
+  if (post && group && !waiting) return <Discussion {...{ group, post }} {...props} />;
   return (
     <Screen title={t('post.title')} onBack={props.inPane ? null : undefined}>
-      <AfterFirstFetch>
-        <EmptyState
-          icon="newspaper-outline"
-          title={t('post.gone')}
-          message={t('post.goneMessage')}
-        />
-      </AfterFirstFetch>
+      {waiting ? (
+        <Unfetched />
+      ) : (
+        <AfterFirstFetch>
+          <EmptyState
+            icon="newspaper-outline"
+            title={t('post.gone')}
+            message={t('post.goneMessage')}
+          />
+        </AfterFirstFetch>
+      )}
       <StrandedComments />
       <StrandedDraft postId={postId} />
     </Screen>

@@ -7,14 +7,7 @@ import type { ScreenProps } from '@/components/navigation';
 import { Button, EmptyState, List, Notice, RowGroup, Screen } from '@/components/ui';
 import { useAccount, useAccountState } from '@/data';
 import { StrandedComments, UnsentNotice } from '@/features/comments';
-import {
-  describeGroup,
-  JoinCode,
-  TeacherRow,
-  useMembers,
-  useTeaches,
-  WithGroup,
-} from '@/features/groups';
+import { describeGroup, JoinCode, TeacherRow, useMembers, WithGroup } from '@/features/groups';
 import { PinnedStrip } from './PinnedStrip';
 import { PostCard } from './PostCard';
 import { selectFeed } from './selectors';
@@ -89,7 +82,7 @@ export function Wall({ group, onBack }: { group: Group; onBack?: null }): ReactN
 
 function WallHeader({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation(['wall', 'errors']);
-  const teaches = useTeaches(group);
+  const { teaches } = group;
   const members = useMembers(group.id).active;
   const { pinned, published } = useAccountState((state) => selectFeed(state, group.id));
   return (
@@ -114,7 +107,7 @@ function WallHeader({ group }: { group: Group }): ReactNode {
 
 function EmptyWall({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation('wall');
-  const teaches = useTeaches(group);
+  const { teaches } = group;
   const message = teaches ? t('empty.teacher') : t('empty.student', { teacher: group.teacherName });
   return (
     <EmptyState

@@ -26,7 +26,7 @@ export const selectQuestionsToAnswer = createSelector(
   (questions, groups, userId): Comment[] =>
     questions.filter(({ groupId, authorId }) => {
       const group = groups[groupId];
-      return group?.teacherId === userId && !group.archived && authorId !== userId;
+      return group?.teaches && !group.archived && authorId !== userId;
     }),
 );
 

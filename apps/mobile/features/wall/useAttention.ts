@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import type { Group, Post, Reply } from '@textbook/contract';
 import { useEffect, useEffectEvent } from 'react';
 import { defineLocal, selectByKey, useAccount } from '@/data';
-import { useTeaches } from '@/features/groups';
 import { useInForeground } from '@/platform/useInForeground';
 import { selectIsUnread } from './selectors';
 
@@ -17,7 +16,7 @@ export const postReaders = defineLocal<Reply<'getPostReaders'>>('postReaders', {
  */
 export function useAttention(group: Group, posts: Post[], onRead?: (ids: string[]) => void): void {
   const account = useAccount();
-  const teaches = useTeaches(group);
+  const { teaches } = group;
   const [focused, inForeground] = [useIsFocused(), useInForeground()];
   const published = posts.filter((post) => post.scheduledFor === null);
   const inView = focused && inForeground ? published.map(({ id }) => id).join() : '';

@@ -69,7 +69,7 @@ export function useFeed(group: Group): FeedState {
         setInView(viewableItems.flatMap(({ index }) => index ?? [])),
       onScroll({ nativeEvent }) {
         // A teacher posts from the list's header, and expects to come back to that post.
-        const header = group.teacherId === userId ? (ref.current?.getFirstItemOffset() ?? 0) : 0;
+        const header = group.teaches ? (ref.current?.getFirstItemOffset() ?? 0) : 0;
         const atTop = nativeEvent.contentOffset.y < header + NEAR_TOP;
         setHeldAt(atTop ? null : (data[0]?.createdAt ?? null));
       },

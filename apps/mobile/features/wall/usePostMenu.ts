@@ -3,7 +3,7 @@ import type { Body, Post, PostScope } from '@textbook/contract';
 import { useTranslation } from 'react-i18next';
 import { confirm, showMenu } from '@/components/modals';
 import { useAccount } from '@/data';
-import { groupsWithCopies } from '@/features/composer';
+import { copiesOf } from '@/features/composer';
 import { copyWords } from '@/features/conversation';
 import { attempt } from '@/features/errors';
 
@@ -28,7 +28,7 @@ export function usePostMenu(post: Post): () => void {
   }
 
   return () => {
-    const count = groupsWithCopies(account, post).length;
+    const count = copiesOf(account, post).length;
     const removal = { icon: 'trash-outline', destructive: true } as const;
     showMenu({
       title: t('post.options'),

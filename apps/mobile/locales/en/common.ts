@@ -26,6 +26,7 @@ export default {
     saved: '{{status}} · showing what is saved',
   },
   unfetched: {
+    update: 'Waiting for an update',
     title: 'Waiting for a connection',
     message: 'This appears by itself once the device reaches your school’s server.',
   },

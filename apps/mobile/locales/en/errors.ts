@@ -6,8 +6,13 @@ const refusals = Object.fromEntries(
 
 export default {
   unknown: 'Something went wrong. Try again.',
-  noConnection: 'No connection',
   noSpace: 'Not enough space. Remove a download or free some space, and try again.',
-  api: refusals as Record<ErrorCode, string>,
+  api: {
+    ...(refusals as Record<ErrorCode, string>),
+    noConnection: 'No connection',
+    serverTooOld: 'Your school’s server is too old for this app. Ask your school to update it.',
+    unreadableReply: 'Update this app to see the result.',
+    unknownRefusal: 'The server refused this. Update this app to see why.',
+  },
   field: problems as Record<keyof typeof problems, string>,
 };

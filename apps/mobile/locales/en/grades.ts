@@ -19,6 +19,10 @@ export default {
   outOf: 'Out of {{max}}',
   kind: { homework: 'Homework', quiz: 'Quiz' },
   order: { label: 'Sort by', first: 'First name', last: 'Last name' },
+  needsUpdate: {
+    title: 'Update the app to see these grades',
+    message: 'Some were entered in a newer version. Nothing is lost.',
+  },
   unavailable: {
     title: 'These grades are not available',
     message: 'They may have been deleted. Only a group’s teacher can see its grades.',

@@ -28,6 +28,7 @@ export default {
     saved: '{{status}} · datos guardados',
   },
   unfetched: {
+    update: 'Falta una actualización',
     title: 'Esperando conexión',
     message: 'Aparecerá en cuanto el dispositivo llegue al servidor de tu centro.',
   },

@@ -2,9 +2,13 @@ import type en from '../en/errors';
 
 export default {
   unknown: 'Algo ha fallado. Inténtalo de nuevo.',
-  noConnection: 'Sin conexión',
   noSpace: 'No hay espacio suficiente. Quita una descarga o libera espacio, e inténtalo de nuevo.',
   api: {
+    noConnection: 'Sin conexión',
+    serverTooOld:
+      'El servidor de tu centro es demasiado antiguo para esta aplicación. Pide al centro que lo actualice.',
+    unreadableReply: 'Actualiza la aplicación para ver el resultado.',
+    unknownRefusal: 'El servidor lo ha rechazado. Actualiza la aplicación para ver el motivo.',
     invalid: 'Algunos datos no son válidos',
     unauthenticated: 'Vuelve a iniciar sesión',
     wrongCredentials: 'Correo o contraseña incorrectos',

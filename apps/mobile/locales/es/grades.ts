@@ -19,6 +19,10 @@ export default {
   outOf: 'Sobre {{max}}',
   kind: { homework: 'Tarea', quiz: 'Prueba' },
   order: { label: 'Ordenar por', first: 'Nombre', last: 'Apellido' },
+  needsUpdate: {
+    title: 'Actualiza la aplicación para ver estas notas',
+    message: 'Algunas se introdujeron con una versión más reciente. No se ha perdido nada.',
+  },
   unavailable: {
     title: 'Estas calificaciones no están disponibles',
     message: 'Puede que se hayan eliminado. Solo las ve el docente del grupo.',

@@ -2,8 +2,8 @@ import { fields, maxLength, type Assessment } from '@textbook/contract';
 import type { RosterEntry } from '@textbook/gradebook';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount, useDelivery, useRecord } from '@/data';
-import { gradeKey, refusedEdit, saveGrades } from '../saving';
+import { gradeKey, useAccount, useDelivery, useRecord } from '@/data';
+import { refusedEdit, saveGrades } from '../saving';
 import { TextDialog } from '../TextDialog';
 
 interface Props {
@@ -17,7 +17,7 @@ export function CommentDialog({ assessment, entry, onClose }: Props): ReactNode 
   const account = useAccount();
   const studentId = entry.student.id;
   const stored = useRecord('grades', studentId, assessment.id);
-  const grade = refusedEdit(useDelivery(gradeKey(assessment.id, studentId))) ?? stored;
+  const grade = { ...stored, ...refusedEdit(useDelivery(gradeKey(assessment.id, studentId))) };
   return (
     <TextDialog
       title={entry.name}
@@ -29,7 +29,7 @@ export function CommentDialog({ assessment, entry, onClose }: Props): ReactNode 
         rows: 3,
       }}
       schema={fields.optionalText(maxLength.gradeComment)}
-      initial={grade?.comment ?? ''}
+      initial={grade.comment ?? ''}
       onSave={(comment) => saveGrades(account, assessment, [{ studentId, comment }])}
       onClose={onClose}
     />

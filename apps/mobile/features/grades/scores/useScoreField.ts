@@ -3,15 +3,15 @@ import { parseScore, percentOf, type Percent, type ScoreProblem } from '@textboo
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import {
+  gradeKey,
   useAccount,
   useAccountState,
   useDelivery,
-  useLocal,
   useRecord,
   type OutboxEntry,
 } from '@/data';
 import { toastError } from '@/features/errors';
-import { drafts, finishDraft, gradeKey, refusedEdit, saveDraft, typeScore } from '../saving';
+import { finishDraft, refusedEdit, saveDraft, selectDraft, typeScore } from '../saving';
 import { useNotation } from '../useGradebook';
 
 const PAUSE = 700;
@@ -33,7 +33,7 @@ export function useScoreField(assessment: Assessment, studentId: string): ScoreF
   const account = useAccount();
   const notation = useNotation();
   const key = gradeKey(assessment.id, studentId);
-  const draft = useLocal(drafts, key);
+  const draft = useAccountState((state) => selectDraft(state, assessment.id, studentId));
   const delivery = useDelivery(key);
   const stored = useRecord('grades', studentId, assessment.id);
   const isLive = useAccountState(({ sync }) => sync.status === 'live');
@@ -56,10 +56,10 @@ export function useScoreField(assessment: Assessment, studentId: string): ScoreF
   useEffect(() => () => onLeave(), []);
 
   const refused = refusedEdit(delivery);
-  const grade = refused ?? stored;
+  const grade = { ...stored, ...refused };
   const reading = draft
     ? parseScore(draft.text, assessment.maxScore)
-    : { score: grade?.score ?? null };
+    : { score: grade.score ?? null };
   const score = 'score' in reading ? reading.score : null;
 
   function status(): ScoreField['status'] {
@@ -71,7 +71,7 @@ export function useScoreField(assessment: Assessment, studentId: string): ScoreF
   return {
     text: draft?.text ?? notation.score(score),
     percent: score === null ? null : percentOf(score, assessment.maxScore),
-    comment: grade?.comment ?? '',
+    comment: grade.comment ?? '',
     problem: 'problem' in reading ? reading.problem : undefined,
     status: status(),
     refused: refused && delivery,

@@ -9,6 +9,8 @@ export const aGroup = (fields: Partial<Group> = {}): Group => ({
   ...stored,
   id: 'group',
   teacherId: 'teacher',
+  teaches: false,
+  joinedStamp: at(0),
   teacherName: 'Marta Rivera',
   teacherEmail: 'marta@school.test',
   name: 'Biology 2B',
