@@ -25,9 +25,17 @@ export async function choose(page: Page, label: string, option: Name) {
     .click();
 }
 
-/** In any language. */
-export async function signIn(page: Page, { email, password }: { email: string; password: string }) {
+/** In any language. Unless told otherwise, it stays signed in, as a phone does. */
+export async function signIn(
+  page: Page,
+  { email, password }: { email: string; password: string },
+  { stay = true } = {},
+) {
   await page.locator('input[autocomplete=email]').fill(email);
+  if (stay) {
+    for (const choice of await page.getByRole('switch', { checked: false }).all())
+      await choice.click();
+  }
   await page.locator('input[autocomplete=current-password]').fill(password);
   await page.keyboard.press('Enter');
 }

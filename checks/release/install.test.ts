@@ -127,3 +127,11 @@ test('the last commit serves a school from its git URL, and brings no build tool
     DATABASE_URL: '',
   });
 }, 1_200_000);
+
+test('the last commit also installs globally from its git URL', async () => {
+  const prefix = await newFolder();
+  const allowed = ['--allow-git=all', '--allow-scripts=better-sqlite3,tesseract.js'];
+  const url = `git+${pathToFileURL(checkout)}`;
+  await run(['npm', 'install', '--global', ...allowed, '--prefix', prefix, url], prefix, COMPILE);
+  await useAsASchool(join(prefix, 'bin', manifest.name), prefix, { DATABASE_URL: '' });
+}, 1_200_000);

@@ -66,7 +66,7 @@ export async function openAccount(options: Options): Promise<Account> {
   const sync = (): SyncState => store.getState().sync;
 
   const { vault } = environment;
-  const http = createHttp(server, vault.transport);
+  const http = createHttp(server, vault);
   const credentials = createCredentials({ http, vault, userId, signal, onEnded: onSignInEnded });
   const send = <Name extends RouteName>(
     name: Name,

@@ -43,14 +43,14 @@ test('a rejected refresh signs out, and unsent words wait for that account alone
   phone.setOnline(true);
   await expect
     .poll(() => phone.device.store.getState())
-    .toMatchObject({ account: null, expired: true });
+    .toMatchObject({ account: null, ended: 'expired' });
 
   await phone.signIn(ben);
   await phone.settled();
   expect([phone.state.outbox, phone.records('comments')]).toEqual([[], []]);
 
   await phone.device.signOut();
-  expect(phone.device.store.getState().expired).toBe(false);
+  expect(phone.device.store.getState().ended).toBeNull();
   await phone.signIn(ana);
   await expect.poll(() => phone.records('comments')).toMatchObject([{ body: 'Which pages?' }]);
 });

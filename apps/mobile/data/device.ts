@@ -7,12 +7,13 @@ import { createHttp, type Http } from './api/http';
 import {
   addAccountRow,
   clearCachedRecords,
-  eraseAccount,
   findAccountRow,
+  listAccounts,
   type AccountRow,
 } from './database/accountRows';
 import { createDatabase } from './database/database';
 import { migrate } from './database/migrations';
+import { eraseFromDevice, findDeleted } from './deletedAccounts';
 import type { Environment } from './environment';
 import { createLocalValues, defineLocal, loadLocalValues, type LocalValues } from './localValues';
 import { createRevoker } from './revoker';
@@ -21,8 +22,8 @@ import { local, type LocalTables } from './store';
 export interface DeviceState {
   /** `null` while nobody is signed in. */
   account: Account | null;
-  /** Whether it was the server, and not the user, that ended the last sign-in. */
-  expired: boolean;
+  /** Why the last sign-in ended, if the server and not the user ended it. */
+  ended: 'expired' | 'deleted' | null;
   local: LocalTables;
 }
 
@@ -40,8 +41,11 @@ export interface Device {
   answersAt(origin: string): Promise<boolean>;
   /** For the routes that need no sign-in. */
   call<Name extends OpenRoute>(name: Name, call: Call<Name>): Promise<Reply<Name>>;
-  signIn(body: Call<'signIn'>['body']): Promise<void>;
-  signUp(body: Call<'signUp'>['body']): Promise<void>;
+  /** Whether a sign-in ends when the browser closes, unless the user asks to `stay`. */
+  asksToStaySignedIn: boolean;
+  signIn(body: Call<'signIn'>['body'], options?: { stay: boolean }): Promise<void>;
+  signUp(body: Call<'signUp'>['body'], options?: { stay: boolean }): Promise<void>;
+  setStaySignedIn(stay: boolean): Promise<void>;
   /** Works offline. Books and unsent changes wait for the account's return. */
   signOut(): Promise<void>;
   /** Deletes the signed-in account on the server, and then all that the device holds of it. */
@@ -52,25 +56,30 @@ export interface Device {
 const DEVICE_OWNER = '';
 const session = defineLocal<string>('session');
 
-const accountChanged = createAction<Pick<DeviceState, 'account' | 'expired'>>('account/changed');
+/** By key, the accounts whose sign-in and cached records last only until the browser closes. */
+export const untilBrowserCloses = defineLocal<true>('untilBrowserCloses');
+
+const accountChanged = createAction<Pick<DeviceState, 'account' | 'ended'>>('account/changed');
 const account: Reducer<Account | null> = (state = null, action) =>
   accountChanged.match(action) ? action.payload.account : state;
-const expired: Reducer<boolean> = (state = false, action) =>
-  accountChanged.match(action) ? action.payload.expired : state;
+const ended: Reducer<DeviceState['ended']> = (state = null, action) =>
+  accountChanged.match(action) ? action.payload.ended : state;
 
 export async function openDevice(environment: Environment): Promise<Device> {
-  const { vault } = environment;
+  const { vault, report } = environment;
+  const { browserSession } = vault;
+  const asksToStaySignedIn = browserSession?.offered ?? false;
   const database = createDatabase(environment.connection);
   await migrate(database);
   const store = configureStore({
-    reducer: { account, expired, local },
+    reducer: { account, ended, local },
     preloadedState: { local: await loadLocalValues(database, DEVICE_OWNER) },
     middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
     devTools: false,
   });
   const preferences = createLocalValues(database, DEVICE_OWNER, store);
   const server = (): string => preferences.get(session, 'server') ?? environment.defaultServer;
-  const http = (): Http => createHttp(server(), vault.transport);
+  const http = (): Http => createHttp(server(), vault);
 
   // Signing in, signing out and revoking all touch the one vault, so they take turns.
   const serial = pLimit(1);
@@ -82,19 +91,26 @@ export async function openDevice(environment: Environment): Promise<Device> {
     const onSignInEnded = (): void =>
       void serial(async () => {
         if (signal.aborted) return;
-        leave({ expired: true });
+        const [deleted] = await findDeleted(environment, [row]);
+        leave(deleted ? 'deleted' : 'expired');
         await forgetSession();
-      }).catch(environment.report);
+        if (deleted) await eraseFromDevice(environment, database, row.key);
+      }).catch(report);
     const opened = await openAccount({ environment, database, row, user, signal, onSignInEnded });
-    store.dispatch(accountChanged({ account: opened, expired: false }));
+    store.dispatch(accountChanged({ account: opened, ended: null }));
   }
 
-  function leave({ expired }: Pick<DeviceState, 'expired'>): void {
+  function leave(ended: DeviceState['ended'] = null): void {
     lifetime.abort();
-    store.dispatch(accountChanged({ account: null, expired }));
+    store.dispatch(accountChanged({ account: null, ended }));
   }
 
   const forgetSession = (): Promise<void> => preferences.set(session, 'userId', undefined);
+
+  const runBrowserSession = (stay: boolean): void =>
+    stay ? browserSession?.stop() : browserSession?.start();
+  const noteStay = (key: string, stay: boolean): Promise<void> =>
+    preferences.set(untilBrowserCloses, key, stay ? undefined : true);
 
   /** In one turn, so the end of the sign-in that `work` brings about is not taken for an expiry. */
   function whileSignedIn(work: (current: Account) => Promise<unknown>): Promise<void> {
@@ -104,9 +120,11 @@ export async function openDevice(environment: Environment): Promise<Device> {
     });
   }
 
-  function authenticate(request: () => Promise<Tokens>): Promise<void> {
+  function authenticate(request: () => Promise<Tokens>, wantsToStay = false): Promise<void> {
+    const stay = wantsToStay || !asksToStaySignedIn;
     return serial(async () => {
       await revoker.attempt();
+      runBrowserSession(stay);
       const { user, ...tokens } = await request();
       await revoker.cancel();
       await vault.write(tokens);
@@ -117,14 +135,55 @@ export async function openDevice(environment: Environment): Promise<Device> {
           server: server(),
           userId: user.id,
         }));
+      await noteStay(row.key, stay);
       await preferences.set(session, 'userId', user.id);
       await enter(row, user);
     });
   }
 
-  const userId = preferences.get(session, 'userId');
-  const resumed = userId && (await findAccountRow(database, server(), userId));
+  async function changeStay(key: string, stay: boolean): Promise<void> {
+    await noteStay(key, stay);
+    runBrowserSession(stay);
+    // This gives the cookie its new life. Offline, the next refresh does.
+    await http()
+      .send('refresh', { body: {} })
+      .catch(() => undefined);
+  }
+
+  /** Signs out whoever left by closing the browser. It needs no connection. */
+  async function endBrowserSession(resumed: AccountRow | undefined): Promise<void> {
+    for (const key of Object.keys(preferences.all(untilBrowserCloses))) {
+      if (key === resumed?.key) await Promise.all([forgetSession(), revoker.schedule(server())]);
+      await clearCachedRecords(database, key);
+      await preferences.set(untilBrowserCloses, key, undefined);
+    }
+  }
+
+  async function findResumed(): Promise<AccountRow | undefined> {
+    const userId = preferences.get(session, 'userId');
+    return userId ? findAccountRow(database, server(), userId) : undefined;
+  }
+
+  /** An account that is signed out here has no sign-in whose end would tell of its deletion. */
+  async function eraseDeletedAccounts(): Promise<void> {
+    const held = await listAccounts(database, server());
+    const away = held.filter(({ userId }) => userId !== preferences.get(session, 'userId'));
+    for (const { key } of await findDeleted(environment, away)) {
+      await serial(() => eraseFromDevice(environment, database, key));
+    }
+  }
+
+  if (browserSession && !browserSession.isOpen()) await endBrowserSession(await findResumed());
+  const resumed = await findResumed();
+  if (resumed && preferences.get(untilBrowserCloses, resumed.key)) {
+    // The app may have been installed since, and then it stays signed in.
+    if (asksToStaySignedIn) runBrowserSession(false);
+    else serial(() => changeStay(resumed.key, true)).catch(report);
+  }
   if (resumed) await enter(resumed);
+  const stopWatching = environment.watchNetwork((connected) => {
+    if (connected) eraseDeletedAccounts().catch(report);
+  });
 
   return {
     store,
@@ -132,30 +191,35 @@ export async function openDevice(environment: Environment): Promise<Device> {
     server,
     setServer: (origin) => preferences.set(session, 'server', origin),
     answersAt: (origin) =>
-      createHttp(origin, vault.transport)
+      createHttp(origin, vault)
         .send('health', {})
         .then(
           () => true,
           // Signing in then says which side has to be updated.
           (error: unknown) => mismatchOf(error) !== undefined,
         ),
-    call: (name, call) => http().send(name, call),
-    signIn: (body) => authenticate(() => http().send('signIn', { body })),
-    signUp: (body) => authenticate(() => http().send('signUp', { body })),
+    async call(name, call) {
+      // A token is not needed, but one that is still good counts the request as this user's.
+      const tokens = store.getState().account ? await vault.read() : {};
+      return http().send(name, call, { token: tokens.accessToken });
+    },
+    asksToStaySignedIn,
+    signIn: (body, options) => authenticate(() => http().send('signIn', { body }), options?.stay),
+    signUp: (body, options) => authenticate(() => http().send('signUp', { body }), options?.stay),
+    setStaySignedIn: (stay) => whileSignedIn(({ key }) => changeStay(key, stay)),
     signOut: () =>
       whileSignedIn(async ({ key, server }) => {
         // First, or on a full disk the next start would resume what looked signed out.
         await forgetSession();
-        leave({ expired: false });
+        leave();
         await Promise.all([revoker.schedule(server), clearCachedRecords(database, key)]);
       }),
     deleteAccount: (body) =>
       whileSignedIn(async ({ key, server, call }) => {
         await call('deleteAccount', { body });
-        leave({ expired: false });
+        leave();
         await Promise.all([
-          environment.eraseBooks(key),
-          eraseAccount(database, key),
+          eraseFromDevice(environment, database, key),
           forgetSession(),
           revoker.schedule(server),
         ]);
@@ -163,6 +227,7 @@ export async function openDevice(environment: Environment): Promise<Device> {
     close() {
       lifetime.abort();
       revoker.stop();
+      stopWatching();
     },
   };
 }

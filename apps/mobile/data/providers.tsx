@@ -1,7 +1,7 @@
 import { createContext, use, useSyncExternalStore, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import type { Account } from './account';
-import type { Device, DeviceState } from './device';
+import { untilBrowserCloses, type Device, type DeviceState } from './device';
 import { selectLocal, type Local } from './localValues';
 
 const DeviceContext = createContext<Device | null>(null);
@@ -37,7 +37,9 @@ function useDeviceState<T>(select: (state: DeviceState) => T): T {
 /** For what shows both signed in and out. */
 export const useSignedInAccount = (): Account | null => useDeviceState(({ account }) => account);
 
-export const useSignInExpired = (): boolean => useDeviceState(({ expired }) => expired);
+export const useSignInEnded = (): DeviceState['ended'] => useDeviceState(({ ended }) => ended);
+
+export const useStaysSignedIn = (): boolean => !usePreference(untilBrowserCloses, useAccount().key);
 
 export function useServer(): string {
   return useDeviceState(useDevice().server);

@@ -27,7 +27,7 @@ export function createRevoker(
     if (!server) return;
     try {
       const { refreshToken } = await vault.read();
-      await createHttp(server, vault.transport).send('signOut', { body: { refreshToken } });
+      await createHttp(server, vault).send('signOut', { body: { refreshToken } });
     } catch (error) {
       if (!(error instanceof ApiError) || error.transient) return;
     }

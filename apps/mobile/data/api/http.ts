@@ -46,14 +46,11 @@ export const versionHeader = { [contractVersionHeader]: String(contractVersion) 
 const versionOf = ({ headers }: AxiosResponse): number | undefined =>
   Number(headers[contractVersionHeader]) || undefined;
 
-export function createHttp(server: string, transport: TokenVault['transport']): Http {
+export function createHttp(server: string, vault: Pick<TokenVault, 'transport'>): Http {
   const client = axios.create({
     baseURL: server,
     validateStatus: null,
-    headers: {
-      ...versionHeader,
-      ...(transport === 'cookie' && { [tokenTransportHeader]: transport }),
-    },
+    headers: versionHeader,
   });
   let serverVersion: number | undefined;
 
@@ -71,7 +68,10 @@ export function createHttp(server: string, transport: TokenVault['transport']): 
         url: pathOf(name, call.params),
         params: call.query,
         data,
-        headers: token ? { authorization: `Bearer ${token}` } : {},
+        headers: {
+          ...(vault.transport !== 'body' && { [tokenTransportHeader]: vault.transport }),
+          ...(token && { authorization: `Bearer ${token}` }),
+        },
         signal,
         onUploadProgress: data === undefined ? undefined : onProgress,
         onDownloadProgress: onProgress,

@@ -5,7 +5,7 @@ import { createTransfers } from './transfers';
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-const transfer = createTransfers(createHttp('https://school.test', 'body'), {
+const transfer = createTransfers(createHttp('https://school.test', { transport: 'body' }), {
   authorized: (attempt) => attempt('token'),
 });
 

@@ -57,6 +57,16 @@ export async function findAccountRow(
   return row && { ...row, groups: JSON.parse(row.groups) as HeldGroups };
 }
 
+export function listAccounts(
+  database: Queries,
+  server: string,
+): Promise<Pick<AccountRow, 'key' | 'server' | 'userId'>[]> {
+  return database.all(
+    'select key, server, user_id as userId from accounts where server = ?',
+    server,
+  );
+}
+
 export async function addAccountRow(
   database: Queries,
   identity: Pick<AccountRow, 'key' | 'server' | 'userId'>,

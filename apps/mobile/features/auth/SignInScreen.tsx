@@ -1,5 +1,5 @@
 import { routes } from '@textbook/contract';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ScreenProps } from '@/components/navigation';
@@ -12,18 +12,25 @@ import {
   Text,
   useSchemaForm,
 } from '@/components/ui';
-import { useDevice, useSignInExpired } from '@/data';
+import { useDevice, useSignInEnded } from '@/data';
 import { submitTo } from '@/features/errors';
+import { confirmPlainHttp } from './confirmPlainHttp';
 import { emailInput } from './emailInput';
+import { ForgotPassword } from './ForgotPassword';
 import { Logo } from './Logo';
 import { ServerButton } from './ServerButton';
+import { StaySignedInSwitch } from './staySignedIn';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation(['auth', 'common']);
   const form = useSchemaForm(routes.signIn.body, { email: '', password: '' });
   const { control, formState } = form;
-  const submit = submitTo(form, useDevice().signIn);
-  const expired = useSignInExpired();
+  const device = useDevice();
+  const [stay, setStay] = useState(false);
+  const submit = submitTo(form, async (body) => {
+    if (await confirmPlainHttp(device)) await device.signIn(body, { stay });
+  });
+  const ended = useSignInEnded();
 
   const header = (
     <View className="items-end pt-5">
@@ -48,7 +55,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
             {t('tagline')}
           </Text>
         </View>
-        {expired && <Notice message={t('expired')} />}
+        {ended && <Notice message={t(ended)} />}
         <FormTextField
           {...emailInput}
           control={control}
@@ -67,6 +74,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
           enterKeyHint="go"
           onSubmitEditing={submit}
         />
+        <ForgotPassword
+          onContact={() => navigation.navigate('Support', { email: form.getValues('email') })}
+        />
+        <StaySignedInSwitch value={stay} onChange={setStay} />
         <Notice tone="danger" message={formState.errors.root?.message} />
         <View className="mt-1 gap-2">
           <Button label={t('signIn')} busy={formState.isSubmitting} onPress={submit} />

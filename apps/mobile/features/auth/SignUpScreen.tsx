@@ -13,7 +13,9 @@ import {
 } from '@/components/ui';
 import { hasCode, useDevice, type Device } from '@/data';
 import { submitTo } from '@/features/errors';
+import { confirmPlainHttp } from './confirmPlainHttp';
 import { emailInput } from './emailInput';
+import { StaySignedInSwitch } from './staySignedIn';
 
 const blank = { role: 'student', displayName: '', email: '', password: '' } as const;
 
@@ -23,14 +25,17 @@ export function SignUpScreen(): ReactNode {
   const form = useSchemaForm(routes.signUp.body, blank);
   const { control, formState } = form;
   const teaching = useWatch({ control, name: 'role' }) === 'teacher';
-  // Only some schools have a teacher code, and the server says so by asking for it.
+  // A server that only this machine reaches needs no teacher code, so the form waits to be asked.
   const [codeAsked, setCodeAsked] = useState(false);
+  const [stay, setStay] = useState(false);
 
-  const signUp: Device['signUp'] = (details) =>
-    device.signUp(details).catch((error: unknown) => {
+  const signUp: Device['signUp'] = async (details) => {
+    if (!(await confirmPlainHttp(device))) return;
+    await device.signUp(details, { stay }).catch((error: unknown) => {
       if (hasCode(error, 'teacherCodeRequired')) setCodeAsked(true);
       throw error;
     });
+  };
   const submit = submitTo(form, signUp, {
     emailTaken: 'email',
     teacherCodeRequired: 'teacherCode',
@@ -86,11 +91,13 @@ export function SignUpScreen(): ReactNode {
           control={control}
           name="teacherCode"
           label={t('teacherCode')}
+          hint={t('teacherCodeHint')}
           autoCapitalize="none"
           autoCorrect={false}
           onSubmitEditing={submit}
         />
       )}
+      <StaySignedInSwitch value={stay} onChange={setStay} />
       <Notice tone="danger" message={formState.errors.root?.message} />
       <Button label={t('signUp')} busy={formState.isSubmitting} onPress={submit} />
     </Screen>

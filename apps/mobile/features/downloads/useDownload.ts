@@ -1,5 +1,6 @@
 import type { Material } from '@textbook/contract';
 import { useOwnRecordsAreWhole, useLocal, useRecord } from '@/data';
+import { useOfferToStaySignedIn } from '@/features/auth';
 import {
   attempts,
   copies,
@@ -28,6 +29,7 @@ export interface Download {
 
 export function useDownload(materialId: string): Download {
   const downloads = useDownloads();
+  const offerToStaySignedIn = useOfferToStaySignedIn();
   const material = useRecord('materials', materialId);
   const copy = useLocal(copies, materialId);
   const attempt = useLocal(attempts, materialId);
@@ -41,7 +43,10 @@ export function useDownload(materialId: string): Download {
     details: material ?? copy,
     copy,
     shared: material !== undefined || !knowsAll,
-    start: () => void downloads.start(materialId),
+    start() {
+      void downloads.start(materialId);
+      void offerToStaySignedIn();
+    },
     cancel: () => downloads.cancel(materialId),
   };
 }

@@ -3,6 +3,6 @@ export { SupportScreen } from './SupportScreen';
 
 declare module '@/components/navigation' {
   interface Routes {
-    Support: undefined;
+    Support: { email?: string } | undefined;
   }
 }

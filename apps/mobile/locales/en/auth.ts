@@ -13,6 +13,28 @@ export default {
   teacher: 'Teacher',
   teacherCode: 'Teacher code',
   expired: 'You were signed out. Sign in again: your books and unsent changes are still here.',
+  deleted: 'Your account was deleted, so its books and notes have been erased from this device.',
+  teacherCodeHint: 'A colleague can find it in Settings',
+  stay: {
+    label: 'Stay signed in on this device',
+    detail: 'Leave this off on a shared computer',
+    question: 'Stay signed in on this device?',
+    offer:
+      'Closing the browser signs you out, and signing in again needs a connection. Stay signed in to read your books offline, unless others use this computer.',
+    accept: 'Stay signed in',
+    decline: 'Not now',
+  },
+  forgot: {
+    title: 'Forgot password?',
+    message:
+      'Your school sets a new password for you. Ask your teacher, or write to support with your account’s e-mail address. Your books, notes and marks are kept.',
+  },
+  plainHttp: {
+    title: 'This address is not encrypted',
+    message:
+      'Others on this network could read a password that is sent to {{address}}. Go on only if your school gave you this address, and you are on its network.',
+    confirm: 'Use this address',
+  },
   server: {
     title: 'Server address',
     current: 'Server: {{address}}',

@@ -13,6 +13,13 @@ export default {
     system: 'Device',
   },
   account: 'Account',
+  teacherCode: {
+    detail: 'To invite a colleague',
+    message:
+      'With this code anyone can sign up as a teacher at your school. Keep it from students.',
+    copy: 'Copy',
+    copied: 'Teacher code copied',
+  },
   password: {
     title: 'Change password',
     message: 'Your other devices will be signed out.',

@@ -15,6 +15,28 @@ export default {
   teacher: 'Docente',
   teacherCode: 'Código de docente',
   expired: 'Tu sesión ha terminado. Vuelve a entrar: tus libros y cambios sin enviar siguen aquí.',
+  deleted: 'Tu cuenta se ha eliminado, y sus libros y notas se han borrado de este dispositivo.',
+  teacherCodeHint: 'Otro docente puede verlo en Ajustes',
+  stay: {
+    label: 'Mantener la sesión en este dispositivo',
+    detail: 'No lo actives en un ordenador compartido',
+    question: '¿Mantener la sesión en este dispositivo?',
+    offer:
+      'Al cerrar el navegador se cierra tu sesión, y para volver a entrar hace falta conexión. Mantén la sesión para leer tus libros sin conexión, salvo que otros usen este ordenador.',
+    accept: 'Mantener la sesión',
+    decline: 'Ahora no',
+  },
+  forgot: {
+    title: '¿Olvidaste la contraseña?',
+    message:
+      'Tu centro te dará una contraseña nueva. Pídesela a tu docente o escribe a soporte con el correo de tu cuenta. Tus libros, notas y calificaciones se conservan.',
+  },
+  plainHttp: {
+    title: 'Esta dirección no está cifrada',
+    message:
+      'Otras personas de esta red podrían leer una contraseña enviada a {{address}}. Continúa solo si tu centro te dio esta dirección y estás en su red.',
+    confirm: 'Usar esta dirección',
+  },
   server: {
     title: 'Dirección del servidor',
     current: 'Servidor: {{address}}',

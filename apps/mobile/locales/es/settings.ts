@@ -15,6 +15,13 @@ export default {
     system: 'Dispositivo',
   },
   account: 'Cuenta',
+  teacherCode: {
+    detail: 'Para invitar a otro docente',
+    message:
+      'Con este código cualquiera puede registrarse como docente en tu centro. No se lo des a estudiantes.',
+    copy: 'Copiar',
+    copied: 'Código de docente copiado',
+  },
   password: {
     title: 'Cambiar contraseña',
     message: 'Se cerrará la sesión en tus otros dispositivos.',

@@ -10,11 +10,11 @@ import { moveToPostgres } from './transfer/move';
 import { restore } from './transfer/restore';
 
 interface Command {
-  /** The name of its one argument. */
+  /** The names of its arguments. One in brackets may be left out. */
   takes?: string;
   summary: string;
   /** Gives what to print. */
-  run(settings: Settings, argument: string): Promise<string>;
+  run(settings: Settings, ...words: string[]): Promise<string>;
 }
 
 const commands = new Map<string, Command>(
@@ -38,8 +38,8 @@ const commands = new Map<string, Command>(
       run: backUp,
     },
     restore: {
-      takes: 'FOLDER',
-      summary: 'Put a backup where the settings point, unless a school is there',
+      takes: 'FOLDER [OLD]',
+      summary: 'Put a backup where no school is, and compare its accounts with the school at OLD',
       run: restore,
     },
     'move-to-postgres': {
@@ -81,9 +81,14 @@ export async function runCommandLine(words: string[], env: NodeJS.ProcessEnv): P
 
   const command = commands.get(name);
   if (!command) throw new Error(`There is no command "${name}". See ${manifest.name} --help`);
-  const fits = command.takes ? rest.length === 1 && /^[^-]/.test(rest.join()) : rest.length === 0;
+  const takes = command.takes?.split(' ') ?? [];
+  const needed = takes.filter((word) => !word.startsWith('['));
+  const fits =
+    rest.length >= needed.length &&
+    rest.length <= takes.length &&
+    rest.every((word) => /^[^-]/.test(word));
   if (!fits) throw new Error(`Usage: ${manifest.name} ${syntaxOf(name, command)}`);
   const settings = settingsFrom(env);
   requireSqlite();
-  return command.run(settings, rest.join());
+  return command.run(settings, ...rest);
 }

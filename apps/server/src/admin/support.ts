@@ -2,7 +2,7 @@ import { withSchool } from '../db/open';
 import type { Settings } from '../settings';
 
 /** Anyone may write to support, so their text must not be able to steer a terminal. */
-const printable = (text: string): string => text.replace(/[^\P{Cc}\n]/gu, ' ');
+export const printable = (text: string): string => text.replace(/[^\P{Cc}\n]/gu, ' ');
 
 export async function listSupportRequests(settings: Settings): Promise<string> {
   const requests = await withSchool(settings, (db) =>

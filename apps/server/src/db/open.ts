@@ -4,7 +4,7 @@ import { Kysely, Migrator, sql } from 'kysely';
 import { attempt } from '../failure';
 import type { Settings } from '../settings';
 import { migrations } from './migrations';
-import { postgresDialect } from './postgres';
+import { postgresDialect, SERVER_NAME } from './postgres';
 import type { Db, Tables } from './schema';
 import { sqliteDialect } from './sqlite';
 
@@ -64,9 +64,24 @@ function connect(
   });
 }
 
+const isOutdated = (run: string[]): boolean => run.length < Object.keys(migrations).length;
+
+/** An older server would fail on the new tables, or write to them wrongly. SQLite has its lock. */
+async function requireNoOlderServer(db: Db): Promise<void> {
+  const { rows } = await sql`
+    select pid from pg_stat_activity
+    where datname = current_database() and application_name like ${`${SERVER_NAME} %`}
+  `.execute(db);
+  // Read again, since that server may be of this release, and have just upgraded it.
+  if (rows.length > 0 && isOutdated(await migrationsRun(db))) {
+    throw new Error('a server of an earlier release is running on it. Stop all of them first.');
+  }
+}
+
 /** Opens the database, creating it if need be, and brings its tables up to date. */
 export function openDatabase(place: DatabasePlace): Promise<Db> {
-  return connect(place, async (db) => {
+  return connect(place, async (db, run) => {
+    if (isPostgres(place.databaseUrl) && isOutdated(run)) await requireNoOlderServer(db);
     const provider = { getMigrations: async () => migrations };
     const { error } = await new Migrator({ db, provider }).migrateToLatest();
     if (error) throw error;
@@ -74,9 +89,10 @@ export function openDatabase(place: DatabasePlace): Promise<Db> {
 }
 
 /** Lends `use` a school that exists. It is not upgraded, since an older server may be running. */
-export async function withSchool<Result>(
+export async function withAnyRelease<Result>(
   place: DatabasePlace,
   use: (db: Db) => Promise<Result>,
+  check?: (migrationsRun: string[]) => void,
 ): Promise<Result> {
   if (!place.databaseUrl && !hasSqlite(place.dataDir)) {
     throw new Error(
@@ -85,9 +101,19 @@ export async function withSchool<Result>(
   }
   const db = await connect(place, (_db, run) => {
     if (run.length === 0) throw new Error('it holds no school.');
-    if (run.length < Object.keys(migrations).length) {
+    check?.(run);
+  });
+  return use(db).finally(() => db.destroy());
+}
+
+/** The same, for work that needs this release's tables. */
+export function withSchool<Result>(
+  place: DatabasePlace,
+  use: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  return withAnyRelease(place, use, (run) => {
+    if (isOutdated(run)) {
       throw new Error('it is from an earlier release. Start the server once to upgrade it.');
     }
   });
-  return use(db).finally(() => db.destroy());
 }

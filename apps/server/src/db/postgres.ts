@@ -1,6 +1,9 @@
 import { PostgresDialect, type Dialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 
+/** Starts the name of a running server's connection, in every release. */
+export const SERVER_NAME = 'textbook_events';
+
 export const connectionOptions = (connectionString: string): pg.ClientConfig => ({
   connectionString,
   connectionTimeoutMillis: 10_000,

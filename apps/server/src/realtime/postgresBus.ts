@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import pg from 'pg';
-import { connectionOptions } from '../db/postgres';
+import { connectionOptions, SERVER_NAME } from '../db/postgres';
 import { repeat } from '../jobs/repeat';
 import type { Bus, BusEvent, BusListener } from './bus';
 
@@ -44,7 +44,7 @@ export const notifyingBus: Bus = {
 async function checkPeers(client: pg.Client, name: string): Promise<void> {
   const { rowCount } = await client.query(
     `select from pg_stat_activity where datname = current_database()
-     and application_name like '${CHANNEL} %' and application_name <> $1`,
+     and application_name like '${SERVER_NAME} %' and application_name <> $1`,
     [name],
   );
   if (!rowCount) return;
@@ -59,7 +59,7 @@ export async function postgresBus(
   listener: BusListener,
   report: (error: unknown) => void,
 ): Promise<Bus> {
-  const name = `${CHANNEL} ${fingerprint}`;
+  const name = `${SERVER_NAME} ${fingerprint}`;
   let listening: pg.Client | undefined;
 
   async function listen(check?: typeof checkPeers): Promise<void> {

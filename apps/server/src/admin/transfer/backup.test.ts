@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { appendFile, readdir, rm, stat } from 'node:fs/promises';
+import { appendFile, cp, readdir, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { makePdf } from '@textbook/book-extract/testing';
 import { afterEach, expect, test, vi } from 'vitest';
 import * as stores from '../../storage/open';
-import { call, signIn, signUp } from '../../testing';
+import { call, PASSWORD, signIn, signUp } from '../../testing';
 import { freshFetch } from '../../testing/replica';
 import { storedFiles } from '../../testing/storage';
 import { outcome, serverForFile, strayFiles } from '../../testing/suite';
@@ -51,6 +51,41 @@ test.each([
     expect(await download(again, book, 'File')).toEqual(pdf);
     expect(await download(again, book, 'Index')).toEqual(await download(user, book, 'Index'));
   }
+});
+
+test('a restore names the accounts that it lets back in', async () => {
+  const old = await serveFrom(await newPlace());
+  const [disabled, reset, deleted] = await Promise.all(
+    Array.from({ length: 4 }, () => signUp(old.url, 'student')),
+  );
+  const folder = await newFolder();
+  await admin(old.settings, 'backup', folder);
+  await admin(old.settings, 'disable', disabled.email);
+  await admin(old.settings, 'reset-password', reset.email);
+  await deleted.call('deleteAccount', { body: { password: PASSWORD } });
+
+  const { databaseUrl, dataDir } = old.settings;
+  const printed = await admin(await newPlace(), 'restore', folder, databaseUrl ?? dataDir);
+  expect(printed.split('\n').slice(1)).toEqual([
+    expect.stringContaining('Enabled again'),
+    `  ${disabled.email}`,
+    expect.stringContaining('old password'),
+    `  ${reset.email}`,
+    expect.stringContaining('Deleted'),
+    `  ${deleted.email}`,
+  ]);
+});
+
+test('a restore finds an old school of 0.1.0 beside DATA_DIR, and needs none', async () => {
+  const fixture = join(import.meta.dirname, '../../../../../fixtures/0.1.0');
+  const parent = await newPlace(onSqlite);
+  const restoreTo = (name, ...old) =>
+    admin({ dataDir: join(parent.dataDir, name) }, 'restore', join(fixture, 'backup'), ...old);
+  await cp(join(fixture, 'server'), join(parent.dataDir, 'school.old'), { recursive: true });
+
+  expect(await restoreTo('school')).toContain('No account was enabled again');
+  await expect(restoreTo('other', parent.dataDir)).rejects.toThrow('There is no school in');
+  expect(await restoreTo('other')).toContain('The old school was not found');
 });
 
 test('a restore ends every sign-in and starts a new epoch', async () => {

@@ -8,6 +8,7 @@ import type { Settings } from '../../settings';
 import { folderStore } from '../../storage/folderStore';
 import { DATABASE, FILES, verify } from './backupFolder';
 import { copySchool, withEmptySchool } from './emptySchool';
+import { accountsIn, describeUndone, readOldAccounts } from './undoneAccounts';
 
 /** Lends `use` an upgraded copy of a backup's database, so the backup itself never changes. */
 async function withWorkingCopy(
@@ -28,14 +29,21 @@ async function withWorkingCopy(
   }
 }
 
-export async function restore(settings: Settings, backup: string): Promise<string> {
+export async function restore(
+  settings: Settings,
+  backup: string,
+  oldSchool?: string,
+): Promise<string> {
   await verify(backup);
+  const oldAccounts = await readOldAccounts(settings.dataDir, oldSchool);
+  let undone = '';
   await withEmptySchool(settings, (school) =>
     withWorkingCopy(backup, join(settings.dataDir, 'restoring'), async (db) => {
       // This tells devices that what they hold may have been undone.
       await db.updateTable('clock').set({ epoch: randomUUID() }).execute();
       await copySchool({ db, files: await folderStore(join(backup, FILES)) }, school);
+      undone = describeUndone(oldAccounts, await accountsIn(db));
     }),
   );
-  return 'The school is restored. Start the server. Everyone must sign in again.';
+  return `The school is restored. Start the server. Everyone must sign in again.\n${undone}`;
 }

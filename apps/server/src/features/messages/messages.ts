@@ -5,6 +5,7 @@ import type { Handlers } from '../../http/handler';
 import { pagedList } from '../../http/lists';
 import { refuse } from '../../refusal';
 import { sharesClass } from '../groups';
+import { limitSending } from '../throttles';
 import { messages, threads } from './collections';
 
 const MESSAGES_PER_PAGE = 200;
@@ -26,7 +27,13 @@ export const listMessages: Handlers['listMessages'] = async ({ db, viewer, param
   );
 };
 
-export const sendMessage: Handlers['sendMessage'] = ({ transact, viewer, params, body }) =>
+export const sendMessage: Handlers['sendMessage'] = ({
+  transact,
+  settings,
+  viewer,
+  params,
+  body,
+}) =>
   transact(async (write) => {
     const { db, stamp, now } = write;
     const thread = await threads.find(db, viewer.id, params.id);
@@ -40,6 +47,8 @@ export const sendMessage: Handlers['sendMessage'] = ({ transact, viewer, params,
 
     const recipientId = thread.participantIds.find((userId) => userId !== viewer.id);
     if (!recipientId || !(await sharesClass(db, viewer.id, recipientId))) refuse('noSharedGroup');
+    // A teacher may write to a whole year at once.
+    if (viewer.role !== 'teacher') await limitSending(write, viewer.id, settings.limits);
     const people = { senderId: viewer.id, recipientId };
     const row = {
       id,

@@ -7,11 +7,17 @@ import type { List } from '../../http/lists';
 import { checkLimit } from '../../refusal';
 import { isNews } from '../../sync/collection';
 import { applyEdits } from '../../sync/offlineEdits';
+import { limitPersonalBytes } from '../throttles';
 import { personalCollections, rowsOf, toRow } from './collections';
 
 type SyncContext = Context<PersonalCollection>;
 
 const RECORDS_PER_PAGE = 2000;
+
+function liveBytes(rows: { fields: object; deleted: boolean }[]): number {
+  const live = rows.filter(({ deleted }) => !deleted);
+  return live.reduce((sum, { fields }) => sum + Buffer.byteLength(JSON.stringify(fields)), 0);
+}
 
 /** Gives the record that then stands for each edit. */
 async function saveEdits<Name extends PersonalCollection>(
@@ -36,6 +42,9 @@ async function saveEdits<Name extends PersonalCollection>(
   const changed = merged
     .filter((record) => record !== held.get(record.id))
     .map((record) => toRow(viewer.id, name, record));
+  const replaced = rows.filter((row) => changed.some(({ id }) => id === row.id));
+  const growth = liveBytes(changed) - liveBytes(replaced);
+  await limitPersonalBytes(write, viewer.id, growth, settings.limits);
   await collection.putAll(write, changed);
   if (edits.size > held.size) {
     const limit = settings.limits.personalRecordsPerUser;

@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { countRows } from '../../db/rows';
 import type { Db, Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
 import type { Handlers } from '../../http/handler';
 import { checkLimit, refuse } from '../../refusal';
+import type { Limits } from '../../settings';
 import type { Standing } from '../../sync/groupCollection';
 import { requireOpen } from '../groups';
 import { sharedGroupIds } from '../library';
+import { limitSending } from '../throttles';
 import { commentById, comments, posts, requireLive, toComment } from './collections';
 import { deletionMark } from './erasure';
 import { answerQuestion, reopenIfUnanswered } from './questions';
@@ -16,6 +19,22 @@ function checkMayComment(post: Row<'posts'>, standing: Standing): void {
   if (standing.muted) refuse('muted');
   // The teacher can still have the last word.
   if (post.scheduledFor || (post.commentsClosed && !standing.teaches)) refuse('commentsClosed');
+}
+
+/** So that no one pupil can fill a post. An ordinary post is too small to need the query. */
+async function checkOwnShare(
+  db: Db,
+  post: Row<'posts'>,
+  authorId: string,
+  limits: Limits,
+): Promise<void> {
+  if (post.commentCount < limits.commentsPerAuthorOnPost) return;
+  const own = db
+    .selectFrom('comments')
+    .where('authorId', '=', authorId)
+    .where('postId', '=', post.id);
+  const count = await countRows(own.where((eb) => eb.not(eb.ref('deleted'))));
+  if (count >= limits.commentsPerAuthorOnPost) refuse('tooManyOwnComments');
 }
 
 /** Threads are one level deep, so a reply to a reply goes under the same top comment. */
@@ -46,6 +65,10 @@ export const addComment: Handlers['addComment'] = ({ transact, settings, viewer,
 
     checkMayComment(post, standing);
     checkLimit(post.commentCount + 1, settings.limits.commentsPerPost, 'comments on a post');
+    if (!standing.teaches) {
+      await limitSending(write, viewer.id, settings.limits);
+      await checkOwnShare(db, post, viewer.id, settings.limits);
+    }
     const { quote } = body;
     if (quote && !(await sharedGroupIds(db, quote.materialId)).includes(groupId)) {
       refuse('materialNotShared');
