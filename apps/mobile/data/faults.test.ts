@@ -1,8 +1,7 @@
-import { maxCount } from '@textbook/contract';
 import { startTestServer } from '@textbook/server/testing';
 import { afterAll, expect, test } from 'vitest';
 import { defineLocal } from './localValues';
-import { classWithPost, newNote } from './testing/testDevice';
+import { classWithPost, newNote, saveManyNotes } from './testing/testDevice';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -46,15 +45,7 @@ test('a kill at any write of a catch-up misses nothing', async () => {
 
 test('what is deleted after a kill in the first fetch does not stay on the device', async () => {
   const { phone, post, teacher, students, ana } = await classWithPost(server.url);
-  const updatedAt = new Date().toISOString();
-  let notes = 0;
-  for (; notes <= 2000; notes += maxCount.syncBatch) {
-    const changes = Array.from({ length: maxCount.syncBatch }, () => ({
-      ...newNote(''),
-      updatedAt,
-    }));
-    await students[0].call('annotations', { body: { changes } });
-  }
+  const notes = await saveManyNotes(students[0]);
   await phone.device.signOut();
   phone.network.fate = (request) => (request.includes('cursor=') ? 'loseRequest' : 'deliver');
   await phone.signIn(ana);

@@ -4,6 +4,7 @@ import { startTestServer } from '@textbook/server/testing';
 import { expect, onTestFinished, test } from 'vitest';
 import { admin, newPlace, onSqlite } from '../../server/src/admin/testing/places';
 import { defineLocal } from './localValues';
+import { selectGroupIsWhole } from './records/wholeness';
 import { classWithPost, newNote, signedInDevice } from './testing/testDevice';
 
 const drafts = defineLocal<string>('drafts');
@@ -67,6 +68,30 @@ test('after a restore a device equals the server, and has given back its own rec
   await phone.restart();
   expect(contents(phone)).toEqual(contents(fresh));
   expect(Object.values(phone.account.local.all(drafts))).toEqual(['And the']);
+});
+
+test('after a restore an archived group that was held is fetched again', async () => {
+  const server = await serve();
+  const { phone, teacher, group, ana } = await classWithPost(server.url);
+  const archive = { params: { id: group.id }, body: { archived: true } };
+  await teacher.call('updateGroup', archive);
+  const backup = join((await newPlace(onSqlite)).dataDir, 'backup');
+  await admin(server.settings, 'backup', backup);
+
+  await server.stop();
+  const place = await newPlace();
+  await admin(place, 'restore', backup);
+  await serve({ ...place, port: server.settings.port });
+  await expect.poll(() => phone.account).toBeNull();
+  phone.network.fate = (request) => (request.includes('/contents') ? 'loseRequest' : 'deliver');
+  await phone.signIn(ana);
+  await expect.poll(() => phone.records('posts')).toEqual([]);
+  expect(selectGroupIsWhole(phone.state, group.id)).toBe(false);
+
+  phone.network.fate = () => 'deliver';
+  await phone.settled();
+  expect(selectGroupIsWhole(phone.state, group.id)).toBe(true);
+  expect(phone.records('posts')).toHaveLength(1);
 });
 
 test('a kill before its records are given back loses none of them', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { PASSWORD, seedClass } from '@textbook/server/testing';
+import { maxCount } from '@textbook/contract';
+import { PASSWORD, seedClass, type TestUser } from '@textbook/server/testing';
 import { expect, onTestFinished } from 'vitest';
 import WebSocket from 'ws';
 import { openDevice } from '../device';
@@ -7,8 +8,8 @@ import { selectAllRecords } from '../records/selectors';
 import { createUnreliableDisk } from './unreliableDisk';
 import { startUnreliableNetwork } from './unreliableNetwork';
 
-/** The app's real data layer on real SQL, signed in to a real server over a network that can fail. */
-export async function signedInDevice(serverUrl: string, email: string, { clockError = 0 } = {}) {
+/** The app's real data layer on real SQL, with a real server behind a network that can fail. */
+export async function startDevice(serverUrl: string, { clockError = 0 } = {}) {
   const network = await startUnreliableNetwork(serverUrl);
   const watchers = new Set<(connected: boolean) => void>();
   const disk = createUnreliableDisk();
@@ -69,12 +70,17 @@ export async function signedInDevice(serverUrl: string, email: string, { clockEr
     /** The same, without waiting for a write that is under way. */
     async killAndStart() {
       phone.device.close();
-      phone.device = await openDevice({ ...environment, connection: disk.connect() });
+      phone.device = await openDevice({ ...environment, connection: phone.disk.connect() });
     },
     /** Waits until it is up to date, with nothing left on its way. */
     async settled() {
       const sending = () => phone.state.outbox.filter(({ state }) => state === 'sending').length;
       await expect.poll(() => [phone.state.sync.status, sending()]).toEqual(['live', 0]);
+    },
+    /** Waits until its next edit is later than all that has happened so far. */
+    async tick() {
+      const now = Date.now();
+      await expect.poll(() => phone.account.clock.now().getTime(), { interval: 2 }).toBeGreaterThan(now + 5);
     },
     async comment(post: { id: string }, text: string) {
       const id = randomUUID();
@@ -87,6 +93,11 @@ export async function signedInDevice(serverUrl: string, email: string, { clockEr
     phone.device.close();
     network.close();
   });
+  return phone;
+}
+
+export async function signedInDevice(serverUrl: string, email: string, options = {}) {
+  const phone = await startDevice(serverUrl, options);
   await phone.signIn(email);
   await phone.settled();
   return phone;
@@ -98,6 +109,28 @@ export async function classWithPost(serverUrl: string) {
   const post = await teacher.post(group, 'Read chapter 3');
   const [ana, ben] = students.map(({ email }) => email);
   return { teacher, students, group, post, ana, ben, phone: await signedInDevice(serverUrl, ana) };
+}
+
+/** A class whose quiz, out of 20, has no scores yet. */
+export async function classWithQuiz(serverUrl: string) {
+  const { teacher, students, group } = await seedClass(serverUrl);
+  const body = { kind: 'quiz', title: 'Cells', date: '2027-01-04', maxScore: 20 };
+  const quiz = await teacher.call('createAssessment', { params: group, body });
+  const grade = { assessmentId: quiz.id, studentId: students[0].id, groupId: group.id };
+  const putGrade = (body) =>
+    teacher.call('putGrade', { params: { id: quiz.id, studentId: grade.studentId }, body });
+  return { teacher, students, group, quiz, grade, putGrade };
+}
+
+/** More annotations than one page of changes holds. Gives how many. */
+export async function saveManyNotes(user: TestUser) {
+  const updatedAt = new Date().toISOString();
+  let notes = 0;
+  for (; notes <= 2000; notes += maxCount.syncBatch) {
+    const changes = Array.from({ length: maxCount.syncBatch }, () => ({ ...newNote(''), updatedAt }));
+    await user.call('annotations', { body: { changes } });
+  }
+  return notes;
 }
 
 export const newNote = (text: string) =>

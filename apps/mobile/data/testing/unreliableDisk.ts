@@ -2,8 +2,7 @@ import Database from 'better-sqlite3';
 import type { Connection } from '../database/database';
 
 /** Real SQL on a disk that can fill up, for an app that can die between any two statements. */
-export function createUnreliableDisk() {
-  const database = new Database(':memory:');
+export function createUnreliableDisk(database = new Database(':memory:')) {
   let living: Connection | undefined;
   let countdown: { writes: number; onDeath(): void } | undefined;
 

@@ -1,9 +1,18 @@
 import { once } from 'node:events';
 import { createServer, request as forward } from 'node:http';
 import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
+import { contractVersionHeader, oldestAppVersion } from '@textbook/contract';
 
 /** What becomes of a request on its way to the server and back. */
-type Fate = 'deliver' | 'loseRequest' | 'loseReply' | 'loginPage' | 'badGateway' | 'tooLarge';
+type Fate = 'deliver' | 'loseRequest' | 'loseReply' | 'loginPage' | 'badGateway' | 'tooLarge' | 'olderApp';
+
+/** A reply of the server, which a test can make into that of another version. */
+interface Reply {
+  status: number;
+  headers: Record<string, string>;
+  body?: Record<string, unknown>;
+}
 
 /** A loopback proxy between one device and the real server, which fails on demand. */
 export async function startUnreliableNetwork(serverUrl: string) {
@@ -19,9 +28,17 @@ export async function startUnreliableNetwork(serverUrl: string) {
     if (fate === 'badGateway') return void response.writeHead(502).end('Bad Gateway');
     if (fate === 'tooLarge') return void response.writeHead(413).end('Content Too Large');
     const { method, url: path, headers } = request;
-    const onward = forward({ hostname, port, method, path, headers }, (reply) => {
+    if (fate === 'olderApp') headers[contractVersionHeader] = String(oldestAppVersion - 1);
+    const { rewrite } = network;
+    if (rewrite) delete headers['accept-encoding'];
+    const onward = forward({ hostname, port, method, path, headers }, async (reply) => {
       if (fate === 'loseReply') return void reply.resume().on('end', () => response.destroy());
-      reply.pipe(response.writeHead(reply.statusCode, reply.headers));
+      if (!rewrite) return void reply.pipe(response.writeHead(reply.statusCode, reply.headers));
+      const json = await text(reply).catch(() => '');
+      const { 'content-length': length, ...headers } = reply.headers;
+      const changed = { status: reply.statusCode, headers, body: json ? JSON.parse(json) : undefined };
+      await rewrite(line, changed);
+      response.writeHead(changed.status, changed.headers).end(JSON.stringify(changed.body));
     });
     request.pipe(onward).on('error', () => response.destroy());
   });
@@ -47,6 +64,8 @@ export async function startUnreliableNetwork(serverUrl: string) {
     /** Each request seen, as "METHOD /path?query". */
     requests: [] as string[],
     fate: (() => 'deliver') as (request: string) => Fate,
+    /** May change each reply, or hold it back. */
+    rewrite: undefined as ((request: string, reply: Reply) => unknown) | undefined,
     blocksSockets: false,
     dropSockets: () => tunnels.forEach((tunnel) => tunnel.destroy()),
     close() {
