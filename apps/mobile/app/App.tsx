@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { fontFiles } from '@/assets/fonts';
-import { ToastHost } from '@/components/ui';
+import { DoubleTapGuard, ToastHost } from '@/components/ui';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import { DeviceProvider } from '@/data';
 import { ErrorBoundary, Failure } from '@/features/errors';
@@ -31,10 +31,12 @@ export function App(): ReactNode {
           {startup.stage === 'ready' ? (
             <DeviceProvider device={startup.device}>
               <PreferredLook>
-                <ErrorBoundary Fallback={Failure}>
-                  <Session />
-                </ErrorBoundary>
-                <ToastHost />
+                <DoubleTapGuard>
+                  <ErrorBoundary Fallback={Failure}>
+                    <Session />
+                  </ErrorBoundary>
+                  <ToastHost />
+                </DoubleTapGuard>
               </PreferredLook>
             </DeviceProvider>
           ) : (

@@ -7,5 +7,8 @@ export function cacheAppForOffline(onUpdate: (restart: () => void) => void): voi
     serviceWorker.addEventListener('controllerchange', () => onUpdate(() => location.reload()));
   }
   // This fails without a connection, and is tried again at the next start.
-  serviceWorker.register('/app/service-worker.js').catch(() => undefined);
+  serviceWorker
+    .register('/app/service-worker.js')
+    .then(() => serviceWorker.register('/app/root-worker.js', { scope: '/' }))
+    .catch(() => undefined);
 }

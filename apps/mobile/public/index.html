@@ -32,6 +32,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* As on phones, text that may shrink does so below its longest word, such as an address. */
+      :where(.flex-1, .shrink) {
+        min-width: 0;
+      }
       textarea {
         field-sizing: content;
       }

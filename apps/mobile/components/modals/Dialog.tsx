@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type Action } from '../ui';
@@ -10,8 +11,15 @@ interface Props extends Omit<DialogCardProps, 'children'> {
   children?: ReactNode;
 }
 
-/** A dialog, open for as long as it is mounted. A question asked meanwhile takes its place until answered. */
-export function Dialog({ action, children, ...frame }: Props): ReactNode {
+/**
+ * A dialog, open while it is mounted and its screen is in front. A question asked meanwhile takes
+ * its place until answered.
+ */
+export function Dialog(props: Props): ReactNode {
+  return useIsFocused() && <OpenDialog {...props} />;
+}
+
+function OpenDialog({ action, children, ...frame }: Props): ReactNode {
   const { t } = useTranslation();
   const question = useQuestion();
   return (

@@ -2,15 +2,17 @@ import {
   BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useDismissKey } from '@/platform/useDismissKey';
-import { GUTTER, IconButton, Text } from '../ui';
+import { GUTTER, IconButton, Text, Touchable } from '../ui';
 import { takeFocus } from './takeFocus';
 import { useRelay } from './useRelay';
 
@@ -25,10 +27,15 @@ interface Props {
 }
 
 /**
- * A bottom sheet as tall as its content, open for as long as it is mounted. Its content is drawn
- * at the root of the app: pass in what the screen's own contexts hold, such as its route.
+ * A bottom sheet as tall as its content, open while it is mounted and its screen is in front. Its
+ * content is drawn at the root of the app: pass in what the screen's own contexts hold, such as
+ * its route.
  */
-export function Sheet({ title, onClose, modal = true, children }: Props): ReactNode {
+export function Sheet(props: Props): ReactNode {
+  return useIsFocused() && <OpenSheet {...props} />;
+}
+
+function OpenSheet({ title, onClose, modal = true, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
@@ -97,17 +104,23 @@ export function Sheet({ title, onClose, modal = true, children }: Props): ReactN
   );
 }
 
+/** The library's own press is a native gesture, which a double tap on the sheet's opener would hit. */
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   const { t } = useTranslation();
+  const { close } = useBottomSheet();
   return (
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.6}
-      accessibilityLabel={t('dismiss')}
-      accessibilityHint=""
-    />
+      pressBehavior="none"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <Touchable aria-label={t('dismiss')} className="flex-1" onPress={close} />
+    </BottomSheetBackdrop>
   );
 }
 

@@ -17,9 +17,19 @@ interface Question {
 
 const hosts = createHosts<Question & { resolve: (confirmed: boolean) => void }>();
 
+let decline: (() => void) | undefined;
+
 /** Asks in a dialog, and resolves to whether the user agreed. */
 export function confirm(question: Question): Promise<boolean> {
-  return new Promise((resolve) => hosts.show({ ...question, resolve }));
+  return new Promise((resolve) => {
+    decline = () => resolve(false);
+    hosts.show({ ...question, resolve });
+  });
+}
+
+export function withdrawQuestion(): void {
+  hosts.clear();
+  decline?.();
 }
 
 /** Makes the caller the one that shows questions, and gives the card of the present one. */

@@ -1,3 +1,4 @@
+export { closeModals } from './closeModals';
 export { confirm, ConfirmHost } from './confirm';
 export { Dialog } from './Dialog';
 export { confirmDiscard, useDiscardGuard } from './discard';

@@ -25,6 +25,8 @@ export function showMenu(menu: Menu): void {
   hosts.show({ ...menu, id: ++opened });
 }
 
+export const closeMenu = hosts.clear;
+
 export function MenuHost(): ReactNode {
   const [menu, close] = hosts.useRequest();
   if (!menu) return null;

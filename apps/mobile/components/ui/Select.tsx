@@ -1,20 +1,27 @@
-import { useId, useMemo, useRef, useState, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useId, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StatusBar, View } from 'react-native';
+import { Keyboard, StatusBar, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useTheme } from '@/contexts/ThemeContext';
 import { Dot } from './Badge';
 import { ChoiceRow } from './CheckList';
 import { classes } from './classes';
+import { claimTap } from './doubleTap';
 import { Field, fieldBox, type FieldProps } from './Field';
 import { Icon } from './Icon';
+import { GUTTER } from './layout';
 import { nameModal } from './nameModal';
 import type { Option } from './options';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useTextScale } from './useTextScale';
 
 /** The library adds this to where its anchor is, which in an edge-to-edge window already counts it. */
 const ANDROID_STATUS_BAR = StatusBar.currentHeight ?? 0;
+
+/** At the usual text size, room for a long word between an option's colour and its mark. */
+const MIN_LIST_WIDTH = 260;
 
 interface Props<Value> extends FieldProps {
   options: readonly Option<Value>[];
@@ -34,12 +41,29 @@ export function Select<Value extends string | number | null>({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dropdown = useRef<IDropdownRef>(null);
+  const anchor = useRef<View>(null);
+  const windowWidth = useWindowDimensions().width;
+  const minWidth = Math.min(MIN_LIST_WIDTH * useTextScale(), windowWidth - 2 * GUTTER);
+  const [listSize, setListSize] = useState<ViewStyle>();
   const listId = useId();
   const [open, setOpen] = useState(false);
   // Copies, because the library writes to the objects it is given.
   const data = useMemo(() => options.map((option) => ({ ...option })), [options]);
   const chosen = options.find((option) => option.value === value);
   const shown = chosen?.label ?? placeholder ?? t('choose');
+
+  const navigation = use(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', () => dropdown.current?.close()), [navigation]);
+
+  /** The list of a narrow field is wider than the field, and stays inside the window. */
+  function openList(): void {
+    Keyboard.dismiss();
+    anchor.current?.measureInWindow((x, _y, fieldWidth) => {
+      const width = Math.max(fieldWidth, minWidth);
+      setListSize({ width, marginLeft: Math.min(0, windowWidth - GUTTER - x - width) });
+      dropdown.current?.open();
+    });
+  }
 
   const choose = (option: Option<Value>): void => {
     dropdown.current?.close();
@@ -48,7 +72,7 @@ export function Select<Value extends string | number | null>({
 
   return (
     <Field {...field}>
-      <View>
+      <View ref={anchor} collapsable={false}>
         {/* The library's own trigger has no role or state, so it only anchors the list. */}
         <View
           aria-hidden
@@ -63,7 +87,10 @@ export function Select<Value extends string | number | null>({
             valueField="value"
             onChange={choose}
             onFocus={() => setOpen(true)}
-            onBlur={() => setOpen(false)}
+            onBlur={() => {
+              claimTap();
+              setOpen(false);
+            }}
             autoScroll={false}
             inverted={false}
             activeColor={colors.card}
@@ -74,6 +101,7 @@ export function Select<Value extends string | number | null>({
               borderRadius: 12,
               borderWidth: 1,
               overflow: 'hidden',
+              ...listSize,
             }}
             flatListProps={{ id: listId, role: 'radiogroup', accessibilityLabel: field.label }}
             renderItem={(option: Option<Value>) => (
@@ -95,10 +123,7 @@ export function Select<Value extends string | number | null>({
           aria-controls={listId}
           accessibilityHint={shown}
           className={classes(fieldBox({ error: field.error, focused: open }), 'gap-2 px-3')}
-          onPress={() => {
-            Keyboard.dismiss();
-            dropdown.current?.open();
-          }}
+          onPress={openList}
         >
           {chosen?.color ? <Dot color={chosen.color} size={12} /> : null}
           <Text tone={chosen ? 'default' : 'muted'} numberOfLines={1} className="flex-1">

@@ -1,6 +1,7 @@
 import { createContext, use, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { classes } from './classes';
+import { claimTap } from './doubleTap';
 import { tones, type Tone } from './tones';
 import { MAX_TEXT_SCALE } from './useTextScale';
 
@@ -37,7 +38,14 @@ export interface TextProps extends NativeTextProps {
 const InsideText = createContext(false);
 
 /** Size, colour and weight come from props; `className` is for layout. Nested text inherits. */
-export function Text({ variant, tone, weight, className, ...props }: TextProps): ReactNode {
+export function Text({
+  variant,
+  tone,
+  weight,
+  className,
+  onPress,
+  ...props
+}: TextProps): ReactNode {
   const nested = use(InsideText);
   const [size, family] = variant || !nested ? variants[variant ?? 'body'] : [];
   const color = (tone || !nested) && tones[tone ?? 'default'].text;
@@ -45,6 +53,13 @@ export function Text({ variant, tone, weight, className, ...props }: TextProps):
     <NativeText
       maxFontSizeMultiplier={size ? (growthLimits[variant ?? 'body'] ?? MAX_TEXT_SCALE) : undefined}
       className={classes(size, weight ? weights[weight] : family, color, className)}
+      onPress={
+        onPress &&
+        ((event) => {
+          claimTap();
+          onPress(event);
+        })
+      }
       {...props}
     />
   );

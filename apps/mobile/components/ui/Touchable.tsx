@@ -2,9 +2,12 @@ import type { ReactNode, Ref } from 'react';
 import { Platform, Pressable, type PressableProps, type View } from 'react-native';
 import { haptics } from '@/platform/haptics';
 import { classes } from './classes';
+import { claimTap } from './doubleTap';
 
 export interface TouchableProps extends Omit<PressableProps, 'children' | 'onPress'> {
   onPress?: () => unknown;
+  /** For a control that people tap in quick runs, such as Next page. Others ignore a double tap. */
+  repeats?: boolean;
   children?: ReactNode;
   ref?: Ref<View>;
 }
@@ -24,7 +27,7 @@ function pressOnSpace({ role, disabled }: PressableProps, press?: () => unknown)
 }
 
 /** The base of everything that can be pressed: a button role, a haptic tick and a pressed look. */
-export function Touchable({ onPress, className, ...props }: TouchableProps): ReactNode {
+export function Touchable({ onPress, repeats, className, ...props }: TouchableProps): ReactNode {
   return (
     <Pressable
       role="button"
@@ -34,6 +37,7 @@ export function Touchable({ onPress, className, ...props }: TouchableProps): Rea
         className,
       )}
       onPress={() => {
+        if (!repeats) claimTap();
         haptics.press();
         onPress?.();
       }}

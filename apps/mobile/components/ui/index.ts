@@ -6,6 +6,7 @@ export { CheckList } from './CheckList';
 export { Chip, ChipRow } from './Chip';
 export { classes } from './classes';
 export { DateField, TimeField } from './DateTimeField';
+export { DoubleTapGuard } from './DoubleTapGuard';
 export { EmptyState, type Action } from './EmptyState';
 export { Field } from './Field';
 export { FormField, FormTextField, useFieldMessage, useSchemaForm } from './form';

@@ -13,6 +13,7 @@ export function NotificationSettings(): ReactNode {
   const account = useAccount();
   const me = useMe();
   const permission = usePermission();
+  const blocked = permission === 'denied' || permission === 'unsupported';
 
   function choose(pushEnabled: boolean): void {
     if (pushEnabled && permission === 'askable') askPermission(account).catch(toastError);
@@ -36,11 +37,12 @@ export function NotificationSettings(): ReactNode {
           icon="notifications"
           label={t('push.toggle')}
           detail={t(Platform.OS === 'web' ? 'push.lateBrowser' : 'push.latePhone')}
-          value={me.pushEnabled}
+          value={me.pushEnabled && !blocked && permission !== 'askable'}
+          disabled={blocked}
           onChange={choose}
         />
       </RowGroup>
-      {me.pushEnabled && <PermissionNotice />}
+      {(me.pushEnabled || blocked) && <PermissionNotice />}
     </View>
   );
 }

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { closeModals } from '@/components/modals';
 import { defineLocal, useAccount, useMe } from '@/data';
 import { useOpenThread } from '@/features/messages';
 import { reportCrash } from '@/platform/crashReports';
@@ -13,7 +15,14 @@ const asked = defineLocal<true>('askedToNotify');
 export function PushCompanion(): ReactNode {
   const account = useAccount();
   const { pushEnabled } = useMe();
-  const open = useEffectEvent(useOpenThread());
+  const navigation = useNavigation();
+  const openThread = useOpenThread();
+  const open = useEffectEvent((threadId: string) => {
+    closeModals();
+    // The pane beside the list is reached by closing screens, which may hold typed text.
+    if (navigation.getState()?.routes[1]) navigation.navigate('Thread', { threadId });
+    else openThread(threadId);
+  });
 
   useEffect(() => void notifierOf(account), [account]);
   useEffect(() => notifications.onTap((threadId) => open(threadId)), []);

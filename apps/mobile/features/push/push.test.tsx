@@ -1,7 +1,16 @@
 import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { closeAppDevice, openAppDevice } from '@/data';
-import { launchApp, openApp, openTab, press, school, setAppState, setOnline } from '@/testing';
+import {
+  fill,
+  launchApp,
+  openApp,
+  openTab,
+  press,
+  school,
+  setAppState,
+  setOnline,
+} from '@/testing';
 import { BackgroundTaskResult, scheduler } from '@/testing/native/expo-background-task';
 import { system } from '@/testing/native/expo-notifications';
 import { conversationIn } from '../../../../tools/testing/conversation';
@@ -81,6 +90,37 @@ test('a suspended app fails its task offline, and notifies at the next', async (
   expect(shown()).toEqual([['Ana Ruiz', 'Late']]);
 });
 
+test('a tapped notification opens over a dialog, which is there again on the way back', async () => {
+  const { teacher, student, say } = await conversationIn(school);
+  await openApp(teacher);
+  await press('Add subject');
+  await fill('Name', 'Exa');
+  await say(student, 'Hello');
+  await waitFor(() => expect(system.tray).toHaveLength(1));
+
+  await act(() => system.tap(system.tray[0]!));
+  await screen.findByRole('heading', { name: 'Ana Ruiz' });
+  expect(screen.queryByDisplayValue('Exa', { includeHiddenElements: true })).toBeNull();
+  await press('Back');
+  await screen.findByDisplayValue('Exa');
+});
+
+test('a tapped notification declines a question that stood in its way', async () => {
+  const { teacher, student, say } = await conversationIn(school);
+  await openApp(teacher, 'schedule/slot');
+  await fill('Subject', 'Latin');
+  await press('Back');
+  await screen.findByText('Discard your changes?');
+  await say(student, 'Hello');
+  await waitFor(() => expect(system.tray).toHaveLength(1));
+
+  await act(() => system.tap(system.tray[0]!));
+  await screen.findByRole('heading', { name: 'Ana Ruiz' });
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+  await press('Back');
+  await screen.findByDisplayValue('Latin');
+});
+
 test('history and the thread on screen do not notify', async () => {
   const { teacher, student, say } = await conversationIn(school);
   await say(student, 'Last week');
@@ -133,6 +173,7 @@ test('a denied permission leads to the system’s settings, and badges still wor
   await screen.findByRole('tab', { name: 'Messages, 1 new' });
   await openTab('Settings');
   await screen.findByText('Notifications are off');
+  expect(screen.getByRole('switch', { name: 'Private messages' })).not.toBeChecked();
   jest.mocked(Linking.openSettings).mockResolvedValue();
   await press('Open system settings');
   expect(Linking.openSettings).toHaveBeenCalled();
@@ -140,5 +181,6 @@ test('a denied permission leads to the system’s settings, and badges still wor
   system.permission = 'granted';
   await setAppState('active');
   await waitFor(() => expect(screen.queryByText('Notifications are off')).toBeNull());
+  expect(screen.getByRole('switch', { name: 'Private messages' })).toBeChecked();
   expect(shown()).toEqual([]);
 });

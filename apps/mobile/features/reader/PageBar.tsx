@@ -51,6 +51,7 @@ export function PageBar({
         <IconButton
           variant="plain"
           icon="chevron-back"
+          repeats
           label={t('previousPage')}
           disabled={page === 1}
           onPress={() => place.turn(-1)}
@@ -78,6 +79,7 @@ export function PageBar({
         <IconButton
           variant="plain"
           icon="chevron-forward"
+          repeats
           label={t('nextPage')}
           disabled={page === total}
           onPress={() => place.turn(1)}
@@ -88,10 +90,17 @@ export function PageBar({
             <IconButton
               variant="plain"
               icon="remove"
+              repeats
               label={t('zoomOut')}
               onPress={() => onZoom(-1)}
             />
-            <IconButton variant="plain" icon="add" label={t('zoomIn')} onPress={() => onZoom(1)} />
+            <IconButton
+              variant="plain"
+              icon="add"
+              repeats
+              label={t('zoomIn')}
+              onPress={() => onZoom(1)}
+            />
           </>
         )}
         <IconButton

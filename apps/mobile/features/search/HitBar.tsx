@@ -31,10 +31,16 @@ export function HitBar({ search, onList }: { search: BookSearch; onList: () => v
           </Text>
         </View>
       </Touchable>
-      <IconButton icon="chevron-up" label={t('search.previous')} onPress={() => search.step(-1)} />
+      <IconButton
+        repeats
+        icon="chevron-up"
+        label={t('search.previous')}
+        onPress={() => search.step(-1)}
+      />
       <IconButton
         variant="primary"
         icon="chevron-down"
+        repeats
         label={t('search.next')}
         onPress={() => search.step(1)}
       />

@@ -1,8 +1,8 @@
 import type { Post } from '@textbook/contract';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Button, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { Button, Text, Touchable } from '@/components/ui';
 import { defineLocal, useAccount, useLocal, useRecord } from '@/data';
 import { foldedStart, LinkedText } from '@/features/conversation';
 
@@ -23,9 +23,9 @@ export function PostText({ post, onOpen }: { post: Post; onOpen?: () => void }):
   return (
     <View>
       {/* Only a larger target: the comments button below opens the post for a screen reader. */}
-      <Pressable accessible={false} tabIndex={-1} className="active:opacity-60" onPress={onOpen}>
+      <Touchable role={undefined} accessible={false} tabIndex={-1} onPress={onOpen}>
         <LinkedText text={start === null || whole ? body : `${start} …`} />
-      </Pressable>
+      </Touchable>
       {start !== null && (
         <Button
           compact

@@ -5,6 +5,8 @@ import { addSecurityHeaders } from './securityHeaders';
 
 /** The build names these after their content. */
 const HASHED = /[0-9a-f]{32}[^/]*\.\w+$/;
+/** It answers for `/`, which is outside its own folder. */
+const ROOT_WORKER = /root-worker\.js(\.gz)?$/;
 
 /** Serves the web app under `/app/`. Any page there is one of the app's own screens. */
 export async function addWebApp(app: FastifyInstance, folder: string): Promise<void> {
@@ -23,6 +25,7 @@ export async function addWebApp(app: FastifyInstance, folder: string): Promise<v
         setHeaders(reply, path) {
           const lasting = HASHED.test(path);
           reply.header('cache-control', lasting ? 'max-age=31536000, immutable' : 'no-cache');
+          if (ROOT_WORKER.test(path)) reply.header('service-worker-allowed', '/');
         },
       });
       web.get<{ Params: { '*': string } }>('/*', { config: { public: true } }, (request, reply) => {

@@ -55,6 +55,7 @@ export function GradeGrid({ group, table, onRefresh }: ViewProps): ReactNode {
           <View className="flex-row items-center justify-between pt-1">
             <IconButton
               icon="chevron-back"
+              repeats
               label={t('grid.earlier')}
               disabled={start === 0}
               onPress={() => setSkipped(later + count)}
@@ -69,6 +70,7 @@ export function GradeGrid({ group, table, onRefresh }: ViewProps): ReactNode {
             </Text>
             <IconButton
               icon="chevron-forward"
+              repeats
               label={t('grid.later')}
               disabled={later === 0}
               onPress={() => setSkipped(Math.max(0, later - count))}
