@@ -4,14 +4,27 @@ import { StorageError } from './transfer';
 const isNamed = (error: unknown, name: string): boolean =>
   error instanceof DOMException && error.name === name;
 
+const storageError = (error: unknown): StorageError =>
+  new StorageError(isNamed(error, 'QuotaExceededError') ? 'noSpace' : 'noStorage');
+
 /** Browsers deny storage to pages on plain HTTP, and some do in private windows. */
 async function allBooks(): Promise<FileSystemDirectoryHandle> {
   try {
     const root = await navigator.storage.getDirectory();
     return await root.getDirectoryHandle('books', { create: true });
   } catch (error) {
-    throw new StorageError(isNamed(error, 'QuotaExceededError') ? 'noSpace' : 'noStorage');
+    throw storageError(error);
   }
+}
+
+/** Safari before 26 has the folder, and no way for a page to write into it. */
+function checkBrowser(): void {
+  const needed = [
+    FileSystemFileHandle.prototype.createWritable,
+    globalThis.TransformStream,
+    crypto.subtle,
+  ];
+  if (needed.some((feature) => !feature)) throw new StorageError('oldBrowser');
 }
 
 async function deleteIfThere(parent: FileSystemDirectoryHandle, name: string): Promise<void> {
@@ -39,6 +52,14 @@ export function openBookFolder(accountKey: string): BookFolder {
   const read = async (name: string): Promise<File> =>
     (await (await folder()).getFileHandle(name)).getFile();
 
+  async function create(name: string): Promise<WritableStream> {
+    try {
+      return await (await (await folder()).getFileHandle(name, { create: true })).createWritable();
+    } catch (error) {
+      throw error instanceof StorageError ? error : storageError(error);
+    }
+  }
+
   return {
     async list() {
       const names = [];
@@ -48,7 +69,8 @@ export function openBookFolder(accountKey: string): BookFolder {
 
     async freeBytes() {
       await allBooks();
-      const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+      checkBrowser();
+      const { quota = Infinity, usage = 0 } = (await navigator.storage.estimate?.()) ?? {};
       return quota - usage;
     },
 
@@ -56,10 +78,10 @@ export function openBookFolder(accountKey: string): BookFolder {
       const reply = await fetch(url, { headers, signal, cache: 'no-store' });
       if (!reply.ok || !reply.body) return { status: reply.status, body: await reply.text() };
       // Without this a browser that runs low on space may delete the books.
-      void navigator.storage.persist();
+      void navigator.storage.persist?.();
+      const file = await create(name);
       try {
-        const file = await (await folder()).getFileHandle(name, { create: true });
-        await reply.body.pipeThrough(counting(onProgress)).pipeTo(await file.createWritable());
+        await reply.body.pipeThrough(counting(onProgress)).pipeTo(file);
       } catch (error) {
         throw isNamed(error, 'QuotaExceededError') ? new StorageError('noSpace') : error;
       }

@@ -12,10 +12,10 @@ export interface TransferReply {
   body: string;
 }
 
-/** The device cannot keep a file: it has no room, or its browser gives this page no storage. */
+/** The device cannot keep a file: it has no room, or its browser gives this page no storage or is too old. */
 export class StorageError extends Error {
   override readonly name = 'StorageError';
-  readonly reason: 'noSpace' | 'noStorage';
+  readonly reason: 'noSpace' | 'noStorage' | 'oldBrowser';
 
   constructor(reason: StorageError['reason']) {
     super(reason);

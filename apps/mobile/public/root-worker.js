@@ -1,5 +1,5 @@
 // A service worker for the addresses that the server redirects to the app, so that they work offline.
-/* global self, Response, URL */
+/* global self */
 self.addEventListener('install', () => self.skipWaiting());
 
 self.addEventListener('fetch', (event) => {

@@ -7,6 +7,7 @@ import { groups } from './groups';
 import { help } from './help';
 import { library } from './library';
 import { messages } from './messages';
+import { notes } from './notes';
 import { reader } from './reader';
 import { schedule } from './schedule';
 import { wall } from './wall';
@@ -16,5 +17,16 @@ const home: FeatureEntry = {
   screens: { Tabs: { component: TabNavigator, path: '', screens: tabPaths } },
 };
 
-export const signedIn = [home, library, reader, groups, wall, grades, messages, schedule, help];
+export const signedIn = [
+  home,
+  library,
+  notes,
+  reader,
+  groups,
+  wall,
+  grades,
+  messages,
+  schedule,
+  help,
+];
 export const signedOut = [auth, help];

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon, ProgressRing, Text, Touchable, type IconName } from '@/components/ui';
 import type { DownloadState } from './copies';
 import type { Download } from './useDownload';
-import { stateTones } from './useDownloadStatus';
+import { toneOf } from './useDownloadStatus';
 
 const icons: Record<DownloadState, IconName> = {
   none: 'arrow-down',
@@ -28,7 +28,7 @@ export function DownloadButton({
   const { state, progress, details, copy } = download;
   if (!details) return null;
 
-  const tone = state === 'none' ? 'accent' : stateTones[state];
+  const tone = state === 'none' ? 'accent' : toneOf(download);
   const filled = copy && state !== 'downloading' ? 1 : progress;
   // The status line beside it says the same in words.
   const ring = (

@@ -47,10 +47,15 @@ export function MaterialCard({ materialId, onMenu }: Props): ReactNode {
         </Text>
       )}
       {advice ? (
-        <Text aria-live="polite" variant="caption" tone="danger">
+        <Text aria-live="polite" variant="caption" tone={tone}>
           {advice}
         </Text>
       ) : null}
+      {download.failure && download.copy && (
+        <Text variant="caption" tone="muted">
+          {t('advice.oldCopy')}
+        </Text>
+      )}
     </ListCard>
   );
 }

@@ -12,7 +12,7 @@ export function MaterialRow({ materialId }: { materialId: string }): ReactNode {
   const { t } = useTranslation('library');
   const formats = useFormats();
   const download = useDownload(materialId);
-  const { label, advice } = useDownloadStatus(download);
+  const { label, tone, advice } = useDownloadStatus(download);
   const press = useOpenOrDownload(download);
   const { details } = download;
 
@@ -28,10 +28,15 @@ export function MaterialRow({ materialId }: { materialId: string }): ReactNode {
           <Text variant="label" weight="semibold" numberOfLines={2}>
             {details?.title ?? t('download.unavailable')}
           </Text>
-          <Text variant="caption" tone={advice ? 'danger' : 'muted'}>
+          <Text variant="caption" tone={advice ? tone : 'muted'}>
             <Text>{label}</Text>
             {details && ` · ${advice ?? formats.bytes(details.sizeBytes)}`}
           </Text>
+          {download.failure && download.copy && (
+            <Text variant="caption" tone="muted">
+              {t('advice.oldCopy')}
+            </Text>
+          )}
         </View>
       </Touchable>
       <DownloadButton download={download} size={36} />

@@ -16,6 +16,8 @@ export interface BookCopy extends Pick<
   | 'sizeBytes'
 > {
   materialId: string;
+  /** A copy from before this was kept gets it while its material is still there. */
+  ownerId?: string;
   /** Its name in the account's folder. */
   fileName: string;
   /** The name of its rows in the database. */

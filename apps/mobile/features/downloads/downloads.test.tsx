@@ -231,7 +231,20 @@ test('an expired token is refreshed, though a phone gives only the status', asyn
   requests.mockRestore();
 });
 
-test('the old copy stays until its update is whole', async () => {
+test.each([
+  [500, 'Something went wrong on the server'],
+  [503, 'The server is busy. Try again shortly.'],
+])('a download that gets a %i names the server', async (status, cause) => {
+  await openWithBook();
+  const requests = jest
+    .spyOn(File, 'downloadFileAsync')
+    .mockRejectedValueOnce(new Error(`Unable to download a file: response has status: ${status}`));
+  await press('Download Cells');
+  await screen.findByText(cause);
+  requests.mockRestore();
+});
+
+test('a failed update says that the old copy opens, and ends when the server is back', async () => {
   const { pdf, copy, expectStored, replaceWith } = await openWithBook();
   await download();
   const second = await makePdf(['A', 'second', 'edition']);
@@ -240,14 +253,34 @@ test('the old copy stays until its update is whole', async () => {
 
   setOnline(false);
   await press('Update Cells');
-  await screen.findByText('Download failed');
+  await screen.findByText('Update failed');
+  expect(screen.getByText('The copy that you have still opens.')).toBeOnTheScreen();
   await expectStored(pdf);
   expect(await copy()).toMatchObject({ version: 1, pageCount: 2 });
 
   setOnline(true);
-  await download();
+  await screen.findByText('Downloaded');
   await expectStored(second);
   expect(await copy()).toMatchObject({ version: 2, pageCount: 3 });
+});
+
+test('a teacher’s own book is never "No longer shared"', async () => {
+  const teacher = await school.teacher();
+  const pdf = await makePdf(['Cells divide']);
+  const [here, elsewhere] = ['Cells', 'Genes'];
+  await teacher.upload(pdf, { title: here });
+  const { id } = await teacher.upload(pdf, { title: elsewhere });
+  await openApp(teacher);
+  await press(`Download ${here}`);
+  await press(`Download ${elsewhere}`);
+  await waitFor(() => expect(screen.getAllByText('Downloaded')).toHaveLength(2));
+
+  await press(`More options for ${here}`);
+  await press('Delete material');
+  await press('Delete');
+  await teacher.call('deleteMaterial', { params: { id } });
+  await screen.findByText('1 material · 1 on this device');
+  await screen.findByRole('button', { name: /^Only on this device Genes/ });
 });
 
 test('a deleted material stays as a copy, until downloads are removed', async () => {

@@ -4,13 +4,16 @@ import { newId } from '@/platform/ids';
 import { awaitText } from './awaitText';
 import { openBookStore, type BookStore } from './bookStore';
 import { attempts, copies, stateOf, unfinished, type Attempt, type BookCopy } from './copies';
-import { failureOf, fetchFile, fetchIndex, type Job } from './fetchParts';
+import { failureOf, fetchFile, fetchIndex, isTransient, type Job } from './fetchParts';
 
 export interface Downloads {
   store: BookStore;
   /** Downloads a material, or its update. It never rejects: a failure becomes the item's state. */
   start(materialId: string): Promise<void>;
-  /** Starts again what a kill or a sign-out cut short, but only once: it may be what crashed. */
+  /**
+   * For each new connection. Starts again what a kill or a sign-out cut short, but only once: it
+   * may be what crashed. Also tries again the updates that failed for want of a server.
+   */
   resume(): void;
   cancel(materialId: string): void;
   /** Annotations stay. */
@@ -48,7 +51,7 @@ function createDownloads(account: Account): Downloads {
 
   async function download(job: Job): Promise<void> {
     const { id, title, subject, createdAt, version, indexVersion } = job.material;
-    const { processing, pageCount, sizeBytes, sha256 } = job.material;
+    const { processing, pageCount, sizeBytes, sha256, ownerId } = job.material;
     const names = { fileName: `${newId()}.pdf`, indexName: newId() };
     const release = store.hold(names);
     let shown = 0;
@@ -60,7 +63,15 @@ function createDownloads(account: Account): Downloads {
       const indexBytes = await fetchIndex(job, names.indexName);
       if (job.signal.aborted) return;
       const details = { title, subject, createdAt, version, indexVersion, processing, pageCount };
-      await record({ materialId: id, ...details, ...names, sizeBytes, sha256, indexBytes });
+      await record({
+        materialId: id,
+        ...details,
+        ...names,
+        sizeBytes,
+        sha256,
+        ownerId,
+        indexBytes,
+      });
     } finally {
       await release();
     }
@@ -93,6 +104,9 @@ function createDownloads(account: Account): Downloads {
       const state = stateOf(materialOf(id), local.get(copies, id), undefined);
       if (materialOf(id) && state !== 'downloaded') void run(id, { resumable: false });
       else note(id);
+    }
+    for (const [id, { failure }] of Object.entries(local.all(attempts))) {
+      if (local.get(copies, id) && isTransient(failure)) void start(id);
     }
   }
 
@@ -131,8 +145,8 @@ function createDownloads(account: Account): Downloads {
   async function refreshCopy(copy: BookCopy): Promise<void> {
     const material = materialOf(copy.materialId);
     if (!material) return;
-    const { title, subject, sha256, indexVersion, processing } = material;
-    await amend(copy, { title, subject });
+    const { title, subject, ownerId, sha256, indexVersion, processing } = material;
+    await amend(copy, { title, subject, ownerId });
     if (sha256 !== copy.sha256 || unrecorded.has(material)) return;
     if (indexVersion <= copy.indexVersion) return amend(copy, { processing });
     const indexName = newId();

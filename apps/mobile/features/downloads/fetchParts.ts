@@ -10,7 +10,15 @@ import type { DownloadFailure } from './copies';
 const INDEX_BYTES_PER_PAGE = 10_000;
 
 /** Phones do not give the body of a refused download, so its status has to tell. */
-const refusals: Record<number, FailureCode> = { 404: 'notFound', 409: 'versionChanged' };
+const refusals: Record<number, FailureCode> = {
+  403: 'forbidden',
+  404: 'notFound',
+  409: 'versionChanged',
+  429: 'throttled',
+  502: 'unavailable',
+  503: 'unavailable',
+  504: 'unavailable',
+};
 
 export interface Job {
   account: Account;
@@ -27,7 +35,8 @@ async function request(
 ): Promise<string> {
   const call = { params: { id }, query: { version }, signal, onProgress };
   const { status, body } = await account.transfer(route, call, move);
-  if (status !== 200) throw new ApiError(refusals[status] ?? 'noConnection');
+  if (status !== 200)
+    throw new ApiError(refusals[status] ?? (status >= 500 ? 'internal' : 'noConnection'));
   return body;
 }
 
@@ -62,6 +71,17 @@ export async function fetchIndex(job: Job, name: string): Promise<number> {
   if (pageCount !== job.material.pageCount) throw new Error('It is another index');
   return text.length;
 }
+
+const TRANSIENT: (DownloadFailure | undefined)[] = [
+  'noConnection',
+  'unavailable',
+  'internal',
+  'damaged',
+];
+
+/** Whether the network or the server was at fault, so that another try may succeed. */
+export const isTransient = (failure: DownloadFailure | undefined): boolean =>
+  TRANSIENT.includes(failure);
 
 /** `damaged`: what arrived is not what the server holds, as when a Wi-Fi login page answers. */
 export function failureOf(error: unknown): DownloadFailure {

@@ -2,6 +2,7 @@
 export type { BookCopy } from './copies';
 export { DownloadUpdater } from './DownloadUpdater';
 export { DownloadPrompt } from './DownloadPrompt';
+export { useDownloads } from './downloads';
 export { MaterialCard } from './MaterialCard';
 export { MaterialRow } from './MaterialRow';
 export { StorageSettings } from './StorageSettings';

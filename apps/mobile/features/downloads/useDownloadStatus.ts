@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useFormats, type Tone } from '@/components/ui';
-import { ApiError } from '@/data';
+import { ApiError, useAccount } from '@/data';
 import { describeError } from '@/features/errors';
-import type { DownloadState } from './copies';
+import type { StorageError } from '@/platform/transfer';
+import type { DownloadFailure, DownloadState } from './copies';
 import type { Download } from './useDownload';
 
 interface DownloadStatus {
@@ -14,7 +15,7 @@ interface DownloadStatus {
   advice: string | undefined;
 }
 
-export const stateTones: Record<DownloadState, Tone> = {
+const stateTones: Record<DownloadState, Tone> = {
   none: 'muted',
   downloading: 'accent',
   downloaded: 'success',
@@ -22,19 +23,34 @@ export const stateTones: Record<DownloadState, Tone> = {
   error: 'danger',
 };
 
+/** A failed update is no alarm, since the book still opens. */
+export const toneOf = ({ state, copy }: Download): Tone =>
+  stateTones[state === 'error' && copy ? 'stale' : state];
+
+const isOnDevice = (failure: DownloadFailure): failure is StorageError['reason'] | 'damaged' =>
+  ['noSpace', 'noStorage', 'oldBrowser', 'damaged'].includes(failure);
+
 /** A download in words. */
 export function useDownloadStatus(download: Download): DownloadStatus {
   const { t } = useTranslation('library');
   const formats = useFormats();
-  const { state, progress, failure, details, shared } = download;
+  const { userId } = useAccount();
+  const { state, progress, failure, details, copy, shared } = download;
   const size =
     details && `${t('pages', { count: details.pageCount })} · ${formats.bytes(details.sizeBytes)}`;
-  if (!shared) return { label: t('state.unshared'), tone: 'warning', size, advice: undefined };
+  if (!shared) {
+    const label = t(copy?.ownerId === userId ? 'state.deleted' : 'state.unshared');
+    return { label, tone: 'warning', size, advice: undefined };
+  }
 
   const percent = formats.percent(progress * 100, 0);
-  const label = t(`state.${failure === 'noSpace' ? failure : state}`, { percent });
-  const onDevice = failure === 'noSpace' || failure === 'noStorage' || failure === 'damaged';
-  const advice =
-    failure && (onDevice ? t(`advice.${failure}`) : describeError(new ApiError(failure)));
-  return { label, tone: stateTones[state], size, advice };
+  const tone = toneOf(download);
+  if (!failure) return { label: t(`state.${state}`, { percent }), tone, size, advice: undefined };
+
+  const failed = copy ? 'updateFailed' : 'error';
+  const label = t(`state.${failure === 'noSpace' ? failure : failed}`);
+  const advice = isOnDevice(failure)
+    ? t(`advice.${failure}`)
+    : describeError(new ApiError(failure));
+  return { label, tone, size, advice };
 }

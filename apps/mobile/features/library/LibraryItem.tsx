@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dot, IconButton, SectionTitle, Text } from '@/components/ui';
 import { MaterialCard } from '@/features/downloads';
-import type { LibraryRow } from './rows';
+import { NotesCard } from '@/features/notes';
+import { nameClasses, type LibraryRow } from './rows';
 import type { LibraryMenus } from './useLibraryMenus';
 
 export function LibraryItem({ row, menus }: { row: LibraryRow; menus: LibraryMenus }): ReactNode {
@@ -10,6 +11,7 @@ export function LibraryItem({ row, menus }: { row: LibraryRow; menus: LibraryMen
 
   if (row.kind === 'book') {
     const { book, subject } = row;
+    if (book.onlyNotes) return <NotesCard materialId={book.id} />;
     return (
       <MaterialCard
         materialId={book.id}
@@ -22,7 +24,7 @@ export function LibraryItem({ row, menus }: { row: LibraryRow; menus: LibraryMen
     const { shelf } = row;
     return (
       <Text role="heading" aria-level={3} variant="label" tone="muted">
-        {typeof shelf === 'string' ? t(`shelf.${shelf}`) : `${shelf.name} · ${shelf.term}`}
+        {typeof shelf === 'string' ? t(`shelf.${shelf}`) : nameClasses(shelf)}
       </Text>
     );
   }

@@ -28,7 +28,9 @@ export function SubjectDialog({ subjects, subject, onClose }: Props): ReactNode 
   const save = submitTo(form, async (look) => {
     const key = subjectKey(look.name);
     const namesake = subjects.find((other) => other.key === key && key !== subject?.key);
-    if (namesake?.ids.length) return form.setError('name', { message: t('subject.taken') });
+    // Adding a teacher's subject makes it the user's own. Renaming onto one would merge the two.
+    if (namesake && (subject || namesake.ids.length > 0))
+      return form.setError('name', { message: t('subject.taken') });
     await saveSubject(account, look, subject);
     onClose();
   });

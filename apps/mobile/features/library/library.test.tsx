@@ -5,15 +5,19 @@ import { makePdf } from '../../../../packages/book-extract/src/testing/pdfs';
 async function openLibrary() {
   const [teacher, student] = [await school.teacher(), await school.student()];
   const pdf = await makePdf(['One page']);
+  const groupIds: string[] = [];
   for (const [subject, title] of [
     ['Biology', 'Cells'],
     ['History', 'Sources'],
   ]) {
     const { id } = await school.group(teacher, [student], { name: `${subject} 2B` });
     await teacher.upload(pdf, { title, subject, groupIds: [id] });
+    groupIds.push(id);
   }
   await openApp(student);
-  return student;
+  const share = (title: string, subject: string) =>
+    teacher.upload(pdf, { title, subject, groupIds });
+  return { student, share };
 }
 
 const expectGone = (words: string) => waitFor(() => expect(screen.queryByText(words)).toBeNull());
@@ -40,7 +44,7 @@ test('the library is filtered by subject and group', async () => {
 });
 
 test('a subject and a move made offline survive a restart, and sync', async () => {
-  const student = await openLibrary();
+  const { student } = await openLibrary();
   setOnline(false);
   await press('Add subject');
   await press('Violet', 'radio');
@@ -63,12 +67,17 @@ test('a subject and a move made offline survive a restart, and sync', async () =
   });
 });
 
-test('a renamed subject keeps its materials, and deleting it sends them back', async () => {
-  await openLibrary();
+test('a renamed subject keeps its materials and gets later ones, and deleting it sends them back', async () => {
+  const { share } = await openLibrary();
   await press('More options for Biology');
   await press('Edit subject');
+  await saveSubject('history');
+  await screen.findByText('You already have a subject with this name');
   await saveSubject('Life science');
   await expectGone('Biology');
+  await share('Genes', 'Biology');
+  await screen.findByText('Genes');
+  expect(screen.queryByText('Biology')).toBeNull();
 
   await press('Add subject');
   await saveSubject(' LIFE  science');

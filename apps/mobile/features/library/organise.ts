@@ -1,7 +1,7 @@
 import type { Subject } from '@textbook/contract';
 import { selectRecords, type Account } from '@/data';
 import { newId } from '@/platform/ids';
-import { subjectKey, type LibraryBook, type LibrarySubject } from './subjects';
+import { subjectKey, subjectPlacementId, type LibraryBook, type LibrarySubject } from './subjects';
 
 type Look = Pick<Subject, 'name' | 'color'>;
 
@@ -16,9 +16,10 @@ export async function saveSubject(
   else
     for (const id of subject.ids)
       await account.update('subjects', { id, name: subject.name, color: subject.color }, look);
-  // Books that were here only by name would be left behind under the old one.
+  // Books that are here by name, and those to come, would be left behind under the old one.
   if (subject && subjectKey(look.name) !== subject.key) {
-    await account.save('placements', ...subject.books.map(({ id }) => ({ id, subjectId })));
+    const moved = [subjectPlacementId(subject.key), ...subject.books.map(({ id }) => id)];
+    await account.save('placements', ...moved.map((id) => ({ id, subjectId })));
   }
   return subjectId;
 }
@@ -34,8 +35,8 @@ export async function moveBook(
   book: LibraryBook,
   to: LibrarySubject,
 ): Promise<void> {
-  const { name, color, ids, key } = to;
-  const isHome = key === subjectKey(book.subject);
+  const { name, color, ids, key, formerKeys } = to;
+  const isHome = [key, ...formerKeys].includes(subjectKey(book.subject));
   const subjectId = isHome ? null : (ids[0] ?? (await saveSubject(account, { name, color })));
   await account.save('placements', { id: book.id, subjectId });
 }

@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { listRows, noFilter, type LibraryRow } from './rows';
-import { colorsOf, sortIntoSubjects, type LibraryBook } from './subjects';
+import { listRows, nameClasses, noFilter, type LibraryRow } from './rows';
+import {
+  colorsOf,
+  sortIntoSubjects,
+  subjectNamed,
+  subjectPlacementId,
+  type LibraryBook,
+} from './subjects';
 
 const groups = [
   { id: 'g9', name: 'Year 9', term: 'Spring' },
@@ -23,7 +29,7 @@ const outline = (rows: LibraryRow[]) =>
   rows.map((row) => {
     if (row.kind === 'subject') return `# ${row.subject.name}`;
     if (row.kind === 'book') return row.book.id;
-    return `## ${typeof row.shelf === 'string' ? row.shelf : row.shelf.name}`;
+    return `## ${typeof row.shelf === 'string' ? row.shelf : nameClasses(row.shelf).replace(' · Spring', '')}`;
   });
 
 describe('the library', () => {
@@ -35,9 +41,9 @@ describe('the library', () => {
     book('old', 'Biology', { groupIds: [], shared: false }),
   ];
 
-  it('is grouped by subject, then class, newest first', () => {
+  it('is grouped by subject, then class, with a book of several classes once', () => {
     expect(outline(listRows(sortIntoSubjects(books, [], []), groups, noFilter))).toEqual([
-      ...['# Biology', '## Year 9', 'genes', 'cells', '## Year 10', 'cells'],
+      ...['# Biology', '## Year 9, Year 10', 'cells', '## Year 9', 'genes'],
       ...['## private', 'draft', '## kept', 'old', '# History', '## Year 9', 'atlas'],
     ]);
   });
@@ -80,6 +86,23 @@ describe('the library', () => {
     expect(new Set([maths, choir, biology]).size).toBe(3);
   });
 
+  it('keeps the colours shown in the schedule when a subject comes before them', () => {
+    const names = ['Maths', 'Choir', 'Art', 'Latin', 'Physics'];
+    const before = names.map(colorsOf(names, []));
+    const shown = Object.fromEntries(names.map((name, at) => [name.toLowerCase(), before[at]]));
+    const [added, ...after] = ['Shtam', ...names].map(colorsOf(['Shtam', ...names], [], shown));
+    expect(after).toEqual(before);
+    expect(before).not.toContain(added);
+  });
+
+  it('puts later books of a renamed subject under its new name', () => {
+    expect(subjectPlacementId('a')).toBe('d228cb69-6f1a-8caf-7891-2b704e4a8964');
+    const placements = [{ id: subjectPlacementId('biology'), subjectId: 's' }];
+    const subjects = sortIntoSubjects([book('a', 'BIOLOGY')], [own('s', 'Life')], placements);
+    expect(subjects).toMatchObject([{ name: 'Life', books: [{ id: 'a' }] }]);
+    expect(subjectNamed('Biology', subjects)).toBe(subjects[0]);
+  });
+
   it('follows a move, until that subject is deleted', () => {
     const placements = [{ id: 'a', subjectId: 's' }];
     const under = (subjects: ReturnType<typeof own>[]) =>
@@ -88,7 +111,7 @@ describe('the library', () => {
     expect(under([])).toEqual(['Biology']);
   });
 
-  it('never hides a book, and gives each row its own key', () => {
+  it('shows each book once, and gives each row its own key', () => {
     const name = fc.oneof(fc.constantFrom('Art', 'art', 'kept', '/'), fc.string({ minLength: 1 }));
     const details = fc.record({
       subject: name,
@@ -103,6 +126,7 @@ describe('the library', () => {
         const subjects = names.map((name, at) => own(`s${at}`, name));
         const rows = listRows(sortIntoSubjects(books, subjects, placements), groups, noFilter);
         const shown = rows.flatMap((row) => (row.kind === 'book' ? [row.book] : []));
+        expect(shown).toHaveLength(books.length);
         expect(new Set(shown)).toEqual(new Set(books));
         expect(new Set(rows.map(({ key }) => key)).size).toBe(rows.length);
       }),

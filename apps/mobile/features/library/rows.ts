@@ -11,9 +11,11 @@ export const noFilter: LibraryFilter = { subjectKey: null, groupId: null };
 
 type NamedGroup = Pick<Group, 'id' | 'name' | 'term'>;
 
-/** Where books without a class stand: the user's own uploads, and copies that are no longer shared. */
+/** Where books without a class stand: the user's own uploads, and what is left of withdrawn ones. */
 const classless = ['private', 'kept'] as const;
-type Shelf = NamedGroup | (typeof classless)[number];
+
+/** The classes that have a book. One that several have stands once, under all their names. */
+type Shelf = NamedGroup[] | (typeof classless)[number];
 
 export type LibraryRow = { key: string } & (
   | { kind: 'subject'; subject: LibrarySubject }
@@ -21,44 +23,59 @@ export type LibraryRow = { key: string } & (
   | { kind: 'book'; book: LibraryBook; subject: LibrarySubject }
 );
 
-const shelfId = (shelf: Shelf): string => (typeof shelf === 'string' ? shelf : shelf.id);
+function shelfOf(book: LibraryBook, groups: readonly NamedGroup[]): Shelf {
+  const classes = groups.filter(({ id }) => book.groupIds.includes(id));
+  if (classes.length > 0) return classes;
+  return book.shared ? 'private' : 'kept';
+}
 
-function booksByShelf(books: LibraryBook[], groupIds: Set<string>): Map<string, LibraryBook[]> {
-  const shelves = new Map<string, LibraryBook[]>();
+function shelfRows(
+  subject: LibrarySubject,
+  books: LibraryBook[],
+  groups: readonly NamedGroup[],
+): LibraryRow[] {
+  const shelves = new Map<string, { shelf: Shelf; books: LibraryBook[] }>();
   for (const book of [...books].reverse()) {
-    const classes = book.groupIds.filter((id) => groupIds.has(id));
-    for (const id of classes.length > 0 ? classes : [book.shared ? 'private' : 'kept']) {
-      const shelf = shelves.get(id) ?? [];
-      shelf.push(book);
-      shelves.set(id, shelf);
-    }
+    const shelf = shelfOf(book, groups);
+    const id = typeof shelf === 'string' ? shelf : shelf.map((group) => group.id).join();
+    const entry = shelves.get(id) ?? { shelf, books: [] };
+    entry.books.push(book);
+    shelves.set(id, entry);
   }
-  return shelves;
+
+  const rank = (shelf: Shelf): number =>
+    typeof shelf === 'string'
+      ? groups.length + classless.indexOf(shelf)
+      : groups.findIndex((group) => shelf.includes(group));
+  return [...shelves]
+    .sort(([, a], [, b]) => rank(a.shelf) - rank(b.shelf) || b.shelf.length - a.shelf.length)
+    .flatMap(([id, entry]): LibraryRow[] => [
+      { kind: 'shelf', key: `${id}/${subject.key}`, shelf: entry.shelf },
+      ...entry.books.map((book): LibraryRow => ({ kind: 'book', key: book.id, book, subject })),
+    ]);
 }
 
 /** The library as one flat list: each subject, its classes in the order given, and their books, newest first. */
 export function listRows(
   subjects: readonly LibrarySubject[],
   groups: readonly NamedGroup[],
-  filter: LibraryFilter,
+  { subjectKey, groupId }: LibraryFilter,
 ): LibraryRow[] {
-  const groupIds = new Set(groups.map(({ id }) => id));
-  const shelves = [...groups, ...classless].filter(
-    (shelf) => filter.groupId === null || shelfId(shelf) === filter.groupId,
-  );
+  const shownGroups = groups.filter(({ id }) => groupId === null || id === groupId);
+  const passes = (book: LibraryBook): boolean =>
+    groupId === null || book.groupIds.includes(groupId);
 
   return subjects
-    .filter(({ key }) => filter.subjectKey === null || key === filter.subjectKey)
+    .filter(({ key }) => subjectKey === null || key === subjectKey)
     .flatMap((subject) => {
-      const books = booksByShelf(subject.books, groupIds);
-      const rows = shelves.flatMap((shelf): LibraryRow[] => {
-        const key = `${shelfId(shelf)}/${subject.key}`;
-        const cards = books
-          .get(shelfId(shelf))
-          ?.map((book): LibraryRow => ({ kind: 'book', key: `${book.id}/${key}`, book, subject }));
-        return cards ? [{ kind: 'shelf', key, shelf }, ...cards] : [];
-      });
-      if (rows.length === 0 && filter.groupId !== null) return [];
+      const rows = shelfRows(subject, subject.books.filter(passes), shownGroups);
+      if (rows.length === 0 && groupId !== null) return [];
       return [{ kind: 'subject', key: `/${subject.key}`, subject }, ...rows];
     });
+}
+
+/** `Year 9, Year 10 · Spring` */
+export function nameClasses(classes: readonly NamedGroup[]): string {
+  const list = (names: string[]): string => [...new Set(names)].join(', ');
+  return `${list(classes.map(({ name }) => name))} · ${list(classes.map(({ term }) => term))}`;
 }

@@ -21,6 +21,8 @@ export interface LibraryBook {
   groupIds: readonly string[];
   createdAt: string;
   shared: boolean;
+  /** Neither the material nor a copy is left, only the user's notes. */
+  onlyNotes?: boolean;
 }
 
 /** A heading of the library: a subject of the user's own, or one that a teacher named. */
@@ -30,12 +32,27 @@ export interface LibrarySubject {
   color: string;
   /** The user's records of it. Two devices that are offline can each make one. */
   ids: string[];
+  /** The keys of the teachers' subjects that the user renamed to this one. */
+  formerKeys: string[];
   /** Oldest first. */
   books: LibraryBook[];
 }
 
 /** "Biology" and " BIOLOGY" are one subject. */
 export const subjectKey = (name: string): string => foldQuery(name) || name;
+
+/**
+ * The id of the placement that moves a teacher's whole subject, books to come included. It is the
+ * 128-bit FNV-1a hash of the key, so all devices agree on it. It is stored, and must never change.
+ */
+export function subjectPlacementId(key: string): string {
+  let hash = 0x6c62272e07bb014262b821756295c58dn;
+  for (const letter of key) {
+    hash = BigInt.asUintN(128, (hash ^ BigInt(letter.codePointAt(0) ?? 0)) * (2n ** 88n + 0x13bn));
+  }
+  const digits = hash.toString(16).padStart(32, '0');
+  return digits.replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+}
 
 /** The colour that the others use least. Of several, the name picks one, so most keep theirs. */
 export function freeColor(others: Iterable<LibrarySubject>, key = ''): string {
@@ -48,41 +65,53 @@ export function freeColor(others: Iterable<LibrarySubject>, key = ''): string {
   );
 }
 
-type Named = (name: string, color?: string) => LibrarySubject;
+interface Finder {
+  /** Finds a subject by any spelling of its name or a former one, and adds one that is lacking. */
+  named: (name: string, color?: string) => LibrarySubject;
+  all: LibrarySubject[];
+}
 
-/** Finds subjects by any spelling of their name, and adds to `byKey` those that it lacks. */
-function finderIn(byKey: Map<string, LibrarySubject>): Named {
+function finderAmong(subjects: readonly LibrarySubject[]): Finder {
+  const all = [...subjects];
   const bySpelling = new Map<string, LibrarySubject>();
-  return (name, color) => {
+  const named: Finder['named'] = (name, color) => {
     const known = bySpelling.get(name);
     if (known) return known;
     const key = subjectKey(name);
-    const subject = byKey.get(key) ?? {
-      key,
-      name,
-      color: color ?? freeColor(byKey.values(), key),
-      ids: [],
-      books: [],
-    };
-    byKey.set(key, subject);
+    let subject = all.find((one) => one.key === key || one.formerKeys.includes(key));
+    if (!subject) {
+      subject = {
+        key,
+        name,
+        color: color ?? freeColor(all, key),
+        ids: [],
+        formerKeys: [],
+        books: [],
+      };
+      all.push(subject);
+    }
     bySpelling.set(name, subject);
     return subject;
   };
+  return { named, all };
 }
-
-const keyed = (subjects: readonly LibrarySubject[]): Map<string, LibrarySubject> =>
-  new Map(subjects.map((subject) => [subject.key, subject]));
 
 /** The subject of this name, or a new one that would stand beside the others. */
 export const subjectNamed = (name: string, among: readonly LibrarySubject[]): LibrarySubject =>
-  finderIn(keyed(among))(name);
+  finderAmong(among).named(name);
 
-/** Names that are not among the subjects get the free colours, in the order given. */
+/** Names that are not among the subjects keep the colour `shown` for their key, or get a free one. */
 export function colorsOf(
   names: readonly string[],
   among: readonly LibrarySubject[],
+  shown: Readonly<Record<string, string>> = {},
 ): (name: string) => string {
-  const named = finderIn(keyed(among));
+  const { named } = finderAmong(among);
+  const colors = new Map(Object.entries(shown));
+  for (const name of names) {
+    const color = colors.get(subjectKey(name));
+    if (color) named(name, color);
+  }
   names.forEach((name) => named(name));
   return (name) => named(name).color;
 }
@@ -96,16 +125,19 @@ export function sortIntoSubjects(
   own: readonly Pick<Subject, 'id' | 'name' | 'color'>[],
   placements: readonly Pick<Placement, 'id' | 'subjectId'>[],
 ): LibrarySubject[] {
-  const byKey = new Map<string, LibrarySubject>();
-  const named = finderIn(byKey);
+  const { named, all } = finderAmong([]);
   const byId = new Map(own.map(({ id, name, color }) => [id, named(name, color)]));
   byId.forEach((subject, id) => subject.ids.push(id));
   const moved = new Map(placements.map(({ id, subjectId }) => [id, byId.get(subjectId ?? '')]));
+  for (const key of new Set([...new Set(books.map(({ subject }) => subject))].map(subjectKey))) {
+    const inUse = all.some((subject) => subject.key === key);
+    if (!inUse) moved.get(subjectPlacementId(key))?.formerKeys.push(key);
+  }
   // In this order a subject keeps the spelling and the colour that it first arrived with.
   for (const book of [...books].sort(oldestFirst)) {
     (moved.get(book.id) ?? named(book.subject)).books.push(book);
   }
-  return [...byKey.values()].sort((a, b) => byName(a.name, b.name));
+  return all.sort((a, b) => byName(a.name, b.name));
 }
 
 export const subjectOptions = (subjects: readonly LibrarySubject[]): Option<string>[] =>

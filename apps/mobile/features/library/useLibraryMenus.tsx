@@ -4,9 +4,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm, showMenu, type MenuAction } from '@/components/modals';
 import { selectRecord, useAccount } from '@/data';
-import { useRemoveDownloads, type Download } from '@/features/downloads';
+import { useDownloads, useRemoveDownloads, type Download } from '@/features/downloads';
 import { toastError } from '@/features/errors';
 import { deleteMaterial, ReplaceDialog } from '@/features/materials';
+import { useNotedBooks } from '@/features/notes';
 import { MoveDialog } from './MoveDialog';
 import { deleteSubject } from './organise';
 import { SubjectDialog } from './SubjectDialog';
@@ -25,6 +26,8 @@ export function useLibraryMenus(subjects: LibrarySubject[]): LibraryMenus {
   const account = useAccount();
   const navigation = useNavigation();
   const removeDownloads = useRemoveDownloads();
+  const downloads = useDownloads();
+  const noted = useNotedBooks();
   const [dialog, open] = useState<ReactNode>(null);
   const onClose = (): void => open(null);
 
@@ -54,7 +57,10 @@ export function useLibraryMenus(subjects: LibrarySubject[]): LibraryMenus {
       icon: 'trash-outline',
       label: t('material.delete'),
       destructive: true,
-      onPress: () => deleteMaterial(account, material),
+      onPress: async () => {
+        if (await deleteMaterial(account, material))
+          await downloads.remove([material.id]).catch(toastError);
+      },
     },
   ];
 
@@ -90,6 +96,11 @@ export function useLibraryMenus(subjects: LibrarySubject[]): LibraryMenus {
             icon: 'folder-open-outline',
             label: t('move.action'),
             onPress: () => open(<MoveDialog {...{ book, title, from, subjects, onClose }} />),
+          },
+          noted.some(({ materialId }) => materialId === book.id) && {
+            icon: 'create-outline',
+            label: t('notes.title'),
+            onPress: () => navigation.navigate('BookNotes', { materialId: book.id }),
           },
           copy !== undefined && {
             icon: 'cloud-offline-outline',

@@ -1,5 +1,5 @@
 import { maxLength, type Group, type MaterialDetails } from '@textbook/contract';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,16 +10,20 @@ interface Props {
   groups: Group[];
   /** While the details are being sent, a change to them would be lost. */
   locked: boolean;
+  /** The subject that the form began with, if that was only a suggestion. */
+  initialSuggestion?: string;
 }
 
-export function DetailsFields({ form, groups, locked }: Props): ReactNode {
+export function DetailsFields({ form, groups, locked, initialSuggestion = '' }: Props): ReactNode {
   const { t } = useTranslation('library');
   const { control } = form;
+  const suggested = useRef(initialSuggestion);
 
+  /** The subject follows the first group ticked, until the user types one of her own. */
   function suggestSubject(groupIds: string[]): void {
-    const first = groups.find(({ id }) => id === groupIds[0]);
-    if (!first || form.getValues('subject') !== '') return;
-    form.setValue('subject', first.subject, { shouldValidate: true });
+    if (!['', suggested.current].includes(form.getValues('subject'))) return;
+    suggested.current = groups.find(({ id }) => id === groupIds[0])?.subject ?? '';
+    form.setValue('subject', suggested.current, { shouldValidate: suggested.current !== '' });
   }
 
   return (

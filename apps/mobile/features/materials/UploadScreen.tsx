@@ -77,7 +77,12 @@ function UploadForm({ groupId }: { groupId: string | undefined }): ReactNode {
       }
     >
       <PdfField {...upload} choose={choose} />
-      <DetailsFields form={form} groups={groups} locked={upload.progress !== undefined} />
+      <DetailsFields
+        form={form}
+        groups={groups}
+        initialSuggestion={from?.subject}
+        locked={upload.progress !== undefined}
+      />
     </Screen>
   );
 }

@@ -5,8 +5,8 @@ import type { Account } from '@/data';
 import { attempt } from '@/features/errors';
 import { i18n } from '@/locales';
 
-/** Asks first. */
-export async function deleteMaterial(account: Account, { id, title }: Material): Promise<void> {
+/** Asks first, and resolves to whether it was deleted. */
+export async function deleteMaterial(account: Account, { id, title }: Material): Promise<boolean> {
   const confirmed = await confirm({
     title: i18n.t('library:material.deleteTitle', { title }),
     message: i18n.t('library:material.deleteMessage'),
@@ -14,7 +14,7 @@ export async function deleteMaterial(account: Account, { id, title }: Material):
     icon: 'trash',
     destructive: true,
   });
-  if (confirmed && (await attempt(account.call('deleteMaterial', { params: { id } })))) {
-    toast.success(i18n.t('library:material.deleted'));
-  }
+  const deleted = confirmed && (await attempt(account.call('deleteMaterial', { params: { id } })));
+  if (deleted) toast.success(i18n.t('library:material.deleted'));
+  return deleted;
 }

@@ -48,6 +48,22 @@ test('a refusal gives its cause, and a typed title is kept', async () => {
   expect(screen.getByDisplayValue('My notes')).toBeOnTheScreen();
 });
 
+test('the suggested subject follows the groups ticked, until one is typed', async () => {
+  const teacher = await school.teacher();
+  await school.group(teacher);
+  await school.group(teacher, [], { name: 'History 1A', subject: 'History' });
+  await openApp(teacher, 'upload');
+  await press(/Biology 2B/, 'checkbox');
+  await press(/History 1A/, 'checkbox');
+  await press(/Biology 2B/, 'checkbox');
+  await screen.findByDisplayValue('History');
+
+  await fill('Subject', 'Exams');
+  await press(/History 1A/, 'checkbox');
+  await press(/Biology 2B/, 'checkbox');
+  expect(screen.getByDisplayValue('Exams')).toBeOnTheScreen();
+});
+
 test('a teacher shares, replaces and deletes a private material', async () => {
   const teacher = await school.teacher();
   const group = await school.group(teacher);

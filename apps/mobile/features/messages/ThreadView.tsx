@@ -47,7 +47,7 @@ function Conversation({ thread, onBack }: { thread: Thread; onBack?: null }): Re
   // In doubt it is for the server to refuse.
   const canWrite = (!useKnowsAllContacts() && partner.name !== '') || contact !== undefined;
   const { last, unread } = summaryOf(thread, useRecordsByKey('messages', thread.id), userId);
-  const missed = useReading(thread.id, unread);
+  const reading = useReading(thread.id, unread);
 
   return (
     <Screen
@@ -58,7 +58,13 @@ function Conversation({ thread, onBack }: { thread: Thread; onBack?: null }): Re
       footer={canWrite ? <Composer threadId={thread.id} /> : <ReadOnly threadId={thread.id} />}
     >
       {last ? (
-        <Transcript threadId={thread.id} missed={missed} partnerName={name} canWrite={canWrite} />
+        <Transcript
+          threadId={thread.id}
+          unread={unread}
+          {...reading}
+          partnerName={name}
+          canWrite={canWrite}
+        />
       ) : (
         canWrite && (
           <Column>

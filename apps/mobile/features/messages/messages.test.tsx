@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import {
   fill,
   openApp,
@@ -44,6 +45,30 @@ test('a thread marks what was unread when it came into view', async () => {
   await setAppState('active');
   await screen.findByText('1 unread message');
   expect(screen.queryByText('2 unread messages')).toBeNull();
+});
+
+test('a thread opens at the first unread message, and only what is shown is read', async () => {
+  const { teacher, student, threadId, say, stored } = await conversationIn(school);
+  for (let number = 1; number <= 30; number++) await say(teacher, `Line ${number}`);
+  await openApp(student, `messages/${threadId}`);
+  await screen.findByText('Line 1');
+  await waitFor(async () => expect((await stored())[10]!.readAt).not.toBeNull());
+  expect((await stored()).at(-1)!.readAt).toBeNull();
+});
+
+test('the newest message stays in view as the keyboard takes half the screen', async () => {
+  const { student, threadId, say } = await conversationIn(school);
+  await say(student, 'Newest');
+  await openApp(student, `messages/${threadId}`);
+  const message = await screen.findByText('Newest');
+  let scroller = message;
+  while (scroller.type !== 'RCTScrollView') scroller = scroller.parent!;
+  await fireEvent(scroller, 'contentSizeChange', 390, 2000);
+  await fireEvent(scroller, 'layout', { nativeEvent: { layout: { height: 700 } } });
+  await fireEvent(scroller, 'layout', { nativeEvent: { layout: { height: 350 } } });
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith(
+    expect.objectContaining({ y: 1650 }),
+  );
 });
 
 test('a first thread needs a connection, and says so', async () => {

@@ -1,24 +1,45 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Message } from '@textbook/contract';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { useAccount } from '@/data';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useAccount, type Account } from '@/data';
 import { reportCrash } from '@/platform/crashReports';
 import { useInForeground } from '@/platform/useInForeground';
 import { markRead } from './actions';
 import { onScreen } from './state';
 
-/**
- * While a thread can be seen, its messages count as read and do not notify. Gives those that were
- * unread when it last came into view.
- */
-export function useReading(threadId: string, unread: readonly Message[]): readonly Message[] {
+export interface Reading {
+  /** What was unread when the thread last came into view, oldest first. */
+  missed: readonly Message[];
+  /** Takes the messages that are scrolled into view. It never changes. */
+  onShown: (messages: readonly Message[]) => void;
+}
+
+const isQueued = ({ store }: Account, id: string): boolean =>
+  store.getState().outbox.some((entry) => entry.id === id);
+
+/** While a thread can be seen, its messages do not notify, and are read up to the last one shown. */
+export function useReading(threadId: string, unread: readonly Message[]): Reading {
   const account = useAccount();
   const inFront = useInForeground();
   const seen = useIsFocused() && inFront;
   const newestUnread = unread.at(-1)?.id;
   const [missed, setMissed] = useState(unread);
   if (!seen && newestUnread && newestUnread !== missed.at(-1)?.id) setMissed(unread);
-  const mark = useEffectEvent(() => void markRead(account, unread).catch(reportCrash));
+
+  const [shownUpTo, setShownUpTo] = useState('');
+  const onShown = useCallback(
+    (messages: readonly Message[]) => {
+      // An unsent message has the device's time, which may lie after messages yet to come.
+      const times = messages
+        .filter(({ id }) => !isQueued(account, id))
+        .map(({ createdAt }) => createdAt);
+      setShownUpTo((before) => times.reduce((a, b) => (a < b ? b : a), before));
+    },
+    [account],
+  );
+  const shown = unread.filter(({ createdAt }) => createdAt <= shownUpTo);
+  const newestShown = shown.at(-1)?.id;
+  const mark = useEffectEvent(() => void markRead(account, shown).catch(reportCrash));
 
   useEffect(() => {
     if (!seen) return;
@@ -27,8 +48,8 @@ export function useReading(threadId: string, unread: readonly Message[]): readon
   }, [account, threadId, seen]);
 
   useEffect(() => {
-    if (seen && newestUnread) mark();
-  }, [seen, newestUnread]);
+    if (seen && newestShown) mark();
+  }, [seen, newestShown]);
 
-  return missed;
+  return { missed, onShown };
 }

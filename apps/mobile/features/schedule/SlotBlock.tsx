@@ -1,28 +1,40 @@
 import type { Slot } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { classes, Icon, Text, Touchable, useFormats, useIsWide } from '@/components/ui';
+import {
+  classes,
+  Icon,
+  Text,
+  Touchable,
+  useFormats,
+  useIsWide,
+  useTextScale,
+} from '@/components/ui';
 import type { Block } from './layout';
 import type { SlotText } from './useSlotText';
 
 /** As the last two digits of a colour: faint enough for any text to read on it. */
 const TINT = '30';
 
+/** What the stripe and the padding take of a block's height. */
+const FRAME = 9;
+
 interface Props {
   block: Block<Slot>;
   color: string;
   text: SlotText;
-  top: number;
-  height: number;
   onChoose: (slot: Slot) => void;
 }
 
 /** A press does what a long press does, which is the way in for keyboards and screen readers. */
-export function SlotBlock({ block, color, text, top, height, onChoose }: Props): ReactNode {
-  const { slot, lane, lanes, overlaps } = block;
+export function SlotBlock({ block, color, text, onChoose }: Props): ReactNode {
+  const { slot, top, height, lane, lanes, overlaps } = block;
   const formats = useFormats();
   const wide = useIsWide();
   const type = wide ? { fontSize: 13, lineHeight: 17 } : { fontSize: 11, lineHeight: 14 };
+  // The name takes the lines that the time and the place leave.
+  const lines = Math.floor((height - FRAME) / (type.lineHeight * useTextScale()));
+  const nameLines = Math.max(1, lines - (text.places(slot).length > 0 ? 2 : 1));
   // Without AM or PM, which the hours at the side already tell.
   const [start] = formats.clock(slot.start).split(/\s/);
   const places = text.places(slot);
@@ -44,7 +56,13 @@ export function SlotBlock({ block, color, text, top, height, onChoose }: Props):
           className={classes('flex-1 pt-1', wide ? 'px-2' : 'pl-1')}
           style={{ backgroundColor: color + TINT }}
         >
-          <Text weight="semibold" numberOfLines={1} style={type}>
+          <Text
+            weight="semibold"
+            numberOfLines={nameLines}
+            android_hyphenationFrequency="normal"
+            className="text-left web:hyphens-auto"
+            style={type}
+          >
             {slot.subject}
           </Text>
           <Text tone="muted" numberOfLines={1} style={type}>

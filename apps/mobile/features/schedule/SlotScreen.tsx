@@ -1,5 +1,6 @@
 import { maxLength, slotDetails } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '@/components/modals';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
@@ -38,6 +39,7 @@ export function SlotScreen({ route }: ScreenProps<'Slot'>): ReactNode {
     edited ?? { ...suggestPeriod(slots), subject: '', room: '', groupId: null },
   );
   const { control, formState } = form;
+  const endsAtMidnight = useWatch({ control, name: 'end' }) === '00:00';
   const release = useDiscardGuard(formState.isDirty);
 
   const save = submitTo(form, async (details) => {
@@ -93,6 +95,7 @@ export function SlotScreen({ route }: ScreenProps<'Slot'>): ReactNode {
           </FormField>
         ))}
       </Pair>
+      {endsAtMidnight && <Notice message={t('midnight', { time: formats.clock('23:59') })} />}
       <OverlapWarning control={control} others={slots.filter((slot) => slot.id !== id)} />
       <FormTextField
         control={control}

@@ -1,8 +1,9 @@
 import type { Slot } from '@textbook/contract';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, type ViewStyle } from 'react-native';
+import { Animated, Platform, ScrollView, View, type ViewStyle } from 'react-native';
 import { classes, GUTTER, Text, useFormats, useIsWide, useTextScale } from '@/components/ui';
+import { useTheme } from '@/contexts/ThemeContext';
 import { useSubjectColors } from '@/features/library';
 import { layOutWeek, type Day } from './layout';
 import { SlotBlock } from './SlotBlock';
@@ -27,71 +28,107 @@ interface Props {
 export function WeekGrid({ slots, onChoose }: Props): ReactNode {
   const formats = useFormats();
   const wide = useIsWide();
+  const margin = wide ? GUTTER : 4;
   const text = useSlotText();
   const scale = Math.max(1, useTextScale());
-  const { days, hours } = useMemo(
-    () => layOutWeek(slots, Math.ceil((SHORTEST_BLOCK / HOUR_HEIGHT) * 60)),
-    [slots],
+  const { days, hours, height } = useMemo(
+    () => layOutWeek(slots, { hour: HOUR_HEIGHT * scale, shortestBlock: SHORTEST_BLOCK * scale }),
+    [slots, scale],
   );
   const colorOf = useSubjectColors(
     useMemo(() => days.flatMap(({ blocks }) => blocks.map(({ slot }) => slot.subject)), [days]),
   );
-  const hourHeight = HOUR_HEIGHT * scale;
-  const axisWidth = AXIS_WIDTH * scale;
-  const offsetOf = (minutes: number): number => (minutes / 60 - (hours[0] ?? 0)) * hourHeight;
+  const axisWidth = AXIS_WIDTH * scale + margin;
+  const [scrolled] = useState(() => new Animated.Value(0));
+  const onScroll = Animated.event([{ nativeEvent: { contentOffset: { x: scrolled } } }], {
+    useNativeDriver: Platform.OS !== 'web',
+  });
   const sizeOf = ({ lanes }: Day<Slot>): ViewStyle => {
     const width = scale * (lanes ? Math.max(DAY_WIDTH, lanes * LANE_WIDTH) : FREE_DAY_WIDTH);
     return { width, flexGrow: wide ? 1 + Math.sqrt(lanes) : Math.sign(lanes) };
   };
 
   return (
-    <ScrollView
+    <Animated.ScrollView
       horizontal
-      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: wide ? GUTTER : 4 }}
+      bounces={false}
+      scrollEventThrottle={1}
+      onScroll={onScroll}
+      contentContainerStyle={{ flexGrow: 1, paddingRight: margin }}
     >
       <View className="grow">
         <View className="flex-row pb-1" style={{ paddingLeft: axisWidth }}>
           {days.map((day) => (
             <DayHeading key={day.weekday} day={day} style={sizeOf(day)} />
           ))}
+          <Axis width={axisWidth} scrolled={scrolled} />
         </View>
-        <ScrollView
-          showsVerticalScrollIndicator={false}
-          contentContainerClassName="flex-row pb-6 pt-2"
-        >
-          <View aria-hidden className="absolute inset-x-0 top-2">
-            {hours.map((hour) => (
-              <View key={hour} className="flex-row" style={{ height: hourHeight }}>
-                <Text
-                  tone="muted"
-                  className="-mt-[7px] pr-1 text-right"
-                  style={{ width: axisWidth, fontSize: 10, lineHeight: 14 }}
-                >
-                  {formats.hour(toClock((hour % 24) * 60))}
-                </Text>
-                <View className="flex-1 border-t border-hairline" />
+        <ScrollView showsVerticalScrollIndicator={false} contentContainerClassName="pb-6 pt-2">
+          <View className="flex-row" style={{ height, paddingLeft: axisWidth }}>
+            {hours.map(({ hour, top }) => (
+              <View
+                key={hour}
+                className="absolute inset-x-0 border-t border-hairline"
+                style={{ top }}
+              />
+            ))}
+            {days.map((day) => (
+              <View key={day.weekday} className="border-l border-hairline/50" style={sizeOf(day)}>
+                {day.blocks.map((block) => (
+                  <SlotBlock
+                    key={block.slot.id}
+                    block={block}
+                    text={text}
+                    color={colorOf(block.slot.subject)}
+                    onChoose={onChoose}
+                  />
+                ))}
               </View>
             ))}
           </View>
-          <View style={{ width: axisWidth, height: hours.length * hourHeight }} />
-          {days.map((day) => (
-            <View key={day.weekday} className="border-l border-hairline/50" style={sizeOf(day)}>
-              {day.blocks.map((block) => (
-                <SlotBlock
-                  key={block.slot.id}
-                  block={block}
-                  text={text}
-                  color={colorOf(block.slot.subject)}
-                  top={offsetOf(block.from)}
-                  height={offsetOf(block.to) - offsetOf(block.from)}
-                  onChoose={onChoose}
-                />
-              ))}
-            </View>
-          ))}
+          <Axis width={axisWidth} scrolled={scrolled}>
+            {hours.map(({ hour, top }) => (
+              <Text
+                key={hour}
+                tone="muted"
+                className="absolute right-1"
+                style={{ top: top + 1, fontSize: 10, lineHeight: 14 }}
+              >
+                {formats.hour(toClock(hour * 60))}
+              </Text>
+            ))}
+          </Axis>
         </ScrollView>
       </View>
-    </ScrollView>
+    </Animated.ScrollView>
+  );
+}
+
+interface AxisProps {
+  width: number;
+  scrolled: Animated.Value;
+  children?: ReactNode;
+}
+
+/** Stays at the left edge, and covers the days that scroll beneath it. */
+function Axis({ width, scrolled, children }: AxisProps): ReactNode {
+  const { colors } = useTheme();
+  const transform = [{ translateX: scrolled }];
+  return (
+    <Animated.View
+      aria-hidden
+      style={{
+        position: 'absolute',
+        top: 0,
+        bottom: 0,
+        left: 0,
+        width,
+        backgroundColor: colors.page,
+        transform,
+      }}
+    >
+      {children}
+    </Animated.View>
   );
 }
 

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { layOutWeek, type Block } from './layout';
 import { suggestPeriod, toClock, toMinutes, type Period } from './week';
 
-const SHORTEST = 35;
+const HEIGHTS = { hour: 60, shortestBlock: 35 };
 const seed = { seed: 6, numRuns: 300 };
 
 const period = fc
@@ -17,11 +17,11 @@ const periods = fc.array(period, { maxLength: 60, size: 'max' });
 
 const monday = (start: string, end: string) => ({ weekday: 1, start, end });
 const lanesOf = (...slots: Period[]) =>
-  layOutWeek(slots, SHORTEST).days[0]!.blocks.map(({ lane, lanes }) => `${lane + 1}/${lanes}`);
+  layOutWeek(slots, HEIGHTS).days[0]!.blocks.map(({ lane, lanes }) => `${lane + 1}/${lanes}`);
 
 const covers = (a: Block<Period>, b: Block<Period>) =>
-  a.from < b.to &&
-  b.from < a.to &&
+  a.top < b.top + b.height &&
+  b.top < a.top + a.height &&
   a.lane * b.lanes < (b.lane + 1) * a.lanes &&
   b.lane * a.lanes < (a.lane + 1) * b.lanes;
 
@@ -29,15 +29,20 @@ describe('the week’s layout', () => {
   test('draws every slot once, on its day, at its time and inside the grid', () => {
     fc.assert(
       fc.property(periods, (slots) => {
-        const { days, hours } = layOutWeek(slots, SHORTEST);
+        const { days, hours, height: gridHeight } = layOutWeek(slots, HEIGHTS);
         expect(days.map(({ weekday }) => weekday)).toEqual([1, 2, 3, 4, 5, 6, 7]);
         const drawn = days.flatMap(({ blocks }) => blocks.map(({ slot }) => slots.indexOf(slot)));
         expect(drawn.sort((a, b) => a - b)).toEqual([...slots.keys()]);
         for (const day of days) {
-          for (const { slot, from, to, lane, lanes } of day.blocks) {
-            expect([slot.weekday, from]).toEqual([day.weekday, toMinutes(slot.start)]);
-            expect(to).toBe(Math.max(toMinutes(slot.end), from + SHORTEST));
-            expect(from >= hours[0]! * 60 && to <= (hours.at(-1)! + 1) * 60).toBe(true);
+          for (const { slot, top, height, lane, lanes } of day.blocks) {
+            const row = hours.findLast((line) => line.top <= top);
+            expect([slot.weekday, row?.hour]).toEqual([
+              day.weekday,
+              Number(slot.start.slice(0, 2)),
+            ]);
+            const minutes = toMinutes(slot.end) - toMinutes(slot.start);
+            expect(height).toBeGreaterThanOrEqual(Math.max(minutes, HEIGHTS.shortestBlock));
+            expect(top + height).toBeLessThanOrEqual(gridHeight);
             expect(lane < lanes && lanes <= day.lanes).toBe(true);
           }
         }
@@ -49,10 +54,11 @@ describe('the week’s layout', () => {
   test('lets no block cover another, and uses no more lanes than it must', () => {
     fc.assert(
       fc.property(periods, (slots) => {
-        for (const { blocks, lanes } of layOutWeek(slots, SHORTEST).days) {
+        for (const { blocks, lanes } of layOutWeek(slots, HEIGHTS).days) {
           expect(blocks.filter((a) => blocks.some((b) => a !== b && covers(a, b)))).toEqual([]);
           const atOnce = blocks.map(
-            (a) => blocks.filter((b) => b.from <= a.from && a.from < b.to).length,
+            ({ slot: a }) =>
+              blocks.filter(({ slot: b }) => b.start <= a.start && a.start < b.end).length,
           );
           expect(lanes).toBe(Math.max(0, ...atOnce));
         }
@@ -67,9 +73,17 @@ describe('the week’s layout', () => {
     ).toEqual(['1/2', '2/2', '1/1']);
   });
 
-  test('marks an overlap by the real times, not by the size drawn', () => {
+  test('stretches time for a short slot, and nowhere else', () => {
+    const slots = [monday('09:50', '10:00'), monday('10:00', '11:00')];
+    expect(layOutWeek(slots, HEIGHTS).days[0]!.blocks).toMatchObject([
+      { top: 50, height: 35, lanes: 1 },
+      { top: 85, height: 60, lanes: 1 },
+    ]);
+  });
+
+  test('marks an overlap of a single minute', () => {
     const marks = (...slots: Period[]) =>
-      layOutWeek(slots, SHORTEST).days[0]!.blocks.map(({ overlaps }) => overlaps);
+      layOutWeek(slots, HEIGHTS).days[0]!.blocks.map(({ overlaps }) => overlaps);
     expect(marks(monday('08:50', '09:00'), monday('09:00', '10:00'))).toEqual([false, false]);
     expect(marks(monday('08:50', '09:01'), monday('09:00', '10:00'))).toEqual([true, true]);
   });

@@ -26,6 +26,9 @@ test('Acceptance 11: Schedule validation', async () => {
   await press('Save');
   await screen.findByText('End must be after start');
 
+  await pickDateTime('End', '00:00');
+  await screen.findByText(/For midnight, enter 11:59\sPM/);
+
   await pickDateTime('End', '11:00');
   await press('Save');
   await screen.findByRole('button', { name: /^Biology, Wednesday, 10:00\sAM – 11:00\sAM$/ });

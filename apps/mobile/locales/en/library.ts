@@ -35,12 +35,16 @@ export default {
     downloaded: 'Downloaded',
     stale: 'Update available',
     error: 'Download failed',
+    updateFailed: 'Update failed',
+    deleted: 'Only on this device',
     unshared: 'No longer shared',
     noSpace: 'Not enough space',
   },
   advice: {
     noSpace: 'Remove a download or free some space.',
     noStorage: 'This browser will not keep books here. Use HTTPS, and no private window.',
+    oldBrowser: 'This browser is too old to keep books. Update it, or use another.',
+    oldCopy: 'The copy that you have still opens.',
     damaged: 'The file did not arrive whole. If this Wi-Fi has a sign-in page, open that first.',
   },
   download: {
@@ -75,6 +79,18 @@ export default {
     confirm: 'Remove',
     done_one: 'Download removed',
     done_other: 'Downloads removed',
+  },
+  notes: {
+    title: 'Your notes',
+    only: 'Only your notes are left',
+    count_one: '{{count}} note or highlight',
+    count_other: '{{count}} notes and highlights',
+    unknownBook: 'A book that is no longer shared',
+    page: 'Page {{page}}',
+    none: 'No notes in this book',
+    delete: 'Delete these notes',
+    deleteTitle: 'Delete your notes in “{{title}}”?',
+    deleteMessage: 'Its highlights, notes and bookmarks go from all your devices.',
   },
   subject: {
     add: 'Add subject',
@@ -117,7 +133,8 @@ export default {
     gone: 'This material is no longer yours to edit',
     delete: 'Delete material',
     deleteTitle: 'Delete “{{title}}”?',
-    deleteMessage: 'It leaves every group. Students who downloaded it keep their copy.',
+    deleteMessage:
+      'It leaves every group, and this device. Students who downloaded it keep their copy.',
     deleted: 'Material deleted',
   },
   upload: {

@@ -8,6 +8,7 @@ export default {
   deleted: '{{subject}} deleted',
   today: '{{day}}, today',
   times: '{{start}} – {{end}}',
+  midnight: 'A slot ends on the day it starts. For midnight, enter {{time}}.',
   empty: {
     title: 'No classes yet',
     message: 'Add your lessons to see the whole week at a glance, even offline.',

@@ -37,12 +37,16 @@ export default {
     downloaded: 'Descargado',
     stale: 'Actualización disponible',
     error: 'La descarga falló',
+    updateFailed: 'La actualización falló',
+    deleted: 'Solo en este dispositivo',
     unshared: 'Ya no se comparte',
     noSpace: 'No hay espacio suficiente',
   },
   advice: {
     noSpace: 'Quita una descarga o libera espacio.',
     noStorage: 'Este navegador no guarda libros aquí. Usa HTTPS y evita las ventanas privadas.',
+    oldBrowser: 'Este navegador es demasiado antiguo para guardar libros. Actualízalo o usa otro.',
+    oldCopy: 'La copia que tienes se sigue abriendo.',
     damaged: 'El archivo no llegó entero. Si esta red Wi-Fi tiene página de acceso, ábrela antes.',
   },
   download: {
@@ -78,6 +82,18 @@ export default {
     confirm: 'Quitar',
     done_one: 'Descarga quitada',
     done_other: 'Descargas quitadas',
+  },
+  notes: {
+    title: 'Tus notas',
+    only: 'Solo quedan tus notas',
+    count_one: '{{count}} nota o resaltado',
+    count_other: '{{count}} notas y resaltados',
+    unknownBook: 'Un libro que ya no se comparte',
+    page: 'Página {{page}}',
+    none: 'No hay notas en este libro',
+    delete: 'Eliminar estas notas',
+    deleteTitle: '¿Eliminar tus notas de «{{title}}»?',
+    deleteMessage: 'Sus resaltados, notas y marcadores desaparecen de todos tus dispositivos.',
   },
   subject: {
     add: 'Añadir asignatura',
@@ -121,7 +137,8 @@ export default {
     gone: 'Ya no puedes editar este material',
     delete: 'Eliminar material',
     deleteTitle: '¿Eliminar «{{title}}»?',
-    deleteMessage: 'Desaparece de todos los grupos. Quien lo haya descargado conserva su copia.',
+    deleteMessage:
+      'Desaparece de todos los grupos y de este dispositivo. Quien lo haya descargado conserva su copia.',
     deleted: 'Material eliminado',
   },
   upload: {

@@ -10,6 +10,7 @@ export default {
   deleted: 'Se eliminó {{subject}}',
   today: '{{day}}, hoy',
   times: '{{start}} – {{end}}',
+  midnight: 'Una clase termina el día en que empieza. Para la medianoche, pon {{time}}.',
   empty: {
     title: 'Aún no hay clases',
     message: 'Añade tus clases para ver toda la semana de un vistazo, incluso sin conexión.',

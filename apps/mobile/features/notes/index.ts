@@ -1,0 +1,12 @@
+/** The user's notes in books that are not on the device, where the reader cannot show them. */
+export { NotesCard } from './NotesCard';
+export { NotesKeeper } from './NotesKeeper';
+export { NotesScreen } from './NotesScreen';
+export { useNotedBooks, type NotedBook } from './useNotedBooks';
+
+declare module '@/components/navigation' {
+  interface Routes {
+    /** With a `noteId`, the list opens at that note. */
+    BookNotes: { materialId: string; noteId?: string };
+  }
+}
