@@ -1,8 +1,9 @@
 import { makePdf } from '@textbook/book-extract/testing';
-import { button, expect, goOffline, heading, test, text } from './fixtures';
+import { button, expect, goOffline, heading, installServiceWorker, test, text } from './fixtures';
 
 test('the server’s bare address opens the app offline', async ({ school, open }) => {
   const page = await open(await school.student());
+  await installServiceWorker(page);
   const rootWorker = async () =>
     (await navigator.serviceWorker.getRegistration('/'))?.active?.state;
   await expect.poll(() => page.evaluate(rootWorker)).toBe('activated');

@@ -10,6 +10,7 @@ import {
   useIsWide,
   useTextScale,
 } from '@/components/ui';
+import { hyphenate } from './hyphenate';
 import type { Block } from './layout';
 import type { SlotText } from './useSlotText';
 
@@ -32,12 +33,12 @@ export function SlotBlock({ block, color, text, onChoose }: Props): ReactNode {
   const formats = useFormats();
   const wide = useIsWide();
   const type = wide ? { fontSize: 13, lineHeight: 17 } : { fontSize: 11, lineHeight: 14 };
+  const places = text.places(slot);
   // The name takes the lines that the time and the place leave.
   const lines = Math.floor((height - FRAME) / (type.lineHeight * useTextScale()));
-  const nameLines = Math.max(1, lines - (text.places(slot).length > 0 ? 2 : 1));
+  const nameLines = Math.max(1, lines - (places.length > 0 ? 2 : 1));
   // Without AM or PM, which the hours at the side already tell.
   const [start] = formats.clock(slot.start).split(/\s/);
-  const places = text.places(slot);
   const spoken = [slot.subject, ...text.details(slot), ...(overlaps ? [text.overlapMark] : [])];
 
   return (
@@ -59,11 +60,10 @@ export function SlotBlock({ block, color, text, onChoose }: Props): ReactNode {
           <Text
             weight="semibold"
             numberOfLines={nameLines}
-            android_hyphenationFrequency="normal"
-            className="text-left web:hyphens-auto"
+            className="text-left"
             style={type}
           >
-            {slot.subject}
+            {wide ? slot.subject : hyphenate(slot.subject)}
           </Text>
           <Text tone="muted" numberOfLines={1} style={type}>
             {wide ? text.times(slot) : start}
