@@ -57,12 +57,7 @@ export function SlotBlock({ block, color, text, onChoose }: Props): ReactNode {
           className={classes('flex-1 pt-1', wide ? 'px-2' : 'pl-1')}
           style={{ backgroundColor: color + TINT }}
         >
-          <Text
-            weight="semibold"
-            numberOfLines={nameLines}
-            className="text-left"
-            style={type}
-          >
+          <Text weight="semibold" numberOfLines={nameLines} className="text-left" style={type}>
             {wide ? slot.subject : hyphenate(slot.subject)}
           </Text>
           <Text tone="muted" numberOfLines={1} style={type}>
