@@ -47,6 +47,7 @@ async function spendADay() {
 async function expectThatDay() {
   await screen.findByRole('button', { name: /^Downloaded Plants/ });
   const state = (await account()).store.getState();
+  expect(selectAllRecords(state, 'groups')).toMatchObject([{ teaches: false }]);
   const marks = selectAllRecords(state, 'annotations').sort((a, b) => a.kind.localeCompare(b.kind));
   expect(marks).toMatchObject([
     { kind: 'bookmark', page: 2 },

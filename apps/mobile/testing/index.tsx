@@ -36,6 +36,13 @@ export async function openApp(person?: Person, path?: string) {
   await launchApp(path);
 }
 
+/** Waits until the app has sent all that it had queued, and has heard of all that has changed. */
+export async function caughtUp() {
+  const { store, catchUp } = (await openAppDevice()).store.getState().account!;
+  await waitFor(() => expect(store.getState().outbox).toEqual([]));
+  await act(catchUp);
+}
+
 /** Kills the app and starts it from what it has stored. */
 export async function restartApp(path?: string) {
   await cleanup();

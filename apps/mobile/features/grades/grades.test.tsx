@@ -4,7 +4,16 @@ import { readDocxTables, readHtmlTables, readPart } from '@textbook/gradebook/te
 import { printToFileAsync } from 'expo-print';
 import { TextInput } from 'react-native';
 import { clearSharedFiles } from '@/platform/share';
-import { fill, openApp, press, restartApp, school, setAppState, setOnline } from '@/testing';
+import {
+  caughtUp,
+  fill,
+  openApp,
+  press,
+  restartApp,
+  school,
+  setAppState,
+  setOnline,
+} from '@/testing';
 import { shared } from '@/testing/native/expo-sharing';
 import { classWithQuiz } from '../../../../tools/testing/gradebook';
 
@@ -159,4 +168,60 @@ test("the charts draw a class's spread and a student's trend", async () => {
   await press('Analytics', 'radio');
   await draw('70 to 80 percent: 1 student. 90 to 100 percent: 1 student');
   await screen.findByText('90', { includeHiddenElements: true });
+});
+
+test('a mistyped score that was left behind does not erase one entered elsewhere', async () => {
+  const { teacher, students, quiz, path, saved } = await classWithQuiz(school, { Ana: null });
+  await openApp(teacher, path);
+  await press(/Cells/);
+  await fill('Score for Ana', '25');
+  await press('Back');
+  await teacher.call('putGrade', {
+    params: { id: quiz.id, studentId: students[0]!.id },
+    body: { score: 15 },
+  });
+  await caughtUp();
+
+  await press(/Cells/);
+  await screen.findByDisplayValue('15');
+  await press('Back');
+  await caughtUp();
+  expect(await saved()).toEqual({ Ana: 15 });
+});
+
+test('a mistyped score takes back its own first digit', async () => {
+  const { teacher, scoresPath, saved } = await classWithQuiz(school, { Ana: 7 });
+  await openApp(teacher, scoresPath);
+  await fill('Score for Ana', '2');
+  await waitFor(async () => expect(await saved()).toEqual({ Ana: 2 }));
+  await fill('Score for Ana', '25');
+  await waitFor(async () => expect(await saved()).toEqual({ Ana: 7 }));
+  expect(screen.getByDisplayValue('25')).toBeOnTheScreen();
+});
+
+test('saving a title keeps a maximum that was changed elsewhere meanwhile', async () => {
+  const { teacher, group, quiz, path } = await classWithQuiz(school, { Ana: 5 });
+  await openApp(teacher, `${path}/assessment?assessmentId=${quiz.id}`);
+  await fill('Title', 'Cell parts');
+  await teacher.call('updateAssessment', { params: { id: quiz.id }, body: { maxScore: 10 } });
+  await caughtUp();
+  await press('Save');
+  await waitFor(async () => {
+    const { assessments } = await teacher.call('getGradebook', { params: { id: group.id } });
+    expect(assessments).toMatchObject([{ title: 'Cell parts', maxScore: 10 }]);
+  });
+});
+
+test('an archived gradebook waits for a connection, and is then kept', async () => {
+  const { teacher, group, scoresPath } = await classWithQuiz(school, { Ana: 5 });
+  await teacher.call('updateGroup', { params: { id: group.id }, body: { archived: true } });
+  await openApp(teacher);
+  await setOnline(false);
+  await restartApp(scoresPath);
+  await screen.findByText('Waiting for a connection');
+  await setOnline(true);
+  await screen.findAllByText('25.0%');
+  await setOnline(false);
+  await restartApp(scoresPath);
+  await screen.findAllByText('25.0%');
 });

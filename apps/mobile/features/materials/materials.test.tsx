@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { willPick } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
-import { fill, openApp, press, school, setServerReachable } from '@/testing';
+import { caughtUp, fill, openApp, press, school, setServerReachable } from '@/testing';
 import { makeLockedPdf, makePdf } from '../../../../packages/book-extract/src/testing/pdfs';
 
 const pickedCopies = () => new Directory(Paths.cache, 'DocumentPicker').list();
@@ -110,4 +110,21 @@ test('the copies that a kill during an upload left are gone at the next start', 
 test('a student who follows a link to the upload form is not offered it', async () => {
   await openApp(await school.student(), 'upload');
   await screen.findByText('You are not allowed to do this');
+});
+
+test('ticking a group keeps a share that a post made meanwhile', async () => {
+  const teacher = await school.teacher();
+  const [a, b, c] = await Promise.all(
+    ['A', 'B', 'C'].map((name) => school.group(teacher, [], { name: `Class ${name}` })),
+  );
+  const { id } = await teacher.upload(await makePdf(['Cells']), { groupIds: [a!.id] });
+  await openApp(teacher, `materials/${id}/edit`);
+  await press(/Class C/, 'checkbox');
+  await teacher.post(b!, 'Read this', { materialIds: [id] });
+  await caughtUp();
+  await press('Save');
+  await waitFor(async () => {
+    const { groupIds } = await teacher.call('getMaterial', { params: { id } });
+    expect(new Set(groupIds)).toEqual(new Set([a!.id, b!.id, c!.id]));
+  });
 });

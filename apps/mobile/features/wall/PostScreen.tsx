@@ -1,21 +1,14 @@
 import type { Group, Post } from '@textbook/contract';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ScreenProps } from '@/components/navigation';
 import { EmptyState, Screen, useIsWide } from '@/components/ui';
-import {
-  ApiError,
-  selectGroupIsWhole,
-  selectRecords,
-  useAccount,
-  useAccountState,
-  useGroupIsWhole,
-  useRecord,
-} from '@/data';
+import { useGroupIsWhole, useRecord } from '@/data';
 import { AfterFirstFetch, Unfetched } from '@/features/errors';
 import { StrandedDraft, StrandedComments, Thread } from '@/features/comments';
 import { PostCard } from './PostCard';
+import { useArchivedGroupOf } from './useArchivedGroupOf';
 import { useAttention } from './useAttention';
 
 export function PostScreen({ route }: ScreenProps<'Post'>): ReactNode {
@@ -27,31 +20,6 @@ interface Props {
   commentId?: string;
   /** In a pane beside a list it has no back button, and no room for panes of its own. */
   inPane?: boolean;
-}
-
-/**
- * A link names only its post. Where that may be in an archived group that the device does not hold,
- * the server is asked which. `undefined` until that is known, and `null` for none.
- */
-function useArchivedGroupOf(postId: string, missing: boolean): string | null | undefined {
-  const account = useAccount();
-  const [groupId, setGroupId] = useState<string | null>();
-  const status = useAccountState(({ sync }) => sync.status);
-  const lacksGroups = useAccountState((state) =>
-    selectRecords(state, 'groups').some(
-      ({ id, archived }) => archived && !selectGroupIsWhole(state, id),
-    ),
-  );
-  const asks = missing && lacksGroups && groupId === undefined;
-  useEffect(() => {
-    if (!asks || status !== 'live') return;
-    account.call('getPost', { params: { id: postId } }).then(
-      (post) => setGroupId(post.groupId),
-      // A failure is tried again when the link comes back.
-      (error: unknown) => error instanceof ApiError && !error.transient && setGroupId(null),
-    );
-  }, [account, postId, asks, status]);
-  return asks ? undefined : (groupId ?? null);
 }
 
 /** A post with its comments. */

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { Share } from 'react-native';
 import {
+  caughtUp,
   fill,
   openApp,
   openTab,
@@ -11,6 +12,7 @@ import {
   setOnline,
   type Person,
 } from '@/testing';
+import { makePdf } from '../../../../packages/book-extract/src/testing/pdfs';
 
 const postsOf = async (person: Person, id: string) =>
   (await person.call('listPosts', { params: { id } })).items.map(({ body }) => body);
@@ -131,4 +133,69 @@ test('a post on screen counts as seen, and its link opens in the browser', async
   await waitFor(async () =>
     expect((await teacher.call('getPostReaders', { params })).seen).toEqual([student.id]),
   );
+});
+
+async function postOnTwoWalls() {
+  const teacher = await school.teacher();
+  const groups = [await school.group(teacher), await school.group(teacher)];
+  const body = { body: 'Read chapter 3', groupIds: groups.map(({ id }) => id) };
+  const { items: posts } = await teacher.call('createPost', { body });
+  const saved = () =>
+    Promise.all(posts.map(({ id }) => teacher.call('getPost', { params: { id } })));
+  return { teacher, posts, saved, editPath: `posts/${posts[0]!.id}/edit` };
+}
+
+test.each([false, true])(
+  'a text edit keeps a PDF attached elsewhere (after a restart: %s)',
+  async (restarts) => {
+    const { teacher, posts, saved, editPath } = await postOnTwoWalls();
+    await openApp(teacher, editPath);
+    await fill('Post text', 'Read chapter 4');
+    const materialIds = [(await teacher.upload(await makePdf(['Cells']))).id];
+    await teacher.call('updatePost', { params: { id: posts[0]!.id }, body: { materialIds } });
+    await caughtUp();
+    if (restarts) await restartApp(editPath);
+    await screen.findByDisplayValue('Read chapter 4');
+    await press('Save');
+    await waitFor(async () =>
+      expect(await saved()).toMatchObject([
+        { body: 'Read chapter 4', materialIds },
+        { body: 'Read chapter 3' },
+      ]),
+    );
+  },
+);
+
+test('"All groups" gives a copy that was edited alone what the form shows', async () => {
+  const { teacher, posts, saved, editPath } = await postOnTwoWalls();
+  await teacher.call('updatePost', { params: { id: posts[1]!.id }, body: { body: 'Chapter 5' } });
+  await openApp(teacher, editPath);
+  await press('All 2 groups', 'radio');
+  await press('Save');
+  await waitFor(async () => expect((await saved())[1]!.body).toBe('Read chapter 3'));
+});
+
+test('renaming a group keeps a term that was changed elsewhere meanwhile', async () => {
+  const { teacher, group } = await classWithPost();
+  await openApp(teacher, `group-form?groupId=${group.id}`);
+  await fill('Name', 'Biology 3B');
+  await teacher.call('updateGroup', { params: { id: group.id }, body: { term: 'Autumn' } });
+  await caughtUp();
+  await press('Save');
+  await waitFor(async () =>
+    expect((await teacher.call('listGroups')).items).toMatchObject([
+      { name: 'Biology 3B', term: 'Autumn' },
+    ]),
+  );
+});
+
+test.each(['wall', 'post'])('a link to an archived %s fetches its group', async (target) => {
+  const { teacher, student, group, params } = await classWithPost();
+  await teacher.call('updateGroup', { params: { id: group.id }, body: { archived: true } });
+  await openApp(student);
+  await setOnline(false);
+  await restartApp(target === 'wall' ? `groups/${group.id}` : `posts/${params.id}`);
+  await screen.findByText('Waiting for a connection');
+  await setOnline(true);
+  await screen.findByText('Read chapter 3');
 });
