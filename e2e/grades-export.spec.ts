@@ -93,7 +93,7 @@ test("a removed student's report goes to the print dialog, alone", async ({ scho
   await page.goto(`${path}/export`);
 
   await pick(page, 'Student reports');
-  await choose(page, 'Student', 'Ben (removed)');
+  await choose(page, 'Student', 'Ben (not in the register)');
   await button(page, 'Export PDF').click();
   await expect.poll(() => printed.length).toBe(1);
   expect(readHtmlTables(printed[0]!)[0]![1]).toEqual([

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { role } from './accounts';
 import { id, line, optionalLine, replicated, timestamp } from './fields';
 import { maxLength } from './limits';
 import { problem } from './problems';
@@ -38,8 +39,10 @@ const memberStatus = z.enum(['active', 'removed']);
 export const member = z.object({
   groupId: id,
   userId: id,
-  /** Empty once the account is deleted. */
+  /** It does not follow the profile while they are muted or out. Empty for a deleted account. */
   displayName: z.string(),
+  /** The account's. A colleague is a member, but is not in the register. */
+  role: role.optional(),
   status: memberStatus.optional(),
   /** Removed by their own choice, so only they can bring themselves back, with the code. */
   left: z.boolean().optional(),
@@ -50,6 +53,10 @@ export const member = z.object({
   ...replicated,
 });
 export type Member = z.infer<typeof member>;
+
+/** Whether a member, as their teacher sees them, has a row in the gradebook and its exports. */
+export const isInRegister = (someone: Member): boolean =>
+  someone.status === 'active' && someone.role !== 'teacher';
 
 const groupDetails = z.object({
   name: line(maxLength.groupName),

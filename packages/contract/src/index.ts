@@ -9,6 +9,7 @@ export * from './groups';
 export * from './limits';
 export * from './materials';
 export * from './messages';
+export * from './names';
 export * from './offlineEdits';
 export * from './personal';
 export * from './problems';

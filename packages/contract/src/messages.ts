@@ -8,6 +8,8 @@ export const thread = z.object({
   participantIds: z.array(id).length(2),
   /** In the order of `participantIds`. A deleted account's name is empty. */
   participantNames: z.array(z.string()).length(2),
+  /** Likewise. Absent from a thread that a device stored under version 1. */
+  participantEmails: z.array(z.string()).length(2).optional(),
   lastMessageAt: timestamp,
   ...replicated,
 });

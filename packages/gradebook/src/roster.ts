@@ -1,3 +1,4 @@
+import { findNamesakes, nameOf as shownName } from '@textbook/contract/names';
 import type { Student } from './gradebook';
 import { oneLine, tellApart } from './text';
 
@@ -5,15 +6,14 @@ export type NameOrder = 'first' | 'last';
 
 export interface RosterEntry {
   student: Student;
-  /** The register name if there is one, with the e-mail address where two names are equal. */
+  /** The register name if there is one, with the e-mail address where two names look alike. */
   name: string;
 }
 
 const SUFFIX = /,? (jr|sr|ii|iii|iv)\.?$/i;
 
 /** The register name if there is one, whether or not a classmate has it too. */
-export const nameOf = (student: Student): string =>
-  oneLine(student.registerName ?? '') || oneLine(student.displayName);
+export const nameOf = (student: Student): string => oneLine(shownName(student));
 
 export const isActive = (student: Student): boolean => student.status !== 'removed';
 
@@ -45,8 +45,11 @@ export function rosterOf(
         compare(a.student.email ?? a.student.id, b.student.email ?? b.student.id),
     )
     .map(({ student }) => student);
-  return tellApart(sorted, nameOf, (student) => student.email).map(({ item, label }) => ({
-    student: item,
-    name: label,
-  }));
+  const namesakes = findNamesakes(sorted);
+  return tellApart(sorted, nameOf, (student) => student.email, namesakes).map(
+    ({ item, label }) => ({
+      student: item,
+      name: label,
+    }),
+  );
 }

@@ -24,13 +24,14 @@ export function escapeMarkup(text: string): string {
 }
 
 /**
- * Gives each item a label of its own. Labels that read the same get the item's hint, and those
- * that still do are numbered.
+ * Gives each item a label of its own. Labels that read the same get the item's hint, as do
+ * `lookAlikes`, and those that still read the same are numbered.
  */
 export function tellApart<Item>(
   items: readonly Item[],
   labelOf: (item: Item) => string,
   hintOf: (item: Item) => string | null | undefined,
+  lookAlikes?: ReadonlySet<Item>,
 ): { item: Item; label: string }[] {
   const keyOf = (label: string): string => label.normalize().toLowerCase();
   const labelled = items.map((item) => ({ item, label: oneLine(labelOf(item)) }));
@@ -39,7 +40,7 @@ export function tellApart<Item>(
 
   const taken = new Set<string>();
   return labelled.map(({ item, label }) => {
-    const hint = uses.get(keyOf(label)) === 1 ? null : hintOf(item);
+    const hint = uses.get(keyOf(label)) === 1 && !lookAlikes?.has(item) ? null : hintOf(item);
     const hinted = hint ? `${label} (${oneLine(hint)})` : label;
     let unique = hinted;
     for (let copy = 2; taken.has(keyOf(unique)); copy++) unique = `${hinted} (${copy})`;

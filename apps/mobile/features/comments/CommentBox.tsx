@@ -6,7 +6,7 @@ import { Chip, Icon, IconButton, Notice, Text } from '@/components/ui';
 import { useAccount, useLocal, useRecord } from '@/data';
 import { MessageBox } from '@/features/conversation';
 import { attempt } from '@/features/errors';
-import { useNameIn } from '@/features/groups';
+import { usePersonIn } from '@/features/people';
 import { newId } from '@/platform/ids';
 import { commentDrafts, emptyDraft, replyTargets, writeAt, type CommentDraft } from './drafts';
 import { StrandedDraft } from './StrandedDraft';
@@ -28,7 +28,7 @@ export function CommentBox({ group, post, tappedId, onSent, ref }: Props): React
   const { t } = useTranslation(['comments', 'errors']);
   const account = useAccount();
   const { teaches } = group;
-  const nameOf = useNameIn(group);
+  const personOf = usePersonIn(group);
   const parentId = useLocal(replyTargets, post.id) ?? null;
   const parent = useRecord('comments', parentId ?? '', post.id);
   const tapped = useRecord('comments', tappedId ?? '', post.id);
@@ -61,7 +61,9 @@ export function CommentBox({ group, post, tappedId, onSent, ref }: Props): React
         <View className="-my-2 flex-row items-center gap-2">
           <Icon name="return-down-forward" size={18} tone="accent" />
           <Text variant="label" numberOfLines={1} className="shrink">
-            {addressed ? t('replyingTo', { name: nameOf(addressed.authorId) }) : t('deleted')}
+            {addressed
+              ? t('replyingTo', { name: personOf(addressed.authorId).label })
+              : t('deleted')}
           </Text>
           <Text
             variant="label"

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Avatar, Button, classes, IconButton, Tag, Text } from '@/components/ui';
 import { useAccount, useAccountState, useDelivery, selectLocal } from '@/data';
 import { Ago, DeliveryLine, LinkedText } from '@/features/conversation';
-import { useNameIn } from '@/features/groups';
+import { PersonHint, usePersonIn } from '@/features/people';
 import { commentDrafts, reopenDraft } from './drafts';
 import { QuoteCard } from './QuoteCard';
 import { useCommentMenu } from './useCommentMenu';
@@ -31,7 +31,7 @@ export const CommentRow = memo(function CommentRow(props: Props): ReactNode {
   const { id, authorId, parentId, questionState, quote } = comment;
   const { t } = useTranslation('comments');
   const account = useAccount();
-  const name = useNameIn(group)(authorId);
+  const { name, hint, label } = usePersonIn(group)(authorId);
   const delivery = useDelivery(id);
   const openMenu = useCommentMenu(group);
   const replyBegun = useAccountState((state) => !!selectLocal(state, commentDrafts)[id]?.body);
@@ -40,7 +40,7 @@ export const CommentRow = memo(function CommentRow(props: Props): ReactNode {
   return (
     <View
       role="article"
-      aria-label={t('by', { name })}
+      aria-label={t('by', { name: label })}
       className={classes(
         '-mx-2 flex-row gap-2.5 rounded-xl px-2 pt-2.5',
         marked && 'bg-card',
@@ -53,7 +53,7 @@ export const CommentRow = memo(function CommentRow(props: Props): ReactNode {
           <Text variant="label" weight="semibold" className="shrink">
             {name}
           </Text>
-          {authorId === group.teacherId && <Tag label={t('teacher')} />}
+          {authorId === group.teacherId ? <Tag label={t('teacher')} /> : <PersonHint hint={hint} />}
           {!delivery && (
             <Text variant="caption" tone="muted">
               <Ago when={comment.createdAt} />
@@ -92,9 +92,9 @@ export const CommentRow = memo(function CommentRow(props: Props): ReactNode {
       <IconButton
         variant="plain"
         icon="ellipsis-horizontal"
-        label={t('optionsFor', { name })}
+        label={t('optionsFor', { name: label })}
         className="absolute right-0 top-0"
-        onPress={() => openMenu(name, comment, root)}
+        onPress={() => openMenu(label, comment, root)}
       />
     </View>
   );

@@ -24,7 +24,8 @@ export function powersOver(
   return {
     endorse: teaches && !own && comment.parentId !== null && root?.kind === 'question',
     close: own && comment.questionState === 'open',
-    reopen: own && comment.questionState !== null && comment.questionState !== 'open',
+    reopen:
+      own && !group.muted && comment.questionState !== null && comment.questionState !== 'open',
     moderate: teaches && !own,
     delete: own || teaches || !isDelivered(comment),
   };

@@ -14,7 +14,7 @@ export function useCommentMenu(
 ): (title: string, comment: Comment, root: Comment | null) => void {
   const { t } = useTranslation(['comments', 'common']);
   const account = useAccount();
-  const muteAction = useMuteAction();
+  const muteAction = useMuteAction(group);
 
   return (title, comment, root) => {
     const { id, authorId, endorsed } = comment;

@@ -1,13 +1,8 @@
 import { nameOf, type RosterEntry } from '@textbook/gradebook';
 import type { ReactNode } from 'react';
-import { Text } from '@/components/ui';
+import { PersonHint } from '@/features/people';
 
 /** The address under a name that a classmate has too. */
 export function Namesake({ name, student }: RosterEntry): ReactNode {
-  if (name === nameOf(student)) return null;
-  return (
-    <Text variant="caption" tone="muted">
-      {student.email}
-    </Text>
-  );
+  return name === nameOf(student) ? null : <PersonHint hint={student.email ?? undefined} />;
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import type { Group } from '@textbook/contract';
+import { isInRegister, type Group } from '@textbook/contract';
 import {
   buildTable,
   isActive,
@@ -18,6 +18,7 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import {
   defineLocal,
+  selectRecord,
   selectRecords,
   useAccountState,
   useLocal,
@@ -43,18 +44,30 @@ const notationOf = weakMapMemoize(notationFor);
 
 export const useNotation = (): Notation => notationOf(useLanguage());
 
-/** Removed students too. */
+/** Removed students too. A colleague counts as one if she was given marks, and else is left out. */
 function useStudents(groupId: string): Student[] {
   const { t } = useTranslation('grades');
   const members = useRecords('members', groupId);
+  const listed = useAccountState(
+    (state) =>
+      members.filter(
+        ({ role, userId }) =>
+          role !== 'teacher' ||
+          selectRecords(state, 'assessments', groupId).some(({ id }) =>
+            selectRecord(state, 'grades', userId, id),
+          ),
+      ),
+    shallowEqual,
+  );
   return useMemo(
     () =>
-      members.map((member) => ({
+      listed.map((member) => ({
         ...member,
+        status: isInRegister(member) ? 'active' : 'removed',
         id: member.userId,
         displayName: member.displayName || t('formerStudent'),
       })),
-    [members, t],
+    [listed, t],
   );
 }
 

@@ -31,9 +31,7 @@ function ForTeacher({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation('groups');
   const { active, former } = useMembers(group.id);
   const rows = (members: typeof active): ReactNode =>
-    members.map((member) => (
-      <MemberRow key={member.userId} member={member} archived={group.archived} />
-    ));
+    members.map((member) => <MemberRow key={member.userId} group={group} member={member} />);
   return (
     <>
       <JoinCode group={group} />

@@ -1,4 +1,4 @@
-import type { Member } from '@textbook/contract';
+import type { Group, Member } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm, showMenu } from '@/components/modals';
@@ -6,16 +6,20 @@ import { Avatar, Button, IconButton, Row, Tag } from '@/components/ui';
 import { useAccount } from '@/data';
 import { attempt } from '@/features/errors';
 import { useStartThread } from '@/features/messages';
+import { usePersonIn } from '@/features/people';
 import { describeMember } from './useGroups';
 import { useMuteAction } from './useMuteAction';
 
 /** A member as their teacher sees them. */
-export function MemberRow({ member, archived }: { member: Member; archived: boolean }): ReactNode {
+export function MemberRow({ group, member }: { group: Group; member: Member }): ReactNode {
   const { t } = useTranslation('groups');
   const account = useAccount();
   const startThread = useStartThread();
-  const muteAction = useMuteAction();
-  const { groupId, userId, displayName: name } = member;
+  const muteAction = useMuteAction(group);
+  const { groupId, userId } = member;
+  const { archived } = group;
+  const person = usePersonIn(group)(userId);
+  const name = person.label;
   const params = { id: groupId, userId };
 
   async function remove(): Promise<void> {
@@ -52,7 +56,11 @@ export function MemberRow({ member, archived }: { member: Member; archived: bool
 
   const active = member.status === 'active';
   return (
-    <Row label={name} detail={describeMember(member)} leading={<Avatar name={name} />}>
+    <Row
+      label={person.name}
+      detail={describeMember(member)}
+      leading={<Avatar name={person.name} />}
+    >
       {active && member.muted && <Tag tone="warning" label={t('members.muted')} />}
       {active && (
         <IconButton

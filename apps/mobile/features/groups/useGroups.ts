@@ -1,14 +1,15 @@
-import type { Group, Member } from '@textbook/contract';
+import { nameOf, type Group, type Member } from '@textbook/contract';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useRecords, useRecordsByKey } from '@/data';
+import { useRecords } from '@/data';
 import { byName } from '@/locales/formats';
 
 export const describeGroup = ({ subject, term }: Group): string => `${subject} · ${term}`;
 
-/** Tells a teacher who is behind a display name, which may be a nickname or a classmate's too. */
-export const describeMember = ({ registerName, email }: Member): string =>
-  [registerName, email].filter(Boolean).join('\n');
+/** Under a member's name: what classmates see, if that differs, and the address. */
+export const describeMember = (member: Member): string =>
+  [nameOf(member) !== member.displayName && member.displayName, member.email]
+    .filter(Boolean)
+    .join('\n');
 
 /** The user's groups by name, archived ones included. */
 export function useGroups(): Group[] {
@@ -27,19 +28,10 @@ export function useMembers(groupId: string): { active: Member[]; former: Member[
   return useMemo(() => {
     const named = members
       .filter(({ displayName }) => displayName !== '')
-      .sort((a, b) => byName(a.displayName, b.displayName));
+      .sort((a, b) => byName(nameOf(a), nameOf(b)));
     return {
       active: named.filter(({ status }) => status === 'active'),
       former: named.filter(({ status }) => status === 'removed'),
     };
   }, [members]);
-}
-
-/** Gives the name of anyone who is or was in the group. */
-export function useNameIn(group: Group): (userId: string | null) => string {
-  const { t } = useTranslation('groups');
-  const members = useRecordsByKey('members', group.id);
-  return (userId) =>
-    (userId === group.teacherId ? group.teacherName : members[userId ?? '']?.displayName) ||
-    t('members.unknown');
 }

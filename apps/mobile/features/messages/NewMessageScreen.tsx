@@ -22,8 +22,8 @@ import { useStartThread } from './useOpenThread';
 /** Up to this many people fit on a screen, and need no search. */
 const FEW = 8;
 
-function matches({ name, groups }: Contact, query: string): boolean {
-  const text = foldQuery([name, ...groups].join(' '));
+function matches({ label, groups }: Contact, query: string): boolean {
+  const text = foldQuery([label, ...groups].join(' '));
   return query.split(/\s+/).every((word) => text.includes(foldQuery(word)));
 }
 
@@ -71,10 +71,10 @@ export function NewMessageScreen({ navigation }: ScreenProps<'NewMessage'>): Rea
         data={query ? people.filter((person) => matches(person, query)) : people}
         gap={0}
         keyExtractor={({ id }) => id}
-        renderItem={({ item: { id, name, teaches, groups } }) => (
+        renderItem={({ item: { id, name, hint, teaches, groups } }) => (
           <Row
             label={name}
-            detail={[...(teaches ? [t('people.teacher')] : []), ...groups].join(' · ')}
+            detail={[hint, teaches && t('people.teacher'), ...groups].filter(Boolean).join(' · ')}
             leading={<Avatar name={name} />}
             disabled={starting !== undefined}
             onPress={() => choose(id)}

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Avatar, Badge, classes, Text, Touchable, useFormats } from '@/components/ui';
 import { useAccount, useAccountState, useLocal } from '@/data';
 import { Ago } from '@/features/conversation';
+import { PersonHint, usePartner } from '@/features/people';
 import { drafts, type ThreadSummary } from './state';
-import { partnerOf } from './threads';
 
 /** More than two lines can show. */
 const PREVIEW_LENGTH = 160;
@@ -28,7 +28,7 @@ export const ThreadCard = memo(function ThreadCard(props: Props): ReactNode {
     outbox.some(({ lane, state }) => lane === thread.id && state !== 'sending'),
   );
 
-  const name = partnerOf(thread, userId).name || t('deletedAccount');
+  const { name, hint, label } = usePartner(thread);
   const when = last ? formats.ago(last.createdAt, clock.now().getTime()) : '';
   const count = unread.length;
 
@@ -42,7 +42,7 @@ export const ThreadCard = memo(function ThreadCard(props: Props): ReactNode {
   const quiet = count > 0 ? 'default' : 'muted';
   return (
     <Touchable
-      aria-label={[name, count > 0 && t('unread', { count }), preview(), when]
+      aria-label={[label, count > 0 && t('unread', { count }), preview(), when]
         .filter(Boolean)
         .join(', ')}
       aria-current={selected || undefined}
@@ -62,6 +62,7 @@ export const ThreadCard = memo(function ThreadCard(props: Props): ReactNode {
             {last && <Ago when={last.createdAt} />}
           </Text>
         </View>
+        <PersonHint hint={hint} />
         <View className="flex-row items-center gap-2">
           <Text
             variant="label"

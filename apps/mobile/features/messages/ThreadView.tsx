@@ -6,9 +6,9 @@ import { Column, EmptyState, Loading, Notice, Screen, Text } from '@/components/
 import { useAccount, useLocal, useRecord, useRecordsByKey, useSync } from '@/data';
 import { MessageBox } from '@/features/conversation';
 import { toastError } from '@/features/errors';
+import { usePartner } from '@/features/people';
 import { sendMessage } from './actions';
 import { drafts, summaryOf, useContacts, useKnowsAllContacts } from './state';
-import { partnerOf } from './threads';
 import { Transcript } from './Transcript';
 import { useReading } from './useReading';
 
@@ -41,18 +41,18 @@ export function ThreadView({ threadId, inPane }: { threadId: string; inPane?: tr
 function Conversation({ thread, onBack }: { thread: Thread; onBack?: null }): ReactNode {
   const { t } = useTranslation('messages');
   const { userId } = useAccount();
-  const partner = partnerOf(thread, userId);
-  const name = partner.name || t('deletedAccount');
+  const partner = usePartner(thread);
+  const name = partner.label;
   const contact = useContacts().get(partner.id);
   // In doubt it is for the server to refuse.
-  const canWrite = (!useKnowsAllContacts() && partner.name !== '') || contact !== undefined;
+  const canWrite = (!useKnowsAllContacts() && !partner.deleted) || contact !== undefined;
   const { last, unread } = summaryOf(thread, useRecordsByKey('messages', thread.id), userId);
   const reading = useReading(thread.id, unread);
 
   return (
     <Screen
-      title={name}
-      subline={contact?.groups.join(' · ')}
+      title={partner.name}
+      subline={[partner.hint, ...(contact?.groups ?? [])].filter(Boolean).join(' · ')}
       onBack={onBack}
       scroll={false}
       footer={canWrite ? <Composer threadId={thread.id} /> : <ReadOnly threadId={thread.id} />}

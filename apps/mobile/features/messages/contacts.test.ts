@@ -7,6 +7,9 @@ const group = (id: string, teacherId: string) =>
 const member = (groupId: string, userId: string, more: Partial<Member> = {}) =>
   ({ groupId, userId, displayName: userId, status: 'active', ...more }) as Member;
 
+const people = new Map(
+  ['nurse', 'ana', 'classmate', 'removed', 'moved'].map((id) => [id, { name: id }]),
+);
 const groups = [group('Biology', 'me'), group('Botany', 'me'), group('First aid', 'nurse')];
 
 test('a teacher in another teacher’s group is an ordinary member there', () => {
@@ -16,7 +19,7 @@ test('a teacher in another teacher’s group is an ordinary member there', () =>
     member('First aid', 'me'),
     member('First aid', 'classmate'),
   ];
-  expect([...contactsOf(groups, members).values()]).toEqual([
+  expect([...contactsOf(groups, members, people).values()]).toEqual([
     { id: 'nurse', name: 'nurse', teaches: true, groups: ['First aid'] },
     { id: 'ana', name: 'ana', teaches: false, groups: ['Biology', 'Botany'] },
   ]);
@@ -29,5 +32,5 @@ test('removed members and deleted accounts cannot be written to', () => {
     member('Biology', 'moved', { status: 'removed' }),
     member('Botany', 'moved'),
   ];
-  expect([...contactsOf(groups, members).keys()]).toEqual(['nurse', 'moved']);
+  expect([...contactsOf(groups, members, people).keys()]).toEqual(['nurse', 'moved']);
 });

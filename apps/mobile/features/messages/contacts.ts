@@ -1,9 +1,9 @@
 import type { Group, Member } from '@textbook/contract';
+import type { Person } from '@/features/people';
 
 /** Someone the user may write to. */
-export interface Contact {
+export interface Contact extends Person {
   id: string;
-  name: string;
   /** Whether they teach a group that the user is in. */
   teaches: boolean;
   /** The names of the groups that allow it. */
@@ -17,24 +17,27 @@ export interface Contact {
 export function contactsOf(
   groups: readonly Group[],
   members: readonly Member[],
+  people: ReadonlyMap<string, Person>,
 ): Map<string, Contact> {
   const contacts = new Map<string, Contact>();
-  const add = (id: string, name: string, group: Group): void => {
-    const contact = contacts.get(id) ?? { id, name, teaches: false, groups: [] };
+  const add = (id: string, group: Group): void => {
+    const person = people.get(id);
+    // A deleted account is nobody.
+    if (!person) return;
+    const contact = contacts.get(id) ?? { ...person, id, teaches: false, groups: [] };
     contact.teaches ||= group.teacherId === id;
     contact.groups.push(group.name);
-    // A deleted account has no name.
-    if (name) contacts.set(id, contact);
+    contacts.set(id, contact);
   };
 
   const taught = new Map<string, Group>();
   for (const group of groups) {
     if (group.teaches) taught.set(group.id, group);
-    else add(group.teacherId, group.teacherName, group);
+    else add(group.teacherId, group);
   }
   for (const member of members) {
     const group = taught.get(member.groupId);
-    if (group && member.status === 'active') add(member.userId, member.displayName, group);
+    if (group && member.status === 'active') add(member.userId, group);
   }
   return contacts;
 }

@@ -3,6 +3,5 @@ import './routes';
 export { MessagesScreen } from './MessagesScreen';
 export { NewMessageScreen } from './NewMessageScreen';
 export { onScreen, summaryOf, useUnreadCount } from './state';
-export { partnerOf } from './threads';
 export { ThreadScreen } from './ThreadView';
 export { useOpenThread, useStartThread } from './useOpenThread';

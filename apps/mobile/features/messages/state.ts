@@ -11,6 +11,7 @@ import {
   useAllRecords,
   type AccountState,
 } from '@/data';
+import { selectCorrespondents } from '@/features/people';
 import { contactsOf, type Contact } from './contacts';
 import { digestOf, type Digest } from './threads';
 
@@ -64,7 +65,8 @@ export function useUnreadCount(): number {
 export function useContacts(): ReadonlyMap<string, Contact> {
   const groups = useAllRecords('groups');
   const members = useAllRecords('members');
-  return useMemo(() => contactsOf(groups, members), [groups, members]);
+  const people = useAccountState(selectCorrespondents);
+  return useMemo(() => contactsOf(groups, members, people), [groups, members, people]);
 }
 
 /** False while the user teaches a group whose members the device lacks, such as an archived one. */

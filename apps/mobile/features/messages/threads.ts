@@ -1,10 +1,4 @@
-import type { Message, Thread } from '@textbook/contract';
-
-/** The other person in a thread. A deleted account's name is empty. */
-export function partnerOf(thread: Thread, userId: string): { id: string; name: string } {
-  const at = thread.participantIds[0] === userId ? 1 : 0;
-  return { id: thread.participantIds[at] ?? '', name: thread.participantNames[at] ?? '' };
-}
+import type { Message } from '@textbook/contract';
 
 /** Timestamps compare as text, which is far quicker than `localeCompare`. */
 export function oldestFirst(a: Message, b: Message): number {

@@ -1,8 +1,7 @@
 import { firstCharacters } from '@textbook/contract';
 import { Platform } from 'react-native';
 import type { Account } from '@/data';
-import { partnerOf } from '@/features/messages';
-import { i18n } from '@/locales';
+import { partnerOf, selectCorrespondents } from '@/features/people';
 import { backgroundTask } from '@/platform/backgroundTask';
 import type { PushChannel } from './PushChannel';
 import { watchUnread } from './watchUnread';
@@ -20,7 +19,8 @@ export function createLocalChannel(account: Account): PushChannel {
 
     onMessage: (callback) =>
       watchUnread(account, ({ thread, arrived }) => {
-        const title = partnerOf(thread, account.userId).name || i18n.t('messages:deletedAccount');
+        const people = selectCorrespondents(account.store.getState());
+        const title = partnerOf(thread, account.userId, people).label;
         for (const { id: messageId, threadId, body } of arrived) {
           callback({ messageId, threadId, title, body: firstCharacters(body, BODY_LENGTH) });
         }

@@ -18,7 +18,7 @@ import { useAccount, useAccountState, useRecordsByKey } from '@/data';
 import { writeAt } from '@/features/comments';
 import { Ago } from '@/features/conversation';
 import { attempt } from '@/features/errors';
-import { useNameIn } from '@/features/groups';
+import { PersonHint, usePersonIn } from '@/features/people';
 import { OpenedPost } from './PostScreen';
 import { selectQuestionsToAnswer } from './selectors';
 
@@ -81,7 +81,7 @@ interface CardProps {
 }
 
 function QuestionCard({ group, question, selected, onPress }: CardProps): ReactNode {
-  const name = useNameIn(group)(question.authorId);
+  const { name, hint } = usePersonIn(group)(question.authorId);
   return (
     <Touchable
       className={classes(
@@ -96,6 +96,7 @@ function QuestionCard({ group, question, selected, onPress }: CardProps): ReactN
           <Text variant="label" weight="semibold" className="text-left">
             {name}
           </Text>
+          <PersonHint hint={hint} />
           <Text variant="caption" tone="muted">
             <Text tone="accent">{group.name}</Text> · <Ago when={question.createdAt} />
           </Text>

@@ -1,4 +1,4 @@
-import type { Group } from '@textbook/contract';
+import { nameOf, type Group } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -26,9 +26,9 @@ export function SeenBy({ group, postId }: { group: Group; postId: string }): Rea
           .map((member) => (
             <Row
               key={member.userId}
-              label={member.displayName}
+              label={nameOf(member)}
               detail={describeMember(member)}
-              leading={<Avatar name={member.displayName} size={32} />}
+              leading={<Avatar name={nameOf(member)} size={32} />}
             />
           ))}
       </View>

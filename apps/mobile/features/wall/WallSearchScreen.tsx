@@ -13,7 +13,8 @@ import type { ScreenProps } from '@/components/navigation';
 import { Column, EmptyState, List, Screen, SearchField, Text, Touchable } from '@/components/ui';
 import { useAccountState, useAllRecords, useRecordsByKey } from '@/data';
 import { Ago } from '@/features/conversation';
-import { useNameIn, WithGroup } from '@/features/groups';
+import { WithGroup } from '@/features/groups';
+import { usePersonIn } from '@/features/people';
 import { newestFirst } from './feed';
 import { selectFeed } from './selectors';
 import { searchWall, snippetOf, type Entry } from './wallSearch';
@@ -27,7 +28,7 @@ export function WallSearchScreen({ route }: ScreenProps<'WallSearch'>): ReactNod
 function WallSearch({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation(['wall', 'comments']);
   const { navigate } = useNavigation();
-  const nameOf = useNameIn(group);
+  const personOf = usePersonIn(group);
   const { published } = useAccountState((state) => selectFeed(state, group.id));
   const comments = useAllRecords('comments');
   const materials = useRecordsByKey('materials');
@@ -52,7 +53,9 @@ function WallSearch({ group }: { group: Group }): ReactNode {
     const { text, start, end } = snippetOf(entry, query, titleOf);
     const isComment = 'postId' in entry;
     const place = isComment ? { postId: entry.postId, commentId: entry.id } : { postId: entry.id };
-    const what = isComment ? t('comments:by', { name: nameOf(entry.authorId) }) : t('post.title');
+    const what = isComment
+      ? t('comments:by', { name: personOf(entry.authorId).label })
+      : t('post.title');
     return (
       <Touchable className="gap-1 rounded-2xl bg-card p-4" onPress={() => navigate('Post', place)}>
         <Text variant="caption" tone="muted">

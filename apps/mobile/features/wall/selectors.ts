@@ -20,13 +20,15 @@ const selectUserId = (state: AccountState): string => selectRecords(state, 'user
 const selectGroups = (state: AccountState): Readonly<Record<string, Group>> =>
   selectByKey(state, 'groups');
 
-/** What students are waiting for this teacher to answer. */
+/** What those who are still in the group are waiting for this teacher to answer. */
 export const selectQuestionsToAnswer = createSelector(
-  [selectOpenQuestions, selectGroups, selectUserId],
-  (questions, groups, userId): Comment[] =>
+  [selectOpenQuestions, selectGroups, (state: AccountState) => selectTable(state, 'members')],
+  (questions, groups, members): Comment[] =>
     questions.filter(({ groupId, authorId }) => {
       const group = groups[groupId];
-      return group?.teaches && !group.archived && authorId !== userId;
+      return (
+        group?.teaches && !group.archived && members[groupId]?.[authorId ?? '']?.status === 'active'
+      );
     }),
 );
 

@@ -39,7 +39,7 @@ export default {
   formerStudent: 'Former student',
   unsaved_one: '{{count}} score is not saved',
   unsaved_other: '{{count}} scores are not saved',
-  removed: 'Removed from the group',
+  removed: 'Not in the register',
   grid: {
     range_one: '{{first}} of {{total}}',
     range_other: '{{first}}–{{last}} of {{total}}',
@@ -132,7 +132,7 @@ export default {
     table: 'Class table',
     reports: 'Student reports',
     everyone: 'Everyone, a page each',
-    removedStudent: '{{name}} (removed)',
+    removedStudent: '{{name}} (not in the register)',
     all: 'All',
     homework: 'Homework',
     quiz: 'Quizzes',

@@ -53,6 +53,7 @@ export default {
   grades: 'Grades',
   members: {
     unknown: 'Former member',
+    student: 'student',
     count_one: '{{count}} member',
     count_other: '{{count}} members',
     none: 'Nobody has joined yet.',

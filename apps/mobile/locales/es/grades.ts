@@ -39,7 +39,7 @@ export default {
   formerStudent: 'Antiguo estudiante',
   unsaved_one: '{{count}} nota sin guardar',
   unsaved_other: '{{count}} notas sin guardar',
-  removed: 'Fuera del grupo',
+  removed: 'Fuera de la lista',
   grid: {
     range_one: '{{first}} de {{total}}',
     range_other: '{{first}}–{{last}} de {{total}}',
@@ -132,7 +132,7 @@ export default {
     table: 'Tabla de la clase',
     reports: 'Informes',
     everyone: 'Toda la clase, una página por estudiante',
-    removedStudent: '{{name}} (fuera del grupo)',
+    removedStudent: '{{name}} (fuera de la lista)',
     all: 'Todas',
     homework: 'Tareas',
     quiz: 'Pruebas',

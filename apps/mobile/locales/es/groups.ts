@@ -55,6 +55,7 @@ export default {
   grades: 'Notas',
   members: {
     unknown: 'Antiguo miembro',
+    student: 'estudiante',
     count_one: '{{count}} miembro',
     count_other: '{{count}} miembros',
     none: 'Aún no se ha unido nadie.',

@@ -91,6 +91,8 @@ export interface Tables {
     active: boolean;
     left: boolean;
     muted: boolean;
+    /** The last name that the group accepted. It takes none from a muted or former member. */
+    displayName: string;
     registerName: string | null;
     joinedAt: string;
     joinedStamp: string;

@@ -2,10 +2,12 @@ import type { Migration } from 'kysely';
 import * as firstRelease from './001-first-release';
 import * as fieldEdits from './002-field-edits';
 import * as limitsAndTeacherCode from './003-limits-and-teacher-code';
+import * as memberNames from './004-member-names';
 
 /** Run in the order of their names. A released migration never changes: add the next one. */
 export const migrations: Record<string, Migration> = {
   '001-first-release': firstRelease,
   '002-field-edits': fieldEdits,
   '003-limits-and-teacher-code': limitsAndTeacherCode,
+  '004-member-names': memberNames,
 };

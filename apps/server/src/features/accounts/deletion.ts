@@ -15,7 +15,7 @@ export const deleteAccount: Handlers['deleteAccount'] = async (context) => {
   await transact(async (write) => {
     const blank = { email: null, passwordHash: null, displayName: '', disabled: true };
     await users.update(write, viewer, blank);
-    await withdrawFromGroups(write, viewer);
+    await withdrawFromGroups(write, viewer.id);
     await deleteMaterialsOf(write, viewer.id);
     await anonymiseComments(write, viewer.id);
     await write.db.deleteFrom('personalRecords').where('userId', '=', viewer.id).execute();

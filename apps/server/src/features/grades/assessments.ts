@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { errors, type Assessment } from '@textbook/contract';
+import { errors, nameOf, type Assessment } from '@textbook/contract';
 import { countRows } from '../../db/rows';
 import type { Db } from '../../db/schema';
 import type { Handlers } from '../../http/handler';
@@ -39,7 +39,6 @@ export const createAssessment: Handlers['createAssessment'] = (context) =>
 async function checkMaximum(db: Db, { id, maxScore }: Assessment): Promise<void> {
   const above = await db
     .selectFrom('grades')
-    .innerJoin('users', 'users.id', 'studentId')
     .innerJoin('memberships', (member) =>
       member.onRef('memberships.groupId', '=', 'grades.groupId').onRef('userId', '=', 'studentId'),
     )
@@ -49,7 +48,7 @@ async function checkMaximum(db: Db, { id, maxScore }: Assessment): Promise<void>
     .orderBy('score', 'desc')
     .execute();
   if (above.length === 0) return;
-  const names = above.map((row) => `${row.registerName ?? row.displayName} (${row.score})`);
+  const names = above.map((row) => `${nameOf(row)} (${row.score})`);
   refuse('maxBelowScore', `${errors.maxBelowScore.message}: ${names.join(', ')}`);
 }
 

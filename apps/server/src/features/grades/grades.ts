@@ -1,4 +1,4 @@
-import { errors, type Grade } from '@textbook/contract';
+import { errors, isInRegister, type Grade } from '@textbook/contract';
 import type { Handlers } from '../../http/handler';
 import { refuse } from '../../refusal';
 import { applyEdits } from '../../sync/offlineEdits';
@@ -12,7 +12,7 @@ export const getGradebook: Handlers['getGradebook'] = async ({ db, viewer, param
   const access = await memberOf(db, viewer.id, params.id);
   const columns = await assessments.readAll(db, access);
   const students = (await members.readAll(db, access))
-    .filter(({ status }) => status === 'active')
+    .filter(isInRegister)
     .sort((a, b) => byText(a.joinedAt, b.joinedAt))
     .map(({ userId, displayName, email = '', registerName = null }) => {
       return { id: userId, displayName, email, registerName };
@@ -28,7 +28,7 @@ export const getGradebook: Handlers['getGradebook'] = async ({ db, viewer, param
   };
 };
 
-/** A removed pupil can be marked too: the score may have been entered offline before they went. */
+/** Someone outside the register can be marked too: the score may have been entered offline. */
 export const putGrade: Handlers['putGrade'] = ({ transact, viewer, params, body }) =>
   transact(async (write) => {
     const { db } = write;

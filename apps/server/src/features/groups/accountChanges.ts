@@ -1,11 +1,11 @@
 import type { Write } from '../../db/writer';
 import { refuse } from '../../refusal';
-import { groups, listAccess, members, selectMembers } from './collections';
-import { changeMembership } from './memberships';
+import { groups, listAccess, selectMembers } from './collections';
+import { acceptName, changeMembership, MAY_RENAME } from './memberships';
 
 /** Members and groups show the user's name, so their records change with it. */
 export async function renameInGroups(write: Write, userId: string): Promise<void> {
-  await members.updateAll(write, { userId }, { nameStamp: write.stamp });
+  await acceptName(write, userId, MAY_RENAME);
   await groups.updateAll(write, { teacherId: userId }, {});
 }
 
@@ -22,25 +22,21 @@ async function closeGroup(write: Write, groupId: string): Promise<void> {
   await write.db.deleteFrom('grades').where('groupId', '=', groupId).execute();
 }
 
-/** For an account that is being deleted. A pupil with marks keeps their row in the register. */
-export async function withdrawFromGroups(
-  write: Write,
-  user: { id: string; displayName: string },
-): Promise<void> {
-  for (const { groupId, teaches } of await listAccess(write.db, { userId: user.id })) {
+/** For an account whose name has just been erased. A pupil with marks stays in the register. */
+export async function withdrawFromGroups(write: Write, userId: string): Promise<void> {
+  for (const { groupId, teaches } of await listAccess(write.db, { userId })) {
     if (teaches) {
       await closeGroup(write, groupId);
       continue;
     }
-    const own = selectMembers(write.db)
-      .where('groupId', '=', groupId)
-      .where('userId', '=', user.id);
+    const own = selectMembers(write.db).where('groupId', '=', groupId).where('userId', '=', userId);
     const membership = await own.executeTakeFirstOrThrow();
     const marks = write.db.selectFrom('grades').select('studentId').where('groupId', '=', groupId);
-    const marked = await marks.where('studentId', '=', user.id).limit(1).executeTakeFirst();
+    const marked = await marks.where('studentId', '=', userId).limit(1).executeTakeFirst();
     const change = marked
-      ? { registerName: membership.registerName ?? user.displayName }
+      ? { registerName: membership.registerName ?? membership.displayName }
       : { registerName: null, active: false, left: true };
     await changeMembership(write, membership, change);
   }
+  await acceptName(write, userId, {});
 }

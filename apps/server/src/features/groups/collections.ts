@@ -9,7 +9,10 @@ import { later } from '../../time';
 export interface GroupAccess
   extends
     Row<'groups'>,
-    Omit<Row<'memberships'>, 'stamp' | 'nameStamp' | 'firstJoinedStamp' | 'registerName'> {
+    Omit<
+      Row<'memberships'>,
+      'stamp' | 'nameStamp' | 'firstJoinedStamp' | 'displayName' | 'registerName'
+    > {
   teacherName: string;
   teacherEmail: string | null;
 }
@@ -57,7 +60,7 @@ export const groups = derivedCollection({
     (await listAccess(db, scope)).map((row) => ({ userId: row.userId, record: toGroup(row) })),
 });
 
-export type MemberRow = Row<'memberships'> & Pick<Row<'users'>, 'displayName' | 'email'>;
+export type MemberRow = Row<'memberships'> & Pick<Row<'users'>, 'role' | 'email'>;
 
 /** Everyone who is or was in a group, its teacher aside. */
 export function selectMembers(
@@ -67,7 +70,7 @@ export function selectMembers(
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
     .selectAll('memberships')
-    .select(['users.displayName', 'users.email'])
+    .select(['users.role', 'users.email'])
     .where('teaches', '=', false);
 }
 
@@ -76,10 +79,10 @@ function forClassmates({ groupId, userId, displayName, nameStamp }: MemberRow): 
 }
 
 export function forTeacher(row: MemberRow): Member {
-  const { active, left, joinedAt, email, registerName, muted, stamp } = row;
+  const { role, active, left, joinedAt, email, registerName, muted, stamp } = row;
   const status = active ? 'active' : 'removed';
   const standing = { status, left, joinedAt, email: email ?? '', registerName, muted } as const;
-  return { ...forClassmates(row), ...standing, stamp };
+  return { ...forClassmates(row), role, ...standing, stamp };
 }
 
 export const members = groupCollection({

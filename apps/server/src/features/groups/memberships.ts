@@ -24,6 +24,28 @@ function announceAccess(write: Write, userId: string, { joins }: { joins: boolea
   materials.announceTo(write, userId, event);
 }
 
+async function profileName(db: Db, userId: string): Promise<string> {
+  const user = db.selectFrom('users').select('displayName').where('id', '=', userId);
+  return (await user.executeTakeFirstOrThrow()).displayName;
+}
+
+/** Gives the groups that match the user's present name. Classmates hear only of a real change. */
+export async function acceptName(
+  write: Write,
+  userId: string,
+  where: Partial<Row<'memberships'>>,
+): Promise<void> {
+  const displayName = await profileName(write.db, userId);
+  await members.updateAll(
+    write,
+    (eb) => eb.and({ userId, ...where }).and('displayName', '!=', displayName),
+    { displayName, nameStamp: write.stamp },
+  );
+}
+
+/** Only a member who may comment can change what their comments are signed with. */
+export const MAY_RENAME = { active: true, muted: false };
+
 export async function addMembership(write: Write, key: Key, teaches: boolean): Promise<void> {
   const { stamp, now } = write;
   await members.put(write, {
@@ -32,6 +54,7 @@ export async function addMembership(write: Write, key: Key, teaches: boolean): P
     active: true,
     left: false,
     muted: false,
+    displayName: await profileName(write.db, key.userId),
     registerName: null,
     joinedAt: now,
     firstJoinedStamp: stamp,
@@ -58,5 +81,7 @@ export async function changeMembership(
     ...(joins && { joinedAt: now, joinedStamp: stamp }),
     ...(noticed && { accessStamp: stamp }),
   });
-  if (noticed) announceAccess(write, before.userId, { joins });
+  if (!noticed) return;
+  await acceptName(write, before.userId, { groupId: before.groupId, ...MAY_RENAME });
+  announceAccess(write, before.userId, { joins });
 }

@@ -3,7 +3,9 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Db, Row, Tables } from '../../db/schema';
 import { userCollection } from '../../sync/userCollection';
 
-type NamedThread = Row<'threads'> & { firstName: string; secondName: string };
+type NamedThread = Row<'threads'> &
+  Record<'firstName' | 'secondName', string> &
+  Record<'firstEmail' | 'secondEmail', string | null>;
 type WithPeople = Tables & Record<'first' | 'second', Tables['users']>;
 
 export function selectThreads(
@@ -14,7 +16,8 @@ export function selectThreads(
     .innerJoin('users as first', 'first.id', 'firstId')
     .innerJoin('users as second', 'second.id', 'secondId')
     .selectAll('threads')
-    .select(['first.displayName as firstName', 'second.displayName as secondName']);
+    .select(['first.displayName as firstName', 'second.displayName as secondName'])
+    .select(['first.email as firstEmail', 'second.email as secondEmail']);
 }
 
 export const threads = userCollection({
@@ -22,12 +25,13 @@ export const threads = userCollection({
   table: 'threads',
   select: selectThreads,
   viewers: ['firstId', 'secondId'],
-  view: ({ id, firstId, secondId, firstName, secondName, lastMessageAt, stamp }): Thread => ({
-    id,
-    participantIds: [firstId, secondId],
-    participantNames: [firstName, secondName],
-    lastMessageAt,
-    stamp,
+  view: (row): Thread => ({
+    id: row.id,
+    participantIds: [row.firstId, row.secondId],
+    participantNames: [row.firstName, row.secondName],
+    participantEmails: [row.firstEmail ?? '', row.secondEmail ?? ''],
+    lastMessageAt: row.lastMessageAt,
+    stamp: row.stamp,
     deleted: false,
   }),
 });

@@ -43,6 +43,7 @@ export const setQuestionState: Handlers['setQuestionState'] = ({
     if (comment.authorId !== viewer.id) refuse('forbidden');
     if (comment.kind !== 'question') refuse('invalid', 'This comment is not a question');
     requireOpen(standing);
+    if (standing.muted && body.state === 'open') refuse('muted');
     return toComment(await comments.update(write, comment, { questionState: body.state }));
   });
 
