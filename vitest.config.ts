@@ -10,7 +10,7 @@ export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile', import.meta.url)) } },
   test: {
     include: ['{apps,packages,tools}/**/*.test.ts'],
-    reporters: ['default', ...(process.env.FORBID_SKIPS ? [noSkips(repeated)] : [])],
+    reporters: ['default', ...noSkips(repeated)],
     // Most files start a server and its book workers besides.
     maxWorkers: '50%',
     testTimeout: 60_000,

@@ -6,7 +6,7 @@ import { noSkips } from '../tools/testing/noSkips.ts';
 export default defineConfig({
   test: {
     include: ['checks/*.test.ts'],
-    reporters: ['default', noSkips()],
+    reporters: ['default', ...noSkips()],
     maxWorkers: '50%',
     testTimeout: 600_000,
     hookTimeout: 600_000,
