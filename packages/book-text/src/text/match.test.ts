@@ -80,6 +80,7 @@ describe('line ends', () => {
     ['photo\u00ad\nsynthesis', 'photosynthesis'],
     ['naï‐\nveté', 'naivete'],
     ['breadth-\nfirst', 'breadth-first'],
+    ['breadth-\nfirst', 'breadth first'],
     ['pre-\nand post-war', 'pre- and post-war'],
     ['state-of-\nthe-art photo-\ngraphs', 'state-of-the-art photographs'],
     ['1990–\n1995', '1990-1995'],
@@ -97,7 +98,6 @@ describe('line ends', () => {
 
   test.each([
     ['10-\n20', '1020'],
-    ['photo-\nsynthesis', 'photo synthesis'],
     ['a -\nb', 'ab'],
     ['carbon\ndioxide', 'carbondioxide'],
   ])('%j is not found by %j', (text, query) => {
@@ -110,6 +110,46 @@ describe('line ends', () => {
       'Non-normal',
       'non-\nNormal',
     ]);
+  });
+});
+
+describe('spacing', () => {
+  test.each([
+    ['37 °C', '37°C'],
+    ['37° C', '37 °C'],
+    ['10 ml', '10ml'],
+    ['Figure 9.4', 'figure9.4'],
+    ['x = -1', 'x=-1'],
+    ['a - b', 'a-b'],
+    ['f (x, y)', 'f(x,y)'],
+    ['não-linear', 'nao linear'],
+    ['Gauss–Seidel', 'gauss seidel'],
+    ['a b', 'a-b'],
+    ['COVID-19', 'covid 19'],
+  ])('%j and %j find each other', (one, other) => {
+    expect(found(`so ${one} too`, other)).toEqual([one]);
+    expect(found(`so ${other} too`, one)).toEqual([other]);
+  });
+
+  test.each([
+    ['1 0', '10'],
+    ['x = 1', 'x = -1'],
+    ['x1', 'x-1'],
+    ['5 3', '5 - 3'],
+    ['9 4', '9.4'],
+  ])('%j is not found by %j', (text, query) => {
+    expect(found(text, query)).toEqual([]);
+  });
+
+  test('any stretch of a text is found in it', () => {
+    const text = fc.string({ unit: fc.constantFrom(...'ab1- .='), maxLength: 20 });
+    fc.assert(
+      fc.property(text, text, text, (before, query, after) => {
+        fc.pre(query.trim() !== '');
+        expect(found(before + query + after, query)).not.toEqual([]);
+      }),
+      seeded,
+    );
   });
 });
 

@@ -1,4 +1,4 @@
-import { continuesWord, type TextRange } from './characters';
+import { continuesWord, isUnspaced, type TextRange } from './characters';
 import { foldQuery, foldText, sourceRange, type Folded } from './fold';
 
 export interface MatchOptions {
@@ -6,112 +6,189 @@ export interface MatchOptions {
   wholeWord?: boolean;
 }
 
-/** Where `needle` ends if it starts at `start`, its hyphens and spaces standing for line ends too. */
-export function endAcrossLines(
-  { text, hyphens, breaks }: Folded,
-  needle: string,
-  start: number,
-): number {
-  let at = start;
-  for (let index = 0; index < needle.length; index++) {
-    const wanted = needle.charAt(index);
-    if (text.charAt(at) === wanted) at++;
-    else if (wanted === '-' && hyphens.includes(at)) index += needle[index + 1] === ' ' ? 1 : 0;
-    else if (wanted !== ' ' || !breaks.includes(at)) return -1;
-  }
-  return at;
+/** What a text may have between two pieces of a query. */
+type Joint = readonly string[];
+
+const BESIDE_SIGN: Joint = [' ', ''];
+const BESIDE_DIGIT: Joint = ['-', ' ', ''];
+const SPACE: Joint = ['- ', '-', ' '];
+const HYPHEN: Joint = [' - ', ' -', '- ', '-', ' '];
+
+/** A shorter piece is too common to look for alone. */
+const MIN_SEED = 3;
+
+type Kind = 'letter' | 'digit' | 'unspaced' | 'sign';
+
+function kindAt(text: string, offset: number): Kind {
+  const character = text.charAt(offset);
+  if (character >= '0' && character <= '9') return 'digit';
+  if (continuesWord(text, offset) || /[\ud800-\udfff]/.test(character)) return 'letter';
+  return isUnspaced(character) ? 'unspaced' : 'sign';
 }
 
-/** Finds one folded query in any number of folded texts. Matches never overlap. */
+/** `typed` is the space or hyphen that the query has between two characters, if any. */
+function jointBetween(last: Kind, typed: string, next: Kind): Joint | undefined {
+  if (typed === '-') return HYPHEN;
+  if (last === 'unspaced' || next === 'unspaced') return undefined;
+  if (last === 'sign' || next === 'sign') return BESIDE_SIGN;
+  if (typed === ' ') return last === next ? SPACE : BESIDE_DIGIT;
+  return last === next ? undefined : BESIDE_SIGN;
+}
+
+/** A hyphen as in "x-ray" or "pre- and". Elsewhere it is a sign like any other. */
+const joinsWords = (text: string, at: number): boolean =>
+  text[at] === '-' &&
+  continuesWord(text, at - 1) &&
+  continuesWord(text, text[at + 1] === ' ' ? at + 2 : at + 1);
+
+/** Cuts a folded query wherever a text may space it otherwise. */
+function cut(needle: string): { pieces: string[]; joints: Joint[] } {
+  const pieces: string[] = [];
+  const joints: Joint[] = [];
+  let [piece, typed] = ['', ''];
+  let last: Kind | undefined;
+  for (let at = 0; at < needle.length; at++) {
+    const character = needle.charAt(at);
+    if (character === ' ' || joinsWords(needle, at)) {
+      typed ||= character;
+      continue;
+    }
+    const kind = kindAt(needle, at);
+    const joint = last && jointBetween(last, typed, kind);
+    if (joint) {
+      pieces.push(piece);
+      joints.push(joint);
+      piece = '';
+    }
+    piece += character;
+    [last, typed] = [kind, ''];
+  }
+  return { pieces: piece ? [...pieces, piece] : [], joints };
+}
+
+/** Whether folding left out a line end or a doubtful space here. It fits any joint. */
+const isSeam = ({ hyphens, breaks }: Folded, offset: number): boolean =>
+  hyphens.includes(offset) || breaks.includes(offset);
+
+/** Finds one query in any number of folded texts. Matches never overlap. */
 export class Matcher {
   /** The folded query. */
   readonly needle: string;
   readonly wholeWord: boolean;
-  /** What the query has before each of its hyphens, and before each of its spaces. */
-  private readonly beforeHyphens: string[] = [];
-  private readonly beforeSpaces: string[] = [];
+  /** Whether a match may hold white space. */
+  readonly isPhrase: boolean;
+  private readonly pieces: string[];
+  private readonly joints: Joint[];
+  /** Every match holds one of these strings, which start with the piece at `anchor`. */
+  private readonly seeds: string[];
+  private readonly anchor: number;
 
   constructor(query: string, { wholeWord = false }: MatchOptions = {}) {
     this.needle = foldQuery(query);
     this.wholeWord = wholeWord;
-    for (let index = 0; index < this.needle.length; index++) {
-      if (this.needle[index] === '-') this.beforeHyphens.push(this.needle.slice(0, index));
-      if (this.needle[index] === ' ') this.beforeSpaces.push(this.needle.slice(0, index));
-    }
+    const { pieces, joints } = cut(this.needle);
+    this.pieces = pieces;
+    this.joints = joints;
+    const [first = '', second = ''] = pieces;
+    const longest = pieces.reduce((a, b) => (b.length > a.length ? b : a), first);
+    const [joint] = joints;
+    const paired = joint !== undefined && longest.length < MIN_SEED;
+    this.isPhrase = joint !== undefined;
+    this.anchor = paired ? 0 : pieces.indexOf(longest);
+    this.seeds = paired
+      ? [...new Set([...joint, ''])].map((between) => first + between + second)
+      : pieces.slice(this.anchor, this.anchor + 1);
   }
 
   count(folded: Folded): number {
-    const brokenMatches = this.brokenMatches(folded);
-    return brokenMatches ? this.merged(folded, brokenMatches).length : this.scan(folded);
-  }
-
-  ranges(folded: Folded): TextRange[] {
-    return this.merged(folded, this.brokenMatches(folded) ?? []);
-  }
-
-  /** Counts the matches that are spelt exactly as the query. This is the hot loop of a search. */
-  private scan(folded: Folded, found?: TextRange[]): number {
+    if (this.isPhrase || this.wholeWord) return this.ranges(folded).length;
+    // This is the hot loop of a search.
     const { text } = folded;
-    const { needle, wholeWord } = this;
+    const { needle } = this;
     const { length } = needle;
     let count = 0;
-    let start = length === 0 ? -1 : text.indexOf(needle);
-    while (start >= 0) {
-      if (wholeWord && !isWhole(folded, start, start + length)) {
-        start = text.indexOf(needle, start + 1);
-        continue;
-      }
-      count++;
-      found?.push({ start, end: start + length });
-      start = text.indexOf(needle, start + length);
-    }
+    let at = length === 0 ? -1 : text.indexOf(needle);
+    for (; at >= 0; at = text.indexOf(needle, at + length)) count++;
     return count;
   }
 
-  /** The matches in which a hyphen or space of the query falls on a line end that was left out. */
-  private brokenMatches(folded: Folded): TextRange[] | undefined {
-    const atHyphens = this.matchesAt(folded, folded.hyphens, this.beforeHyphens);
-    return this.matchesAt(folded, folded.breaks, this.beforeSpaces, atHyphens);
-  }
-
-  private matchesAt(
-    folded: Folded,
-    joints: number[],
-    prefixes: string[],
-    found?: TextRange[],
-  ): TextRange[] | undefined {
-    if (joints.length === 0 || prefixes.length === 0) return found;
-    for (const prefix of prefixes) {
-      for (const joint of joints) {
-        const start = joint - prefix.length;
-        if (start < 0 || !folded.text.startsWith(prefix, start)) continue;
-        const end = endAcrossLines(folded, this.needle, start);
-        if (end <= start || (this.wholeWord && !isWhole(folded, start, end))) continue;
-        (found ??= []).push({ start, end });
+  ranges(folded: Folded): TextRange[] {
+    const { text } = folded;
+    const { seeds, wholeWord } = this;
+    const found: TextRange[] = [];
+    for (const seed of seeds) {
+      for (let at = text.indexOf(seed); at >= 0; at = text.indexOf(seed, at + 1)) {
+        const start = this.startBefore(folded, at);
+        const end = start < 0 ? -1 : this.endAfter(folded, at);
+        if (end < 0 || (wholeWord && (splitsWord(folded, start) || splitsWord(folded, end)))) {
+          continue;
+        }
+        found.push({ start, end });
       }
     }
-    return found;
+    if (found.length < 2) return found;
+    if (seeds.length > 1) found.sort((a, b) => a.start - b.start);
+    let taken = 0;
+    return found.filter(({ start, end }) => {
+      if (start < taken) return false;
+      taken = end;
+      return true;
+    });
   }
 
-  private merged(folded: Folded, found: TextRange[]): TextRange[] {
-    this.scan(folded, found);
-    let taken = 0;
-    return found
-      .sort((a, b) => a.start - b.start)
-      .filter(({ start, end }) => {
-        if (start < taken) return false;
-        taken = end;
-        return true;
-      });
+  /** Where the match starts whose anchor is at `offset`, or -1. */
+  private startBefore(folded: Folded, offset: number): number {
+    let at = offset;
+    for (let index = this.anchor - 1; index >= 0 && at >= 0; index--) {
+      const piece = this.pieces[index] ?? '';
+      const gap = this.gapBeside(folded, at, index, piece, -1);
+      at = gap < 0 ? -1 : at - gap - piece.length;
+    }
+    return at;
+  }
+
+  private endAfter(folded: Folded, offset: number): number {
+    let at = offset + (this.pieces[this.anchor]?.length ?? 0);
+    for (let index = this.anchor; index < this.joints.length && at >= 0; index++) {
+      const piece = this.pieces[index + 1] ?? '';
+      const gap = this.gapBeside(folded, at, index, piece, 1);
+      at = gap < 0 ? -1 : at + gap + piece.length;
+    }
+    return at;
+  }
+
+  /** The length of a joint at `offset` that has `piece` beyond it on the given side, or -1. */
+  private gapBeside(
+    folded: Folded,
+    offset: number,
+    joint: number,
+    piece: string,
+    side: 1 | -1,
+  ): number {
+    const { text } = folded;
+    let gap = 0;
+    for (
+      let at = side > 0 ? offset : offset - 1;
+      text[at] === ' ' || text[at] === '-';
+      at += side
+    ) {
+      gap++;
+    }
+    // A piece may itself start or end with a hyphen, so shorter gaps are tried too.
+    for (; gap >= 0; gap--) {
+      const from = side > 0 ? offset : offset - gap;
+      const start = side > 0 ? offset + gap : from - piece.length;
+      if (start < 0 || !text.startsWith(piece, start)) continue;
+      if (this.joints[joint]?.includes(text.slice(from, from + gap))) return gap;
+      if (gap === 0 && isSeam(folded, offset)) return 0;
+    }
+    return -1;
   }
 }
 
 export function splitsWord({ text, breaks }: Folded, offset: number): boolean {
   return continuesWord(text, offset - 1) && continuesWord(text, offset) && !breaks.includes(offset);
 }
-
-const isWhole = (folded: Folded, start: number, end: number): boolean =>
-  !splitsWord(folded, start) && !splitsWord(folded, end);
 
 /** Every place where `query` occurs in a plain string, compared as book search compares. */
 export function findInText(text: string, query: string, options?: MatchOptions): TextRange[] {
