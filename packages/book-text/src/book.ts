@@ -1,12 +1,16 @@
-import { partRows, readParts } from './format/document';
+import { partRows, readPart } from './format/document';
 import { readHeader, type IndexHeader } from './format/header';
 import { StoredPage } from './format/page-row';
+import { check } from './format/read';
+import type { SearchPage } from './format/text-part';
 import type { PageStructure } from './page/structure';
 import type { PageText } from './page/types';
-import { Vocabulary } from './search/nearest-word';
+import { prepareText, type BookText } from './search/book-text';
 import { SearchResults } from './search/results';
-import { foldQuery, type FoldedPage } from './text/fold';
-import { Matcher, type MatchOptions } from './text/match';
+import { inSlices } from './search/slices';
+import { lookUpIn, suggestFrom } from './search/suggest';
+import { Vocabulary } from './search/vocabulary';
+import type { MatchOptions } from './text/match';
 
 /** Gives the rows that `splitIndex` put at these positions, in the order asked. At most 200 a call. */
 export type ReadRows = (positions: number[]) => Promise<readonly (string | undefined)[]>;
@@ -21,7 +25,6 @@ export type SearchState =
   | { kind: 'unavailable' };
 
 const PAGES_KEPT = 200;
-const SPELLINGS_SEEN = 20;
 
 /** One book's index, read from its stored rows as they are needed. Get one from `openBook`. */
 export class Book {
@@ -29,8 +32,8 @@ export class Book {
   readonly header: IndexHeader;
   private readonly readRows: ReadRows;
   private readonly recentPages = new Map<number, StoredPage>();
-  private folded?: Promise<FoldedPage[]>;
-  private vocabulary?: Vocabulary;
+  private text?: Promise<BookText>;
+  private vocabulary?: Promise<Vocabulary>;
 
   constructor(header: IndexHeader, readRows: ReadRows) {
     this.header = header;
@@ -57,40 +60,42 @@ export class Book {
 
   /** Loads the text that search reads. `search` does so itself; call this to have it done sooner. */
   async prepareSearch(): Promise<void> {
-    await this.loadFolded();
+    await this.loadText();
   }
 
   /** The query is text, never a pattern. Its length is the caller's to limit. */
   async search(query: string, options?: MatchOptions): Promise<SearchResults> {
-    const folded = await this.loadFolded();
-    return new SearchResults(
-      { layout: this.header, folded, loadPages: (pages) => this.loadPages(pages) },
-      new Matcher(query, options),
+    return new SearchResults(await this.loadText(), query, options);
+  }
+
+  /** For a query with few hits or none: the nearest one that has more, as the book spells it. */
+  async suggest(query: string, options?: MatchOptions): Promise<string | null> {
+    const { pages, language } = await this.loadText();
+    this.vocabulary ??= Vocabulary.of(pages.map(({ text }) => text));
+    return suggestFrom(
+      {
+        vocabulary: await this.vocabulary,
+        isStopWord: (word) => language.isStopWord(word),
+        lookUp: async (other) => lookUpIn(await this.search(other, options)),
+      },
+      query,
     );
   }
 
-  /** For a query without hits: the nearest one that has some, as the book spells it, or `null`. */
-  async suggest(query: string, options?: MatchOptions): Promise<string | null> {
-    const folded = await this.loadFolded();
-    this.vocabulary ??= new Vocabulary(folded);
-    for (const other of this.vocabulary.alternatives(foldQuery(query))) {
-      const hits = await (await this.search(other, options)).hits(0, SPELLINGS_SEEN);
-      const spellings = hits.map(({ snippet }) => snippet.text.slice(snippet.start, snippet.end));
-      // The first hits are often in headings.
-      const spelling = spellings.find((text) => text === text.toLowerCase()) ?? spellings[0];
-      if (spelling) return spelling;
-    }
-    return null;
+  private loadText(): Promise<BookText> {
+    this.text ??= this.readText().catch((error: unknown) => {
+      this.text = undefined;
+      throw error;
+    });
+    return this.text;
   }
 
-  private loadFolded(): Promise<FoldedPage[]> {
-    this.folded ??= this.readRows(partRows(this.pageCount))
-      .then((rows) => readParts(rows, this.pageCount))
-      .catch((error: unknown) => {
-        this.folded = undefined;
-        throw error;
-      });
-    return this.folded;
+  private async readText(): Promise<BookText> {
+    const pages: SearchPage[] = [];
+    const rows = await this.readRows(partRows(this.pageCount));
+    await inSlices(rows, (row) => pages.push(...readPart(row)));
+    check(pages.length === this.pageCount, 'text part');
+    return prepareText(this.header, pages, (wanted) => this.loadPages(wanted));
   }
 
   private async loadPages(pages: number[]): Promise<StoredPage[]> {

@@ -5,6 +5,7 @@
  *   const rows = splitIndex(downloadedText);            // store each under its position
  *   const book = await openBook(readStoredRows);
  *   const results = await book.search('chlorophyll');   // .count, .groups(), .pageOf(index)
+ *   await results.best();                               // up to three passages
  *   await results.hits(0, 20);                          // snippets for the rows in view
  *   await results.onPage(57);                           // rectangles for the page in view
  *
@@ -19,8 +20,12 @@ export type { BookLayout, OutlineEntry } from './format/header';
 export { IndexFormatError } from './format/read';
 
 // Search results, and page labels and chapters (pass these `book.header`)
-export type { Hit, SearchResults } from './search/results';
-export { suggestAmong } from './search/suggest';
+export type { Hit, HitGroup, Hits, Mark } from './search/hits';
+export type { Passage } from './search/passages';
+export { phraseOf } from './search/query';
+export type { BestMatches, SearchResults, WordForm } from './search/results';
+export { pause } from './search/slices';
+export { FEW_HITS, suggestAmong } from './search/suggest';
 export { chapterOf, findPage, printedLabel } from './navigation';
 
 // The same matching for plain strings, such as notes and wall posts

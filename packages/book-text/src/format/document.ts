@@ -46,14 +46,10 @@ export function splitIndex(document: string): string[] {
   return rows;
 }
 
-export function readParts(rows: readonly (string | undefined)[], pageCount: number): SearchPage[] {
-  const pages = rows.flatMap((row) => {
-    const part = readJson(row, 'text part');
-    check(isList(part) && part.every(isList), 'text part');
-    return part.map(readSearchPage);
-  });
-  check(pages.length === pageCount, 'text part');
-  return pages;
+export function readPart(row: string | undefined): SearchPage[] {
+  const part = readJson(row, 'text part');
+  check(isList(part) && part.every(isList), 'text part');
+  return part.map(readSearchPage);
 }
 
 /** Reads back what `writeIndex` wrote, to go on building it. */
@@ -61,7 +57,9 @@ export function readIndex(document: string): IndexContent {
   const rows = splitIndex(document);
   const { hasText: _derived, version: _read, ...header } = readHeader(rows[0]);
   const pageCount = header.sizes.length;
-  const pages = readParts(rows.slice(pageCount + 1), pageCount).map((folded, index) => ({
+  const parts = rows.slice(pageCount + 1).flatMap(readPart);
+  check(parts.length === pageCount, 'text part');
+  const pages = parts.map((folded, index) => ({
     row: rows[index + 1] ?? '',
     folded,
   }));

@@ -1,162 +1,148 @@
-import type { BookLayout, OutlineEntry } from '../format/header';
-import type { StoredPage } from '../format/page-row';
-import { chapters } from '../navigation';
-import { rangeRects } from '../page/rects';
-import type { Rect } from '../page/types';
-import { firstWhere } from '../bisect';
-import type { TextRange } from '../text/characters';
-import { sourceRange, type FoldedPage } from '../text/fold';
-import type { Matcher } from '../text/match';
-import { snippetAround, type Snippet } from '../text/snippet';
+import { Matcher, type MatchOptions } from '../text/match';
+import type { BookText } from './book-text';
+import { Hits, spelling, type Match } from './hits';
+import { apart, windowsOn, type Window } from './near';
 import { findCrossing, type Crossing } from './page-end';
+import { passagesAt, type Passage } from './passages';
+import { parseQuery, type Query, type QueryPart } from './query';
+import { rank, type Sought } from './rank';
+import { FIT, Term, type Fit } from './term';
 
-export interface Hit {
-  /** Its place among all the hits, from 0. */
-  index: number;
-  /** The page that it starts on. */
-  page: number;
-  /** Where it is in that page's text. */
-  range: TextRange;
-  snippet: Snippet;
-}
+const MAX_FORMS = 3;
 
-export interface PlacedHit extends Hit {
-  rects: Rect[];
-}
-
-/** The hits from `first` on, `count` of them, that lie in one chapter. */
-export interface HitGroup {
-  chapter: OutlineEntry | null;
-  first: number;
+export interface WordForm {
+  /** As the book spells it. */
+  word: string;
   count: number;
 }
 
-interface Searched {
-  layout: BookLayout;
-  folded: FoldedPage[];
-  loadPages(pages: number[]): Promise<StoredPage[]>;
+export interface BestMatches {
+  /** Up to three, each on another page. */
+  passages: Passage[];
+  /** Folded words of the query that no passage has beside the others. */
+  without: string[];
 }
 
-type Loaded = Map<number, StoredPage | undefined>;
-
-/** Counts at once. Snippets and rectangles are made only for the hits that are asked for. */
-export class SearchResults {
-  readonly count: number;
-  private readonly book: Searched;
+/** The hits of the phrase as it was typed, and on demand, all else that answers the query. */
+export class SearchResults extends Hits {
+  private readonly query: Query;
   private readonly matcher: Matcher;
-  /** How many hits come before each page, and then the count of all. */
-  private readonly before = [0];
-  /** The hits that run over a page end, by the page they start on. Each is that page's last. */
-  private readonly crossings = new Map<number, Crossing>();
+  private readonly sought: Sought;
+  private nearHits?: Hits;
 
-  constructor(book: Searched, matcher: Matcher) {
-    let count = 0;
-    book.folded.forEach((page, place) => {
-      const next = book.folded[place + 1];
-      const crossing = next && findCrossing(matcher, page, next);
-      if (crossing) this.crossings.set(place + 1, crossing);
-      this.before.push((count += matcher.count(page) + (crossing ? 1 : 0)));
+  constructor(book: BookText, typed: string, options?: MatchOptions) {
+    const query = parseQuery(typed, book.language);
+    const matcher = new Matcher(query.phrase, options);
+    const crossings = new Map<number, Crossing>();
+    super(book, {
+      needle: matcher.needle,
+      countOn(page) {
+        const [own, next] = [book.pages[page - 1], book.pages[page]];
+        const crossing = own && next && findCrossing(matcher, own, next);
+        if (crossing) crossings.set(page, crossing);
+        return (own ? matcher.count(own) : 0) + (crossing ? 1 : 0);
+      },
+      matchesOn(page) {
+        const [own, crossing] = [book.pages[page - 1], crossings.get(page)];
+        const matches: Match[] = own ? matcher.ranges(own).map((word) => ({ words: [word] })) : [];
+        return crossing
+          ? [...matches, { words: [crossing.before], rest: crossing.after }]
+          : matches;
+      },
     });
-    this.count = count;
-    this.book = book;
+    this.query = query;
     this.matcher = matcher;
+    this.sought = this.seek(query.parts, matcher.wholeWord ? FIT.derived : FIT.begun);
   }
 
-  /** The page of the hit at `index`. */
-  pageOf(index: number): number {
-    return firstWhere(this.book.folded.length, (page) => this.firstFrom(page + 1) > index);
-  }
-
-  /** The index of the first hit on or after a page; `count` if there is none. */
-  firstFrom(page: number): number {
-    return this.before[Math.max(page, 1) - 1] ?? this.count;
-  }
-
-  /** All the hits by chapter, in order. Without an outline, one group whose chapter is `null`. */
-  groups(): HitGroup[] {
-    const all = [null, ...chapters(this.book.layout)];
-    return all
-      .map((chapter, place) => {
-        const first = this.firstFrom(chapter?.page ?? 1);
-        return { chapter, first, count: this.firstFrom(all[place + 1]?.page ?? Infinity) - first };
-      })
-      .filter(({ count }) => count > 0);
-  }
-
-  /** The hits from index `from` up to, but without, `to`. Reads the pages they are on in one go. */
-  async hits(from: number, to: number): Promise<Hit[]> {
-    const pages: number[] = [];
-    for (let index = Math.max(from, 0); index < Math.min(to, this.count);) {
-      const page = this.pageOf(index);
-      pages.push(page);
-      index = this.firstFrom(page + 1);
+  /** Where the words that count stand near each other, in any order and form, but not as typed. */
+  get near(): Hits {
+    if (this.nearHits) return this.nearHits;
+    const { book, matcher, query, sought } = this;
+    const matches: Match[][] = [];
+    if (query.parts[0]?.text !== query.phrase) {
+      book.pages.forEach((text, at) => {
+        const page = at + 1;
+        const windows = sought.windowsOn(page);
+        if (windows.length === 0) return;
+        const typed = this.firstFrom(page) < this.firstFrom(page + 1) ? matcher.ranges(text) : [];
+        matches[page] = apart(windows, typed);
+      });
     }
-    const stored = await this.load(pages);
-    return pages.flatMap((page) => this.hitsIn(stored, page, from, to));
-  }
-
-  /** The hits that start on a page, with their rectangles there. */
-  async onPage(page: number): Promise<PlacedHit[]> {
-    if (this.firstFrom(page) === this.firstFrom(page + 1)) return [];
-    const stored = await this.load([page]);
-    const text = stored.get(page);
-    return this.hitsIn(stored, page, 0, this.count).map((hit) => ({
-      ...hit,
-      rects: text ? rangeRects(text, hit.range) : [],
+    return (this.nearHits = new Hits(book, {
+      needle: matcher.needle,
+      countOn: (page) => matches[page]?.length ?? 0,
+      matchesOn: (page) => matches[page] ?? [],
     }));
   }
 
-  /** All that is to be marked on a page: its own hits, after the end of one from the page before. */
-  async marksOn(page: number): Promise<Pick<PlacedHit, 'index' | 'rects'>[]> {
-    const own = await this.onPage(page);
-    const crossing = this.crossings.get(page - 1);
-    const text = crossing && (await this.load([page])).get(page);
-    if (!crossing || !text) return own;
-    const rects = rangeRects(text, sourceRange(text.text, text.anchors, crossing.after));
-    return [{ index: this.firstFrom(page) - 1, rects }, ...own];
+  /** The passages where the book is likeliest to teach what the query asks for. */
+  async best(): Promise<BestMatches> {
+    const { book, query, matcher } = this;
+    let places = rank(book, this.sought);
+    // A word may stand only inside longer ones, as in German.
+    if (places.length === 0 && this.count > 0 && !matcher.wholeWord) {
+      places = rank(book, this.seek([{ text: query.phrase, literal: true }], FIT.inside));
+    }
+    let parts = query.parts;
+    if (places.length === 0 && parts.length > 1) {
+      // A question has words that its answer lacks. The rarest are likeliest to be its subject.
+      const spread = this.sought.terms.map(
+        (term) => book.pages.filter(({ text }) => term.isIn(text)).length || Infinity,
+      );
+      const spreadOf = (part: QueryPart): number => spread[query.parts.indexOf(part)] ?? 0;
+      const optional = parts.filter(({ literal }) => !literal);
+      const dropped = optional.sort((a, b) => spreadOf(b) - spreadOf(a) || 0);
+      for (const part of dropped.slice(0, parts.length >> 1)) {
+        parts = parts.filter((other) => other !== part);
+        places = rank(book, this.seek(parts, FIT.derived));
+        if (places.length > 0) break;
+      }
+    }
+    const without = query.parts.filter((part) => !parts.includes(part)).map(({ text }) => text);
+    const passages = await passagesAt(book, places);
+    return { passages, without: passages.length > 0 ? without : [] };
   }
 
-  /** These pages, and those that a hit of theirs runs on to. */
-  private async load(pages: number[]): Promise<Loaded> {
-    const wanted = [
-      ...new Set(pages.flatMap((page) => (this.crossings.has(page) ? [page, page + 1] : [page]))),
-    ];
-    const stored = await this.book.loadPages(wanted);
-    return new Map(wanted.map((page, place) => [page, stored[place]]));
-  }
-
-  private hitsIn(stored: Loaded, page: number, from: number, to: number): Hit[] {
-    const [own, next] = [stored.get(page), stored.get(page + 1)];
-    const folded = this.book.folded[page - 1];
-    if (!own || !folded) return [];
-    const crossing = this.crossings.get(page);
-    const ranges = [...this.matcher.ranges(folded), ...(crossing ? [crossing.before] : [])];
-    const first = this.firstFrom(page);
-    const skipped = Math.max(0, from - first);
-    return ranges.slice(skipped, to - first).map((found, place) => {
-      const range = sourceRange(own.text, own.anchors, found);
-      const quoted =
-        found === crossing?.before && next
-          ? acrossPages(own, range, next, crossing)
-          : { text: own.text, range };
-      const snippet = snippetAround(quoted.text, quoted.range, this.matcher.needle);
-      return { index: first + skipped + place, page, range, snippet };
+  /** For a single word: its commonest other forms that are not among the hits. */
+  async forms(): Promise<WordForm[]> {
+    const { book, query, matcher, sought } = this;
+    const [part] = query.parts;
+    if (part?.text !== query.phrase || part.literal) return [];
+    const forms = new Map<string, { page: number; window: Window; count: number }>();
+    book.pages.forEach(({ text }, at) => {
+      for (const window of sought.windowsOn(at + 1)) {
+        const fit = window.words[0]?.fit;
+        if (fit !== FIT.inflected && fit !== FIT.derived) continue;
+        const word = text.slice(window.start, window.end);
+        if (!matcher.wholeWord && word.includes(query.phrase)) continue;
+        // The last use is less likely than the first to be in a title's capitals.
+        forms.set(word, { page: at + 1, window, count: (forms.get(word)?.count ?? 0) + 1 });
+      }
+    });
+    const commonest = [...forms.values()].sort((a, b) => b.count - a.count).slice(0, MAX_FORMS);
+    const pages = await book.loadPages(commonest.map(({ page }) => page));
+    return commonest.flatMap(({ window, count }, place) => {
+      const page = pages[place];
+      return page ? { word: spelling(page, window), count } : [];
     });
   }
-}
 
-/** Two pages' text with nothing between their bodies, and where a hit that joins them is in it. */
-function acrossPages(
-  page: StoredPage,
-  { start, end }: TextRange,
-  next: StoredPage,
-  { after }: Crossing,
-): { text: string; range: TextRange } {
-  const lineEnd = page.text.indexOf('\n', end);
-  const before = `${lineEnd < 0 ? page.text : page.text.slice(0, lineEnd)}\n`;
-  const rest = sourceRange(next.text, next.anchors, after);
-  return {
-    text: before + next.text.slice(rest.start),
-    range: { start, end: before.length + rest.end - rest.start },
-  };
+  /** Only the last word may be unfinished, as it is while someone types. */
+  private seek(parts: readonly QueryPart[], lastFit: Fit): Sought {
+    const { book, matcher } = this;
+    const terms = parts.map(
+      (part, place) =>
+        new Term(part, book.language, place === parts.length - 1 ? lastFit : FIT.derived),
+    );
+    const found: Window[][] = [];
+    return {
+      terms,
+      phrase: matcher,
+      windowsOn(page) {
+        const text = book.pages[page - 1];
+        return (found[page] ??= text ? windowsOn(text, terms) : []);
+      },
+    };
+  }
 }

@@ -24,6 +24,7 @@ const continuing = new Map<number, boolean>();
 export function continuesWord(text: string, offset: number): boolean {
   if (offset < 0 || offset >= text.length) return false;
   const code = text.charCodeAt(offset);
+  if (code === 0x20 || (code >= 0x61 && code <= 0x7a)) return code !== 0x20;
   let continues = continuing.get(code);
   if (continues === undefined) {
     const character = text.charAt(offset);

@@ -38,8 +38,8 @@ function jointBetween(last: Kind, typed: string, next: Kind): Joint | undefined 
 /** A hyphen as in "x-ray" or "pre- and". Elsewhere it is a sign like any other. */
 const joinsWords = (text: string, at: number): boolean =>
   text[at] === '-' &&
-  continuesWord(text, at - 1) &&
-  continuesWord(text, text[at + 1] === ' ' ? at + 2 : at + 1);
+  kindAt(text, at - 1) !== 'sign' &&
+  kindAt(text, text[at + 1] === ' ' ? at + 2 : at + 1) !== 'sign';
 
 /** Cuts a folded query wherever a text may space it otherwise. */
 function cut(needle: string): { pieces: string[]; joints: Joint[] } {

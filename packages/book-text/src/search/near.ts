@@ -1,0 +1,66 @@
+import type { TextRange } from '../text/characters';
+import type { Folded } from '../text/fold';
+import type { Occurrence, Term } from './term';
+
+/** About two lines of print, and half a line more for each word past the second. */
+const REACH = 200;
+const REACH_PER_TERM = 50;
+
+/** A stretch of folded text that holds every term. `words` are in the order of the text. */
+export interface Window extends TextRange {
+  words: Occurrence[];
+  /** Whether that is the order of the query too. */
+  inOrder: boolean;
+}
+
+/** Every stretch within reach that holds all the terms, and no shorter such stretch. */
+export function windowsOn(page: Folded, terms: readonly Term[]): Window[] {
+  const [only] = terms;
+  if (only && terms.length === 1) {
+    return only
+      .find(page)
+      .map((word) => ({ start: word.start, end: word.end, words: [word], inOrder: true }));
+  }
+  const all: { word: Occurrence; term: number }[] = [];
+  // The longest word is likely the rarest, and rules out most pages.
+  for (const term of [...terms].sort((a, b) => b.text.length - a.text.length)) {
+    const found = term.find(page);
+    if (found.length === 0) return [];
+    for (const word of found) all.push({ word, term: terms.indexOf(term) });
+  }
+  all.sort((a, b) => a.word.start - b.word.start || a.word.fit - b.word.fit);
+
+  const reach = REACH + REACH_PER_TERM * (terms.length - 2);
+  const windows: Window[] = [];
+  const latest: Occurrence[] = [];
+  let [seen, taken] = [0, 0];
+  for (const { word, term } of all) {
+    // One word does not stand for two terms.
+    if (word.start < taken) continue;
+    taken = word.end;
+    if (!latest[term]) seen++;
+    latest[term] = word;
+    if (seen < terms.length) continue;
+    let { start } = word;
+    for (const other of latest) start = Math.min(start, other.start);
+    if (word.end - start > reach || windows.at(-1)?.start === start) continue;
+    const words = [...latest].sort((a, b) => a.start - b.start);
+    const inOrder = words.every((other, place) => other === latest[place]);
+    windows.push({ start, end: word.end, words, inOrder });
+  }
+  return windows;
+}
+
+export const overlap = (a: TextRange, b: TextRange): boolean => a.start < b.end && b.start < a.end;
+
+/** The windows that overlap none of the `taken` ranges. Of two that overlap, the shorter stays. */
+export function apart(windows: readonly Window[], taken: readonly TextRange[]): Window[] {
+  const kept: Window[] = [];
+  for (const window of windows) {
+    if (taken.some((range) => overlap(range, window))) continue;
+    const last = kept.at(-1);
+    if (!last || !overlap(last, window)) kept.push(window);
+    else if (window.end - window.start < last.end - last.start) kept[kept.length - 1] = window;
+  }
+  return kept;
+}
