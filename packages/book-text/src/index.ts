@@ -24,7 +24,7 @@ export type { Hit, HitGroup, Hits, Mark } from './search/hits';
 export type { Passage } from './search/passages';
 export { phraseOf } from './search/query';
 export type { BestMatches, SearchResults, WordForm } from './search/results';
-export { pause } from './search/slices';
+export { inSlices } from './search/slices';
 export { FEW_HITS, suggestAmong } from './search/suggest';
 export { chapterOf, findPage, printedLabel } from './navigation';
 

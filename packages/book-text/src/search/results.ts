@@ -76,6 +76,11 @@ export class SearchResults extends Hits {
     }));
   }
 
+  /** The first of the two lists that has hits. */
+  get leading(): Hits {
+    return this.count > 0 ? this : this.near;
+  }
+
   /** The passages where the book is likeliest to teach what the query asks for. */
   async best(): Promise<BestMatches> {
     const { book, query, matcher } = this;

@@ -24,7 +24,7 @@ export interface Corpus {
 export async function lookUpIn(results: SearchResults): ReturnType<Corpus['lookUp']> {
   const hits = await results.hits(0, SPELLINGS_SEEN);
   return {
-    count: results.count || results.near.count,
+    count: results.leading.count,
     spellings: hits.map(({ snippet }) => snippet.text.slice(snippet.start, snippet.end)),
   };
 }
