@@ -26,9 +26,12 @@ interface Props {
   tints: Tint[];
   /** False while a panel, a dialog or another screen is in front. */
   inFront: boolean;
+  /** Each new object opens the sheet of that mark. */
+  shownMark: { id: string } | undefined;
   stage: Ref<StageRef>;
   onNote: (draft: Draft) => void;
   onSearch: (query: string) => void;
+  onLookUp: (words: string) => void;
   onIdleTap: () => void;
 }
 
@@ -36,6 +39,7 @@ interface Props {
 export function MarkedPage(props: Props): ReactNode {
   const { copy, file, book, place, annotations, inFront, stage, onNote, onSearch, onIdleTap } =
     props;
+  const { shownMark, onLookUp } = props;
   const { page } = place;
   const { value: text } = useResolved(useCallback(() => book.page(page), [book, page]));
   const marks = useMemo(
@@ -47,9 +51,13 @@ export function MarkedPage(props: Props): ReactNode {
   );
 
   const selecting = useSelection(text);
-  const [tappedId, setTappedId] = useState<string>();
+  const [tappedId, setTappedId] = useState(shownMark?.id);
+  const [lastShown, setLastShown] = useState(shownMark);
   const tapped = marks.find(({ id }) => id === tappedId);
-  if (tappedId && (!tapped || selecting.drag)) setTappedId(undefined);
+  if (shownMark !== lastShown) {
+    setLastShown(shownMark);
+    setTappedId(shownMark?.id);
+  } else if (tappedId && (!tapped || selecting.drag)) setTappedId(undefined);
   const selected = text && selecting.range ? passageOf(text, selecting.range) : undefined;
   const target = tapped ?? (selecting.offered ? selected : undefined);
 
@@ -88,7 +96,7 @@ export function MarkedPage(props: Props): ReactNode {
       </Stage>
       {target && inFront && (
         <PassageSheet
-          {...{ copy, page, target, annotations, onNote, onSearch }}
+          {...{ copy, page, target, annotations, onNote, onSearch, onLookUp }}
           words={
             text && selecting.range ? rangeText(text, selecting.range) : (target.passage ?? '')
           }

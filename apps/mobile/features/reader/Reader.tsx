@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { Button } from '@/components/ui';
 import type { BookCopy } from '@/features/downloads';
-import { HitBar, SearchPanel, useBookSearch } from '@/features/search';
+import { HitBar, LookUpSheet, SearchPanel, useBookSearch } from '@/features/search';
 import type { BookFile } from '@/platform/bookFolder';
 import { useDismissKey } from '@/platform/useDismissKey';
 import { useShortcuts } from '@/platform/useShortcuts';
@@ -41,16 +41,21 @@ export function Reader({ copy, file, book, opening }: Props): ReactNode {
   const [barsHidden, setBarsHidden] = useState(false);
   const [note, setNote] = useState<Draft | null>(null);
   const [askingPage, setAskingPage] = useState(false);
+  const [lookedUp, setLookedUp] = useState<string | null>(null);
+  const [shownMark, setShownMark] = useState(opening.noteId ? { id: opening.noteId } : undefined);
   const annotations = useAnnotations(copy.materialId);
   const panels = usePanels(opening.query && opening.hit === undefined ? 'search' : null, field);
-  const place = usePlace(copy.materialId, pageCount, opening.page);
+  const place = usePlace(copy.materialId, pageCount, opening);
   const { page, origin } = place;
 
   function show(to: number): void {
     place.jump(to);
     panels.uncover();
   }
-  const showMark = (mark: Annotation): void => show(mark.page);
+  function showNote({ id, page: on }: Annotation): void {
+    show(on);
+    setShownMark({ id });
+  }
 
   const search = useBookSearch({ book, page, first: opening, onJump: show });
   const hits = usePageHits(
@@ -60,7 +65,13 @@ export function Reader({ copy, file, book, opening }: Props): ReactNode {
   );
   const quote = useQuotedPassage(opening, book, copy.version, page);
 
-  const usable = useIsFocused() && !note && !askingPage;
+  function searchFor(query: string): void {
+    setLookedUp(null);
+    search.input.setTyped(query);
+    panels.show('search');
+  }
+
+  const usable = useIsFocused() && !note && !askingPage && !lookedUp;
   useShortcuts(
     usable
       ? {
@@ -89,14 +100,12 @@ export function Reader({ copy, file, book, opening }: Props): ReactNode {
         )}
         <View className="flex-1">
           <MarkedPage
-            {...{ copy, file, book, place, annotations, stage }}
+            {...{ copy, file, book, place, annotations, shownMark, stage }}
             tints={[quote, ...hits]}
             inFront={usable && !panels.covering}
             onNote={setNote}
-            onSearch={(query) => {
-              search.input.setTyped(query);
-              panels.show('search');
-            }}
+            onSearch={searchFor}
+            onLookUp={setLookedUp}
             onIdleTap={() => setBarsHidden((hidden) => !hidden)}
           />
           {origin !== null && !barsHidden && (
@@ -131,7 +140,7 @@ export function Reader({ copy, file, book, opening }: Props): ReactNode {
           title={copy.title}
           open={panels.open === 'contents'}
           onJump={show}
-          onOpenMark={showMark}
+          onOpenMark={(mark) => show(mark.page)}
           onEditMark={setNote}
           onClose={panels.close}
         />
@@ -141,13 +150,27 @@ export function Reader({ copy, file, book, opening }: Props): ReactNode {
           <SearchPanel
             {...{ book, copy, search, field }}
             annotations={annotations.all}
-            onNote={showMark}
+            onNote={showNote}
             onClose={panels.close}
           />
         </Pane>
       )}
       {panels.open && usable && <OnDismiss run={panels.close} />}
       {note && <NoteDialog draft={note} annotations={annotations} onClose={() => setNote(null)} />}
+      {lookedUp && (
+        <LookUpSheet
+          book={book}
+          words={lookedUp}
+          options={search.input.options}
+          onPassage={(passage, index) => {
+            setLookedUp(null);
+            search.resume(lookedUp, { list: 'best', index });
+            show(passage.page);
+          }}
+          onSearch={() => searchFor(lookedUp)}
+          onClose={() => setLookedUp(null)}
+        />
+      )}
       {askingPage && (
         <GoToPageDialog layout={layout} onJump={show} onClose={() => setAskingPage(false)} />
       )}

@@ -4,10 +4,7 @@ import type { ScreenProps } from '@/components/navigation';
 import { Loading, Screen, ScreenBanner, ScreenFrame } from '@/components/ui';
 import { DownloadPrompt, useDownloadedBook } from '@/features/downloads';
 import { Reader } from './Reader';
-import type { ReaderParams } from './routes';
-
-const leadsSomewhere = ({ page, query }: ReaderParams): boolean =>
-  page !== undefined || query !== undefined;
+import { leadsSomewhere } from './routes';
 
 export function ReaderScreen({ route: { params }, navigation }: ScreenProps<'Reader'>): ReactNode {
   const { t } = useTranslation('reader');
@@ -18,7 +15,7 @@ export function ReaderScreen({ route: { params }, navigation }: ScreenProps<'Rea
   if (params !== opening && (leadsSomewhere(params) || materialId !== opening.materialId)) {
     setOpened({ opening: params, visit: visit + 1 });
   }
-  // Once followed, a target leaves the address, so that a reload keeps the page that was reached.
+  // Once followed, a target leaves the address, so that a reload does not follow it again.
   const ready = download.status === 'ready';
   useEffect(() => {
     if (ready && leadsSomewhere(params)) navigation.replaceParams({ materialId });

@@ -5,11 +5,17 @@ export interface ReaderParams {
   /** The post or comment whose quoted passage is to be marked. */
   postId?: string;
   commentId?: string;
-  /** A search to show, and which of its hits, from 0. Without a hit, the list opens. */
+  /** One of the user's notes on `page`, to be shown. */
+  noteId?: string;
+  /** A search to show, and which hit of which list, from 0. Without a hit, the results open. */
   query?: string;
   wholeWord?: boolean;
+  list?: 'best' | 'exact' | 'near';
   hit?: number;
 }
+
+export const leadsSomewhere = ({ page, query }: ReaderParams): boolean =>
+  page !== undefined || query !== undefined;
 
 declare module '@/components/navigation' {
   interface Routes {

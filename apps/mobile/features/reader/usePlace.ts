@@ -1,6 +1,7 @@
 import { useEffect, useReducer } from 'react';
 import { defineLocal, useAccount } from '@/data';
-import { move, openAt, type Move, type Place } from './place';
+import { move, openAt, readingPage, type Move, type Place } from './place';
+import { leadsSomewhere, type ReaderParams } from './routes';
 
 const readingPositions = defineLocal<number>('readingPositions');
 
@@ -10,18 +11,25 @@ export interface Placing extends Place {
 }
 
 /** The page in view, kept on the device as it changes. */
-export function usePlace(materialId: string, pageCount: number, wanted?: number): Placing {
+export function usePlace(materialId: string, pageCount: number, opening: ReaderParams): Placing {
   const { local } = useAccount();
   const [place, dispatch] = useReducer(
     (now: Place, action: Move) => move(now, action, pageCount),
     undefined,
-    () => openAt(pageCount, local.get(readingPositions, materialId), wanted),
+    () =>
+      openAt(
+        pageCount,
+        local.get(readingPositions, materialId),
+        opening.page,
+        leadsSomewhere(opening),
+      ),
   );
 
+  const reading = readingPage(place);
   useEffect(() => {
     // A full disk must not stop anyone reading.
-    local.set(readingPositions, materialId, place.page).catch(() => undefined);
-  }, [local, materialId, place.page]);
+    local.set(readingPositions, materialId, reading).catch(() => undefined);
+  }, [local, materialId, reading]);
 
   return {
     ...place,

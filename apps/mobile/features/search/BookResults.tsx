@@ -5,12 +5,12 @@ import type { Routes } from '@/components/navigation';
 import { Button, Text, useFormats } from '@/components/ui';
 import { HitRow } from './HitRow';
 import type { NoteHit } from './noteHits';
-import type { LibraryResults } from './useLibrarySearch';
+import type { BookResult } from './useLibrarySearch';
 import { usePageName } from './usePageName';
 
 const NOTES_SHOWN = 2;
 
-type Props = LibraryResults['books'][number] & {
+type Props = BookResult & {
   notes: NoteHit[];
   /** What the reader needs to run the same search. */
   search: Pick<Routes['Reader'], 'query' | 'wholeWord'>;
@@ -18,7 +18,16 @@ type Props = LibraryResults['books'][number] & {
 };
 
 /** A book's first few hits, among the results of the whole library. */
-export function BookResults({ copy, book, count, hits, notes, search, onOpen }: Props): ReactNode {
+export function BookResults({
+  copy,
+  book,
+  list,
+  count,
+  hits,
+  notes,
+  search,
+  onOpen,
+}: Props): ReactNode {
   const { t } = useTranslation('reader');
   const formats = useFormats();
   const pageName = usePageName();
@@ -41,7 +50,7 @@ export function BookResults({ copy, book, count, hits, notes, search, onOpen }: 
           key={id}
           place={t('library.note', { place: pageName(book.header, page) })}
           snippet={snippet}
-          onPress={() => onOpen({ materialId, page })}
+          onPress={() => onOpen({ materialId, page, noteId: id })}
         />
       ))}
       {hits.map(({ index, page, snippet }) => (
@@ -49,7 +58,7 @@ export function BookResults({ copy, book, count, hits, notes, search, onOpen }: 
           key={index}
           place={pageName(book.header, page)}
           snippet={snippet}
-          onPress={() => onOpen({ materialId, page, ...search, hit: index })}
+          onPress={() => onOpen({ materialId, page, ...search, list, hit: index })}
         />
       ))}
       {total > shownNotes.length + hits.length && (

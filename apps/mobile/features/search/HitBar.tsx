@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, IconButton, Text, Touchable, useFormats } from '@/components/ui';
+import { countOf } from './found';
 import type { BookSearch } from './useBookSearch';
 
 /** Under the page while the reader is at a hit: which one it is, and the way to the others. */
@@ -9,7 +10,7 @@ export function HitBar({ search, onList }: { search: BookSearch; onList: () => v
   const { t } = useTranslation('reader');
   const formats = useFormats();
   const { found, hit } = search;
-  if (!found || hit === null) return null;
+  if (!found || !hit) return null;
 
   return (
     <View className="w-full max-w-[480px] flex-row items-center gap-2 self-center pt-2">
@@ -21,9 +22,9 @@ export function HitBar({ search, onList }: { search: BookSearch; onList: () => v
         <Icon name="search" size={18} tone="accent" />
         <View className="flex-1">
           <Text aria-live="polite" variant="label" weight="semibold" numberOfLines={1}>
-            {t('of', {
-              place: formats.number(hit + 1),
-              total: formats.number(found.results.count),
+            {t(`search.position.${hit.list}`, {
+              place: formats.number(hit.index + 1),
+              total: formats.number(countOf(found, hit.list)),
             })}
           </Text>
           <Text variant="caption" tone="muted" numberOfLines={1} className="-mt-0.5 text-left">

@@ -1,4 +1,4 @@
-import type { BookLayout } from '@textbook/book-text';
+import type { BookLayout, OutlineEntry } from '@textbook/book-text';
 import type { Annotation } from '@textbook/contract';
 import {
   memo,
@@ -7,52 +7,77 @@ import {
   useEffectEvent,
   useMemo,
   useRef,
+  useState,
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View, VirtualizedList } from 'react-native';
-import { GUTTER, Text, useFormats, useTextScale } from '@/components/ui';
+import { GUTTER, useTextScale } from '@/components/ui';
 import { useResolved } from '@/components/useResolved';
-import type { Found } from './found';
+import type { Found, HitRef, Snippets } from './found';
 import { HitRow, hitRowHeight } from './HitRow';
+import { BestMatches, ChapterFilter, Offers } from './ListHead';
 import type { NoteHit } from './noteHits';
-import { countRows, indexOfRow, rowAt, type PlacedRow, type Section } from './sections';
+import { headingHeights, SectionHeading } from './SectionHeading';
+import { countRows, indexOfHit, rowAt, sectionsOf, type PlacedRow } from './sections';
 import { usePageName } from './usePageName';
 
 const GAP = 8;
-
-/** `first` is the index of the section's first hit in the book. The notes' section has none. */
-type HitSection = Section & { first?: number };
 
 interface Props {
   layout: BookLayout;
   found: Found;
   notes: NoteHit[];
-  current: number | null;
-  onHit: (index: number) => void;
+  suggestion: string | null;
+  current: HitRef | null;
+  onHit: (hit: HitRef) => void;
   onNote: (note: Annotation) => void;
+  onQuery: (query: string) => void;
 }
 
-/** Every hit by chapter, after the matching notes. Its cost does not grow with their number. */
+/** The best matches, and under them every hit. Its cost does not grow with their number. */
 export const HitList = memo(Rows);
 
-function Rows({ layout, found, notes, current, onHit, onNote }: Props): ReactNode {
+function Rows({
+  layout,
+  found,
+  notes,
+  suggestion,
+  current,
+  onHit,
+  onNote,
+  onQuery,
+}: Props): ReactNode {
   const { t } = useTranslation('reader');
   const pageName = usePageName();
-  const list = useRef<VirtualizedList<PlacedRow<HitSection> | undefined>>(null);
+  const list = useRef<VirtualizedList<PlacedRow | undefined>>(null);
   const inView = useRef({ top: 0, height: 0 });
+  const headHeight = useRef(0);
   const textScale = useTextScale();
-  const heights = { heading: 18 + Math.ceil(20 * textScale), row: hitRowHeight(textScale) + GAP };
+  const heights = { ...headingHeights(textScale), row: hitRowHeight(textScale) + GAP };
 
-  const sections = useMemo<HitSection[]>(() => {
-    const untitled = notes.length > 0 ? t('search.inBook') : null;
-    return [
-      ...(notes.length > 0 ? [{ title: t('search.inNotes'), count: notes.length }] : []),
-      ...found.results
-        .groups()
-        .map(({ chapter, ...group }) => ({ ...group, title: chapter?.title ?? untitled })),
-    ];
-  }, [found, notes.length, t]);
+  const groups = useMemo(
+    () => ({ exact: found.exact.hits.groups(), near: found.near.hits.groups() }),
+    [found],
+  );
+  const all = [...groups.exact, ...groups.near];
+  const [wanted, setChapter] = useState<OutlineEntry | null>(null);
+  // A filter never hides all that a new query finds.
+  const chapter = all.some((group) => group.chapter === wanted) ? wanted : null;
+  const [opened, setOpened] = useState<{ found: Found; unfolded: boolean }>();
+  const unfolded = opened?.found === found ? opened.unfolded : all.every(({ listing }) => listing);
+  const sections = sectionsOf({
+    groups,
+    chapter,
+    unfolded,
+    notes: notes.length,
+    bookTitle: t('search.inBook'),
+  });
+
+  function placed(index: number): PlacedRow | undefined {
+    const row = rowAt(sections, index, heights);
+    return row && { ...row, offset: headHeight.current + row.offset };
+  }
 
   const scrollTo = (offset: number): void =>
     list.current?.scrollToOffset({ offset, animated: false });
@@ -60,26 +85,37 @@ function Rows({ layout, found, notes, current, onHit, onNote }: Props): ReactNod
     if (inView.current.top > 0) scrollTo(0);
   }, [found.query]);
 
-  const keepInView = useEffectEvent((hit: number) => {
-    const row = rowAt(sections, indexOfRow(sections, notes.length + hit), heights);
+  const keepInView = useEffectEvent((hit: HitRef) => {
+    const index = indexOfHit(sections, hit.list, hit.index);
+    const row = index < 0 ? undefined : placed(index);
     const { top, height } = inView.current;
     if (!row || (row.offset + row.length > top && row.offset < top + height)) return;
     scrollTo(Math.max(0, row.offset - height / 3));
   });
   useEffect(() => {
-    if (current !== null) keepInView(current);
+    if (current) keepInView(current);
   }, [current]);
 
-  function renderRow({ section, place }: PlacedRow<HitSection>): ReactNode {
-    if (place < 0) return <Heading {...section} />;
-    if (section.first === undefined) {
+  function renderRow({ section, place }: PlacedRow): ReactNode {
+    if (place < 0) {
+      const toggle = (): void => setOpened({ found, unfolded: !unfolded });
+      return <SectionHeading {...{ section, unfolded }} onToggle={toggle} />;
+    }
+    if (!('list' in section)) {
       const { note, snippet } = notes[place] ?? {};
       const name = note && pageName(layout, note.page);
       return note && <HitRow place={name ?? ''} snippet={snippet} onPress={() => onNote(note)} />;
     }
     const index = section.first + place;
-    const name = pageName(layout, found.results.pageOf(index));
-    return <BookHit {...{ found, index, name, onHit }} current={index === current} />;
+    const snippets = found[section.list];
+    return (
+      <BookHit
+        {...{ snippets, index }}
+        place={pageName(layout, snippets.hits.pageOf(index))}
+        current={current?.list === section.list && current.index === index}
+        onPress={() => onHit({ list: section.list, index })}
+      />
+    );
   }
 
   return (
@@ -87,17 +123,24 @@ function Rows({ layout, found, notes, current, onHit, onNote }: Props): ReactNod
       ref={list}
       testID="hits"
       data={sections}
+      ListHeaderComponent={
+        <View onLayout={({ nativeEvent }) => (headHeight.current = nativeEvent.layout.height)}>
+          <Offers forms={found.forms} {...{ suggestion, onQuery }} />
+          <BestMatches {...{ layout, found, current, onHit }} />
+          <ChapterFilter {...{ groups, chapter }} onChoose={setChapter} />
+        </View>
+      }
       getItemCount={countRows}
-      getItem={(_sections, index) => rowAt(sections, index, heights)}
+      getItem={(_sections, index) => placed(index)}
       getItemLayout={(_sections, index) => {
-        const { offset = 0, length = 0 } = rowAt(sections, index, heights) ?? {};
+        const { offset = 0, length = 0 } = placed(index) ?? {};
         return { index, offset, length };
       }}
       keyExtractor={(_row, index) => String(index)}
       renderItem={({ item }) => (
         <View style={{ height: item?.length }}>{item && renderRow(item)}</View>
       )}
-      initialNumToRender={10}
+      initialNumToRender={8}
       windowSize={2}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
@@ -108,37 +151,17 @@ function Rows({ layout, found, notes, current, onHit, onNote }: Props): ReactNod
   );
 }
 
-function Heading({ title, count }: Section): ReactNode {
-  const formats = useFormats();
-  return (
-    <View className="flex-row gap-3 pt-2.5">
-      <Text
-        role="heading"
-        aria-level={3}
-        variant="label"
-        weight="semibold"
-        numberOfLines={1}
-        className="flex-1"
-      >
-        {title}
-      </Text>
-      <Text variant="label" tone="muted">
-        {formats.number(count)}
-      </Text>
-    </View>
-  );
+interface BookHitProps {
+  snippets: Snippets;
+  index: number;
+  place: string;
+  current: boolean;
+  onPress: () => void;
 }
 
-type BookHitProps = Pick<Props, 'found' | 'onHit'> & {
-  index: number;
-  name: string;
-  current: boolean;
-};
-
-function BookHit({ found, index, name, current, onHit }: BookHitProps): ReactNode {
+function BookHit({ snippets, index, ...row }: BookHitProps): ReactNode {
   const { value } = useResolved(
-    useCallback(() => (found.peek(index) ? undefined : found.load(index)), [found, index]),
+    useCallback(() => (snippets.peek(index) ? undefined : snippets.load(index)), [snippets, index]),
   );
-  const snippet = value ?? found.peek(index);
-  return <HitRow place={name} snippet={snippet} current={current} onPress={() => onHit(index)} />;
+  return <HitRow {...row} snippet={value ?? snippets.peek(index)} />;
 }

@@ -35,13 +35,24 @@ export function HitRow({ place, snippet, current, onPress }: Props): ReactNode {
       </Text>
       {snippet && (
         <Text variant="label" weight="regular" numberOfLines={snippetLines(textScale)}>
-          {snippet.text.slice(0, snippet.start)}
-          <Text weight="semibold" className="rounded-sm bg-caution/30">
-            {snippet.text.slice(snippet.start, snippet.end)}
-          </Text>
-          {snippet.text.slice(snippet.end)}
+          <MarkedText snippet={snippet} />
         </Text>
       )}
     </Touchable>
+  );
+}
+
+/** Goes inside a `Text`. */
+export function MarkedText({ snippet: { text, marks } }: { snippet: Snippet }): ReactNode {
+  return (
+    <>
+      {marks.flatMap(({ start, end }, place) => [
+        text.slice(marks[place - 1]?.end ?? 0, start),
+        <Text key={start} weight="semibold" className="rounded-sm bg-caution/30">
+          {text.slice(start, end)}
+        </Text>,
+      ])}
+      {text.slice(marks.at(-1)?.end ?? 0)}
+    </>
   );
 }

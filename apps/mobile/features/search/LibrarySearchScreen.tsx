@@ -1,18 +1,21 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
-import type { ScreenProps } from '@/components/navigation';
+import { Keyboard, View } from 'react-native';
+import type { Routes, ScreenProps } from '@/components/navigation';
 import { Column, EmptyState, List, Notice, Screen } from '@/components/ui';
 import { useAllRecords } from '@/data';
 import { useDownloadedBooks } from '@/features/downloads';
 import { BookResults } from './BookResults';
+import { BestHeading, Offers } from './ListHead';
 import { NoHits } from './NoHits';
 import { findInNotes } from './noteHits';
+import { PassageCard } from './PassageCard';
 import { QueryBox } from './QueryBox';
 import { RecentSearches } from './RecentSearches';
 import { useLibrarySearch } from './useLibrarySearch';
 import { useQueryInput } from './useQueryInput';
 import { useRecentSearches } from './useRecentSearches';
+import { useSuggestion } from './useSuggestion';
 import { useSummary } from './useSummary';
 
 /** One box for every downloaded book and the notes in them. */
@@ -25,6 +28,32 @@ export function LibrarySearchScreen({ navigation }: ScreenProps<'LibrarySearch'>
   const results = useLibrarySearch(copies, input);
   const { remember } = useRecentSearches();
   const searched = useMemo(() => results?.books.map(({ book }) => book) ?? [], [results]);
+  const ownNotes = useMemo(
+    () => annotations.filter((note) => copies.some((copy) => copy.materialId === note.materialId)),
+    [annotations, copies],
+  );
+  const notes = results ? findInNotes(ownNotes, results.query, input.options) : [];
+  const rows = (results?.books ?? [])
+    .map((row) => ({
+      ...row,
+      notes: notes.filter(({ note }) => note.materialId === row.copy.materialId),
+    }))
+    .filter((row) => row.count + row.notes.length > 0);
+  const count = rows.reduce((sum, row) => sum + row.count, 0);
+  const suggestion = useSuggestion(
+    searched,
+    ownNotes,
+    results?.query,
+    input.options,
+    count + notes.length,
+  );
+  const search = { query: results?.query, ...input.options };
+
+  function open(params: Routes['Reader']): void {
+    if (results) remember(results.query);
+    Keyboard.dismiss();
+    navigation.navigate('Reader', params);
+  }
 
   if (copies.length === 0) {
     const toLibrary = (): void => navigation.popTo('Tabs', { screen: 'Library' });
@@ -40,15 +69,6 @@ export function LibrarySearchScreen({ navigation }: ScreenProps<'LibrarySearch'>
     );
   }
 
-  const notes = results ? findInNotes(annotations, results.query, input.options) : [];
-  const rows = (results?.books ?? [])
-    .map((row) => ({
-      ...row,
-      notes: notes.filter(({ note }) => note.materialId === row.copy.materialId),
-    }))
-    .filter((row) => row.count + row.notes.length > 0);
-  const count = rows.reduce((sum, row) => sum + row.count, 0);
-  const noteCount = rows.reduce((sum, row) => sum + row.notes.length, 0);
   const titles = results?.skipped.map(({ title }) => title).join(', ');
 
   return (
@@ -58,7 +78,11 @@ export function LibrarySearchScreen({ navigation }: ScreenProps<'LibrarySearch'>
           autoFocus
           label={t('library.field')}
           input={input}
-          summary={results ? summarise(count, noteCount) : t('library.searching')}
+          summary={
+            results
+              ? summarise({ exact: count, near: 0, notes: notes.length })
+              : t('library.searching')
+          }
         />
       </Column>
       <List
@@ -66,20 +90,31 @@ export function LibrarySearchScreen({ navigation }: ScreenProps<'LibrarySearch'>
         keyExtractor={({ copy }) => copy.materialId}
         gap={20}
         onScrollBeginDrag={Keyboard.dismiss}
-        renderItem={({ item }) => (
-          <BookResults
-            {...item}
-            search={{ query: results?.query, ...input.options }}
-            onOpen={(params) => {
-              if (results) remember(results.query);
-              Keyboard.dismiss();
-              navigation.navigate('Reader', params);
-            }}
-          />
-        )}
+        renderItem={({ item }) => <BookResults {...item} search={search} onOpen={open} />}
+        ListHeaderComponent={
+          results && results.best.length + rows.length > 0 ? (
+            <View className="gap-2 pb-5">
+              <Offers forms={results.forms} suggestion={suggestion} onQuery={input.setTyped} />
+              {results.best.length > 0 && <BestHeading without={[]} />}
+              {results.best.map(({ copy: { materialId, title }, book, passage, index }) => (
+                <PassageCard
+                  key={`${materialId} ${index}`}
+                  layout={book.header}
+                  passage={passage}
+                  bookTitle={title}
+                  onPress={() =>
+                    open({ materialId, page: passage.page, ...search, list: 'best', hit: index })
+                  }
+                />
+              ))}
+            </View>
+          ) : null
+        }
         ListEmptyComponent={
           results ? (
-            <NoHits books={searched} input={input} />
+            results.best.length > 0 ? null : (
+              <NoHits books={searched} {...{ input, suggestion }} />
+            )
           ) : input.query ? null : (
             <RecentSearches invitation={t('library.invitation')} onChoose={input.setTyped} />
           )

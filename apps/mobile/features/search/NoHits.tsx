@@ -1,36 +1,35 @@
-import { suggestAmong, type Book } from '@textbook/book-text';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { Book } from '@textbook/book-text';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState } from '@/components/ui';
 import type { QueryInput } from './useQueryInput';
 
-/** The first suggestion counts every word of a book, so it waits for a pause in the typing. */
-const PAUSE_MS = 250;
+interface Props {
+  books: readonly Book[];
+  input: QueryInput;
+  suggestion: string | null;
+}
 
-/** Says that nothing was found, and offers the nearest word that is in one of the books. */
-export function NoHits({ books, input }: { books: readonly Book[]; input: QueryInput }): ReactNode {
+/** Says that nothing was found, and what to try. */
+export function NoHits({ books, input, suggestion }: Props): ReactNode {
   const { t } = useTranslation('reader');
   const { query, options } = input;
-  const [offer, setOffer] = useState<{ query: string; word: string | null }>();
-
-  useEffect(() => {
-    if (!query) return;
-    const timeout = setTimeout(async () => {
-      setOffer({ query, word: await suggestAmong(books, query, options).catch(() => null) });
-    }, PAUSE_MS);
-    return () => clearTimeout(timeout);
-  }, [books, query, options]);
-
-  const word = offer?.query === query && offer.word;
+  const unread = books.some(
+    ({ searchState: { kind } }) => kind === 'scanning' || kind === 'indexing',
+  );
+  const advice = options.wholeWord ? 'search.noneWholeWord' : 'search.noneAdvice';
   return (
     <EmptyState
       icon="search"
       tone="muted"
-      title={t('search.none', { query })}
-      message={t(options.wholeWord ? 'search.noneWholeWord' : 'search.noneAdvice')}
+      title={t(unread ? 'search.noneYet' : 'search.none', { query })}
+      message={t(unread ? 'search.noneYetAdvice' : advice)}
     >
-      {word ? (
-        <Button label={t('search.suggestion', { word })} onPress={() => input.setTyped(word)} />
+      {suggestion ? (
+        <Button
+          label={t('search.suggestion', { word: suggestion })}
+          onPress={() => input.setTyped(suggestion)}
+        />
       ) : null}
     </EmptyState>
   );

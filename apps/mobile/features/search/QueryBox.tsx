@@ -30,6 +30,7 @@ export function QueryBox({ input, summary, beside, onSubmit, ...field }: Props):
   const status = {
     empty: '',
     short: t('search.tooShort', { limit: minLength.search }),
+    oneIdeograph: t('search.oneIdeograph'),
     long: t('search.tooLong', { limit: maxLength.search }),
     valid: summary,
   }[kind];

@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type TextInput } from 'react-native';
 import { IconButton, Notice, useIsWide } from '@/components/ui';
 import type { BookCopy } from '@/features/downloads';
-import { searchStateOf } from './found';
+import { countOf, searchStateOf, type HitRef } from './found';
 import { HitList } from './HitList';
 import { NoHits } from './NoHits';
 import { findInNotes } from './noteHits';
 import { QueryBox } from './QueryBox';
 import { RecentSearches } from './RecentSearches';
 import type { BookSearch } from './useBookSearch';
+import { useSuggestion } from './useSuggestion';
 import { useSummary } from './useSummary';
 
 interface Props {
@@ -32,18 +33,25 @@ export function SearchPanel(props: Props): ReactNode {
   const wide = useIsWide();
   const { input, found } = search;
   const books = useMemo(() => [book], [book]);
+  const { setTyped, options } = input;
   const notes = useMemo(
-    () => (found ? findInNotes(annotations, found.query, input.options) : []),
-    [annotations, found, input.options],
+    () => (found ? findInNotes(annotations, found.query, options) : []),
+    [annotations, found, options],
   );
-  const count = (found?.results.count ?? 0) + notes.length;
+  const counts = found && {
+    exact: countOf(found, 'exact'),
+    near: countOf(found, 'near'),
+    notes: notes.length,
+  };
+  const count = counts ? counts.exact + counts.near + counts.notes : 0;
+  const suggestion = useSuggestion(books, annotations, found?.query, options, count);
   const state = searchStateOf(book, copy);
   // Constant, so that the list renders once for each key: with its results, and not before.
   const handlers = useRef({ onNote, onHit: search.openHit });
   useEffect(() => {
     handlers.current = { onNote, onHit: search.openHit };
   });
-  const openHit = useCallback((index: number) => handlers.current.onHit(index), []);
+  const openHit = useCallback((hit: HitRef) => handlers.current.onHit(hit), []);
   const openNote = useCallback((note: Annotation) => handlers.current.onNote(note), []);
   const hasText = state.kind !== 'unavailable';
 
@@ -57,25 +65,29 @@ export function SearchPanel(props: Props): ReactNode {
           ref={field}
           label={t('search.inThisBook')}
           input={input}
-          summary={found && summarise(found.results.count, notes.length)}
+          summary={counts && summarise(counts)}
           onSubmit={wide ? () => search.step(1) : undefined}
           beside={<IconButton icon="close" label={t('search.close')} onPress={onClose} />}
         />
         <StateNotice state={state} failed={search.failed} />
       </View>
-      {found && count > 0 ? (
+      {found && count + countOf(found, 'best') > 0 ? (
         <HitList
           layout={book.header}
           {...{ found, notes }}
-          onNote={openNote}
+          suggestion={suggestion}
           current={search.hit}
+          onNote={openNote}
           onHit={openHit}
+          onQuery={setTyped}
         />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="px-5 pb-5 pt-1">
-          {hasText && state.kind !== 'indexing' && found && <NoHits books={books} input={input} />}
+          {hasText && state.kind !== 'indexing' && found && (
+            <NoHits {...{ books, input, suggestion }} />
+          )}
           {hasText && !input.query && (
-            <RecentSearches invitation={t('search.invitation')} onChoose={input.setTyped} />
+            <RecentSearches invitation={t('search.invitation')} onChoose={setTyped} />
           )}
         </ScrollView>
       )}

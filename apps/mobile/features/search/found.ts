@@ -1,43 +1,101 @@
-import type { Book, MatchOptions, SearchResults, SearchState, Snippet } from '@textbook/book-text';
+import type {
+  BestMatches,
+  Book,
+  Hits,
+  Mark,
+  MatchOptions,
+  SearchResults,
+  SearchState,
+  Snippet,
+  WordForm,
+} from '@textbook/book-text';
 import type { Material } from '@textbook/contract';
 
 /** About the rows that a list holds at first. */
-const BATCH = 16;
+const BATCH = 12;
 const BATCHES_KEPT = 40;
 
-/** A finished search, whose snippets are made a batch at a time as the list reaches them. */
-export interface Found {
-  query: string;
-  results: SearchResults;
+/** The phrase as it was typed, and its words near each other. */
+export type PagedList = 'exact' | 'near';
+
+/** One result of a search, by its list and its place there, from 0. */
+export interface HitRef {
+  list: PagedList | 'best';
+  index: number;
+}
+
+/** A list's snippets, which are made a batch at a time as the screen reaches them. */
+export interface Snippets {
+  hits: Hits;
   peek: (index: number) => Snippet | undefined;
   load: (index: number) => Promise<Snippet | undefined>;
 }
 
-/** Resolves with the first screen of snippets ready, so the list never shows up blank. */
-export async function find(book: Book, query: string, options: MatchOptions): Promise<Found> {
-  const results = await book.search(query, options);
+/** A finished search. */
+export interface Found extends Record<PagedList, Snippets> {
+  query: string;
+  best: BestMatches;
+  forms: WordForm[];
+}
+
+function snippetsOf(hits: Hits): Snippets {
   const batches = new Map<number, { ready: Promise<Snippet[]>; snippets?: Snippet[] }>();
   const startOf = (index: number): number => index - (index % BATCH);
 
   async function readBatch(start: number): Promise<Snippet[]> {
-    const snippets = (await results.hits(start, start + BATCH)).map((hit) => hit.snippet);
+    const snippets = (await hits.hits(start, start + BATCH)).map((hit) => hit.snippet);
     const batch = batches.get(start);
     if (batch) batch.snippets = snippets;
     return snippets;
   }
 
-  async function load(index: number): Promise<Snippet | undefined> {
-    const start = startOf(index);
-    const batch = batches.get(start) ?? { ready: readBatch(start) };
-    batches.set(start, batch);
-    const [oldest = start] = batches.keys();
-    if (batches.size > BATCHES_KEPT) batches.delete(oldest);
-    return (await batch.ready)[index - start];
-  }
+  return {
+    hits,
+    peek: (index) => batches.get(startOf(index))?.snippets?.[index % BATCH],
+    async load(index) {
+      const start = startOf(index);
+      const batch = batches.get(start) ?? { ready: readBatch(start) };
+      batches.set(start, batch);
+      const [oldest = start] = batches.keys();
+      if (batches.size > BATCHES_KEPT) batches.delete(oldest);
+      return (await batch.ready)[index - start];
+    },
+  };
+}
 
-  await load(0);
-  const peek: Found['peek'] = (index) => batches.get(startOf(index))?.snippets?.[index % BATCH];
-  return { query, results, peek, load };
+/** The first hit outside the contents and the index, if there is one. */
+export const firstInText = (hits: Hits): number =>
+  hits.groups().find(({ listing }) => !listing)?.first ?? 0;
+
+export const leadingList = (results: Pick<SearchResults, 'count'>): PagedList =>
+  results.count > 0 ? 'exact' : 'near';
+
+/** Resolves with the first screen ready, so the list never shows up blank. */
+export async function find(book: Book, query: string, options: MatchOptions): Promise<Found> {
+  const results = await book.search(query, options);
+  const lists = { exact: snippetsOf(results), near: snippetsOf(results.near) };
+  const [best, forms] = await Promise.all([
+    results.best(),
+    results.forms(),
+    lists[leadingList(results)].load(firstInText(results.leading)),
+  ]);
+  return { query, best, forms, ...lists };
+}
+
+export const countOf = (found: Found, list: HitRef['list']): number =>
+  list === 'best' ? found.best.passages.length : found[list].hits.count;
+
+export const pageOf = (found: Found, { list, index }: HitRef): number =>
+  list === 'best' ? (found.best.passages[index]?.page ?? 1) : found[list].hits.pageOf(index);
+
+/** All that a search marks on a page. */
+export async function marksOn(found: Found, page: number): Promise<(Mark & HitRef)[]> {
+  const ofList = async (list: PagedList): Promise<(Mark & HitRef)[]> =>
+    (await found[list].hits.marksOn(page)).map((mark) => ({ ...mark, list }));
+  const best = found.best.passages.flatMap((passage, index) =>
+    passage.page === page ? { list: 'best' as const, index, rects: passage.rects() } : [],
+  );
+  return [...(await ofList('exact')), ...(await ofList('near')), ...best];
 }
 
 export function searchStateOf(
@@ -47,14 +105,24 @@ export function searchStateOf(
   return processing === 'failed' ? { kind: 'unavailable' } : book.searchState;
 }
 
-/** The hit after or before the `current` one, or from the page in view if the reader has left it. */
+/**
+ * The result after or before the `current` one in its list, or from the page in view if the reader
+ * has left it. `null` if nothing was found.
+ */
 export function stepHit(
-  results: SearchResults,
-  current: number | null,
+  found: Found,
+  current: HitRef | null,
   page: number,
   step: 1 | -1,
-): number {
-  const onPage = current !== null && results.pageOf(current) === page;
-  const fromPage = step > 0 ? results.firstFrom(page) : results.firstFrom(page + 1) - 1;
-  return ((onPage ? current + step : fromPage) + results.count) % results.count;
+): HitRef | null {
+  const list =
+    current?.list ?? (['exact', 'near', 'best'] as const).find((one) => countOf(found, one) > 0);
+  if (!list) return null;
+  let index = current ? current.index + step : 0;
+  if (list !== 'best' && !(current && pageOf(found, current) === page)) {
+    const { hits } = found[list];
+    index = step > 0 ? hits.firstFrom(page) : hits.firstFrom(page + 1) - 1;
+  }
+  const count = countOf(found, list);
+  return { list, index: (index + count) % count };
 }

@@ -1,4 +1,10 @@
-import { findInText, snippetAround, type MatchOptions, type Snippet } from '@textbook/book-text';
+import {
+  findInText,
+  phraseOf,
+  snippetAround,
+  type MatchOptions,
+  type Snippet,
+} from '@textbook/book-text';
 import type { Annotation } from '@textbook/contract';
 
 export interface NoteHit {
@@ -14,7 +20,7 @@ export function findInNotes(
 ): NoteHit[] {
   return annotations
     .flatMap((note) => {
-      const [match] = note.text ? findInText(note.text, query, options) : [];
+      const [match] = note.text ? findInText(note.text, phraseOf(query), options) : [];
       return note.text && match ? [{ note, snippet: snippetAround(note.text, match) }] : [];
     })
     .sort((a, b) => a.note.page - b.note.page);

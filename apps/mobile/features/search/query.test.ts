@@ -5,6 +5,8 @@ test.each([
   ['   ', 'empty'],
   [' p ', 'short'],
   ['e\u0301', 'short'],
+  ['“p”', 'short'],
+  ['木', 'oneIdeograph'],
   ['pH', 'valid'],
   ['赤黒', 'valid'],
   ['a'.repeat(100), 'valid'],

@@ -1,7 +1,7 @@
 import type { Book } from '@textbook/book-text';
 import { useCallback, useState } from 'react';
 import { useResolved } from '@/components/useResolved';
-import { find, stepHit, type Found } from './found';
+import { countOf, find, pageOf, stepHit, type Found, type HitRef } from './found';
 import { useQueryInput, type QueryInput } from './useQueryInput';
 import { useRecentSearches } from './useRecentSearches';
 
@@ -10,9 +10,11 @@ export interface BookSearch {
   /** Of the present query, or for the moment that takes, of the one before. */
   found: Found | undefined;
   failed: boolean;
-  /** The hit that was last opened, from 0. */
-  hit: number | null;
-  openHit: (index: number) => void;
+  /** The result that was last opened. */
+  hit: HitRef | null;
+  openHit: (hit: HitRef) => void;
+  /** Takes over a search that was made elsewhere, at one of its results. */
+  resume: (query: string, hit: HitRef) => void;
   step: (step: 1 | -1) => void;
   leaveHit: () => void;
 }
@@ -21,11 +23,17 @@ interface Options {
   book: Book;
   /** The page in view. */
   page: number;
-  first: { query?: string; wholeWord?: boolean; hit?: number };
+  first: { query?: string; wholeWord?: boolean; hit?: number; list?: string };
   onJump: (page: number) => void;
 }
 
-/** The search of an open book: what is typed, what it found, and the hit that the reader is at. */
+/** An address may hold anything. */
+function hitOf({ hit: index, list }: Options['first']): HitRef | null {
+  if (index === undefined || !Number.isInteger(index) || index < 0) return null;
+  return { list: list === 'best' || list === 'near' ? list : 'exact', index };
+}
+
+/** The search of an open book: what is typed, what it found, and the result that the reader is at. */
 export function useBookSearch({ book, page, first, onJump }: Options): BookSearch {
   const input = useQueryInput(first);
   const { query, options } = input;
@@ -38,17 +46,17 @@ export function useBookSearch({ book, page, first, onJump }: Options): BookSearc
   );
   const found = query ? latest : undefined;
 
-  const [opened, setOpened] = useState({ query, options, index: first.hit ?? null });
+  const [opened, setOpened] = useState({ query, options, at: hitOf(first) });
   const sameSearch = opened.query === query && opened.options === options;
-  if (!sameSearch) setOpened({ query, options, index: null });
-  const { index } = opened;
-  const hit = found && index !== null && index >= 0 && index < found.results.count ? index : null;
+  if (!sameSearch) setOpened({ query, options, at: null });
+  const { at } = opened;
+  const hit = found?.query === query && at && at.index < countOf(found, at.list) ? at : null;
 
-  function openHit(next: number): void {
-    if (!found) return;
-    setOpened({ query, options, index: next });
+  function openHit(next: HitRef | null): void {
+    if (!found || !next) return;
+    setOpened({ query, options, at: next });
     remember(found.query);
-    onJump(found.results.pageOf(next));
+    onJump(pageOf(found, next));
   }
 
   return {
@@ -57,9 +65,11 @@ export function useBookSearch({ book, page, first, onJump }: Options): BookSearc
     failed,
     hit,
     openHit,
-    step(step) {
-      if (found?.results.count) openHit(stepHit(found.results, hit, page, step));
+    resume(words, next) {
+      input.setTyped(words);
+      setOpened({ query: words, options, at: next });
     },
-    leaveHit: () => setOpened({ query, options, index: null }),
+    step: (step) => openHit(found ? stepHit(found, hit, page, step) : null),
+    leaveHit: () => setOpened({ query, options, at: null }),
   };
 }

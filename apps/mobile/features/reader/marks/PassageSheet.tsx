@@ -20,12 +20,13 @@ interface Props {
   annotations: Annotations;
   onNote: (draft: Draft) => void;
   onSearch: (query: string) => void;
+  onLookUp: (words: string) => void;
   onClose: () => void;
 }
 
 /** Gives the sheet's choices their effect. Each of them closes it. */
 export function PassageSheet(props: Props): ReactNode {
-  const { copy, page, target, words, annotations, onNote, onSearch, onClose } = props;
+  const { copy, page, target, words, annotations, onNote, onSearch, onLookUp, onClose } = props;
   const { t } = useTranslation('reader');
   const quoting = useQuoteAction(copy.materialId);
   const mark = 'id' in target ? target : undefined;
@@ -78,6 +79,11 @@ export function PassageSheet(props: Props): ReactNode {
             label: t('marks.search'),
             onPress: closing(() => onSearch(query)),
           },
+        query !== null && {
+          icon: 'book-outline',
+          label: t('lookUp.open'),
+          onPress: closing(() => onLookUp(query)),
+        },
         quoting !== null && {
           icon: quoting.icon,
           label: quoting.label,

@@ -1,0 +1,53 @@
+import type { BookLayout, Passage } from '@textbook/book-text';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { classes, Text, Touchable } from '@/components/ui';
+import { MarkedText } from './HitRow';
+import { usePageName } from './usePageName';
+
+interface Props {
+  layout: BookLayout;
+  passage: Passage;
+  /** Given where passages of several books stand together. */
+  bookTitle?: string;
+  /** Given, the card is a tile on a sheet. */
+  onSheet?: boolean;
+  current?: boolean;
+  onPress: () => void;
+}
+
+/** A best match: a whole sentence, and under it where it stands. */
+export function PassageCard({
+  layout,
+  passage,
+  bookTitle,
+  onSheet,
+  current,
+  onPress,
+}: Props): ReactNode {
+  const pageName = usePageName();
+  const source = [bookTitle, passage.section].filter(Boolean).join(' · ');
+  const ground = onSheet ? 'bg-field' : 'bg-card';
+  return (
+    <Touchable
+      testID="passage"
+      aria-current={current}
+      onPress={onPress}
+      className={classes('gap-2 rounded-2xl p-4', current ? 'bg-accent/20' : ground)}
+    >
+      <Text>
+        <MarkedText snippet={passage.sentence} />
+      </Text>
+      <View>
+        {source !== '' && (
+          <Text variant="label" tone="muted" numberOfLines={2}>
+            {source}
+          </Text>
+        )}
+        <Text variant="label" tone="accent">
+          {pageName(layout, passage.page)}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
