@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { move, openAt, type Move, type Place } from './place';
+import { move, openAt, readingPage, type Move, type Place } from './place';
 
 const after = (start: Place, ...moves: Move[]) =>
   moves.reduce((place, next) => move(place, next, 40), start);
@@ -30,6 +30,15 @@ test('the way back survives further jumps and a look at the next page', () => {
 test('it goes once it is taken, or the reader reads on', () => {
   expect(after(openAt(40, 5), jump(20), jump(5)).origin).toBeNull();
   expect(after(openAt(40, 5), jump(20), turn(1), turn(1), turn(1)).origin).toBeNull();
+});
+
+test('a visit to a hit keeps the reading place until the reader returns or reads on', () => {
+  const visit = openAt(40, 12, 30, true);
+  expect(readingPage(after(visit, turn(1), jump(35)))).toBe(12);
+  expect(readingPage(after(openAt(40, 12, undefined, true), jump(35)))).toBe(12);
+  expect(readingPage(after(visit, turn(1), turn(1), turn(1)))).toBe(33);
+  expect(readingPage(after(visit, jump(12), jump(20)))).toBe(20);
+  expect(readingPage(after(openAt(40, 12), jump(20)))).toBe(20);
 });
 
 test('no moves leave the book, or offer the way back to the page in view', () => {

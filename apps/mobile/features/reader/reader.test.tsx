@@ -200,3 +200,54 @@ test('search works offline, in a book and from the Library', async () => {
   await expectPage(3);
   await screen.findByTestId('ink-current-hit');
 });
+
+test('best matches, nearby words, word forms and a look-up work offline', async () => {
+  await openBook([
+    'Osmosis comes later, with chloroplasts.',
+    'Osmosis is the flow of water through a membrane. It needs no energy.',
+    'A chloroplast is green.',
+  ]);
+  setOnline(false);
+  await perform('page-hold', FIRST_WORD);
+  await press('Look up in this book');
+  await screen.findByText('Osmosis is the flow of water through a membrane.');
+  await expectPage(1);
+  await press(/^Osmosis is the flow/);
+  await expectPage(2);
+  await screen.findByText('Best match 1 of 2');
+
+  await press('Back to the results');
+  await fill('Search this book', 'membrane osmosis');
+  await screen.findByText('1 result');
+  await press(/^Page 2/);
+  await waitFor(() => expect(screen.getAllByTestId('ink-current-hit')).toHaveLength(2));
+
+  await press('Back to the results');
+  await fill('Search this book', 'chloroplasts');
+  await press('Also 1 for “chloroplast”');
+  await screen.findByText('2 results');
+});
+
+test('a note is suggested and shown, and a Library hit keeps the reading place', async () => {
+  const { id } = await openBook();
+  await swipe(-250);
+  await press('Add a note to this page');
+  await fill('Your note', 'Ask about stomata');
+  await press('Save');
+  await screen.findByTestId('note-pin');
+  await swipe(-250);
+  await expectPage(3);
+
+  await restartApp('search');
+  await fill('Search all downloaded books', 'stomatta');
+  await press('Search for “stomata”');
+  await press(/^Your note/);
+  await layOut();
+  await expectPage(2);
+  await screen.findByRole('button', { name: 'Edit note' });
+  await screen.findByRole('button', { name: 'Back to page 3' });
+
+  await restartApp(`read/${id}`);
+  await layOut();
+  await expectPage(3);
+});

@@ -43,5 +43,5 @@ export function snippetOf(entry: Entry, query: string, titleOf: TitleOf): Snippe
       if (range) return snippetAround(text, range);
     }
   }
-  return { text: entry.body, start: 0, end: 0 };
+  return { text: entry.body, start: 0, end: 0, marks: [] };
 }
