@@ -11,11 +11,15 @@ import { FIT } from './term';
 const LARGE = 110;
 /** A stressed term may take its punctuation along, or be part of a longer term. */
 const SLACK = { alone: 3, inTerm: 30 };
-const CUE_REACH = 48;
+/** Words of one term have no more than this between them, as in "value of a variable". */
+const MAX_GAP = 12;
+const CUE_REACH = 100;
+const DEFINITION_REACH = 400;
+const ASIDES: BlockKind[] = ['caption', 'picture', 'footnote'];
 /** "Definition 2.1" in the languages that have a grammar. */
 const DEFINITION = /(?:^|[.:] )(?:defini(?:tion|cion|cao|zione|tie)|определение)(?: [\d(]|[.:])/;
 
-export interface FoldedBlock extends TextRange {
+interface FoldedBlock extends TextRange {
   kind: BlockKind;
 }
 
@@ -48,35 +52,98 @@ export function styleAt({ styles, text }: SearchPage, offset: number): FoldedSty
 
 const lengthOf = ({ start, end }: TextRange): number => end - start;
 
+/** How long the words would be with nothing but a space between them. */
+function wordsLength({ words }: Window): number {
+  let length = -1;
+  for (const { start, end } of words) length += end - start + 1;
+  return length;
+}
+
+/** Whether the words may be one term. */
+export const isTogether = (window: Window): boolean =>
+  lengthOf(window) <= wordsLength(window) + MAX_GAP;
+
+/** By how many characters a style is longer than the words that start in it. */
+const slackOf = (style: FoldedStyle, window: Window): number =>
+  style.end < (window.words[0]?.end ?? 0) ? Infinity : lengthOf(style) - wordsLength(window);
+
+const STRESS = EMPHASIS.bold | EMPHASIS.italic;
+
+/** Whether the words are bold or italic, and those around them are not. */
+export const isStressed = (style: FoldedStyle, window: Window): boolean =>
+  (style.emphasis & STRESS) !== 0 && slackOf(style, window) <= SLACK.alone;
+
 /** Whether a hyphen or the like makes the words part of a longer name. */
 const isJoined = (text: string, sign: number, beyond: number): boolean =>
   '-_./'.includes(text[sign] ?? ' ') && continuesWord(text, beyond);
 
-function isQuestion(text: string, from: number): boolean {
-  const mark = text.indexOf('?', from);
-  return mark >= 0 && mark - from < 100 && !text.slice(from, mark).includes('. ');
-}
+const isQuestion = (text: string, from: number): boolean =>
+  /^[^.]*\?/.test(text.slice(from, from + 100));
 
 /** What the words and the text around them say for or against a passage. Most are 0 or 1. */
-export function evidenceAt(page: SearchPage, window: Window, language: Language) {
+export interface Evidence {
+  /** The worst fit of a word. */
+  inflected: number;
+  derived: number;
+  begun: number;
+  /** Part of a longer name, as "list" is of "list-ref". */
+  joined: number;
+  /** The logarithm of how far apart the words are. */
+  spread: number;
+  reordered: number;
+  /** The words are in different sentences. */
+  split: number;
+  heading: number;
+  /** How much of the heading they are. */
+  headingShare: number;
+  stressed: number;
+  inStressedTerm: number;
+  /** In code type, amid prose. */
+  code: number;
+  opensBlock: number;
+  /** It also does so in other type, as in a glossary or a reference. */
+  opensEntry: number;
+  /** It is the line or the bracketed form that heads such an entry. */
+  isEntry: number;
+  /** "Enzymes are …" */
+  subject: number;
+  /** "… called enzymes" */
+  named: number;
+  /** "… enzyme is a …" */
+  explained: number;
+  inDefinition: number;
+  question: number;
+  /** In a caption, figure, table or footnote. */
+  aside: number;
+  inCodeBlock: number;
+}
+
+export function evidenceAt(page: SearchPage, window: Window, language: Language): Evidence {
   const { text } = page;
   const { start, end, words } = window;
   const block = blockAt(page, start);
   const style = styleAt(page, start);
-  const length = words.reduce((sum, word) => sum + lengthOf(word) + 1, -1);
+  const length = wordsLength(window);
   const fit = Math.max(...words.map((word) => word.fit));
-  const before = text.slice(Math.max(0, start - CUE_REACH), start);
-  const after = text.slice(end, end + CUE_REACH);
+  const before = text.slice(Math.max(block.start, start - CUE_REACH), start);
+  // Of words that stand apart, the first may be what the sentence explains.
+  const termEnd = isTogether(window) ? end : (words[0]?.end ?? end);
+  const after = text.slice(termEnd, termEnd + CUE_REACH);
 
   const isHeading = block.kind === 'heading' || (style.size >= LARGE && block.kind !== 'picture');
   const heading = block.kind === 'heading' ? block : style;
-  const title = text.slice(heading.start, heading.end).trim().replace(NUMBERING, '');
-  const slack = isHeading || style.end < (words[0]?.end ?? 0) ? Infinity : lengthOf(style) - length;
+  const title = isHeading
+    ? text.slice(heading.start, heading.end).trim().replace(NUMBERING, '')
+    : '';
+  const slack = isHeading ? Infinity : slackOf(style, window);
   const alone = slack <= SLACK.alone;
-  const has = (emphasis: number): boolean => (style.emphasis & emphasis) !== 0;
-  const stressed = has(EMPHASIS.bold | EMPHASIS.italic);
+  const stressed = (style.emphasis & STRESS) !== 0 && slack <= SLACK.inTerm;
   const opens = !isHeading && start - block.start <= 2;
-  const lead = text.slice(blockAt(page, Math.max(0, block.start - 1)).start, start).slice(-400);
+  // A definition's label may be a block of its own.
+  const leadStart = Math.max(
+    blockAt(page, Math.max(0, block.start - 1)).start,
+    start - DEFINITION_REACH,
+  );
 
   return {
     inflected: Number(fit === FIT.inflected),
@@ -85,20 +152,21 @@ export function evidenceAt(page: SearchPage, window: Window, language: Language)
     joined: Number(isJoined(text, start - 1, start - 2) || isJoined(text, end, end + 1)),
     spread: Math.log(1 + Math.max(0, end - start - length) / 8),
     reordered: Number(!window.inOrder),
+    split: Number(words.length > 1 && (end > block.end || /[.?!] /.test(text.slice(start, end)))),
     heading: Number(isHeading),
     headingShare: isHeading ? Math.min(1, length / title.length) : 0,
     stressed: Number(stressed && alone),
-    inStressedTerm: Number(stressed && !alone && slack <= SLACK.inTerm),
-    code: Number(has(EMPHASIS.code) && alone),
+    inStressedTerm: Number(stressed && !alone),
+    code: Number((style.emphasis & EMPHASIS.code) !== 0 && alone),
     opensBlock: Number(opens),
     opensEntry: Number(opens && style.emphasis !== 0 && slack <= SLACK.inTerm),
-    quoted: Number(/["']$/.test(before) && /^[,.]?["']/.test(after)),
+    isEntry: Number(opens && style.emphasis !== 0 && lengthOf(block) - length <= SLACK.inTerm),
+    subject: Number(language.afterSubject.test(after) && language.beforeSubject.test(before)),
     named: Number(language.naming.test(before)),
     explained: Number(language.explaining.test(after)),
-    inDefinition: Number(DEFINITION.test(lead)),
+    inDefinition: Number(DEFINITION.test(text.slice(leadStart, start))),
     question: Number(isQuestion(text, end)),
-    aside: Number(block.kind === 'caption' || block.kind === 'picture'),
-    footnote: Number(block.kind === 'footnote'),
-    listing: Number(block.kind === 'code'),
+    aside: Number(ASIDES.includes(block.kind)),
+    inCodeBlock: Number(block.kind === 'code'),
   };
 }

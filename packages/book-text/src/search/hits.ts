@@ -47,8 +47,16 @@ interface Source {
   matchesOn(page: number): Match[];
 }
 
-export const wordsIn = (page: StoredPage, words: readonly TextRange[]): TextRange[] =>
-  words.map((word) => sourceRange(page.text, page.anchors, word));
+/** Folded ranges in the page's own text. Neighbouring words become one range. */
+export function wordsIn(page: StoredPage, words: readonly TextRange[]): TextRange[] {
+  const joined: TextRange[] = [];
+  for (const { start, end } of words) {
+    const last = joined.at(-1);
+    if (last && start - last.end <= 1) last.end = end;
+    else joined.push({ start, end });
+  }
+  return joined.map((range) => sourceRange(page.text, page.anchors, range));
+}
 
 export const rectsOf = (page: StoredPage, words: readonly TextRange[]): Rect[] =>
   wordsIn(page, words).flatMap((range) => rangeRects(page, range));

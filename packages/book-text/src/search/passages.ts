@@ -1,16 +1,20 @@
 import { firstWhere } from '../bisect';
 import type { StoredPage } from '../format/page-row';
 import type { SearchPage } from '../format/text-part';
+import type { Block } from '../page/structure';
 import type { Rect } from '../page/types';
 import type { TextRange } from '../text/characters';
+import { sourceRange } from '../text/fold';
 import { sentenceAround } from '../text/sentence';
 import { quote, type Snippet } from '../text/snippet';
 import type { BookText } from './book-text';
-import { blockAt, type FoldedBlock } from './evidence';
+import { blockAt } from './evidence';
 import { rectsOf, wordsIn } from './hits';
 import type { Place } from './rank';
 
 const MAX_PASSAGES = 3;
+const STARTS_MIDWAY = /^\p{Ll}/u;
+const ENDS_MIDWAY = /[\p{L},-]$/u;
 
 /** One of the best matches. */
 export interface Passage {
@@ -28,67 +32,116 @@ export interface Passage {
 function sectionAt(
   { headings }: BookText,
   page: number,
-  text: string,
+  text: SearchPage,
   offset: number,
 ): string | null {
   const next = firstWhere(headings.length, (at) => (headings[at]?.page ?? 0) > page);
   const section = headings
     .slice(0, next)
-    .findLast((heading) => heading.page < page || text.indexOf(heading.words) <= offset);
+    .findLast(
+      (heading) => heading.page < page || text.text.indexOf(heading.words, text.start) <= offset,
+    );
   return section?.title ?? null;
 }
 
-/** The first prose after a heading. */
-function proseAfter(text: SearchPage, heading: FoldedBlock): FoldedBlock | undefined {
-  for (let block = heading; block.end < text.text.length;) {
-    block = blockAt(text, block.end);
-    if (block.kind === 'paragraph' || block.kind === 'item') return block;
-  }
-  return undefined;
-}
-
-function sentenceAt(page: StoredPage, block: TextRange, found: readonly TextRange[]): Snippet {
-  const words = wordsIn(page, found);
-  const [bounds = block] = wordsIn(page, [block]);
-  const { open, ...sentence } = sentenceAround(page.text, bounds, {
-    start: words[0]?.start ?? bounds.start,
-    end: words.at(-1)?.end ?? bounds.start + 1,
-  });
-  return quote(page.text, sentence, words, { open });
-}
+const isProse = ({ kind }: Pick<Block, 'kind'>): boolean => kind === 'paragraph' || kind === 'item';
 
 /** A heading wins a page, but says little. What is shown is then the prose under it. */
 function shownOf(
   text: SearchPage,
   best: Place,
   onPage: Place[],
-): { block: TextRange; words: TextRange[] } {
-  const block = blockAt(text, best.window.start);
-  if (block.kind !== 'heading') return { block, words: best.window.words };
-  for (const { window } of onPage) {
-    const other = blockAt(text, window.start);
-    const isProse = other.kind === 'paragraph' || other.kind === 'item';
-    if (isProse && window.start >= block.end) return { block: other, words: window.words };
+): { from: number; words: TextRange[] } {
+  const heading = blockAt(text, best.window.start);
+  if (heading.kind === 'heading') {
+    const under = onPage.find(
+      ({ window }) => window.start >= heading.end && isProse(blockAt(text, window.start)),
+    );
+    if (under) return { from: under.window.start, words: under.window.words };
+    for (let block = heading; block.end < text.text.length;) {
+      block = blockAt(text, block.end);
+      if (isProse(block)) return { from: block.start, words: [] };
+    }
   }
-  const prose = proseAfter(text, block);
-  return prose ? { block: prose, words: [] } : { block, words: best.window.words };
+  return { from: best.window.start, words: best.window.words };
 }
+
+/** The page's text with raised and lowered digits written so, as in "cell¹" and "CO₂". */
+function withSmallDigits({ text, styles }: StoredPage): string {
+  let written = '';
+  for (const { start, end, raised, lowered } of styles) {
+    const digits = raised ? '⁰¹²³⁴⁵⁶⁷⁸⁹' : lowered ? '₀₁₂₃₄₅₆₇₈₉' : undefined;
+    if (!digits) continue;
+    written += text.slice(written.length, start);
+    written += text.slice(start, end).replace(/\d/g, (digit) => digits.charAt(Number(digit)));
+  }
+  return written + text.slice(written.length);
+}
+
+/** The prose block that a page's body starts or ends with, in the page's own text. */
+function outerProse({ blocks }: StoredPage, side: 'first' | 'last'): Block | undefined {
+  const body = blocks.filter(({ kind }) => kind !== 'margin' && kind !== 'footnote');
+  const block = body.at(side === 'first' ? 0 : -1);
+  return block && isProse(block) ? block : undefined;
+}
+
+/** The part of a page's prose that belongs to a sentence on the page before or after it. */
+async function overhang(book: BookText, page: number, side: 'first' | 'last'): Promise<string> {
+  const [stored] = await book.loadPages([page]);
+  const block = stored && outerProse(stored, side);
+  if (!stored || !block) return '';
+  const prose = withSmallDigits(stored).slice(block.start, block.end);
+  return (side === 'first' ? STARTS_MIDWAY : ENDS_MIDWAY).test(prose) ? prose : '';
+}
+
+async function sentenceAt(
+  book: BookText,
+  page: number,
+  stored: StoredPage,
+  blocks: TextRange,
+  found: TextRange[],
+): Promise<Snippet> {
+  const { start, end } = sourceRange(stored.text, stored.anchors, blocks);
+  const own = withSmallDigits(stored).slice(start, end).trimEnd();
+  const runsIn = outerProse(stored, 'first')?.start === start && STARTS_MIDWAY.test(own);
+  const runsOn = outerProse(stored, 'last')?.end === start + own.length && ENDS_MIDWAY.test(own);
+  const before = runsIn ? await overhang(book, page - 1, 'last') : '';
+  const after = runsOn ? await overhang(book, page + 1, 'first') : '';
+  const text = [before, own, after].filter(Boolean).join('\n');
+  const shift = (before ? before.length + 1 : 0) - start;
+  const words = wordsIn(stored, found).map((word) => ({
+    start: word.start + shift,
+    end: word.end + shift,
+  }));
+  const { open, ...sentence } = sentenceAround(text, words);
+  return quote(text, sentence, words, { open, compounds: stored.text });
+}
+
+/** A review question, or words of two sentences, is shown only for want of anything else. */
+const isAnswer = ({ evidence }: Place): boolean => evidence.question + evidence.split === 0;
 
 /** The best place of each of the best pages, as passages. `places` come best first. */
 export async function passagesAt(book: BookText, places: Place[]): Promise<Passage[]> {
-  const pages = [...new Set(places.map(({ page }) => page))].slice(0, MAX_PASSAGES);
+  const answers = places.filter((place, at) => at === 0 || isAnswer(place));
+  const pages = [...new Set(answers.map(({ page }) => page))].slice(0, MAX_PASSAGES);
   const stored = await book.loadPages(pages);
-  return pages.flatMap((page, at) => {
-    const onPage = places.filter((place) => place.page === page);
+  const passages: Passage[] = [];
+  for (const [at, page] of pages.entries()) {
+    const onPage = answers.filter((place) => place.page === page);
     const [best, text, source] = [onPage[0], book.pages[page - 1], stored[at]];
-    if (!best || !text || !source) return [];
-    const { block, words } = shownOf(text, best, onPage);
-    return {
+    if (!best || !text || !source) continue;
+    const { from, words } = shownOf(text, best, onPage);
+    const blocks = {
+      start: blockAt(text, from).start,
+      end: blockAt(text, words.at(-1)?.start ?? from).end,
+    };
+    passages.push({
       page,
-      section: sectionAt(book, page, text.text, best.window.start),
-      sentence: sentenceAt(source, block, words),
+      section: sectionAt(book, page, text, best.window.start),
+      sentence: await sentenceAt(book, page, source, blocks, words),
       score: best.score,
       rects: () => rectsOf(source, [...new Set([...best.window.words, ...words])]),
-    };
-  });
+    });
+  }
+  return passages;
 }

@@ -26,6 +26,8 @@ export interface Query {
   phrase: string;
   /** What a passage must hold: the words that carry the meaning, and whatever is in quotes. */
   parts: QueryPart[];
+  /** The book's own wording of a question is no answer to it. */
+  isQuestion: boolean;
 }
 
 /** "l'équation" and "Benedict's" each hold one word that counts. */
@@ -56,5 +58,10 @@ export function parseQuery(query: string, language: Language): Query {
   );
   // Single letters are everywhere, so they tell nothing unless they stand together.
   const telling = phrase === folded && parts.some(({ text }) => text.length > 1);
-  return { phrase, parts: telling ? parts : [{ text: phrase, literal: true }] };
+  if (!telling) return { phrase, parts: [{ text: phrase, literal: true }], isQuestion: false };
+  return {
+    phrase,
+    parts,
+    isQuestion: /[?？]$/.test(phrase) || language.isAsking(all[0]?.text ?? ''),
+  };
 }

@@ -1,65 +1,84 @@
-import { EMPHASIS } from '../format/text-part';
-import type { BookText } from './book-text';
-import { blockAt, evidenceAt, styleAt } from './evidence';
-import { pagesOfEntry } from './listings';
-import { overlap, type Window } from './near';
+import type { SearchPage } from '../format/text-part';
 import type { Matcher } from '../text/match';
-import type { Term } from './term';
-import { FIT } from './term';
+import type { BookText } from './book-text';
+import { blockAt, evidenceAt, isStressed, isTogether, styleAt, type Evidence } from './evidence';
+import { pagesOfEntry } from './listings';
+import { overlap, windowsOn, type Window } from './near';
+import { FIT, type Term } from './term';
 
-/** In log odds. docs/benchmarks.md says how they were chosen. */
-export const WEIGHTS: Record<string, number> = {
+/** What each kind of evidence adds, in log odds. docs/benchmarks.md says how they were chosen. */
+const WEIGHTS = {
   inflected: -0.5,
   derived: -2,
   begun: -3,
   joined: -1.5,
-  spread: -1.5,
+  spread: -1,
   reordered: -1,
+  split: -2,
   heading: 1,
   headingShare: 2,
   stressed: 3,
   inStressedTerm: 1,
   code: 0.5,
-  opensBlock: 0.5,
-  opensEntry: 1,
-  quoted: 1,
+  opensBlock: 0.75,
+  opensEntry: 1.25,
+  isEntry: 1,
+  subject: 1,
   named: 1.5,
   explained: 1,
   inDefinition: 1.5,
-  question: -1,
-  aside: -1,
-  footnote: -0.5,
-  listing: -0.5,
-  phrase: 1,
+  question: -2.5,
+  aside: -1.5,
+  inCodeBlock: -0.25,
+  // The rest compare a place with the others in the book.
+  phrase: 2,
   uses: 1,
   usesAfter: 0.3,
   usesBefore: -0.3,
   later: -0.7,
   first: 0.5,
+  firstOnPage: 0.5,
   firstStressed: 1,
-  titleShare: 1,
+  oftenStressed: -0.5,
   titled: 0.5,
+  titleShare: 1,
   frontMatter: -2,
   indexed: 5,
-};
+} satisfies Record<keyof Evidence, number> & Record<string, number>;
+
+type Kind = keyof typeof WEIGHTS;
+const KINDS = Object.keys(WEIGHTS) as Kind[];
 
 /** Past this many places, only the pages that the outline or the index names are looked at. */
 const MAX_PLACES = 600;
+/** So many places are weighed in full. */
 const SHORTLIST = 60;
 const MAX_PER_PAGE = 6;
+const ROMAN = /^[ivxl]+$/i;
 
+/** Where all the terms stand together, and how likely it is that they are taught there. */
 export interface Place {
   page: number;
   window: Window;
   score: number;
-  evidence?: Record<string, number>;
+  evidence: Record<Kind, number>;
 }
 
-export interface Sought {
-  terms: readonly Term[];
-  /** The query as it was typed. */
-  phrase: Matcher;
-  windowsOn(page: number): Window[];
+/** What a quick look shows of a place. */
+interface Candidate {
+  page: number;
+  text: SearchPage;
+  window: Window;
+  /** Whether the words stand together, as typed or inflected. */
+  close: boolean;
+  phrase: boolean;
+  stressed: boolean;
+  firstOnPage: boolean;
+  promise: number;
+}
+
+function raise(shares: Map<number, number>, page: number, share: number): void {
+  shares.set(page, Math.max(shares.get(page) ?? 0, Math.min(1, share)));
 }
 
 /** For each page where a section starts whose title has the terms, how much of the title they are. */
@@ -67,106 +86,115 @@ function titleShares({ headings }: BookText, terms: readonly Term[]): Map<number
   const shares = new Map<number, number>();
   const length = terms.reduce((sum, { text }) => sum + text.length + 1, -1);
   for (const { words, page } of headings) {
-    if (!terms.every((term) => term.isIn(words))) continue;
-    shares.set(page, Math.max(shares.get(page) ?? 0, Math.min(1, length / words.length)));
+    if (terms.every((term) => term.isIn(words))) raise(shares, page, length / words.length);
   }
   return shares;
 }
 
 /** The pages that the book's own index names. An entry with many pages says less of each. */
-function indexShares(book: BookText, sought: Sought): Map<number, number> {
+function indexShares(book: BookText, terms: readonly Term[]): Map<number, number> {
   const shares = new Map<number, number>();
-  book.listings.forEach((listing, at) => {
-    if (listing !== 'index') return;
-    for (const window of sought.windowsOn(at + 1)) {
-      if (window.words.some(({ fit }) => fit > FIT.inflected)) continue;
-      const pages = pagesOfEntry(book.pages[at]?.text ?? '', window, book.header);
-      for (const page of pages) {
-        shares.set(page, Math.max(shares.get(page) ?? 0, 1 / Math.sqrt(pages.length)));
-      }
+  book.pages.forEach((text, at) => {
+    if (book.listings[at] !== 'index') return;
+    for (const window of windowsOn(text, terms).filter(isClose)) {
+      const pages = pagesOfEntry(text.text, window, book.header);
+      for (const page of pages) raise(shares, page, 1 / Math.sqrt(pages.length));
     }
   });
   return shares;
 }
 
-const ROMAN = /^[ivxl]+$/i;
+const isClose = (window: Window): boolean =>
+  isTogether(window) && window.words.every(({ fit }) => fit <= FIT.inflected);
 
-/** The places where the terms are likeliest to be taught, best first. */
-export function rank(book: BookText, sought: Sought): Place[] {
-  const titled = titleShares(book, sought.terms);
-  const indexed = indexShares(book, sought);
+function candidatesOn(
+  page: number,
+  text: SearchPage,
+  windows: Window[],
+  phrase?: Matcher,
+): Candidate[] {
+  const typed = phrase?.ranges(text) ?? [];
+  const candidates: Candidate[] = [];
+  for (const window of windows) {
+    const block = blockAt(text, window.start);
+    if (block.kind === 'margin') continue;
+    const close = isClose(window);
+    const heading = block.kind === 'heading';
+    const stressed = !heading && isStressed(styleAt(text, window.start), window);
+    const asTyped = typed.length > 0 && typed.some((range) => overlap(range, window));
+    const opens = window.start - block.start <= 2;
+    const signs = Number(close) + Number(asTyped) + Number(stressed || heading) + Number(opens);
+    const firstOnPage = !heading && !candidates.some((other) => other.firstOnPage);
+    const promise = 3 * signs - 0.2 * candidates.length;
+    candidates.push({ page, text, window, close, phrase: asTyped, stressed, firstOnPage, promise });
+  }
+  return candidates;
+}
+
+/**
+ * The places where the terms are likeliest to be taught, best first. Those that also have `phrase`
+ * as it was typed count more.
+ */
+export function rank(book: BookText, terms: readonly Term[], phrase?: Matcher): Place[] {
+  const titled = titleShares(book, terms);
+  const indexed = indexShares(book, terms);
+  /** By page: the close uses on it, and the pages with some before it. */
   const uses: number[] = [];
-  const order: number[] = [];
-  const rough: Place[] = [];
-  let [places, pagesBefore] = [0, 0];
-  let firstStressed: Window | undefined;
+  const earlier: number[] = [];
+  let candidates: Candidate[] = [];
+  const stressed: Candidate[] = [];
+  let [places, usingPages] = [0, 0];
 
   book.pages.forEach((text, at) => {
     const page = at + 1;
     const named = titled.has(page) || indexed.has(page);
     if (book.listings[at] || (places > MAX_PLACES && !named)) return;
-    const windows = sought.windowsOn(page);
+    const windows = windowsOn(text, terms);
     if (windows.length === 0) return;
     places += windows.length;
-    const onPage: Place[] = [];
-    let close = 0;
-    for (const window of windows) {
-      const { start, end, words } = window;
-      const block = blockAt(text, start);
-      if (block.kind === 'margin') continue;
-      const style = styleAt(text, start);
-      const length = words.reduce((sum, word) => sum + word.end - word.start + 1, 0);
-      const good = end - start < length + 12 && words.every(({ fit }) => fit <= FIT.inflected);
-      if (good) close++;
-      const stressed =
-        (style.emphasis & (EMPHASIS.bold | EMPHASIS.italic)) !== 0 &&
-        style.end - style.start < length + 3;
-      if (good && stressed && block.kind !== 'heading') firstStressed ??= window;
-      const score =
-        3 * Number(good) +
-        3 * Number(stressed || block.kind === 'heading') +
-        2 * Number(start - block.start <= 2) +
-        3 * Number(named) -
-        Math.log(1 + pagesBefore) -
-        0.2 * onPage.length;
-      onPage.push({ page, window, score });
+    const onPage = candidatesOn(page, text, windows, phrase);
+    const close = onPage.filter((candidate) => candidate.close);
+    stressed.push(...close.filter((candidate) => candidate.stressed));
+    const ofPage = 3 * Number(named) + Math.log((1 + close.length) / (1 + usingPages));
+    for (const candidate of onPage.sort((a, b) => b.promise - a.promise).slice(0, MAX_PER_PAGE)) {
+      candidate.promise += ofPage;
+      candidates.push(candidate);
     }
-    uses[page] = close;
-    order[page] = pagesBefore;
-    if (close > 0) pagesBefore++;
-    for (const place of onPage.sort((a, b) => b.score - a.score).slice(0, MAX_PER_PAGE)) {
-      place.score += Math.log(1 + close);
-      rough.push(place);
-    }
+    uses[page] = close.length;
+    earlier[page] = close.length > 0 ? usingPages++ : usingPages;
   });
 
-  const usesOn = (...pages: number[]): number =>
-    Math.log(1 + pages.reduce((sum, page) => sum + (uses[page] ?? 0), 0));
-  return rough
-    .sort((a, b) => b.score - a.score)
+  // "pH" is a word of the book, and so not the start of "photosynthesis".
+  const finished = candidates.filter(({ window }) =>
+    window.words.every(({ fit }) => fit < FIT.begun),
+  );
+  if (finished.length > 0) candidates = finished;
+
+  const logUses = (first: number, last = first): number =>
+    Math.log(uses.slice(first, last + 1).reduce((sum, count) => sum + count, 1));
+  return candidates
+    .sort((a, b) => b.promise - a.promise)
     .slice(0, SHORTLIST)
-    .flatMap(({ page, window }) => {
-      const text = book.pages[page - 1];
-      if (!text) return [];
-      const evidence: Record<string, number> = {
-        ...evidenceAt(text, window, book.language),
-        phrase: Number(
-          sought.phrase.isPhrase &&
-            sought.phrase.ranges(text).some((range) => overlap(range, window)),
-        ),
-        uses: usesOn(page),
-        usesAfter: usesOn(page + 1, page + 2),
-        usesBefore: usesOn(page - 1),
-        later: Math.log(1 + (order[page] ?? 0)),
-        first: Number(order[page] === 0),
-        firstStressed: Number(window === firstStressed),
+    .map((candidate): Place => {
+      const { page, text, window } = candidate;
+      const evidence = Object.assign(evidenceAt(text, window, book.language), {
+        phrase: Number(candidate.phrase),
+        uses: logUses(page),
+        usesAfter: logUses(page + 1, page + 2),
+        usesBefore: logUses(page - 1),
+        later: Math.log(1 + (earlier[page] ?? 0)),
+        first: Number(earlier[page] === 0),
+        firstOnPage: Number(candidate.firstOnPage),
+        firstStressed: Number(candidate === stressed[0]),
+        // A word that is stressed wherever it stands is a name, or stands for a value.
+        oftenStressed: candidate.stressed ? Math.log(stressed.length || 1) : 0,
         titled: Number(titled.has(page)),
         titleShare: titled.get(page) ?? 0,
         frontMatter: Number(ROMAN.test(book.header.labels[page - 1] ?? '')),
         indexed: indexed.get(page) ?? 0,
-      };
+      });
       let score = 0;
-      for (const name in evidence) score += (WEIGHTS[name] ?? 0) * (evidence[name] ?? 0);
+      for (const kind of KINDS) score += WEIGHTS[kind] * evidence[kind];
       return { page, window, score, evidence };
     })
     .sort((a, b) => b.score - a.score || a.page - b.page);

@@ -29,6 +29,8 @@ const isOneWord = (text: string): boolean =>
 /** A part of a query, found in all its forms. */
 export class Term {
   readonly text: string;
+  readonly literal: boolean;
+  readonly hasForms: boolean;
   private readonly language: Language;
   private readonly worstFit: Fit;
   /** Finds what is not one plain word. */
@@ -36,12 +38,15 @@ export class Term {
   /** What all its forms start with. A stem's last letter may not be theirs, as in "studi". */
   private readonly root: string;
   private readonly fits = new Map<string, Fit>();
+  private readonly found = new Map<Folded, Occurrence[]>();
 
   constructor({ text, literal }: QueryPart, language: Language, worstFit: Fit) {
     this.text = text;
+    this.literal = literal;
     this.language = language;
     this.worstFit = worstFit;
-    const plain = !literal && worstFit !== FIT.inside && isOneWord(text);
+    const plain = !literal && isOneWord(text);
+    this.hasForms = plain && text.length >= MIN_ROOT;
     this.matcher = plain ? undefined : new Matcher(text);
     const shared = plain ? commonLength(text, language.stem(text)) : 0;
     this.root = text.slice(0, Math.max(shared - 1, MIN_ROOT));
@@ -50,10 +55,16 @@ export class Term {
   /** Whether a short folded text has it as a word, in any form. */
   isIn(text: string): boolean {
     if (!this.matcher && !text.includes(this.root)) return false;
-    return this.find({ text, hyphens: [], breaks: [] }).some(({ fit }) => fit <= FIT.derived);
+    return this.scan({ text, hyphens: [], breaks: [] }).some(({ fit }) => fit <= FIT.derived);
   }
 
   find(page: Folded): Occurrence[] {
+    let found = this.found.get(page);
+    if (!found) this.found.set(page, (found = this.scan(page)));
+    return found;
+  }
+
+  private scan(page: Folded): Occurrence[] {
     const found: Occurrence[] = [];
     if (this.matcher) {
       for (const { start, end } of this.matcher.ranges(page)) {
@@ -69,9 +80,11 @@ export class Term {
       end = start + root.length;
       if (continuesWord(text, start - 1) && !page.breaks.includes(start)) continue;
       while (continuesWord(text, end)) end++;
-      // A doubtful space may end the word, as a footnote's number does.
-      const typedEnd = start + this.text.length;
-      if (typedEnd < end && page.breaks.includes(typedEnd)) end = typedEnd;
+      // A doubtful space may end the word, as the one before a footnote's number does.
+      for (const gap of page.breaks) {
+        if (gap < start + root.length || gap >= end) continue;
+        if (this.fitOf(text.slice(start, gap)) < this.fitOf(text.slice(start, end))) end = gap;
+      }
       const fit = this.fitOf(text.slice(start, end));
       if (fit <= this.worstFit) found.push({ start, end, fit });
     }
@@ -89,7 +102,7 @@ export class Term {
     if (word === text) return FIT.same;
     const ending = Math.abs(word.length - text.length);
     const related =
-      text.length >= MIN_ROOT &&
+      this.hasForms &&
       ending <= Math.min(MAX_ENDING, text.length - 1) &&
       language.stem(word) === language.stem(text);
     if (related) return ending <= INFLECTION ? FIT.inflected : FIT.derived;

@@ -5,29 +5,33 @@ const MAX_CONTEXT = 260;
 
 /** A full stop, with the quote or note number that may follow it, before what can start a sentence. */
 const SENTENCE_END =
-  /[.!?]["'”’»)]?(?:\u200a?\d{1,3}(?<=\p{L}[.!?].?\u200a?\d+))?(?=\s+["'“‘«„¿¡(]?[\p{Lu}\p{Lo}])|[。！？؟।]/gu;
+  /[.!?]["'”’»)]?\u200a?[⁰¹²³⁴-⁹]*(?=\s+["'“‘«„¿¡(•]?\s?[\p{Lu}\p{Lo}]|\s\d+[.)]\s)|[。！？؟।]/gu;
 /** "Fig.", "e.g." and the initial of a name do not end a sentence. */
-const ABBREVIATION = /(?:^|[\s(.])(?:\p{Lu}|[eig]|Fig|Eq|Dr|Mrs?|St|cf|vs|z|bzw)$/u;
+const ABBREVIATION = /(?:^|[\s(.])(?:\p{Lu}|[eigz]|Fig|Eq|Dr|Mrs?|St|cf|vs|bzw)$/u;
+/** The bullet or number of a list's item. */
+const ITEM_MARK = /^\s*(?:[•◦▪‣–*]|\(?(?:\d{1,2}|[a-z])[.)])\s+/;
 
 /**
- * The sentence that holds `words`, within a block of a text. `open` says on which side it was cut
- * short. Hermes has no `Intl.Segmenter`.
+ * The sentence of a paragraph that holds `words`, or else its first. `open` says on which side it
+ * was cut short. Hermes has no `Intl.Segmenter`.
  */
 export function sentenceAround(
   text: string,
-  block: TextRange,
-  words: TextRange,
+  words: readonly TextRange[],
 ): TextRange & { open: [boolean, boolean] } {
-  const from = Math.max(Math.min(block.start, words.start), words.start - MAX_CONTEXT);
-  const to = Math.min(Math.max(block.end, words.end), words.end + MAX_CONTEXT);
+  const [mark = ''] = ITEM_MARK.exec(text) ?? [];
+  const first = Math.min(mark.length, words[0]?.start ?? Infinity);
+  const held = { start: words[0]?.start ?? first, end: words.at(-1)?.end ?? first + 1 };
+  const from = Math.max(first, held.start - MAX_CONTEXT);
+  const to = Math.min(text.length, held.end + MAX_CONTEXT);
   const stretch = text.slice(from, to);
-  let start = from > block.start ? undefined : from;
-  let end = to < block.end ? undefined : to;
+  let start = from > first ? undefined : from;
+  let end = to < text.length ? undefined : to;
   for (const { index, 0: stop } of stretch.matchAll(SENTENCE_END)) {
     if (ABBREVIATION.test(stretch.slice(Math.max(0, index - 4), index))) continue;
     const after = from + index + stop.length;
-    if (after <= words.start) start = after;
-    else if (after >= words.end) {
+    if (after <= held.start) start = after;
+    else if (after >= held.end) {
       end = after;
       break;
     }
@@ -35,9 +39,8 @@ export function sentenceAround(
   const [firstSpace, lastSpace] = [text.indexOf(' ', from), text.lastIndexOf(' ', to)];
   return {
     start:
-      start ??
-      (firstSpace >= 0 && firstSpace < words.start ? firstSpace : clusterStart(text, from)),
-    end: end ?? (lastSpace >= words.end ? lastSpace : clusterStart(text, to)),
+      start ?? (firstSpace >= 0 && firstSpace < held.start ? firstSpace : clusterStart(text, from)),
+    end: end ?? (lastSpace >= held.end ? lastSpace : clusterStart(text, to)),
     open: [start === undefined, end === undefined],
   };
 }

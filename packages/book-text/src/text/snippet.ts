@@ -45,6 +45,8 @@ interface Quoting {
   short?: boolean;
   /** Whether the text goes on, before and after the range. */
   open?: [boolean, boolean];
+  /** A text whose hyphenated words keep their hyphen at a line end. */
+  compounds?: string;
 }
 
 /** A range of a text on one line and without leaders, with these words marked. */
@@ -52,12 +54,15 @@ export function quote(
   text: string,
   range: TextRange,
   words: readonly TextRange[],
-  { query = '', short = false, open = [false, false] }: Quoting = {},
+  { query = '', short = false, open = [false, false], compounds = text }: Quoting = {},
 ): Snippet {
   /** Each cut keeps one character of the word beside it, which decides how a line end is joined. */
   function context(from: number, to: number, afterWord: boolean, beforeWord: boolean): string {
     if (from >= to) return '';
-    const joined = joinLines(text.slice(from - Number(afterWord), to + Number(beforeWord)), text);
+    const joined = joinLines(
+      text.slice(from - Number(afterWord), to + Number(beforeWord)),
+      compounds,
+    );
     const own = joined.slice(Number(afterWord), joined.length - Number(beforeWord));
     return own.replace(LEADER, ' ');
   }
@@ -69,7 +74,7 @@ export function quote(
     const before = context(at, start, marks.length > 0, true);
     line += marks.length === 0 ? before.trimStart() : short ? shortened(before) : before;
     const found = text.slice(start, end);
-    const word = joinLines(found, query.includes('-') ? found.replaceAll('\n', '') : text);
+    const word = joinLines(found, query.includes('-') ? found.replaceAll('\n', '') : compounds);
     marks.push({ start: line.length, end: (line += word).length });
     at = end;
   }
