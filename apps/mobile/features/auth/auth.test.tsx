@@ -64,3 +64,37 @@ test('a sign-in outlasts a restart without a connection', async () => {
   await screen.findByRole('heading', { name: 'Library' });
   await screen.findByText('Offline · showing what is saved');
 });
+
+test('a release build sends no password over plain HTTP until that address is confirmed', async () => {
+  const student = await school.student();
+  await openApp();
+  const development = jest.replaceProperty(globalThis, '__DEV__', false);
+  try {
+    await signIn({ ...student, password: 'not the password' });
+    await screen.findByText('This address is not encrypted');
+    await press('Cancel');
+    await press('Sign in');
+    await screen.findByText('This address is not encrypted');
+    expect(screen.queryByText('Wrong e-mail address or password')).toBeNull();
+    await press('Use this address');
+    await screen.findByText('Wrong e-mail address or password');
+
+    await restartApp();
+    await signIn(student);
+    await screen.findByRole('heading', { name: 'Library' });
+  } finally {
+    development.restore();
+  }
+});
+
+test('a forgotten password leads to support, with the address filled in', async () => {
+  await openApp();
+  expect(screen.queryByRole('switch')).toBeNull();
+  await fill('E-mail', 'ana@school.example');
+  await press('Forgot password?');
+  await screen.findByText(/^Your school sets a new password/);
+  await press('Contact support');
+  expect(await screen.findByLabelText('E-mail for the answer')).toHaveDisplayValue(
+    'ana@school.example',
+  );
+});

@@ -28,6 +28,17 @@ test('a student starts a thread with a teacher, and sees the answer', async () =
   await screen.findByRole('button', { name: /^Marta Rivera, On Friday/ });
 });
 
+test('a message that is invisible or too bulky cannot be sent, and stays in the box', async () => {
+  const { student, threadId } = await conversationIn(school);
+  await openApp(student, `messages/${threadId}`);
+  await fill('Message', '\u200b\u200b');
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+
+  await fill('Message', '👨‍👩‍👧‍👦'.repeat(4000));
+  await screen.findByText('This takes too much room. Use fewer emoji, or shorten it.');
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
 test('a thread marks what was unread when it came into view', async () => {
   const { teacher, student, threadId, say, stored } = await conversationIn(school);
   await say(teacher, 'One');

@@ -70,3 +70,10 @@ test('deleting an account leaves nothing of it on the device, and ends its sign-
   await press('Sign in');
   await screen.findByText('Wrong e-mail address or password');
 });
+
+test('a teacher reads the teacher code', async () => {
+  const teacher = await school.teacher();
+  await openApp(teacher, 'settings');
+  await press(/^Teacher code/);
+  await screen.findByText((await teacher.call('getTeacherCode')).teacherCode);
+});
