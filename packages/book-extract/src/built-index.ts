@@ -54,7 +54,7 @@ export async function pack(content: IndexContent): Promise<BuiltIndex> {
 const unzip = async (gzipped: Uint8Array): Promise<string> =>
   (await promisify(gunzip)(gzipped)).toString();
 
-export const unpack = async (gzipped: Uint8Array): Promise<IndexContent> =>
+export const unpack = async (gzipped: Uint8Array): Promise<IndexContent & { version: number }> =>
   readIndex(await unzip(gzipped));
 
 /** Opens a stored index as a device would. */

@@ -11,7 +11,7 @@ const PAGES_PER_WORKER = 80;
 /** A large file is taken for a long one, so that its workers start before its pages are counted. */
 const BYTES_PER_WORKER = 2_000_000;
 /** A page that kills its worker may have used up the time limit, so few are put up with. */
-const MOST_FAILED_PAGES = 4;
+const MAX_FAILED_PAGES = 4;
 
 /** Starts `work` on one more worker, if one is free. */
 type Recruit = (work: (worker: PdfWorker) => Promise<void>) => Promise<void>;
@@ -40,7 +40,7 @@ class Extraction {
       try {
         this.pages.set(index, await worker.run('text', index + 1, size));
       } catch (error) {
-        if (error instanceof PdfRefusal && ++this.failed <= MOST_FAILED_PAGES) continue;
+        if (error instanceof PdfRefusal && ++this.failed <= MAX_FAILED_PAGES) continue;
         this.givenUp = true;
         throw error;
       }

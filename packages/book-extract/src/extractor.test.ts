@@ -2,7 +2,7 @@ import { chapterOf, findPage } from '@textbook/book-text';
 import { PDFName, PDFString } from 'pdf-lib';
 import { describe, expect, test } from 'vitest';
 import { createExtractor, openIndex } from '.';
-import { makeDamagedPdf, makeLockedPdf, makePdf, withFile } from './testing';
+import { makeDamagedPdf, makeLockedPdf, makePdf, makePdfWithAttachment, withFile } from './testing';
 import { addBomb, drawPdf, show } from './testing/drawing';
 
 const extractor = createExtractor();
@@ -15,6 +15,7 @@ describe('inspection', () => {
     ['not-pdf', async () => Buffer.alloc(0)],
     ['damaged', makeDamagedPdf],
     ['password', makeLockedPdf],
+    ['portfolio', () => makePdfWithAttachment({ portfolio: true })],
     ['too-many-pages', () => makePdf(['1', '2', '3'])],
   ])('refuses a file as %s', async (reason, make) => {
     const { inspect } = createExtractor({ limits: { pages: 2 } });
@@ -22,6 +23,11 @@ describe('inspection', () => {
       name: 'PdfRefusal',
       reason,
     });
+  });
+
+  test('accepts a file with an attachment', async () => {
+    const pdf = await makePdfWithAttachment({ portfolio: false });
+    expect((await withFile(pdf, extractor.inspect)).pageCount).toBe(1);
   });
 
   test('does not blame the file for a path that is missing', async () => {

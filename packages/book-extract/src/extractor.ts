@@ -1,9 +1,11 @@
 import { stat } from 'node:fs/promises';
 import { availableParallelism, constants } from 'node:os';
 
+import { INDEX_VERSION, type IndexContent } from '@textbook/book-text';
 import { EMPTY_PAGE, NO_TRAITS, pack, unpack, type BuiltIndex } from './built-index';
 import { extractText } from './extract-text';
 import { DEFAULT_LIMITS, type Limits } from './limits';
+import { keepingOldText } from './rebuild';
 import { scanBatch } from './scan-batch';
 import { WorkerPool } from './workers/pool';
 
@@ -11,10 +13,12 @@ export interface ExtractorOptions {
   /** A folder of Tesseract `*.traineddata` files. Scans are read in all of them, and in English. */
   ocrFolder?: string;
   limits?: Partial<Limits>;
+  /** How many may share a long book. By default one for each core, up to four. */
+  workersPerBook?: number;
 }
 
 /**
- * The three steps from an upload to its finished index. Call them for any number of books at once:
+ * The steps from an upload to its finished index. Call them for any number of books at once:
  * each step has its own bounded set of worker processes, so no step waits for another.
  * An abort kills the step's workers, and rejects with the signal's reason.
  * `PdfRefusal` blames the file; any other error is the machine's, and worth another try.
@@ -32,19 +36,28 @@ export interface Extractor {
    * last has `pagesToScan` 0. To resume after a restart, pass the last index that was stored.
    */
   readScans(path: string, stored: Uint8Array, signal?: AbortSignal): AsyncGenerator<BuiltIndex>;
+  /**
+   * One step of bringing an index of an earlier version up to date, on a worker that no upload needs.
+   * No page loses its text meanwhile. Call it again with the result until `pagesToScan` is 0.
+   */
+  rebuild(path: string, stored: Uint8Array, signal?: AbortSignal): Promise<BuiltIndex>;
 }
 
 const { PRIORITY_NORMAL, PRIORITY_BELOW_NORMAL, PRIORITY_LOW } = constants.priority;
-const MOST_WORKERS_ON_A_BOOK = 4;
+const MAX_WORKERS_PER_BOOK = 4;
 
 /** Make one for the whole process. It holds no worker while idle, so it needs no closing. */
-export function createExtractor({ ocrFolder, limits }: ExtractorOptions = {}): Extractor {
+export function createExtractor({
+  ocrFolder,
+  limits,
+  workersPerBook = Math.min(availableParallelism(), MAX_WORKERS_PER_BOOK),
+}: ExtractorOptions = {}): Extractor {
   const inspectors = new WorkerPool(4, PRIORITY_NORMAL);
   // Each book has a worker of its own, so a long or hanging one never holds up the next.
   const leaders = new WorkerPool(3, PRIORITY_BELOW_NORMAL);
-  const extraCores = Math.min(availableParallelism(), MOST_WORKERS_ON_A_BOOK) - 1;
-  const extras = new WorkerPool(extraCores, PRIORITY_BELOW_NORMAL);
+  const extras = new WorkerPool(workersPerBook - 1, PRIORITY_BELOW_NORMAL);
   const scanners = new WorkerPool(1, PRIORITY_LOW);
+  const rebuilders = new WorkerPool(1, PRIORITY_LOW);
   const settings = { ocrFolder, limits: { ...DEFAULT_LIMITS, ...limits } };
 
   return {
@@ -73,7 +86,7 @@ export function createExtractor({ ocrFolder, limits }: ExtractorOptions = {}): E
       return pack(content);
     },
     async *readScans(path, stored, signal) {
-      let index = await unpack(stored);
+      let index: IndexContent = await unpack(stored);
       // The worker is given up after each batch, so that a long scan takes turns with a short one.
       while (index.scan.pending.length > 0) {
         const before = index;
@@ -82,6 +95,21 @@ export function createExtractor({ ocrFolder, limits }: ExtractorOptions = {}): E
         );
         yield await pack(index);
       }
+    },
+    async rebuild(path, stored, signal) {
+      const old = await unpack(stored);
+      // At the lowest priority, a page may wait long for a core.
+      const job = {
+        ocrFolder,
+        path,
+        limits: { ...settings.limits, stepMs: settings.limits.scanMs },
+      };
+      const content = await rebuilders.use(job, signal, async (worker) =>
+        old.version === INDEX_VERSION
+          ? scanBatch(old, worker)
+          : keepingOldText(await extractText(worker, async () => undefined, 0), old),
+      );
+      return pack(content);
     },
   };
 }

@@ -1,5 +1,4 @@
 import {
-  blockText,
   finishPage,
   readPage,
   type Block,
@@ -9,6 +8,7 @@ import {
   type PageStructure,
 } from '@textbook/book-text';
 import { LARGE_TYPE, MAX_HEADING_LENGTH } from './blocks/kinds';
+import { SENTENCE_END } from './blocks/labels';
 import { findRunningHeads } from './blocks/running-heads';
 import { EMPTY_PAGE } from './built-index';
 import { commonest } from './commonest';
@@ -29,13 +29,15 @@ function typeSize({ styles }: Page, { start, end }: Block): number {
   );
 }
 
+const isTitle = (text: string): boolean => /\p{L}{2}/u.test(text) && !SENTENCE_END.test(text);
+
 /** A title page has no ordinary type of its own to show that its lines are large. */
 function settledKind(page: Page, block: Block, running: boolean, bodySize: number): BlockKind {
   const short = block.kind === 'paragraph' && block.end - block.start <= MAX_HEADING_LENGTH;
   if (!running && !short) return block.kind;
   const size = typeSize(page, block) / bodySize;
   if (running && size <= MAX_HEAD_SIZE) return 'margin';
-  return short && size > LARGE_TYPE && /\p{L}{2}/u.test(blockText(page, block))
+  return short && size > LARGE_TYPE && isTitle(page.text.slice(block.start, block.end))
     ? 'heading'
     : block.kind;
 }

@@ -1,10 +1,11 @@
-export type RefusalReason = 'not-pdf' | 'damaged' | 'password' | 'too-many-pages';
+export type RefusalReason = 'not-pdf' | 'damaged' | 'password' | 'too-many-pages' | 'portfolio';
 
 const MESSAGES: Record<RefusalReason, string> = {
   'not-pdf': 'The file is not a PDF',
   damaged: 'The PDF is damaged',
   password: 'The PDF needs a password',
   'too-many-pages': 'The PDF has too many pages',
+  portfolio: 'The PDF is a portfolio of other files',
 };
 
 /** The file's own fault: trying again cannot help. One that hangs or exhausts memory is damaged. */

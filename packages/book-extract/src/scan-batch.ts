@@ -13,7 +13,10 @@ export async function scanBatch(index: IndexContent, worker: PdfWorker): Promise
   for (const page of pending.splice(0, batch)) {
     const size = index.sizes[page - 1];
     try {
-      if (size) index.pages[page - 1] = await worker.run('scan', page, size);
+      const read = size && (await worker.run('scan', page, size));
+      // An earlier reading may have had a language that the server has since lost.
+      const known = index.pages[page - 1]?.folded.text.length ?? 0;
+      if (read && read.folded.text.length >= known / 2) index.pages[page - 1] = read;
     } catch (error) {
       if (!(error instanceof PdfRefusal)) throw error;
     }

@@ -17,7 +17,7 @@
 export { openBook, openRows, type Book, type SearchState } from './book';
 export { splitIndex } from './format/document';
 export type { BookLayout, OutlineEntry } from './format/header';
-export { IndexFormatError } from './format/read';
+export { IndexFormatError, NewerIndexError } from './format/read';
 
 // Search results, and page labels and chapters (pass these `book.header`)
 export type { Hit, HitGroup, Hits, Mark } from './search/hits';
@@ -46,6 +46,8 @@ export { blockText } from './page/structure';
 export type { Block, BlockKind, Link, PageStructure, Style, Typeface } from './page/structure';
 
 // Building an index
+export { firstWhere } from './bisect';
+export { INDEX_VERSION } from './format/header';
 export { hasText, readIndex, writeIndex, type IndexContent } from './format/document';
 export { DOUBTFUL_SPACE } from './text/characters';
 export { finishPage, indexPage, readPage, type IndexedPage } from './format/page-row';

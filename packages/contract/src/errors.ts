@@ -25,6 +25,10 @@ export const errors = {
   fileTooLarge: { status: 413, message: 'This file is larger than 200 MB' },
   pdfDamaged: { status: 422, message: 'This PDF is damaged and cannot be opened' },
   pdfLocked: { status: 422, message: 'This PDF needs a password. Upload a copy without one.' },
+  pdfPortfolio: {
+    status: 422,
+    message: 'This PDF is a portfolio of several files. Upload each file by itself.',
+  },
   tooManyPages: { status: 422, message: 'This PDF has too many pages. Upload it in parts.' },
   storageQuota: { status: 413, message: 'Your storage is full. Delete a material first.' },
   versionChanged: { status: 409, message: 'This book was just replaced. Try again.' },

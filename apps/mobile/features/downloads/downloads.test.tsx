@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
 import { Directory, disk, File, Paths } from 'expo-file-system';
 import { openAppDevice } from '@/data';
 import { openApp, openTab, press, restartApp, school, setOnline } from '@/testing';
@@ -106,6 +107,24 @@ test('a better index is fetched without the book', async () => {
   expect((await copy()).fileName).toBe(before.fileName);
   expect(disk.onChunk).not.toHaveBeenCalled();
   await expectStored(pdf);
+});
+
+test('an index in a format that is too new is fetched once, and the old one stays', async () => {
+  const { id, copy } = await openWithBook();
+  await download();
+  await waitFor(async () => expect((await copy()).processing).toBe('ready'));
+  const before = { ...(await copy()), indexVersion: 1 };
+  const data = '{"format":"textbook-index","version":9}\n';
+  const get = jest.spyOn(axios, 'get').mockResolvedValue({ status: 200, data });
+
+  await act(async () => (await account()).local.set(copies, id, before));
+  await downloadsOf(await account()).refresh();
+  await downloadsOf(await account()).refresh();
+  expect(get).toHaveBeenCalledTimes(1);
+  get.mockRestore();
+  expect(await copy()).toEqual(before);
+  const book = await openIndexRows(await account()).open(before.indexName);
+  expect((await book.search('leaves')).count).toBe(1);
 });
 
 test.each([

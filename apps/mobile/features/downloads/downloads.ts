@@ -1,3 +1,4 @@
+import { NewerIndexError } from '@textbook/book-text';
 import type { Material } from '@textbook/contract';
 import { coalesce, selectRecord, useAccount, type Account } from '@/data';
 import { newId } from '@/platform/ids';
@@ -157,6 +158,11 @@ function createDownloads(account: Account): Downloads {
           () => void unrecorded.add(material),
         ),
       )
+      .catch((error: unknown) => {
+        // The copy keeps the index that it has, until the app is updated.
+        if (!(error instanceof NewerIndexError)) throw error;
+        unrecorded.add(material);
+      })
       .finally(release);
   }
 

@@ -32,6 +32,7 @@ export default {
     fileTooLarge: 'Este archivo ocupa más de 200 MB',
     pdfDamaged: 'Este PDF está dañado y no se puede abrir',
     pdfLocked: 'Este PDF pide contraseña. Sube una copia que no la pida.',
+    pdfPortfolio: 'Este PDF es una cartera de varios archivos. Sube cada archivo por separado.',
     tooManyPages: 'Este PDF tiene demasiadas páginas. Súbelo por partes.',
     storageQuota: 'Tu espacio está lleno. Elimina antes algún material.',
     versionChanged: 'Este libro se acaba de sustituir. Inténtalo de nuevo.',

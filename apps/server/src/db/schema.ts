@@ -16,7 +16,7 @@ import type { ColumnType, Generated, Kysely, Selectable } from 'kysely';
 type Json<Value> = ColumnType<Value, string, string>;
 type NullableJson<Value> = ColumnType<Value | null, string | null, string | null>;
 
-export type JobKind = 'extractText' | 'readScans' | 'removeFile';
+export type JobKind = 'extractText' | 'readScans' | 'rebuildIndex' | 'removeFile';
 
 export interface Tables {
   /** One row. Every write locks it first, so stamps become visible in their own order. */

@@ -17,7 +17,7 @@ async function startQueue(run, report = vi.fn()) {
   const queue = new JobQueue(db, report);
   const runner = { atOnce: 3, run };
   await queue.start(
-    { extractText: runner, readScans: runner, removeFile: runner },
+    { extractText: runner, readScans: runner, rebuildIndex: runner, removeFile: runner },
     { alone: false },
   );
   onTestFinished(() => queue.stop());

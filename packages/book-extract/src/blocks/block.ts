@@ -26,6 +26,11 @@ export const areaOf = (kind: BlockKind, rows: Row[], more: Box[] = []): Area => 
   ...around([...rows, ...more]),
 });
 
+/** In points. */
+const THICKEST_RULE = 3.5;
+
+export const isRule = (box: Box): boolean => Math.min(widthOf(box), heightOf(box)) < THICKEST_RULE;
+
 /** How far two boxes overlap from side to side; negative where they are apart. */
 export const sharedWidth = (a: Box, b: Box): number =>
   Math.min(a.right, b.right) - Math.max(a.left, b.left);

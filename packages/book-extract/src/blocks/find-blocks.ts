@@ -1,13 +1,18 @@
 import type { PageSize } from '@textbook/book-text';
 import { commonest } from '../commonest';
 import { around, asDisplayed, upright, type Box, type Line, type Turn } from '../layout/glyph';
-import { areaOf, areNear, type Area, type Drawing, type LineBlock } from './block';
+import { areaOf, areNear, isRule, type Area, type Drawing, type LineBlock } from './block';
+import { findFigures } from './figures';
 import { kindOf, markFootnotes } from './kinds';
 import { marginRows } from './margins';
 import { inReadingOrder } from './order';
 import { goesOnInNextColumn, intoParagraphs } from './paragraphs';
-import { alignedTables, drawnPictures, fillPictures, gatherPictures, isRule } from './pictures';
+import { fillPictures, gatherPictures } from './pictures';
 import { bodySizeOf, intoRows, isProse, type Row } from './rows';
+import { findTables } from './tables';
+
+/** Turned text beside the body is a printer's stamp, unless it has more glyphs than this. */
+const LONGEST_STAMP = 80;
 
 const turnOf = (line: Line): Turn => line[0]?.turn ?? 0;
 
@@ -19,14 +24,14 @@ function unmarkTypescript(rows: Row[]): void {
   if (typed.length > 0.6 * rows.length) for (const row of rows) row.code = false;
 }
 
+/** Makes one block of a paragraph that goes on in the next column, past any figure in between. */
 function joinColumns(areas: Area[]): Area[] {
   const joined: Area[] = [];
   for (const area of areas) {
-    const last = joined.at(-1);
-    const flows =
-      area.kind === 'paragraph' && (last?.kind === 'paragraph' || last?.kind === 'item');
-    if (flows && goesOnInNextColumn(last.rows, area.rows)) {
-      joined[joined.length - 1] = areaOf(last.kind, [...last.rows, ...area.rows]);
+    const last = joined.findLast(({ kind }) => kind !== 'picture' && kind !== 'caption');
+    const flows = area.kind === 'footnote' || (area.kind === 'paragraph' && last?.kind !== 'code');
+    if (last && flows && goesOnInNextColumn(last.rows, area.rows)) {
+      Object.assign(last, areaOf(last.kind, [...last.rows, ...area.rows]));
     } else {
       joined.push(area);
     }
@@ -44,23 +49,22 @@ function findAreas(lines: Line[], drawings: Drawing[], page: Box): Area[] {
   const marks = drawings.filter(
     (drawing) => !isRule(drawing) || !margins.some((row) => areNear(row, drawing, 0, em)),
   );
-  const { pictures, rest } = fillPictures(
-    [...drawnPictures(marks, inner, em), ...alignedTables(inner)],
-    inner,
-  );
+  const rules = marks.filter(isRule);
+  const drawn = [...findFigures(marks, inner, em), ...findTables(inner, rules, em)];
+  const { pictures, rest } = fillPictures(drawn, inner);
   const texts = intoParagraphs(rest).map((paragraph) => areaOf(kindOf(paragraph, em), paragraph));
   const small = marks.filter(
     (mark) => isRule(mark) || !inner.some((row) => row.words > 0 && areNear(row, mark, 0)),
   );
   const body = inReadingOrder(gatherPictures(pictures, texts, small, em));
-  markFootnotes(body, marks.filter(isRule), em);
+  markFootnotes(body, rules, em);
 
   const edges = margins.map((row) => areaOf('margin', [row]));
   const middle = (page.top + page.bottom) / 2;
   return [
     ...edges.filter(({ top }) => top < middle),
     ...joinColumns(body.filter(({ kind }) => kind !== 'footnote')),
-    ...body.filter(({ kind }) => kind === 'footnote'),
+    ...joinColumns(body.filter(({ kind }) => kind === 'footnote')),
     ...edges.filter(({ top }) => top >= middle),
   ];
 }
@@ -78,7 +82,7 @@ function addTurned(blocks: LineBlock[], lines: Line[]): void {
     if (picture) picture.box = around([picture.box, box]);
     else
       blocks.push({
-        kind: areNear(body, box, 0) || line.length > 80 ? 'paragraph' : 'margin',
+        kind: areNear(body, box, 0) || line.length > LONGEST_STAMP ? 'paragraph' : 'margin',
         lines: [line],
         box,
       });

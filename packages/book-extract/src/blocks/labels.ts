@@ -17,6 +17,10 @@ export const LEADER = /(?:[.·…] ?){4,} ?(?:\p{Nd}+|[ivxlc]+)$/u;
 
 export const PAGE_NUMBER = /^[-–—[( ]*(?:\p{Nd}{1,5}|[ivxlc]{1,7}|[IVX]{1,5})[-–—\]) ]*$/u;
 
+export const FORMULA_NUMBER = /\([A-Z]?\.?\d+(?:[.-]\d+)*[a-z]?\)$/;
+
+export const OPERATOR = /[=<>≤≥≈≠∈⊂⊆→⇒⇔∑∏∫√±×]/;
+
 export const SENTENCE_END = /[.!?:;。！？：؟।]["'”’»)\]」]?\d{0,3}$/;
 
 export const BROKEN_WORD = /\p{L}[-\u2010]$/u;

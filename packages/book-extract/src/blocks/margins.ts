@@ -1,4 +1,4 @@
-import { around, heightOf, type Box } from '../layout/glyph';
+import { around, heightOf, widthOf, type Box } from '../layout/glyph';
 import { sharedHeight } from './block';
 import { PAGE_NUMBER, SENTENCE_END } from './labels';
 import type { Row } from './rows';
@@ -10,7 +10,14 @@ const OUTER_MARGIN = 0.07;
 /** In ems. */
 const APART = 0.5;
 
-const NUMBER_AT_AN_END = /^\p{Nd}{1,5} | \p{Nd}{1,5}$/u;
+/** Whether a row is a number, or has one set far apart at either end. */
+function hasPageNumber({ text, gaps, left, right, size }: Row): boolean {
+  const isAtEnd = (gap: Box): boolean =>
+    widthOf(gap) > 3 * size && Math.min(gap.left - left, right - gap.right) < 3 * size;
+  return (
+    PAGE_NUMBER.test(text) || (/^\p{Nd}{1,5} | \p{Nd}{1,5}$/u.test(text) && gaps.some(isAtEnd))
+  );
+}
 
 /** The rows nearest one edge, if they stand apart. `depth` is a box's distance from that edge. */
 function outermost(rows: Row[], depth: (box: Box) => number): Row[] {
@@ -29,13 +36,7 @@ export function marginRows(rows: Row[], page: Box, bodySize: number): Row[] {
     const level = outermost(rows, depth);
     const inward = depth(around(level)) / heightOf(page);
     if (inward > MARGIN || level.some(({ size }) => size > 1.25 * bodySize)) return [];
-    const numbered = level.some(
-      ({ text, gaps }) =>
-        PAGE_NUMBER.test(text) ||
-        (gaps.length > 0 &&
-          NUMBER_AT_AN_END.test(text) &&
-          gaps.some((gap) => gap.right - gap.left > 3 * bodySize)),
-    );
+    const numbered = level.some(hasPageNumber);
     const plain = level.every(
       ({ text, size, bold, startsRaised }) =>
         size < 0.95 * bodySize && !bold && !startsRaised && !SENTENCE_END.test(text),

@@ -25,7 +25,9 @@ function inDrawnOrder(areas: Area[]): Area[] {
   const drawn = areas.filter(({ rows }) => rows.length > 0);
   drawn.sort((a, b) => (a.rows[0]?.order ?? 0) - (b.rows[0]?.order ?? 0));
   for (const picture of areas.filter(({ rows }) => rows.length === 0)) {
-    drawn.splice(drawn.findLastIndex((area) => isAbove(area, picture)) + 1, 0, picture);
+    const above = drawn.findLastIndex((area) => isAbove(area, picture));
+    const before = above >= 0 ? above : drawn.findLastIndex(({ top }) => top < picture.top);
+    drawn.splice(before + 1, 0, picture);
   }
   return drawn;
 }

@@ -2,7 +2,7 @@ import { commonest } from '../commonest';
 import { middleOf, widthOf, type Box } from '../layout/glyph';
 import { sharedWidth } from './block';
 import { BROKEN_WORD, BULLET, ENUMERATOR, LEADER, LOWER_CASE_START, SENTENCE_END } from './labels';
-import { isProse, isSameSize, type Row } from './rows';
+import { isNumberedFormula, isProse, isSameSize, type Row } from './rows';
 
 // In ems.
 const INDENT = 0.5;
@@ -17,7 +17,7 @@ const endOf = (box: Box, leftwards: boolean): number => (leftwards ? -box.left :
 
 export const isContentsLine = ({ text, gaps, right, size }: Row): boolean =>
   LEADER.test(text) ||
-  (/\p{L}.* \d{1,4}$/u.test(text) &&
+  (/\p{L}.* (?:\d{1,4}|[ivx]{1,5})$/u.test(text) &&
     right - (gaps.at(-1)?.right ?? 0) < 2.5 * size &&
     gaps.length < 3);
 
@@ -46,7 +46,7 @@ function leadingsOf(rows: Row[]): (size: number) => number {
 function isStacked(above: Row, row: Row, leading: number): boolean {
   const size = Math.max(above.size, row.size);
   const step = (row.baseline - above.baseline) / size;
-  if (step < 0.5) return false;
+  if (step < 0.5 || isNumberedFormula(above) || isNumberedFormula(row)) return false;
   if (above.code && row.code) return step < 2.3 * leading && sharedWidth(above, row) > -8 * size;
   const runsOn = isProse(above) && !SENTENCE_END.test(above.text);
   // A row of formulas or of code type has no size of its own to go by.
@@ -90,7 +90,10 @@ function startsAnew(paragraph: Row[], row: Row, next: Row | undefined, column: C
 
   if (isContentsLine(above) || (first.code && short)) return true;
   if (BULLET.test(text) && (/^[^-–*∗·]/.test(text) || ended || short || inList)) return true;
-  if (ENUMERATOR.test(text) && (ended || short || (inList && indentOf(row, first) < INDENT)))
+  if (
+    ENUMERATOR.test(text) &&
+    (ended || short || (inList ? indentOf(row, first) < INDENT : indent > INDENT))
+  )
     return true;
   if (row.startsRaised && (ended || short || first.startsRaised)) return true;
   if (BROKEN_WORD.test(above.text) && LOWER_CASE_START.test(text)) return false;

@@ -12,6 +12,7 @@ import {
   type Glyph,
   type Line,
 } from '../layout/glyph';
+import { FORMULA_NUMBER } from './labels';
 
 /** A line as a reader sees it. A fraction or a stacked index makes several `Line`s of one. */
 export interface Row extends Box {
@@ -40,6 +41,9 @@ export interface Row extends Box {
 // In ems.
 const WIDE_GAP = 1.4;
 const MIN_PROSE_WIDTH = 10;
+
+/** Shorter ones may be the names in a formula: sin, log, max. */
+const MIN_WORD_LENGTH = 4;
 const NEARLY_ALL = 0.85;
 
 /** Each character of these scripts counts as half a word. */
@@ -47,16 +51,24 @@ const isUnspaced = ({ text }: Glyph): boolean => text >= '\u2e80' && text < '\ua
 const startsWord = ({ space }: Glyph): boolean => space === 'drawn' || space === 'guessed';
 
 function countWords(glyphs: Glyph[]): { words: number; wordShare: number } {
-  let [words, inWords, letters] = [0, 0, 0];
+  let [words, inWords, letters, units] = [0, 0, 0, 0];
   for (const glyph of glyphs) {
-    const isText = !glyph.face.math && isLetter(glyph);
-    letters = !isText ? 0 : startsWord(glyph) ? 1 : letters + 1;
-    if (isUnspaced(glyph)) [words, inWords, letters] = [words + 0.5, inWords + 1, 0];
-    // Shorter ones may be the names in a formula: sin, log, max.
-    else if (letters === 4) [words, inWords] = [words + 1, inWords + 4];
-    else if (letters > 4) inWords++;
+    const { length } = glyph.text;
+    units += length;
+    if (startsWord(glyph)) letters = 0;
+    if (isUnspaced(glyph)) {
+      words += length / 2;
+      inWords += length;
+    } else if (glyph.face.math || !isLetter(glyph)) {
+      letters = 0;
+    } else if (letters >= MIN_WORD_LENGTH) {
+      inWords += length;
+    } else if ((letters += length) >= MIN_WORD_LENGTH) {
+      words++;
+      inWords += letters;
+    }
   }
-  return { words, wordShare: inWords / glyphs.length };
+  return { words, wordShare: inWords / units };
 }
 
 function wideGaps(line: Line, size: number): Box[] {
@@ -76,9 +88,20 @@ function textOf(line: Line): string {
   return text;
 }
 
+/** Code, formulas and Latin letters among Japanese are often in another size than their text. */
+function textHeight(glyphs: Glyph[]): number {
+  const usual = usualHeight(glyphs);
+  const text = glyphs.filter(
+    (glyph) => !glyph.face.code && !glyph.face.math && heightOf(glyph) > 0.85 * usual,
+  );
+  if (text.length === glyphs.length && !text.some(isUnspaced)) return usual;
+  const unspaced = text.filter(isUnspaced);
+  return usualHeight(unspaced.length > 0 ? unspaced : text) || usual;
+}
+
 function measure(lines: Line[], order: number): Row[] {
   const glyphs = lines.length === 1 ? (lines[0] ?? []) : lines.flat();
-  const height = usualHeight(glyphs);
+  const height = textHeight(glyphs);
   const [first] = glyphs;
   const usual = glyphs.find((glyph) => heightOf(glyph) === height);
   if (!first || !usual) return [];
@@ -151,7 +174,11 @@ export const isProse = (row: Row): boolean =>
   row.words >= 3 &&
   row.wordShare > 0.3 &&
   row.gaps.length < 2 &&
+  !isNumberedFormula(row) &&
   widthOf(row) > MIN_PROSE_WIDTH * row.size;
+
+export const isNumberedFormula = ({ text, gaps, right, size, math }: Row): boolean =>
+  math && FORMULA_NUMBER.test(text) && right - (gaps.at(-1)?.right ?? -Infinity) < 4 * size;
 
 export const isSameSize = (a: number, b: number): boolean =>
   Math.abs(a - b) < 0.06 * Math.max(a, b);

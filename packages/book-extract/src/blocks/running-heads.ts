@@ -6,8 +6,8 @@ const REACH = 4;
 const MAX_LENGTH = 200;
 /** As a share of the page's height. */
 const SAME_PLACE = 0.006;
-/** How many blocks at each end of a page are looked at. */
-const DEPTH = 3;
+/** A head may have this many blocks between it and the page's edge. */
+const MAX_OUTSIDE = 1;
 
 interface Page extends PageContent {
   blocks: readonly Block[];
@@ -15,7 +15,7 @@ interface Page extends PageContent {
 
 interface Candidate {
   block: Block;
-  /** Its text without the numbers, which change from page to page. */
+  /** Its letters, since its numbers change from page to page. */
   words: string;
 }
 
@@ -23,49 +23,39 @@ const areLevel = ({ rect: a }: Block, { rect: b }: Block): boolean =>
   Math.abs(a.y - b.y) < SAME_PLACE && Math.abs(a.h - b.h) < SAME_PLACE;
 
 function candidatesOf({ text, blocks }: Page): Candidate[] {
-  const inner = blocks.filter(({ kind }) => kind !== 'margin');
+  const inner = blocks.filter(({ kind }) => kind !== 'margin').map(({ rect }) => rect);
   return blocks.flatMap((block) => {
-    const { y, h } = block.rect;
-    const beyond = (isOuter: (other: Block) => boolean): number => inner.filter(isOuter).length;
-    const atTop = y + h < MARGIN && beyond(({ rect }) => rect.y + rect.h < y) < DEPTH - 1;
-    const atFoot = y > 1 - MARGIN && beyond(({ rect }) => rect.y > y + h) < DEPTH - 1;
-    if (!(atTop || atFoot) || block.end - block.start > MAX_LENGTH) return [];
-    const words = text.slice(block.start, block.end).replace(/[\p{Nd}\s]+/gu, '');
-    return block.end > block.start ? { block, words } : [];
+    const { kind, start, end, rect } = block;
+    const [top, bottom] = [rect.y, rect.y + rect.h];
+    const atTop = bottom < MARGIN && inner.filter(({ y, h }) => y + h < top).length <= MAX_OUTSIDE;
+    const atFoot = top > 1 - MARGIN && inner.filter(({ y }) => y > bottom).length <= MAX_OUTSIDE;
+    if (!(atTop || atFoot) || kind === 'picture' || end - start > MAX_LENGTH) return [];
+    return { block, words: text.slice(start, end).replace(/\P{L}+/gu, '') };
   });
 }
 
 /** The blocks at the edges of pages that nearby pages repeat, and those in the same place as many. */
 export function findRunningHeads(pages: Page[]): Set<Block> {
   const candidates = pages.map(candidatesOf);
-  const nearby = (page: number): Candidate[] =>
-    candidates
-      .slice(Math.max(0, page - REACH), page + REACH + 1)
-      .flatMap((some, at) => (at === Math.min(page, REACH) ? [] : some));
-  const heads = new Set<Block>();
-  candidates.forEach((own, page) => {
-    const others = nearby(page);
-    for (const { block, words } of own) {
-      const level = others.filter((other) => areLevel(other.block, block));
-      const repeats = level.filter((other) => other.words === words).length;
-      if (
-        block.kind === 'margin' ||
-        (block.kind !== 'picture' && repeats >= Math.min(2, pages.length - 1) && repeats > 0)
-      )
-        heads.add(block);
-    }
+  const placed = candidates.flatMap((own, page) => {
+    const before = candidates.slice(Math.max(0, page - REACH), page);
+    const nearby = [...before, ...candidates.slice(page + 1, page + 1 + REACH)].flat();
+    return own.map((one) => ({
+      ...one,
+      level: nearby.filter(({ block }) => areLevel(block, one.block)),
+    }));
   });
-  // A short section's title is the head of only one page.
-  return new Set(
-    candidates.flatMap((own, page) => {
-      const others = nearby(page).map(({ block }) => block);
-      return own
-        .map(({ block }) => block)
-        .filter((block) => {
-          const level = others.filter((other) => areLevel(other, block));
-          const running = level.filter((other) => heads.has(other)).length;
-          return heads.has(block) || (running >= 2 && running > level.length / 2);
-        });
-    }),
+  const enough = pages.length > 2 ? 2 : 1;
+  const repeated = placed.filter(
+    ({ block, words, level }) =>
+      block.kind === 'margin' ||
+      (words !== '' && level.filter((other) => other.words === words).length >= enough),
   );
+  const sure = new Set(repeated.map(({ block }) => block));
+  // A short section's title is the head of only one page.
+  const alike = placed.filter(({ level }) => {
+    const heads = level.filter(({ block }) => sure.has(block)).length;
+    return heads >= 2 && heads > level.length / 2;
+  });
+  return new Set([...sure, ...alike.map(({ block }) => block)]);
 }

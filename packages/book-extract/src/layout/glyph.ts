@@ -31,6 +31,8 @@ export interface Glyph extends Box {
   rough?: boolean;
   /** Set where the text is only the font's own code for the glyph, which may be right or not. */
   unmapped?: boolean;
+  /** Set where the file fails to name a glyph. It tells this glyph from the book's others. */
+  unknown?: string;
   /** Set in slanted text, whose glyphs follow each other without being level. */
   staysInLine?: boolean;
   /** Set in a small reading over or beside a Japanese word. */

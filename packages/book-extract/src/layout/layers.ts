@@ -1,16 +1,22 @@
+import { firstWhere } from '@textbook/book-text';
 import { heightOf, type Glyph, type Line } from './glyph';
 import { spaceByGap } from './spaces';
 
 /** How far, in line heights, a glyph may reach over its neighbours or stand off their baseline. */
 const SLACK = 0.1;
 
-function fitsBetween(glyph: Glyph, before: Glyph | undefined, after: Glyph): before is Glyph {
+/** A glyph in its line. The hole after it reaches to the next one. */
+interface Link {
+  glyph: Glyph;
+  next?: Link;
+}
+
+function fitsAfter(glyph: Glyph, { glyph: before, next }: Link): boolean {
   const slack = SLACK * heightOf(glyph);
   return (
-    before !== undefined &&
-    after.left - before.right > slack &&
-    before.right - slack < glyph.left &&
-    glyph.right < after.left + slack &&
+    next !== undefined &&
+    next.glyph.left - before.right > slack &&
+    glyph.right < next.glyph.left + slack &&
     Math.abs(glyph.bottom - before.bottom) < slack
   );
 }
@@ -20,24 +26,37 @@ function fitsBetween(glyph: Glyph, before: Glyph | undefined, after: Glyph): bef
  * Puts each such letter into its hole.
  */
 export function mergeLayers(line: Line): Line {
-  const merged: Line = [];
-  let afterMoved = false;
-  for (const glyph of line) {
-    const last = merged.at(-1);
-    const hole =
-      last && glyph.left < last.left
-        ? merged.findIndex((after, index) => fitsBetween(glyph, merged[index - 1], after))
-        : -1;
-    const [before, after] = hole < 0 ? [] : [merged[hole - 1], merged[hole]];
-    if (before && after) {
-      glyph.space = spaceByGap(before, glyph);
-      after.space = spaceByGap(glyph, after);
-      merged.splice(hole, 0, glyph);
-    } else {
-      if (afterMoved && last) glyph.space = spaceByGap(last, glyph);
-      merged.push(glyph);
-    }
-    afterMoved = hole >= 0;
+  const [glyph, ...rest] = line;
+  if (!glyph || rest.every(({ left }, at) => left >= (line[at]?.left ?? 0))) return line;
+  const first: Link = { glyph };
+  /** The links that have a hole after them, from the left. */
+  const holes: Link[] = [];
+  const holesLeftOf = (edge: number): number =>
+    firstWhere(holes.length, (at) => (holes[at]?.glyph.right ?? 0) >= edge);
+  function noteHole(link: Link): void {
+    const { right } = link.glyph;
+    if (link.next && link.next.glyph.left > right) holes.splice(holesLeftOf(right), 0, link);
   }
+
+  let last = first;
+  let afterMoved = false;
+  for (const glyph of rest) {
+    const behind = glyph.left < last.glyph.left;
+    const hole = behind ? holes[holesLeftOf(glyph.left + SLACK * heightOf(glyph)) - 1] : undefined;
+    if (hole?.next && fitsAfter(glyph, hole)) {
+      glyph.space = spaceByGap(hole.glyph, glyph);
+      hole.next.glyph.space = spaceByGap(glyph, hole.next.glyph);
+      noteHole((hole.next = { glyph, next: hole.next }));
+      afterMoved = true;
+    } else {
+      if (afterMoved) glyph.space = spaceByGap(last.glyph, glyph);
+      last.next = { glyph };
+      noteHole(last);
+      last = last.next;
+      afterMoved = false;
+    }
+  }
+  const merged: Line = [];
+  for (let link: Link | undefined = first; link; link = link.next) merged.push(link.glyph);
   return merged;
 }

@@ -1,8 +1,9 @@
 import type { BookLayout, OutlineEntry, PageSize } from '@textbook/book-text';
 import { PdfRefusal } from '../refusal';
 import { pdfium, readString, scratch, scratchFloat } from './pdfium';
+import { isPortfolio } from './portfolio';
 
-const MOST_OUTLINE_ENTRIES = 5000;
+const MAX_OUTLINE_ENTRIES = 5000;
 const LONGEST_TITLE = 200;
 const GO_TO_ACTION = 1;
 
@@ -29,7 +30,7 @@ function readOutline(document: number, pageCount: number): OutlineEntry[] {
   const childrenOf = (parent: number, depth: number): OutlineEntry[] => {
     const entries: OutlineEntry[] = [];
     let bookmark = pdfium.FPDFBookmark_GetFirstChild(document, parent);
-    while (bookmark && !seen.has(bookmark) && seen.size < MOST_OUTLINE_ENTRIES) {
+    while (bookmark && !seen.has(bookmark) && seen.size < MAX_OUTLINE_ENTRIES) {
       seen.add(bookmark);
       const title = tidy(readString((...to) => pdfium.FPDFBookmark_GetTitle(bookmark, ...to)));
       const children = childrenOf(bookmark, depth + 1);
@@ -47,6 +48,7 @@ function readOutline(document: number, pageCount: number): OutlineEntry[] {
 export function readLayout(document: number, mostPages: number): BookLayout {
   const length = pdfium.FPDF_GetPageCount(document);
   if (length > mostPages) throw new PdfRefusal('too-many-pages');
+  if (isPortfolio(document)) throw new PdfRefusal('portfolio');
   const sizes = Array.from({ length }, (_none, index) => pageSize(document, index));
   // One broken page does not cost the class the rest of the book.
   const usual = sizes.find((size) => size !== null);

@@ -13,9 +13,13 @@ export const LINE_END = '\n';
 /** Stands for a glyph whose meaning the file does not give. */
 export const UNREADABLE = '\ufffd';
 
-function standsInWord(textPage: number, index: number): boolean {
+/** Word's bullets, which it gives as private codes of Symbol and Wingdings. */
+const BULLETS = /[\uf0b7\uf0a7\uf0a8\uf0d8\uf0fc\uf076\uf06e]/;
+
+/** A letter that stands next to a character in the same piece of text. */
+function letterBeside(textPage: number, index: number): number | undefined {
   const object = pdfium.FPDFText_GetTextObject(textPage, index);
-  return [index - 1, index + 1].some(
+  return [index - 1, index + 1].find(
     (beside) =>
       pdfium.FPDFText_GetTextObject(textPage, beside) === object &&
       /[a-z]/.test(String.fromCharCode(pdfium.FPDFText_GetUnicode(textPage, beside))),
@@ -25,10 +29,14 @@ function standsInWord(textPage: number, index: number): boolean {
 function controlCode(textPage: number, index: number, code: number): string {
   if (pdfium.FPDFText_IsGenerated(textPage, index)) return LINE_END;
   if (code === LINE_END_HYPHEN && pdfium.FPDFText_IsHyphen(textPage, index)) return '-';
-  if (!pdfium.FPDFText_HasUnicodeMapError(textPage, index))
-    return /\s/.test(String.fromCharCode(code)) ? ' ' : '';
+  const letter = letterBeside(textPage, index);
+  if (!pdfium.FPDFText_HasUnicodeMapError(textPage, index)) {
+    if (/\s/.test(String.fromCharCode(code))) return ' ';
+    return letter === undefined ? '' : UNREADABLE;
+  }
   const ligature = LIGATURES[code - FIRST_LIGATURE.ot1] ?? LIGATURES[code - FIRST_LIGATURE.t1];
-  return ligature && standsInWord(textPage, index) ? ligature : UNREADABLE;
+  const inTexFont = letter !== undefined && pdfium.FPDFText_HasUnicodeMapError(textPage, letter);
+  return ligature && inTexFont ? ligature : UNREADABLE;
 }
 
 /** A character's text; " " for any space, and "" for what is never seen. */
@@ -37,6 +45,7 @@ export function characterAt(textPage: number, index: number): string {
   if (code < 0x20) return controlCode(textPage, index, code);
   if (code < 0x7f) return String.fromCharCode(code);
   const character = code <= 0x10ffff ? String.fromCodePoint(code) : UNREADABLE;
+  if (BULLETS.test(character)) return '•';
   if (/[\p{Cc}\p{Co}\ufffe\uffff]/u.test(character)) return UNREADABLE;
   if (character === SOFT_HYPHEN) return character;
   return /\p{Cf}/u.test(character) ? '' : character.replace(/\s/, ' ');

@@ -6,6 +6,7 @@ import {
   gapBetween,
   heightOf,
   joinsNext,
+  sizeOf,
   upright,
   widthOf,
   type Box,
@@ -13,8 +14,8 @@ import {
   type Space,
 } from '../layout/glyph';
 import { isStretch, ligatureAsTyped, TATWEEL } from './arabic';
-import { characterAt, LINE_END, SOFT_HYPHEN } from './characters';
-import { findMonospaced, PageFonts } from './fonts';
+import { characterAt, LINE_END, SOFT_HYPHEN, UNREADABLE } from './characters';
+import { findMonospaced, fontName, PageFonts } from './fonts';
 import { pdfium } from './pdfium';
 import {
   displayOf,
@@ -28,6 +29,8 @@ import {
 
 /** The most room that a letter leaves before its ink. */
 const BEARING = 0.15;
+/** In ems. What has less ink is a stop, an accent or nothing. */
+const LOWEST_LETTER = 0.3;
 
 const isOnPage = (box: Box, { width, height }: PageSize): boolean =>
   box.right > 0 && box.bottom > 0 && box.left < width && box.top < height;
@@ -91,6 +94,16 @@ export function readGlyphs(page: number, size: PageSize): Glyph[] {
     return isStretch(ink, upright(display(origin(textPage, index)), glyph.turn), setting.em);
   }
 
+  function identify(glyph: Glyph, object: number, index: number): string | undefined {
+    const inkHeight =
+      heightOf(upright(display(inkBox(textPage, index)), glyph.turn)) / sizeOf(glyph);
+    // Some files give all such glyphs the same code.
+    const shape = [inkHeight, widthOf(glyph) / sizeOf(glyph)].map((ems) => ems.toFixed(2));
+    const code = pdfium.FPDFText_GetUnicode(textPage, index);
+    const key = [fontName(pdfium.FPDFTextObj_GetFont(object)), code, ...shape].join();
+    return inkHeight > LOWEST_LETTER ? key : undefined;
+  }
+
   for (let index = 0, count = pdfium.FPDFText_CountChars(textPage); index < count; index++) {
     const character =
       previous && stretches(previous, index) ? TATWEEL : characterAt(textPage, index);
@@ -129,8 +142,10 @@ export function readGlyphs(page: number, size: PageSize): Glyph[] {
         bottom: measured ? pen.top + DESCENT * em : box.bottom,
         staysInLine: slanted && !lineEnded && previous?.setting.slanted === true,
         rough: false,
-        unmapped: setting.unmapped,
+        unmapped: pdfium.FPDFText_HasUnicodeMapError(textPage, index) === 1,
       };
+      if (!glyph.face.math && (text === UNREADABLE || (glyph.unmapped && text > '~')))
+        glyph.unknown = identify(glyph, object, index);
       glyphs.push(glyph);
       previous = { glyph, object, setting, box, pen };
     }

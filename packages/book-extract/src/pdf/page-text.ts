@@ -1,15 +1,17 @@
 import { indexPage, type IndexedPage, type PageSize } from '@textbook/book-text';
+import type { Drawing } from '../blocks/block';
 import { findBlocks } from '../blocks/find-blocks';
-import { asDisplayed, type Glyph } from '../layout/glyph';
+import { asDisplayed, type Glyph, type Line } from '../layout/glyph';
 import { intoLines } from '../layout/lines';
 import { pageContent } from '../layout/page-content';
 import { marginNumbers } from '../printed-numbers';
+import type { Speller } from '../scan/spelling';
 import { UNREADABLE } from './characters';
 import { readDrawings } from './drawings';
 import { readGlyphs } from './glyphs';
 import { readLinks } from './links';
-import { loadPage } from './open';
 import { pdfium, scratch, scratchFloat } from './pdfium';
+import { loadFilledPage } from './typed-text';
 
 export interface ExtractedPage {
   indexed: IndexedPage;
@@ -43,10 +45,32 @@ export function readableGlyphs(glyphs: Glyph[]): Glyph[] {
   return readable.length > glyphs.length * (guessed ? 1 - GIBBERISH : 0.5) ? readable : [];
 }
 
-export function extractPage(document: number, number: number, size: PageSize): ExtractedPage {
-  const page = loadPage(document, number);
+interface OpenPage {
+  document: number;
+  page: number;
+  size: PageSize;
+}
+
+export function indexLines(
+  lines: Line[],
+  drawings: Drawing[],
+  { document, page, size }: OpenPage,
+): Omit<ExtractedPage, 'needsScan'> {
+  const content = pageContent(findBlocks(lines, drawings, size), size);
+  const indexed = indexPage({ ...content, links: readLinks(document, page, size) });
+  return { indexed, numbers: marginNumbers(content.text) };
+}
+
+export async function extractPage(
+  speller: Speller,
+  document: number,
+  number: number,
+  size: PageSize,
+): Promise<ExtractedPage> {
+  const page = loadFilledPage(document, number);
   if (!page) return { indexed: indexPage(pageContent([], size)), needsScan: false, numbers: [] };
   const drawn = readGlyphs(page, size);
+  await speller.spell(drawn, page, size);
   const glyphs = readableGlyphs(drawn);
   const needsScan =
     glyphs.length === 0
@@ -57,7 +81,5 @@ export function extractPage(document: number, number: number, size: PageSize): E
     .filter(({ text }) => text.includes(UNREADABLE))
     .map((glyph) => ({ ...asDisplayed(glyph, glyph.turn), plain: false }));
   const drawings = [...readDrawings(page), ...signs];
-  const content = pageContent(findBlocks(intoLines(glyphs), drawings, size), size);
-  const indexed = indexPage({ ...content, links: readLinks(document, page, size) });
-  return { indexed, needsScan, numbers: marginNumbers(content.text) };
+  return { ...indexLines(intoLines(glyphs), drawings, { document, page, size }), needsScan };
 }

@@ -1,6 +1,9 @@
 import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
 
-type Calls = Omit<WrappedPdfiumModule, 'pdfium'>;
+// The package's types are those of its wrappers, which take a string where C takes a pointer.
+type Calls = Omit<WrappedPdfiumModule, 'pdfium' | 'FPDFAnnot_GetStringValue'> & {
+  FPDFAnnot_GetStringValue(annotation: number, key: number, buffer: number, bytes: number): number;
+};
 
 interface Runtime {
   wasmExports: Calls & { malloc(bytes: number): number; free(pointer: number): void };

@@ -1,16 +1,40 @@
+import type { PageSize } from '@textbook/book-text';
+import { heightOf, upright, widthOf, type Box, type Turn } from '../layout/glyph';
 import { pdfium, runtime } from './pdfium';
 
 const GREY = 1;
 const WHITE = 0xffffffff;
 
-/** A page as displayed, one byte a pixel, row after row. */
-export function renderGrey(page: number, width: number, height: number, turn = 0): Uint8Array {
-  const pixels = pdfium.malloc(width * height);
-  const bitmap = pdfium.FPDFBitmap_CreateEx(width, height, GREY, pixels, width);
+/** One byte a pixel, row after row. `scale` is pixels a point; `x` and `y` place its corner. */
+export interface Bitmap {
+  pixels: Uint8Array;
+  width: number;
+  height: number;
+  scale: number;
+  x: number;
+  y: number;
+}
+
+/** A page as text of the given turn sees it: all of it, or only `part`. */
+export function renderGrey(
+  page: number,
+  size: PageSize,
+  scale: number,
+  turn: Turn = 0,
+  part?: Box,
+): Bitmap {
+  const sheet = upright({ left: 0, right: size.width, top: 0, bottom: size.height }, turn);
+  const shown = part ?? sheet;
+  const inPixels = (points: number): number => Math.round(points * scale);
+  const [width, height] = [inPixels(widthOf(shown)), inPixels(heightOf(shown))];
+  const buffer = pdfium.malloc(width * height);
+  const bitmap = pdfium.FPDFBitmap_CreateEx(width, height, GREY, buffer, width);
   pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE);
-  pdfium.FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, turn, 0);
-  const copy = runtime.HEAPU8.slice(pixels, pixels + width * height);
+  const corner = [inPixels(sheet.left - shown.left), inPixels(sheet.top - shown.top)] as const;
+  const whole = [inPixels(widthOf(sheet)), inPixels(heightOf(sheet))] as const;
+  pdfium.FPDF_RenderPageBitmap(bitmap, page, ...corner, ...whole, (4 - turn) % 4, 0);
+  const pixels = runtime.HEAPU8.slice(buffer, buffer + width * height);
   pdfium.FPDFBitmap_Destroy(bitmap);
-  pdfium.free(pixels);
-  return copy;
+  pdfium.free(buffer);
+  return { pixels, width, height, scale, x: shown.left, y: shown.top };
 }

@@ -10,8 +10,6 @@ export interface Setting {
   sheared: boolean;
   /** The font size in points. */
   em: number;
-  /** Whether its font fails to say what its codes mean. */
-  unmapped: boolean;
 }
 
 const SAMPLES = 40;
@@ -56,7 +54,6 @@ export function settingAt(textPage: number, index: number): Setting {
     slanted: Math.abs(quarters - Math.round(quarters)) > 0.1,
     sheared: Math.abs(a * c + b * d) > 0.1 * Math.hypot(a, b) * Math.hypot(c, d),
     em: Math.abs((fontSize * (a * d - b * c)) / Math.hypot(a, b)),
-    unmapped: pdfium.FPDFText_HasUnicodeMapError(textPage, index) === 1,
   };
 }
 

@@ -1,7 +1,9 @@
 import { readdir } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { basename, dirname, join } from 'node:path';
-import type { Worker } from 'tesseract.js';
+import type { Line, Worker } from 'tesseract.js';
+import type { Bitmap } from '../pdf/render';
+import { PdfRefusal } from '../refusal';
 
 const MODEL = '.traineddata';
 /** Tesseract's models for page orientation and for equations, which are not languages. */
@@ -15,8 +17,8 @@ async function languagesIn(folder: string): Promise<string[]> {
 }
 
 /** Tesseract with English and every language in `folder`, all read from the disk. */
-export async function startRecogniser(folder: string | undefined): Promise<Worker> {
-  const { createWorker, OEM, PSM } = (await import('tesseract.js')).default;
+async function startTesseract(folder: string | undefined): Promise<Worker> {
+  const { createWorker, OEM } = (await import('tesseract.js')).default;
   const english = dirname(createRequire(import.meta.url).resolve('@tesseract.js-data/eng'));
   const languages = new Set([...(folder ? await languagesIn(folder) : []), 'eng']);
   let started = false;
@@ -31,6 +33,29 @@ export async function startRecogniser(folder: string | undefined): Promise<Worke
     },
   });
   started = true;
-  await recogniser.setParameters({ tessedit_pageseg_mode: PSM.AUTO });
   return recogniser;
+}
+
+export interface Recogniser {
+  read(bitmap: Bitmap, layout: 'page' | 'line'): Promise<Line[]>;
+}
+
+/** Tesseract takes a second to start, so it is started by the first thing to read. */
+export function createRecogniser(folder: string | undefined): Recogniser {
+  let started: Worker | undefined;
+  return {
+    async read({ pixels, width, height }, layout) {
+      const { PSM } = (await import('tesseract.js')).default;
+      started ??= await startTesseract(folder);
+      const mode = layout === 'page' ? PSM.AUTO : PSM.SINGLE_LINE;
+      await started.setParameters({ tessedit_pageseg_mode: mode });
+      const image = Buffer.concat([Buffer.from(`P5 ${width} ${height} 255\n`), pixels]);
+      const { data } = await started
+        .recognize(image, {}, { text: false, blocks: true })
+        .catch((cause: unknown) => Promise.reject(new PdfRefusal('damaged', { cause })));
+      return (data.blocks ?? []).flatMap(({ paragraphs }) =>
+        paragraphs.flatMap(({ lines }) => lines),
+      );
+    },
+  };
 }

@@ -1,10 +1,11 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { PDFDocument, PDFName } from 'pdf-lib';
 import { expect, test } from 'vitest';
 import { createExtractor, indexFully, openIndex } from '..';
-import { makePdf, makeScannedPdf, withFile } from '../testing';
+import { makeIndex, makePdf, makeScannedPdf, withFile } from '../testing';
 import { drawPdf } from '../testing/drawing';
 
 const TEXT =
@@ -88,5 +89,19 @@ test('more languages come from a folder', async () => {
     // A wrong setting must not use up the book's pages as unreadable.
     const missing = { ocrFolder: join(ocrFolder, 'missing') };
     await expect(rectsOf(makeScannedPdf([TEXT]), 'sugar', missing)).rejects.toThrow('ENOENT');
+  });
+});
+
+test('a rebuild keeps a scan’s old text until it has read the page again', async () => {
+  const extractor = createExtractor();
+  const earlier = await makeIndex(await makePdf(['What version 1 read']));
+  const old = earlier.replace(',"writeVersion":2', '');
+  const textOf = async ({ gzipped }) => (await (await openIndex(gzipped)).page(1)).text;
+
+  await withFile(await makeScannedPdf([TEXT]), async (path) => {
+    const first = await extractor.rebuild(path, gzipSync(old));
+    expect([await textOf(first), first.pagesToScan]).toEqual(['What version 1 read', 1]);
+    const second = await extractor.rebuild(path, first.gzipped);
+    expect([await textOf(second), second.pagesToScan]).toEqual([TEXT, 0]);
   });
 });

@@ -1,15 +1,21 @@
-import type { Line as ReadLine, Page as Reading, Word } from 'tesseract.js';
-import { PLAIN, type Line, type Turn } from '../layout/glyph';
+import type { Line as ReadLine, Word } from 'tesseract.js';
+import {
+  ASCENT,
+  baselineOf,
+  DESCENT,
+  PLAIN,
+  sizeOf,
+  usualHeight,
+  type Line,
+  type Turn,
+} from '../layout/glyph';
 import { RIGHT_TO_LEFT } from '../layout/right-to-left';
+import type { Bitmap } from '../pdf/render';
 
 // Tesseract's confidence, from 0 to 100. It reads pictures and stains as doubtful words.
 const SURE_LINE = 60;
 const SURE_WORD = 80;
 const REAL_WORD = /\p{L}{3}|[\u3040-\u9fff]/u;
-
-export function linesOf({ blocks }: Reading): ReadLine[] {
-  return (blocks ?? []).flatMap(({ paragraphs }) => paragraphs.flatMap(({ lines }) => lines));
-}
 
 const isSure = ({ confidence, text }: Word): boolean =>
   confidence >= SURE_WORD && REAL_WORD.test(text);
@@ -23,12 +29,8 @@ function trustedWords({ words, confidence, bbox }: ReadLine): Word[] {
   return wholeLine ? words.filter(({ text }) => text.trim() !== '') : sure;
 }
 
-/** A line's words as glyphs. `scale` is pixels a point; `x` and `y` place the picture's corner. */
-export function asLine(
-  line: ReadLine,
-  turn: Turn,
-  { scale, x, y }: { scale: number; x: number; y: number },
-): Line {
+/** A line's words as glyphs. */
+export function asLine(line: ReadLine, turn: Turn, { scale, x, y }: Bitmap): Line {
   const { baseline, rowAttributes } = line;
   const slope = (baseline.y1 - baseline.y0) / Math.max(1, baseline.x1 - baseline.x0);
   return trustedWords(line).map(({ text, bbox }) => {
@@ -46,4 +48,19 @@ export function asLine(
       bottom: y + (base + 0.3 * rowAttributes.rowHeight) / scale,
     };
   });
+}
+
+/** Tesseract judges each line's size by itself, to about this share. */
+const SIZE_ERROR = 0.15;
+
+/** Gives the page's usual size to the lines that are near it, so that they make paragraphs. */
+export function evenOutSizes(lines: Line[]): Line[] {
+  const usual = usualHeight(lines.flat()) / (ASCENT + DESCENT);
+  return lines.map((line) =>
+    line.map((word) => {
+      if (Math.abs(sizeOf(word) - usual) > SIZE_ERROR * usual) return word;
+      const baseline = baselineOf(word);
+      return { ...word, top: baseline - ASCENT * usual, bottom: baseline + DESCENT * usual };
+    }),
+  );
 }

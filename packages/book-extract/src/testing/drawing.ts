@@ -13,7 +13,7 @@ export async function drawPdf(
     page.node.addContentStream(pdf.context.register(pdf.context.flateStream(content)));
   }
   change?.(pdf);
-  return Buffer.from(await pdf.save());
+  return Buffer.from(await pdf.save({ updateFieldAppearances: false }));
 }
 
 export const show = (text: string, x = 100, y = 700) => `BT /F 10 Tf ${x} ${y} Td (${text}) Tj ET `;

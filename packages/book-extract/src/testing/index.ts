@@ -4,7 +4,13 @@ import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { indexFully } from '../extractor';
 
-export { makeDamagedPdf, makeLockedPdf, makePdf, makeScannedPdf } from './pdfs';
+export {
+  makeDamagedPdf,
+  makeLockedPdf,
+  makePdf,
+  makePdfWithAttachment,
+  makeScannedPdf,
+} from './pdfs';
 
 /** Gives `use` the path of a temporary file with these bytes. */
 export async function withFile<Result>(bytes: Uint8Array, use: (path: string) => Promise<Result>) {

@@ -1,4 +1,4 @@
-import { PDFDocument, PDFHexString, StandardFonts, degrees } from 'pdf-lib';
+import { PDFDocument, PDFHexString, PDFName, StandardFonts, degrees } from 'pdf-lib';
 
 export interface PageSpec {
   /** Windows-1252 text in 14-point Helvetica, from (72, 72) at the top left. "\n" ends a line. */
@@ -72,5 +72,17 @@ async function photograph(bytes: Buffer) {
   runtime.HEAPU8.set(bytes, buffer);
   const page = pdfium.FPDF_LoadPage(pdfium.FPDF_LoadMemDocument(buffer, bytes.length, ''), 0);
   const [width, height] = [pdfium.FPDF_GetPageWidthF(page), pdfium.FPDF_GetPageHeightF(page)];
-  return { width, height, pixels: renderGrey(page, width * 2, height * 2) };
+  return { width, height, pixels: renderGrey(page, { width, height }, 2).pixels };
+}
+
+/** A cover page with another PDF attached. As a portfolio, the cover only stands in for that one. */
+export async function makePdfWithAttachment({
+  portfolio,
+}: {
+  portfolio: boolean;
+}): Promise<Buffer> {
+  const pdf = await drawPages(['Cover']);
+  await pdf.attach(await makePdf(['Inside']), 'inside.pdf');
+  if (portfolio) pdf.catalog.set(PDFName.of('Collection'), pdf.context.obj({ Type: 'Collection' }));
+  return Buffer.from(await pdf.save());
 }

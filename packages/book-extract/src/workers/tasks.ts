@@ -1,11 +1,11 @@
 import type { IndexContent, PageSize } from '@textbook/book-text';
-import type { Worker } from 'tesseract.js';
 import { finishIndex } from '../finish-index';
 import { readLayout } from '../pdf/book-layout';
 import { openPdf } from '../pdf/open';
 import { extractPage } from '../pdf/page-text';
-import { startRecogniser } from '../scan/recogniser';
+import { createRecogniser } from '../scan/recogniser';
 import { scanPage } from '../scan/scan-page';
+import { Speller } from '../scan/spelling';
 import type { WorkerJob } from './protocol';
 
 /** What a worker process can be asked about its one PDF. */
@@ -19,16 +19,14 @@ export interface Tasks {
 
 export function tasksFor({ path, limits, ocrFolder }: WorkerJob): Tasks {
   let document: number | undefined;
-  let recogniser: Worker | undefined;
+  const recogniser = createRecogniser(ocrFolder);
+  const speller = new Speller(recogniser);
   const pdf = (): number => (document ??= openPdf(path));
   return {
     open: () => void pdf(),
     layout: () => readLayout(pdf(), limits.pages),
-    text: (page, size) => extractPage(pdf(), page, size),
+    text: (page, size) => extractPage(speller, pdf(), page, size),
     finish: finishIndex,
-    async scan(page, size) {
-      recogniser ??= await startRecogniser(ocrFolder);
-      return scanPage(recogniser, pdf(), page, size);
-    },
+    scan: (page, size) => scanPage(recogniser, pdf(), page, size),
   };
 }

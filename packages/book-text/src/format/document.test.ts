@@ -1,6 +1,9 @@
+import { readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
+  finishPage,
   IndexFormatError,
   indexPage,
   openRows,
@@ -11,12 +14,61 @@ import {
   writeIndex,
 } from '..';
 import { pageText, seeded } from '../testing/arbitraries';
-import { bookOf, indexOf } from '../testing/books';
+import { bookOf, indexOf, SIZE, typeset } from '../testing/books';
 
-const document = indexOf(['Größe der photo-\nsynthesis', '', 'tab\tand "quotes" 赤黒木'], {
+const TEXTS = ['Größe der photo-\nsynthesis', '', 'tab\tand "quotes" 赤黒木'];
+const plain = {
+  bold: false,
+  italic: false,
+  code: false,
+  math: false,
+  raised: false,
+  lowered: false,
+};
+const rect = { x: 0.25, y: 0.125, w: 0.5, h: 0.0625 };
+const structure = {
+  styles: [
+    { ...plain, start: 0, end: 6, size: 15, bold: true },
+    { ...plain, start: 6, end: 26, size: 10 },
+  ],
+  blocks: [
+    { kind: 'picture', start: 0, end: 0, rect },
+    { kind: 'heading', start: 0, end: 26, rect },
+  ],
+  links: [
+    { rect, page: 3, y: 0.5 },
+    { rect, url: 'https://example.org/' },
+  ],
+};
+const pages = TEXTS.map((text, at) =>
+  finishPage(indexPage({ ...typeset(text), ...(at === 0 && structure) }), SIZE, 10),
+);
+const document = indexOf(TEXTS, {
+  pages,
   labels: ['i', 'ii', '1'],
   outline: [{ title: 'One', page: 3, depth: 0 }],
   scan: { total: 1, pending: [2] },
+});
+
+test('styles, blocks and links come back, and search gets them in folded offsets', async () => {
+  const { styles, blocks, links } = await (await openRows(splitIndex(document))).page(1);
+  expect({ styles, blocks, links }).toEqual(structure);
+  expect(readIndex(document).pages[0].folded).toMatchObject({
+    text: 'grosse der photosynthesis',
+    styles: [0, 6, 1, 150],
+    blocks: [0, 1],
+  });
+});
+
+test('an index that 0.1.0 stored opens and is searched', async () => {
+  const stored = 'fixtures/0.1.0/server/files/b0376ca1-d072-46e7-9181-6a0318e5cfbb.index.gz';
+  const gzipped = readFileSync(new URL(`../../../../${stored}`, import.meta.url));
+  const book = await openRows(splitIndex(gunzipSync(gzipped).toString()));
+  expect(book.header).toMatchObject({ version: 1, language: '', bodySize: 0 });
+  const [{ rects }] = await (await book.search('photosynthesis')).onPage(2);
+  expect(rects).toHaveLength(2);
+  const { styles, blocks, links } = await book.page(2);
+  expect([styles, blocks, links]).toEqual([[], [], []]);
 });
 
 test('an index that is read back is written the same', () => {
@@ -71,6 +123,7 @@ async function useFully(text) {
   await book.suggest('grosze');
   const page = await book.page(1);
   rangeHandles(page, wordAt(page, { x: 0.07, y: 0.07 }) ?? { start: 0, end: 99 });
+  return [page.styles, page.blocks, page.links];
 }
 
 test('a damaged index works or gives IndexFormatError', async () => {

@@ -53,9 +53,9 @@ export function readPart(row: string | undefined): SearchPage[] {
 }
 
 /** Reads back what `writeIndex` wrote, to go on building it. */
-export function readIndex(document: string): IndexContent {
+export function readIndex(document: string): IndexContent & { version: number } {
   const rows = splitIndex(document);
-  const { hasText: _derived, version: _read, ...header } = readHeader(rows[0]);
+  const { hasText: _derived, ...header } = readHeader(rows[0]);
   const pageCount = header.sizes.length;
   const parts = rows.slice(pageCount + 1).flatMap(readPart);
   check(parts.length === pageCount, 'text part');

@@ -1,10 +1,10 @@
 import type { PageSize } from '../page/types';
-import { check, IndexFormatError, isCount, isIntegers, isList, isRecord, readJson } from './read';
+import { check, isCount, isIntegers, isList, isRecord, NewerIndexError, readJson } from './read';
 
 const FORMAT = 'textbook-index';
 /** Version 2 only adds fields, so an app that knows version 1 still reads it. */
 const READ_VERSION = 1;
-const WRITE_VERSION = 2;
+export const INDEX_VERSION = 2;
 
 export interface OutlineEntry {
   title: string;
@@ -44,8 +44,10 @@ export interface IndexHeader extends BookLayout, BookProgress, BookTraits {
 }
 
 export function writeHeader(header: Omit<IndexHeader, 'version'>): string {
-  const versions = { version: READ_VERSION, writeVersion: WRITE_VERSION };
-  return JSON.stringify({ format: FORMAT, ...versions, ...header });
+  const { sizes, labels, outline, extracted, scan, language, bodySize, hasText } = header;
+  const format = { format: FORMAT, version: READ_VERSION, writeVersion: INDEX_VERSION };
+  const content = { extracted, scan, language, bodySize, hasText };
+  return JSON.stringify({ ...format, sizes, labels, outline, ...content });
 }
 
 const isLength = (value: unknown): boolean => Number.isFinite(value) && Number(value) > 0;
@@ -57,7 +59,7 @@ export function readHeader(row: string | undefined): IndexHeader {
   const header = readJson(row, 'header');
   check(isRecord(header) && header.format === FORMAT, 'header');
   if (header.version !== READ_VERSION) {
-    throw new IndexFormatError("The book's index needs a newer app");
+    throw new NewerIndexError("The book's index needs a newer app");
   }
   const { sizes, labels, outline, extracted, scan, hasText } = header;
   check(isList(sizes) && sizes.length > 0 && sizes.every(isSize), 'page size');

@@ -3,6 +3,9 @@ export class IndexFormatError extends Error {
   override readonly name = 'IndexFormatError';
 }
 
+/** Fetching it again cannot help. */
+export class NewerIndexError extends IndexFormatError {}
+
 export function check(condition: boolean, what: string): asserts condition {
   if (!condition) throw new IndexFormatError(`The book's index has a bad ${what}`);
 }

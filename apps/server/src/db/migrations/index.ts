@@ -3,6 +3,7 @@ import * as firstRelease from './001-first-release';
 import * as fieldEdits from './002-field-edits';
 import * as limitsAndTeacherCode from './003-limits-and-teacher-code';
 import * as memberNames from './004-member-names';
+import * as rebuildIndexes from './005-rebuild-indexes';
 
 /** Run in the order of their names. A released migration never changes: add the next one. */
 export const migrations: Record<string, Migration> = {
@@ -10,4 +11,5 @@ export const migrations: Record<string, Migration> = {
   '002-field-edits': fieldEdits,
   '003-limits-and-teacher-code': limitsAndTeacherCode,
   '004-member-names': memberNames,
+  '005-rebuild-indexes': rebuildIndexes,
 };

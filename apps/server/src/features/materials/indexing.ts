@@ -34,7 +34,9 @@ async function saveIndex(services: Services, claim: Claim, index: BuiltIndex): P
         processing,
       });
       await addJob(db, 'removeFile', old.textIndexKey);
-      if (kind === 'extractText' && index.pagesToScan > 0) await addJob(db, 'readScans', fileKey);
+      if (index.pagesToScan === 0 || kind === 'readScans') return;
+      // A rebuild joins the end of the queue, so that a long scan holds up no other book.
+      await addJob(db, kind === 'extractText' ? 'readScans' : kind, fileKey);
     }),
   );
 }
@@ -48,6 +50,12 @@ async function giveUp(write: Write, claim: Claim): Promise<void> {
 
 export function materialJobs(services: Services): JobRunners {
   const { db, files, extractor, transact } = services;
+
+  async function storedIndex(claim: Claim): Promise<Buffer> {
+    const stored = await files.read((await materialOf(db, claim)).textIndexKey);
+    if (!stored) throw new Error(`The index of ${claim.job.fileKey} is missing`);
+    return buffer(stored);
+  }
 
   const indexing =
     (step: (path: string, claim: Claim) => Promise<void>) =>
@@ -72,11 +80,17 @@ export function materialJobs(services: Services): JobRunners {
     readScans: {
       atOnce: 8,
       run: indexing(async (path, claim) => {
-        const stored = await files.read((await materialOf(db, claim)).textIndexKey);
-        if (!stored) throw new Error(`The index of ${claim.job.fileKey} is missing`);
-        for await (const index of extractor.readScans(path, await buffer(stored), claim.signal)) {
+        const stored = await storedIndex(claim);
+        for await (const index of extractor.readScans(path, stored, claim.signal)) {
           await saveIndex(services, claim, index);
         }
+      }),
+    },
+    rebuildIndex: {
+      atOnce: 1,
+      run: indexing(async (path, claim) => {
+        const index = await extractor.rebuild(path, await storedIndex(claim), claim.signal);
+        await saveIndex(services, claim, index);
       }),
     },
     removeFile: {

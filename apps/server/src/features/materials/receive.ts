@@ -29,6 +29,7 @@ const REFUSALS: Record<RefusalReason, ErrorCode> = {
   'not-pdf': 'notPdf',
   damaged: 'pdfDamaged',
   password: 'pdfLocked',
+  portfolio: 'pdfPortfolio',
   'too-many-pages': 'tooManyPages',
 };
 

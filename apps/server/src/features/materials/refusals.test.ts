@@ -1,6 +1,11 @@
 import { once } from 'node:events';
 import { json } from 'node:stream/consumers';
-import { makeDamagedPdf, makeLockedPdf, makePdf } from '@textbook/book-extract/testing';
+import {
+  makeDamagedPdf,
+  makeLockedPdf,
+  makePdf,
+  makePdfWithAttachment,
+} from '@textbook/book-extract/testing';
 import { maxUploadBytes } from '@textbook/contract';
 import { afterEach, expect, test, vi } from 'vitest';
 import { signUp } from '../../testing/client';
@@ -20,6 +25,7 @@ test.each([
   ['notPdf', Buffer.alloc(0)],
   ['pdfDamaged', await makeDamagedPdf()],
   ['pdfLocked', await makeLockedPdf()],
+  ['pdfPortfolio', await makePdfWithAttachment({ portfolio: true })],
 ])('a file that cannot be opened is refused as %s', async (code, bytes) => {
   expect(await outcome(teacher.upload(bytes))).toBe(code);
 });
