@@ -1,5 +1,5 @@
 import { PASSWORD, startTestServer } from '@textbook/server/testing';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { defineLocal } from './localValues';
 import { classWithPost, newNote, signedInDevice } from './testing/testDevice';
 
@@ -175,4 +175,17 @@ test('deleting an account leaves nothing of it, and all of another', async () =>
   expect(phone.disk.contents()).not.toMatch(new RegExp(`${key}|${userId}|From Ben`));
   await phone.signIn(ana);
   expect(phone.account.local.all(drafts)).toEqual({ post: 'From Ana' });
+});
+
+test('comments that the server slows down are not counted as attempts, and all arrive', async () => {
+  const strict = await startTestServer({ limits: { sendsInBurst: 1 } });
+  onTestFinished(() => strict.close());
+  const { phone, post } = await classWithPost(strict.url);
+  await phone.comment(post, 'First');
+  await phone.comment(post, 'Second');
+  await expect
+    .poll(() => phone.state.outbox)
+    .toMatchObject([{ state: 'sending', attempts: 0, refusal: 'sendingTooFast' }]);
+  await phone.settled();
+  expect([phone.state.outbox, phone.records('comments').length]).toEqual([[], 2]);
 });
