@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
-import { useAccountState } from '@/data';
+import { useAccountState, useCurrentRecordsAreWhole } from '@/data';
 
 /** Says what keeps the device from being up to date, if anything does. */
 export function ConnectionBanner(): ReactNode {
@@ -12,10 +12,11 @@ export function ConnectionBanner(): ReactNode {
   const overQuota = useAccountState(({ outbox }) =>
     outbox.some(({ refusal }) => refusal === 'personalDataFull'),
   );
+  const whole = useCurrentRecordsAreWhole();
   const cutOff = status === 'offline' || status === 'unreachable';
 
   function message(): string | undefined {
-    if (cutOff) return t('link.saved', { status: t(`link.${status}`) });
+    if (cutOff) return t(whole ? 'link.saved' : 'link.partial', { status: t(`link.${status}`) });
     if (status === 'appTooOld' || status === 'serverTooOld') return t(`errors:api.${status}`);
     if (diskFull) return t('link.diskFull');
     return overQuota ? t('errors:api.personalDataFull') : undefined;

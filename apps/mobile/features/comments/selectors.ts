@@ -2,6 +2,8 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { Comment } from '@textbook/contract';
 import {
   selectByKey,
+  selectGroupIsWhole,
+  selectOwnRecordsAreWhole,
   selectRecord,
   selectTable,
   type AccountState,
@@ -38,5 +40,9 @@ export const queuedComment = ({ kind, preview }: OutboxEntry): Comment | undefin
   kind === 'create' ? preview?.comments?.[0] : undefined;
 
 /** Its post is gone, so no thread can show it. */
-export const isStranded = (state: AccountState, { postId, groupId }: Comment): boolean =>
-  !selectRecord(state, 'posts', postId, groupId);
+export function isStranded(state: AccountState, { postId, groupId }: Comment): boolean {
+  const canKnow = selectRecord(state, 'groups', groupId)
+    ? selectGroupIsWhole(state, groupId)
+    : selectOwnRecordsAreWhole(state);
+  return canKnow && !selectRecord(state, 'posts', postId, groupId);
+}

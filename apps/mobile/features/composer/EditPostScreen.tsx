@@ -4,9 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '@/components/modals';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
 import { EmptyState, Screen, Segmented } from '@/components/ui';
-import { selectRecord, useAccount, useLocal, usePatch, useRecord } from '@/data';
+import {
+  selectRecord,
+  useAccount,
+  useCurrentRecordsAreWhole,
+  useLocal,
+  usePatch,
+  useRecord,
+} from '@/data';
 import { QuoteCard } from '@/features/comments';
-import { attempt } from '@/features/errors';
+import { AfterFirstFetch, attempt } from '@/features/errors';
 import { postEdits } from './drafts';
 import { PostEditor, usePostForm } from './PostEditor';
 import { scheduleAt, type PostContent, type PostValues } from './postForm';
@@ -17,14 +24,16 @@ export function EditPostScreen({ route }: ScreenProps<'EditPost'>): ReactNode {
   const { store, local } = useAccount();
   const { postId } = route.params;
   // Read once: if the post is deleted on another device, what was typed here stays on screen.
-  const [post] = useState(() => {
-    const held = selectRecord(store.getState(), 'posts', postId);
-    return held && (local.get(postEdits, postId)?.opened ?? held);
-  });
+  const [post, setPost] = useState<Post>();
+  // Its copies may be in any group.
+  const held = useCurrentRecordsAreWhole() && selectRecord(store.getState(), 'posts', postId);
+  if (held && !post) setPost(local.get(postEdits, postId)?.opened ?? held);
   if (post) return <EditPost post={post} />;
   return (
     <Screen title={t('post.edit')}>
-      <EmptyState icon="newspaper-outline" title={t('post.gone')} />
+      <AfterFirstFetch>
+        <EmptyState icon="newspaper-outline" title={t('post.gone')} />
+      </AfterFirstFetch>
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ export function DownloadPrompt({ materialId }: { materialId: string }): ReactNod
   if (!shared) {
     return <EmptyState icon="cloud-offline" tone="muted" title={label} message={t('prompt.ask')} />;
   }
-  if (!details) return <AfterFirstFetch>{null}</AfterFirstFetch>;
+  if (!details) return <AfterFirstFetch of="own">{null}</AfterFirstFetch>;
   return (
     <EmptyState
       icon="cloud-download"

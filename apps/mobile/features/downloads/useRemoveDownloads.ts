@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { confirm } from '@/components/modals';
 import { toast, useFormats } from '@/components/ui';
-import { useRecordsByKey } from '@/data';
+import { useOwnRecordsAreWhole, useRecordsByKey } from '@/data';
 import { attempt } from '@/features/errors';
 import { bytesUsed, type BookCopy } from './copies';
 import { useDownloads } from './downloads';
@@ -12,13 +12,16 @@ export function useRemoveDownloads(): (books: BookCopy[]) => Promise<void> {
   const formats = useFormats();
   const downloads = useDownloads();
   const materials = useRecordsByKey('materials');
+  const whole = useOwnRecordsAreWhole();
 
   return async (books) => {
     const count = books.length;
     const last = books.filter(({ materialId }) => !materials[materialId]);
     const titles = last.map(({ title }) => t('remove.quoted', { title })).join(', ');
     const freed = t('remove.message', { size: formats.bytes(bytesUsed(books)) });
-    const warning = last.length > 0 && t('remove.lastCopies', { count: last.length, titles });
+    const warning =
+      last.length > 0 &&
+      t(whole ? 'remove.lastCopies' : 'remove.unknownCopies', { count: last.length, titles });
     const confirmed = await confirm({
       title: t('remove.title', { count }),
       message: warning ? `${freed}\n\n${warning}` : freed,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Loading } from '@/components/ui';
-import { useAccountState, useCurrentRecordsAreWhole } from '@/data';
+import { selectCurrentRecordsAreWhole, selectOwnRecordsAreWhole, useAccountState } from '@/data';
 
 /** Stands in for records that the device does not have yet: they are on their way, or why not. */
 export function Unfetched(): ReactNode {
@@ -19,7 +19,15 @@ export function Unfetched(): ReactNode {
   );
 }
 
-/** Holds back "there is none" until the device has all but archived groups, and so can know. */
-export function AfterFirstFetch({ children }: { children?: ReactNode }): ReactNode {
-  return useCurrentRecordsAreWhole() ? children : <Unfetched />;
+const selectors = { own: selectOwnRecordsAreWhole, current: selectCurrentRecordsAreWhole };
+
+interface Props {
+  /** The account's own records, or those and every group that is not archived. */
+  of?: keyof typeof selectors;
+  children?: ReactNode;
+}
+
+/** Holds back a list, a count or "there is none" until the device has all that it rests on. */
+export function AfterFirstFetch({ of = 'current', children }: Props): ReactNode {
+  return useAccountState(selectors[of]) ? children : <Unfetched />;
 }

@@ -15,7 +15,7 @@ export function Unavailable(): ReactNode {
   const { t } = useTranslation('grades');
   return (
     <Screen title={t('title')}>
-      <AfterFirstFetch>
+      <AfterFirstFetch of="own">
         <EmptyState
           icon="lock-closed-outline"
           title={t('unavailable.title')}
@@ -53,8 +53,7 @@ export function forGroup<Params extends { groupId: string }>(
     const fetched = useGroupIsWhole(params.groupId);
     const whole = useGradebookIsWhole(params.groupId);
     if (!group) return <Unavailable />;
-    if (!whole && (fetched || group.archived))
-      return <Incomplete group={group} fetched={fetched} />;
+    if (!whole) return <Incomplete group={group} fetched={fetched} />;
     return <Content key={group.id} {...params} group={group} />;
   };
 }

@@ -2,7 +2,7 @@ import type { Group } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Icon, ListCard, Text, type Tone } from '@/components/ui';
-import { selectGroupIsWhole, useAccountState } from '@/data';
+import { selectGroupIsWhole, useAccountState, useOwnRecordsAreWhole } from '@/data';
 import { describeGroup, useMembers } from './useGroups';
 
 interface Props {
@@ -17,10 +17,12 @@ export function GroupCard({ group, waiting, ...card }: Props): ReactNode {
   const { t } = useTranslation('groups');
   const { teaches } = group;
   const whole = useAccountState((state) => selectGroupIsWhole(state, group.id));
+  const knowsUnread = useOwnRecordsAreWhole() || teaches;
   const { active } = useMembers(group.id);
 
-  function statusOf(): [string, Tone] {
+  function statusOf(): [string, Tone] | [] {
     if (group.archived) return [t('archived'), 'muted'];
+    if (!whole || !knowsUnread) return [];
     if (waiting === 0) return [t('upToDate'), 'muted'];
     if (teaches) return [t('openQuestions', { count: waiting }), 'caution'];
     return [t('unread', { count: waiting }), 'accent'];

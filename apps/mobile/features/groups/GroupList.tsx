@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, EmptyState, TabScreen, useFirstRows, type HeaderAction } from '@/components/ui';
-import { useAccount, useMe } from '@/data';
+import { useAccount, useMe, useOwnRecordsAreWhole } from '@/data';
 import { AfterFirstFetch } from '@/features/errors';
 import { GroupCard } from './GroupCard';
 import { useGroups } from './useGroups';
@@ -24,6 +24,7 @@ export function GroupList({ waiting, selectedId, onOpen, children }: Props): Rea
   const { catchUp } = useAccount();
   const { role } = useMe();
   const groups = useGroups();
+  const whole = useOwnRecordsAreWhole();
   const current = groups.filter((group) => !group.archived);
   const firstRows = useFirstRows(current, 10);
   const archived = groups.filter((group) => group.archived);
@@ -54,7 +55,7 @@ export function GroupList({ waiting, selectedId, onOpen, children }: Props): Rea
   return (
     <TabScreen
       title={t('title')}
-      subline={current.length > 0 && t('summary', { count: current.length })}
+      subline={whole && current.length > 0 && t('summary', { count: current.length })}
       actions={role === 'teacher' ? [join, create] : [join]}
       onRefresh={catchUp}
     >
@@ -62,7 +63,7 @@ export function GroupList({ waiting, selectedId, onOpen, children }: Props): Rea
         {children}
         {firstRows.map(card)}
         {current.length === 0 && (
-          <AfterFirstFetch>
+          <AfterFirstFetch of="own">
             <EmptyState
               icon="people-outline"
               title={t('empty.title')}

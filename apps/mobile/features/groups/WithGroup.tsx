@@ -14,12 +14,12 @@ interface Props {
   children: (group: Group) => ReactNode;
 }
 
-/** Shows a group's screen, or why not: a member can be removed, and an archived group is fetched first. */
+/** Shows a group's screen, or why not: a member can be removed, and half a group is never shown. */
 export function WithGroup({ groupId, onBack, children }: Props): ReactNode {
   const group = useRecord('groups', groupId);
   const whole = useGroupIsWhole(groupId);
   if (!group) return <Gone />;
-  if (whole || !group.archived) return children(group);
+  if (whole) return children(group);
   return (
     <Screen title={group.name} subline={describeGroup(group)} onBack={onBack}>
       <Unfetched />
@@ -32,7 +32,7 @@ function Gone(): ReactNode {
   const onPress = useGoBack();
   return (
     <Screen title={t('title')}>
-      <AfterFirstFetch>
+      <AfterFirstFetch of="own">
         <EmptyState
           icon="people-outline"
           title={t('gone.title')}

@@ -12,7 +12,7 @@ export function EmptyLibrary(): ReactNode {
   const hasGroups = useRecords('groups').length > 0;
   const standing = hasGroups ? 'joined' : 'new';
   return (
-    <AfterFirstFetch>
+    <AfterFirstFetch of="own">
       <EmptyState
         icon="library"
         title={t(`empty.${standing}.title`)}

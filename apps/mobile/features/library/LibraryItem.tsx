@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dot, IconButton, SectionTitle, Text } from '@/components/ui';
+import { useOwnRecordsAreWhole } from '@/data';
 import { MaterialCard } from '@/features/downloads';
 import { NotesCard } from '@/features/notes';
 import { nameClasses, type LibraryRow } from './rows';
@@ -8,6 +9,7 @@ import type { LibraryMenus } from './useLibraryMenus';
 
 export function LibraryItem({ row, menus }: { row: LibraryRow; menus: LibraryMenus }): ReactNode {
   const { t } = useTranslation('library');
+  const whole = useOwnRecordsAreWhole();
 
   if (row.kind === 'book') {
     const { book, subject } = row;
@@ -33,7 +35,7 @@ export function LibraryItem({ row, menus }: { row: LibraryRow; menus: LibraryMen
   return (
     <SectionTitle
       title={name}
-      detail={books.length === 0 ? t('subject.empty') : undefined}
+      detail={whole && books.length === 0 ? t('subject.empty') : undefined}
       leading={<Dot color={color} size={14} />}
     >
       <IconButton

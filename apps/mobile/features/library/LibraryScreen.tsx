@@ -3,7 +3,8 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState, List, TabScreen, type HeaderAction } from '@/components/ui';
-import { useAccount, useMe } from '@/data';
+import { useAccount, useMe, useOwnRecordsAreWhole } from '@/data';
+import { AfterFirstFetch } from '@/features/errors';
 import { useGroups } from '@/features/groups';
 import { EmptyLibrary } from './EmptyLibrary';
 import { LibraryItem } from './LibraryItem';
@@ -18,6 +19,7 @@ export function LibraryScreen(): ReactNode {
   const account = useAccount();
   const teaches = useMe().role === 'teacher';
   const { subjects, count, downloaded } = useLibrary();
+  const whole = useOwnRecordsAreWhole();
   const menus = useLibraryMenus(subjects);
   const groups = useGroups();
 
@@ -42,7 +44,7 @@ export function LibraryScreen(): ReactNode {
   return (
     <TabScreen
       title={t('title')}
-      subline={count > 0 && t('summary', { count, downloaded })}
+      subline={whole && count > 0 && t('summary', { count, downloaded })}
       actions={actions}
       scroll={false}
     >
@@ -64,11 +66,13 @@ export function LibraryScreen(): ReactNode {
         }
         ListEmptyComponent={
           count > 0 ? (
-            <EmptyState
-              icon="funnel"
-              title={t('filter.nothing')}
-              action={{ label: t('filter.clear'), onPress: () => setFilter(noFilter) }}
-            />
+            <AfterFirstFetch of="own">
+              <EmptyState
+                icon="funnel"
+                title={t('filter.nothing')}
+                action={{ label: t('filter.clear'), onPress: () => setFilter(noFilter) }}
+              />
+            </AfterFirstFetch>
           ) : null
         }
       />

@@ -1,5 +1,5 @@
 import { useEffect, useMemo } from 'react';
-import { defineLocal, useAccount, useAllLocal, useCurrentRecordsAreWhole } from '@/data';
+import { defineLocal, useAccount, useAllLocal, useOwnRecordsAreWhole } from '@/data';
 import { colorsOf, subjectKey } from './subjects';
 import { useLibrary } from './useLibrary';
 
@@ -11,7 +11,7 @@ export function useSubjectColors(names: readonly string[]): (name: string) => st
   const { local } = useAccount();
   const { subjects } = useLibrary();
   const shown = useAllLocal(shownColors);
-  const knowsLibrary = useCurrentRecordsAreWhole();
+  const knowsLibrary = useOwnRecordsAreWhole();
   const colorOf = useMemo(() => colorsOf(names, subjects, shown), [names, subjects, shown]);
 
   useEffect(() => {

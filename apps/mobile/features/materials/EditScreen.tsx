@@ -5,7 +5,7 @@ import { useDiscardGuard } from '@/components/modals';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
 import { Button, EmptyState, Notice, Screen, toast, useSchemaForm } from '@/components/ui';
 import { useAccount, usePatch, useRecord } from '@/data';
-import { submitTo } from '@/features/errors';
+import { AfterFirstFetch, submitTo } from '@/features/errors';
 import { DetailsFields } from './DetailsFields';
 import { useTargetGroups } from './useTargetGroups';
 
@@ -16,7 +16,9 @@ export function EditScreen({ route }: ScreenProps<'EditMaterial'>): ReactNode {
   if (material?.ownerId === userId) return <EditForm key={material.id} material={material} />;
   return (
     <Screen title={t('material.editTitle')}>
-      <EmptyState icon="lock-closed" tone="muted" title={t('material.gone')} />
+      <AfterFirstFetch of="own">
+        <EmptyState icon="lock-closed" tone="muted" title={t('material.gone')} />
+      </AfterFirstFetch>
     </Screen>
   );
 }

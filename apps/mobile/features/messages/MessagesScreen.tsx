@@ -69,7 +69,7 @@ function ThreadList({ notice, chosen }: { notice: ReactNode; chosen?: string }):
         onRefresh={account.catchUp}
         ListHeaderComponent={<>{notice}</>}
         ListEmptyComponent={
-          <AfterFirstFetch>
+          <AfterFirstFetch of="own">
             <EmptyState
               icon="chatbubbles-outline"
               title={t('empty.title')}

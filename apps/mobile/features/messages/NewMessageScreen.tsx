@@ -13,7 +13,8 @@ import {
   Spinner,
   Text,
 } from '@/components/ui';
-import { useMe } from '@/data';
+import { useCurrentRecordsAreWhole, useMe } from '@/data';
+import { AfterFirstFetch } from '@/features/errors';
 import { byName } from '@/locales/formats';
 import type { Contact } from './contacts';
 import { useContacts } from './state';
@@ -31,6 +32,7 @@ export function NewMessageScreen({ navigation }: ScreenProps<'NewMessage'>): Rea
   const { t } = useTranslation('messages');
   const { role } = useMe();
   const contacts = useContacts();
+  const whole = useCurrentRecordsAreWhole();
   const start = useStartThread({ replace: true });
   const [query, setQuery] = useState('');
   const [starting, setStarting] = useState<string>();
@@ -45,18 +47,20 @@ export function NewMessageScreen({ navigation }: ScreenProps<'NewMessage'>): Rea
     setStarting(undefined);
   }
 
-  if (people.length === 0) {
+  if (people.length === 0 || !whole) {
     return (
       <Screen title={t('newMessage')}>
-        <EmptyState
-          icon="people-outline"
-          title={t('people.nobody')}
-          message={t(`people.empty.${role}`)}
-          action={{
-            label: t('people.toGroups'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Groups' }),
-          }}
-        />
+        <AfterFirstFetch>
+          <EmptyState
+            icon="people-outline"
+            title={t('people.nobody')}
+            message={t(`people.empty.${role}`)}
+            action={{
+              label: t('people.toGroups'),
+              onPress: () => navigation.popTo('Tabs', { screen: 'Groups' }),
+            }}
+          />
+        </AfterFirstFetch>
       </Screen>
     );
   }

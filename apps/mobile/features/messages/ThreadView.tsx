@@ -3,9 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/components/navigation';
 import { Column, EmptyState, Loading, Notice, Screen, Text } from '@/components/ui';
-import { useAccount, useLocal, useRecord, useRecordsByKey, useSync } from '@/data';
+import {
+  useAccount,
+  useLocal,
+  useOwnRecordsAreWhole,
+  useRecord,
+  useRecordsByKey,
+  useSync,
+} from '@/data';
 import { MessageBox } from '@/features/conversation';
-import { toastError } from '@/features/errors';
+import { AfterFirstFetch, toastError } from '@/features/errors';
 import { usePartner } from '@/features/people';
 import { sendMessage } from './actions';
 import { drafts, summaryOf, useContacts, useKnowsAllContacts } from './state';
@@ -22,18 +29,22 @@ export function ThreadView({ threadId, inPane }: { threadId: string; inPane?: tr
   const thread = useRecord('threads', threadId);
   const connecting = useSync().status === 'connecting';
   const onBack = inPane ? null : undefined;
-  if (thread) return <Conversation thread={thread} onBack={onBack} />;
+  // Reading half a thread would mark as read what has not yet arrived.
+  const whole = useOwnRecordsAreWhole();
+  if (thread && whole) return <Conversation thread={thread} onBack={onBack} />;
   return (
     <Screen title={t('title')} onBack={onBack}>
-      {connecting ? (
-        <Loading />
-      ) : (
-        <EmptyState
-          icon="chatbubbles-outline"
-          title={t('missing.title')}
-          message={t('missing.message')}
-        />
-      )}
+      <AfterFirstFetch of="own">
+        {connecting ? (
+          <Loading />
+        ) : (
+          <EmptyState
+            icon="chatbubbles-outline"
+            title={t('missing.title')}
+            message={t('missing.message')}
+          />
+        )}
+      </AfterFirstFetch>
     </Screen>
   );
 }

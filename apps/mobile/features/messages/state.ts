@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import {
   defineLocal,
   selectGroupIsWhole,
+  selectOwnRecordsAreWhole,
   selectRecords,
   selectTable,
   useAccount,
@@ -42,14 +43,15 @@ const selectSummaries = createSelector(
     (state: AccountState) => selectRecords(state, 'threads'),
     (state: AccountState) => selectTable(state, 'messages'),
     (_: AccountState, userId: string) => userId,
+    selectOwnRecordsAreWhole,
   ],
-  (threads, messages, userId) =>
-    threads
+  (threads, messages, userId, whole) =>
+    (whole ? threads : [])
       .map((thread) => summaryOf(thread, messages[thread.id], userId))
       .sort((a, b) => (activeAt(a) < activeAt(b) ? 1 : -1)),
 );
 
-/** Every thread, latest first. */
+/** Every thread, latest first. None until the device has all messages, and can count them. */
 export function useThreadSummaries(): ThreadSummary[] {
   const { userId } = useAccount();
   return useAccountState((state) => selectSummaries(state, userId));

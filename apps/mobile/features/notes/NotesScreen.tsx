@@ -56,7 +56,7 @@ export function NotesScreen({ route }: ScreenProps<'BookNotes'>): ReactNode {
         initialScrollIndex={sought > 0 ? sought : undefined}
         renderItem={({ item }) => <Note note={item} current={item.id === noteId} />}
         ListEmptyComponent={
-          <AfterFirstFetch>
+          <AfterFirstFetch of="own">
             <EmptyState icon="create-outline" title={t('notes.none')} />
           </AfterFirstFetch>
         }

@@ -1,7 +1,13 @@
 import type { Annotation, Material } from '@textbook/contract';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { defineLocal, useAllLocal, useAllRecords, useRecordsByKey } from '@/data';
+import {
+  defineLocal,
+  useAllLocal,
+  useAllRecords,
+  useOwnRecordsAreWhole,
+  useRecordsByKey,
+} from '@/data';
 import { useDownloadedBooks } from '@/features/downloads';
 
 export type BookDetails = Pick<Material, 'title' | 'subject' | 'createdAt'>;
@@ -34,8 +40,10 @@ export function useNotedBooks(): NotedBook[] {
   const annotations = useAllRecords('annotations');
   const copies = useDownloadedBooks();
   const detailsOf = useBookDetails();
+  const whole = useOwnRecordsAreWhole();
 
   return useMemo(() => {
+    if (!whole) return [];
     const downloaded = new Set(copies.map(({ materialId }) => materialId));
     const books = new Map<string, NotedBook>();
     for (const note of annotations) {
@@ -47,5 +55,5 @@ export function useNotedBooks(): NotedBook[] {
       books.set(materialId, book);
     }
     return [...books.values()];
-  }, [annotations, copies, detailsOf]);
+  }, [annotations, copies, detailsOf, whole]);
 }

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showMenu } from '@/components/modals';
 import { EmptyState, TabScreen, toast } from '@/components/ui';
-import { useAccount, useRecords } from '@/data';
-import { toastError } from '@/features/errors';
+import { useAccount, useOwnRecordsAreWhole, useRecords } from '@/data';
+import { AfterFirstFetch, toastError } from '@/features/errors';
 import { useSlotText } from './useSlotText';
 import { WeekGrid } from './WeekGrid';
 
@@ -14,6 +14,7 @@ export function ScheduleScreen(): ReactNode {
   const navigation = useNavigation();
   const account = useAccount();
   const slots = useRecords('slots');
+  const whole = useOwnRecordsAreWhole();
   const { details } = useSlotText();
   const add = { label: t('add'), onPress: () => navigation.navigate('Slot') };
 
@@ -49,18 +50,20 @@ export function ScheduleScreen(): ReactNode {
   return (
     <TabScreen
       title={t('title')}
-      subline={empty ? t('subline') : t('summary', { count: slots.length })}
+      subline={empty || !whole ? t('subline') : t('summary', { count: slots.length })}
       actions={[{ icon: 'add', ...add }]}
       width={empty ? 'reading' : 'full'}
       scroll={empty}
     >
       {empty ? (
-        <EmptyState
-          icon="calendar-outline"
-          title={t('empty.title')}
-          message={t('empty.message')}
-          action={add}
-        />
+        <AfterFirstFetch of="own">
+          <EmptyState
+            icon="calendar-outline"
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={add}
+          />
+        </AfterFirstFetch>
       ) : (
         <WeekGrid slots={slots} onChoose={offerActions} />
       )}

@@ -30,7 +30,7 @@ export function OpenedPost({ postId, ...props }: Props): ReactNode {
   const groupId = post?.groupId ?? located ?? '';
   const group = useRecord('groups', groupId);
   const whole = useGroupIsWhole(groupId);
-  const waiting = group ? group.archived && !whole : located === undefined;
+  const waiting = group ? !whole : located === undefined;
   if (post && group && !waiting) return <Discussion {...{ group, post }} {...props} />;
   return (
     <Screen title={t('post.title')} onBack={props.inPane ? null : undefined}>

@@ -17,7 +17,7 @@ import {
 import { useAccount, useAccountState, useRecordsByKey } from '@/data';
 import { writeAt } from '@/features/comments';
 import { Ago } from '@/features/conversation';
-import { attempt } from '@/features/errors';
+import { AfterFirstFetch, attempt } from '@/features/errors';
 import { PersonHint, usePersonIn } from '@/features/people';
 import { OpenedPost } from './PostScreen';
 import { selectQuestionsToAnswer } from './selectors';
@@ -53,12 +53,14 @@ export function QuestionsScreen(): ReactNode {
           ) : null;
         }}
         ListEmptyComponent={
-          <EmptyState
-            icon="checkmark-done"
-            tone="success"
-            title={t('questions.none')}
-            message={t('questions.noneMessage')}
-          />
+          <AfterFirstFetch>
+            <EmptyState
+              icon="checkmark-done"
+              tone="success"
+              title={t('questions.none')}
+              message={t('questions.noneMessage')}
+            />
+          </AfterFirstFetch>
         }
       />
     </Screen>

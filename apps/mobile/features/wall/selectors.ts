@@ -1,6 +1,14 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import type { Comment, Group, Post } from '@textbook/contract';
-import { selectByKey, selectRecords, selectTable, type AccountState } from '@/data';
+import { shallowEqual } from 'react-redux';
+import {
+  selectByKey,
+  selectGroupIsWhole,
+  selectOwnRecordsAreWhole,
+  selectRecords,
+  selectTable,
+  type AccountState,
+} from '@/data';
 import { selectOpenQuestions } from '@/features/comments';
 import { arrangeFeed, isUnread, type Feed } from './feed';
 
@@ -10,15 +18,25 @@ export function selectFeed(state: AccountState, groupId: string): Feed {
   return feedOf(selectRecords(state, 'posts', groupId));
 }
 
+/** What was seen is among the account's own records. */
 export function selectIsUnread(state: AccountState, group: Group, post: Post): boolean {
-  return isUnread(post, group, selectUserId(state), selectByKey(state, 'postViews'));
+  return (
+    selectOwnRecordsAreWhole(state) &&
+    isUnread(post, group, selectUserId(state), selectByKey(state, 'postViews'))
+  );
 }
 
 /** The store holds one user: its own. */
 const selectUserId = (state: AccountState): string => selectRecords(state, 'users')[0]?.id ?? '';
 
-const selectGroups = (state: AccountState): Readonly<Record<string, Group>> =>
-  selectByKey(state, 'groups');
+/** The groups that the device holds whole. The others have no counts yet. */
+const selectGroups = lruMemoize(
+  (state: AccountState): Readonly<Record<string, Group>> =>
+    Object.fromEntries(
+      Object.entries(selectByKey(state, 'groups')).filter(([id]) => selectGroupIsWhole(state, id)),
+    ),
+  { resultEqualityCheck: shallowEqual },
+);
 
 /** What those who are still in the group are waiting for this teacher to answer. */
 export const selectQuestionsToAnswer = createSelector(
@@ -38,10 +56,11 @@ const selectUnreadCounts = createSelector(
     (state: AccountState) => selectTable(state, 'posts'),
     (state: AccountState) => selectByKey(state, 'postViews'),
     selectUserId,
+    selectOwnRecordsAreWhole,
   ],
-  (groups, posts, views, userId): Record<string, number> =>
+  (groups, posts, views, userId, knowsViews): Record<string, number> =>
     Object.fromEntries(
-      Object.values(groups).map((group) => [
+      Object.values(knowsViews ? groups : {}).map((group) => [
         group.id,
         Object.values(posts[group.id] ?? {}).filter((post) => isUnread(post, group, userId, views))
           .length,

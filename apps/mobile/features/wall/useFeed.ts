@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import type { Group, Post } from '@textbook/contract';
 import { useCallback, useMemo, useRef, useState, type ComponentProps } from 'react';
 import type { List, ListRef } from '@/components/ui';
-import { useAccount, useAccountState, useRecordsByKey } from '@/data';
+import { useAccount, useAccountState, useOwnRecordsAreWhole, useRecordsByKey } from '@/data';
 import { countNewer, isUnread } from './feed';
 import { selectFeed } from './selectors';
 import { useAttention } from './useAttention';
@@ -42,6 +42,7 @@ export function useFeed(group: Group): FeedState {
     (ids) => setJustRead((earlier) => [...earlier, ...ids]),
   );
   const views = useRecordsByKey('postViews');
+  const knowsViews = useOwnRecordsAreWhole();
   const lastInView = inView.at(-1) ?? data.length;
   const unreadBelow = useMemo(
     () => data.slice(lastInView + 1).filter((post) => isUnread(post, group, userId, views)),
@@ -55,7 +56,7 @@ export function useFeed(group: Group): FeedState {
       setHeldAt(null);
       ref.current?.scrollToOffset({ offset: 0, animated: false });
     },
-    unreadBelow: unreadBelow.length,
+    unreadBelow: knowsViews ? unreadBelow.length : 0,
     showUnread() {
       const [item] = unreadBelow;
       if (item) ref.current?.scrollToItem({ item, animated: true });

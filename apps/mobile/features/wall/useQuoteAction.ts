@@ -3,7 +3,7 @@ import type { Quote } from '@textbook/contract';
 import { useTranslation } from 'react-i18next';
 import { showMenu } from '@/components/modals';
 import { toast, type IconName } from '@/components/ui';
-import { selectRecords, useAccount, useRecord } from '@/data';
+import { selectGroupIsWhole, selectRecords, useAccount, useRecord } from '@/data';
 import { startQuestion } from '@/features/comments';
 import { draftQuote } from '@/features/composer';
 import { attempt } from '@/features/errors';
@@ -18,7 +18,7 @@ interface QuoteAction {
 
 /** What a passage of a book can become: its owner's post, or a member's question. */
 export function useQuoteAction(materialId: string): QuoteAction | null {
-  const { t } = useTranslation(['wall', 'errors']);
+  const { t } = useTranslation(['wall', 'errors', 'common']);
   const account = useAccount();
   const { navigate } = useNavigation();
   const material = useRecord('materials', materialId);
@@ -36,6 +36,9 @@ export function useQuoteAction(materialId: string): QuoteAction | null {
 
   function ask(quote: Quote): void {
     const allowed = sharing.filter(({ muted }) => !muted);
+    if (!allowed.every(({ id }) => selectGroupIsWhole(account.store.getState(), id))) {
+      return toast.info(t('common:unfetched.group'));
+    }
     const actions = allowed.flatMap(({ id, name }) => {
       const postId = postToAskOn(
         selectRecords(account.store.getState(), 'posts', id),

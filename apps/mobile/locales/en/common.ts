@@ -23,9 +23,11 @@ export default {
     offline: 'Offline',
     unreachable: 'Can’t reach the server',
     diskFull: 'Not enough space · nothing new is kept for offline use',
+    partial: '{{status}} · not everything has reached this device',
     saved: '{{status}} · showing what is saved',
   },
   unfetched: {
+    group: 'This group has not fully reached this device yet.',
     update: 'Waiting for an update',
     title: 'Waiting for a connection',
     message: 'This appears by itself once the device reaches your school’s server.',

@@ -76,6 +76,9 @@ export default {
     quoted: '“{{title}}”',
     lastCopies_one: '{{titles}} is no longer shared, and cannot be downloaded again.',
     lastCopies_other: 'These are no longer shared, and cannot be downloaded again: {{titles}}',
+    unknownCopies_one: 'This device does not know yet whether {{titles}} can be downloaded again.',
+    unknownCopies_other:
+      'This device does not know yet whether these can be downloaded again: {{titles}}',
     confirm: 'Remove',
     done_one: 'Download removed',
     done_other: 'Downloads removed',

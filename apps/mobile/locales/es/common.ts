@@ -25,9 +25,11 @@ export default {
     offline: 'Sin conexión',
     unreachable: 'El servidor no responde',
     diskFull: 'No hay espacio suficiente · lo nuevo no se guarda para usarlo sin conexión',
+    partial: '{{status}} · aún faltan datos en este dispositivo',
     saved: '{{status}} · datos guardados',
   },
   unfetched: {
+    group: 'Este grupo aún no ha llegado entero a este dispositivo.',
     update: 'Falta una actualización',
     title: 'Esperando conexión',
     message: 'Aparecerá en cuanto el dispositivo llegue al servidor de tu centro.',

@@ -77,6 +77,9 @@ export default {
     title_other: '¿Quitar {{count}} descargas?',
     message: 'Se liberan {{size}}. Tus resaltados, notas y marcadores se conservan.',
     quoted: '«{{title}}»',
+    unknownCopies_one: 'Este dispositivo aún no sabe si {{titles}} se puede volver a descargar.',
+    unknownCopies_other:
+      'Este dispositivo aún no sabe si estos se pueden volver a descargar: {{titles}}',
     lastCopies_one: '{{titles}} ya no se comparte y no podrás volver a descargarlo.',
     lastCopies_other: 'Estos ya no se comparten y no podrás volver a descargarlos: {{titles}}',
     confirm: 'Quitar',
