@@ -130,10 +130,12 @@ test('a wide screen has two panes, and a long thread stays at its newest message
   school,
   open,
 }) => {
-  const { teacher, student, say } = await conversationIn(school);
+  const { teacher, student, threadId, say } = await conversationIn(school);
   for (let number = 1; number <= 60; number++) {
     await say(number % 3 ? student : teacher, `Line ${number}${' and more'.repeat(number % 20)}`);
   }
+  const body = { upTo: new Date().toISOString() };
+  await teacher.call('markThreadRead', { params: { id: threadId }, body });
   const page = await open(teacher, 'messages', desktop);
   await expect(heading(page, 'Choose a conversation')).toBeVisible();
   await button(page, /^Ana Ruiz/).click();
