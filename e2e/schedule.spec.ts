@@ -96,6 +96,7 @@ test('a slot added offline survives a restart and reaches another device', async
   await goOffline(phone);
   await addSlot(phone, 'History', 'Friday', '13:00', '14:00');
   await expect(button(phone, /^History, Friday/)).toBeVisible();
+  await expect(phone).toHaveURL(/schedule$/);
   await phone.reload();
   await openTab(phone, 'Schedule');
   await expect(button(phone, /^History, Friday/)).toBeVisible();

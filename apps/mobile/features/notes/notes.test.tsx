@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openAppDevice } from '@/data';
 import { newId } from '@/platform/ids';
-import { openApp, press, restartApp, school } from '@/testing';
+import { fill, openApp, press, restartApp, school } from '@/testing';
 import { makePdf } from '../../../../packages/book-extract/src/testing/pdfs';
 
 async function openWithNote() {
@@ -38,13 +38,19 @@ test('the notes of a removed download are in its menu', async () => {
   await screen.findByText('Ask about mitosis');
 });
 
-test('the notes of a book that is gone stay in the Library, until they are deleted', async () => {
+test('the notes of a book that is gone stay in the Library and its search, until they are deleted', async () => {
   const { student, withdraw } = await openWithNote();
   await withdraw();
   await screen.findByText('No longer shared');
   await removeDownload();
 
   await restartApp();
+  await press('Search inside your books');
+  await fill('Search all downloaded books', 'MITOSIS');
+  await press(/Page 1.*mitosis/);
+  await screen.findByRole('heading', { name: 'Your notes' });
+  await press('Back');
+  await press('Back');
   await press(/^Only your notes are left Cells 1 note/);
   await screen.findByText('Ask about mitosis');
   expect(screen.getByText('Cells divide')).toBeOnTheScreen();

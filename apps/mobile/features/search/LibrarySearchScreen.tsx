@@ -5,9 +5,11 @@ import type { Routes, ScreenProps } from '@/components/navigation';
 import { Column, EmptyState, List, Notice, Screen } from '@/components/ui';
 import { useAllRecords } from '@/data';
 import { useDownloadedBooks } from '@/features/downloads';
+import { useNotedBooks } from '@/features/notes';
 import { BookResults } from './BookResults';
 import { BestHeading, Offers } from './ListHead';
 import { NoHits } from './NoHits';
+import { NotedBookResults } from './NotedBookResults';
 import { findInNotes } from './noteHits';
 import { PassageCard } from './PassageCard';
 import { QueryBox } from './QueryBox';
@@ -18,7 +20,7 @@ import { useRecentSearches } from './useRecentSearches';
 import { useSuggestion } from './useSuggestion';
 import { useSummary } from './useSummary';
 
-/** One box for every downloaded book and the notes in them. */
+/** One box for every downloaded book, and for the user's notes in any book. */
 export function LibrarySearchScreen({ navigation }: ScreenProps<'LibrarySearch'>): ReactNode {
   const { t } = useTranslation('reader');
   const summarise = useSummary();
@@ -28,11 +30,8 @@ export function LibrarySearchScreen({ navigation }: ScreenProps<'LibrarySearch'>
   const results = useLibrarySearch(copies, input);
   const { remember } = useRecentSearches();
   const searched = useMemo(() => results?.books.map(({ book }) => book) ?? [], [results]);
-  const ownNotes = useMemo(
-    () => annotations.filter((note) => copies.some((copy) => copy.materialId === note.materialId)),
-    [annotations, copies],
-  );
-  const notes = results ? findInNotes(ownNotes, results.query, input.options) : [];
+  const noted = useNotedBooks();
+  const notes = results ? findInNotes(annotations, results.query, input.options) : [];
   const rows = (results?.books ?? [])
     .map((row) => ({
       ...row,
@@ -42,20 +41,20 @@ export function LibrarySearchScreen({ navigation }: ScreenProps<'LibrarySearch'>
   const count = rows.reduce((sum, row) => sum + row.count, 0);
   const suggestion = useSuggestion(
     searched,
-    ownNotes,
+    annotations,
     results?.query,
     input.options,
     count + notes.length,
   );
   const search = { query: results?.query, ...input.options };
 
-  function open(params: Routes['Reader']): void {
+  function open(params: Routes['Reader'], screen: 'Reader' | 'BookNotes' = 'Reader'): void {
     if (results) remember(results.query);
     Keyboard.dismiss();
-    navigation.navigate('Reader', params);
+    navigation.navigate(screen, params);
   }
 
-  if (copies.length === 0) {
+  if (copies.length + noted.length === 0) {
     const toLibrary = (): void => navigation.popTo('Tabs', { screen: 'Library' });
     return (
       <Screen title={t('library.title')}>
@@ -112,7 +111,7 @@ export function LibrarySearchScreen({ navigation }: ScreenProps<'LibrarySearch'>
         }
         ListEmptyComponent={
           results ? (
-            results.best.length > 0 ? null : (
+            results.best.length + notes.length > 0 ? null : (
               <NoHits books={searched} {...{ input, suggestion }} />
             )
           ) : input.query ? null : (
@@ -120,7 +119,17 @@ export function LibrarySearchScreen({ navigation }: ScreenProps<'LibrarySearch'>
           )
         }
         ListFooterComponent={
-          <Notice tone="muted" message={titles && t('library.skipped', { titles })} />
+          <View className="gap-5">
+            {noted.map((book) => (
+              <NotedBookResults
+                key={book.materialId}
+                book={book}
+                hits={notes}
+                onOpen={(params) => open(params, 'BookNotes')}
+              />
+            ))}
+            <Notice tone="muted" message={titles && t('library.skipped', { titles })} />
+          </View>
         }
         ListFooterComponentStyle={{ paddingTop: 16 }}
       />

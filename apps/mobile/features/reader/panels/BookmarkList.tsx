@@ -2,6 +2,7 @@ import { chapterOf, type BookLayout } from '@textbook/book-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Icon, IconButton, List, ListCard } from '@/components/ui';
+import { AfterFirstFetch } from '@/features/errors';
 import { usePageName } from '@/features/search';
 import type { Annotations } from '../marks/useAnnotations';
 
@@ -22,11 +23,13 @@ export function BookmarkList({ layout, annotations, onJump }: Props): ReactNode 
       keyExtractor={String}
       gap={8}
       ListEmptyComponent={
-        <EmptyState
-          icon="bookmark-outline"
-          title={t('contents.noBookmarks')}
-          message={t('contents.noBookmarksAdvice')}
-        />
+        <AfterFirstFetch of="own">
+          <EmptyState
+            icon="bookmark-outline"
+            title={t('contents.noBookmarks')}
+            message={t('contents.noBookmarksAdvice')}
+          />
+        </AfterFirstFetch>
       }
       renderItem={({ item: page }) => (
         <ListCard

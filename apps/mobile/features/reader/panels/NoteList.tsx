@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { showMenu } from '@/components/modals';
 import { EmptyState, IconButton, List, Text, Touchable } from '@/components/ui';
+import { AfterFirstFetch } from '@/features/errors';
 import { usePageName } from '@/features/search';
 import { colorOf } from '../marks/colors';
 import type { Annotations } from '../marks/useAnnotations';
@@ -45,11 +46,13 @@ export function NoteList({ layout, annotations, onOpen, onEdit }: Props): ReactN
       keyExtractor={({ id }) => id}
       gap={8}
       ListEmptyComponent={
-        <EmptyState
-          icon="create-outline"
-          title={t('contents.noNotes')}
-          message={t('contents.noNotesAdvice')}
-        />
+        <AfterFirstFetch of="own">
+          <EmptyState
+            icon="create-outline"
+            title={t('contents.noNotes')}
+            message={t('contents.noNotesAdvice')}
+          />
+        </AfterFirstFetch>
       }
       renderItem={({ item: mark }) => (
         <View className="flex-row items-start rounded-2xl bg-card">
