@@ -12,7 +12,27 @@ import { personalCollections, rowsOf, toRow } from './collections';
 
 type SyncContext = Context<PersonalCollection>;
 
+/** The edits to each record, by its id. */
+type Edits<Item> = Map<string, [Item, ...Item[]]>;
+
 const RECORDS_PER_PAGE = 2000;
+const MAX_CHARACTERS_PER_WRITE = 150_000;
+
+/** A batch can be megabytes. Saved in parts, it holds up no other write for long. */
+function* inParts<Item extends { id: string }>(batch: Item[]): Generator<Edits<Item>> {
+  const all: Edits<Item> = new Map();
+  for (const edit of batch) if (!all.get(edit.id)?.push(edit)) all.set(edit.id, [edit]);
+
+  let [part, size]: [Edits<Item>, number] = [new Map(), 0];
+  for (const [id, edits] of all) {
+    part.set(id, edits);
+    size += JSON.stringify(edits).length;
+    if (size < MAX_CHARACTERS_PER_WRITE) continue;
+    yield part;
+    [part, size] = [new Map(), 0];
+  }
+  if (part.size > 0) yield part;
+}
 
 function liveBytes(rows: { fields: object; deleted: boolean }[]): number {
   const live = rows.filter(({ deleted }) => !deleted);
@@ -23,15 +43,11 @@ function liveBytes(rows: { fields: object; deleted: boolean }[]): number {
 async function saveEdits<Name extends PersonalCollection>(
   write: Write,
   name: Name,
-  { viewer, body, settings }: SyncContext,
+  edits: Edits<RecordOf<Name>>,
+  { viewer, settings }: SyncContext,
 ): Promise<RecordOf<Name>[]> {
-  type Item = RecordOf<Name>;
   const collection = personalCollections[name];
   const own = rowsOf(write.db, viewer.id, name);
-  const edits = new Map<string, [Item, ...Item[]]>();
-  for (const edit of body.changes as Item[]) {
-    if (!edits.get(edit.id)?.push(edit)) edits.set(edit.id, [edit]);
-  }
   const rows = await own
     .selectAll()
     .where('id', 'in', [...edits.keys()])
@@ -77,10 +93,10 @@ export function sync<Name extends PersonalCollection>(
   name: Name,
 ): (context: SyncContext) => Promise<List<RecordOf<Name>>> {
   return async (context) => {
-    const saved =
-      context.body.changes.length > 0
-        ? await context.transact((write) => saveEdits(write, name, context))
-        : [];
+    const saved: RecordOf<Name>[] = [];
+    for (const edits of inParts(context.body.changes as RecordOf<Name>[])) {
+      saved.push(...(await context.transact((write) => saveEdits(write, name, edits, context))));
+    }
     const changed = await readChanges(name, context);
     const records = [...saved, ...changed.items];
     return { ...changed, items: [...new Map(records.map((one) => [one.id, one])).values()] };
