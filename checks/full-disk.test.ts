@@ -80,7 +80,7 @@ test('on a full disk writes are refused and reads go on, and all resumes once th
   const saved = [];
   const comment = async () => {
     const id = randomUUID();
-    const code = await outcome(ana.comment(post, id, { id }));
+    const code = await outcome(teacher.comment(post, id, { id }));
     if (code === 'ok') saved.push(id);
     return code;
   };

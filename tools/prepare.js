@@ -12,13 +12,15 @@ const isTemporaryClone = process.cwd().includes(`${sep}_cacache${sep}tmp${sep}`)
 /** The build needs no install scripts, and the first npm runs those of the package's libraries. */
 function npm(command, cwd) {
   const local = '--global=false --location=project --prefix=. --ignore-scripts --no-audit';
-  execSync(`npm ${command} ${local}`, { cwd, stdio: ['ignore', 2, 2] });
+  // Only a global install may name the scripts that it allows.
+  const { npm_config_allow_scripts, ...inherited } = env;
+  execSync(`npm ${command} ${local}`, { cwd, env: inherited, stdio: ['ignore', 2, 2] });
 }
 
 if (isGlobal && isTemporaryClone) {
   const { name, dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
   const target = join(execSync('npm root --global').toString().trim(), name);
-  rmSync(target, { recursive: true, force: true });
+  rmSync(target, { recursive: true, force: true, maxRetries: 3 });
   mkdirSync(target);
   if (!existsSync('node_modules/.package-lock.json')) npm('ci --include=dev', '.');
   // The libraries that the first npm had unpacked there went with the folder.

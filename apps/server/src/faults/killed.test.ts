@@ -33,7 +33,7 @@ describe.each(stores)('with books in $store', ({ bucket }) => {
 
       beginUpload(teacher).write(Buffer.alloc(1024 * 1024));
       await expect.poll(() => unaccountedFiles(storage, teacher)).toHaveLength(1);
-      const { acknowledged, failed } = commentUntilFailure(ana, post);
+      const { acknowledged, failed } = commentUntilFailure(teacher, post);
       await expect.poll(() => acknowledged.length).toBeGreaterThan(20);
       const pdf = await makePdf(['Cells']);
       const book = await teacher.upload(pdf, { groupIds: [group.id] });
@@ -45,7 +45,7 @@ describe.each(stores)('with books in $store', ({ bucket }) => {
       await expect
         .poll(() => device.texts('comments'))
         .toEqual(expect.arrayContaining(acknowledged));
-      for (const id of unanswered) await ana.comment(post, id, { id });
+      for (const id of unanswered) await teacher.comment(post, id, { id });
       const all = [...acknowledged, ...unanswered].sort();
       await expect.poll(() => device.texts('comments')).toEqual(all);
       const { items: wall } = await ana.call('listPosts', { params: group });

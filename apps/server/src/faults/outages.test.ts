@@ -43,7 +43,7 @@ test.runIf(process.env.DATABASE_URL).each([
     const post = await teacher.post(group, 'Hello');
     const [device, socket] = [follow(ben), await ben.listen()];
     onTestFinished(device.stop);
-    const { acknowledged, failed } = commentUntilFailure(ana, post);
+    const { acknowledged, failed } = commentUntilFailure(teacher, post);
     await expect.poll(() => acknowledged.length).toBeGreaterThan(20);
     const book = await teacher.upload(pdf);
     await untilIndexing(storage, book);
@@ -63,7 +63,7 @@ test.runIf(process.env.DATABASE_URL).each([
     relay.restore();
     const unanswered = (await failed).map(({ id }) => id);
     for (const id of unanswered) {
-      await expect.poll(() => outcome(ana.comment(post, id, { id })), PATIENCE).toBe('ok');
+      await expect.poll(() => outcome(teacher.comment(post, id, { id })), PATIENCE).toBe('ok');
     }
     const all = [...acknowledged, ...unanswered].sort();
     await expect.poll(() => device.texts('comments'), PATIENCE).toEqual(all);

@@ -14,7 +14,10 @@ export const stores = [
   ...(process.env.S3_ENDPOINT ? [{ store: 'a bucket', bucket: true }] : []),
 ];
 
-/** Comments from several connections at once, until each has failed. A comment's text is its id. */
+/**
+ * Comments from several connections at once, until each has failed. A comment's text is its id.
+ * Only a teacher may write this fast.
+ */
 export function commentUntilFailure(author: TestUser, post: { id: string }) {
   const acknowledged: string[] = [];
   async function write() {
