@@ -1,4 +1,4 @@
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import { StackActions, useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useCallback } from 'react';
 
@@ -42,6 +42,10 @@ declare global {
 export function useGoBack(): () => void {
   const navigation = useNavigation();
   return useCallback(() => {
+    // After a slow request this screen may be covered, or gone. The one on top must stay.
+    if (!navigation.isFocused()) {
+      return navigation.dispatch({ ...StackActions.pop(), target: navigation.getState()?.key });
+    }
     if (navigation.canGoBack()) return navigation.goBack();
     const [name = 'Tabs'] = navigation.getState()?.routeNames ?? [];
     navigation.reset({ routes: [{ name: name as keyof Routes }] });

@@ -7,7 +7,7 @@ import { School, type Person } from '../../../tools/testing/school';
 import { DateTimePickerAndroid } from './native/@react-native-community/datetimepicker';
 import { relayUrl, serverUrl } from './network';
 
-export { setOnline, setServerReachable } from './network';
+export { holdReply, loseReply, setOnline, setServerReachable } from './network';
 export { pressSystemBack, setAppState } from './system';
 export type { Person };
 

@@ -5,7 +5,7 @@ import { DialogButtons, DialogCard, DialogWindow, type DialogCardProps } from '.
 import { createHosts } from './hosts';
 import { takeFocus } from './takeFocus';
 
-interface Question {
+export interface Question {
   title: string;
   message?: string;
   /** Names the act, as in "Delete". */

@@ -1,6 +1,12 @@
 export { closeModals } from './closeModals';
-export { confirm, ConfirmHost } from './confirm';
+export { confirm, ConfirmHost, type Question } from './confirm';
 export { Dialog } from './Dialog';
-export { confirmDiscard, useDiscardGuard } from './discard';
+export {
+  confirmDiscard,
+  discardQuestion,
+  useDiscardGuard,
+  useLeaveGuard,
+  type Obstacle,
+} from './leaving';
 export { MenuHost, showMenu, type MenuAction } from './menu';
 export { Sheet } from './Sheet';

@@ -47,6 +47,14 @@ interface Bound<Value> {
   error: string | undefined;
 }
 
+/** A change made during a slow send would be shown, and not saved. `readOnly` would close the keyboard. */
+function unlessSending<Value>(
+  { isSubmitting }: { isSubmitting: boolean },
+  onChange: (value: Value) => void,
+): (value: Value) => void {
+  return isSubmitting ? () => undefined : onChange;
+}
+
 /** Binds any input of the kit: `{(field) => <Select label="Group" options={groups} {...field} />}`. */
 export function FormField<Input extends FieldValues, Name extends FieldPath<Input>, Output>({
   children,
@@ -57,13 +65,18 @@ export function FormField<Input extends FieldValues, Name extends FieldPath<Inpu
   const {
     field: { value, onChange, ref },
     fieldState,
+    formState,
   } = useController(binding);
   const error = useFieldMessage(fieldState.error?.message);
   const reveal = use(RevealContext);
   const frame = useRef<View>(null);
   // A form focuses its first wrong field. These take no focus, so they come into view instead.
   useImperativeHandle(ref, () => ({ focus: () => frame.current && reveal?.(frame.current) }));
-  return <View ref={frame}>{children({ value, onChange, error })}</View>;
+  return (
+    <View ref={frame}>
+      {children({ value, onChange: unlessSending(formState, onChange), error })}
+    </View>
+  );
 }
 
 export function FormTextField<Input extends FieldValues, Output>({
@@ -75,7 +88,15 @@ export function FormTextField<Input extends FieldValues, Output>({
   const {
     field: { value, onChange, onBlur, ref },
     fieldState,
+    formState,
   } = useController({ control, name });
   const error = useFieldMessage(fieldState.error?.message);
-  return <TextField value={value ?? ''} {...{ onChange, onBlur, ref, error }} {...props} />;
+  return (
+    <TextField
+      value={value ?? ''}
+      onChange={unlessSending(formState, onChange)}
+      {...{ onBlur, ref, error }}
+      {...props}
+    />
+  );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/modals';
 import { Button, TextField } from '@/components/ui';
 import { useDevice, useServer } from '@/data';
-import { toastError } from '@/features/errors';
+import { toastError, useRequest } from '@/features/errors';
 import { visitServer } from '@/platform/serverSite';
 import { readServerAddress } from './serverAddress';
 
@@ -33,17 +33,21 @@ function ServerDialog({ onClose }: { onClose: () => void }): ReactNode {
   const device = useDevice();
   const [typed, setTyped] = useState(device.server());
   const [problem, setProblem] = useState<'invalid' | 'insecure' | 'unreachable'>();
-  const [busy, setBusy] = useState(false);
+  const { phase, run } = useRequest({ stoppable: true });
 
   async function save(): Promise<void> {
     const address = readServerAddress(typed);
     if ('problem' in address) return setProblem(address.problem);
     if (visitServer) return visitServer(address.origin);
-    setBusy(true);
-    if (await device.answersAt(address.origin))
-      await device.setServer(address.origin).then(onClose, toastError);
-    else setProblem('unreachable');
-    setBusy(false);
+    await run(
+      async ({ signal, commit }) => {
+        if (!(await device.answersAt(address.origin)) || signal.aborted) return false;
+        commit();
+        await device.setServer(address.origin);
+        return true;
+      },
+      (saved) => (saved ? onClose() : setProblem('unreachable')),
+    ).catch(toastError);
   }
 
   return (
@@ -51,7 +55,8 @@ function ServerDialog({ onClose }: { onClose: () => void }): ReactNode {
       icon="server"
       title={t('server.title')}
       message={t('server.message')}
-      action={{ label: t('common:save'), onPress: save, busy }}
+      action={{ label: t('common:save'), onPress: save, busy: phase !== 'idle' }}
+      stoppable={phase === 'stoppable'}
       onClose={onClose}
     >
       <TextField

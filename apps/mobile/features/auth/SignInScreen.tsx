@@ -13,7 +13,7 @@ import {
   useSchemaForm,
 } from '@/components/ui';
 import { useDevice, useSignInEnded } from '@/data';
-import { submitTo } from '@/features/errors';
+import { useSubmit } from '@/features/errors';
 import { confirmPlainHttp } from './confirmPlainHttp';
 import { emailInput } from './emailInput';
 import { ForgotPassword } from './ForgotPassword';
@@ -27,8 +27,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { control, formState } = form;
   const device = useDevice();
   const [stay, setStay] = useState(false);
-  const submit = submitTo(form, async (body) => {
-    if (await confirmPlainHttp(device)) await device.signIn(body, { stay });
+  const { submit } = useSubmit(form, {
+    async send(body) {
+      if (await confirmPlainHttp(device)) await device.signIn(body, { stay });
+    },
   });
   const ended = useSignInEnded();
 

@@ -12,7 +12,7 @@ import {
   useSchemaForm,
 } from '@/components/ui';
 import { hasCode, useDevice, type Device } from '@/data';
-import { submitTo } from '@/features/errors';
+import { useSubmit } from '@/features/errors';
 import { confirmPlainHttp } from './confirmPlainHttp';
 import { emailInput } from './emailInput';
 import { StaySignedInSwitch } from './staySignedIn';
@@ -36,10 +36,13 @@ export function SignUpScreen(): ReactNode {
       throw error;
     });
   };
-  const submit = submitTo(form, signUp, {
-    emailTaken: 'email',
-    teacherCodeRequired: 'teacherCode',
-    teacherCodeWrong: 'teacherCode',
+  const { submit } = useSubmit(form, {
+    send: signUp,
+    fields: {
+      emailTaken: 'email',
+      teacherCodeRequired: 'teacherCode',
+      teacherCodeWrong: 'teacherCode',
+    },
   });
   const next = (name: 'email' | 'password') =>
     ({

@@ -43,6 +43,7 @@ function Composer({ draftKey: key }: { draftKey: string }): ReactNode {
         isBlank(values) ? undefined : { ...values, id: local.get(postDrafts, key)?.id },
       ),
   );
+  const { isSubmitting } = form.formState;
   const [groupIds, schedule, quote] = useWatch({
     control: form.control,
     name: ['groupIds', 'schedule', 'quote'],
@@ -59,10 +60,11 @@ function Composer({ draftKey: key }: { draftKey: string }): ReactNode {
     await local.set(postDrafts, key, undefined);
     const count = content.groupIds.length;
     toast.success(content.scheduledFor ? t('schedule.done') : t('compose.sent', { count }));
-    goBack();
   }
 
   async function discard(): Promise<void> {
+    // Going back is refused then, with the reason.
+    if (isSubmitting) return goBack();
     if (local.get(postDrafts, key) && !(await confirmDiscard())) return;
     await local.set(postDrafts, key, undefined);
     goBack();
@@ -76,7 +78,7 @@ function Composer({ draftKey: key }: { draftKey: string }): ReactNode {
       title={t('compose.title')}
       actions={[{ icon: 'trash-outline', label: t('compose.discard'), onPress: discard }]}
       submitLabel={schedule ? t('schedule.send') : postLabel}
-      onSubmit={send}
+      request={{ send, onDone: goBack }}
       subject={(groups.find(({ id }) => groupIds.includes(id)) ?? groups[0])?.subject ?? ''}
       canSchedule
       quote={quote && <QuoteCard quote={quote} onRemove={() => form.setValue('quote', null)} />}

@@ -1,7 +1,6 @@
 import type { Post, PostScope } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDiscardGuard } from '@/components/modals';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
 import { EmptyState, Screen, Segmented } from '@/components/ui';
 import {
@@ -71,15 +70,12 @@ function EditPost({ post }: { post: Post }): ReactNode {
   const form = usePostForm(draft ?? original, (values) =>
     saveDraft(editable(values) === editable(original) ? undefined : values),
   );
-  const releaseGuard = useDiscardGuard(draft !== undefined, () => attempt(saveDraft(undefined)));
 
   async function save(content: PostContent): Promise<void> {
     // Copies may have been edited one by one, and "all" makes each what the form shows.
     const copies = scope === 'all' ? others.map(asInForm) : [];
     await patch({ params: { id }, query: { scope } }, editableIn(post, content), ...copies);
     await saveDraft(undefined);
-    releaseGuard();
-    goBack();
   }
 
   return (
@@ -87,7 +83,12 @@ function EditPost({ post }: { post: Post }): ReactNode {
       form={form}
       title={t('post.edit')}
       submitLabel={t('common:save')}
-      onSubmit={save}
+      request={{
+        send: save,
+        onDone: goBack,
+        unsaved: draft !== undefined,
+        onDiscard: () => attempt(saveDraft(undefined)),
+      }}
       subject={group?.subject ?? ''}
       canSchedule={schedule !== null}
       quote={quote && <QuoteCard quote={quote} source={{ postId: id }} />}

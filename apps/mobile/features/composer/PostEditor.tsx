@@ -13,7 +13,7 @@ import {
   type HeaderAction,
 } from '@/components/ui';
 import { selectRecord, useAccount } from '@/data';
-import { attempt, submitTo } from '@/features/errors';
+import { attempt, useSubmit, type RequestOptions } from '@/features/errors';
 import { UploadPdfButton } from '@/features/materials';
 import { AttachmentsField } from './AttachmentsField';
 import { postForm, type PostContent, type PostValues } from './postForm';
@@ -41,7 +41,7 @@ interface Props {
   title: string;
   actions?: HeaderAction[];
   submitLabel: string;
-  onSubmit: (content: PostContent) => Promise<void>;
+  request: RequestOptions & { send(content: PostContent): Promise<void>; onDone(): void };
   /** The subject of a PDF that is uploaded from here. */
   subject: string;
   canSchedule: boolean;
@@ -52,7 +52,7 @@ interface Props {
 
 /** The screen that a new post and an edit share. */
 export function PostEditor(props: Props): ReactNode {
-  const { form, title, actions, submitLabel, onSubmit, subject, canSchedule, quote, children } =
+  const { form, title, actions, submitLabel, request, subject, canSchedule, quote, children } =
     props;
   const { control, formState } = form;
   const { t } = useTranslation('wall');
@@ -60,12 +60,15 @@ export function PostEditor(props: Props): ReactNode {
   const wide = useIsWide();
   const [uploading, setUploading] = useState(false);
 
-  const submit = submitTo(form, async (content) => {
-    // A material can be deleted while a draft waits.
-    const materialIds = content.materialIds.filter((id) =>
-      selectRecord(store.getState(), 'materials', id),
-    );
-    await onSubmit({ ...content, materialIds });
+  const { submit } = useSubmit(form, {
+    ...request,
+    send(content) {
+      // A material can be deleted while a draft waits.
+      const materialIds = content.materialIds.filter((id) =>
+        selectRecord(store.getState(), 'materials', id),
+      );
+      return request.send({ ...content, materialIds });
+    },
   });
 
   const failure = formState.errors.root?.message;
@@ -89,8 +92,6 @@ export function PostEditor(props: Props): ReactNode {
         name="body"
         hideLabel
         autoFocus
-        // What was typed during a slow send would be in neither the post nor the draft.
-        readOnly={formState.isSubmitting}
         rows={wide ? 12 : 6}
         label={t('compose.body')}
         placeholder={t('compose.placeholder')}
@@ -103,7 +104,9 @@ export function PostEditor(props: Props): ReactNode {
             <UploadPdfButton
               subject={subject}
               onBusyChange={setUploading}
-              onUploaded={({ id }) => field.onChange([...form.getValues('materialIds'), id])}
+              onUploaded={({ id }) =>
+                field.onChange([...new Set([...form.getValues('materialIds'), id])])
+              }
             />
           </AttachmentsField>
         )}

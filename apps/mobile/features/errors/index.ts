@@ -2,4 +2,5 @@ export { AfterFirstFetch, Unfetched } from './AfterFirstFetch';
 export { attempt, describeError, toastError } from './describeError';
 export { ErrorBoundary } from './ErrorBoundary';
 export { Failure, ScreenFailure } from './failures';
-export { submitTo } from './submitTo';
+export { useRequest, type Attempt, type RequestOptions } from './useRequest';
+export { useSubmit } from './useSubmit';

@@ -8,7 +8,6 @@ import {
 } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDiscardGuard } from '@/components/modals';
 import { useGoBack, type Routes } from '@/components/navigation';
 import {
   Button,
@@ -21,7 +20,7 @@ import {
   useSchemaForm,
 } from '@/components/ui';
 import { useAccount, usePatch, useRecord } from '@/data';
-import { submitTo } from '@/features/errors';
+import { useSubmit } from '@/features/errors';
 import { dayOf } from '@/locales/formats';
 import { newId } from '@/platform/ids';
 import { forGroup, Unavailable } from './guards';
@@ -56,24 +55,21 @@ function AssessmentForm({
     assessment,
   );
   const { control, formState } = form;
-  const release = useDiscardGuard(formState.isDirty);
 
-  const submit = submitTo(
-    form,
-    async (body) => {
+  const { submit } = useSubmit(form, {
+    unsaved: formState.isDirty,
+    async send(body) {
       const creation = { params: { id: group.id }, body: { ...body, id } };
       // A retry is answered with the first attempt's assessment, and the form may have changed since.
       const created = assessment ? [] : [await account.call('createAssessment', creation)];
       await patch({ params: { id } }, body, ...created);
-      release();
-      if (assessment) goBack();
-      else
-        navigation.dispatch(
-          StackActions.replace('Scores', { groupId: group.id, assessmentId: id }),
-        );
     },
-    { maxBelowScore: 'maxScore' },
-  );
+    onDone() {
+      if (assessment) return goBack();
+      navigation.dispatch(StackActions.replace('Scores', { groupId: group.id, assessmentId: id }));
+    },
+    fields: { maxBelowScore: 'maxScore' },
+  });
 
   return (
     <Screen

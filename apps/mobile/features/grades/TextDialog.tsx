@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { confirmDiscard, Dialog } from '@/components/modals';
+import { Dialog } from '@/components/modals';
 import { FormTextField, Notice, useSchemaForm, type TextField } from '@/components/ui';
-import { submitTo } from '@/features/errors';
+import { useSubmit } from '@/features/errors';
 
 interface Props extends Pick<
   ComponentProps<typeof Dialog>,
@@ -30,18 +30,19 @@ export function TextDialog({
   const { t } = useTranslation();
   const form = useSchemaForm(z.object({ text: schema }), { text: initial });
   const { isDirty, isSubmitting, submitCount, errors } = form.formState;
-  const submit = submitTo(form, async ({ text }) => {
-    // An untouched text is not saved, or it would undo a change made elsewhere meanwhile.
-    if (text !== form.formState.defaultValues?.text || submitCount > 0) await onSave(text);
-    onClose();
+  const { submit, mayLeave } = useSubmit(form, {
+    unsaved: isDirty,
+    async send({ text }) {
+      // An untouched text is not saved, or it would undo a change made elsewhere meanwhile.
+      if (text !== form.formState.defaultValues?.text || submitCount > 0) await onSave(text);
+    },
+    onDone: onClose,
   });
-  const cancel = async (): Promise<void> => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  };
   return (
     <Dialog
       {...frame}
-      onClose={cancel}
+      mayClose={mayLeave}
+      onClose={onClose}
       action={{ label: t('save'), onPress: submit, busy: isSubmitting }}
     >
       <FormTextField

@@ -2,11 +2,10 @@ import { useNavigation, StackActions } from '@react-navigation/native';
 import { maxLength, routes, type Group } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDiscardGuard } from '@/components/modals';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
 import { Button, FormTextField, Notice, Screen, useSchemaForm } from '@/components/ui';
 import { useAccount, usePatch } from '@/data';
-import { submitTo } from '@/features/errors';
+import { useSubmit } from '@/features/errors';
 import { newId } from '@/platform/ids';
 import { useTaughtGroups } from './useGroups';
 import { WithGroup } from './WithGroup';
@@ -34,15 +33,18 @@ function GroupForm({ group }: { group?: Group }): ReactNode {
   const form = useSchemaForm(routes.createGroup.body, { name, subject, term });
   const patch = usePatch('updateGroup', group && form.getValues());
   const { control, setFocus, formState } = form;
-  const releaseGuard = useDiscardGuard(formState.isDirty);
 
-  const save = submitTo(form, async (body) => {
-    // A retry is answered with the first attempt's group, and the form may have changed since.
-    const created = group ? [] : [await account.call('createGroup', { body: { ...body, id } })];
-    await patch({ params: { id } }, body, ...created);
-    releaseGuard();
-    if (group) goBack();
-    else navigation.dispatch(StackActions.replace('Wall', { groupId: id }));
+  const { submit: save } = useSubmit(form, {
+    unsaved: formState.isDirty,
+    async send(body) {
+      // A retry is answered with the first attempt's group, and the form may have changed since.
+      const created = group ? [] : [await account.call('createGroup', { body: { ...body, id } })];
+      await patch({ params: { id } }, body, ...created);
+    },
+    onDone() {
+      if (group) goBack();
+      else navigation.dispatch(StackActions.replace('Wall', { groupId: id }));
+    },
   });
 
   return (

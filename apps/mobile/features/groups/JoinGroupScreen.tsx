@@ -5,7 +5,7 @@ import { useGoBack } from '@/components/navigation';
 import { Button, FormTextField, Notice, Screen, toast, useSchemaForm } from '@/components/ui';
 import { fonts } from '@/contexts/tokens';
 import { useAccount } from '@/data';
-import { submitTo } from '@/features/errors';
+import { useSubmit } from '@/features/errors';
 
 export function JoinGroupScreen(): ReactNode {
   const { t } = useTranslation('groups');
@@ -13,16 +13,18 @@ export function JoinGroupScreen(): ReactNode {
   const goBack = useGoBack();
   const form = useSchemaForm(routes.joinGroup.body, { code: '' });
 
-  const join = submitTo(
-    form,
-    async (body) => {
-      const { name } = await account.call('joinGroup', { body });
+  const { submit: join } = useSubmit(form, {
+    async send(body) {
+      const group = await account.call('joinGroup', { body });
       await account.catchUp().catch(() => undefined);
+      return group;
+    },
+    onDone({ name }) {
       toast.success(t('join.done', { name }));
       goBack();
     },
-    { codeNotFound: 'code' },
-  );
+    fields: { codeNotFound: 'code' },
+  });
 
   return (
     <Screen title={t('join.title')} width="form">

@@ -1,12 +1,11 @@
 import { maxLength, routes } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDiscardGuard } from '@/components/modals';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
 import { Button, FormTextField, Notice, Screen, Text, toast, useSchemaForm } from '@/components/ui';
 import { selectRecord, useDevice, useSignedInAccount } from '@/data';
 import { emailInput } from '@/features/auth';
-import { submitTo } from '@/features/errors';
+import { useSubmit } from '@/features/errors';
 import { newId } from '@/platform/ids';
 
 export function SupportScreen({ route }: ScreenProps<'Support'>): ReactNode {
@@ -19,14 +18,15 @@ export function SupportScreen({ route }: ScreenProps<'Support'>): ReactNode {
   const email = me?.email ?? route.params?.email ?? '';
   const form = useSchemaForm(routes.contactSupport.body, { id, email, body: '' });
   const { control, formState } = form;
-  const release = useDiscardGuard(Boolean(formState.dirtyFields.body));
   const goBack = useGoBack();
 
-  const submit = submitTo(form, async (body) => {
-    await device.call('contactSupport', { body });
-    toast.success(t('contact.sent'));
-    release();
-    goBack();
+  const { submit } = useSubmit(form, {
+    unsaved: Boolean(formState.dirtyFields.body),
+    send: (body) => device.call('contactSupport', { body }),
+    onDone() {
+      toast.success(t('contact.sent'));
+      goBack();
+    },
   });
 
   return (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/modals';
 import { FormField, FormTextField, Notice, useSchemaForm } from '@/components/ui';
 import { useAccount } from '@/data';
-import { submitTo } from '@/features/errors';
+import { useSubmit } from '@/features/errors';
 import { ColorField } from './ColorField';
 import { saveSubject } from './organise';
 import { freeColor, subjectKey, type LibrarySubject } from './subjects';
@@ -25,14 +25,16 @@ export function SubjectDialog({ subjects, subject, onClose }: Props): ReactNode 
   });
   const { control, formState } = form;
 
-  const save = submitTo(form, async (look) => {
-    const key = subjectKey(look.name);
-    const namesake = subjects.find((other) => other.key === key && key !== subject?.key);
-    // Adding a teacher's subject makes it the user's own. Renaming onto one would merge the two.
-    if (namesake && (subject || namesake.ids.length > 0))
-      return form.setError('name', { message: t('subject.taken') });
-    await saveSubject(account, look, subject);
-    onClose();
+  const { submit: save } = useSubmit(form, {
+    async send(look) {
+      const key = subjectKey(look.name);
+      const namesake = subjects.find((other) => other.key === key && key !== subject?.key);
+      // Adding a teacher's subject makes it the user's own. Renaming onto one would merge the two.
+      if (namesake && (subject || namesake.ids.length > 0))
+        return form.setError('name', { message: t('subject.taken') });
+      await saveSubject(account, look, subject);
+      onClose();
+    },
   });
 
   return (

@@ -1,11 +1,10 @@
 import { materialDetails, type Material } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDiscardGuard } from '@/components/modals';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
 import { Button, EmptyState, Notice, Screen, toast, useSchemaForm } from '@/components/ui';
 import { useAccount, usePatch, useRecord } from '@/data';
-import { AfterFirstFetch, submitTo } from '@/features/errors';
+import { AfterFirstFetch, useSubmit } from '@/features/errors';
 import { DetailsFields } from './DetailsFields';
 import { useTargetGroups } from './useTargetGroups';
 
@@ -32,13 +31,14 @@ function EditForm({ material }: { material: Material }): ReactNode {
   const form = useSchemaForm(materialDetails, { title, subject, groupIds });
   const patch = usePatch('updateMaterial', { title, subject, groupIds });
   const { isDirty, isSubmitting, errors } = form.formState;
-  const allowLeaving = useDiscardGuard(isDirty);
 
-  const save = submitTo(form, async (details) => {
-    await patch({ params: { id: opened.id } }, details);
-    toast.success(t('material.saved'));
-    allowLeaving();
-    goBack();
+  const { submit } = useSubmit(form, {
+    unsaved: isDirty,
+    send: (details) => patch({ params: { id: opened.id } }, details),
+    onDone() {
+      toast.success(t('material.saved'));
+      goBack();
+    },
   });
 
   return (
@@ -48,7 +48,7 @@ function EditForm({ material }: { material: Material }): ReactNode {
       footer={
         <>
           <Notice tone="danger" message={errors.root?.message} />
-          <Button label={t('common:save')} busy={isSubmitting} onPress={save} />
+          <Button label={t('common:save')} busy={isSubmitting} onPress={submit} />
         </>
       }
     >

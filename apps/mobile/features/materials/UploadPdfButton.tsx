@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Notice } from '@/components/ui';
 import { titleFrom } from './pdfChecks';
-import { uploadMaterial } from './sendPdf';
 import { UploadProgress } from './UploadProgress';
+import { useNewMaterial } from './useNewMaterial';
 import { usePdfUpload } from './usePdfUpload';
 
 interface Props {
@@ -18,7 +18,17 @@ interface Props {
 /** Picks a PDF and uploads it at once under its file's name, private until a post attaches it. */
 export function UploadPdfButton({ subject, onUploaded, onBusyChange }: Props): ReactNode {
   const { t } = useTranslation(['library', 'common']);
-  const upload = usePdfUpload();
+  const upload = usePdfUpload(({ sending }) => ({
+    unsaved: sending,
+    question: {
+      title: t('upload.stopTitle'),
+      message: t('upload.stopMessage'),
+      confirmLabel: t('upload.stop'),
+      cancelLabel: t('upload.keep'),
+      destructive: true,
+    },
+  }));
+  const material = useNewMaterial();
   const [uploaded, setUploaded] = useState<Material>();
   const busy = upload.progress !== undefined;
 
@@ -28,12 +38,12 @@ export function UploadPdfButton({ subject, onUploaded, onBusyChange }: Props): R
   useEffect(() => void reportBusy(busy), [busy]);
   useEffect(() => void (uploaded && reportUploaded(uploaded)), [uploaded]);
 
-  async function send(): Promise<void> {
-    const material = await upload.send((sending) =>
-      uploadMaterial(sending, { title: titleFrom(sending.file.name), subject, groupIds: [] }),
+  const send = (): Promise<void> =>
+    upload.send(
+      (sending) =>
+        material.upload(sending, { title: titleFrom(sending.file.name), subject, groupIds: [] }),
+      setUploaded,
     );
-    setUploaded(material);
-  }
 
   if (upload.progress !== undefined) {
     return <UploadProgress progress={upload.progress} onCancel={upload.cancel} />;

@@ -1,7 +1,6 @@
-import { materialDetails } from '@textbook/contract';
+import { materialDetails, type Material } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDiscardGuard } from '@/components/modals';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
 import { Button, EmptyState, Notice, Screen, toast, useSchemaForm } from '@/components/ui';
 import { useOwnRecordsAreWhole, useMe } from '@/data';
@@ -9,8 +8,8 @@ import { Unfetched } from '@/features/errors';
 import { DetailsFields } from './DetailsFields';
 import { titleFrom } from './pdfChecks';
 import { PdfField } from './PdfField';
-import { uploadMaterial } from './sendPdf';
 import { UploadProgress } from './UploadProgress';
+import { useNewMaterial } from './useNewMaterial';
 import { usePdfUpload } from './usePdfUpload';
 import { useTargetGroups } from './useTargetGroups';
 
@@ -41,8 +40,9 @@ function UploadForm({ groupId }: { groupId: string | undefined }): ReactNode {
     subject: from?.subject ?? '',
     groupIds: from ? [from.id] : [],
   });
-  const upload = usePdfUpload();
-  const allowLeaving = useDiscardGuard(form.formState.isDirty || upload.file !== undefined);
+  const { isDirty } = form.formState;
+  const upload = usePdfUpload(({ chosen }) => ({ unsaved: isDirty || chosen }));
+  const material = useNewMaterial();
 
   async function choose(): ReturnType<typeof upload.choose> {
     const file = await upload.choose();
@@ -53,13 +53,14 @@ function UploadForm({ groupId }: { groupId: string | undefined }): ReactNode {
     return file;
   }
 
-  const submit = form.handleSubmit(async (details) => {
-    const material = await upload.send((sending) => uploadMaterial(sending, details));
-    if (!material) return;
-    toast.success(t('upload.done', { title: material.title }));
-    allowLeaving();
+  function finish({ title }: Material): void {
+    toast.success(t('upload.done', { title }));
     goBack();
-  });
+  }
+  const submit = form.handleSubmit((details) =>
+    upload.send((sending) => material.upload(sending, details), finish),
+  );
+  const arrived = upload.progress === undefined ? material.arrived : undefined;
 
   return (
     <Screen
@@ -68,6 +69,7 @@ function UploadForm({ groupId }: { groupId: string | undefined }): ReactNode {
       footer={
         <>
           <Notice tone="danger" message={upload.problem} />
+          <Notice message={arrived && t('upload.arrived', { title: arrived.title })} />
           {upload.progress === undefined ? (
             <Button icon="cloud-upload" label={t('upload.submit')} onPress={submit} />
           ) : (

@@ -1,18 +1,11 @@
-import {
-  editBetween,
-  routes,
-  type Call,
-  type Material,
-  type MaterialDetails,
-} from '@textbook/contract';
+import { routes, type Call, type Material } from '@textbook/contract';
 import { readReply, type Account } from '@/data';
+import type { Attempt } from '@/features/errors';
 import type { PickedFile, Upload } from '@/platform/pickFile';
 
-export interface Sending extends Pick<Upload, 'signal' | 'onProgress'> {
+export interface Sending extends Attempt, Pick<Upload, 'onProgress'> {
   account: Account;
   file: PickedFile;
-  /** The same for each attempt at one file, so that a lost reply does not make two materials. */
-  uploadId: string;
 }
 
 function jsonOrNothing(body: string): unknown {
@@ -23,35 +16,27 @@ function jsonOrNothing(body: string): unknown {
   }
 }
 
-async function send<Name extends 'uploadMaterial' | 'replaceMaterialFile'>(
-  { account, file, signal, onProgress }: Sending,
+export async function sendPdf<Name extends 'uploadMaterial' | 'replaceMaterialFile'>(
+  { account, file, signal, commit, ...sending }: Sending,
   name: Name,
   call: Call<Name>,
   fields: Record<string, string> = {},
 ): Promise<Material> {
-  // A small request finds a stale token or a dead connection before 200 MB does.
-  await account.catchUp();
+  function onProgress(bytes: number): void {
+    if (bytes >= file.size) commit();
+    sending.onProgress(bytes);
+  }
   const { method } = routes[name];
   const reply = await account.transfer(name, { ...call, signal, onProgress }, (transfer) =>
     file.upload({ ...transfer, method, fields }),
   );
+  commit();
   const material = readReply('getMaterial', reply.status, jsonOrNothing(reply.body));
   await account.applyReply(name, material);
   return material;
 }
 
-export async function uploadMaterial(
-  sending: Sending,
-  details: MaterialDetails,
-): Promise<Material> {
-  const fields = { ...details, id: sending.uploadId, groupIds: JSON.stringify(details.groupIds) };
-  const material = await send(sending, 'uploadMaterial', {}, fields);
-  // A retry is answered with the first attempt's material, and the form may have changed since.
-  const body = editBetween(material, details);
-  if (Object.keys(body).length === 0) return material;
-  return sending.account.call('updateMaterial', { params: { id: material.id }, body });
-}
-
+/** Safe to repeat: the same bytes make no new version. */
 export function replaceFile(sending: Sending, id: string): Promise<Material> {
-  return send(sending, 'replaceMaterialFile', { params: { id } });
+  return sendPdf(sending, 'replaceMaterialFile', { params: { id } });
 }

@@ -2,7 +2,6 @@ import { maxLength, slotDetails } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDiscardGuard } from '@/components/modals';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
 import {
   Button,
@@ -17,7 +16,7 @@ import {
   useSchemaForm,
 } from '@/components/ui';
 import { useAccount, useRecords } from '@/data';
-import { submitTo } from '@/features/errors';
+import { useSubmit } from '@/features/errors';
 import { useGroups } from '@/features/groups';
 import { newId } from '@/platform/ids';
 import { OverlapWarning } from './OverlapWarning';
@@ -40,14 +39,12 @@ export function SlotScreen({ route }: ScreenProps<'Slot'>): ReactNode {
   );
   const { control, formState } = form;
   const endsAtMidnight = useWatch({ control, name: 'end' }) === '00:00';
-  const release = useDiscardGuard(formState.isDirty);
 
-  const save = submitTo(form, async (details) => {
-    await (edited
-      ? account.update('slots', edited, details)
-      : account.save('slots', { ...details, id }));
-    release();
-    goBack();
+  const { submit: save } = useSubmit(form, {
+    unsaved: formState.isDirty,
+    send: (details) =>
+      edited ? account.update('slots', edited, details) : account.save('slots', { ...details, id }),
+    onDone: goBack,
   });
 
   const groupOptions = [

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/modals';
 import { FormTextField, Notice, toast, useSchemaForm } from '@/components/ui';
 import { useDevice } from '@/data';
-import { submitTo } from '@/features/errors';
+import { useSubmit } from '@/features/errors';
 
 export function DeleteAccountDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation(['settings', 'auth']);
@@ -12,14 +12,11 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }): React
   const form = useSchemaForm(routes.deleteAccount.body, { password: '' });
   const { isSubmitting, errors } = form.formState;
 
-  const submit = submitTo(
-    form,
-    async (body) => {
-      await device.deleteAccount(body);
-      toast.success(t('deletion.done'));
-    },
-    { wrongPassword: 'password' },
-  );
+  const { submit, mayLeave } = useSubmit(form, {
+    // The dialog goes with the account, before it could be told that it is done.
+    send: (body) => device.deleteAccount(body).then(() => toast.success(t('deletion.done'))),
+    fields: { wrongPassword: 'password' },
+  });
 
   return (
     <Dialog
@@ -28,6 +25,7 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }): React
       title={t('deletion.title')}
       message={t('deletion.message')}
       action={{ label: t('deletion.confirm'), onPress: submit, busy: isSubmitting }}
+      mayClose={mayLeave}
       onClose={onClose}
     >
       <FormTextField

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/modals';
 import { FormTextField, Notice, toast, useSchemaForm } from '@/components/ui';
 import { useAccount } from '@/data';
-import { submitTo } from '@/features/errors';
+import { useSubmit } from '@/features/errors';
 
 export function PasswordDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation(['settings', 'auth', 'common']);
@@ -12,15 +12,14 @@ export function PasswordDialog({ onClose }: { onClose: () => void }): ReactNode 
   const form = useSchemaForm(routes.changePassword.body, { currentPassword: '', newPassword: '' });
   const { control, formState } = form;
 
-  const submit = submitTo(
-    form,
-    async (body) => {
-      await account.call('changePassword', { body });
+  const { submit, mayLeave } = useSubmit(form, {
+    send: (body) => account.call('changePassword', { body }),
+    onDone() {
       toast.success(t('password.saved'));
       onClose();
     },
-    { wrongPassword: 'currentPassword' },
-  );
+    fields: { wrongPassword: 'currentPassword' },
+  });
 
   return (
     <Dialog
@@ -28,6 +27,7 @@ export function PasswordDialog({ onClose }: { onClose: () => void }): ReactNode 
       title={t('password.title')}
       message={t('password.message')}
       action={{ label: t('common:save'), onPress: submit, busy: formState.isSubmitting }}
+      mayClose={mayLeave}
       onClose={onClose}
     >
       <FormTextField

@@ -13,7 +13,7 @@ import {
   useSchemaForm,
 } from '@/components/ui';
 import { useMe, usePatch } from '@/data';
-import { submitTo } from '@/features/errors';
+import { useSubmit } from '@/features/errors';
 
 export function ProfileCard(): ReactNode {
   const { t } = useTranslation(['settings', 'auth']);
@@ -43,12 +43,16 @@ function NameDialog({ onClose }: { onClose: () => void }): ReactNode {
   const form = useSchemaForm(routes.updateProfile.body, { displayName });
   const patch = usePatch('updateProfile', form.getValues());
   const { isSubmitting, errors } = form.formState;
-  const submit = submitTo(form, (values) => patch({}, values).then(onClose));
+  const { submit, mayLeave } = useSubmit(form, {
+    send: (values) => patch({}, values),
+    onDone: onClose,
+  });
   return (
     <Dialog
       icon="person"
       title={t('editName')}
       action={{ label: t('common:save'), onPress: submit, busy: isSubmitting }}
+      mayClose={mayLeave}
       onClose={onClose}
     >
       <FormTextField

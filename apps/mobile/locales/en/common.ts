@@ -39,6 +39,10 @@ export default {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  request: {
+    unstoppable: 'This was already sent and can’t be stopped. Wait for the answer.',
+    unanswered: 'No answer came, so what you sent may have gone through.',
+  },
   crash: {
     title: 'Something went wrong',
     message: 'Your books and saved work are safe.',

@@ -153,6 +153,11 @@ export default {
     cancel: 'Cancel upload',
     done: '“{{title}}” uploaded',
     attach: 'Upload a PDF',
+    arrived: '“{{title}}” did arrive. Uploading again changes it, and makes no second copy.',
+    stopTitle: 'Stop the upload?',
+    stopMessage: 'The file has not arrived yet, and will not be attached.',
+    stop: 'Stop',
+    keep: 'Keep uploading',
   },
   replace: {
     title: 'Replace “{{title}}”',
@@ -160,5 +165,6 @@ export default {
     message: 'Students are offered the update. Their annotations stay on the same page numbers.',
     submit: 'Replace',
     done: 'File replaced',
+    arrived: 'The new file did arrive, and has replaced the old one.',
   },
 };

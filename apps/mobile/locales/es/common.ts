@@ -41,6 +41,10 @@ export default {
     confirm: 'Descartar',
     cancel: 'Seguir editando',
   },
+  request: {
+    unstoppable: 'Ya se ha enviado y no se puede detener. Espera la respuesta.',
+    unanswered: 'No llegó respuesta, así que puede que lo que enviaste sí se haya guardado.',
+  },
   crash: {
     title: 'Algo ha fallado',
     message: 'Tus libros y lo que has guardado están a salvo.',

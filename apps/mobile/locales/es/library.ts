@@ -157,6 +157,11 @@ export default {
     cancel: 'Cancelar la subida',
     done: 'Se subió «{{title}}»',
     attach: 'Subir un PDF',
+    arrived: '«{{title}}» sí llegó. Si vuelves a subirlo se modifica, sin crear otra copia.',
+    stopTitle: '¿Detener la subida?',
+    stopMessage: 'El archivo aún no ha llegado y no se adjuntará.',
+    stop: 'Detener',
+    keep: 'Seguir subiendo',
   },
   replace: {
     title: 'Reemplazar «{{title}}»',
@@ -165,5 +170,6 @@ export default {
       'Se ofrece la actualización a tus estudiantes. Sus anotaciones siguen en las mismas páginas.',
     submit: 'Reemplazar',
     done: 'Archivo reemplazado',
+    arrived: 'El archivo nuevo sí llegó y ha reemplazado al anterior.',
   },
 } satisfies typeof en;

@@ -41,9 +41,18 @@ export const disk = { ...healthy };
 afterEach(() => void Object.assign(disk, healthy));
 afterAll(() => fs.rmSync(root, { recursive: true, force: true }));
 
-function request(url: string, options: http.RequestOptions, body?: Buffer) {
+const uplink = { free: Promise.resolve() };
+
+/** Keeps uploads at their first byte, as a slow link does, until the result is called. */
+export function stallUploads() {
+  let resume = () => {};
+  uplink.free = new Promise((resolve) => (resume = resolve));
+  return resume;
+}
+
+function request(url: string, options: http.RequestOptions, body?: Buffer, onSent?: () => void) {
   return new Promise<http.IncomingMessage>((resolve, reject) => {
-    http.request(url, options, resolve).on('error', reject).end(body);
+    http.request(url, options, resolve).on('error', reject).end(body, onSent);
   });
 }
 
@@ -135,8 +144,13 @@ export class File extends Entry {
     ]);
     const type = { 'content-type': `multipart/form-data; boundary=${boundary}` };
     const { httpMethod: method, headers, signal } = options;
-    const reply = await request(url, { method, signal, headers: { ...headers, ...type } }, body);
-    options.onProgress?.({ bytesSent: body.length });
+    await uplink.free;
+    const reply = await request(
+      url,
+      { method, signal, headers: { ...headers, ...type } },
+      body,
+      () => options.onProgress?.({ bytesSent: body.length }),
+    );
     return { status: reply.statusCode, body: Buffer.concat(await reply.toArray()).toString() };
   }
 }
