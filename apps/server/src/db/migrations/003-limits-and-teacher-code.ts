@@ -16,9 +16,8 @@ create table usage (
 
 insert into usage ("userId", "personalBytes")
 select "userId", sum(octet_length(cast(fields as text))) from "personalRecords"
-where not deleted group by "userId";
+where not deleted group by "userId"
 
-create index comments_by_author on comments ("authorId", "postId") where not deleted
 `;
 
 export async function up(db: Kysely<unknown>): Promise<void> {
