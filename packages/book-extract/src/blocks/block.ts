@@ -20,11 +20,10 @@ export interface LineBlock {
   box: Box;
 }
 
-export const areaOf = (kind: BlockKind, rows: Row[], more: Box[] = []): Area => ({
-  kind,
-  rows,
-  ...around([...rows, ...more]),
-});
+export function areaOf(kind: BlockKind, rows: Row[], more: Box[] = []): Area {
+  const { left, right, top, bottom } = around([...rows, ...more]);
+  return { left, right, top, bottom, kind, rows };
+}
 
 /** In points. */
 const THICKEST_RULE = 3.5;
@@ -63,7 +62,8 @@ export function cluster<Part extends Box>(
 ): Cluster<Part>[] {
   const clusters: Cluster<Part>[] = [];
   for (const part of parts) {
-    let grown: Cluster<Part> = { ...around([part]), parts: [part] };
+    const { left, right, top, bottom } = part;
+    let grown: Cluster<Part> = { left, right, top, bottom, parts: [part] };
     for (let at = clusters.length - 1; at >= 0; at--) {
       const other = clusters[at];
       if (!other || !near(other, grown)) continue;

@@ -2,8 +2,7 @@ import type { BlockKind } from '@textbook/book-text';
 import { heightOf, widthOf, type Box } from '../layout/glyph';
 import { isAbove, type Area } from './block';
 import { BULLET, CAPTION, ENUMERATOR, NOTE_SIGN, SECTION_NUMBER, SENTENCE_END } from './labels';
-import { isContentsLine } from './paragraphs';
-import { isProse, type Row } from './rows';
+import { isContentsLine, isProse, type Row } from './rows';
 
 /** Headings are set at least this large, and footnotes at most this small, against the body. */
 export const LARGE_TYPE = 1.12;

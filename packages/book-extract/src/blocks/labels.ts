@@ -12,8 +12,9 @@ export const NOTE_SIGN = /^(?:\d{1,3}|[*∗†‡§¶])/;
 export const CAPTION =
   /^(?:fig(?:ure|ura|uur|ur)?|tab(?:le|leau|la|ela|ella|elle|el)?|abb(?:ildung)?|bild|cuadro|quadro|gr[aá]fico|chart|diagram|exhibit|plate|listing|rys(?:unek)?|obr(?:ázek)?|şekil|рис(?:унок)?|табл(?:ица|иця)?|図|图|圖|表|그림|표|(?:ال)?شكل|(?:ال)?جدول)\.? ?[A-Z]?\.?\p{Nd}+(?:[.\-–]\p{Nd}+)*[a-z]?/iu;
 
-/** A line of a table of contents. */
-export const LEADER = /(?:[.·…] ?){4,} ?(?:\p{Nd}+|[ivxlc]+)$/u;
+/** How a line of a table of contents ends. */
+export const LEADER = /(?:[.·…] ?){4}(?:\p{Nd}+|[ivxlc]+)$/u;
+export const LAST_NUMBER = / (?:\d{1,4}|[ivx]{1,5})$/;
 
 export const PAGE_NUMBER = /^[-–—[( ]*(?:\p{Nd}{1,5}|[ivxlc]{1,7}|[IVX]{1,5})[-–—\]) ]*$/u;
 

@@ -1,8 +1,8 @@
 import { commonest } from '../commonest';
 import { middleOf, widthOf, type Box } from '../layout/glyph';
 import { sharedWidth } from './block';
-import { BROKEN_WORD, BULLET, ENUMERATOR, LEADER, LOWER_CASE_START, SENTENCE_END } from './labels';
-import { isNumberedFormula, isProse, isSameSize, type Row } from './rows';
+import { BROKEN_WORD, BULLET, ENUMERATOR, LOWER_CASE_START, SENTENCE_END } from './labels';
+import { isContentsLine, isNumberedFormula, isProse, isSameSize, type Row } from './rows';
 
 // In ems.
 const INDENT = 0.5;
@@ -14,12 +14,6 @@ const EXTRA_LEADING = 0.22;
 /** A row's place along its line, growing in the direction that it is read in. */
 const startOf = (box: Box, leftwards: boolean): number => (leftwards ? -box.right : box.left);
 const endOf = (box: Box, leftwards: boolean): number => (leftwards ? -box.left : box.right);
-
-export const isContentsLine = ({ text, gaps, right, size }: Row): boolean =>
-  LEADER.test(text) ||
-  (/\p{L}.* (?:\d{1,4}|[ivx]{1,5})$/u.test(text) &&
-    right - (gaps.at(-1)?.right ?? 0) < 2.5 * size &&
-    gaps.length < 3);
 
 /** The usual step from baseline to baseline in ems, for each size of type. */
 function leadingsOf(rows: Row[]): (size: number) => number {

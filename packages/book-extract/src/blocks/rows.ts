@@ -12,7 +12,7 @@ import {
   type Glyph,
   type Line,
 } from '../layout/glyph';
-import { FORMULA_NUMBER } from './labels';
+import { FORMULA_NUMBER, LAST_NUMBER, LEADER } from './labels';
 
 /** A line as a reader sees it. A fraction or a stacked index makes several `Line`s of one. */
 export interface Row extends Box {
@@ -47,7 +47,11 @@ const MIN_WORD_LENGTH = 4;
 const NEARLY_ALL = 0.85;
 
 /** Each character of these scripts counts as half a word. */
-const isUnspaced = ({ text }: Glyph): boolean => text >= '\u2e80' && text < '\ua000';
+function isUnspaced({ text }: Glyph): boolean {
+  const code = text.charCodeAt(0);
+  return code >= 0x2e80 && code < 0xa000;
+}
+
 const startsWord = ({ space }: Glyph): boolean => space === 'drawn' || space === 'guessed';
 
 function countWords(glyphs: Glyph[]): { words: number; wordShare: number } {
@@ -91,12 +95,11 @@ function textOf(line: Line): string {
 /** Code, formulas and Latin letters among Japanese are often in another size than their text. */
 function textHeight(glyphs: Glyph[]): number {
   const usual = usualHeight(glyphs);
-  const text = glyphs.filter(
-    (glyph) => !glyph.face.code && !glyph.face.math && heightOf(glyph) > 0.85 * usual,
-  );
-  if (text.length === glyphs.length && !text.some(isUnspaced)) return usual;
-  const unspaced = text.filter(isUnspaced);
-  return usualHeight(unspaced.length > 0 ? unspaced : text) || usual;
+  const unspaced = glyphs.filter((glyph) => isUnspaced(glyph) && heightOf(glyph) > 0.85 * usual);
+  if (unspaced.length > 0) return usualHeight(unspaced);
+  const isText = (glyph: Glyph): boolean =>
+    !glyph.face.code && !glyph.face.math && heightOf(glyph) > 0.85 * usual;
+  return (!glyphs.every(isText) && usualHeight(glyphs.filter(isText))) || usual;
 }
 
 function measure(lines: Line[], order: number): Row[] {
@@ -120,9 +123,14 @@ function measure(lines: Line[], order: number): Row[] {
   const box = around(glyphs);
   // A drop capital reaches down beside the next rows.
   if (heightOf(first) > 1.8 * height) box.bottom = usual.bottom;
+  const { words, wordShare } = countWords(glyphs);
   const row = {
-    ...box,
-    ...countWords(glyphs),
+    left: box.left,
+    right: box.right,
+    top: box.top,
+    bottom: box.bottom,
+    words,
+    wordShare,
     lines,
     order,
     text: lines.map(textOf).join(' '),
@@ -179,6 +187,12 @@ export const isProse = (row: Row): boolean =>
 
 export const isNumberedFormula = ({ text, gaps, right, size, math }: Row): boolean =>
   math && FORMULA_NUMBER.test(text) && right - (gaps.at(-1)?.right ?? -Infinity) < 4 * size;
+
+export function isContentsLine({ text, gaps, right, size, words }: Row): boolean {
+  const end = text.slice(-16);
+  const setApart = gaps.length < 3 && right - (gaps.at(-1)?.right ?? -Infinity) < 2.5 * size;
+  return (setApart && words > 0 && LAST_NUMBER.test(end)) || LEADER.test(end);
+}
 
 export const isSameSize = (a: number, b: number): boolean =>
   Math.abs(a - b) < 0.06 * Math.max(a, b);

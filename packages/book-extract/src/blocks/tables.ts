@@ -1,8 +1,7 @@
 import { around, heightOf, widthOf, type Box } from '../layout/glyph';
 import { holds, isAbove, sharedHeight, sharedWidth } from './block';
 import { BULLET, ENUMERATOR, SECTION_NUMBER } from './labels';
-import { isContentsLine } from './paragraphs';
-import { isProse, type Row } from './rows';
+import { isContentsLine, isProse, type Row } from './rows';
 
 /** Gaps that part cells. The one after a list's marker or a heading's number does not. */
 function cellGaps(row: Row): Box[] {

@@ -103,5 +103,10 @@ export function areLevel(a: Glyph, b: Glyph): boolean {
 
 /** The median height of some glyphs, or 0 of none. */
 export function usualHeight(glyphs: Glyph[]): number {
-  return new Float64Array(glyphs.map(heightOf)).sort()[glyphs.length >> 1] ?? 0;
+  const middle = glyphs.length >> 1;
+  const guess = glyphs[middle] ? heightOf(glyphs[middle]) : 0;
+  // Most lines are in one size, which needs no sorting.
+  let same = 0;
+  for (const glyph of glyphs) if (heightOf(glyph) === guess) same++;
+  return same > middle ? guess : (new Float64Array(glyphs.map(heightOf)).sort()[middle] ?? 0);
 }
