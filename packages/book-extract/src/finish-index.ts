@@ -53,13 +53,16 @@ export function finishIndex(index: IndexContent): IndexContent {
   const paragraphs: string[] = [];
   const finished = pages.map((page, at) => {
     const blocks = page.blocks.map((block) => ({
-      ...block,
       kind: settledKind(page, block, heads.has(block), bodySize),
+      start: block.start,
+      end: block.end,
+      rect: block.rect,
     }));
     for (const { kind, start, end } of blocks) {
       if (kind === 'paragraph' || kind === 'item') paragraphs.push(page.text.slice(start, end));
     }
-    return finishPage(index.pages[at] ?? EMPTY_PAGE, page.size, bodySize, blocks);
+    const { text, anchors, styles } = page;
+    return finishPage(index.pages[at] ?? EMPTY_PAGE, { text, anchors, styles, blocks }, bodySize);
   });
   return { ...index, pages: finished, bodySize, language: languageOf(paragraphs) };
 }

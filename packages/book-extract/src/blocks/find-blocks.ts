@@ -98,7 +98,9 @@ export function findBlocks(lines: Line[], drawings: Drawing[], size: PageSize): 
     text.filter((line) => turnOf(line) === turn),
     drawings
       .filter((drawing) => areNear(drawing, sheet, 0))
-      .map((drawing) => ({ ...upright(drawing, turn), plain: drawing.plain })),
+      .map((drawing) =>
+        turn === 0 ? drawing : { ...upright(drawing, turn), plain: drawing.plain },
+      ),
     upright(sheet, turn),
   );
   const blocks = areas.map((area) => ({

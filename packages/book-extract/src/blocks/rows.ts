@@ -6,6 +6,7 @@ import {
   heightOf,
   isLetter,
   sizeOf,
+  startsWithin,
   usualHeight,
   widthOf,
   type Box,
@@ -47,11 +48,7 @@ const MIN_WORD_LENGTH = 4;
 const NEARLY_ALL = 0.85;
 
 /** Each character of these scripts counts as half a word. */
-function isUnspaced({ text }: Glyph): boolean {
-  const code = text.charCodeAt(0);
-  return code >= 0x2e80 && code < 0xa000;
-}
-
+const isUnspaced = (glyph: Glyph): boolean => startsWithin(glyph, 0x2e80, 0xa000);
 const startsWord = ({ space }: Glyph): boolean => space === 'drawn' || space === 'guessed';
 
 function countWords(glyphs: Glyph[]): { words: number; wordShare: number } {

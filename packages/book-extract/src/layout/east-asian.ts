@@ -2,15 +2,16 @@ import {
   gapBetween,
   heightOf,
   middleOf,
+  startsWithin,
   upright,
   usualHeight,
   type Glyph,
   type Line,
 } from './glyph';
 
-const isKana = ({ text }: Glyph): boolean => text >= '\u3041' && text < '\u3130';
-const isIdeograph = ({ text }: Glyph): boolean => text >= '\u3400' && text < '\ua000';
-const isFullWidth = ({ text }: Glyph): boolean => text >= '\u2e80';
+const isKana = (glyph: Glyph): boolean => startsWithin(glyph, 0x3041, 0x3130);
+const isIdeograph = (glyph: Glyph): boolean => startsWithin(glyph, 0x3400, 0xa000);
+const isFullWidth = (glyph: Glyph): boolean => startsWithin(glyph, 0x2e80, Infinity);
 
 /** How many glyphs away from its word a reading may be drawn. */
 const RUBY_REACH = 60;

@@ -60,13 +60,21 @@ export function rectOf(box: Box, { width, height }: PageSize): Rect {
   return { x, y, w: widthOf(box) / width, h: heightOf(box) / height };
 }
 
-// The first test is much quicker, and this runs for every glyph.
-export const isLetter = ({ text }: Glyph): boolean =>
-  /^[a-zA-Z]/.test(text) || /^\p{L}/u.test(text);
+/** Whether its first UTF-16 unit is in a range. Comparing the strings is several times slower. */
+export function startsWithin({ text }: Glyph, first: number, end: number): boolean {
+  const code = text.charCodeAt(0);
+  return code >= first && code < end;
+}
+
+export function isLetter({ text }: Glyph): boolean {
+  const code = text.charCodeAt(0);
+  // This runs for every glyph, and most are ASCII.
+  return code < 0x80 ? (code | 0x20) >= 0x61 && (code | 0x20) <= 0x7a : /^\p{L}/u.test(text);
+}
 
 /** Whether it ends in an Arabic letter that joins the one after it. */
 export const joinsNext = ({ text }: Glyph): boolean =>
-  text >= '\u0626' && /(?![اةدذرزژو])[\u0626-\u064a\u067e-\u06cc]\p{M}*$/u.test(text);
+  text.charCodeAt(0) >= 0x626 && /(?![اةدذرزژو])[\u0626-\u064a\u067e-\u06cc]\p{M}*$/u.test(text);
 
 export const heightOf = (box: Box): number => box.bottom - box.top;
 export const widthOf = (box: Box): number => box.right - box.left;

@@ -82,7 +82,8 @@ function isMostlyRightToLeft(glyphs: Glyph[]): boolean {
 export function intoReadingOrder(lines: Line[]): Line[] {
   let pageRunsLeft: boolean | undefined;
   return lines.map((line) => {
-    if (!line.some(({ text }) => text >= '\u0590' && RIGHT_TO_LEFT.test(text))) return line;
+    if (!line.some(({ text }) => text.charCodeAt(0) >= 0x590 && RIGHT_TO_LEFT.test(text)))
+      return line;
     pageRunsLeft ??= isMostlyRightToLeft(lines.flat());
     const read = pageRunsLeft || isMostlyRightToLeft(line) ? readLeftwards : readRightwards;
     return read(fromTheLeft(line)).flatMap((item, index, items) => {

@@ -3,6 +3,7 @@ import {
   heightOf,
   isLetter,
   joinsNext,
+  startsWithin,
   type Glyph,
   type Line,
   type Space,
@@ -18,8 +19,8 @@ const WIDEST_CLUSTER = 2;
 
 const LIGATURE = /^(f[fijlt]+|Th|[\ufb00-\ufb06])$/;
 
-const isHangul = ({ text }: Glyph): boolean => text >= '\uac00' && text < '\ud7b0';
-const isThai = ({ text }: Glyph): boolean => text >= '\u0e00' && text < '\u0e80';
+const isHangul = (glyph: Glyph): boolean => startsWithin(glyph, 0xac00, 0xd7b0);
+const isThai = (glyph: Glyph): boolean => startsWithin(glyph, 0x0e00, 0x0e80);
 
 const gapShare = (a: Glyph, b: Glyph): number =>
   gapBetween(a, b) / Math.max(heightOf(a), heightOf(b));

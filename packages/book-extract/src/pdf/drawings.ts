@@ -91,7 +91,8 @@ export function readDrawings(page: number): Drawing[] {
     if (box.right < box.left || box.top < box.bottom) return;
     const plain =
       type !== OBJECTS.path || pdfium.FPDFPath_CountSegments(object) <= MAX_FRAME_SEGMENTS;
-    drawings.push({ ...place(box), plain });
+    const { left, right, top, bottom } = place(box);
+    drawings.push({ left, right, top, bottom, plain });
   }
 
   const display = displayOf(page);

@@ -130,6 +130,7 @@ export function readGlyphs(page: number, size: PageSize): Glyph[] {
       const measured = !slanted && heightOf(box) < 4 * em;
       // Of a character that the file spells out, PDFium gives only the ink.
       const inked = measured && box.left > pen.left && box.left - pen.left < BEARING * em;
+      const isAscii = text.charCodeAt(0) < 0x7f;
       const glyph: Glyph = {
         text,
         turn,
@@ -142,9 +143,13 @@ export function readGlyphs(page: number, size: PageSize): Glyph[] {
         bottom: measured ? pen.top + DESCENT * em : box.bottom,
         staysInLine: slanted && !lineEnded && previous?.setting.slanted === true,
         rough: false,
-        unmapped: pdfium.FPDFText_HasUnicodeMapError(textPage, index) === 1,
+        unmapped:
+          sibling && isAscii && !sibling.glyph.unknown
+            ? sibling.glyph.unmapped
+            : pdfium.FPDFText_HasUnicodeMapError(textPage, index) === 1,
+        unknown: undefined,
       };
-      if (!glyph.face.math && (text === UNREADABLE || (glyph.unmapped && text > '~')))
+      if (!glyph.face.math && (text === UNREADABLE || (glyph.unmapped && !isAscii)))
         glyph.unknown = identify(glyph, object, index);
       glyphs.push(glyph);
       previous = { glyph, object, setting, box, pen };

@@ -38,9 +38,12 @@ function isPicture(page: number, { width, height }: PageSize): boolean {
 /** A font's own codes are often ASCII. This share of control codes among them shows they are not. */
 const GIBBERISH = 0.08;
 
+const isUnreadable = ({ text }: Glyph): boolean =>
+  text.length === 1 ? text === UNREADABLE : text.includes(UNREADABLE);
+
 /** The glyphs whose meaning is known. None on a page of gibberish, which reads better as a scan. */
 export function readableGlyphs(glyphs: Glyph[]): Glyph[] {
-  const readable = glyphs.filter(({ text }) => !text.includes(UNREADABLE));
+  const readable = glyphs.filter((glyph) => !isUnreadable(glyph));
   const guessed = glyphs.filter(({ unmapped }) => unmapped).length > glyphs.length / 2;
   return readable.length > glyphs.length * (guessed ? 1 - GIBBERISH : 0.5) ? readable : [];
 }
@@ -77,9 +80,8 @@ export async function extractPage(
       ? pdfium.FPDFPage_CountObjects(page) > 0
       : glyphs.length <= LONGEST_STAMP && isPicture(page, size);
   // The large brackets of a formula have no text, and belong in its picture.
-  const signs = drawn
-    .filter(({ text }) => text.includes(UNREADABLE))
-    .map((glyph) => ({ ...asDisplayed(glyph, glyph.turn), plain: false }));
+  const unread = glyphs.length < drawn.length ? drawn.filter(isUnreadable) : [];
+  const signs = unread.map((glyph) => ({ ...asDisplayed(glyph, glyph.turn), plain: false }));
   const drawings = [...readDrawings(page), ...signs];
   return { ...indexLines(intoLines(glyphs), drawings, { document, page, size }), needsScan };
 }

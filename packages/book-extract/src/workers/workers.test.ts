@@ -1,29 +1,17 @@
 import { execFileSync, spawn } from 'node:child_process';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
 import { constants } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
-import { build } from 'esbuild';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { createExtractor } from '..';
 import { makeScannedPdf, withFile } from '../testing';
+import { bundleExtractor } from '../testing/bundle';
 
-const here = (path) => fileURLToPath(new URL(path, import.meta.url));
 let outdir;
 
-// Bundled as the server is, and inside the project so that the bundle finds its packages.
 beforeAll(async () => {
-  outdir = await mkdtemp(here('../../../../node_modules/.book-bundle-'));
-  await build({
-    entryPoints: { extract: here('../index.ts'), 'book-worker': here('book-worker.ts') },
-    external: ['@embedpdf/pdfium', 'tesseract.js'],
-    outdir,
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-  });
-  await writeFile(join(outdir, 'package.json'), '{"type":"module"}');
+  outdir = await bundleExtractor();
   await writeFile(
     join(outdir, 'main.js'),
     `import { indexFully } from './extract.js';

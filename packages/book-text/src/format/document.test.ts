@@ -3,7 +3,6 @@ import { gunzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
-  finishPage,
   IndexFormatError,
   indexPage,
   openRows,
@@ -14,7 +13,7 @@ import {
   writeIndex,
 } from '..';
 import { pageText, seeded } from '../testing/arbitraries';
-import { bookOf, indexOf, SIZE, typeset } from '../testing/books';
+import { bookOf, finished, indexOf, typeset } from '../testing/books';
 
 const TEXTS = ['Größe der photo-\nsynthesis', '', 'tab\tand "quotes" 赤黒木'];
 const plain = {
@@ -41,7 +40,7 @@ const structure = {
   ],
 };
 const pages = TEXTS.map((text, at) =>
-  finishPage(indexPage({ ...typeset(text), ...(at === 0 && structure) }), SIZE, 10),
+  finished({ ...typeset(text), ...(at === 0 && structure) }, 10),
 );
 const document = indexOf(TEXTS, {
   pages,

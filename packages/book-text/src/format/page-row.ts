@@ -39,17 +39,13 @@ export function indexPage(content: PageContent & Partial<PageStructure>): Indexe
 /** A page with its final blocks, and with what ranking needs, once the whole book is known. */
 export function finishPage(
   { row, folded }: IndexedPage,
-  size: PageSize,
+  { text, anchors, styles, blocks }: Pick<StoredPage, 'text' | 'anchors' | 'styles' | 'blocks'>,
   bodySize: number,
-  blocks?: readonly Block[],
 ): IndexedPage {
   const fields = row.split('\t');
-  if (blocks && fields.length > BLOCKS) fields[BLOCKS] = writeBlocks(blocks);
-  const page = new StoredPage(fields.join('\t'), size);
-  return {
-    row: fields.join('\t'),
-    folded: { ...folded, ...foldStructure(page, folded, bodySize) },
-  };
+  if (fields.length > BLOCKS) fields[BLOCKS] = writeBlocks(blocks);
+  const structure = foldStructure({ text, anchors, styles, blocks }, folded, bodySize);
+  return { row: fields.join('\t'), folded: { ...folded, ...structure } };
 }
 
 /** A page's row. Snippets need only its text, so each other field is read on first use. */

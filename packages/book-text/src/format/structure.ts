@@ -2,8 +2,9 @@ import { BLOCK_KINDS, type Block, type Link, type Style } from '../page/structur
 import { PAGE_UNITS, type Rect } from '../page/types';
 import { check, isCount, isIntegers, isList, readJson } from './read';
 
-/** The bits of a style's flags, from the lowest. */
-const FLAGS = ['bold', 'italic', 'code', 'math', 'raised', 'lowered'] as const;
+const FLAGS = { bold: 1, italic: 2, code: 4, math: 8, raised: 16, lowered: 32 };
+/** A face is its size in tenths of a point times this, plus its flags. */
+const SIZE_STEP = 64;
 /** Blocks and links need less precision than letters, and fewer digits make a smaller index. */
 const RECT_UNITS = PAGE_UNITS / 4;
 
@@ -17,10 +18,9 @@ function writeRect({ x, y, w, h }: Rect): number[] {
   return [left, top, Math.ceil(scaled(x + w)) - left, Math.ceil(scaled(y + h)) - top];
 }
 
-function readRect(numbers: unknown[], what: string): Rect {
-  check(numbers.length === 4 && isCounts(numbers), what);
-  const [x = 0, y = 0, w = 0, h = 0] = numbers.map((units) => units / RECT_UNITS);
-  return { x, y, w, h };
+function readRect([x, y, w, h]: unknown[], what: string): Rect {
+  check(isCount(x) && isCount(y) && isCount(w) && isCount(h), what);
+  return { x: x / RECT_UNITS, y: y / RECT_UNITS, w: w / RECT_UNITS, h: h / RECT_UNITS };
 }
 
 function readLists(json: string | undefined, what: string): unknown[][] {
@@ -32,8 +32,14 @@ function readLists(json: string | undefined, what: string): unknown[][] {
 export function writeStyles(styles: readonly Style[]): string {
   const faces = new Map<number, number>();
   const stretches = styles.flatMap((style) => {
-    const flags = FLAGS.reduce((bits, flag, bit) => bits | (Number(style[flag]) << bit), 0);
-    const face = Math.round(style.size * 10) * 2 ** FLAGS.length + flags;
+    const face =
+      Math.round(style.size * 10) * SIZE_STEP +
+      (style.bold ? FLAGS.bold : 0) +
+      (style.italic ? FLAGS.italic : 0) +
+      (style.code ? FLAGS.code : 0) +
+      (style.math ? FLAGS.math : 0) +
+      (style.raised ? FLAGS.raised : 0) +
+      (style.lowered ? FLAGS.lowered : 0);
     if (!faces.has(face)) faces.set(face, faces.size);
     return [faces.get(face), style.end - style.start];
   });
@@ -47,17 +53,16 @@ export function readStyles(json: string | undefined, textLength: number): Style[
   for (let at = 0, start = 0; at < stretches.length; at += 2) {
     const [face, length] = [faces[stretches[at] ?? 0], stretches[at + 1]];
     check(face !== undefined && isCount(length, textLength - start), 'page style');
-    const has = (flag: (typeof FLAGS)[number]): boolean => (face >> FLAGS.indexOf(flag)) % 2 === 1;
     styles.push({
       start,
       end: (start += length),
-      size: (face >> FLAGS.length) / 10,
-      bold: has('bold'),
-      italic: has('italic'),
-      code: has('code'),
-      math: has('math'),
-      raised: has('raised'),
-      lowered: has('lowered'),
+      size: Math.floor(face / SIZE_STEP) / 10,
+      bold: (face & FLAGS.bold) !== 0,
+      italic: (face & FLAGS.italic) !== 0,
+      code: (face & FLAGS.code) !== 0,
+      math: (face & FLAGS.math) !== 0,
+      raised: (face & FLAGS.raised) !== 0,
+      lowered: (face & FLAGS.lowered) !== 0,
     });
   }
   return styles;
@@ -100,7 +105,7 @@ export function writeLinks(links: readonly Link[]): string {
 
 export function readLinks(json: string | undefined): Link[] {
   return readLists(json, 'link').map((fields) => {
-    const rect = readRect(fields.slice(0, 4), 'link');
+    const rect = readRect(fields, 'link');
     const [target, percent] = fields.slice(4);
     if (typeof target === 'string') return { rect, url: target };
     check(isCount(target) && target > 0 && isCount(percent, 100), 'link');

@@ -1,5 +1,4 @@
 import { BLOCK_KINDS, type PageStructure, type Style } from '../page/structure';
-import type { PageText } from '../page/types';
 import { foldedOffsets, type Anchors, type FoldedPage } from '../text/fold';
 import { check, isCount, isIntegers } from './read';
 
@@ -22,7 +21,7 @@ const emphasisOf = ({ bold, italic, code }: Style): number =>
   (bold ? EMPHASIS.bold : 0) + (italic ? EMPHASIS.italic : 0) + (code ? EMPHASIS.code : 0);
 
 export function foldStructure(
-  page: PageText & PageStructure & { anchors: Anchors },
+  page: Omit<PageStructure, 'links'> & { text: string; anchors: Anchors },
   folded: FoldedPage,
   bodySize: number,
 ): FoldedStructure {

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { finishPage, indexPage, openRows, splitIndex, suggestAmong } from '..';
-import { bookOf, indexOf, SIZE, typeset } from '../testing/books';
+import { openRows, splitIndex, suggestAmong } from '..';
+import { bookOf, finished, indexOf, typeset } from '../testing/books';
 
 const PLAIN = {
   size: 10,
@@ -30,7 +30,7 @@ function styled(markup: string) {
     });
     blocks.push({ kind, start, end: text.length - 1, rect: RECT });
   }
-  return finishPage(indexPage({ ...typeset(text), styles, blocks }), SIZE, PLAIN.size);
+  return finished({ ...typeset(text), styles, blocks }, PLAIN.size);
 }
 
 const styledBook = (pages: string[], more = {}) =>

@@ -1,4 +1,12 @@
-import { indexPage, openRows, splitIndex, writeIndex, type IndexContent } from '..';
+import {
+  finishPage,
+  indexPage,
+  openRows,
+  readPage,
+  splitIndex,
+  writeIndex,
+  type IndexContent,
+} from '..';
 
 export const SIZE = { width: 600, height: 800 };
 /** In page units: every character is this wide, and every line this high. */
@@ -21,6 +29,12 @@ export function typeset(text: string, turn = 0) {
     return run;
   });
   return { text, runs: runs.filter(({ edges }) => edges.length > 1), size: SIZE };
+}
+
+/** A page with styles, blocks or links, as the server would store it. */
+export function finished(content: Parameters<typeof indexPage>[0], bodySize: number) {
+  const page = indexPage(content);
+  return finishPage(page, readPage(page, SIZE), bodySize);
 }
 
 export function indexOf(texts: string[], more: Partial<IndexContent> = {}) {

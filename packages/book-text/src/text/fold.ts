@@ -111,7 +111,8 @@ function sourceOffset(anchors: Anchors, offset: number): number {
 /** Leads from offsets in the source to those in its folded text, which is `length` long. */
 export function foldedOffsets(anchors: Anchors, length: number): (offset: number) => number {
   return (offset) => {
-    const next = 2 * firstWhere(anchors.length >> 1, (pair) => (anchors[2 * pair + 1] ?? 0) >= offset);
+    const next =
+      2 * firstWhere(anchors.length >> 1, (pair) => (anchors[2 * pair + 1] ?? 0) >= offset);
     const lead = (anchors[next - 1] ?? 0) - (anchors[next - 2] ?? 0);
     return Math.max(0, Math.min(offset - lead, anchors[next] ?? length));
   };
