@@ -89,7 +89,7 @@ test('offline, a thread can be read, and what is written waits and arrives once'
   await expect.poll(async () => (await stored())[0]!.readAt).not.toBeNull();
 });
 
-test('after three attempts a message waits for a tap', async ({ school, open }) => {
+test('after three attempts a message is marked, and a tap sends it', async ({ school, open }) => {
   const { student, threadId, stored } = await conversationIn(school);
   const page = await open(student, `messages/${threadId}`, { serviceWorkers: 'block' });
   let attempts = 0;

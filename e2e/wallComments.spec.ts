@@ -181,7 +181,7 @@ test('a thread follows new comments until its reader scrolls back', async ({ giv
   await expect(text(page, '13 comments')).toBeInViewport();
 });
 
-test('three failed attempts wait for a tap', async ({ given: { ana, post, thread }, open }) => {
+test('three failed attempts mark a comment', async ({ given: { ana, post, thread }, open }) => {
   const page = await open(ana, thread, { serviceWorkers: 'block' });
   let attempts = 0;
   await page.route('**/posts/*/comments', (route) => (attempts++, route.abort()));
@@ -208,8 +208,9 @@ test('a comment that fails after its author left the thread is pointed out', asy
   await button(page, 'Back').click();
   await expect(heading(page, 'Groups')).toBeVisible();
 
-  await page.unrouteAll();
   await button(page, 'Show').click();
+  await expect(button(page, 'Not sent – tap to retry')).toBeVisible();
+  await page.unrouteAll();
   await button(page, 'Not sent – tap to retry').click();
   await expect.poll(() => commentsOf(ana, post)).toEqual(['Anyone there?']);
   await button(page, 'Back').click();

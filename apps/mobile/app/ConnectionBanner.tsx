@@ -2,15 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
-import { useAccountState, useCurrentRecordsAreWhole } from '@/data';
+import { isPersonal, useAccountState, useCurrentRecordsAreWhole } from '@/data';
 
 /** Says what keeps the device from being up to date, if anything does. */
 export function ConnectionBanner(): ReactNode {
   const { t } = useTranslation(['common', 'errors']);
   const status = useAccountState(({ sync }) => sync.status);
   const diskFull = useAccountState(({ sync }) => sync.diskFull);
-  const overQuota = useAccountState(({ outbox }) =>
-    outbox.some(({ refusal }) => refusal === 'personalDataFull'),
+  // Notes, slots and subjects have no line of their own to say that they were refused.
+  const refusal = useAccountState(
+    ({ outbox }) => outbox.find((entry) => entry.state === 'refused' && isPersonal(entry))?.refusal,
   );
   const whole = useCurrentRecordsAreWhole();
   const cutOff = status === 'offline' || status === 'unreachable';
@@ -19,7 +20,8 @@ export function ConnectionBanner(): ReactNode {
     if (cutOff) return t(whole ? 'link.saved' : 'link.partial', { status: t(`link.${status}`) });
     if (status === 'appTooOld' || status === 'serverTooOld') return t(`errors:api.${status}`);
     if (diskFull) return t('link.diskFull');
-    return overQuota ? t('errors:api.personalDataFull') : undefined;
+    if (refusal === 'personalDataFull') return t('errors:api.personalDataFull');
+    return refusal && t('link.refused', { reason: t(`errors:api.${refusal}`) });
   }
 
   const text = message();

@@ -55,18 +55,21 @@ interface TabButtonProps {
 }
 
 const useNoBadge = (): number => 0;
+const useNothingUnsent = (): boolean => false;
 
 function TabButton({ tab, active, wide, onPress }: TabButtonProps): ReactNode {
-  const { key, icon, useBadge = useNoBadge } = tab;
+  const { key, icon, useBadge = useNoBadge, useUnsent = useNothingUnsent } = tab;
   const { t } = useTranslation(['common', key]);
   const count = useBadge();
   const title = t(`${key}:title`);
+  const label = count > 0 ? t('tabWithBadge', { title, count }) : title;
+  const unsent = useUnsent();
   const tone = active ? 'accent' : 'muted';
   return (
     <Touchable
       role="tab"
       aria-selected={active}
-      aria-label={count > 0 ? t('tabWithBadge', { title, count }) : title}
+      aria-label={unsent ? t('tabWithUnsent', { label }) : label}
       onPress={onPress}
       className={classes(
         'items-center gap-0.5 rounded-xl pb-1.5 pt-2.5 web:!-outline-offset-2',
@@ -78,6 +81,11 @@ function TabButton({ tab, active, wide, onPress }: TabButtonProps): ReactNode {
         <View className="absolute -top-1.5 left-4">
           <Badge count={count} tone="onDanger" />
         </View>
+        {unsent && (
+          <View className="absolute -top-1.5 right-4 rounded-full bg-page">
+            <Icon name="alert-circle" size={20} tone="danger" />
+          </View>
+        )}
       </View>
       <Text
         variant="caption"

@@ -25,4 +25,6 @@ export interface TabEntry {
   icon: Extract<IconName, 'library' | 'people' | 'chatbubbles' | 'calendar' | 'settings'>;
   /** A hook that gives the number on the tab. Zero shows none. */
   useBadge?: () => number;
+  /** A hook that says whether something of the user's there has not reached the server. */
+  useUnsent?: () => boolean;
 }

@@ -13,6 +13,7 @@ import type { Environment } from './environment';
 import { runLink } from './live/link';
 import { createSync, type Sync } from './live/sync';
 import { createLocalValues, loadLocalValues, type LocalValues } from './localValues';
+import { keepLostMarks } from './lostMarks/sheets';
 import { createQueue, loadOutbox } from './outbox/queue';
 import { createOutbox, type Outbox } from './outbox/outbox';
 import { loadRecords } from './records/recordRows';
@@ -83,7 +84,7 @@ export async function openAccount(options: Options): Promise<Account> {
     applyPage,
     send,
     serverVersion: http.serverVersion,
-    onRestored: () => resend(),
+    onRestored: () => keepHeldMarks().then(resend),
   });
 
   async function deliver<Name extends RouteName>(name: Name, call: AnyCall): Promise<Reply<Name>> {
@@ -103,7 +104,7 @@ export async function openAccount(options: Options): Promise<Account> {
     signal,
     async deliver(name, call) {
       // A restored server's reply would overwrite the records held, before they are given back.
-      if (name in personalRoutes && !epochChecked) {
+      if ((name in personalRoutes || name === 'putGrade') && !epochChecked) {
         await fetchChanges();
         epochChecked = true;
       }
@@ -117,6 +118,13 @@ export async function openAccount(options: Options): Promise<Account> {
     since: () => sync().since ?? undefined,
   });
   const { resend, ...edits } = createOfflineEdits({ userId, store, outbox, clock });
+  const local = createLocalValues(database, key, store);
+  const keepHeldMarks = keepLostMarks({
+    store,
+    local,
+    outbox,
+    report: (error) => signal.aborted || environment.report(error),
+  });
   replica.onChanges((changes) => void outbox.confirm(changes).catch(environment.report));
 
   if (user) await replica.apply({ users: [user] });
@@ -146,7 +154,7 @@ export async function openAccount(options: Options): Promise<Account> {
     userId,
     store,
     database,
-    local: createLocalValues(database, key, store),
+    local,
     outbox,
     clock,
     signal,

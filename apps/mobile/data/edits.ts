@@ -12,6 +12,7 @@ import {
 } from '@textbook/contract';
 import type { z } from 'zod';
 import type { Clock } from './clock';
+import { contextOf } from './lostMarks/context';
 import type { QueuedWrite } from './outbox/entry';
 import type { Outbox } from './outbox/outbox';
 import { selectAllRecords, selectRecord } from './records/selectors';
@@ -128,6 +129,7 @@ export function createOfflineEdits(options: Options): RunningOfflineEdits {
       params: { id: assessmentId, studentId },
       body,
       preview: { grades: [{ ...blank, ...body, stamp: '' }] },
+      context: contextOf(store.getState(), blank),
     } as QueuedWrite;
   }
 

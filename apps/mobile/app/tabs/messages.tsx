@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { MessagesScreen, useUnreadCount } from '@/features/messages';
+import { MessagesScreen, useHasUnsentMessages, useUnreadCount } from '@/features/messages';
 import { PermissionInvitation } from '@/features/push';
 import type { TabEntry } from '../entries';
 
@@ -11,4 +11,5 @@ export const messagesTab: TabEntry = {
   component: MessagesTab,
   icon: 'chatbubbles',
   useBadge: useUnreadCount,
+  useUnsent: useHasUnsentMessages,
 };

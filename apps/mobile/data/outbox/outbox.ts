@@ -49,6 +49,7 @@ export function createOutbox(options: Omit<SenderOptions, 'isSaved'>): RunningOu
         await queue.put([...byId.values()]);
       } finally {
         for (const { position } of entries) unsaved.delete(position);
+        for (const { lane } of earlier) sender.skipBackoff(lane);
         sender.start();
       }
     },
@@ -59,8 +60,9 @@ export function createOutbox(options: Omit<SenderOptions, 'isSaved'>): RunningOu
       sender.skipBackoff(entry.lane);
     },
     async discard(id) {
-      await queue.remove(queue.entries().filter((entry) => entry.id === id));
-      sender.start();
+      const discarded = queue.entries().filter((entry) => entry.id === id);
+      await queue.remove(discarded);
+      for (const { lane } of discarded) sender.skipBackoff(lane);
     },
     skipBackoff: () => sender.skipBackoff(),
     async retryPersonal() {
@@ -76,7 +78,9 @@ export function createOutbox(options: Omit<SenderOptions, 'isSaved'>): RunningOu
       const arrived = new Set(
         listChanges(changes).map(([, record]) => 'id' in record && record.id),
       );
-      await queue.remove(creates.filter(({ id }) => arrived.has(id)));
+      const confirmed = creates.filter(({ id }) => arrived.has(id));
+      await queue.remove(confirmed);
+      for (const { lane } of confirmed) sender.skipBackoff(lane);
     },
   };
 }

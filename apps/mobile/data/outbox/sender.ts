@@ -2,7 +2,7 @@ import { maxCount, type RouteName } from '@textbook/contract';
 import { ApiError, hasCode, mismatchOf, type FailureCode } from '../api/ApiError';
 import type { AnyCall } from '../api/http';
 import type { Environment } from '../environment';
-import { isPersonal, type OutboxEntry } from './entry';
+import { holdsWork, isPersonal, type OutboxEntry } from './entry';
 import type { Queue } from './queue';
 
 const MAX_ATTEMPTS = 3;
@@ -34,7 +34,7 @@ export function createSender(options: SenderOptions): Sender {
   signal.addEventListener('abort', () => backoffs.forEach((timer) => clearTimeout(timer)));
 
   const waitingIn = (lane: string): OutboxEntry[] =>
-    queue.entries().filter((entry) => entry.lane === lane && entry.state === 'sending');
+    queue.entries().filter((entry) => entry.lane === lane && entry.state !== 'refused');
 
   function combined(batch: OutboxEntry[]): AnyCall {
     const changes = batch.flatMap(({ body }) => (body as { changes: unknown[] }).changes);
@@ -50,8 +50,8 @@ export function createSender(options: SenderOptions): Sender {
 
   async function refuse(batch: OutboxEntry[], refusal: FailureCode): Promise<void> {
     const entries = queue.current(batch);
-    // An edit to something that no longer exists has no screen left to be shown on.
-    if (refusal === 'notFound' && batch[0]?.kind === 'edit') return queue.remove(entries);
+    // Marking as read, or deleting, what no longer exists leaves nothing to do.
+    if (refusal === 'notFound' && !batch.some(holdsWork)) return queue.remove(entries);
     await queue.put(entries.map((entry) => ({ ...entry, state: 'refused', refusal })));
   }
 
@@ -59,18 +59,22 @@ export function createSender(options: SenderOptions): Sender {
   async function slowDown(sent: OutboxEntry): Promise<void> {
     backOff(sent.lane, 2);
     const unmarked = queue.current([sent]).filter(({ refusal }) => !refusal);
-    await queue.put(unmarked.map((entry) => ({ ...entry, refusal: 'sendingTooFast' })));
+    await queue.put(
+      unmarked.map((entry) => ({ ...entry, state: 'sending', refusal: 'sendingTooFast' })),
+    );
   }
 
   async function countFailure(sent: OutboxEntry): Promise<void> {
     const [head] = queue.current([sent]);
     if (!head || !isOnline()) return;
     const attempts = head.attempts + 1;
-    if (head.kind === 'create' && attempts >= MAX_ATTEMPTS) {
-      // Those behind it fail with it, or they would overtake it.
-      return queue.put(
-        waitingIn(head.lane).map((entry) => ({ ...entry, state: 'failed', refusal: undefined })),
+    if (head.state === 'failed' || (head.kind === 'create' && attempts >= MAX_ATTEMPTS)) {
+      // It is still tried, seldom. Those behind it are as stuck, since they may not overtake it.
+      backOff(head.lane, Infinity);
+      const stuck = waitingIn(head.lane).filter(
+        ({ kind, state }) => kind === 'create' && state === 'sending',
       );
+      return queue.put(stuck.map((entry) => ({ ...entry, state: 'failed', refusal: undefined })));
     }
     backOff(head.lane, attempts);
     await queue.put([{ ...head, attempts, refusal: undefined }]);
@@ -98,7 +102,7 @@ export function createSender(options: SenderOptions): Sender {
     const seen = new Set<string>();
     for (const entry of queue.entries()) {
       const { lane, state } = entry;
-      if (state !== 'sending' || seen.has(lane)) continue;
+      if (state === 'refused' || seen.has(lane)) continue;
       seen.add(lane);
       if (busy.has(lane) || backoffs.has(lane) || !isSaved(entry)) continue;
       busy.add(lane);

@@ -15,6 +15,9 @@ function selectUnsent(state: AccountState, groupId?: string): Comment[] {
     .filter((comment) => !groupId || (comment.groupId === groupId && !isStranded(state, comment)));
 }
 
+export const useHasUnsentComments = (): boolean =>
+  useAccountState((state) => selectUnsent(state).length > 0);
+
 /** Leads back to comments that failed after their author left the thread: one group's, or all. */
 export function UnsentNotice({ groupId }: { groupId?: string }): ReactNode {
   const { t } = useTranslation('comments');

@@ -4,4 +4,4 @@ export { QuoteCard } from './QuoteCard';
 export { selectOpenQuestions, selectTally } from './selectors';
 export { StrandedComments } from './StrandedComments';
 export { Thread } from './Thread';
-export { UnsentNotice } from './UnsentNotice';
+export { UnsentNotice, useHasUnsentComments } from './UnsentNotice';

@@ -4,3 +4,4 @@ export { DeliveryLine } from './DeliveryLine';
 export { foldedStart } from './fold';
 export { LinkedText } from './LinkedText';
 export { MessageBox } from './MessageBox';
+export { StrandedText } from './StrandedText';

@@ -3,6 +3,8 @@ import './routes';
 export { AssessmentFormScreen } from './AssessmentFormScreen';
 export { ExportCleaner } from './export/ExportCleaner';
 export { ExportScreen } from './export/ExportScreen';
+export { LostMarksAlert, LostMarksNotice, useHasLostMarks } from './lost/LostMarksNotice';
+export { LostMarksScreen } from './lost/LostMarksScreen';
 export { GradesScreen } from './overview/GradesScreen';
 export { PasteScreen } from './scores/PasteScreen';
 export { ScoresScreen } from './scores/ScoresScreen';

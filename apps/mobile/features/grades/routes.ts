@@ -5,6 +5,7 @@ declare module '@/components/navigation' {
     Grades: { groupId: string };
     AssessmentForm: { groupId: string; assessmentId?: string };
     Scores: { groupId: string; assessmentId: string };
+    LostMarks: undefined;
     PasteScores: { groupId: string; assessmentId: string };
     StudentGrades: { groupId: string; studentId: string };
     /** With a student, it starts on that student's report. */

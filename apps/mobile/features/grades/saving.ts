@@ -21,8 +21,8 @@ interface Draft {
   saved?: { text: string; score: number | null };
 }
 
-/** By `gradeKey`. Kept outside the rows, which are recycled as the list scrolls. */
-export const drafts = defineLocal<Draft>('scoreDrafts', { volatile: true });
+/** By `gradeKey`. Stored, so that a text that is no score outlives its row and a restart. */
+export const drafts = defineLocal<Draft>('scoreDrafts');
 
 const scoreIn = (state: AccountState, assessmentId: string, studentId: string): number | null =>
   selectRecord(state, 'grades', studentId, assessmentId)?.score ?? null;
@@ -119,7 +119,7 @@ export async function finishDraft(
   }
 }
 
-/** How many of an assessment's scores were typed wrongly, or refused by the server. */
+/** How many of an assessment's scores were typed wrongly, cut short by a restart, or refused. */
 export function countUnsaved(
   state: AccountState,
   { id, maxScore }: Pick<Assessment, 'id' | 'maxScore'>,
@@ -129,7 +129,9 @@ export function countUnsaved(
       ([key, { studentId }]) =>
         key === gradeKey(id, studentId) && selectDraft(state, id, studentId),
     )
-    .filter(([, { text }]) => 'problem' in parseScore(text, maxScore))
+    .filter(
+      ([, { text, saved }]) => saved?.text !== text || 'problem' in parseScore(text, maxScore),
+    )
     .map(([key]) => key);
   const refused = state.outbox.filter((entry) => entry.lane === id && entry.state === 'refused');
   return new Set([...mistyped, ...refused.map((entry) => entry.id)]).size;

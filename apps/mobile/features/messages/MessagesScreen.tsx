@@ -7,6 +7,7 @@ import { EmptyState, List, TabScreen, TwoPane, useIsWide } from '@/components/ui
 import { useAccount, useAllLocal, useMe } from '@/data';
 import { AfterFirstFetch } from '@/features/errors';
 import { drafts, useThreadSummaries, useUnreadCount } from './state';
+import { StrandedMessages } from './StrandedMessages';
 import { ThreadCard } from './ThreadCard';
 import { ThreadView } from './ThreadView';
 import { useOpenThread } from './useOpenThread';
@@ -67,7 +68,12 @@ function ThreadList({ notice, chosen }: { notice: ReactNode; chosen?: string }):
           <ThreadCard summary={item} selected={item.thread.id === chosen} onOpen={open} />
         )}
         onRefresh={account.catchUp}
-        ListHeaderComponent={<>{notice}</>}
+        ListHeaderComponent={
+          <>
+            {notice}
+            <StrandedMessages />
+          </>
+        }
         ListEmptyComponent={
           <AfterFirstFetch of="own">
             <EmptyState

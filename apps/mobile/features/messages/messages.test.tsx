@@ -91,7 +91,7 @@ test('a first thread needs a connection, and says so', async () => {
   await screen.findByText('No connection');
 });
 
-test('a message that cannot reach the server waits for a tap, and arrives once', async () => {
+test('a message that cannot reach the server is pointed out, and arrives once by itself', async () => {
   const { student, threadId, stored } = await conversationIn(school);
   await openApp(student, `messages/${threadId}`);
   setServerReachable(false);
@@ -100,9 +100,13 @@ test('a message that cannot reach the server waits for a tap, and arrives once',
   await screen.findByText('Sending…');
   await screen.findByText('Not sent – tap to retry');
 
+  await press('Back');
+  await screen.findByRole('tab', { name: 'Messages, something was not sent' });
+
   setServerReachable(true);
-  await press('Not sent – tap to retry');
-  await waitFor(() => expect(screen.queryByText(/Sending…|Not sent/)).toBeNull());
+  await setAppState('background');
+  await setAppState('active');
+  await screen.findByRole('tab', { name: 'Messages' });
   expect(await stored()).toMatchObject([{ body: 'Hello?' }]);
 });
 

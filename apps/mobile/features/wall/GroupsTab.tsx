@@ -11,7 +11,7 @@ import { Wall } from './Wall';
 export const useGroupsBadge = (): number => useAccountState(selectWaitingTotal);
 
 /** The user's groups, and on a wide screen the wall of one of them. */
-export function GroupsTab(): ReactNode {
+export function GroupsTab({ notice }: { notice?: ReactNode }): ReactNode {
   const { t } = useTranslation('wall');
   const { navigate } = useNavigation();
   const wide = useIsWide();
@@ -30,6 +30,7 @@ export function GroupsTab(): ReactNode {
       selectedId={shown?.id}
       onOpen={wide ? setChosenId : (groupId) => navigate('Wall', { groupId })}
     >
+      {notice}
       <UnsentNotice />
       {teaches && (
         <RowGroup>

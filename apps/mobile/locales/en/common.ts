@@ -22,6 +22,7 @@ export default {
   link: {
     offline: 'Offline',
     unreachable: 'Can’t reach the server',
+    refused: 'Some changes are only on this device: {{reason}}',
     diskFull: 'Not enough space · nothing new is kept for offline use',
     partial: '{{status}} · not everything has reached this device',
     saved: '{{status}} · showing what is saved',
@@ -32,6 +33,8 @@ export default {
     title: 'Waiting for a connection',
     message: 'This appears by itself once the device reaches your school’s server.',
   },
+  tabWithUnsent: '{{label}}, something was not sent',
+  draftRestored: 'What you had typed is back. It is not saved yet',
   tabWithBadge: '{{title}}, {{count}} new',
   discard: {
     title: 'Discard your changes?',

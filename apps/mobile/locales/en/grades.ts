@@ -39,6 +39,27 @@ export default {
   formerStudent: 'Former student',
   unsaved_one: '{{count}} score is not saved',
   unsaved_other: '{{count}} scores are not saved',
+  lost: {
+    title: 'Marks to recover',
+    alert: 'Some marks are missing from the server',
+    explanation:
+      'The school’s server was restored from a backup, or their assessment was deleted. This device still has the marks.',
+    notice_one: '{{count}} mark is only on this device',
+    notice_other: '{{count}} marks are only on this device',
+    review: 'Review',
+    later: 'Later',
+    putBack: 'Put back',
+    putBackDone: '{{title}} is back in the gradebook',
+    fileName: '{{name}} (recovered)',
+    groupGone: 'The server no longer has this group. Export the marks to keep them.',
+    groupArchived: 'Restore the archived group to put these back.',
+    studentsGone:
+      'These students are not in the group. If they join with the same accounts, you can put their marks back.',
+    discardTitle: 'Discard these marks?',
+    discardMessage: 'The server does not have them, so they cannot be brought back.',
+    none: 'No marks to recover',
+    noneMessage: 'Every mark on this device is on the server, or on its way.',
+  },
   removed: 'Not in the register',
   grid: {
     range_one: '{{first}} of {{total}}',

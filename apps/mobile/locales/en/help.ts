@@ -37,7 +37,7 @@ export default {
     },
     notSent: {
       title: 'A comment or message is not sent',
-      body: '“Sending…” means that it is saved on this device and waiting for a connection. It is still there after a restart.\nAfter three failed attempts it shows “Not sent – tap to retry”. Retrying never sends it twice.\nIf comments are closed or your teacher has muted you, the app says so and keeps your text.',
+      body: '“Sending…” means that it is saved on this device and waiting for a connection. It is still there after a restart.\nAfter three failed attempts it shows “Not sent – tap to retry”. Unless you discard it, it goes out by itself when the server is back, and never twice.\nIf comments are closed or your teacher has muted you, the app says so and keeps your text.',
     },
     notifications: {
       title: 'Notifications are late or missing',

@@ -10,6 +10,7 @@ export default {
   draft: 'Draft: {{text}}',
   today: 'Today',
   yesterday: 'Yesterday',
+  stranded: 'Your unsent message',
   notSent: 'A message was not sent',
   field: 'Message',
   readOnly: 'You no longer share a group, so you can read this conversation but not add to it.',

@@ -24,6 +24,7 @@ export default {
   link: {
     offline: 'Sin conexión',
     unreachable: 'El servidor no responde',
+    refused: 'Algunos cambios solo están en este dispositivo: {{reason}}',
     diskFull: 'No hay espacio suficiente · lo nuevo no se guarda para usarlo sin conexión',
     partial: '{{status}} · aún faltan datos en este dispositivo',
     saved: '{{status}} · datos guardados',
@@ -34,6 +35,8 @@ export default {
     title: 'Esperando conexión',
     message: 'Aparecerá en cuanto el dispositivo llegue al servidor de tu centro.',
   },
+  tabWithUnsent: '{{label}}, hay algo sin enviar',
+  draftRestored: 'Se ha recuperado lo que habías escrito. Aún no está guardado',
   tabWithBadge: '{{title}}, novedades: {{count}}',
   discard: {
     title: '¿Descartar los cambios?',

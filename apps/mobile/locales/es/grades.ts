@@ -39,6 +39,27 @@ export default {
   formerStudent: 'Antiguo estudiante',
   unsaved_one: '{{count}} nota sin guardar',
   unsaved_other: '{{count}} notas sin guardar',
+  lost: {
+    title: 'Notas por recuperar',
+    alert: 'Faltan notas en el servidor',
+    explanation:
+      'El servidor del centro se restauró desde una copia de seguridad, o se eliminó su evaluación. Este dispositivo aún tiene las notas.',
+    notice_one: '{{count}} nota solo está en este dispositivo',
+    notice_other: '{{count}} notas solo están en este dispositivo',
+    review: 'Revisar',
+    later: 'Más tarde',
+    putBack: 'Reponer',
+    putBackDone: '{{title}} vuelve a estar en las calificaciones',
+    fileName: '{{name}} (recuperadas)',
+    groupGone: 'El servidor ya no tiene este grupo. Exporta las notas para conservarlas.',
+    groupArchived: 'Restaura el grupo archivado para reponerlas.',
+    studentsGone:
+      'Estos estudiantes no están en el grupo. Si se unen con las mismas cuentas, podrás reponer sus notas.',
+    discardTitle: '¿Descartar estas notas?',
+    discardMessage: 'El servidor no las tiene, así que no se podrán recuperar.',
+    none: 'No hay notas por recuperar',
+    noneMessage: 'Todas las notas de este dispositivo están en el servidor, o en camino.',
+  },
   removed: 'Fuera de la lista',
   grid: {
     range_one: '{{first}} de {{total}}',

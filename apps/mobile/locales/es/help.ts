@@ -39,7 +39,7 @@ export default {
     },
     notSent: {
       title: 'Un comentario o mensaje no se envía',
-      body: '«Enviando…» significa que está guardado en este dispositivo, a la espera de conexión. Sigue ahí aunque reinicies la app.\nTras tres intentos fallidos aparece como no enviado. Tócalo para reintentar: nunca se envía dos veces.\nSi los comentarios están cerrados o tu docente te ha silenciado, la app lo indica y conserva tu texto.',
+      body: '«Enviando…» significa que está guardado en este dispositivo, a la espera de conexión. Sigue ahí aunque reinicies la app.\nTras tres intentos fallidos aparece como no enviado. Si no lo descartas, se envía solo cuando vuelve el servidor, y nunca dos veces.\nSi los comentarios están cerrados o tu docente te ha silenciado, la app lo indica y conserva tu texto.',
     },
     notifications: {
       title: 'Las notificaciones llegan tarde o no llegan',

@@ -12,6 +12,7 @@ export default {
   draft: 'Borrador: {{text}}',
   today: 'Hoy',
   yesterday: 'Ayer',
+  stranded: 'Tu mensaje sin enviar',
   notSent: 'Un mensaje no se envió',
   field: 'Mensaje',
   readOnly: 'Ya no hay un grupo en común: puedes leer esta conversación, pero no escribir en ella.',

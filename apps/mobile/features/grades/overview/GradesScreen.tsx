@@ -8,6 +8,7 @@ import { useAccount } from '@/data';
 import { attempt } from '@/features/errors';
 import { ArchivedNotice } from '../ArchivedNotice';
 import { forGroup } from '../guards';
+import { LostMarksNotice } from '../lost/LostMarksNotice';
 import { useGradeTable } from '../useGradebook';
 import { AssessmentList } from './AssessmentList';
 import { GradeGrid } from './GradeGrid';
@@ -54,6 +55,7 @@ export const GradesScreen = forGroup<Routes['Grades']>(function Grades({ group, 
     >
       <Column className="gap-2 pb-2">
         <ArchivedNotice group={group} />
+        <LostMarksNotice />
         <Segmented
           label={t('view')}
           hideLabel

@@ -1,8 +1,11 @@
+import type { ReactNode } from 'react';
 import {
   AssessmentFormScreen,
   ExportCleaner,
   ExportScreen,
   GradesScreen,
+  LostMarksAlert,
+  LostMarksScreen,
   PasteScreen,
   ScoresScreen,
   StudentScreen,
@@ -10,6 +13,15 @@ import {
 import type { FeatureEntry } from '../entries';
 
 const root = 'groups/:groupId/grades';
+
+function Companion(): ReactNode {
+  return (
+    <>
+      <ExportCleaner />
+      <LostMarksAlert />
+    </>
+  );
+}
 
 export const grades: FeatureEntry = {
   screens: {
@@ -19,6 +31,7 @@ export const grades: FeatureEntry = {
     PasteScores: { component: PasteScreen, path: `${root}/scores/:assessmentId/paste` },
     StudentGrades: { component: StudentScreen, path: `${root}/students/:studentId` },
     GradeExport: { component: ExportScreen, path: `${root}/export` },
+    LostMarks: { component: LostMarksScreen, path: 'lost-marks' },
   },
-  Companion: ExportCleaner,
+  Companion,
 };

@@ -1,0 +1,14 @@
+import { nameOf, type Grade } from '@textbook/contract';
+import type { MarkContext } from '../outbox/entry';
+import { selectRecord } from '../records/selectors';
+import type { AccountState } from '../store';
+
+export function contextOf(
+  state: AccountState,
+  { assessmentId, groupId, studentId }: Pick<Grade, 'assessmentId' | 'groupId' | 'studentId'>,
+): MarkContext | undefined {
+  const assessment = selectRecord(state, 'assessments', assessmentId, groupId);
+  const student = selectRecord(state, 'members', studentId, groupId);
+  const groupName = selectRecord(state, 'groups', groupId)?.name ?? '';
+  return assessment && { assessment, groupName, studentName: student ? nameOf(student) : '' };
+}

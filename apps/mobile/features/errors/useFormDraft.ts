@@ -1,0 +1,55 @@
+import { useEffect } from 'react';
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import { toast } from '@/components/ui';
+import { defineLocal, useSignedInAccount, type Account } from '@/data';
+import { i18n } from '@/locales';
+
+/** By form. Only the fields that were changed, so that the others follow edits made elsewhere. */
+const formDrafts = defineLocal<FieldValues>('formDrafts');
+
+export const hasFormDraft = ({ local }: Account, key: string): boolean =>
+  local.get(formDrafts, key) !== undefined;
+
+function keep({ local }: Account, key: string, fields: [string, unknown][]): void {
+  const draft = fields.length > 0 ? Object.fromEntries(fields) : undefined;
+  // On a full disk the text is still in its field.
+  local.set(formDrafts, key, draft).catch(() => undefined);
+}
+
+/**
+ * Keeps what is typed in a form under `key`, and fills it in when that form next opens, as after a
+ * restart or the end of a sign-in. Gives the function to call once it is saved or discarded.
+ */
+export function useFormDraft<Input extends FieldValues, Output>(
+  { subscribe, setValue, formState }: UseFormReturn<Input, unknown, Output>,
+  key: string | undefined,
+): () => void {
+  const account = useSignedInAccount();
+  const opened: FieldValues | undefined = formState.defaultValues;
+
+  useEffect(() => {
+    if (!key || !account) return;
+    // Not lists: an old one would take back what was added elsewhere since.
+    const changedIn = (values: FieldValues): [string, unknown][] =>
+      Object.entries(values).filter(
+        ([name, value]) => value !== opened?.[name] && !Array.isArray(value),
+      );
+
+    const kept = changedIn(account.local.get(formDrafts, key) ?? {});
+    for (const [name, value] of kept) {
+      setValue(name as FieldPath<Input>, value as never, { shouldDirty: true });
+    }
+    if (kept.length > 0) toast.info(i18n.t('draftRestored'));
+    else if (hasFormDraft(account, key)) keep(account, key, []);
+
+    return subscribe({
+      formState: { values: true },
+      callback({ name, values }) {
+        // Without a name it is no edit, but a step of submitting.
+        if (name) keep(account, key, changedIn(values));
+      },
+    });
+  }, [key, account, opened, subscribe, setValue]);
+
+  return () => void (key && account && keep(account, key, []));
+}
