@@ -67,9 +67,10 @@ export function createNavigation(
               <Stack.Screen key={name} name={name} component={component as ComponentType} />
             ))}
           </Stack.Navigator>
-          {features.map(({ Companion }, index) => Companion && <Companion key={index} />)}
           <MenuHost />
           <ConfirmHost />
+          {/* After the hosts, so that a companion can ask a question as it mounts. */}
+          {features.map(({ Companion }, index) => Companion && <Companion key={index} />)}
         </BottomSheetModalProvider>
       </NavigationContainer>
     );

@@ -57,6 +57,7 @@ function AssessmentForm({
   const { control, formState } = form;
 
   const { submit } = useSubmit(form, {
+    draft: `assessment/${group.id}/${assessment?.id ?? 'new'}`,
     unsaved: formState.isDirty,
     async send(body) {
       const creation = { params: { id: group.id }, body: { ...body, id } };

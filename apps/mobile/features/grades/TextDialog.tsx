@@ -15,6 +15,8 @@ interface Props extends Pick<
   >;
   schema: z.ZodType<string, string>;
   initial: string;
+  /** Names what is edited, for `useSubmit`. */
+  draft: string;
   onSave: (text: string) => Promise<unknown>;
 }
 
@@ -23,6 +25,7 @@ export function TextDialog({
   field,
   schema,
   initial,
+  draft,
   onSave,
   onClose,
   ...frame
@@ -31,6 +34,7 @@ export function TextDialog({
   const form = useSchemaForm(z.object({ text: schema }), { text: initial });
   const { isDirty, isSubmitting, submitCount, errors } = form.formState;
   const { submit, mayLeave } = useSubmit(form, {
+    draft,
     unsaved: isDirty,
     async send({ text }) {
       // An untouched text is not saved, or it would undo a change made elsewhere meanwhile.

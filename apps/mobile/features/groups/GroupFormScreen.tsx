@@ -35,6 +35,7 @@ function GroupForm({ group }: { group?: Group }): ReactNode {
   const { control, setFocus, formState } = form;
 
   const { submit: save } = useSubmit(form, {
+    draft: `group/${group?.id ?? 'new'}`,
     unsaved: formState.isDirty,
     async send(body) {
       // A retry is answered with the first attempt's group, and the form may have changed since.

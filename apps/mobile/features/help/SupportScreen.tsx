@@ -21,6 +21,7 @@ export function SupportScreen({ route }: ScreenProps<'Support'>): ReactNode {
   const goBack = useGoBack();
 
   const { submit } = useSubmit(form, {
+    draft: 'support',
     unsaved: Boolean(formState.dirtyFields.body),
     send: (body) => device.call('contactSupport', { body }),
     onDone() {

@@ -25,7 +25,9 @@ export function SubjectDialog({ subjects, subject, onClose }: Props): ReactNode 
   });
   const { control, formState } = form;
 
-  const { submit: save } = useSubmit(form, {
+  const { submit: save, mayLeave } = useSubmit(form, {
+    draft: `subject/${subject?.key ?? ''}`,
+    unsaved: formState.isDirty,
     async send(look) {
       const key = subjectKey(look.name);
       const namesake = subjects.find((other) => other.key === key && key !== subject?.key);
@@ -42,6 +44,7 @@ export function SubjectDialog({ subjects, subject, onClose }: Props): ReactNode 
       icon="pricetag"
       title={t(subject ? 'subject.edit' : 'subject.add')}
       action={{ label: t('common:save'), busy: formState.isSubmitting, onPress: save }}
+      mayClose={mayLeave}
       onClose={onClose}
     >
       <FormTextField

@@ -83,6 +83,7 @@ test('a renamed subject keeps its materials and gets later ones, and deleting it
   await saveSubject(' LIFE  science');
   await screen.findByText('You already have a subject with this name');
   await press('Cancel');
+  await press('Discard');
 
   await press('More options for Life science');
   await press('Delete subject');

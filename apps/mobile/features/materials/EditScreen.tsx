@@ -33,6 +33,7 @@ function EditForm({ material }: { material: Material }): ReactNode {
   const { isDirty, isSubmitting, errors } = form.formState;
 
   const { submit } = useSubmit(form, {
+    draft: `material/${opened.id}`,
     unsaved: isDirty,
     send: (details) => patch({ params: { id: opened.id } }, details),
     onDone() {

@@ -12,8 +12,8 @@ import { useDismissKey } from '@/platform/useDismissKey';
 import { useShortcuts } from '@/platform/useShortcuts';
 import { GoToPageDialog } from './GoToPageDialog';
 import { MarkedPage } from './MarkedPage';
-import { NoteDialog } from './marks/NoteDialog';
-import { useAnnotations, type Draft } from './marks/useAnnotations';
+import { NoteDialog, useOpenNote } from './marks/NoteDialog';
+import { useAnnotations } from './marks/useAnnotations';
 import { PageBar } from './PageBar';
 import { ContentsPanel } from './panels/ContentsPanel';
 import { Pane, Resting } from './panels/Pane';
@@ -39,7 +39,7 @@ export function Reader({ copy, file, book, opening }: Props): ReactNode {
   const stage = useRef<StageRef>(null);
   const field = useRef<TextInput>(null);
   const [barsHidden, setBarsHidden] = useState(false);
-  const [note, setNote] = useState<Draft | null>(null);
+  const [note, setNote] = useOpenNote(copy.materialId);
   const [askingPage, setAskingPage] = useState(false);
   const [lookedUp, setLookedUp] = useState<string | null>(null);
   const [shownMark, setShownMark] = useState(opening.noteId ? { id: opening.noteId } : undefined);
@@ -156,7 +156,14 @@ export function Reader({ copy, file, book, opening }: Props): ReactNode {
         </Pane>
       )}
       {panels.open && usable && <OnDismiss run={panels.close} />}
-      {note && <NoteDialog draft={note} annotations={annotations} onClose={() => setNote(null)} />}
+      {note && (
+        <NoteDialog
+          materialId={copy.materialId}
+          draft={note}
+          annotations={annotations}
+          onClose={() => setNote(null)}
+        />
+      )}
       {lookedUp && (
         <LookUpSheet
           book={book}

@@ -69,6 +69,29 @@ beforeEach(() => {
   pdfViews.length = 0;
 });
 
+test('a note being typed outlives a revoked sign-in', async () => {
+  const { student, id } = await openBook(['Cells are small.']);
+  await press('Add a note to this page');
+  await fill('Your note', 'Half a thought');
+  const { email, password } = student;
+  await student.call('changePassword', {
+    body: { currentPassword: password, newPassword: password },
+  });
+  await fill('E-mail', email);
+  await fill('Password', password);
+  await press('Sign in');
+  await screen.findByDisplayValue('Half a thought');
+
+  await restartApp(`read/${id}`);
+  await screen.findByDisplayValue('Half a thought');
+  await press('Save');
+  await layOut();
+  await screen.findByTestId('note-pin');
+  await restartApp(`read/${id}`);
+  await layOut();
+  expect(screen.queryByDisplayValue('Half a thought')).toBeNull();
+});
+
 test('the native view is mounted once, and its props never change', async () => {
   await openBook();
   await swipe(-250);

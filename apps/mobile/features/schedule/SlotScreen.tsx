@@ -41,6 +41,7 @@ export function SlotScreen({ route }: ScreenProps<'Slot'>): ReactNode {
   const endsAtMidnight = useWatch({ control, name: 'end' }) === '00:00';
 
   const { submit: save } = useSubmit(form, {
+    draft: `slot/${edited?.id ?? 'new'}`,
     unsaved: formState.isDirty,
     send: (details) =>
       edited ? account.update('slots', edited, details) : account.save('slots', { ...details, id }),

@@ -44,6 +44,8 @@ function NameDialog({ onClose }: { onClose: () => void }): ReactNode {
   const patch = usePatch('updateProfile', form.getValues());
   const { isSubmitting, errors } = form.formState;
   const { submit, mayLeave } = useSubmit(form, {
+    draft: 'profile',
+    unsaved: form.formState.isDirty,
     send: (values) => patch({}, values),
     onDone: onClose,
   });

@@ -28,19 +28,17 @@ export function LostMarksAlert(): null {
   const { t } = useTranslation('grades');
   const { navigate } = useNavigation();
   const lost = useHasLostMarks();
-  const tell = useEffectEvent(async (signal: AbortSignal) => {
+  const tell = useEffectEvent(async () => {
     const question = {
       title: t('lost.alert'),
       message: t('lost.explanation'),
       confirmLabel: t('lost.review'),
       cancelLabel: t('lost.later'),
     };
-    if (await confirm(question, signal)) navigate('LostMarks');
+    if (await confirm(question)) navigate('LostMarks');
   });
   useEffect(() => {
-    const asking = new AbortController();
-    if (lost) void tell(asking.signal);
-    return () => asking.abort();
+    if (lost) void tell();
   }, [lost]);
   return null;
 }

@@ -29,6 +29,7 @@ export function CommentDialog({ assessment, entry, onClose }: Props): ReactNode 
         rows: 3,
       }}
       schema={fields.optionalText(maxLength.gradeComment)}
+      draft={gradeKey(assessment.id, studentId)}
       initial={grade.comment ?? ''}
       onSave={(comment) => saveGrades(account, assessment, [{ studentId, comment }])}
       onClose={onClose}

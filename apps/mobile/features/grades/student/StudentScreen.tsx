@@ -108,6 +108,7 @@ export const StudentScreen = forGroup<Routes['StudentGrades']>(function Student(
             autoCapitalize: 'words',
           }}
           schema={fields.optionalLine(maxLength.displayName)}
+          draft={`registerName/${groupId}/${studentId}`}
           initial={student.registerName ?? ''}
           onSave={(registerName) =>
             account.call('updateMember', {

@@ -1,25 +1,58 @@
 import { maxLength, noteDetails } from '@textbook/contract';
-import type { ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirmDiscard, Dialog, useDiscardGuard } from '@/components/modals';
 import { FormTextField, Text, useSchemaForm } from '@/components/ui';
+import { defineLocal, useAccount } from '@/data';
+import { hasFormDraft, useFormDraft } from '@/features/errors';
 import type { Annotations, Draft } from './useAnnotations';
 
+/** By book: the mark, selection or page that its note dialog is open on. */
+const openNotes = defineLocal<Draft>('openNotes');
+
+const draftKey = (materialId: string): string => `note/${materialId}`;
+
+/** What the note dialog is open on. A note that was cut short opens again with its book. */
+export function useOpenNote(materialId: string): [Draft | null, (note: Draft | null) => void] {
+  const account = useAccount();
+  const { local } = account;
+  const [note, setNote] = useState(
+    () => (hasFormDraft(account, draftKey(materialId)) && local.get(openNotes, materialId)) || null,
+  );
+  const open = useCallback(
+    (next: Draft | null) => {
+      setNote(next);
+      // On a full disk the dialog still opens.
+      local.set(openNotes, materialId, next ?? undefined).catch(() => undefined);
+    },
+    [local, materialId],
+  );
+  return [note, open];
+}
+
 interface Props {
+  materialId: string;
   draft: Draft;
   annotations: Annotations;
   onClose: () => void;
 }
 
 /** Writes or edits the note of a mark, a selection or a whole page. */
-export function NoteDialog({ draft, annotations, onClose }: Props): ReactNode {
+export function NoteDialog({ materialId, draft, annotations, onClose }: Props): ReactNode {
   const { t } = useTranslation('reader');
-  const { control, handleSubmit, formState } = useSchemaForm(noteDetails, {
+  const form = useSchemaForm(noteDetails, {
     text: draft.text ?? '',
   });
+  const { control, handleSubmit, formState } = form;
+  const dropDraft = useFormDraft(form, draftKey(materialId));
   const { isDirty, isSubmitting } = formState;
   // A browser's Back button leaves the book, not just the dialog.
-  useDiscardGuard(isDirty);
+  useDiscardGuard(isDirty, dropDraft);
+
+  function close(): void {
+    dropDraft();
+    onClose();
+  }
 
   /** Emptied, a mark loses its note, and a note that is nothing more goes altogether. */
   async function write(text: string): Promise<boolean> {
@@ -29,7 +62,7 @@ export function NoteDialog({ draft, annotations, onClose }: Props): ReactNode {
   }
 
   const submit = handleSubmit(async ({ text }) => {
-    if (await write(text)) onClose();
+    if (await write(text)) close();
   });
 
   return (
@@ -37,7 +70,7 @@ export function NoteDialog({ draft, annotations, onClose }: Props): ReactNode {
       title={t('marks.noteOnPage', { page: draft.page })}
       action={{ label: t('save', { ns: 'common' }), busy: isSubmitting, onPress: submit }}
       onClose={async () => {
-        if (!isDirty || (await confirmDiscard())) onClose();
+        if (!isDirty || (await confirmDiscard())) close();
       }}
     >
       {draft.passage ? (

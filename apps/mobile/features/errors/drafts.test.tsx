@@ -1,0 +1,43 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { caughtUp, fill, openApp, press, restartApp, school } from '@/testing';
+import { classWithQuiz } from '../../../../tools/testing/gradebook';
+
+test('a form gets back the fields that were changed, and only those, until it is saved', async () => {
+  const { teacher, group, quiz, path } = await classWithQuiz(school, { Ana: null });
+  const form = `${path}/assessment?assessmentId=${quiz.id}`;
+  await openApp(teacher, form);
+  await fill('Title', 'Cells and tissues');
+  await teacher.call('updateAssessment', { params: quiz, body: { maxScore: 30 } });
+  await caughtUp();
+
+  await restartApp(form);
+  await screen.findByDisplayValue('Cells and tissues');
+  await screen.findByText('What you had typed is back. It is not saved yet');
+  await press('Save');
+  await waitFor(async () =>
+    expect((await teacher.call('getGradebook', { params: group })).assessments).toMatchObject([
+      { title: 'Cells and tissues', maxScore: 30 },
+    ]),
+  );
+  await teacher.call('updateAssessment', { params: quiz, body: { title: 'Organs' } });
+  await caughtUp();
+  await restartApp(form);
+  await screen.findByDisplayValue('Organs');
+});
+
+test('a dialog’s text outlives a restart, but not a discard', async () => {
+  const { teacher, scoresPath } = await classWithQuiz(school, { Ana: 12 });
+  const reopen = async () => {
+    await restartApp(scoresPath);
+    await press(/comment.*Ana/i);
+  };
+  await openApp(teacher, scoresPath);
+  await press(/comment.*Ana/i);
+  await fill('Comment', 'Show your working');
+  await reopen();
+  await screen.findByDisplayValue('Show your working');
+  await press('Cancel');
+  await press('Discard');
+  await reopen();
+  expect(screen.queryByDisplayValue('Show your working')).toBeNull();
+});
