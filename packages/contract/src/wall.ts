@@ -33,8 +33,9 @@ export const post = z.object({
   batchId: id,
   groupId: id,
   authorId: id,
-  /** For the post that announces an upload, the material's title. */
   body: z.string(),
+  /** It only announces a material, whose title is its `body`. It follows a rename or a withdrawal. */
+  automatic: z.boolean(),
   materialIds: z.array(id),
   quote: storedQuote.nullable(),
   /** When it appeared on the wall. */

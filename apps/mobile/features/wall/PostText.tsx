@@ -3,7 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Text, Touchable } from '@/components/ui';
-import { defineLocal, useAccount, useLocal, useRecord } from '@/data';
+import { defineLocal, useAccount, useLocal } from '@/data';
 import { foldedStart, LinkedText } from '@/features/conversation';
 
 /** Kept outside the rows, which a list recycles. */
@@ -16,9 +16,11 @@ export function PostText({ post, onOpen }: { post: Post; onOpen?: () => void }):
   const { id, body, materialIds } = post;
   const start = useMemo(() => foldedStart(body), [body]);
   const whole = useLocal(unfolded, id) ?? false;
-  const announced = useRecord('materials', materialIds[0] ?? '');
 
-  if (announced?.title === body) return <Text tone="muted">{t('post.sharedMaterial')}</Text>;
+  if (post.automatic) {
+    const key = materialIds.length > 0 ? 'sharedMaterial' : 'withdrawnMaterial';
+    return <Text tone="muted">{t(`post.${key}`, { title: body })}</Text>;
+  }
   if (!onOpen) return <LinkedText selectable text={body} />;
   return (
     <View>

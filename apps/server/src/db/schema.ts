@@ -126,6 +126,8 @@ export interface Tables {
     materialId: string;
     groupId: string;
     firstSharedStamp: string;
+    /** A post that carried it was deleted, so it no longer depends on the posts that are left. */
+    withoutPost: boolean;
     stamp: string;
     deleted: boolean;
   };
@@ -135,6 +137,7 @@ export interface Tables {
     groupId: string;
     authorId: string;
     body: string;
+    automatic: boolean;
     materialIds: Json<string[]>;
     quote: NullableJson<Quote>;
     createdAt: string;

@@ -37,6 +37,7 @@ export const aPost = (fields: Partial<Post> = {}): Post => ({
   scheduledFor: null,
   pinned: false,
   commentsClosed: false,
+  automatic: false,
   ...fields,
 });
 

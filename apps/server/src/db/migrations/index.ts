@@ -4,6 +4,7 @@ import * as fieldEdits from './002-field-edits';
 import * as limitsAndTeacherCode from './003-limits-and-teacher-code';
 import * as memberNames from './004-member-names';
 import * as rebuildIndexes from './005-rebuild-indexes';
+import * as materialPosts from './006-material-posts';
 
 /** Run in the order of their names. A released migration never changes: add the next one. */
 export const migrations: Record<string, Migration> = {
@@ -12,4 +13,5 @@ export const migrations: Record<string, Migration> = {
   '003-limits-and-teacher-code': limitsAndTeacherCode,
   '004-member-names': memberNames,
   '005-rebuild-indexes': rebuildIndexes,
+  '006-material-posts': materialPosts,
 };

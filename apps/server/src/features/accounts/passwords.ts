@@ -39,14 +39,15 @@ export function findByPassword<Account extends Pick<Row<'users'>, 'passwordHash'
 export const guessedAt = (name: string, account?: Pick<Row<'users'>, 'passwordHash'>): string =>
   account?.passwordHash ?? name;
 
-/** For actions that someone at an unlocked device must not be able to take. */
+/** For actions that someone at an unlocked device must not be able to take. Any of `passwords` will do. */
 export async function confirmPassword(
   { db, transact, viewer, request }: Context<'changePassword' | 'deleteAccount'>,
-  password: string,
+  ...passwords: string[]
 ): Promise<void> {
   const by = guessedAt(viewer.id, viewer);
   const guesser = { secret: 'ownPassword', by, address: request.ip } as const;
-  const right = await findByPassword(db, guesser, [viewer], password);
+  let right: typeof viewer | undefined;
+  for (const password of passwords) right ??= await findByPassword(db, guesser, [viewer], password);
   if (!(await transact((write) => limitGuesses(write, guesser, () => right)))) {
     refuse('wrongPassword');
   }

@@ -21,7 +21,8 @@ export const updateProfile: Handlers['updateProfile'] = ({ transact, viewer, bod
 
 export const changePassword: Handlers['changePassword'] = async (context) => {
   const { transact, viewer, body } = context;
-  await confirmPassword(context, body.currentPassword);
+  // A repeat after a lost reply finds the new password already in place.
+  await confirmPassword(context, body.currentPassword, body.newPassword);
   const passwordHash = await hashPassword(body.newPassword);
   await transact(async (write) => {
     await write.db.updateTable('users').set({ passwordHash }).where('id', '=', viewer.id).execute();

@@ -1,3 +1,3 @@
 export { materials, ownMaterial, readMaterials, visibleMaterial } from './collection';
 export { libraryHandlers } from './handlers';
-export { share, sharedGroupIds, unshare } from './shares';
+export { keepShares, share, sharedGroupIds, unshare, unshareUnlessKept } from './shares';

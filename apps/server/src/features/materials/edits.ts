@@ -3,8 +3,13 @@ import type { Write } from '../../db/writer';
 import type { Handlers } from '../../http/handler';
 import { teacherOfAll } from '../groups';
 import { materials, ownMaterial, readMaterials, unshare } from '../library';
-import { postMaterial } from '../wall';
+import { postMaterial, renameAutomaticPosts, withdrawAutomaticPosts } from '../wall';
 import { discardFiles } from './storedFiles';
+
+async function withdraw(write: Write, materialId: string, groupId: string): Promise<void> {
+  await unshare(write, materialId, groupId);
+  await withdrawAutomaticPosts(write, materialId, groupId);
+}
 
 export const updateMaterial: Handlers['updateMaterial'] = ({ transact, viewer, params, body }) =>
   transact(async (write) => {
@@ -16,15 +21,17 @@ export const updateMaterial: Handlers['updateMaterial'] = ({ transact, viewer, p
 
     await materials.update(write, old, details);
     for (const groupId of old.groupIds) {
-      if (!groupIds.includes(groupId)) await unshare(write, old.id, groupId);
+      if (!groupIds.includes(groupId)) await withdraw(write, old.id, groupId);
     }
+    if (details.title && details.title !== old.title)
+      await renameAutomaticPosts(write, old.id, details.title);
     await postMaterial(write, { ...old, ...details }, added);
     return ownMaterial(write.db, viewer.id, old.id);
   });
 
 async function remove(write: Write, material: Material): Promise<void> {
   await materials.update(write, material, { title: '', subject: '', deleted: true });
-  for (const groupId of material.groupIds) await unshare(write, material.id, groupId);
+  for (const groupId of material.groupIds) await withdraw(write, material.id, groupId);
   await discardFiles(write.db, material);
 }
 

@@ -11,6 +11,7 @@ function toPost(row: Row<'posts'>): Post {
     groupId: row.groupId,
     authorId: row.authorId,
     body: row.body,
+    automatic: row.automatic,
     materialIds: row.materialIds,
     quote: row.quote,
     createdAt: row.createdAt,

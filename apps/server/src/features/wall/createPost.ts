@@ -15,7 +15,12 @@ import { attachedIds, postAppeared, shareAttachments } from './publishing';
 type Draft = Required<Body<'createPost'>>;
 
 /** The first group's post takes the draft's id. */
-async function addPosts(write: Write, authorId: string, draft: Draft): Promise<Row<'posts'>[]> {
+async function addPosts(
+  write: Write,
+  authorId: string,
+  draft: Draft,
+  { automatic = false } = {},
+): Promise<Row<'posts'>[]> {
   const { id: batchId, groupIds, body, materialIds, quote } = draft;
   const scheduledFor = draft.scheduledFor && draft.scheduledFor > now() ? draft.scheduledFor : null;
   const added: Row<'posts'>[] = [];
@@ -26,6 +31,7 @@ async function addPosts(write: Write, authorId: string, draft: Draft): Promise<R
       groupId,
       authorId,
       body,
+      automatic,
       materialIds,
       quote,
       createdAt: write.now,
@@ -51,7 +57,7 @@ export async function postMaterial(
   groupIds: string[],
 ): Promise<void> {
   const content = { body: title, materialIds: [id], quote: null, scheduledFor: null };
-  await addPosts(write, ownerId, { id: randomUUID(), groupIds, ...content });
+  await addPosts(write, ownerId, { id: randomUUID(), groupIds, ...content }, { automatic: true });
 }
 
 async function earlierPosts(db: Db, authorId: string, draft: Draft): Promise<Row<'posts'>[]> {

@@ -6,10 +6,11 @@ import { wholeList } from '../../http/lists';
 import { checkLimit } from '../../refusal';
 import { now } from '../../time';
 import { requireOpen, requireTeacher } from '../groups';
-import { ownMaterial, share } from '../library';
+import { keepShares, ownMaterial, share } from '../library';
 import { posts, requireLive, toCountedPost } from './collections';
-import { deletionMark } from './erasure';
-import { publish } from './publishing';
+import { removePost } from './erasure';
+import { takeBack } from './materialPosts';
+import { attachedIds, publish } from './publishing';
 
 /** The post's live copies on other walls, if the scope takes them in. */
 async function otherCopies(
@@ -48,10 +49,14 @@ async function edit(
     materialIds,
     pinned,
     commentsClosed,
+    automatic: old.automatic && !reworded,
     ...(waiting ? { scheduledFor: change.scheduledFor } : reworded && { editedAt: write.now }),
   });
-  if (waiting && (post.scheduledFor ?? '') <= now()) return publish(write, post);
-  if (!waiting) for (const id of added) await share(write, id, post.groupId);
+  if (waiting) return (post.scheduledFor ?? '') <= now() ? publish(write, post) : post;
+  for (const id of added) await share(write, id, post.groupId);
+  for (const id of old.materialIds) {
+    if (!materialIds.includes(id)) await takeBack(write, id, post.groupId);
+  }
   return post;
 }
 
@@ -80,11 +85,8 @@ export const deletePost: Handlers['deletePost'] = (context) =>
     );
     requireTeacher(standing);
     const copies = await otherCopies(write.db, post, context, { archivedToo: true });
-    const blank = { body: '', materialIds: [], quote: null, pinned: false, commentCount: 0 };
-    for (const { id } of post.deleted ? copies : [post, ...copies]) {
-      await posts.update(write, { id }, { ...blank, deleted: true });
-      // Devices drop these with the post, so they need no new stamp.
-      const comments = write.db.updateTable('comments').set(deletionMark());
-      await comments.where('postId', '=', id).where('deleted', '=', false).execute();
+    for (const copy of post.deleted ? copies : [post, ...copies]) {
+      if (copy.scheduledFor === null) await keepShares(write, attachedIds(copy), copy.groupId);
+      await removePost(write, copy);
     }
   });

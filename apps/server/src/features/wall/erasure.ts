@@ -1,7 +1,7 @@
 import type { Db, Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
 import { DAY, fromNow, now } from '../../time';
-import { comments } from './collections';
+import { comments, posts } from './collections';
 
 /** A deleted comment is never served, but the school may need it in a case of bullying. */
 const KEPT_MS = 30 * DAY;
@@ -20,4 +20,13 @@ export async function anonymiseComments(write: Write, authorId: string): Promise
   for (const { groupId } of await groups.where('userId', '=', authorId).execute()) {
     await comments.updateAll(write, { groupId, authorId }, { anonymous: true });
   }
+}
+
+/** Deletes a post with its comments. */
+export async function removePost(write: Write, { id }: { id: string }): Promise<void> {
+  const blank = { body: '', materialIds: [], quote: null, pinned: false, commentCount: 0 };
+  await posts.update(write, { id }, { ...blank, deleted: true });
+  // Devices drop these with the post, so they need no new stamp.
+  const marked = write.db.updateTable('comments').set(deletionMark());
+  await marked.where('postId', '=', id).where('deleted', '=', false).execute();
 }

@@ -7,6 +7,7 @@ import { getPost, getPostReaders, listComments, listPosts } from './reading';
 export { comments, posts } from './collections';
 export { anonymiseComments, eraseDeletedComments } from './erasure';
 export { postMaterial } from './createPost';
+export { renameAutomaticPosts, withdrawAutomaticPosts } from './materialPosts';
 export { publishDuePosts } from './publishing';
 
 export const wallHandlers = {

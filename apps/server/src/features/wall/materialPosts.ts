@@ -1,0 +1,50 @@
+import { sql } from 'kysely';
+import type { Db, Row } from '../../db/schema';
+import type { Write } from '../../db/writer';
+import { sharedGroupIds, unshareUnlessKept } from '../library';
+import { posts } from './collections';
+import { removePost } from './erasure';
+
+/** The posts on a wall that attach or quote a material. */
+function postsWith(db: Db, materialId: string, groupId: string): Promise<Row<'posts'>[]> {
+  const ids = sql<string>`cast("materialIds" as text) || coalesce(cast(quote as text), '')`;
+  return db
+    .selectFrom('posts')
+    .selectAll()
+    .where('groupId', '=', groupId)
+    .where('deleted', '=', false)
+    .where('scheduledFor', 'is', null)
+    .where(ids, 'like', `%${materialId}%`)
+    .execute();
+}
+
+export async function renameAutomaticPosts(
+  write: Write,
+  materialId: string,
+  title: string,
+): Promise<void> {
+  for (const groupId of await sharedGroupIds(write.db, materialId)) {
+    for (const post of await postsWith(write.db, materialId, groupId)) {
+      if (post.automatic) await posts.update(write, post, { body: title });
+    }
+  }
+}
+
+/** For a material that leaves a group. A post with comments stays for their sake, without it. */
+export async function withdrawAutomaticPosts(
+  write: Write,
+  materialId: string,
+  groupId: string,
+): Promise<void> {
+  for (const post of await postsWith(write.db, materialId, groupId)) {
+    if (!post.automatic) continue;
+    if (post.commentCount > 0) await posts.update(write, post, { materialIds: [] });
+    else await removePost(write, post);
+  }
+}
+
+/** For an attachment that a post has lost. The group keeps it if it was also shared another way. */
+export async function takeBack(write: Write, materialId: string, groupId: string): Promise<void> {
+  const others = await postsWith(write.db, materialId, groupId);
+  if (others.length === 0) await unshareUnlessKept(write, materialId, groupId);
+}
