@@ -15,6 +15,7 @@ import { hasCode, useDevice, type Device } from '@/data';
 import { useSubmit } from '@/features/errors';
 import { confirmPlainHttp } from './confirmPlainHttp';
 import { emailInput } from './emailInput';
+import { signUpOnce } from './signUpOnce';
 import { StaySignedInSwitch } from './staySignedIn';
 
 const blank = { role: 'student', displayName: '', email: '', password: '' } as const;
@@ -31,7 +32,7 @@ export function SignUpScreen(): ReactNode {
 
   const signUp: Device['signUp'] = async (details) => {
     if (!(await confirmPlainHttp(device))) return;
-    await device.signUp(details, { stay }).catch((error: unknown) => {
+    await signUpOnce(device, details, { stay }).catch((error: unknown) => {
       if (hasCode(error, 'teacherCodeRequired')) setCodeAsked(true);
       throw error;
     });

@@ -8,7 +8,7 @@ import { MessageBox } from '@/features/conversation';
 import { attempt } from '@/features/errors';
 import { usePersonIn } from '@/features/people';
 import { newId } from '@/platform/ids';
-import { commentDrafts, emptyDraft, replyTargets, writeAt, type CommentDraft } from './drafts';
+import { commentDrafts, emptyDraft, useReplyTarget, writeAt, type CommentDraft } from './drafts';
 import { StrandedDraft } from './StrandedDraft';
 import { QuoteCard } from './QuoteCard';
 import { commentBarrier } from './rules';
@@ -29,7 +29,7 @@ export function CommentBox({ group, post, tappedId, onSent, ref }: Props): React
   const account = useAccount();
   const { teaches } = group;
   const personOf = usePersonIn(group);
-  const parentId = useLocal(replyTargets, post.id) ?? null;
+  const parentId = useReplyTarget(post.id);
   const parent = useRecord('comments', parentId ?? '', post.id);
   const tapped = useRecord('comments', tappedId ?? '', post.id);
   const addressed = tapped?.parentId === parentId ? tapped : parent;

@@ -1,6 +1,6 @@
 import type { Comment, Quote } from '@textbook/contract';
 import { useEffect } from 'react';
-import { defineLocal, selectRecord, useAccount, type Account } from '@/data';
+import { defineLocal, selectRecord, useAccount, useLocal, type Account } from '@/data';
 
 export interface CommentDraft {
   body: string;
@@ -40,6 +40,23 @@ export async function writeAt(account: Account, { postId, parentId }: Target): P
   ]);
 }
 
+/** With nothing typed, a reply is not begun, and what is written there another day is no answer. */
+function dropIdleTarget({ local }: Account, postId: string, parentId: string): void {
+  if (local.get(replyTargets, postId) !== parentId) return;
+  if (local.get(commentDrafts, parentId)?.body.trim()) return;
+  local.set(replyTargets, postId, undefined).catch(() => undefined);
+}
+
+/** The comment that a post's box is replying to. It outlasts the box only once something is typed. */
+export function useReplyTarget(postId: string): string | null {
+  const account = useAccount();
+  const parentId = useLocal(replyTargets, postId) ?? null;
+  useEffect(() => {
+    if (parentId) return () => dropIdleTarget(account, postId, parentId);
+  }, [account, postId, parentId]);
+  return parentId;
+}
+
 /** Turns a post's box into a question about a passage, keeping what was typed there. */
 export async function startQuestion(account: Account, postId: string, quote: Quote): Promise<void> {
   const { body } = account.local.get(commentDrafts, postId) ?? emptyDraft;
@@ -66,6 +83,12 @@ export async function reopenDraft(account: Account, comment: CommentDraft & Targ
 /** Rescues the drafts of replies to deleted comments, whether or not their thread is open. */
 export function ReplyDraftWatcher(): null {
   const account = useAccount();
+  // A box that was open when the app was killed could not clear up after itself.
+  useEffect(() => {
+    for (const [postId, parentId] of Object.entries(account.local.all(replyTargets))) {
+      dropIdleTarget(account, postId, parentId);
+    }
+  }, [account]);
   useEffect(
     () =>
       account.onChanges(({ comments = [] }) => {

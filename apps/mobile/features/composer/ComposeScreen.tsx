@@ -13,7 +13,7 @@ import { blankDraft, isBlank, postDrafts, type PostDraft } from './drafts';
 import { GroupsField } from './GroupsField';
 import { PostEditor, usePostForm } from './PostEditor';
 import type { PostContent } from './postForm';
-import { publish } from './publish';
+import { copiesOf, publish, warnIfPosted } from './publish';
 
 export function ComposeScreen({ route }: ScreenProps<'Compose'>): ReactNode {
   const { t } = useTranslation('wall');
@@ -51,6 +51,7 @@ function Composer({ draftKey: key }: { draftKey: string }): ReactNode {
 
   async function send(content: PostContent): Promise<void> {
     let id = local.get(postDrafts, key)?.id ?? newId();
+    const firstId = id;
     for (let left = content.groupIds; left.length > 0; id = newId()) {
       const draft: PostDraft = { ...form.getValues(), id, groupIds: left };
       await local.set(postDrafts, key, draft);
@@ -58,6 +59,8 @@ function Composer({ draftKey: key }: { draftKey: string }): ReactNode {
       left = await publish(account, id, { ...content, groupIds: left });
     }
     await local.set(postDrafts, key, undefined);
+    if (content.scheduledFor && warnIfPosted(account, copiesOf(account, { batchId: firstId })))
+      return;
     const count = content.groupIds.length;
     toast.success(content.scheduledFor ? t('schedule.done') : t('compose.sent', { count }));
   }

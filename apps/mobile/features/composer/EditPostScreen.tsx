@@ -1,8 +1,9 @@
 import type { Post, PostScope } from '@textbook/contract';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
-import { EmptyState, Screen, Segmented } from '@/components/ui';
+import { EmptyState, Notice, Screen, Segmented } from '@/components/ui';
 import {
   selectRecord,
   useAccount,
@@ -16,7 +17,7 @@ import { AfterFirstFetch, attempt } from '@/features/errors';
 import { postEdits } from './drafts';
 import { PostEditor, usePostForm } from './PostEditor';
 import { scheduleAt, type PostContent, type PostValues } from './postForm';
-import { copiesOf, editableIn, type EditablePost } from './publish';
+import { copiesOf, editableIn, warnIfPosted, type EditablePost } from './publish';
 
 export function EditPostScreen({ route }: ScreenProps<'EditPost'>): ReactNode {
   const { t } = useTranslation('wall');
@@ -61,21 +62,40 @@ function EditPost({ post }: { post: Post }): ReactNode {
   );
   const count = others.length + 1;
   const patch = usePatch('updatePost', asInForm(post));
-  const [scope, setScope] = useState<PostScope>('group');
-  const schedule = scheduledFor ? scheduleAt(new Date(scheduledFor)) : null;
+  const current = useRecord('posts', id) ?? post;
+  const waiting = current.scheduledFor !== null;
+  const schedule = waiting && scheduledFor ? scheduleAt(new Date(scheduledFor)) : null;
   const original = { body, materialIds, quote, schedule, groupIds: [groupId] };
   const draft = useLocal(postEdits, id);
-  const saveDraft = (values?: PostValues): Promise<void> =>
-    account.local.set(postEdits, id, values && { ...values, opened: post });
-  const form = usePostForm(draft ?? original, (values) =>
-    saveDraft(editable(values) === editable(original) ? undefined : values),
-  );
+  const [scope, setScope] = useState<PostScope>(count > 1 ? (draft?.scope ?? 'group') : 'group');
+  const dropDraft = (): Promise<void> => account.local.set(postEdits, id, undefined);
+  const saveDraft = (values: PostValues, chosen = scope): Promise<void> =>
+    editable(values) === editable(original)
+      ? dropDraft()
+      : account.local.set(postEdits, id, { ...values, opened: post, scope: chosen });
+  const form = usePostForm(draft ?? original, saveDraft);
+  const attached = useWatch({ control: form.control, name: 'materialIds' });
+
+  const { isSubmitting } = form.formState;
+  const cameDue = scheduledFor !== null && !waiting && !isSubmitting;
+  useEffect(() => {
+    if (cameDue) form.setValue('schedule', null);
+  }, [cameDue, form]);
+  const takesBack = !waiting && materialIds.some((materialId) => !attached.includes(materialId));
+
+  function chooseScope(chosen: PostScope): void {
+    if (isSubmitting) return;
+    setScope(chosen);
+    void attempt(saveDraft(form.getValues(), chosen));
+  }
 
   async function save(content: PostContent): Promise<void> {
     // Copies may have been edited one by one, and "all" makes each what the form shows.
-    const copies = scope === 'all' ? others.map(asInForm) : [];
-    await patch({ params: { id }, query: { scope } }, editableIn(post, content), ...copies);
-    await saveDraft(undefined);
+    const copies = scope === 'all' ? others : [];
+    const call = { params: { id }, query: { scope } };
+    await patch(call, editableIn(current, content), ...copies.map(asInForm));
+    await dropDraft();
+    if (content.scheduledFor) warnIfPosted(account, [post, ...copies]);
   }
 
   return (
@@ -87,12 +107,13 @@ function EditPost({ post }: { post: Post }): ReactNode {
         send: save,
         onDone: goBack,
         unsaved: draft !== undefined,
-        onDiscard: () => attempt(saveDraft(undefined)),
+        onDiscard: () => attempt(dropDraft()),
       }}
       subject={group?.subject ?? ''}
       canSchedule={schedule !== null}
       quote={quote && <QuoteCard quote={quote} source={{ postId: id }} />}
     >
+      <Notice tone="caution" message={cameDue ? t('schedule.cameDue') : undefined} />
       {count > 1 && (
         <Segmented
           label={t('scope.label')}
@@ -101,9 +122,10 @@ function EditPost({ post }: { post: Post }): ReactNode {
             { value: 'all', label: t('scope.all', { count }) },
           ]}
           value={scope}
-          onChange={setScope}
+          onChange={chooseScope}
         />
       )}
+      <Notice message={takesBack ? t('attachments.takenBack') : undefined} />
     </PostEditor>
   );
 }

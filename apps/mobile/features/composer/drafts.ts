@@ -1,4 +1,4 @@
-import type { Post, Quote } from '@textbook/contract';
+import type { Post, PostScope, Quote } from '@textbook/contract';
 import { defineLocal, selectRecords, type Account } from '@/data';
 import type { PostValues } from './postForm';
 
@@ -13,6 +13,7 @@ export const postDrafts = defineLocal<PostDraft>('postDrafts');
 export interface PostEdit extends PostValues {
   /** The post as the edit found it. Without that, it is taken as it is now. */
   opened?: Post;
+  scope?: PostScope;
 }
 
 /** By post: changes to it that are not saved yet. */

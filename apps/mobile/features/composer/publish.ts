@@ -1,5 +1,7 @@
 import { editBetween, type Post } from '@textbook/contract';
-import { selectRecords, type Account } from '@/data';
+import { toast } from '@/components/ui';
+import { selectRecord, selectRecords, type Account } from '@/data';
+import { i18n } from '@/locales';
 import type { PostContent } from './postForm';
 
 export type EditablePost = Pick<Post, 'body' | 'materialIds'> & Partial<Pick<Post, 'scheduledFor'>>;
@@ -13,11 +15,22 @@ export function editableIn(
 }
 
 /** A post and its copies on other walls, of those that the device holds. */
-export function copiesOf({ store }: Account, { batchId }: Post): Post[] {
+export function copiesOf({ store }: Account, { batchId }: Pick<Post, 'batchId'>): Post[] {
   const state = store.getState();
   return selectRecords(state, 'groups').flatMap(({ id }) =>
     selectRecords(state, 'posts', id).filter((post) => post.batchId === batchId),
   );
+}
+
+/** For posts that were just given a time. Says which are on a wall all the same, if any are. */
+export function warnIfPosted({ store }: Account, scheduled: Post[]): boolean {
+  const state = store.getState();
+  const groups = scheduled
+    .filter(({ id }) => selectRecord(state, 'posts', id)?.scheduledFor === null)
+    .map(({ groupId }) => selectRecord(state, 'groups', groupId)?.name)
+    .join(', ');
+  if (groups) toast.error(i18n.t('wall:schedule.alreadyPosted', { groups }));
+  return groups !== '';
 }
 
 /**

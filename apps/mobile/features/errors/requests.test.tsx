@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { signIn } from '@textbook/server/testing/client';
 import { fill, holdReply, loseReply, openApp, press, pressSystemBack, school } from '@/testing';
 
 const unstoppable = /can’t be stopped/;
@@ -57,4 +58,61 @@ test('whoever leaves after a lost reply is not told that nothing was saved', asy
   await screen.findByText(unanswered);
   await press('Discard');
   await screen.findByRole('heading', { name: 'Library' });
+});
+
+async function changePassword(current: string, next: string) {
+  await fill('Current password', current);
+  await fill('New password', next);
+  await press('Save');
+}
+
+test.each([
+  ['repeated in a new dialog', 'a better password'],
+  ['corrected', 'an even better password'],
+])('a password change whose reply was lost can be %s', async (how, password) => {
+  const student = await school.student();
+  await openApp(student, 'settings');
+  await press('Change password');
+  loseReply('PUT /me/password');
+  await changePassword(student.password, 'a better password');
+  await screen.findByText('No connection');
+  if (how !== 'corrected') {
+    await press('Cancel');
+    await screen.findByText(unanswered);
+    await press('Change password');
+  }
+  await changePassword(student.password, password);
+  await screen.findByText('Password changed');
+  expect((await signIn(school.url, student, password)).id).toBe(student.id);
+});
+
+test('a sign-up whose reply was lost signs in at the next try, with its corrections', async () => {
+  const email = school.newEmail();
+  await openApp();
+  await press('Create an account');
+  await fill('Name', 'Ana Riuz');
+  await fill('E-mail', email);
+  await fill('Password', 'long enough');
+  loseReply('POST /auth/signup');
+  await press('Sign up');
+  await screen.findByText('No connection');
+
+  await fill('Name', 'Ana Ruiz');
+  await fill('Password', 'longer than that');
+  const changed = holdReply('PUT /me/password');
+  await press('Sign up');
+  await screen.findByText('Join a group to receive materials');
+  (await act(() => changed)).deliver();
+  const user = await signIn(school.url, { email }, 'longer than that');
+  expect(user.displayName).toBe('Ana Ruiz');
+});
+
+test('a teacher who deletes the account is told what goes, and offered the export', async () => {
+  const teacher = await school.teacher();
+  await school.group(teacher, [await school.student()]);
+  await openApp(teacher, 'settings');
+  await press('Delete account');
+  await screen.findByText(/every mark in their registers, and all the books/);
+  await press(/^Biology 2B/);
+  await screen.findByRole('heading', { name: /Export/ });
 });

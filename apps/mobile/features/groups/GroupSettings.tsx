@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { Group } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm } from '@/components/modals';
-import { Row, RowGroup } from '@/components/ui';
-import { useAccount } from '@/data';
+import { confirm, showMenu } from '@/components/modals';
+import { Row, RowGroup, toast } from '@/components/ui';
+import { useAccount, useGroupIsWhole, useRecords } from '@/data';
 import { attempt } from '@/features/errors';
 
 /** What a teacher can do to a group as a whole. */
@@ -13,6 +13,8 @@ export function GroupSettings({ group }: { group: Group }): ReactNode {
   const account = useAccount();
   const navigation = useNavigation();
   const { id, name, archived } = group;
+  const whole = useGroupIsWhole(id);
+  const posts = useRecords('posts', id);
 
   const setArchived = (value: boolean): Promise<unknown> =>
     attempt(account.call('updateGroup', { params: { id }, body: { archived: value } }));
@@ -25,6 +27,30 @@ export function GroupSettings({ group }: { group: Group }): ReactNode {
       confirmLabel: t('archive.confirm'),
     });
     if (agreed) await setArchived(true);
+  }
+
+  /** Scheduled posts wait while a group is archived, and the overdue ones go out when it is not. */
+  function restore(): void {
+    if (!whole) return toast.info(t('archive.fetching'));
+    const now = account.clock.now().toISOString();
+    const count = posts.filter(({ scheduledFor }) => scheduledFor && scheduledFor <= now).length;
+    if (count === 0) return void setArchived(false);
+    showMenu({
+      title: t('archive.overdue', { count }),
+      message: t('archive.overdueMessage', { count }),
+      actions: [
+        {
+          icon: 'time-outline',
+          label: t('archive.review'),
+          onPress: () => navigation.navigate('ScheduledPosts', { groupId: id }),
+        },
+        {
+          icon: 'paper-plane-outline',
+          label: t('archive.restoreAndPost'),
+          onPress: () => setArchived(false),
+        },
+      ],
+    });
   }
 
   async function changeCode(): Promise<void> {
@@ -55,7 +81,7 @@ export function GroupSettings({ group }: { group: Group }): ReactNode {
       <Row
         icon="archive"
         label={t(archived ? 'archive.restore' : 'archive.action')}
-        onPress={archived ? () => setArchived(false) : archive}
+        onPress={archived ? restore : archive}
       />
     </RowGroup>
   );

@@ -1,9 +1,9 @@
-import { minLength, routes } from '@textbook/contract';
-import type { ReactNode } from 'react';
+import { minLength, routes, type Body } from '@textbook/contract';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/modals';
 import { FormTextField, Notice, toast, useSchemaForm } from '@/components/ui';
-import { useAccount } from '@/data';
+import { hasCode, useAccount } from '@/data';
 import { useSubmit } from '@/features/errors';
 
 export function PasswordDialog({ onClose }: { onClose: () => void }): ReactNode {
@@ -12,8 +12,24 @@ export function PasswordDialog({ onClose }: { onClose: () => void }): ReactNode 
   const form = useSchemaForm(routes.changePassword.body, { currentPassword: '', newPassword: '' });
   const { control, formState } = form;
 
+  /** New passwords whose replies were lost. Any of them may be the current one by now. */
+  const unanswered = useRef(new Set<string>());
+
+  async function change(typed: Body<'changePassword'>): Promise<void> {
+    const { newPassword } = typed;
+    const candidates = [typed.currentPassword, ...unanswered.current];
+    for (const [index, currentPassword] of candidates.entries()) {
+      try {
+        return await account.call('changePassword', { body: { currentPassword, newPassword } });
+      } catch (error) {
+        if (hasCode(error, 'noConnection')) unanswered.current.add(newPassword);
+        if (!hasCode(error, 'wrongPassword') || index === candidates.length - 1) throw error;
+      }
+    }
+  }
+
   const { submit, mayLeave } = useSubmit(form, {
-    send: (body) => account.call('changePassword', { body }),
+    send: change,
     onDone() {
       toast.success(t('password.saved'));
       onClose();

@@ -15,7 +15,6 @@ interface Props {
 export function PostByline({ group, post, unread }: Props): ReactNode {
   const { t } = useTranslation('wall');
   const formats = useFormats();
-  const manages = group.teaches && !group.archived;
   const { scheduledFor, createdAt, editedAt, pinned } = post;
 
   return (
@@ -36,14 +35,14 @@ export function PostByline({ group, post, unread }: Props): ReactNode {
         </Text>
       </View>
       {unread && <Dot size={10} label={t('unread')} />}
-      {manages && <PostOptions post={post} />}
+      {group.teaches && <PostOptions group={group} post={post} />}
     </View>
   );
 }
 
-function PostOptions({ post }: { post: Post }): ReactNode {
+function PostOptions({ group, post }: Omit<Props, 'unread'>): ReactNode {
   const { t } = useTranslation('wall');
-  const openMenu = usePostMenu(post);
+  const openMenu = usePostMenu(group, post);
   return (
     <IconButton
       variant="plain"

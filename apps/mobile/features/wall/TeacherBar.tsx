@@ -4,7 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, RoundIcon, Tag, Text, Touchable } from '@/components/ui';
-import { useAccount, useAccountState, useLocal } from '@/data';
+import { useAccount, useAccountState, useAllLocal, useLocal, useRecordsByKey } from '@/data';
 import { forgetIfPosted, postDrafts } from '@/features/composer';
 import { selectFeed, selectWaiting } from './selectors';
 
@@ -13,33 +13,22 @@ export function TeacherBar({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation(['wall', 'groups']);
   const { navigate } = useNavigation();
   const groupId = group.id;
-  const draft = useLocal(postDrafts, groupId);
+  const groups = useRecordsByKey('groups');
+  // A draft that was begun in a book shows on the walls that it is for, or on all until it names one.
+  const bookDraftKeys = Object.entries(useAllLocal(postDrafts))
+    .filter(([key]) => !groups[key])
+    .filter(([, { groupIds }]) => groupIds.length === 0 || groupIds.includes(groupId))
+    .map(([key]) => key);
   const questions = useAccountState((state) => selectWaiting(state)[groupId] ?? 0);
-  const feed = useAccountState((state) => selectFeed(state, groupId));
-  const scheduled = feed.scheduled.length;
-
-  // Not while the composer is open over the wall: its next attempt needs the draft's id.
-  const account = useAccount();
-  const focused = useIsFocused();
-  useEffect(() => {
-    if (focused) forgetIfPosted(account, groupId);
-  }, [account, groupId, focused, feed]);
+  const scheduled = useAccountState((state) => selectFeed(state, groupId).scheduled.length);
 
   return (
     <View className="gap-2">
-      {!group.archived && (
-        <Touchable
-          aria-label={t('write')}
-          className="flex-row items-center gap-3 rounded-2xl bg-card px-4 py-3"
-          onPress={() => navigate('Compose', { from: groupId })}
-        >
-          <RoundIcon name="pencil" size={40} />
-          <Text tone="muted" numberOfLines={1} className="flex-1">
-            {draft?.body || t('prompt')}
-          </Text>
-          {draft && <Tag tone="caution" label={t('draft')} />}
-        </Touchable>
-      )}
+      {!group.archived && <ComposerCard draftKey={groupId} label={t('write')} />}
+      {!group.archived &&
+        bookDraftKeys.map((key) => (
+          <ComposerCard key={key} draftKey={key} label={t('bookDraft')} />
+        ))}
       <View className="flex-row flex-wrap gap-x-2">
         <Chip
           icon="stats-chart-outline"
@@ -69,5 +58,34 @@ export function TeacherBar({ group }: { group: Group }): ReactNode {
         )}
       </View>
     </View>
+  );
+}
+
+/** Opens the composer, and shows the draft that waits there. */
+function ComposerCard({ draftKey, label }: { draftKey: string; label: string }): ReactNode {
+  const { t } = useTranslation('wall');
+  const { navigate } = useNavigation();
+  const draft = useLocal(postDrafts, draftKey);
+
+  // Not while the composer is open over the wall: its next attempt needs the draft's id.
+  const account = useAccount();
+  const focused = useIsFocused();
+  const posts = useAccountState(({ records }) => draft?.id && records.posts);
+  useEffect(() => {
+    if (focused) forgetIfPosted(account, draftKey);
+  }, [account, draftKey, focused, posts]);
+
+  return (
+    <Touchable
+      aria-label={label}
+      className="flex-row items-center gap-3 rounded-2xl bg-card px-4 py-3"
+      onPress={() => navigate('Compose', { from: draftKey })}
+    >
+      <RoundIcon name={draft?.quote ? 'book' : 'pencil'} size={40} />
+      <Text tone="muted" numberOfLines={1} className="flex-1">
+        {draft?.body || draft?.quote?.text || t('prompt')}
+      </Text>
+      {draft && <Tag tone="caution" label={t('draft')} />}
+    </Touchable>
   );
 }

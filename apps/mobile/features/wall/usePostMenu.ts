@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Body, Post, PostScope } from '@textbook/contract';
+import type { Body, Group, Post, PostScope } from '@textbook/contract';
 import { useTranslation } from 'react-i18next';
 import { confirm, showMenu } from '@/components/modals';
 import { useAccount } from '@/data';
@@ -7,8 +7,8 @@ import { copiesOf } from '@/features/composer';
 import { copyWords } from '@/features/conversation';
 import { attempt } from '@/features/errors';
 
-/** Opens what a teacher can do to a post. */
-export function usePostMenu(post: Post): () => void {
+/** Opens what a teacher can do to a post. In an archived group it can only be copied or deleted. */
+export function usePostMenu({ archived }: Group, post: Post): () => void {
   const { t } = useTranslation(['wall', 'comments', 'common']);
   const account = useAccount();
   const navigation = useNavigation();
@@ -33,22 +33,23 @@ export function usePostMenu(post: Post): () => void {
     showMenu({
       title: t('post.options'),
       actions: [
-        {
+        !archived && {
           icon: 'pencil-outline',
           label: t('post.edit'),
           onPress: () => navigation.navigate('EditPost', { postId: id }),
         },
-        scheduledFor !== null && {
-          icon: 'paper-plane-outline',
-          label: t(count > 1 ? 'schedule.nowHere' : 'schedule.now'),
-          onPress: update({ scheduledFor: null }),
-        },
-        {
+        !archived &&
+          scheduledFor !== null && {
+            icon: 'paper-plane-outline',
+            label: t(count > 1 ? 'schedule.nowHere' : 'schedule.now'),
+            onPress: update({ scheduledFor: null }),
+          },
+        !archived && {
           icon: 'pin-outline',
           label: t(pinned ? 'post.unpin' : 'post.pin'),
           onPress: update({ pinned: !pinned }),
         },
-        {
+        !archived && {
           icon: commentsClosed ? 'lock-open-outline' : 'lock-closed-outline',
           label: t(commentsClosed ? 'post.reopen' : 'post.close'),
           onPress: update({ commentsClosed: !commentsClosed }),

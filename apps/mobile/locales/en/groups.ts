@@ -80,6 +80,14 @@ export default {
       'Its wall and grades become read-only, and nobody can join. You can still export the grades, and restore it.',
     confirm: 'Archive',
     restore: 'Restore group',
+    fetching: 'This group’s posts have not arrived yet. Try again in a moment.',
+    overdue_one: 'A scheduled post is overdue',
+    overdue_other: '{{count}} scheduled posts are overdue',
+    overdueMessage_one: 'It goes out as soon as the group is restored, unless you delete it first.',
+    overdueMessage_other:
+      'They go out as soon as the group is restored, unless you delete them first.',
+    review: 'Review scheduled posts',
+    restoreAndPost: 'Restore and post now',
   },
   leave: {
     action: 'Leave group',

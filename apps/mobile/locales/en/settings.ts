@@ -37,6 +37,11 @@ export default {
     title: 'Delete account',
     message:
       'This erases your sign-in, e-mail address, notes, highlights and schedule, and cannot be undone. Your comments and messages stay, without your name. Your marks stay in your teacher’s register.',
+    teacherMessage:
+      'This erases your sign-in, notes and schedule, your groups with their walls and every mark in their registers, and all the books that you uploaded. It cannot be undone.',
+    exportFirst: 'Export the grades first',
+    exportHint:
+      'Your groups must have no members. Export before you remove them, as an export lists only members.',
     confirm: 'Delete forever',
     done: 'Your account was deleted',
   },

@@ -82,6 +82,14 @@ export default {
       'El muro y las notas pasan a ser de solo lectura y nadie puede unirse. Podrás exportar las notas y restaurarlo.',
     confirm: 'Archivar',
     restore: 'Restaurar grupo',
+    fetching: 'Las publicaciones de este grupo aún no han llegado. Inténtalo en un momento.',
+    overdue_one: 'Hay una publicación programada vencida',
+    overdue_other: 'Hay {{count}} publicaciones programadas vencidas',
+    overdueMessage_one: 'Se publicará en cuanto restaures el grupo, salvo que la elimines antes.',
+    overdueMessage_other:
+      'Se publicarán en cuanto restaures el grupo, salvo que las elimines antes.',
+    review: 'Revisar las programadas',
+    restoreAndPost: 'Restaurar y publicar ahora',
   },
   leave: {
     action: 'Salir del grupo',

@@ -39,6 +39,11 @@ export default {
     title: 'Eliminar cuenta',
     message:
       'Se borran tu acceso, tu correo, tus notas, tus resaltados y tu horario, y no se puede deshacer. Tus comentarios y mensajes quedan sin tu nombre. Tus calificaciones siguen en el registro de tu docente.',
+    teacherMessage:
+      'Se borran tu acceso, tus notas y tu horario, tus grupos con sus muros y todas sus calificaciones, y todos los libros que subiste. No se puede deshacer.',
+    exportFirst: 'Exporta antes las calificaciones',
+    exportHint:
+      'Tus grupos no deben tener miembros. Exporta antes de quitarlos, porque solo se exportan los miembros.',
     confirm: 'Eliminar para siempre',
     done: 'Tu cuenta se ha eliminado',
   },
