@@ -57,7 +57,8 @@ function ForMember({ group }: { group: Group }): ReactNode {
       destructive: true,
     });
     if (agreed && (await attempt(account.call('leaveGroup', { params: { id: group.id } })))) {
-      navigation.navigate('Tabs', { screen: 'Groups' }, { pop: true });
+      // On a slow link the user may be somewhere else by now.
+      if (navigation.isFocused()) navigation.navigate('Tabs', { screen: 'Groups' }, { pop: true });
     }
   }
 

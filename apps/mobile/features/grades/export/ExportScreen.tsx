@@ -20,6 +20,7 @@ import {
   useIsWide,
 } from '@/components/ui';
 import { useAccountState, useRecords, useSync } from '@/data';
+import { useRequest } from '@/features/errors';
 import { dayOf } from '@/locales/formats';
 import { reportCrash } from '@/platform/crashReports';
 import { sharePdf } from '@/platform/print';
@@ -35,11 +36,14 @@ async function handOver(
   table: GradeTable,
   format: Choices['format'],
   options: ExportOptions,
+  signal: AbortSignal,
 ): Promise<void> {
   // Writing does not yield, so the button's spinner is painted first.
   await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-  if (format === 'pdf') await sharePdf(exportPrint(table, options));
-  else await shareFile(await exportOffice(table, format, options));
+  if (signal.aborted) return;
+  if (format === 'pdf') return sharePdf(exportPrint(table, options));
+  const file = await exportOffice(table, format, options);
+  if (!signal.aborted) await shareFile(file);
 }
 
 /** Says where the file could differ from what the teacher expects. */
@@ -71,7 +75,7 @@ export const ExportScreen = forGroup<Routes['GradeExport']>(function Export({ gr
   const wide = useIsWide();
   const [choices, setChoices] = useState(() => initialChoices(studentId));
   const [date] = useState(() => dayOf(new Date()));
-  const [busy, setBusy] = useState(false);
+  const request = useRequest({ stoppable: true });
   const hasAssessments = useRecords('assessments', group.id).length > 0;
   const table = useGradeTable(group, selectionOf(choices));
   const { format, content, includeComments, paper } = choices;
@@ -91,12 +95,12 @@ export const ExportScreen = forGroup<Routes['GradeExport']>(function Export({ gr
     missing === 'students' ? 'noStudents' : hasAssessments ? 'noneChosen' : 'noAssessments';
 
   async function run(): Promise<void> {
-    setBusy(true);
-    await handOver(table, format, options).catch((error: unknown) => {
-      reportCrash(error);
-      toast.error(t('export.failed'));
-    });
-    setBusy(false);
+    await request
+      .run(({ signal }) => handOver(table, format, options, signal))
+      .catch((error: unknown) => {
+        reportCrash(error);
+        toast.error(t('export.failed'));
+      });
   }
 
   const nothing = (
@@ -123,7 +127,7 @@ export const ExportScreen = forGroup<Routes['GradeExport']>(function Export({ gr
           label={t('export.action', { format: format === 'pdf' ? 'PDF' : format })}
           className={wide ? 'w-[380px]' : undefined}
           disabled={missing !== null}
-          busy={busy}
+          busy={request.phase !== 'idle'}
           onPress={run}
         />
       }
