@@ -42,7 +42,7 @@ export function LibrarySearchScreen({ navigation }: ScreenProps<'LibrarySearch'>
   const suggestion = useSuggestion(
     searched,
     annotations,
-    results?.query,
+    results,
     input.options,
     count + notes.length,
   );

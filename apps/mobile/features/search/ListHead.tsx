@@ -33,15 +33,14 @@ interface OfferProps {
 export function Offers({ forms, suggestion, onQuery }: OfferProps): ReactNode {
   const { t } = useTranslation('reader');
   const formats = useFormats();
-  const offered = forms.some(({ word }) => word === suggestion) ? null : suggestion;
-  if (!offered && forms.length === 0) return null;
+  if (!suggestion && forms.length === 0) return null;
   return (
     <View className="flex-row flex-wrap gap-x-2">
-      {offered && (
+      {suggestion && (
         <Chip
           icon="search"
-          label={t('search.suggestion', { word: offered })}
-          onPress={() => onQuery(offered)}
+          label={t('search.suggestion', { word: suggestion })}
+          onPress={() => onQuery(suggestion)}
         />
       )}
       {forms.map(({ word, count }) => (

@@ -44,7 +44,7 @@ export function SearchPanel(props: Props): ReactNode {
     notes: notes.length,
   };
   const count = counts ? counts.exact + counts.near + counts.notes : 0;
-  const suggestion = useSuggestion(books, annotations, found?.query, options, count);
+  const suggestion = useSuggestion(books, annotations, found, options, count);
   const state = searchStateOf(book, copy);
   // Constant, so that the list renders once for each key: with its results, and not before.
   const handlers = useRef({ onNote, onHit: search.openHit });

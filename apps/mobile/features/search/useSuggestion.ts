@@ -1,6 +1,7 @@
 import { FEW_HITS, suggestAmong, type Book, type MatchOptions } from '@textbook/book-text';
 import type { Annotation } from '@textbook/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
+import type { Found } from './found';
 
 /** The first suggestion counts every word of a book, so it waits for a pause in the typing. */
 const PAUSE_MS = 250;
@@ -9,12 +10,13 @@ const PAUSE_MS = 250;
 export function useSuggestion(
   books: readonly Book[],
   annotations: readonly Annotation[],
-  query: string | undefined,
+  found: Pick<Found, 'query' | 'forms'> | undefined,
   options: MatchOptions,
   resultCount: number,
 ): string | null {
   const [offer, setOffer] = useState<{ query: string; word: string | null }>();
-  const doubtful = resultCount <= FEW_HITS ? query : undefined;
+  // A word whose other forms are in the book is spelt right.
+  const doubtful = found?.forms.length === 0 && resultCount <= FEW_HITS ? found.query : undefined;
   const notes = useEffectEvent(() => annotations.flatMap(({ text }) => text ?? []));
 
   useEffect(() => {

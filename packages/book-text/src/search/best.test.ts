@@ -170,6 +170,13 @@ describe('words near each other', () => {
     expect([results.count, results.near.count]).toEqual([1, 0]);
   });
 
+  test('a word that remains alone is no result beside the phrase', async () => {
+    const results = await (
+      await bookOf(['It is not linear.', 'It is linear.'])
+    ).search('not linear');
+    expect([results.count, results.near.count]).toEqual([1, 0]);
+  });
+
   test('a quoted phrase may stand beside other words', async () => {
     const { near } = await (await bookOf(pages)).search('thin "cell membrane"');
     expect(await listed(near)).toEqual(['A [cell membrane] is [thin].']);

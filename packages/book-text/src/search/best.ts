@@ -33,7 +33,7 @@ const scoreOf = ({ places }: Ranking): number => places[0]?.score ?? -Infinity;
  */
 function withFewerWords(book: BookText, terms: readonly Term[]): Ranking | undefined {
   const known = terms.filter(
-    (term) => term.literal || book.pages.some((page) => term.find(page).length > 0),
+    (term) => term.literal || book.pages.some((_text, at) => term.on(at + 1).length > 0),
   );
   const rankings = (all: Term[][]): Ranking[] =>
     all
@@ -55,11 +55,11 @@ export async function bestMatches(
   typed: Matcher,
   hasHits: boolean,
 ): Promise<BestMatches> {
-  const phrase = typed.isPhrase && !query.isQuestion ? typed : undefined;
+  const phrase = terms[0]?.text !== query.phrase && !query.isQuestion ? typed : undefined;
   let best: Ranking = { terms, places: rank(book, terms, phrase) };
   if (best.places.length === 0 && hasHits && !typed.wholeWord) {
     // A word may stand only inside longer ones, as in German.
-    const inside = new Term({ text: query.phrase, literal: true }, book.language, FIT.inside);
+    const inside = new Term({ text: query.phrase, literal: true }, book, FIT.inside);
     best.places = rank(book, [inside]);
   }
   const unanswered = query.isQuestion ? scoreOf(best) < CONVINCING : best.places.length === 0;

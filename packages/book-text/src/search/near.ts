@@ -1,5 +1,4 @@
 import type { TextRange } from '../text/characters';
-import type { Folded } from '../text/fold';
 import type { Occurrence, Term } from './term';
 
 /** About two lines of print, and half a line more for each word past the second. */
@@ -13,21 +12,27 @@ export interface Window extends TextRange {
   inOrder: boolean;
 }
 
-/** Every stretch within reach that holds all the terms, and no shorter such stretch. */
-export function windowsOn(page: Folded, terms: readonly Term[]): Window[] {
+const NONE: readonly Window[] = [];
+
+/** Gives for a page every stretch within reach that holds all the terms, and no shorter such stretch. */
+export function windowsOf(terms: readonly Term[]): (page: number) => readonly Window[] {
+  // The longest word is likely the rarest, and rules out most pages.
+  const byLength = [...terms].sort((a, b) => b.text.length - a.text.length);
+  return (page) => {
+    for (let at = 0; at < byLength.length; at++) {
+      if (byLength[at]?.on(page).length === 0) return NONE;
+    }
+    return windowsAmong(terms.map((term) => term.on(page)));
+  };
+}
+
+/** `terms` has the occurrences of each term on one page. */
+function windowsAmong(terms: (readonly Occurrence[])[]): Window[] {
   const [only] = terms;
   if (only && terms.length === 1) {
-    return only
-      .find(page)
-      .map((word) => ({ start: word.start, end: word.end, words: [word], inOrder: true }));
+    return only.map((word) => ({ start: word.start, end: word.end, words: [word], inOrder: true }));
   }
-  const all: { word: Occurrence; term: number }[] = [];
-  // The longest word is likely the rarest, and rules out most pages.
-  for (const term of [...terms].sort((a, b) => b.text.length - a.text.length)) {
-    const found = term.find(page);
-    if (found.length === 0) return [];
-    for (const word of found) all.push({ word, term: terms.indexOf(term) });
-  }
+  const all = terms.flatMap((words, term) => words.map((word) => ({ word, term })));
   all.sort((a, b) => a.word.start - b.word.start || a.word.fit - b.word.fit);
 
   const reach = REACH + REACH_PER_TERM * (terms.length - 2);

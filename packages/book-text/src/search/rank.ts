@@ -3,7 +3,7 @@ import type { Matcher } from '../text/match';
 import type { BookText } from './book-text';
 import { blockAt, evidenceAt, isStressed, isTogether, styleAt, type Evidence } from './evidence';
 import { pagesOfEntry } from './listings';
-import { overlap, windowsOn, type Window } from './near';
+import { overlap, windowsOf, type Window } from './near';
 import { FIT, type Term } from './term';
 
 /** What each kind of evidence adds, in log odds. docs/benchmarks.md says how they were chosen. */
@@ -50,9 +50,9 @@ type Kind = keyof typeof WEIGHTS;
 const KINDS = Object.keys(WEIGHTS) as Kind[];
 
 /** Past this many places, only the pages that the outline or the index names are looked at. */
-const MAX_PLACES = 600;
+const MAX_PLACES = 400;
 /** So many places are weighed in full. */
-const SHORTLIST = 60;
+const SHORTLIST = 40;
 const MAX_PER_PAGE = 6;
 const ROMAN = /^[ivxl]+$/i;
 
@@ -94,13 +94,17 @@ function titleShares({ headings }: BookText, terms: readonly Term[]): Map<number
 /** The pages that the book's own index names. An entry with many pages says less of each. */
 function indexShares(book: BookText, terms: readonly Term[]): Map<number, number> {
   const shares = new Map<number, number>();
-  book.pages.forEach((text, at) => {
-    if (book.listings[at] !== 'index') return;
-    for (const window of windowsOn(text, terms).filter(isClose)) {
-      const pages = pagesOfEntry(text.text, window, book.header);
+  const windowsOn = windowsOf(terms);
+  for (
+    let at = book.listings.indexOf('index');
+    at >= 0;
+    at = book.listings.indexOf('index', at + 1)
+  ) {
+    for (const window of windowsOn(at + 1).filter(isClose)) {
+      const pages = pagesOfEntry(book.pages[at]?.text ?? '', window, book.header);
       for (const page of pages) raise(shares, page, 1 / Math.sqrt(pages.length));
     }
-  });
+  }
   return shares;
 }
 
@@ -110,7 +114,7 @@ const isClose = (window: Window): boolean =>
 function candidatesOn(
   page: number,
   text: SearchPage,
-  windows: Window[],
+  windows: readonly Window[],
   phrase?: Matcher,
 ): Candidate[] {
   const typed = phrase?.ranges(text) ?? [];
@@ -136,8 +140,10 @@ function candidatesOn(
  * as it was typed count more.
  */
 export function rank(book: BookText, terms: readonly Term[], phrase?: Matcher): Place[] {
+  const windowsOn = windowsOf(terms);
   const titled = titleShares(book, terms);
   const indexed = indexShares(book, terms);
+  const named = new Set([...titled.keys(), ...indexed.keys()]);
   /** By page: the close uses on it, and the pages with some before it. */
   const uses: number[] = [];
   const earlier: number[] = [];
@@ -147,15 +153,14 @@ export function rank(book: BookText, terms: readonly Term[], phrase?: Matcher): 
 
   book.pages.forEach((text, at) => {
     const page = at + 1;
-    const named = titled.has(page) || indexed.has(page);
-    if (book.listings[at] || (places > MAX_PLACES && !named)) return;
-    const windows = windowsOn(text, terms);
+    if (book.listings[at] || (places > MAX_PLACES && !named.has(page))) return;
+    const windows = windowsOn(page);
     if (windows.length === 0) return;
     places += windows.length;
     const onPage = candidatesOn(page, text, windows, phrase);
     const close = onPage.filter((candidate) => candidate.close);
     stressed.push(...close.filter((candidate) => candidate.stressed));
-    const ofPage = 3 * Number(named) + Math.log((1 + close.length) / (1 + usingPages));
+    const ofPage = 3 * Number(named.has(page)) + Math.log((1 + close.length) / (1 + usingPages));
     for (const candidate of onPage.sort((a, b) => b.promise - a.promise).slice(0, MAX_PER_PAGE)) {
       candidate.promise += ofPage;
       candidates.push(candidate);

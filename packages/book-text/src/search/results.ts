@@ -2,7 +2,7 @@ import { Matcher, type MatchOptions } from '../text/match';
 import { bestMatches, type BestMatches } from './best';
 import type { BookText } from './book-text';
 import { Hits, spelling, type Match } from './hits';
-import { apart, windowsOn } from './near';
+import { apart, windowsOf } from './near';
 import { findCrossing, type Crossing } from './page-end';
 import { parseQuery, type Query } from './query';
 import { FIT, Term, type Occurrence } from './term';
@@ -47,7 +47,7 @@ export class SearchResults extends Hits {
     // The last word may be unfinished, as it is while someone types.
     const unfinished = matcher.wholeWord ? undefined : query.parts.at(-1);
     this.terms = query.parts.map(
-      (part) => new Term(part, book.language, part === unfinished ? FIT.begun : FIT.derived),
+      (part) => new Term(part, book, part === unfinished ? FIT.begun : FIT.derived),
     );
   }
 
@@ -55,11 +55,14 @@ export class SearchResults extends Hits {
   get near(): Hits {
     if (this.nearHits) return this.nearHits;
     const { book, matcher, query, terms } = this;
+    const windowsOn = windowsOf(terms);
     const matches: Match[][] = [];
-    if (query.parts[0]?.text !== query.phrase) {
+    // Beside the hits of "not linear", those of "linear" alone would only mislead.
+    const alone = terms.length === 1 && this.count > 0 && !query.isQuestion;
+    if (!alone && terms[0]?.text !== query.phrase) {
       book.pages.forEach((text, at) => {
         const page = at + 1;
-        const windows = windowsOn(text, terms);
+        const windows = windowsOn(page);
         if (windows.length === 0) return;
         const typed = this.firstFrom(page) < this.firstFrom(page + 1) ? matcher.ranges(text) : [];
         matches[page] = apart(windows, typed);
@@ -89,7 +92,9 @@ export class SearchResults extends Hits {
     if (term?.text !== query.phrase || !term.hasForms) return [];
     const forms = new Map<string, { page: number; word: Occurrence; count: number }>();
     book.pages.forEach((text, at) => {
-      for (const word of term.find(text)) {
+      const words = term.on(at + 1);
+      if (words.length === 0) return;
+      for (const word of words) {
         if (word.fit !== FIT.inflected && word.fit !== FIT.derived) continue;
         const form = text.text.slice(word.start, word.end);
         if (!matcher.wholeWord && form.includes(query.phrase)) continue;

@@ -1,6 +1,8 @@
+import { firstWhere } from '../bisect';
 import { continuesWord, type TextRange } from '../text/characters';
 import type { Folded } from '../text/fold';
 import { Matcher, splitsWord } from '../text/match';
+import type { BookText } from './book-text';
 import type { Language } from './language';
 import type { QueryPart } from './query';
 
@@ -12,6 +14,7 @@ export interface Occurrence extends TextRange {
   fit: Fit;
 }
 
+const NONE: readonly Occurrence[] = [];
 const MIN_ROOT = 3;
 /** Forms whose lengths differ by more than this are other words of one family. */
 const INFLECTION = 2;
@@ -26,6 +29,13 @@ function commonLength(a: string, b: string): number {
 const isOneWord = (text: string): boolean =>
   !/\d/.test(text) && [...text].every((character) => continuesWord(character, 0));
 
+/** The last of some rising offsets that lies from `start` up to `end`. */
+function gapWithin(offsets: number[], start: number, end: number): number | undefined {
+  if (offsets.length === 0) return undefined;
+  const gap = offsets[firstWhere(offsets.length, (at) => (offsets[at] ?? 0) >= end) - 1];
+  return gap !== undefined && gap >= start ? gap : undefined;
+}
+
 /** A part of a query, found in all its forms. */
 export class Term {
   readonly text: string;
@@ -38,9 +48,11 @@ export class Term {
   /** What all its forms start with. A stem's last letter may not be theirs, as in "studi". */
   private readonly root: string;
   private readonly fits = new Map<string, Fit>();
-  private readonly found = new Map<Folded, Occurrence[]>();
+  private readonly found: (readonly Occurrence[])[] = [];
+  private readonly pages: readonly Folded[];
 
-  constructor({ text, literal }: QueryPart, language: Language, worstFit: Fit) {
+  constructor({ text, literal }: QueryPart, { language, pages }: BookText, worstFit: Fit) {
+    this.pages = pages;
     this.text = text;
     this.literal = literal;
     this.language = language;
@@ -58,37 +70,35 @@ export class Term {
     return this.scan({ text, hyphens: [], breaks: [] }).some(({ fit }) => fit <= FIT.derived);
   }
 
-  find(page: Folded): Occurrence[] {
-    let found = this.found.get(page);
-    if (!found) this.found.set(page, (found = this.scan(page)));
-    return found;
+  /** Its occurrences on a page of the book. */
+  on(page: number): readonly Occurrence[] {
+    const text = this.pages[page - 1];
+    return (this.found[page] ??= text ? this.scan(text) : NONE);
   }
 
-  private scan(page: Folded): Occurrence[] {
-    const found: Occurrence[] = [];
+  private scan(page: Folded): readonly Occurrence[] {
     if (this.matcher) {
-      for (const { start, end } of this.matcher.ranges(page)) {
-        const whole = splitsWord(page, end) ? FIT.begun : FIT.same;
-        const fit = splitsWord(page, start) ? FIT.inside : whole;
-        if (fit <= this.worstFit) found.push({ start, end, fit });
-      }
-      return found;
+      return this.matcher.ranges(page).flatMap(({ start, end }) => {
+        const ending = splitsWord(page, end) ? FIT.begun : FIT.same;
+        const fit = splitsWord(page, start) ? FIT.inside : ending;
+        return fit <= this.worstFit ? { start, end, fit } : [];
+      });
     }
-    const { text } = page;
+    const { text, breaks } = page;
     const { root } = this;
+    let found: Occurrence[] | undefined;
     for (let start = text.indexOf(root), end; start >= 0; start = text.indexOf(root, end)) {
       end = start + root.length;
-      if (continuesWord(text, start - 1) && !page.breaks.includes(start)) continue;
+      if (continuesWord(text, start - 1) && !breaks.includes(start)) continue;
       while (continuesWord(text, end)) end++;
+      let fit = this.fitOf(text.slice(start, end));
       // A doubtful space may end the word, as the one before a footnote's number does.
-      for (const gap of page.breaks) {
-        if (gap < start + root.length || gap >= end) continue;
-        if (this.fitOf(text.slice(start, gap)) < this.fitOf(text.slice(start, end))) end = gap;
-      }
-      const fit = this.fitOf(text.slice(start, end));
-      if (fit <= this.worstFit) found.push({ start, end, fit });
+      const gap = fit === FIT.same ? undefined : gapWithin(breaks, start + root.length, end);
+      const shorter = gap === undefined ? fit : this.fitOf(text.slice(start, gap));
+      if (gap !== undefined && shorter < fit) [end, fit] = [gap, shorter];
+      if (fit <= this.worstFit) (found ??= []).push({ start, end, fit });
     }
-    return found;
+    return found ?? NONE;
   }
 
   private fitOf(word: string): Fit {

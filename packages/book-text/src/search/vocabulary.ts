@@ -2,6 +2,7 @@ import { inSlices } from './slices';
 
 export const WORDS = /[\p{L}\p{M}]{2,}/gu;
 const MAX_EDITS = 3;
+const ALMOST_ONE = 0.99;
 const MIN_HALF = 3;
 /** From this length, a word may be the misspelt start of a longer one. */
 const MIN_BEGUN = 5;
@@ -78,12 +79,15 @@ export class Vocabulary {
 
   /**
    * The nearest other word with at least `minUses`, and of those equally near, the commonest.
-   * A longer word may be more edits away. One that only starts alike counts half an edit more.
+   * A longer word may be more edits away. One that only starts alike counts the rest as part of an edit.
    */
   async nearest(typed: string, minUses: number, maxEdits = MAX_EDITS): Promise<string | undefined> {
     const max = Math.min((typed.length + 1) >> 2, maxEdits);
     const typedBits = letterBits(typed);
-    let best: { word?: string; distance: number; uses: number } = { distance: max + 0.5, uses: 0 };
+    let best: { word?: string; distance: number; uses: number } = {
+      distance: max + ALMOST_ONE,
+      uses: 0,
+    };
     await inSlices(this.shelves, (shelf) => {
       for (const { word, bits, uses } of shelf) {
         const limit = Math.floor(best.distance);
@@ -95,7 +99,8 @@ export class Vocabulary {
         const distance = Math.min(
           longer <= limit ? editDistance(typed, word, limit) : Infinity,
           begun
-            ? editDistance(typed, word.slice(0, typed.length + limit), limit, true) + 0.5
+            ? editDistance(typed, word.slice(0, typed.length + limit), limit, true) +
+                longer / word.length
             : Infinity,
         );
         if (distance < best.distance || (distance === best.distance && uses > best.uses)) {

@@ -116,7 +116,8 @@ export class Matcher {
     const { text } = folded;
     const { seeds, wholeWord } = this;
     const found: TextRange[] = [];
-    for (const seed of seeds) {
+    for (let index = 0; index < seeds.length; index++) {
+      const seed = seeds[index] ?? '';
       for (let at = text.indexOf(seed); at >= 0; at = text.indexOf(seed, at + 1)) {
         const start = this.startBefore(folded, at);
         const end = start < 0 ? -1 : this.endAfter(folded, at);
@@ -166,6 +167,11 @@ export class Matcher {
     side: 1 | -1,
   ): number {
     const { text } = folded;
+    const beside = text[side > 0 ? offset : offset - 1];
+    const farEnd = side > 0 ? offset + 1 : offset - 2;
+    // Most places fail at the first letter past a space.
+    if (beside === ' ' && text[farEnd] !== '-' && text[farEnd] !== piece.at(side > 0 ? 0 : -1))
+      return -1;
     let gap = 0;
     for (
       let at = side > 0 ? offset : offset - 1;
