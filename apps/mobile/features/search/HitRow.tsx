@@ -48,7 +48,7 @@ export function MarkedText({ snippet: { text, marks } }: { snippet: Snippet }): 
     <>
       {marks.flatMap(({ start, end }, place) => [
         text.slice(marks[place - 1]?.end ?? 0, start),
-        <Text key={start} weight="semibold" className="rounded-sm bg-caution/30">
+        <Text key={start} tone="default" weight="semibold" className="rounded-sm bg-caution/30">
           {text.slice(start, end)}
         </Text>,
       ])}

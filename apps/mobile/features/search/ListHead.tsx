@@ -108,7 +108,7 @@ export function ChapterFilter({ groups, chapter, onChoose }: FilterProps): React
   }
 
   return (
-    <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
       <Overline>{t('search.inPageOrder')}</Overline>
       {(chapters.length > 1 || chapter) && (
         <Chip icon="filter" label={chapter?.title ?? t('search.allChapters')} onPress={choose} />

@@ -10,7 +10,7 @@ interface Props {
   passage: Passage;
   /** Given where passages of several books stand together. */
   bookTitle?: string;
-  /** Given, the card is a tile on a sheet. */
+  /** On a sheet, whose ground is a card's, it is a tile. */
   onSheet?: boolean;
   current?: boolean;
   onPress: () => void;
@@ -26,7 +26,7 @@ export function PassageCard({
   onPress,
 }: Props): ReactNode {
   const pageName = usePageName();
-  const source = [bookTitle, passage.section].filter(Boolean).join(' · ');
+  const { section } = passage;
   const ground = onSheet ? 'bg-field' : 'bg-card';
   return (
     <Touchable
@@ -39,11 +39,13 @@ export function PassageCard({
         <MarkedText snippet={passage.sentence} />
       </Text>
       <View>
-        {source !== '' && (
+        {bookTitle || section ? (
           <Text variant="label" tone="muted" numberOfLines={2}>
-            {source}
+            {bookTitle}
+            {bookTitle && section ? ' · ' : null}
+            {section && <MarkedText snippet={section} />}
           </Text>
-        )}
+        ) : null}
         <Text variant="label" tone="accent">
           {pageName(layout, passage.page)}
         </Text>

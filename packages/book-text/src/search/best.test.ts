@@ -88,7 +88,7 @@ describe('best matches', () => {
     const page =
       'Look at Fig. 2. As Dr. Ames saw, osmo-\nsis moves 2.5 ml (e.g. Water). Next.\n\n# 1.2 Roots';
     const [passage] = await best(await styledBook(['# 1 Cells', page], { outline }), 'osmosis');
-    expect(passage.section).toBe('1 Cells');
+    expect(passage.section.text).toBe('1 Cells');
     expect(bracketed(passage.sentence)).toBe(
       'As Dr. Ames saw, [osmosis] moves 2.5 ml (e.g. Water).',
     );
@@ -96,14 +96,15 @@ describe('best matches', () => {
   });
 
   test('a sentence goes on over a page end, and a heading shows the prose under it', async () => {
-    const book = await styledBook([
-      '# Roots\n\n1. Dig. Then osmosis draws',
-      '^ PLANTS\n\nwater upwards. Stop.',
-    ]);
+    const book = await styledBook(
+      ['# Roots\n\n1. Dig. Then osmosis draws', '^ PLANTS\n\nwater upwards. Stop.'],
+      { outline: [{ title: 'Roots', page: 1, depth: 0 }] },
+    );
     const sentence = async (query) => bracketed((await best(book, query))[0].sentence);
     expect(await sentence('osmosis')).toBe('Then [osmosis] draws water upwards.');
     expect(await sentence('upwards')).toBe('Then osmosis draws water [upwards].');
     expect(await sentence('roots')).toBe('Dig.');
+    expect(bracketed((await best(book, 'root'))[0].section)).toBe('[Roots]');
   });
 
   test('an unfinished word counts only where the book lacks it as a word', async () => {

@@ -5,11 +5,13 @@ import type { Block } from '../page/structure';
 import type { Rect } from '../page/types';
 import type { TextRange } from '../text/characters';
 import { sourceRange } from '../text/fold';
+import { findInText } from '../text/match';
 import { sentenceAround } from '../text/sentence';
 import { quote, type Snippet } from '../text/snippet';
 import type { BookText } from './book-text';
 import { blockAt } from './evidence';
 import { rectsOf, wordsIn } from './hits';
+import { overlap } from './near';
 import type { Place } from './rank';
 
 const MAX_PASSAGES = 3;
@@ -20,7 +22,7 @@ const ENDS_MIDWAY = /[\p{L},-]$/u;
 export interface Passage {
   page: number;
   /** The title of the section that it is in, where the book has an outline. */
-  section: string | null;
+  section: Snippet | null;
   sentence: Snippet;
   /** Comparable between books. */
   score: number;
@@ -78,20 +80,27 @@ function withSmallDigits({ text, styles }: StoredPage): string {
   return written + text.slice(written.length);
 }
 
-/** The prose block that a page's body starts or ends with, in the page's own text. */
-function outerProse({ blocks }: StoredPage, side: 'first' | 'last'): Block | undefined {
-  const body = blocks.filter(({ kind }) => kind !== 'margin' && kind !== 'footnote');
-  const block = body.at(side === 'first' ? 0 : -1);
-  return block && isProse(block) ? block : undefined;
-}
+const bodyBlocks = ({ blocks }: StoredPage): Block[] =>
+  blocks.filter(({ kind }) => kind !== 'margin' && kind !== 'footnote');
 
-/** The part of a page's prose that belongs to a sentence on the page before or after it. */
-async function overhang(book: BookText, page: number, side: 'first' | 'last'): Promise<string> {
-  const [stored] = await book.loadPages([page]);
-  const block = stored && outerProse(stored, side);
-  if (!stored || !block) return '';
-  const prose = withSmallDigits(stored).slice(block.start, block.end);
-  return (side === 'first' ? STARTS_MIDWAY : ENDS_MIDWAY).test(prose) ? prose : '';
+/** The prose that a sentence runs on from or into: the next block on that side, or on the next page. */
+async function overhang(
+  book: BookText,
+  page: number,
+  stored: StoredPage,
+  own: TextRange,
+  side: 1 | -1,
+): Promise<string> {
+  const body = bodyBlocks(stored);
+  const beside =
+    side > 0
+      ? body.find(({ start }) => start >= own.end)
+      : body.findLast(({ end }) => end <= own.start);
+  const [source] = beside ? [stored] : await book.loadPages([page + side]);
+  const block = beside ?? (source && bodyBlocks(source).at(side > 0 ? 0 : -1));
+  if (!source || !block || !isProse(block)) return '';
+  const prose = withSmallDigits(source).slice(block.start, block.end);
+  return (side > 0 ? STARTS_MIDWAY : ENDS_MIDWAY).test(prose) ? prose : '';
 }
 
 async function sentenceAt(
@@ -103,10 +112,11 @@ async function sentenceAt(
 ): Promise<Snippet> {
   const { start, end } = sourceRange(stored.text, stored.anchors, blocks);
   const own = withSmallDigits(stored).slice(start, end).trimEnd();
-  const runsIn = outerProse(stored, 'first')?.start === start && STARTS_MIDWAY.test(own);
-  const runsOn = outerProse(stored, 'last')?.end === start + own.length && ENDS_MIDWAY.test(own);
-  const before = runsIn ? await overhang(book, page - 1, 'last') : '';
-  const after = runsOn ? await overhang(book, page + 1, 'first') : '';
+  const range = { start, end: start + own.length };
+  const inBody = bodyBlocks(stored).some((block) => isProse(block) && overlap(block, range));
+  const before =
+    inBody && STARTS_MIDWAY.test(own) ? await overhang(book, page, stored, range, -1) : '';
+  const after = inBody && ENDS_MIDWAY.test(own) ? await overhang(book, page, stored, range, 1) : '';
   const text = [before, own, after].filter(Boolean).join('\n');
   const shift = (before ? before.length + 1 : 0) - start;
   const words = wordsIn(stored, found).map((word) => ({
@@ -115,6 +125,16 @@ async function sentenceAt(
   }));
   const { open, ...sentence } = sentenceAround(text, words);
   return quote(text, sentence, words, { open, compounds: stored.text });
+}
+
+/** Where the sentence lacks the words, the title shows why it was chosen. */
+function marked(title: string, { text }: SearchPage, words: readonly TextRange[]): Snippet {
+  const marks = words
+    .flatMap(({ start, end }) =>
+      findInText(title, text.slice(start, end), { wholeWord: true }).slice(0, 1),
+    )
+    .sort((a, b) => a.start - b.start);
+  return quote(title, { start: 0, end: title.length }, marks);
 }
 
 /** A review question, or words of two sentences, is shown only for want of anything else. */
@@ -135,9 +155,11 @@ export async function passagesAt(book: BookText, places: Place[]): Promise<Passa
       start: blockAt(text, from).start,
       end: blockAt(text, words.at(-1)?.start ?? from).end,
     };
+    const title = sectionAt(book, page, text, best.window.start);
     passages.push({
       page,
-      section: sectionAt(book, page, text, best.window.start),
+      section:
+        title === null ? null : marked(title, text, words.length > 0 ? [] : best.window.words),
       sentence: await sentenceAt(book, page, source, blocks, words),
       score: best.score,
       rects: () => rectsOf(source, [...new Set([...best.window.words, ...words])]),

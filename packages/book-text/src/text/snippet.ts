@@ -32,7 +32,9 @@ function contextEnd(text: string, end: number, length: number): number {
 
 function shortened(between: string): string {
   const head = contextEnd(between, 0, CONTEXT_BETWEEN);
-  const tail = contextStart(between, between.length - 1, CONTEXT_BETWEEN);
+  const reach = contextStart(between, between.length - 1, CONTEXT_BETWEEN);
+  // One long word is kept whole.
+  const tail = between.lastIndexOf(' ', reach) + 1 || reach;
   return tail - head > CONTEXT_BETWEEN
     ? `${between.slice(0, head)} … ${between.slice(tail)}`
     : between;
