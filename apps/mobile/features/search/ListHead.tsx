@@ -35,7 +35,7 @@ export function Offers({ forms, suggestion, onQuery }: OfferProps): ReactNode {
   const formats = useFormats();
   if (!suggestion && forms.length === 0) return null;
   return (
-    <View className="flex-row flex-wrap gap-x-2">
+    <View className="flex-row flex-wrap gap-x-2 pb-1">
       {suggestion && (
         <Chip
           icon="search"

@@ -85,7 +85,7 @@ export default {
     nearCount_one: '{{total}} nearby',
     nearCount_other: '{{total}} nearby',
     best: 'Best matches',
-    bestWithout: 'Best matches without: {{words}}',
+    bestWithout: 'Best matches without “{{words}}”',
     otherForm: 'Also {{total}} for “{{word}}”',
     inPageOrder: 'In page order',
     filter: 'Show results from',

@@ -87,7 +87,7 @@ export default {
     nearCount_one: '{{total}} cercano',
     nearCount_other: '{{total}} cercanos',
     best: 'Mejores resultados',
-    bestWithout: 'Mejores resultados sin: {{words}}',
+    bestWithout: 'Mejores resultados sin «{{words}}»',
     otherForm: 'También {{total}} de «{{word}}»',
     inPageOrder: 'Por orden de página',
     filter: 'Ver resultados de',

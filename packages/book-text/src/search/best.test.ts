@@ -1,6 +1,8 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { openRows, splitIndex, suggestAmong } from '..';
-import { bookOf, finished, indexOf, typeset } from '../testing/books';
+import { suggestAmong } from '..';
+import { pageText, seeded } from '../testing/arbitraries';
+import { bookOf, finished, typeset } from '../testing/books';
 
 const PLAIN = {
   size: 10,
@@ -128,17 +130,43 @@ describe('best matches', () => {
     expect(await best(book, '"enzymes work"')).toEqual([]);
   });
 
-  test('a version 1 index ranks by its outline and its wording', async () => {
+  test('without styles and blocks, as in version 1, the outline and the wording count', async () => {
     const outline = [{ title: 'Roots', page: 3, depth: 0 }];
-    const rows = splitIndex(
-      indexOf(['Roots and osmosis.', 'Osmosis is the flow.', 'Roots\ngrow.'], { outline }),
-    );
-    const book = await openRows(rows);
+    const book = await bookOf(['Roots and osmosis.', 'Osmosis is the flow.', 'Roots\ngrow.'], {
+      outline,
+    });
     expect([await pagesOf(book, 'osmosis'), await pagesOf(book, 'roots')]).toEqual([
       [2, 1],
       [3, 1],
     ]);
   });
+});
+
+test('whatever is asked of any text, what is marked lies within what is shown', async () => {
+  const query = pageText.map((text) => text.slice(0, 12));
+  await fc.assert(
+    fc.asyncProperty(
+      pageText,
+      pageText,
+      query,
+      fc.boolean(),
+      async (one, other, typed, hasStyles) => {
+        const results = await (await (hasStyles ? styledBook : bookOf)([one, other])).search(typed);
+        const shown = [
+          ...(await results.best()).passages.map(({ sentence }) => sentence),
+          ...(await results.near.hits(0, 9)).map(({ snippet }) => snippet),
+        ];
+        for (const { text, marks } of shown) {
+          const edges = marks.flatMap(({ start, end }) => [start, end]);
+          expect([0, ...edges, text.length]).toEqual(
+            [0, ...edges, text.length].sort((a, b) => a - b),
+          );
+          expect(marks.every(({ start, end }) => start < end)).toBe(true);
+        }
+      },
+    ),
+    seeded,
+  );
 });
 
 describe('words near each other', () => {

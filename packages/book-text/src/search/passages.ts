@@ -153,14 +153,17 @@ export async function passagesAt(book: BookText, places: Place[]): Promise<Passa
     const { from, words } = shownOf(text, best, onPage);
     const blocks = {
       start: blockAt(text, from).start,
-      end: blockAt(text, words.at(-1)?.start ?? from).end,
+      end: blockAt(text, (words.at(-1)?.end ?? from + 1) - 1).end,
     };
+    const sentence = await sentenceAt(book, page, source, blocks, words);
+    const repeated = passages.some((other) => other.sentence.text === sentence.text);
+    if (repeated && words.length > 0) continue;
     const title = sectionAt(book, page, text, best.window.start);
     passages.push({
       page,
       section:
         title === null ? null : marked(title, text, words.length > 0 ? [] : best.window.words),
-      sentence: await sentenceAt(book, page, source, blocks, words),
+      sentence,
       score: best.score,
       rects: () => rectsOf(source, [...new Set([...best.window.words, ...words])]),
     });
