@@ -77,7 +77,7 @@ describe('best matches', () => {
 
   test("the book's own index is believed, by printed page", async () => {
     const index = 'Index\nacid, 2\nbase, 3, 4\nosmosis, 5\nreverse osmosis, 1\nsalt, 7\nwater, 1';
-    const pages = [...filler(2), 'Use osmosis.', ...filler(3), 'Use osmosis.', ...filler(2), index];
+    const pages = [...filler(2), 'Try osmosis.', ...filler(3), 'Use osmosis.', ...filler(2), index];
     const labels = pages.map((_page, at) => String(at - 1));
     expect(await pagesOf(await styledBook(pages, { labels }), 'osmosis')).toEqual([7, 3]);
   });
