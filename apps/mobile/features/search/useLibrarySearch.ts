@@ -44,6 +44,18 @@ export interface LibraryResults {
   skipped: BookCopy[];
 }
 
+/** A book that fails is left out, and so is named among the skipped. */
+function skip(): void {}
+
+async function openAll(
+  copies: readonly BookCopy[],
+  open: (copy: BookCopy) => Promise<Book>,
+): Promise<Shelved[]> {
+  const books: Shelved[] = [];
+  await inSlices(copies, (copy) => open(copy).then((book) => books.push({ copy, book }), skip));
+  return books;
+}
+
 async function searchBook(
   shelved: Shelved,
   query: string,
@@ -98,11 +110,7 @@ export function useLibrarySearch(
   { query, options }: QueryInput,
 ): LibraryResults | undefined {
   const open = useIndexOpener();
-  const shelf = useMemo(async () => {
-    const books: Shelved[] = [];
-    await inSlices(copies, (copy) => open(copy).then((book) => books.push({ copy, book }), skip));
-    return books;
-  }, [copies, open]);
+  const shelf = useMemo(() => openAll(copies, open), [copies, open]);
 
   // While the first letters are typed.
   useEffect(() => {
@@ -125,6 +133,3 @@ export function useLibrarySearch(
   );
   return query ? latest : undefined;
 }
-
-/** A book that fails is left out, and so is named among the skipped. */
-function skip(): void {}
