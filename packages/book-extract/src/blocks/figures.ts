@@ -4,13 +4,30 @@ import { isProse, type Row } from './rows';
 
 /** In points. */
 const TOUCHING = 2;
-/** A page with more drawings than this is a map or a plot, and is taken as one figure. */
-const MAX_DRAWINGS = 20_000;
+/** Finding figures takes the square of their number, so more are joined by squares of this side. */
+const MAX_DRAWINGS = 1000;
+const FIRST_SQUARE = 8;
 /** A drawing around more rows of text than this, or more filled with it, is only their frame. */
 const FRAME = { rows: 8, filled: 0.15 };
 
 const extentOf = (box: Box): number => widthOf(box) * heightOf(box);
 const narrowSide = (box: Box): number => Math.min(widthOf(box), heightOf(box));
+
+/** Joins the many small drawings of a map or a plot with those that have about the same place. */
+export function thinOut(drawings: Drawing[], side = FIRST_SQUARE): Drawing[] {
+  if (drawings.length <= MAX_DRAWINGS) return drawings;
+  const squares = new Map<string, Drawing>();
+  for (const drawing of drawings) {
+    const { left, right, top, bottom } = drawing;
+    const square = [left, right, top, bottom].map((edge) => Math.floor(edge / side)).join();
+    const other = squares.get(square);
+    squares.set(
+      square,
+      other ? { ...around([other, drawing]), plain: other.plain && drawing.plain } : drawing,
+    );
+  }
+  return thinOut([...squares.values()], 2 * side);
+}
 
 /** A table has a rule between two of its columns, where a frame has them only at its sides. */
 function hasColumns({ parts, left, right }: Cluster<Drawing>, em: number): boolean {
@@ -42,7 +59,6 @@ export function findFigures(drawings: Drawing[], rows: Row[], em: number): Box[]
     return few && filled < FRAME.filled && figure.parts.some((part) => narrowSide(part) > 1.5 * em);
   }
 
-  if (drawings.length > MAX_DRAWINGS) return [around(drawings)];
   const marks = drawings.filter((drawing) => !isGround(drawing));
   return cluster(marks, (a, b) => areNear(a, b, TOUCHING)).filter(isFigure);
 }

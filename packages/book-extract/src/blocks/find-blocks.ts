@@ -2,7 +2,7 @@ import type { PageSize } from '@textbook/book-text';
 import { commonest } from '../commonest';
 import { around, asDisplayed, upright, type Box, type Line, type Turn } from '../layout/glyph';
 import { areaOf, areNear, isRule, type Area, type Drawing, type LineBlock } from './block';
-import { findFigures } from './figures';
+import { findFigures, thinOut } from './figures';
 import { kindOf, markFootnotes } from './kinds';
 import { marginRows } from './margins';
 import { inReadingOrder } from './order';
@@ -13,6 +13,9 @@ import { findTables } from './tables';
 
 /** Turned text beside the body is a printer's stamp, unless it has more glyphs than this. */
 const LONGEST_STAMP = 80;
+
+/** A page with more is a map or a chart, and would take too long to sort. */
+const MAX_ROWS = 1500;
 
 const turnOf = (line: Line): Turn => line[0]?.turn ?? 0;
 
@@ -42,6 +45,7 @@ function joinColumns(areas: Area[]): Area[] {
 /** The blocks of the text that is upright on `page`, with the pictures among it. */
 function findAreas(lines: Line[], drawings: Drawing[], page: Box): Area[] {
   const rows = intoRows(lines);
+  if (rows.length > MAX_ROWS) return [areaOf('picture', rows, drawings)];
   unmarkTypescript(rows);
   const em = bodySizeOf(rows);
   const margins = marginRows(rows, page, em);
@@ -96,11 +100,9 @@ export function findBlocks(lines: Line[], drawings: Drawing[], size: PageSize): 
   const turn = commonest(text, (line) => [turnOf(line), line.length]) ?? 0;
   const areas = findAreas(
     text.filter((line) => turnOf(line) === turn),
-    drawings
-      .filter((drawing) => areNear(drawing, sheet, 0))
-      .map((drawing) =>
-        turn === 0 ? drawing : { ...upright(drawing, turn), plain: drawing.plain },
-      ),
+    thinOut(drawings.filter((drawing) => areNear(drawing, sheet, 0))).map((drawing) =>
+      turn === 0 ? drawing : { ...upright(drawing, turn), plain: drawing.plain },
+    ),
     upright(sheet, turn),
   );
   const blocks = areas.map((area) => ({

@@ -26,7 +26,7 @@ function isHeading(rows: Row[], first: Row, bodySize: number): boolean {
   if (first.size < 0.85 * bodySize || first.gaps.length > 1) return false;
   if (rows.every(({ bold }) => bold)) return rows.length < 3;
   const alone =
-    rows.length === 1 && !SENTENCE_END.test(text) && first.wordShare > 0.4 && !first.math;
+    rows.length === 1 && !SENTENCE_END.test(text) && first.wordShare > 0.25 && !first.math;
   return alone && (SECTION_NUMBER.test(text) || /^[^\p{Ll}\p{Lo}]{6,}$/u.test(text));
 }
 
