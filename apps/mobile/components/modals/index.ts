@@ -1,12 +1,6 @@
 export { closeModals } from './closeModals';
 export { confirm, ConfirmHost, type Question } from './confirm';
 export { Dialog } from './Dialog';
-export {
-  confirmDiscard,
-  discardQuestion,
-  useDiscardGuard,
-  useLeaveGuard,
-  type Obstacle,
-} from './leaving';
+export { confirmDiscard, discardQuestion, useLeaveGuard, type Obstacle } from './leaving';
 export { MenuHost, showMenu, type MenuAction } from './menu';
 export { Sheet } from './Sheet';

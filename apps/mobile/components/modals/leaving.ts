@@ -93,9 +93,3 @@ export function useLeaveGuard(obstacle: Obstacle | undefined): LeaveGuard {
     release: () => void (guard.current.obstacle = undefined),
   };
 }
-
-/** Asks before leaving a screen with unsaved input. Call the result once it is saved, then leave. */
-export function useDiscardGuard(unsaved: boolean, onDiscard?: () => unknown): () => void {
-  const obstacle = { question: discardQuestion(), onLeave: onDiscard };
-  return useLeaveGuard(unsaved ? obstacle : undefined).release;
-}

@@ -1,6 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { signIn } from '@textbook/server/testing/client';
-import { fill, holdReply, loseReply, openApp, press, pressSystemBack, school } from '@/testing';
+import { openAppDevice } from '@/data';
+import {
+  fill,
+  holdReply,
+  loseReply,
+  openApp,
+  press,
+  pressSystemBack,
+  restartApp,
+  school,
+} from '@/testing';
 
 const unstoppable = /can’t be stopped/;
 const unanswered = /may have gone through/;
@@ -115,4 +125,40 @@ test('a teacher who deletes the account is told what goes, and offered the expor
   await screen.findByText(/every mark in their registers, and all the books/);
   await press(/^Biology 2B/);
   await screen.findByRole('heading', { name: /Export/ });
+});
+
+test('a restart after a lost reply does not offer to create the same group again', async () => {
+  await openApp(await school.teacher(), 'groups');
+  await press('Create group');
+  for (const label of ['Name', 'Subject', 'Term']) await fill(label, 'Botany');
+  loseReply('POST /groups');
+  await press('Create group');
+  await screen.findByText('No connection');
+
+  await restartApp('groups');
+  await screen.findByRole('button', { name: /Botany/ });
+  await press('Create group');
+  await fill('Term', 'Spring');
+  expect(screen.queryByDisplayValue('Botany')).toBeNull();
+});
+
+test('a corrected support request goes under the same id, also after a restart', async () => {
+  const call = async () => jest.spyOn(await openAppDevice(), 'call');
+  await openApp(await school.student(), 'help/contact');
+  const first = await call();
+  await fill('What went wrong?', 'My bok');
+  loseReply('POST /support');
+  await press('Send');
+  await screen.findByText('No connection');
+
+  await restartApp('help/contact');
+  const second = await call();
+  await screen.findByDisplayValue('My bok');
+  await fill('What went wrong?', 'My book');
+  await press('Send');
+  await screen.findByText('Your message was sent');
+  expect(second.mock.lastCall![1].body).toEqual({
+    ...first.mock.lastCall![1].body,
+    body: 'My book',
+  });
 });

@@ -1,8 +1,9 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { toast } from '@/components/ui';
 import { defineLocal, useSignedInAccount, type Account } from '@/data';
 import { i18n } from '@/locales';
+import { newId } from '@/platform/ids';
 
 /** By form. Only the fields that were changed, so that the others follow edits made elsewhere. */
 const formDrafts = defineLocal<FieldValues>('formDrafts');
@@ -52,4 +53,28 @@ export function useFormDraft<Input extends FieldValues, Output>(
   }, [key, account, opened, subscribe, setValue]);
 
   return () => void (key && account && keep(account, key, []));
+}
+
+/** By form: the id under which its draft is, or was, sent. */
+const draftIds = defineLocal<string>('formDraftIds');
+
+/**
+ * The id of what a form creates. It is the same for every attempt, also after a restart, so a lost
+ * reply makes no twin. A draft whose record `exists` has gone through, and is dropped.
+ */
+export function useCreationId(key: string, exists?: (id: string) => boolean): string {
+  const account = useSignedInAccount();
+  const [id] = useState(() => {
+    const earlier = account && hasFormDraft(account, key) && account.local.get(draftIds, key);
+    return earlier && !exists?.(earlier) ? earlier : newId();
+  });
+  const claim = useEffectEvent(() => {
+    if (!account) return;
+    const earlier = account.local.get(draftIds, key);
+    if (earlier && exists?.(earlier)) keep(account, key, []);
+    account.local.set(draftIds, key, id).catch(() => undefined);
+  });
+  // Before `useFormDraft` fills the form in.
+  useLayoutEffect(() => claim(), []);
+  return id;
 }

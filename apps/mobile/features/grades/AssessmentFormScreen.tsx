@@ -6,7 +6,7 @@ import {
   type Body,
   type Group,
 } from '@textbook/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGoBack, type Routes } from '@/components/navigation';
 import {
@@ -19,10 +19,9 @@ import {
   Segmented,
   useSchemaForm,
 } from '@/components/ui';
-import { useAccount, usePatch, useRecord } from '@/data';
-import { useSubmit } from '@/features/errors';
+import { useAccount, usePatch, useRecord, useRecordsByKey } from '@/data';
+import { useCreationId, useSubmit } from '@/features/errors';
 import { dayOf } from '@/locales/formats';
-import { newId } from '@/platform/ids';
 import { forGroup, Unavailable } from './guards';
 import { useNotation } from './useGradebook';
 import { useTypedMaximum } from './useTypedMaximum';
@@ -39,8 +38,10 @@ function AssessmentForm({
   const navigation = useNavigation();
   const goBack = useGoBack();
   const notation = useNotation();
-  // Made once, so that saving again after a lost reply cannot add a second assessment.
-  const [id] = useState(() => assessment?.id ?? newId());
+  const draft = `assessment/${group.id}/${assessment?.id ?? 'new'}`;
+  const assessments = useRecordsByKey('assessments', group.id);
+  const creationId = useCreationId(draft, (made) => made in assessments);
+  const id = assessment?.id ?? creationId;
   const form = useSchemaForm(
     assessmentDetails.extend({ maxScore: useTypedMaximum(group.id, id) }),
     {
@@ -57,7 +58,7 @@ function AssessmentForm({
   const { control, formState } = form;
 
   const { submit } = useSubmit(form, {
-    draft: `assessment/${group.id}/${assessment?.id ?? 'new'}`,
+    draft,
     unsaved: formState.isDirty,
     async send(body) {
       const creation = { params: { id: group.id }, body: { ...body, id } };

@@ -1,12 +1,11 @@
 import { useNavigation, StackActions } from '@react-navigation/native';
 import { maxLength, routes, type Group } from '@textbook/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
 import { Button, FormTextField, Notice, Screen, useSchemaForm } from '@/components/ui';
-import { useAccount, usePatch } from '@/data';
-import { useSubmit } from '@/features/errors';
-import { newId } from '@/platform/ids';
+import { useAccount, usePatch, useRecordsByKey } from '@/data';
+import { useCreationId, useSubmit } from '@/features/errors';
 import { useTaughtGroups } from './useGroups';
 import { WithGroup } from './WithGroup';
 
@@ -26,8 +25,10 @@ function GroupForm({ group }: { group?: Group }): ReactNode {
   const account = useAccount();
   const navigation = useNavigation();
   const goBack = useGoBack();
-  // Made once, so that a second try after a lost reply does not make a second group.
-  const [id] = useState(() => group?.id ?? newId());
+  const draft = `group/${group?.id ?? 'new'}`;
+  const groups = useRecordsByKey('groups');
+  const creationId = useCreationId(draft, (made) => made in groups);
+  const id = group?.id ?? creationId;
   const [sibling] = useTaughtGroups();
   const { name = '', subject = '', term = sibling?.term ?? '' } = group ?? {};
   const form = useSchemaForm(routes.createGroup.body, { name, subject, term });
@@ -35,7 +36,7 @@ function GroupForm({ group }: { group?: Group }): ReactNode {
   const { control, setFocus, formState } = form;
 
   const { submit: save } = useSubmit(form, {
-    draft: `group/${group?.id ?? 'new'}`,
+    draft,
     unsaved: formState.isDirty,
     async send(body) {
       // A retry is answered with the first attempt's group, and the form may have changed since.

@@ -1,20 +1,18 @@
 import { maxLength, routes } from '@textbook/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
 import { Button, FormTextField, Notice, Screen, Text, toast, useSchemaForm } from '@/components/ui';
 import { selectRecord, useDevice, useSignedInAccount } from '@/data';
 import { emailInput } from '@/features/auth';
-import { useSubmit } from '@/features/errors';
-import { newId } from '@/platform/ids';
+import { useCreationId, useSubmit } from '@/features/errors';
 
 export function SupportScreen({ route }: ScreenProps<'Support'>): ReactNode {
   const { t } = useTranslation('help');
   const device = useDevice();
   const account = useSignedInAccount();
   const me = account && selectRecord(account.store.getState(), 'users', account.userId);
-  // One id for the screen, so that sending again after a lost reply leaves one request.
-  const [id] = useState(newId);
+  const id = useCreationId('support');
   const email = me?.email ?? route.params?.email ?? '';
   const form = useSchemaForm(routes.contactSupport.body, { id, email, body: '' });
   const { control, formState } = form;

@@ -1,11 +1,10 @@
 import { planPaste } from '@textbook/gradebook';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDiscardGuard } from '@/components/modals';
 import { useGoBack } from '@/components/navigation';
 import { Button, Notice, Row, RowGroup, Screen, Text, TextField, toast } from '@/components/ui';
 import { gradeKey, useAccount, useRecordsByKey } from '@/data';
-import { attempt } from '@/features/errors';
+import { attempt, useRequest } from '@/features/errors';
 import { readText } from '@/platform/clipboard';
 import { forAssessment } from '../guards';
 import { drafts, saveGrades } from '../saving';
@@ -30,8 +29,7 @@ export const PasteScreen = forAssessment(function Paste({ group, assessment }) {
     () => void account.local.set(pastedCells, assessment.id, undefined),
     [account, assessment.id],
   );
-  const [busy, setBusy] = useState(false);
-  const release = useDiscardGuard(text.trim() !== '');
+  const { phase, run } = useRequest({ unsaved: text.trim() !== '' });
   const isTooLong =
     text.length > MAX_CHARACTERS || text.trimEnd().split(/\r\n?|\n/).length > MAX_LINES;
   const { matchedBy, placed, unplaced } = useMemo(
@@ -49,19 +47,22 @@ export const PasteScreen = forAssessment(function Paste({ group, assessment }) {
   async function apply(): Promise<void> {
     const edits = placed.map(({ entry, score }) => ({ studentId: entry.student.id, score }));
     const undoing = edits.map(({ studentId }) => ({ studentId, score: scoreOf(studentId) }));
-    setBusy(true);
-    if (!(await attempt(saveGrades(account, assessment, edits)))) return setBusy(false);
-    // A mistyped score would otherwise go on covering the pasted one.
-    const covered = edits
-      .map(({ studentId }) => gradeKey(assessment.id, studentId))
-      .filter((key) => account.local.get(drafts, key));
-    await Promise.all(covered.map((key) => account.local.set(drafts, key, undefined)));
-    toast.success(t('paste.applied', { count: edits.length }), {
-      label: t('common:undo'),
-      onPress: () => attempt(saveGrades(account, assessment, undoing)),
-    });
-    release();
-    goBack();
+    async function save(): Promise<void> {
+      await saveGrades(account, assessment, edits);
+      // A mistyped score would otherwise go on covering the pasted one.
+      const covered = edits
+        .map(({ studentId }) => gradeKey(assessment.id, studentId))
+        .filter((key) => account.local.get(drafts, key));
+      await Promise.all(covered.map((key) => account.local.set(drafts, key, undefined)));
+    }
+    function finish(): void {
+      toast.success(t('paste.applied', { count: edits.length }), {
+        label: t('common:undo'),
+        onPress: () => attempt(saveGrades(account, assessment, undoing)),
+      });
+      goBack();
+    }
+    await attempt(run(save, finish));
   }
 
   return (
@@ -72,7 +73,7 @@ export const PasteScreen = forAssessment(function Paste({ group, assessment }) {
         <Button
           label={t('paste.apply', { count: placed.length })}
           disabled={placed.length === 0}
-          busy={busy}
+          busy={phase !== 'idle'}
           onPress={apply}
         />
       }

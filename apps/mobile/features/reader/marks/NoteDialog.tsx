@@ -1,10 +1,10 @@
 import { maxLength, noteDetails } from '@textbook/contract';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirmDiscard, Dialog, useDiscardGuard } from '@/components/modals';
+import { Dialog } from '@/components/modals';
 import { FormTextField, Text, useSchemaForm } from '@/components/ui';
 import { defineLocal, useAccount } from '@/data';
-import { hasFormDraft, useFormDraft } from '@/features/errors';
+import { hasFormDraft, useFormDraft, useRequest } from '@/features/errors';
 import type { Annotations, Draft } from './useAnnotations';
 
 /** By book: the mark, selection or page that its note dialog is open on. */
@@ -46,8 +46,7 @@ export function NoteDialog({ materialId, draft, annotations, onClose }: Props): 
   const { control, handleSubmit, formState } = form;
   const dropDraft = useFormDraft(form, draftKey(materialId));
   const { isDirty, isSubmitting } = formState;
-  // A browser's Back button leaves the book, not just the dialog.
-  useDiscardGuard(isDirty, dropDraft);
+  const { run, mayLeave } = useRequest({ unsaved: isDirty, onDiscard: dropDraft });
 
   function close(): void {
     dropDraft();
@@ -61,17 +60,19 @@ export function NoteDialog({ materialId, draft, annotations, onClose }: Props): 
     return annotations.remove(...annotations.all.filter(({ id }) => id === draft.id));
   }
 
-  const submit = handleSubmit(async ({ text }) => {
-    if (await write(text)) close();
-  });
+  const submit = handleSubmit(({ text }) =>
+    run(
+      () => write(text),
+      (saved) => saved && close(),
+    ),
+  );
 
   return (
     <Dialog
       title={t('marks.noteOnPage', { page: draft.page })}
       action={{ label: t('save', { ns: 'common' }), busy: isSubmitting, onPress: submit }}
-      onClose={async () => {
-        if (!isDirty || (await confirmDiscard())) close();
-      }}
+      mayClose={mayLeave}
+      onClose={close}
     >
       {draft.passage ? (
         <Text
