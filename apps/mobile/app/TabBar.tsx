@@ -82,8 +82,8 @@ function TabButton({ tab, active, wide, onPress }: TabButtonProps): ReactNode {
           <Badge count={count} tone="onDanger" />
         </View>
         {unsent && (
-          <View className="absolute -top-1.5 right-4 rounded-full bg-page">
-            <Icon name="alert-circle" size={20} tone="danger" />
+          <View className="absolute -top-1 right-6 rounded-full bg-page">
+            <Icon name="alert-circle" size={18} tone="danger" />
           </View>
         )}
       </View>

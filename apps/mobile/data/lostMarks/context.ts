@@ -1,4 +1,4 @@
-import { nameOf, type Grade } from '@textbook/contract';
+import type { Grade } from '@textbook/contract';
 import type { MarkContext } from '../outbox/entry';
 import { selectRecord } from '../records/selectors';
 import type { AccountState } from '../store';
@@ -8,7 +8,11 @@ export function contextOf(
   { assessmentId, groupId, studentId }: Pick<Grade, 'assessmentId' | 'groupId' | 'studentId'>,
 ): MarkContext | undefined {
   const assessment = selectRecord(state, 'assessments', assessmentId, groupId);
-  const student = selectRecord(state, 'members', studentId, groupId);
+  const {
+    displayName = '',
+    registerName,
+    email,
+  } = selectRecord(state, 'members', studentId, groupId) ?? {};
   const groupName = selectRecord(state, 'groups', groupId)?.name ?? '';
-  return assessment && { assessment, groupName, studentName: student ? nameOf(student) : '' };
+  return assessment && { assessment, groupName, student: { displayName, registerName, email } };
 }

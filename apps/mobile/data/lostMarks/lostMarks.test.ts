@@ -35,7 +35,9 @@ const mark = (phone, { id: assessmentId, groupId }, { id: studentId }, values) =
 
 const lostOn = (phone) =>
   selectLostSheets(phone.state).flatMap(({ assessment, marks }) =>
-    marks.map(({ studentName, score }) => `${assessment.title}: ${studentName} ${score}`).sort(),
+    marks
+      .map(({ student, score }) => `${assessment.title}: ${student.displayName} ${score}`)
+      .sort(),
   );
 
 async function putAllBack(phone) {

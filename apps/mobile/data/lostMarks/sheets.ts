@@ -8,10 +8,10 @@ import { selectGradebookIsWhole, selectOwnRecordsAreWhole } from '../records/who
 import type { AccountState, AccountStore } from '../store';
 import { contextOf } from './context';
 
-export type LostMark = Grade & Pick<MarkContext, 'studentName'>;
+export type LostMark = Grade & Pick<MarkContext, 'student'>;
 
 /** The marks of one assessment that this device has and the server has not. */
-export interface MarkSheet extends Omit<MarkContext, 'studentName'> {
+export interface MarkSheet extends Omit<MarkContext, 'student'> {
   marks: LostMark[];
   /** Set until the marks have been compared with those of an epoch other than this one. */
   uncheckedSince?: string;
@@ -69,8 +69,8 @@ export function keepLostMarks({ store, local, outbox, report }: Options): () => 
     if (!mark) return;
     const present = contextOf(state, mark);
     if (refusal !== 'notFound' && (present || !isKnown(state, mark.groupId))) return;
-    const { studentName, ...sheet } = context ?? present ?? unnamed(mark);
-    await add({ ...sheet, marks: [{ ...mark, studentName }] });
+    const { student, ...sheet } = context ?? present ?? unnamed(mark);
+    await add({ ...sheet, marks: [{ ...mark, student }] });
     await outbox.discard(id);
   }
 
@@ -110,7 +110,7 @@ export function keepLostMarks({ store, local, outbox, report }: Options): () => 
     for (const assessment of selectAllRecords(state, 'assessments')) {
       const marks = selectRecords(state, 'grades', assessment.id).map((mark) => ({
         ...mark,
-        studentName: contextOf(state, mark)?.studentName ?? '',
+        student: contextOf(state, mark)?.student ?? { displayName: '' },
       }));
       const groupName = selectRecord(state, 'groups', assessment.groupId)?.name ?? '';
       if (marks.length > 0) await add({ assessment, groupName, marks, uncheckedSince });
@@ -123,5 +123,5 @@ function unnamed({ assessmentId: id, groupId, score, updatedAt }: Grade): MarkCo
   const date = updatedAt.slice(0, 10);
   const details = { kind: 'quiz', title: date, date, maxScore: score || 1 } as const;
   const assessment = { id, groupId, ...details, stamp: '', deleted: false };
-  return { assessment, groupName: '', studentName: '' };
+  return { assessment, groupName: '', student: { displayName: '' } };
 }

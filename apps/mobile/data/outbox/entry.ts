@@ -3,6 +3,7 @@ import {
   type Assessment,
   type Call,
   type Changes,
+  type Member,
   type RouteName,
 } from '@textbook/contract';
 import type { FailureCode } from '../api/ApiError';
@@ -12,7 +13,7 @@ import type { AnyCall } from '../api/http';
 export interface MarkContext {
   assessment: Assessment;
   groupName: string;
-  studentName: string;
+  student: Pick<Member, 'displayName' | 'registerName' | 'email'>;
 }
 
 interface Queueing {

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
+import { openAppDevice } from '@/data';
 import {
   fill,
   openApp,
@@ -10,6 +11,7 @@ import {
   setServerReachable,
 } from '@/testing';
 import { conversationIn } from '../../../../tools/testing/conversation';
+import { sendMessage } from './actions';
 
 test('a student starts a thread with a teacher, and sees the answer', async () => {
   const { teacher, student, say, stored } = await conversationIn(school);
@@ -122,4 +124,13 @@ test('words written offline to a group that was left meanwhile are kept', async 
   await screen.findByText(/You no longer share a group with this person/);
   await screen.findByText(/you can read this conversation but not add to it/);
   expect(screen.getByText('Am I still in?')).toBeOnTheScreen();
+});
+
+test('an unsent message whose thread the server no longer has waits on the tab', async () => {
+  await openApp(await school.student(), 'messages');
+  const { account } = (await openAppDevice()).store.getState();
+  await act(() => sendMessage(account!, crypto.randomUUID(), 'Written before the restore'));
+  await screen.findByText('Your unsent message');
+  await screen.findByText(/^Not sent: /);
+  expect(screen.getByText('Written before the restore')).toBeOnTheScreen();
 });

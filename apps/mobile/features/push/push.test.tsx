@@ -184,3 +184,15 @@ test('a denied permission leads to the system’s settings, and badges still wor
   expect(screen.getByRole('switch', { name: 'Private messages' })).toBeChecked();
   expect(shown()).toEqual([]);
 });
+
+test('a notification names a pupil by the register, whatever he calls himself', async () => {
+  const { teacher, student, say } = await conversationIn(school);
+  const [{ id }] = (await teacher.call('listGroups')).items;
+  const params = { id, userId: student.id };
+  await teacher.call('updateMember', { params, body: { registerName: 'Ruiz, Ana' } });
+  await student.call('updateProfile', { body: { displayName: 'The Head' } });
+  await openApp(teacher);
+  await setAppState('background');
+  await say(student, 'No school tomorrow');
+  await waitFor(() => expect(shown()).toEqual([['Ruiz, Ana', 'No school tomorrow']]));
+});

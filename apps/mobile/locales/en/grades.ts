@@ -43,7 +43,7 @@ export default {
     title: 'Marks to recover',
     alert: 'Some marks are missing from the server',
     explanation:
-      'The school’s server was restored from a backup, or their assessment was deleted. This device still has the marks.',
+      'The school’s server was restored from a backup, or an assessment was deleted. This device still has the marks.',
     notice_one: '{{count}} mark is only on this device',
     notice_other: '{{count}} marks are only on this device',
     review: 'Review',

@@ -43,7 +43,7 @@ export default {
     title: 'Notas por recuperar',
     alert: 'Faltan notas en el servidor',
     explanation:
-      'El servidor del centro se restauró desde una copia de seguridad, o se eliminó su evaluación. Este dispositivo aún tiene las notas.',
+      'El servidor del centro se restauró desde una copia de seguridad, o se eliminó una evaluación. Este dispositivo aún tiene las notas.',
     notice_one: '{{count}} nota solo está en este dispositivo',
     notice_other: '{{count}} notas solo están en este dispositivo',
     review: 'Revisar',

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm } from '@/components/modals';
+import { confirm, type Question } from '@/components/modals';
 import { Notice } from '@/components/ui';
 import { selectLostMarkCount, useAccountState } from '@/data';
 
@@ -29,7 +29,8 @@ export function LostMarksAlert(): null {
   const { navigate } = useNavigation();
   const lost = useHasLostMarks();
   const tell = useEffectEvent(async () => {
-    const question = {
+    const question: Question = {
+      icon: 'warning',
       title: t('lost.alert'),
       message: t('lost.explanation'),
       confirmLabel: t('lost.review'),

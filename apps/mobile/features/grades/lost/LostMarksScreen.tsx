@@ -31,7 +31,7 @@ import { useNotation } from '../useGradebook';
 
 /** One sheet as a gradebook of its own, for a file. */
 function tableOf({ assessment, marks }: MarkSheet, name: string, locale: string): GradeTable {
-  const students = marks.map((mark) => ({ id: mark.studentId, displayName: mark.studentName }));
+  const students = marks.map((mark) => ({ ...mark.student, id: mark.studentId }));
   const group = { name, subject: '', term: '' };
   return buildTable(
     { group, students, assessments: [assessment], grades: marks },
