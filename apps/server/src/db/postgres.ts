@@ -50,6 +50,7 @@ export function postgresDialect(connectionString: string): Dialect {
   const pool = new pg.Pool({
     ...connectionOptions(connectionString),
     types,
+    pipeline: true,
     // A server that freezes in the middle of a write must not keep the clock from the others.
     idle_in_transaction_session_timeout: 30_000,
   });

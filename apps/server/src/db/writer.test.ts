@@ -4,6 +4,7 @@ import { localBus } from '../realtime/bus';
 import { createStorage } from '../testing/storage';
 import { DAY } from '../time';
 import { openDatabase } from './open';
+import { together } from './pipeline';
 import { createWriter } from './writer';
 
 const storage = await createStorage();
@@ -40,4 +41,22 @@ test('stamps rise strictly, even when the machine’s clock goes back', async ()
   vi.setSystemTime(Date.now() - DAY);
   stamps.push(await stamp(), await stamp());
   expect([...new Set(stamps)].sort()).toEqual(stamps);
+});
+
+test('steps sent together run in their order, and all are undone if one fails', async () => {
+  const insert = (db, key) =>
+    db.insertInto('throttles').values({ key, count: 7, resetAt: '' }).execute();
+  const sevens = (db) => db.selectFrom('throttles').select('key').where('count', '=', 7).execute();
+  const [failed, saved] = await Promise.allSettled([
+    transact(({ db }) =>
+      together(
+        Promise.reject(new Error('No')),
+        insert(db, 'early').then(() => insert(db, 'late')),
+      ),
+    ),
+    transact(({ db }) => together(insert(db, 'kept'), sevens(db))),
+  ]);
+  expect(failed.reason.message).toBe('No');
+  expect(saved.value[1]).toEqual([{ key: 'kept' }]);
+  expect(await sevens(db)).toEqual([{ key: 'kept' }]);
 });

@@ -5,6 +5,7 @@ import type { Bus, BusEvent } from '../realtime/bus';
 import { isoTime } from '../time';
 import { MAX_SKEW_MS, takeTicks, type Ticks } from './clock';
 import { correctFutureDates } from './futureDates';
+import { pipelined, together } from './pipeline';
 import type { Db } from './schema';
 
 /** All of it happens or none. No other runs meanwhile, on any server, so what it reads stays true. */
@@ -69,9 +70,11 @@ async function runBatch(db: Db, bus: Bus, batch: Waiting[]): Promise<(() => void
   const replies: (() => void)[] = [];
 
   for (const [turn, waiting] of batch.entries()) {
-    if (batch.length > 1) await sql`savepoint write`.execute(db);
     try {
-      const outcome = await runWrite(db, ticks, turn, waiting);
+      const [, outcome] = await together(
+        batch.length > 1 && sql`savepoint write`.execute(db),
+        runWrite(db, ticks, turn, waiting),
+      );
       outcomes.push(outcome);
       replies.push(() => waiting.resolve(outcome.result));
     } catch (error) {
@@ -82,12 +85,12 @@ async function runBatch(db: Db, bus: Bus, batch: Waiting[]): Promise<(() => void
   }
 
   const announcements = outcomes.flatMap((outcome) => outcome.announcements);
-  await markActivity(db, announcements, isoTime(ticks.stampMs + batch.length - 1));
-  const deliver = await bus.publish(db, [
-    ...outcomes.flatMap(({ disconnections }) => disconnections),
-    ...events,
-    ...(await toEvents(db, announcements)),
-  ]);
+  const [, frames] = await together(
+    markActivity(db, announcements, isoTime(ticks.stampMs + batch.length - 1)),
+    toEvents(db, announcements),
+  );
+  const disconnections = outcomes.flatMap((outcome) => outcome.disconnections);
+  const deliver = await bus.publish(db, [...disconnections, ...events, ...frames]);
   return [deliver, ...replies];
 }
 
@@ -106,7 +109,9 @@ export function createWriter(database: Db, bus: Bus): Writer {
       await nextTurn();
       const batch = waiting.splice(0, MAX_WRITES_PER_COMMIT);
       try {
-        const committed = await database.transaction().execute((db) => runBatch(db, bus, batch));
+        const committed = await database
+          .transaction()
+          .execute(async (db) => runBatch(await pipelined(db), bus, batch));
         for (const settle of committed) settle();
       } catch (error) {
         for (const { reject } of batch) reject(error);

@@ -2,6 +2,7 @@ import { errorReply, fields, routes, type Route, type RouteName } from '@textboo
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { together } from '../db/pipeline';
 import type { Writer } from '../db/writer';
 import { requireSession } from '../features/accounts';
 import type { Services } from '../services';
@@ -35,7 +36,8 @@ function schemaOf(name: string, route: Route): FastifySchema {
 
 function asViewer(transact: Writer, viewer: Viewer | null): Writer {
   if (!viewer) return transact;
-  return (work) => transact((write) => requireSession(write, viewer).then(() => work(write)));
+  return (work) =>
+    transact(async (write) => (await together(requireSession(write, viewer), work(write)))[1]);
 }
 
 export function addContractRoutes(

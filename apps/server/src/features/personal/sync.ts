@@ -1,5 +1,6 @@
 import type { PersonalCollection, RecordOf } from '@textbook/contract';
 import { PageLimit } from '../../db/paging';
+import { together } from '../../db/pipeline';
 import { countRows } from '../../db/rows';
 import type { Write } from '../../db/writer';
 import type { Context } from '../../http/handler';
@@ -60,12 +61,12 @@ async function saveEdits<Name extends PersonalCollection>(
     .map((record) => toRow(viewer.id, name, record));
   const replaced = rows.filter((row) => changed.some(({ id }) => id === row.id));
   const growth = liveBytes(changed) - liveBytes(replaced);
-  await limitPersonalBytes(write, viewer.id, growth, settings.limits);
-  await collection.putAll(write, changed);
-  if (edits.size > held.size) {
-    const limit = settings.limits.personalRecordsPerUser;
-    checkLimit(await countRows(own), limit, `${name} for one person`);
-  }
+  const [, , count] = await together(
+    limitPersonalBytes(write, viewer.id, growth, settings.limits),
+    collection.putAll(write, changed),
+    edits.size > held.size ? countRows(own) : 0,
+  );
+  checkLimit(count, settings.limits.personalRecordsPerUser, `${name} for one person`);
   for (const row of changed) held.set(row.id, collection.view({ ...row, stamp: write.stamp }));
   return [...held.values()];
 }

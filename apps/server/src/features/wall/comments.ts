@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { together } from '../../db/pipeline';
 import { countRows } from '../../db/rows';
 import type { Db, Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
@@ -55,9 +56,11 @@ async function changeCount({ db, stamp }: Write, postId: string, by: number): Pr
 export const addComment: Handlers['addComment'] = ({ transact, settings, viewer, params, body }) =>
   transact(async (write) => {
     const { db } = write;
-    const { row: post, standing } = await posts.find(db, viewer.id, params.id);
+    const [{ row: post, standing }, earlier] = await together(
+      posts.find(db, viewer.id, params.id),
+      body.id && commentById(db, body.id),
+    );
     const { id: postId, groupId } = post;
-    const earlier = body.id && (await commentById(db, body.id));
     if (earlier) {
       const isRetry = earlier.authorId === viewer.id && earlier.postId === postId;
       return isRetry ? toComment(earlier) : refuse('idTaken');
@@ -65,10 +68,7 @@ export const addComment: Handlers['addComment'] = ({ transact, settings, viewer,
 
     checkMayComment(post, standing);
     checkLimit(post.commentCount + 1, settings.limits.commentsPerPost, 'comments on a post');
-    if (!standing.teaches) {
-      await limitSending(write, viewer.id, settings.limits);
-      await checkOwnShare(db, post, viewer.id, settings.limits);
-    }
+    if (!standing.teaches) await checkOwnShare(db, post, viewer.id, settings.limits);
     const { quote } = body;
     if (quote && !(await sharedGroupIds(db, quote.materialId)).includes(groupId)) {
       refuse('materialNotShared');
@@ -92,8 +92,11 @@ export const addComment: Handlers['addComment'] = ({ transact, settings, viewer,
       eraseAt: null,
       deleted: false,
     };
-    const row = await comments.put(write, values, (comment) => ({ type: 'comment.new', comment }));
-    await changeCount(write, postId, 1);
+    const [, row] = await together(
+      !standing.teaches && limitSending(write, viewer.id, settings.limits),
+      comments.put(write, values, (comment) => ({ type: 'comment.new', comment })),
+      changeCount(write, postId, 1),
+    );
     if (parentId && standing.teaches) await answerQuestion(write, parentId);
     return toComment(row);
   });
