@@ -105,6 +105,8 @@ export interface Evidence {
   opensEntry: number;
   /** It is the line or the bracketed form that heads such an entry. */
   isEntry: number;
+  /** The first name with brackets in a block of code, as where a function is declared. */
+  signature: number;
   /** "Enzymes are …" */
   subject: number;
   /** "… called enzymes" */
@@ -161,6 +163,11 @@ export function evidenceAt(page: SearchPage, window: Window, language: Language)
     opensBlock: Number(opens),
     opensEntry: Number(opens && style.emphasis !== 0 && slack <= SLACK.inTerm),
     isEntry: Number(opens && style.emphasis !== 0 && lengthOf(block) - length <= SLACK.inTerm),
+    signature: Number(
+      block.kind === 'code' &&
+        text[end] === '(' &&
+        /^[^(=.]*$/.test(text.slice(block.start, start)),
+    ),
     subject: Number(language.afterSubject.test(after) && language.beforeSubject.test(before)),
     named: Number(language.naming.test(before)),
     explained: Number(language.explaining.test(after)),
