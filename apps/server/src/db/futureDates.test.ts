@@ -9,7 +9,7 @@ import { freshFetch, Replica } from '../testing/replica';
 import { HOUR, quiz } from '../testing/suite';
 import { DAY, isoTime } from '../time';
 import { moveIntoPast } from './futureDates';
-import { sqlitePath } from './open';
+import { sqlitePath, withSchool } from './open';
 
 const YEAR = 365 * DAY;
 const isRecent = (date) => Math.abs(Date.parse(date) - Date.now()) < HOUR;
@@ -62,6 +62,31 @@ test('a clock that was a year ahead for a while leaves no trace once it is corre
   expect(items.map(({ body }) => body)).toEqual(['Before', 'Meanwhile', 'After', 'Restarted']);
   expect(items.map(({ createdAt }) => isRecent(createdAt))).toEqual([true, true, true, true]);
   expect((await device.catchUp()).state()).toEqual(await freshFetch(teacher));
+});
+
+test('a clock that starts in 1970 neither erases deleted comments nor misdates support requests', async () => {
+  const server = await startTestServer();
+  onTestFinished(() => server.close());
+  const { teacher, group, students } = await seedClass(server.url, ['Ana']);
+  const post = await teacher.post(group, 'Hello');
+  await teacher.call('deleteComment', { params: await students[0].comment(post, 'Rude') });
+  await teacher.call('contactSupport', { body: { email: 'marta@school.example', body: 'Help' } });
+  const dates = () =>
+    withSchool(server.settings, (db) =>
+      db
+        .selectFrom(['comments', 'supportRequests'])
+        .select(['eraseAt', 'supportRequests.createdAt'])
+        .execute(),
+    );
+  const before = await dates();
+
+  onTestFinished(() => vi.useRealTimers());
+  vi.setSystemTime(DAY);
+  await signIn(server.url, { email: teacher.email });
+  vi.useRealTimers();
+
+  expect(before).toHaveLength(1);
+  expect(await dates()).toEqual(before);
 });
 
 test('a school that 0.1.0 has misdated is put right when it is first served', async () => {

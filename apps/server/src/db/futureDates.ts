@@ -58,14 +58,6 @@ async function lastPastDate(db: Db, now: string): Promise<string> {
 export async function correctFutureDates(db: Db, now: number, stamp: string): Promise<BusEvent[]> {
   const today = isoTime(now);
   await db.updateTable('jobs').set({ dueAt: today }).where('dueAt', '>', today).execute();
-  const erasure = isoTime(now + 30 * DAY);
-  await db
-    .updateTable('comments')
-    .set({ eraseAt: erasure })
-    .where('eraseAt', '>', erasure)
-    .execute();
-  const requests = db.updateTable('supportRequests').set({ createdAt: today });
-  await requests.where('createdAt', '>', today).execute();
 
   const misdated: { table: keyof typeof DATE_COLUMNS; column: string; row: AnyRow }[] = [];
   for (const table of datedTables) {
@@ -79,6 +71,17 @@ export async function correctFutureDates(db: Db, now: number, stamp: string): Pr
   }
   const future = misdated.map(({ row, column }) => String(row[column]));
   const moved = moveIntoPast(future, await lastPastDate(db, today), now);
+  // Those that cannot be moved show that it is today's clock that is wrong.
+  if (future.length > 0 && moved.size === 0) return [];
+
+  const erasure = isoTime(now + 30 * DAY);
+  await db
+    .updateTable('comments')
+    .set({ eraseAt: erasure })
+    .where('eraseAt', '>', erasure)
+    .execute();
+  const requests = db.updateTable('supportRequests').set({ createdAt: today });
+  await requests.where('createdAt', '>', today).execute();
   if (moved.size === 0) return [];
 
   for (const { table, column, row } of misdated) {
