@@ -1,7 +1,7 @@
 import {
   editableFields,
   editBetween,
-  mergeEdit,
+  joinEdits,
   personalRoutes,
   type Dated,
   type Grade,
@@ -84,9 +84,7 @@ export function createOfflineEdits(options: Options): RunningOfflineEdits {
     const updatedAt = clock.editTime(previous.sort().at(-1));
     const fieldTimes = Object.fromEntries(touched.map((field) => [field, updatedAt]));
     const edit: Values & Dated = { ...values, updatedAt, fieldTimes };
-    const merged = mergeEdit<Values & Dated>(name, unsent as Values & Dated, edit);
-    // A merge blanks a deleted record's texts, but an edit has to be a valid record.
-    return merged.deleted ? { ...edit, fieldTimes: merged.fieldTimes } : merged;
+    return joinEdits<Values & Dated>(name, unsent as Values & Dated, edit);
   }
 
   function personalWrite(name: PersonalCollection, edit: Values): QueuedWrite {
@@ -151,7 +149,11 @@ export function createOfflineEdits(options: Options): RunningOfflineEdits {
       // What shows includes unsent edits, so none of those is replaced by an older version.
       for (const name of personalCollections) {
         const shown = selectAllRecords(store.getState(), name);
-        await outbox.add(...shown.map((record) => personalWrite(name, record)));
+        // An earlier release took some texts that the server now refuses.
+        const valid = shown.filter(
+          (record) => personalRoutes[name].body.safeParse({ changes: [record] }).success,
+        );
+        await outbox.add(...valid.map((record) => personalWrite(name, record)));
       }
     },
   };

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { collectionNames } from '@textbook/contract';
 import { startTestServer } from '@textbook/server/testing';
@@ -23,7 +24,7 @@ async function serve(settings = {}) {
 }
 
 /** Ana's phone has seen a day that the restored server knows nothing of. */
-async function phoneAheadOfServer() {
+async function phoneAheadOfServer(beforeRestore = async (_phone) => {}) {
   const server = await serve();
   const { phone, teacher, group, post, ana } = await classWithPost(server.url);
   const [edited, unsent] = [newNote('Before'), newNote('Before')];
@@ -42,6 +43,7 @@ async function phoneAheadOfServer() {
   await phone.account.save('annotations', { ...unsent, text: 'Unsent' });
   await phone.comment(post, 'Which pages?');
   await phone.account.local.set(drafts, post.id, 'And the');
+  await beforeRestore(phone);
 
   await server.stop();
   const place = await newPlace();
@@ -51,6 +53,20 @@ async function phoneAheadOfServer() {
   await expect.poll(() => phone.account).toBeNull();
   return { phone, ana, url, edited };
 }
+
+test('a record that 0.1.0 took, and that today is refused, does not stop the sync after a restore', async () => {
+  const { phone, ana, url } = await phoneAheadOfServer(async ({ account, records }) => {
+    const invisible = { ...records('subjects')[0], id: randomUUID(), name: '\u200b' };
+    await account.apply({ subjects: [invisible] });
+  });
+  await phone.signIn(ana);
+  await phone.account.catchUp();
+  await phone.settled();
+
+  const fresh = await signedInDevice(url, ana);
+  expect(fresh.records('subjects')).toMatchObject([{ name: 'Art' }]);
+  await expect.poll(() => contents(phone)).toEqual(contents(fresh));
+});
 
 test('after a restore a device equals the server, and has given back its own records', async () => {
   const { phone, ana, url } = await phoneAheadOfServer();

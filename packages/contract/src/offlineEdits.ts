@@ -35,11 +35,11 @@ export const editableFields = (name: OfflineCollection): readonly string[] => ru
 type AnyItem = Dated & { deleted?: boolean } & Record<string, unknown>;
 
 /**
- * The record after an edit, the same on the server and in a device's preview: `held` itself if the
- * edit wins nothing. An edit to a personal record carries the whole record and names some fields of
- * it, so that it can also create the record, or bring it back if it was deleted earlier.
+ * One edit that does what two do: `held` itself if `edit` wins nothing. An edit to a personal record
+ * carries the whole record and names some fields of it, so that it can also create the record, or
+ * bring it back. A deletion keeps its texts here, since it may yet lose to a later edit.
  */
-export function mergeEdit<Item extends Dated>(
+export function joinEdits<Item extends Dated>(
   name: OfflineCollection,
   held: Item | undefined,
   edit: Partial<Item> & Dated,
@@ -53,12 +53,27 @@ export function mergeEdit<Item extends Dated>(
   const dated = { ...change, ...named };
 
   let merged = mergeFields(fields, old ?? { ...change, fieldTimes: {} }, dated);
-  if (merged === old) return merged as Item;
-  if (merged.deleted) return { ...(merged as Item), ...blanks };
+  if (merged === old || merged.deleted) return merged as Item;
+  // A deletion that names no fields was not meant to change any.
+  if (held && change.deleted && !change.fieldTimes) return held;
   if (old?.deleted) {
     const erased = Object.keys(blanks).map((field) => [field, change[field]]);
     merged = { ...merged, ...Object.fromEntries(erased) };
   }
   const latest = old && old.updatedAt > change.updatedAt ? old : change;
   return (reconcile?.(merged, latest) ?? merged) as Item;
+}
+
+/**
+ * The record after an edit, the same on the server and in a device's preview: `held` itself if the
+ * edit wins nothing.
+ */
+export function mergeEdit<Item extends Dated>(
+  name: OfflineCollection,
+  held: Item | undefined,
+  edit: Partial<Item> & Dated,
+): Item {
+  const merged = joinEdits(name, held, edit);
+  const erases = merged !== held && (merged as AnyItem).deleted;
+  return erases ? { ...merged, ...rules[name].blanks } : merged;
 }

@@ -57,6 +57,29 @@ test('a note from one device and a colour from another both stay, in either orde
   }
 });
 
+test('a deletion that loses to a later edit erases nothing', async () => {
+  const rects = [{ x: 0, y: 0, w: 1, h: 1 }];
+  const [created, noted, deleted, recoloured] = [4, 3, 2, 1].map((hours) => inMs(-hours * HOUR));
+  const deletions = [
+    [{ text: 'Exam!', fieldTimes: { text: noted, deleted } }, 'Exam!'],
+    // As 0.1.0 sends it, naming no fields.
+    [{ text: null }, 'Learn'],
+  ];
+  for (const [deletion, text] of deletions) {
+    const ids = { id: randomUUID(), materialId: randomUUID() };
+    const mark = { ...ids, page: 1, kind: 'highlight', color: 'green', rects, text: 'Learn' };
+    let items;
+    for (const change of [
+      { ...mark, updatedAt: created },
+      { ...mark, color: 'blue', updatedAt: recoloured, fieldTimes: { color: recoloured } },
+      { ...mark, ...deletion, deleted: true, updatedAt: deleted },
+    ]) {
+      ({ items } = await teacher.call('annotations', { body: { changes: [change] } }));
+    }
+    expect(items.find(({ id }) => id === mark.id)).toMatchObject({ color: 'blue', text, rects });
+  }
+});
+
 test('groups and attachments are added and removed without touching the others', async () => {
   const [a, b, c] = await Promise.all([1, 2, 3].map(() => teacher.createGroup()));
   const book = await teacher.upload(pdf, { groupIds: [a.id] });

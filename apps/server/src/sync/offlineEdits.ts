@@ -1,4 +1,10 @@
-import { mergeEdit, withTimesUpTo, type Dated, type OfflineCollection } from '@textbook/contract';
+import {
+  joinEdits,
+  mergeEdit,
+  withTimesUpTo,
+  type Dated,
+  type OfflineCollection,
+} from '@textbook/contract';
 import type { Write } from '../db/writer';
 
 type Edit<Item> = Partial<Item> & Dated;
@@ -15,8 +21,8 @@ export function applyEdits<Item extends Dated>(
 ): Item {
   // Among themselves they keep their order, even if all their times are then cut to the same.
   const edit = rest.reduce<Item>(
-    (earlier, next) => mergeEdit(collection, earlier, next),
-    mergeEdit(collection, undefined, first),
+    (earlier, next) => joinEdits(collection, earlier, next),
+    joinEdits(collection, undefined, first),
   );
   const rival = held && withTimesUpTo(held, now, '');
   const merged = mergeEdit(collection, rival, withTimesUpTo(edit, now));
