@@ -1,7 +1,17 @@
 import { indexFully, openIndex } from '@textbook/book-extract';
-import type { Book } from '@textbook/book-text';
-import { blocksOn } from './book-blocks';
+import { blockText, type Book } from '@textbook/book-text';
 import { typedPath } from './typed-path';
+
+/** A line of `book blocks`: what the text view makes of one page. */
+async function blocksOn(book: Book, position: string): Promise<object> {
+  const page = await book.page(Number(position));
+  const blocks = page.blocks.map((block) => ({
+    kind: block.kind,
+    text: block.kind === 'picture' ? '' : blockText(page, block),
+    rect: block.rect,
+  }));
+  return { page: Number(position), blocks };
+}
 
 /** What the app counts as results: the phrase, or where the book lacks it, its words near each other. */
 async function allHits(book: Book, query: string): Promise<object[]> {

@@ -13,7 +13,7 @@ import type { Environment } from './environment';
 import { runLink } from './live/link';
 import { createSync, type Sync } from './live/sync';
 import { createLocalValues, loadLocalValues, type LocalValues } from './localValues';
-import { keepLostMarks } from './lostMarks/sheets';
+import { watchLostMarks } from './lostMarks/sheets';
 import { createQueue, loadOutbox } from './outbox/queue';
 import { createOutbox, type Outbox } from './outbox/outbox';
 import { loadRecords } from './records/recordRows';
@@ -84,7 +84,7 @@ export async function openAccount(options: Options): Promise<Account> {
     applyPage,
     send,
     serverVersion: http.serverVersion,
-    onRestored: () => keepHeldMarks().then(resend),
+    onRestored: () => setMarksAside().then(resend),
   });
 
   async function deliver<Name extends RouteName>(name: Name, call: AnyCall): Promise<Reply<Name>> {
@@ -119,7 +119,7 @@ export async function openAccount(options: Options): Promise<Account> {
   });
   const { resend, ...edits } = createOfflineEdits({ userId, store, outbox, clock });
   const local = createLocalValues(database, key, store);
-  const keepHeldMarks = keepLostMarks({
+  const setMarksAside = watchLostMarks({
     store,
     local,
     outbox,

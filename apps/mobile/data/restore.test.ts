@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { collectionNames } from '@textbook/contract';
 import { startTestServer } from '@textbook/server/testing';
 import { expect, onTestFinished, test } from 'vitest';
-import { admin, newPlace, onSqlite } from '../../server/src/admin/testing/places';
+import { admin, newStorage, onSqlite } from '../../server/src/admin/testing/schools';
 import { defineLocal } from './localValues';
 import { selectGroupIsWhole } from './records/wholeness';
 import { classWithPost, newNote, signedInDevice } from './testing/testDevice';
@@ -30,7 +30,7 @@ async function phoneAheadOfServer(beforeRestore = async (_phone) => {}) {
   const [edited, unsent] = [newNote('Before'), newNote('Before')];
   await phone.account.save('annotations', edited, unsent);
   await phone.settled();
-  const backup = join((await newPlace(onSqlite)).dataDir, 'backup');
+  const backup = join((await newStorage(onSqlite)).dataDir, 'backup');
   await admin(server.settings, 'backup', backup);
 
   await teacher.call('updatePost', { params: { id: post.id }, body: { body: 'Read chapter 4' } });
@@ -46,9 +46,9 @@ async function phoneAheadOfServer(beforeRestore = async (_phone) => {}) {
   await beforeRestore(phone);
 
   await server.stop();
-  const place = await newPlace();
-  await admin(place, 'restore', backup);
-  const { url } = await serve({ ...place, port: server.settings.port });
+  const storage = await newStorage();
+  await admin(storage, 'restore', backup);
+  const { url } = await serve({ ...storage, port: server.settings.port });
   phone.setOnline(true);
   await expect.poll(() => phone.account).toBeNull();
   return { phone, ana, url, edited };
@@ -91,13 +91,13 @@ test('after a restore an archived group that was held is fetched again', async (
   const { phone, teacher, group, ana } = await classWithPost(server.url);
   const archive = { params: { id: group.id }, body: { archived: true } };
   await teacher.call('updateGroup', archive);
-  const backup = join((await newPlace(onSqlite)).dataDir, 'backup');
+  const backup = join((await newStorage(onSqlite)).dataDir, 'backup');
   await admin(server.settings, 'backup', backup);
 
   await server.stop();
-  const place = await newPlace();
-  await admin(place, 'restore', backup);
-  await serve({ ...place, port: server.settings.port });
+  const storage = await newStorage();
+  await admin(storage, 'restore', backup);
+  await serve({ ...storage, port: server.settings.port });
   await expect.poll(() => phone.account).toBeNull();
   phone.network.fate = (request) => (request.includes('/contents') ? 'loseRequest' : 'deliver');
   await phone.signIn(ana);
@@ -141,7 +141,7 @@ test('the latest version is given back, though another device gave an older one 
   const note = newNote('First');
   await phone.account.save('annotations', note);
   await phone.settled();
-  const backup = join((await newPlace(onSqlite)).dataDir, 'backup');
+  const backup = join((await newStorage(onSqlite)).dataDir, 'backup');
   await admin(server.settings, 'backup', backup);
 
   await phone.account.save('annotations', { ...note, text: 'Second' });
@@ -154,9 +154,9 @@ test('the latest version is given back, though another device gave an older one 
   await phone.account.save('annotations', newNote('Unsent'));
 
   await server.stop();
-  const place = await newPlace();
-  await admin(place, 'restore', backup);
-  await serve({ ...place, port: server.settings.port });
+  const storage = await newStorage();
+  await admin(storage, 'restore', backup);
+  await serve({ ...storage, port: server.settings.port });
   for (const each of [tablet, phone]) {
     each.setOnline(true);
     await expect.poll(() => each.account).toBeNull();

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { access, constants, mkdir } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import Database from 'better-sqlite3';
-import { hasSqlite, isPostgres, type DatabasePlace } from './db/open';
+import { hasSqlite, isPostgres, type DatabaseSettings } from './db/open';
 import { attempt } from './failure';
 
 /** What a move to PostgreSQL renames the SQLite database to. */
@@ -22,7 +22,7 @@ function lock(dataDir: string): () => void {
 }
 
 /** Makes the folder and, on SQLite, keeps other servers out of it. Gives the way to let go. */
-export function claimDataDir({ dataDir, databaseUrl }: DatabasePlace): Promise<() => void> {
+export function claimDataDir({ dataDir, databaseUrl }: DatabaseSettings): Promise<() => void> {
   return attempt(`use DATA_DIR ${resolve(dataDir)}`, async () => {
     await mkdir(dataDir, { recursive: true, mode: 0o700 });
     await access(dataDir, constants.W_OK);
@@ -35,7 +35,7 @@ export function claimDataDir({ dataDir, databaseUrl }: DatabasePlace): Promise<(
 }
 
 /** Serving PostgreSQL beside a SQLite school that was never moved would show an empty school. */
-export function refuseUnmovedSchool({ dataDir, databaseUrl }: DatabasePlace): void {
+export function refuseUnmovedSchool({ dataDir, databaseUrl }: DatabaseSettings): void {
   if (!isPostgres(databaseUrl) || !hasSqlite(dataDir)) return;
   throw new Error(
     `Cannot use DATABASE_URL: DATA_DIR ${resolve(dataDir)} holds a SQLite school. Move it with move-to-postgres, or unset DATABASE_URL.`,

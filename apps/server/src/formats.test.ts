@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { openRows, rangeText, splitIndex, wordAt } from '@textbook/book-text';
 import { describe, expect, test } from 'vitest';
-import { admin, download, newPlace, onSqlite, serveFrom } from './admin/testing/places';
+import { admin, download, newStorage, onSqlite, serveFrom } from './admin/testing/schools';
 import { call, signIn } from './testing';
 
 // What each release wrote must open for ever. If this fails, mend the code, never the fixture.
@@ -50,9 +50,9 @@ async function expectSampleSchool(url: string) {
 
 describe.each(releases)('what release %s wrote', (release) => {
   async function copyOfDataDir() {
-    const place = await newPlace(onSqlite);
-    await cp(join(fixtures, release, 'server'), place.dataDir, { recursive: true });
-    return place;
+    const storage = await newStorage(onSqlite);
+    await cp(join(fixtures, release, 'server'), storage.dataDir, { recursive: true });
+    return storage;
   }
 
   async function expectSignInToLast(url: string) {
@@ -61,25 +61,25 @@ describe.each(releases)('what release %s wrote', (release) => {
   }
 
   test('is served from its data folder', async () => {
-    const place = await copyOfDataDir();
-    const { url } = await serveFrom(place);
+    const storage = await copyOfDataDir();
+    const { url } = await serveFrom(storage);
     await expectSampleSchool(url);
     await expectSignInToLast(url);
-    expect(await admin(place, 'support')).toContain('My tablet is full');
+    expect(await admin(storage, 'support')).toContain('My tablet is full');
   });
 
   test.runIf(process.env.DATABASE_URL)('moves to PostgreSQL', async () => {
-    const [old, place] = [await copyOfDataDir(), await newPlace()];
+    const [old, storage] = [await copyOfDataDir(), await newStorage()];
     await (await serveFrom(old)).stop();
-    await admin(place, 'move-to-postgres', old.dataDir);
-    const { url } = await serveFrom(place);
+    await admin(storage, 'move-to-postgres', old.dataDir);
+    const { url } = await serveFrom(storage);
     await expectSampleSchool(url);
     await expectSignInToLast(url);
   });
 
   test('is restored from its backup', async () => {
-    const place = await newPlace();
-    await admin(place, 'restore', join(fixtures, release, 'backup'));
-    await expectSampleSchool((await serveFrom(place)).url);
+    const storage = await newStorage();
+    await admin(storage, 'restore', join(fixtures, release, 'backup'));
+    await expectSampleSchool((await serveFrom(storage)).url);
   });
 });

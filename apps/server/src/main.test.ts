@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { sql } from 'kysely';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { runCommandLine } from './admin/commandLine';
-import { admin, newPlace } from './admin/testing/places';
+import { admin, newStorage } from './admin/testing/schools';
 import { signUp, spawnTestServer, startTestServer } from './testing';
 import { createTestDatabase } from './testing/database';
 import { SERVER_COMMAND } from './testing/spawn';
@@ -111,7 +111,7 @@ test('a database of a newer release is refused', async () => {
 
 describe.runIf(process.env.DATABASE_URL)('on PostgreSQL', () => {
   test('a command makes no school in a mistyped database', async () => {
-    await expect(admin(await newPlace(), 'support')).rejects.toThrow('it holds no school');
+    await expect(admin(await newStorage(), 'support')).rejects.toThrow('it holds no school');
   });
 
   test('a database that cannot store every script is refused', async () => {

@@ -1,7 +1,7 @@
-import { NotesKeeper, NotesScreen } from '@/features/notes';
+import { BookDetailsRecorder, NotesScreen } from '@/features/notes';
 import type { FeatureEntry } from '../entries';
 
 export const notes: FeatureEntry = {
   screens: { BookNotes: { component: NotesScreen, path: 'materials/:materialId/notes' } },
-  Companion: NotesKeeper,
+  Companion: BookDetailsRecorder,
 };

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { signIn, signUp, startTestServer } from '@textbook/server/testing';
 import { expect, onTestFinished, test } from 'vitest';
-import { admin, newPlace, onSqlite } from '../../../server/src/admin/testing/places';
+import { admin, newStorage, onSqlite } from '../../../server/src/admin/testing/schools';
 import { classWithQuiz, signedInDevice } from '../testing/testDevice';
 import { putMarksBack, selectLostSheets, selectPutBackObstacle } from './recovery';
 import { lostMarks } from './sheets';
@@ -17,13 +17,13 @@ async function serve(settings = {}) {
 
 /** Gives the function that takes the school back to this moment. */
 async function backUp(server) {
-  const backup = join((await newPlace(onSqlite)).dataDir, 'backup');
+  const backup = join((await newStorage(onSqlite)).dataDir, 'backup');
   await admin(server.settings, 'backup', backup);
   return async (phone, teacher) => {
     await server.stop();
-    const place = await newPlace();
-    await admin(place, 'restore', backup);
-    const { url } = await serve({ ...place, port: server.settings.port });
+    const storage = await newStorage();
+    await admin(storage, 'restore', backup);
+    const { url } = await serve({ ...storage, port: server.settings.port });
     phone.setOnline(true);
     await expect.poll(() => phone.account).toBeNull();
     return signIn(url, teacher);

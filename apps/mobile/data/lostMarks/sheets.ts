@@ -50,7 +50,7 @@ interface Options {
  * Keeps the marks that a restore has undone, and unsent ones whose assessment or student the server
  * no longer knows. Gives the function to call before a restored server's records replace those held.
  */
-export function keepLostMarks({ store, local, outbox, report }: Options): () => Promise<void> {
+export function watchLostMarks({ store, local, outbox, report }: Options): () => Promise<void> {
   function add({ marks, ...details }: MarkSheet): Promise<void> {
     const { id } = details.assessment;
     const earlier = local.get(lostMarks, id);

@@ -1,6 +1,6 @@
 /** The user's notes in books that are not on the device, where the reader cannot show them. */
 export { NotesCard } from './NotesCard';
-export { NotesKeeper } from './NotesKeeper';
+export { BookDetailsRecorder } from './BookDetailsRecorder';
 export { NotesScreen } from './NotesScreen';
 export { useNotedBooks, type NotedBook } from './useNotedBooks';
 

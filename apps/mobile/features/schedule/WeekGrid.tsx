@@ -5,11 +5,11 @@ import { Animated, Platform, ScrollView, View, type ViewStyle } from 'react-nati
 import { classes, GUTTER, Text, useFormats, useIsWide, useTextScale } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useSubjectColors } from '@/features/library';
+import { useInForeground } from '@/platform/useInForeground';
 import { layOutWeek, type Day } from './layout';
 import { SlotBlock } from './SlotBlock';
 import { useSlotText } from './useSlotText';
-import { useToday } from './useToday';
-import { toClock } from './week';
+import { toClock, weekdayOf } from './week';
 
 // In points at the usual text size. Five school days and a free weekend fit across a phone.
 const HOUR_HEIGHT = 80;
@@ -155,4 +155,10 @@ function DayHeading({ day, style }: { day: Day<Slot>; style: ViewStyle }): React
       </View>
     </View>
   );
+}
+
+/** Today's weekday. The tab stays mounted for days, so this looks again whenever the app returns. */
+function useToday(): number {
+  useInForeground();
+  return weekdayOf(new Date());
 }

@@ -2,7 +2,7 @@ import { socketUnauthenticated } from '@textbook/contract';
 import { expect, test } from 'vitest';
 import { call, signIn, signUp } from '../testing';
 import { outcome, serverForFile } from '../testing/suite';
-import { admin } from './testing/places';
+import { admin } from './testing/schools';
 
 const { url, settings } = await serverForFile();
 

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import Database from 'better-sqlite3';
 import fc from 'fast-check';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { newPlace, onSqlite, serveFrom } from '../admin/testing/places';
+import { newStorage, onSqlite, serveFrom } from '../admin/testing/schools';
 import { seedClass, signIn, startTestServer } from '../testing';
 import { freshFetch, Replica } from '../testing/replica';
 import { HOUR, quiz } from '../testing/suite';
@@ -90,18 +90,18 @@ test('a clock that starts in 1970 neither erases deleted comments nor misdates s
 });
 
 test('a school that 0.1.0 has misdated is put right when it is first served', async () => {
-  const place = await newPlace(onSqlite);
+  const storage = await newStorage(onSqlite);
   const fixture = new URL('../../../../fixtures/0.1.0/server', import.meta.url);
-  await cp(fileURLToPath(fixture), place.dataDir, { recursive: true });
+  await cp(fileURLToPath(fixture), storage.dataDir, { recursive: true });
   const ahead = Date.now() + YEAR;
-  const old = new Database(sqlitePath(place.dataDir));
+  const old = new Database(sqlitePath(storage.dataDir));
   old.prepare('update clock set ms = ?').run(ahead);
   for (const table of ['comments', 'messages']) {
     old.prepare(`update ${table} set "createdAt" = :at, stamp = :at`).run({ at: isoTime(ahead) });
   }
   old.close();
 
-  const ana = await signIn((await serveFrom(place)).url, { email: 'ana@school.example' });
+  const ana = await signIn((await serveFrom(storage)).url, { email: 'ana@school.example' });
   const { comments, messages, posts, since } = await ana.call('getChanges');
   const added = await ana.comment(posts[0], 'Thank you');
   const dates = [...comments, ...messages, added].map(({ createdAt }) => isRecent(createdAt));

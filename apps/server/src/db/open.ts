@@ -8,7 +8,7 @@ import { postgresDialect, SERVER_NAME } from './postgres';
 import type { Db, Tables } from './schema';
 import { sqliteDialect } from './sqlite';
 
-export type DatabasePlace = Pick<Settings, 'databaseUrl' | 'dataDir'>;
+export type DatabaseSettings = Pick<Settings, 'databaseUrl' | 'dataDir'>;
 
 export function isPostgres(databaseUrl: string | undefined): databaseUrl is string {
   return databaseUrl !== undefined && databaseUrl !== ':memory:';
@@ -21,7 +21,7 @@ export const hasSqlite = (dataDir: string): boolean =>
   Boolean(statSync(sqlitePath(dataDir), { throwIfNoEntry: false }));
 
 /** The URL is never shown, since it can hold a password. */
-const nameOf = ({ databaseUrl, dataDir }: DatabasePlace): string =>
+const nameOf = ({ databaseUrl, dataDir }: DatabaseSettings): string =>
   databaseUrl ? 'the database at DATABASE_URL' : resolve(sqlitePath(dataDir));
 
 async function migrationsRun(db: Db): Promise<string[]> {
@@ -40,11 +40,11 @@ async function requireUtf8(db: Db): Promise<void> {
 }
 
 function connect(
-  place: DatabasePlace,
+  settings: DatabaseSettings,
   prepare: (db: Db, migrationsRun: string[]) => unknown,
 ): Promise<Db> {
-  const { databaseUrl, dataDir } = place;
-  return attempt(`open ${nameOf(place)}`, async () => {
+  const { databaseUrl, dataDir } = settings;
+  return attempt(`open ${nameOf(settings)}`, async () => {
     const dialect = isPostgres(databaseUrl)
       ? postgresDialect(databaseUrl)
       : sqliteDialect(databaseUrl ?? sqlitePath(dataDir));
@@ -79,9 +79,9 @@ async function requireNoOlderServer(db: Db): Promise<void> {
 }
 
 /** Opens the database, creating it if need be, and brings its tables up to date. */
-export function openDatabase(place: DatabasePlace): Promise<Db> {
-  return connect(place, async (db, run) => {
-    if (isPostgres(place.databaseUrl) && isOutdated(run)) await requireNoOlderServer(db);
+export function openDatabase(settings: DatabaseSettings): Promise<Db> {
+  return connect(settings, async (db, run) => {
+    if (isPostgres(settings.databaseUrl) && isOutdated(run)) await requireNoOlderServer(db);
     const provider = { getMigrations: async () => migrations };
     const { error } = await new Migrator({ db, provider }).migrateToLatest();
     if (error) throw error;
@@ -90,16 +90,16 @@ export function openDatabase(place: DatabasePlace): Promise<Db> {
 
 /** Lends `use` a school that exists. It is not upgraded, since an older server may be running. */
 export async function withAnyRelease<Result>(
-  place: DatabasePlace,
+  settings: DatabaseSettings,
   use: (db: Db) => Promise<Result>,
   check?: (migrationsRun: string[]) => void,
 ): Promise<Result> {
-  if (!place.databaseUrl && !hasSqlite(place.dataDir)) {
+  if (!settings.databaseUrl && !hasSqlite(settings.dataDir)) {
     throw new Error(
-      `There is no school in ${resolve(place.dataDir)}. Give the server's DATA_DIR or DATABASE_URL.`,
+      `There is no school in ${resolve(settings.dataDir)}. Give the server's DATA_DIR or DATABASE_URL.`,
     );
   }
-  const db = await connect(place, (_db, run) => {
+  const db = await connect(settings, (_db, run) => {
     if (run.length === 0) throw new Error('it holds no school.');
     check?.(run);
   });
@@ -108,10 +108,10 @@ export async function withAnyRelease<Result>(
 
 /** The same, for work that needs this release's tables. */
 export function withSchool<Result>(
-  place: DatabasePlace,
+  settings: DatabaseSettings,
   use: (db: Db) => Promise<Result>,
 ): Promise<Result> {
-  return withAnyRelease(place, use, (run) => {
+  return withAnyRelease(settings, use, (run) => {
     if (isOutdated(run)) {
       throw new Error('it is from an earlier release. Start the server once to upgrade it.');
     }

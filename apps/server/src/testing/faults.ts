@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { openDatabase } from '../db/open';
 import type { TestUser } from './client';
 import { freshFetch } from './replica';
-import { storedFiles, type Place } from './storage';
+import { storedFiles, type StorageSettings } from './storage';
 
 /** For what waits on the 15 seconds of a dead server's claim, and then on a busy machine. */
 export const PATIENCE = { timeout: 90_000, interval: 200 };
@@ -37,10 +37,10 @@ export function commentUntilFailure(author: TestUser, post: { id: string }) {
 }
 
 /** Where the stored files differ from those that the school's only teacher should have. */
-export async function unaccountedFiles(place: Place, teacher: TestUser) {
+export async function unaccountedFiles(storage: StorageSettings, teacher: TestUser) {
   const materials = Object.values((await freshFetch(teacher)).materials);
   const wanted = materials.flatMap(({ fileKey, textIndexKey }) => [fileKey, textIndexKey]);
-  const stored = await storedFiles(place);
+  const stored = await storedFiles(storage);
   return [
     ...stored.filter((name) => !wanted.includes(name)).map((name) => `stray ${name}`),
     ...wanted.filter((name) => !stored.includes(name)).map((name) => `missing ${name}`),
@@ -52,8 +52,8 @@ export async function downloaded(user: TestUser, { id }: { id: string }) {
 }
 
 /** Resolves once a server has taken up the book's text, which then keeps it busy for a moment. */
-export async function untilIndexing(place: Place, { fileKey }: { fileKey: string }) {
-  const db = await openDatabase(place);
+export async function untilIndexing(storage: StorageSettings, { fileKey }: { fileKey: string }) {
+  const db = await openDatabase(storage);
   const jobs = db.selectFrom('jobs').select('id').where('fileKey', '=', fileKey);
   while (await jobs.where('claim', 'is', null).executeTakeFirst()) await sleep(10);
   await db.destroy();

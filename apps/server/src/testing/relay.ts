@@ -8,15 +8,15 @@ export async function startRelay(target: string) {
   const sockets = new Set<Socket>();
   let state: 'open' | 'cut' | 'silent' = 'open';
 
-  const keep = (socket: Socket) => {
+  const track = (socket: Socket) => {
     sockets.add(socket);
     return socket.on('error', () => undefined).on('close', () => sockets.delete(socket));
   };
   const relay = createServer({ noDelay: true }, (near) => {
-    keep(near);
+    track(near);
     if (state === 'cut') near.resetAndDestroy();
     if (state !== 'open') return;
-    const far = keep(connect({ ...destination, noDelay: true }));
+    const far = track(connect({ ...destination, noDelay: true }));
     near.pipe(far).pipe(near);
     near.on('close', () => far.destroy());
   });

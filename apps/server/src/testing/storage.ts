@@ -4,7 +4,7 @@ import { basename, join } from 'node:path';
 import type { Settings } from '../settings';
 import { createTestDatabase } from './database';
 
-export type Place = Pick<Settings, 'dataDir' | 'databaseUrl' | 's3'>;
+export type StorageSettings = Pick<Settings, 'dataDir' | 'databaseUrl' | 's3'>;
 
 const STORED_PATH = /(files|scratch[\\/].+)[\\/]./;
 
@@ -31,8 +31,8 @@ export async function createStorage({
   };
 }
 
-/** The variables that point a process at this place, and at no other that it would inherit. */
-export function environmentOf({ dataDir, databaseUrl, s3 }: Place) {
+/** The variables that point a process at this storage, and at no other that it would inherit. */
+export function environmentOf({ dataDir, databaseUrl, s3 }: StorageSettings) {
   return {
     DATA_DIR: dataDir,
     DATABASE_URL: databaseUrl ?? '',
@@ -44,7 +44,7 @@ export function environmentOf({ dataDir, databaseUrl, s3 }: Place) {
 }
 
 /** The names of all books and indexes, whole or not, in the folder or bucket and on their way. */
-export async function storedFiles({ dataDir, s3 }: Place) {
+export async function storedFiles({ dataDir, s3 }: StorageSettings) {
   const paths = await readdir(dataDir, { recursive: true });
   const local = paths.filter((path) => STORED_PATH.test(path)).map((path) => basename(path));
   const names = s3 ? [...local, ...(await (await buckets()).listBucket(s3))] : local;

@@ -9,7 +9,7 @@ export interface LayoutOptions extends ExportOptions {
 }
 
 /** With more lines than this, one comment could be taller than the page. */
-const MOST_COMMENT_LINES = 10;
+const MAX_COMMENT_LINES = 10;
 
 export const joined = (...parts: (string | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
@@ -21,7 +21,7 @@ export function columnWidth(texts: readonly string[], least: number, most: numbe
 
 export function commentForPrint(comment: string): string {
   const lines = comment.replace(/\t/g, ' ').split(/\s*\n\s*/);
-  return lines.join(lines.length > MOST_COMMENT_LINES ? ' ' : '\n');
+  return lines.join(lines.length > MAX_COMMENT_LINES ? ' ' : '\n');
 }
 
 /** Which assessments the figures cover, so that part of a term is not taken for all of it. */

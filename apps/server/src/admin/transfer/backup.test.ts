@@ -10,7 +10,7 @@ import { call, PASSWORD, signIn, signUp } from '../../testing';
 import { freshFetch } from '../../testing/replica';
 import { storedFiles } from '../../testing/storage';
 import { outcome, serverForFile, strayFiles } from '../../testing/suite';
-import { admin, download, newPlace, onSqlite, serveFrom } from '../testing/places';
+import { admin, download, newStorage, onSqlite, serveFrom } from '../testing/schools';
 import { seedSampleSchool } from '../testing/sampleSchool';
 
 const live = await serverForFile();
@@ -18,7 +18,7 @@ const { teacher, ana, group, book, pdf, post } = await seedSampleSchool(live.url
 const { openFileStore } = stores;
 afterEach(() => vi.restoreAllMocks());
 
-const newFolder = async () => join((await newPlace(onSqlite)).dataDir, 'backups', 'monday');
+const newFolder = async () => join((await newStorage(onSqlite)).dataDir, 'backups', 'monday');
 
 async function backUp() {
   const folder = await newFolder();
@@ -27,9 +27,9 @@ async function backUp() {
 }
 
 async function restored(folder: string, kind?: typeof onSqlite) {
-  const place = await newPlace(kind);
-  await admin(place, 'restore', folder);
-  return serveFrom(place);
+  const storage = await newStorage(kind);
+  await admin(storage, 'restore', folder);
+  return serveFrom(storage);
 }
 
 /** Has the next command call `hook` before each use of its file store's `method`. */
@@ -54,7 +54,7 @@ test.each([
 });
 
 test('a restore names the accounts that it lets back in', async () => {
-  const old = await serveFrom(await newPlace());
+  const old = await serveFrom(await newStorage());
   const [disabled, reset, deleted] = await Promise.all(
     Array.from({ length: 4 }, () => signUp(old.url, 'student')),
   );
@@ -65,7 +65,7 @@ test('a restore names the accounts that it lets back in', async () => {
   await deleted.call('deleteAccount', { body: { password: PASSWORD } });
 
   const { databaseUrl, dataDir } = old.settings;
-  const printed = await admin(await newPlace(), 'restore', folder, databaseUrl ?? dataDir);
+  const printed = await admin(await newStorage(), 'restore', folder, databaseUrl ?? dataDir);
   expect(printed.split('\n').slice(1)).toEqual([
     expect.stringContaining('Enabled again'),
     `  ${disabled.email}`,
@@ -78,7 +78,7 @@ test('a restore names the accounts that it lets back in', async () => {
 
 test('a restore finds an old school of 0.1.0 beside DATA_DIR, and needs none', async () => {
   const fixture = join(import.meta.dirname, '../../../../../fixtures/0.1.0');
-  const parent = await newPlace(onSqlite);
+  const parent = await newStorage(onSqlite);
   const restoreTo = (name, ...old) =>
     admin({ dataDir: join(parent.dataDir, name) }, 'restore', join(fixture, 'backup'), ...old);
   await cp(join(fixture, 'server'), join(parent.dataDir, 'school.old'), { recursive: true });
@@ -147,11 +147,11 @@ test('only its owner can read a backup, and a second one does not replace it', a
 const anyFile = async (folder: string) => (await readdir(join(folder, 'files')))[0];
 
 test('an unfinished backup has another name and cannot be restored; a failed one is removed', async () => {
-  const [folder, place] = [await newFolder(), await newPlace()];
+  const [folder, storage] = [await newFolder(), await newStorage()];
   beforeEachUse('read', async () => {
     const [unfinished] = await readdir(dirname(folder));
     expect(unfinished).toMatch(/^monday\.unfinished-/);
-    const restoring = admin(place, 'restore', join(dirname(folder), unfinished));
+    const restoring = admin(storage, 'restore', join(dirname(folder), unfinished));
     await expect(restoring).rejects.toThrow('not a whole backup');
     throw new Error('The disk went away');
   });
@@ -160,7 +160,7 @@ test('an unfinished backup has another name and cannot be restored; a failed one
 });
 
 test('a backup that would lack a book fails, naming it', async () => {
-  const [folder, { dataDir }] = [await newFolder(), await newPlace(onSqlite)];
+  const [folder, { dataDir }] = [await newFolder(), await newStorage(onSqlite)];
   vi.spyOn(stores, 'openFileStore').mockImplementationOnce(() => openFileStore({ dataDir }));
   await expect(admin(live.settings, 'backup', folder)).rejects.toThrow(
     '"The Living World" is missing',
@@ -173,32 +173,32 @@ test.each([
   ['a book', (path: string) => appendFile(path, 'x')],
   ['a book', (path: string) => rm(path)],
 ])('damage to %s is found before anything is restored', async (what, damage) => {
-  const [folder, place] = [await backUp(), await newPlace()];
+  const [folder, storage] = [await backUp(), await newStorage()];
   const name = what === 'a book' ? `files/${await anyFile(folder)}` : what;
   await damage(join(folder, name));
-  await expect(admin(place, 'restore', folder)).rejects.toThrow(`${name} is missing or changed`);
-  expect(await readdir(place.dataDir)).toEqual([]);
+  await expect(admin(storage, 'restore', folder)).rejects.toThrow(`${name} is missing or changed`);
+  expect(await readdir(storage.dataDir)).toEqual([]);
 });
 
 test('a restore leaves an existing school as it is', async () => {
-  const [folder, place] = [await backUp(), await newPlace()];
-  const server = await serveFrom(place);
+  const [folder, storage] = [await backUp(), await newStorage()];
+  const server = await serveFrom(storage);
   const user = await signUp(server.url, 'student');
   await server.stop();
-  await expect(admin(place, 'restore', folder)).rejects.toThrow('There is a school here already');
+  await expect(admin(storage, 'restore', folder)).rejects.toThrow('There is a school here already');
   await server.restart();
   expect(await outcome(user.call('listGroups'))).toBe('ok');
-  expect(await storedFiles(place)).toEqual([]);
+  expect(await storedFiles(storage)).toEqual([]);
 });
 
 test('a restore that fails leaves nothing, and can be run again', async () => {
-  const [folder, place] = [await backUp(), await newPlace()];
+  const [folder, storage] = [await backUp(), await newStorage()];
   let room = 1;
   beforeEachUse('create', async () => room-- || Promise.reject(new Error('The disk is full')));
-  await expect(admin(place, 'restore', folder)).rejects.toThrow('The disk is full');
-  expect(await storedFiles(place)).toEqual([]);
+  await expect(admin(storage, 'restore', folder)).rejects.toThrow('The disk is full');
+  expect(await storedFiles(storage)).toEqual([]);
 
-  await admin(place, 'restore', folder);
-  const again = await signIn((await serveFrom(place)).url, ana);
+  await admin(storage, 'restore', folder);
+  const again = await signIn((await serveFrom(storage)).url, ana);
   expect(await download(again, book, 'File')).toEqual(pdf);
 });

@@ -15,7 +15,7 @@ async function requireEmpty(db: Db): Promise<void> {
   }
 }
 
-/** Lends `use` the place that the settings name, unless a school is there. */
+/** Lends `use` the database and files that the settings name, unless a school is there. */
 export async function withEmptySchool(
   settings: Settings,
   use: (school: School) => Promise<void>,

@@ -6,18 +6,18 @@ import { call, signUp, TestUser } from '../../testing';
 import { freshFetch } from '../../testing/replica';
 import { storedFiles } from '../../testing/storage';
 import { inMs, HOUR, outcome } from '../../testing/suite';
-import { admin, download, newPlace, onSqlite, serveFrom } from '../testing/places';
+import { admin, download, newStorage, onSqlite, serveFrom } from '../testing/schools';
 import { seedSampleSchool } from '../testing/sampleSchool';
 
 async function sqliteSchool() {
-  const place = await newPlace(onSqlite);
-  const server = await serveFrom(place);
-  return { place, server, ...(await seedSampleSchool(server.url)) };
+  const storage = await newStorage(onSqlite);
+  const server = await serveFrom(storage);
+  return { storage, server, ...(await seedSampleSchool(server.url)) };
 }
 
 /** Every row of every table, as text in one order. */
-const contentsOf = (place) =>
-  withSchool(place, async (db) => {
+const contentsOf = (storage) =>
+  withSchool(storage, async (db) => {
     const contents: Record<string, string[]> = {};
     for (const { name } of await db.introspection.getTables()) {
       const { rows } = await sql`select * from ${sql.table(name)}`.execute(db);
@@ -27,13 +27,15 @@ const contentsOf = (place) =>
   });
 
 test('a move needs a PostgreSQL database to move to', async () => {
-  const place = await newPlace(onSqlite);
-  await expect(admin(place, 'move-to-postgres', place.dataDir)).rejects.toThrow('Set DATABASE_URL');
+  const storage = await newStorage(onSqlite);
+  await expect(admin(storage, 'move-to-postgres', storage.dataDir)).rejects.toThrow(
+    'Set DATABASE_URL',
+  );
 });
 
 describe.runIf(process.env.DATABASE_URL)('with PostgreSQL', () => {
   test('every row and book moves, and devices carry on where they were', async () => {
-    const { place, server, ana, book, pdf } = await sqliteSchool();
+    const { storage, server, ana, book, pdf } = await sqliteSchool();
     // More than are copied at once.
     const views = () =>
       Array.from({ length: 100 }, () => ({ id: randomUUID(), updatedAt: inMs(0) }));
@@ -46,11 +48,11 @@ describe.runIf(process.env.DATABASE_URL)('with PostgreSQL', () => {
       .execute();
     const [records, { since, epoch }] = [await freshFetch(ana), await ana.call('getChanges')];
     await server.stop();
-    const { mailbox, ...rows } = await contentsOf(place);
+    const { mailbox, ...rows } = await contentsOf(storage);
     expect(Object.keys(rows).filter((table) => rows[table].length === 0)).toEqual([]);
 
-    const target = await newPlace();
-    await admin(target, 'move-to-postgres', place.dataDir);
+    const target = await newStorage();
+    await admin(target, 'move-to-postgres', storage.dataDir);
     expect(await contentsOf(target)).toEqual({ mailbox, ...rows });
 
     const { url } = await serveFrom(target);
@@ -65,29 +67,31 @@ describe.runIf(process.env.DATABASE_URL)('with PostgreSQL', () => {
   });
 
   test('the books can stay where they are', async () => {
-    const { place, server, ana, book, pdf } = await sqliteSchool();
-    const target = { ...place, databaseUrl: (await newPlace()).databaseUrl };
-    await expect(admin(target, 'move-to-postgres', place.dataDir)).rejects.toThrow('is running');
+    const { storage, server, ana, book, pdf } = await sqliteSchool();
+    const target = { ...storage, databaseUrl: (await newStorage()).databaseUrl };
+    await expect(admin(target, 'move-to-postgres', storage.dataDir)).rejects.toThrow('is running');
     await server.stop();
-    await admin(target, 'move-to-postgres', place.dataDir);
+    await admin(target, 'move-to-postgres', storage.dataDir);
     ana.url = (await serveFrom(target)).url;
     expect(await download(ana, book, 'File')).toEqual(pdf);
   });
 
   test('a move that fails at its last table, or meets a school, changes neither side', async () => {
-    const { place, server, ana, book, pdf } = await sqliteSchool();
+    const { storage, server, ana, book, pdf } = await sqliteSchool();
     await server.stop();
-    const target = await newPlace();
+    const target = await newStorage();
     const db = await openDatabase(target);
     await sql`alter table "personalRecords" add constraint never check (false)`.execute(db);
     await db.destroy();
     const empty = await contentsOf(target);
-    await expect(admin(target, 'move-to-postgres', place.dataDir)).rejects.toThrow('never');
+    await expect(admin(target, 'move-to-postgres', storage.dataDir)).rejects.toThrow('never');
     expect(await contentsOf(target)).toEqual(empty);
     expect(await storedFiles(target)).toEqual([]);
 
     const user = await signUp((await serveFrom(target)).url, 'student');
-    await expect(admin(target, 'move-to-postgres', place.dataDir)).rejects.toThrow('a school here');
+    await expect(admin(target, 'move-to-postgres', storage.dataDir)).rejects.toThrow(
+      'a school here',
+    );
     expect(await outcome(user.call('listGroups'))).toBe('ok');
     await server.restart();
     expect(await download(ana, book, 'File')).toEqual(pdf);

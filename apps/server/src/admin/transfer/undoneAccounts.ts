@@ -21,10 +21,10 @@ export async function readOldAccounts(
     const setAside = { dataDir: `${resolve(dataDir)}.old` };
     return withAnyRelease(setAside, accountsIn).catch(() => undefined);
   }
-  const place = /^postgres(ql)?:/i.test(named)
+  const settings = /^postgres(ql)?:/i.test(named)
     ? { dataDir, databaseUrl: named }
     : { dataDir: named };
-  return withAnyRelease(place, accountsIn);
+  return withAnyRelease(settings, accountsIn);
 }
 
 type Undone = (old: Account, restored: Account) => boolean;

@@ -3,17 +3,17 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import Database from 'better-sqlite3';
 import { expect, test } from 'vitest';
-import { newPlace, onSqlite, serveFrom } from '../../admin/testing/places';
+import { newStorage, onSqlite, serveFrom } from '../../admin/testing/schools';
 import { signIn } from '../../testing';
 
 const released = fileURLToPath(new URL('../../../../../fixtures/0.1.0/server', import.meta.url));
 
 /** The wall, oldest first, of the 0.1.0 sample school once that release has made these changes. */
 async function wallAfter(changes: string) {
-  const place = await newPlace(onSqlite);
-  await cp(released, place.dataDir, { recursive: true });
-  new Database(join(place.dataDir, 'school.sqlite')).exec(changes).close();
-  const ana = await signIn((await serveFrom(place)).url, { email: 'ana@school.example' });
+  const storage = await newStorage(onSqlite);
+  await cp(released, storage.dataDir, { recursive: true });
+  new Database(join(storage.dataDir, 'school.sqlite')).exec(changes).close();
+  const ana = await signIn((await serveFrom(storage)).url, { email: 'ana@school.example' });
   const [group] = (await ana.call('listGroups')).items;
   return (await ana.call('listPosts', { params: group })).items.reverse();
 }

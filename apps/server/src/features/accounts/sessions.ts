@@ -101,9 +101,9 @@ export async function endSession(
   write.disconnect(userId, id);
 }
 
-/** Ends a user's sign-ins, bar the one to keep, and closes all their sockets. */
-export async function endSessions(write: Write, userId: string, keep = ''): Promise<void> {
+/** Ends a user's sign-ins, all but `exceptId`, and closes all their sockets. */
+export async function endSessions(write: Write, userId: string, exceptId = ''): Promise<void> {
   const own = write.db.deleteFrom('sessions').where('userId', '=', userId);
-  await own.where('id', '!=', keep).execute();
+  await own.where('id', '!=', exceptId).execute();
   write.disconnect(userId);
 }

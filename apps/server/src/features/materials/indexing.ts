@@ -22,11 +22,11 @@ async function saveIndex(services: Services, claim: Claim, index: BuiltIndex): P
   const settled = index.pagesToScan === 0 || (kind === 'extractText' && index.hasText);
   const processing = !settled ? undefined : index.hasText ? 'ready' : 'failed';
 
-  await withStoredIndex(services, index, (stored, keep) =>
+  await withStoredIndex(services, index, (stored, commitIndex) =>
     services.transact(async (write) => {
       const { db } = write;
       await (kind === 'readScans' && index.pagesToScan > 0 ? claim.progress(db) : claim.finish(db));
-      await keep(db);
+      await commitIndex(db);
       const old = await materialOf(db, claim);
       await materials.update(write, old, {
         ...stored,

@@ -1,14 +1,14 @@
 import { cp } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { expect, test } from 'vitest';
-import { newPlace, onSqlite, serveFrom } from '../../admin/testing/places';
+import { newStorage, onSqlite, serveFrom } from '../../admin/testing/schools';
 import { signIn } from '../../testing';
 
 test('a book that 0.1.0 stored gets a new index, and stays the same book', async () => {
-  const place = await newPlace(onSqlite);
+  const storage = await newStorage(onSqlite);
   const fixture = new URL('../../../../../fixtures/0.1.0/server', import.meta.url);
-  await cp(fileURLToPath(fixture), place.dataDir, { recursive: true });
-  const ana = await signIn((await serveFrom(place)).url, { email: 'ana@school.example' });
+  await cp(fileURLToPath(fixture), storage.dataDir, { recursive: true });
+  const ana = await signIn((await serveFrom(storage)).url, { email: 'ana@school.example' });
   const [book] = (await ana.call('getChanges')).materials;
 
   await expect

@@ -120,18 +120,18 @@ export async function receivePdf(
   record: (write: Write, pdf: ReceivedPdf) => Promise<boolean>,
 ): Promise<void> {
   const { files, extractor, transact } = services;
-  await withNewFile(services, 'pdf', async (fileKey, keepFile) => {
+  await withNewFile(services, 'pdf', async (fileKey, commitFile) => {
     const { layout, ...measures } = await files.create(fileKey, async (path) => ({
       ...(await saveTo(path, upload, freeBytes)),
       layout: await extractor.inspect(path).catch(refusePdf),
     }));
 
-    await withStoredIndex(services, layout, (index, keepIndex) =>
+    await withStoredIndex(services, layout, (index, commitIndex) =>
       transact(async (write) => {
         const pdf = { fileKey, ...measures, ...index, pageCount: layout.pageCount };
         if (!(await record(write, { ...pdf, processing: 'pending' }))) return;
-        await keepFile(write.db);
-        await keepIndex(write.db);
+        await commitFile(write.db);
+        await commitIndex(write.db);
         await addJob(write.db, 'extractText', fileKey);
       }),
     );

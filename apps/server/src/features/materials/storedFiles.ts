@@ -5,8 +5,8 @@ import type { Db, Row } from '../../db/schema';
 import { addJob } from '../../jobs/claim';
 import type { Services } from '../../services';
 
-/** Call inside the write that refers to the file. A file that is never kept is removed. */
-export type Keep = (db: Db) => Promise<void>;
+/** Call inside the write that refers to the file. A file that is never committed is removed. */
+export type CommitFile = (db: Db) => Promise<void>;
 
 export type StoredIndex = Pick<Row<'materials'>, 'textIndexKey' | 'indexBytes'>;
 
@@ -14,19 +14,19 @@ export type StoredIndex = Pick<Row<'materials'>, 'textIndexKey' | 'indexBytes'>;
 export function withNewFile<Result>(
   { jobs, files }: Services,
   extension: string,
-  use: (key: string, keep: Keep) => Promise<Result>,
+  use: (key: string, commit: CommitFile) => Promise<Result>,
 ): Promise<Result> {
   const key = `${randomUUID()}.${extension}`;
   return jobs.unlessFinished('removeFile', key, async (claim) => {
-    let kept = false;
+    let committed = false;
     try {
       return await use(key, async (db) => {
         await claim.finish(db);
-        kept = true;
+        committed = true;
       });
     } finally {
       // Not left to the job, which cannot run on a full disk, and may have run before the file came.
-      if (!kept) await files.remove(key).catch(() => undefined);
+      if (!committed) await files.remove(key).catch(() => undefined);
     }
   });
 }
@@ -34,11 +34,11 @@ export function withNewFile<Result>(
 export function withStoredIndex<Result>(
   services: Services,
   { gzipped }: BuiltIndex,
-  use: (index: StoredIndex, keep: Keep) => Promise<Result>,
+  use: (index: StoredIndex, commit: CommitFile) => Promise<Result>,
 ): Promise<Result> {
-  return withNewFile(services, 'index.gz', async (textIndexKey, keep) => {
+  return withNewFile(services, 'index.gz', async (textIndexKey, commit) => {
     await services.files.create(textIndexKey, (path) => writeFile(path, gzipped));
-    return use({ textIndexKey, indexBytes: gzipped.length }, keep);
+    return use({ textIndexKey, indexBytes: gzipped.length }, commit);
   });
 }
 

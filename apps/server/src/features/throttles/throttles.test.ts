@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { admin } from '../../admin/testing/places';
+import { admin } from '../../admin/testing/schools';
 import { call, PASSWORD, seedClass, send, signIn, signUp } from '../../testing/client';
 import { HOUR, inMs, outcome, serverForFile } from '../../testing/suite';
 

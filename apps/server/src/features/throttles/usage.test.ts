@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach, describe, expect, test, vi } from 'vitest';
-import { serveFrom } from '../../admin/testing/places';
+import { serveFrom } from '../../admin/testing/schools';
 import { defaultSettings } from '../../settings';
 import { seedClass, signIn, signUp, TestUser } from '../../testing';
 import { HOUR, inMs, outcome, serverForFile } from '../../testing/suite';

@@ -5,7 +5,7 @@ import { useDownloadedBooks } from '@/features/downloads';
 import { lastKnownDetails } from './useNotedBooks';
 
 /** Writes down what each annotated book is called, while its material or a copy still tells. */
-export function NotesKeeper(): null {
+export function BookDetailsRecorder(): null {
   const { local } = useAccount();
   const annotations = useAllRecords('annotations');
   const materials = useRecordsByKey('materials');

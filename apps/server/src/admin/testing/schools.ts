@@ -1,29 +1,26 @@
 import { onTestFinished } from 'vitest';
-import type { Settings } from '../../settings';
 import { startTestServer, type TestUser } from '../../testing';
-import { createStorage, environmentOf } from '../../testing/storage';
+import { createStorage, environmentOf, type StorageSettings } from '../../testing/storage';
 import { runCommandLine } from '../commandLine';
-
-type Place = Pick<Settings, 'dataDir' | 'databaseUrl' | 's3'>;
 
 export const onSqlite = { postgres: false, bucket: false };
 
 /** Like `createStorage`, until the test ends. */
-export async function newPlace(kind?: Parameters<typeof createStorage>[0]) {
-  const { remove, ...place } = await createStorage(kind);
+export async function newStorage(kind?: Parameters<typeof createStorage>[0]) {
+  const { remove, ...storage } = await createStorage(kind);
   onTestFinished(remove);
-  return place;
+  return storage;
 }
 
-/** A server on this place, until the test ends. */
-export async function serveFrom(place: Place) {
-  const server = await startTestServer(place);
+/** A server on this storage, until the test ends. */
+export async function serveFrom(storage: StorageSettings) {
+  const server = await startTestServer(storage);
   onTestFinished(() => server.close());
   return server;
 }
 
-export const admin = (place: Place, ...words: string[]) =>
-  runCommandLine(words, environmentOf(place));
+export const admin = (storage: StorageSettings, ...words: string[]) =>
+  runCommandLine(words, environmentOf(storage));
 
 export async function download(user: TestUser, { id }: { id: string }, part: 'File' | 'Index') {
   const response = await user.send(`download${part}`, { params: { id } });
