@@ -24,7 +24,7 @@ async function serve(settings = {}) {
 }
 
 /** Ana's phone has seen a day that the restored server knows nothing of. */
-async function phoneAheadOfServer(beforeRestore = async (_phone) => {}) {
+async function phoneAheadOfServer(beforeRestore?) {
   const server = await serve();
   const { phone, teacher, group, post, ana } = await classWithPost(server.url);
   const [edited, unsent] = [newNote('Before'), newNote('Before')];
@@ -43,7 +43,7 @@ async function phoneAheadOfServer(beforeRestore = async (_phone) => {}) {
   await phone.account.save('annotations', { ...unsent, text: 'Unsent' });
   await phone.comment(post, 'Which pages?');
   await phone.account.local.set(drafts, post.id, 'And the');
-  await beforeRestore(phone);
+  await beforeRestore?.(phone);
 
   await server.stop();
   const storage = await newStorage();

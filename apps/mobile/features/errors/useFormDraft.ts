@@ -11,7 +11,7 @@ const formDrafts = defineLocal<FieldValues>('formDrafts');
 export const hasFormDraft = ({ local }: Account, key: string): boolean =>
   local.get(formDrafts, key) !== undefined;
 
-function keep({ local }: Account, key: string, fields: [string, unknown][]): void {
+function saveDraft({ local }: Account, key: string, fields: [string, unknown][]): void {
   const draft = fields.length > 0 ? Object.fromEntries(fields) : undefined;
   // On a full disk the text is still in its field.
   local.set(formDrafts, key, draft).catch(() => undefined);
@@ -41,18 +41,18 @@ export function useFormDraft<Input extends FieldValues, Output>(
       setValue(name as FieldPath<Input>, value as never, { shouldDirty: true });
     }
     if (kept.length > 0) toast.info(i18n.t('draftRestored'));
-    else if (hasFormDraft(account, key)) keep(account, key, []);
+    else if (hasFormDraft(account, key)) saveDraft(account, key, []);
 
     return subscribe({
       formState: { values: true },
       callback({ name, values }) {
         // Without a name it is no edit, but a step of submitting.
-        if (name) keep(account, key, changedIn(values));
+        if (name) saveDraft(account, key, changedIn(values));
       },
     });
   }, [key, account, opened, subscribe, setValue]);
 
-  return () => void (key && account && keep(account, key, []));
+  return () => void (key && account && saveDraft(account, key, []));
 }
 
 /** By form: the id under which its draft is, or was, sent. */
@@ -71,7 +71,7 @@ export function useCreationId(key: string, exists?: (id: string) => boolean): st
   const claim = useEffectEvent(() => {
     if (!account) return;
     const earlier = account.local.get(draftIds, key);
-    if (earlier && exists?.(earlier)) keep(account, key, []);
+    if (earlier && exists?.(earlier)) saveDraft(account, key, []);
     account.local.set(draftIds, key, id).catch(() => undefined);
   });
   // Before `useFormDraft` fills the form in.
