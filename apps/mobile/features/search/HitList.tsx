@@ -140,7 +140,7 @@ function Rows({
       renderItem={({ item }) => (
         <View style={{ height: item?.length }}>{item && renderRow(item)}</View>
       )}
-      initialNumToRender={8}
+      initialNumToRender={6}
       windowSize={2}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}

@@ -1,6 +1,7 @@
 import type {
   BestMatches,
   Book,
+  Hit,
   Hits,
   Mark,
   MatchOptions,
@@ -38,27 +39,25 @@ export interface Found extends Record<PagedList, Snippets> {
   forms: WordForm[];
 }
 
+/** A batch starts with the first hit that the list shows, so one read fills the first screen. */
 function snippetsOf(hits: Hits): Snippets {
-  const batches = new Map<number, { ready: Promise<Snippet[]>; snippets?: Snippet[] }>();
-  const startOf = (index: number): number => index - (index % BATCH);
-
-  async function readBatch(start: number): Promise<Snippet[]> {
-    const snippets = (await hits.hits(start, start + BATCH)).map((hit) => hit.snippet);
-    const batch = batches.get(start);
-    if (batch) batch.snippets = snippets;
-    return snippets;
-  }
+  const first = firstInText(hits);
+  const batches = new Map<number, { ready: Promise<Hit[]>; read?: Hit[] }>();
+  const startOf = (index: number): number => first + BATCH * Math.floor((index - first) / BATCH);
+  const snippetIn = (batch: Hit[] | undefined, index: number): Snippet | undefined =>
+    batch?.find((hit) => hit.index === index)?.snippet;
 
   return {
     hits,
-    peek: (index) => batches.get(startOf(index))?.snippets?.[index % BATCH],
+    peek: (index) => snippetIn(batches.get(startOf(index))?.read, index),
     async load(index) {
       const start = startOf(index);
-      const batch = batches.get(start) ?? { ready: readBatch(start) };
+      const batch = batches.get(start) ?? { ready: hits.hits(start, start + BATCH) };
       batches.set(start, batch);
       const [oldest = start] = batches.keys();
       if (batches.size > BATCHES_KEPT) batches.delete(oldest);
-      return (await batch.ready)[index - start];
+      batch.read = await batch.ready;
+      return snippetIn(batch.read, index);
     },
   };
 }
