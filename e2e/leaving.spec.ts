@@ -10,7 +10,7 @@ async function hold(page: Page, url: string) {
   return release;
 }
 
-test('neither Escape nor the browser’s Back hides a request that is out', async ({
+test('neither Escape nor the browser’s Back hides a dialog whose request is out', async ({
   school,
   open,
 }) => {
@@ -20,7 +20,7 @@ test('neither Escape nor the browser’s Back hides a request that is out', asyn
   await button(page, 'Change password').click();
   await field(page, 'Current password').fill(teacher.password);
   await field(page, 'New password').fill('a better password');
-  let release = await hold(page, '**/me/password');
+  const release = await hold(page, '**/me/password');
   await button(page, 'Save').click();
   await expect(button(page, 'Save')).toBeDisabled();
   await page.keyboard.press('Escape');
@@ -29,11 +29,17 @@ test('neither Escape nor the browser’s Back hides a request that is out', asyn
   await expect(field(page, 'New password')).toBeVisible();
   release();
   await expect(text(page, 'Password changed')).toBeVisible();
+});
 
+test('the browser’s Back does not leave a screen whose request is out', async ({
+  school,
+  open,
+}) => {
+  const page = await open(await school.teacher());
   await openTab(page, 'Groups');
   await button(page, 'Create group').first().click();
   for (const label of ['Name', 'Subject', 'Term']) await field(page, label).fill('Biology');
-  release = await hold(page, `${school.url}/groups`);
+  const release = await hold(page, `${school.url}/groups`);
   await button(page, 'Create group').last().click();
   await expect(button(page, 'Create group').last()).toBeDisabled();
   await page.goBack();
