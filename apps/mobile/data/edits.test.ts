@@ -12,7 +12,12 @@ const YEAR = 365 * 86_400_000;
 async function twoDevices() {
   const school = await classWithQuiz(server.url);
   const laptop = await signedInDevice(server.url, school.teacher.email);
-  await laptop.account.save('annotations', { ...newNote(''), kind: 'highlight', color: 'yellow', text: null });
+  await laptop.account.save('annotations', {
+    ...newNote(''),
+    kind: 'highlight',
+    color: 'yellow',
+    text: null,
+  });
   await laptop.settled();
   const phone = await signedInDevice(server.url, school.teacher.email);
   phone.setOnline(false);
@@ -52,7 +57,9 @@ test('an edit that waits shows over the newest version, and hides none of its ot
   phone.network.fate = (request) => (request.includes('/sync/') ? 'loseRequest' : 'deliver');
   phone.setOnline(true);
   await laptop.account.update('annotations', mark, { text: 'Exam!' });
-  await expect.poll(() => phone.records('annotations')).toMatchObject([{ color: 'blue', text: 'Exam!' }]);
+  await expect
+    .poll(() => phone.records('annotations'))
+    .toMatchObject([{ color: 'blue', text: 'Exam!' }]);
   expect(phone.state.outbox).toHaveLength(1);
 });
 
@@ -120,4 +127,24 @@ test('once a server that was a year fast is corrected, an old offline edit no lo
   await laptop.tick();
   await laptop.account.saveGrades({ ...grade, score: 15 });
   await expectOnBoth('grades', [{ score: 15 }]);
+});
+
+test('a queued record that the server refuses does not take the rest of its batch with it', async () => {
+  const { phone, laptop } = await twoDevices();
+  const subject = (name) => ({ id: randomUUID(), name, color: '#112233' });
+  await phone.account.save('subjects', subject('Art'));
+  // 0.1.0 queued names that show nothing.
+  const unseen = { ...subject('\u200b'), updatedAt: new Date().toISOString() };
+  const write = { kind: 'edit', lane: 'subjects', route: 'subjects' };
+  await phone.account.outbox.add({ ...write, id: unseen.id, body: { changes: [unseen] } });
+  await phone.account.save('subjects', subject('Music'), subject('Physics'));
+
+  phone.setOnline(true);
+  const names = () =>
+    laptop
+      .records('subjects')
+      .map(({ name }) => name)
+      .sort();
+  await expect.poll(names).toEqual(['Art', 'Music', 'Physics']);
+  await expect.poll(() => phone.state.outbox).toMatchObject([{ id: unseen.id, state: 'refused' }]);
 });

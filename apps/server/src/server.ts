@@ -5,7 +5,12 @@ import { claimDataDir, refuseUnmovedSchool } from './dataDir';
 import { isPostgres, openDatabase } from './db/open';
 import { createWriter } from './db/writer';
 import { attempt } from './failure';
-import { forgetExpiredSessions, loadSecret, SWEEP_INTERVAL_MS } from './features/accounts';
+import {
+  expiryTime,
+  forgetExpiredSessions,
+  loadSecret,
+  SWEEP_INTERVAL_MS,
+} from './features/accounts';
 import { materialJobs } from './features/materials';
 import { forgetLapsedThrottles } from './features/throttles';
 import { eraseDeletedComments, publishDuePosts } from './features/wall';
@@ -75,7 +80,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     await services.jobs.start(materialJobs(services), { alone: !shared });
     closers.push(
       repeat(500, () => publishDuePosts(services), report),
-      repeat(10 * MINUTE, () => eraseDeletedComments(db), report),
+      repeat(10 * MINUTE, async () => eraseDeletedComments(db, await expiryTime(db)), report),
       repeat(SWEEP_INTERVAL_MS, () => forgetExpiredSessions(db), report),
       repeat(10 * MINUTE, () => forgetLapsedThrottles(db), report),
       repeat(200, () => hub.sweep(), report),

@@ -80,10 +80,9 @@ export function createSender(options: SenderOptions): Sender {
     await queue.put([{ ...head, attempts, refusal: undefined }]);
   }
 
-  async function sendFrom(head: OutboxEntry): Promise<void> {
-    const batch = isPersonal(head)
-      ? waitingIn(head.lane).filter(isSaved).slice(0, maxCount.syncBatch)
-      : [head];
+  async function send(batch: OutboxEntry[]): Promise<void> {
+    const [head] = batch;
+    if (!head) return;
     try {
       await deliver(head.route, isPersonal(head) ? combined(batch) : head);
     } catch (error) {
@@ -91,11 +90,20 @@ export function createSender(options: SenderOptions): Sender {
       // Not an attempt: it waits for the update, and goes when the link is back.
       if (mismatchOf(error)) return backOff(head.lane, Infinity);
       if (hasCode(error, 'sendingTooFast')) return slowDown(head);
-      if (error instanceof ApiError && !error.transient) return refuse(batch, error.code);
+      if (error instanceof ApiError && !error.transient) {
+        if (batch.length === 1) return refuse(batch, error.code);
+        // A batch is refused whole, so it is halved until only the record at fault is left.
+        const half = batch.length >> 1;
+        await send(batch.slice(0, half));
+        return backoffs.has(head.lane) ? undefined : send(queue.current(batch.slice(half)));
+      }
       return countFailure(head);
     }
     await queue.remove(queue.current(batch));
   }
+
+  const batchFrom = (head: OutboxEntry): OutboxEntry[] =>
+    isPersonal(head) ? waitingIn(head.lane).filter(isSaved).slice(0, maxCount.syncBatch) : [head];
 
   function start(): void {
     if (signal.aborted || !isOnline()) return;
@@ -106,7 +114,7 @@ export function createSender(options: SenderOptions): Sender {
       seen.add(lane);
       if (busy.has(lane) || backoffs.has(lane) || !isSaved(entry)) continue;
       busy.add(lane);
-      void sendFrom(entry)
+      void send(batchFrom(entry))
         .catch((error: unknown) => {
           if (signal.aborted) return;
           if (!backoffs.has(lane)) backOff(lane, MAX_ATTEMPTS);

@@ -45,9 +45,9 @@ function readOutline(document: number, pageCount: number): OutlineEntry[] {
 }
 
 /** Page sizes, labels and outline, read without parsing any page's content. */
-export function readLayout(document: number, mostPages: number): BookLayout {
+export function readLayout(document: number, maxPages: number): BookLayout {
   const length = pdfium.FPDF_GetPageCount(document);
-  if (length > mostPages) throw new PdfRefusal('too-many-pages');
+  if (length > maxPages) throw new PdfRefusal('too-many-pages');
   if (isPortfolio(document)) throw new PdfRefusal('portfolio');
   const sizes = Array.from({ length }, (_none, index) => pageSize(document, index));
   // One broken page does not cost the class the rest of the book.

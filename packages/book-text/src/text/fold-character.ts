@@ -69,13 +69,13 @@ function fold(cluster: string): string {
 
 // `normalize` is slow on Hermes, and a text has few distinct characters.
 const known = new Map<string, string>();
-const MOST_KNOWN = 20_000;
+const MAX_KNOWN = 20_000;
 
 /** One character with its marks, as search compares it: none, one or several plain characters. */
 export function foldCharacter(cluster: string): string {
   let folded = known.get(cluster);
   if (folded === undefined) {
-    if (known.size >= MOST_KNOWN) known.clear();
+    if (known.size >= MAX_KNOWN) known.clear();
     folded = fold(cluster);
     known.set(cluster, folded);
   }

@@ -14,7 +14,7 @@ const SWEEPS_TO_TRUST = (7 * DAY) / SWEEP_INTERVAL_MS;
 const hasJumped = (trustedTime: string): boolean =>
   Date.now() - Date.parse(trustedTime) > MAX_JUMP_MS;
 
-/** Sign-ins that expire at or before this time are over. */
+/** Sign-ins, and deleted comments' texts, that expire at or before this time are over. */
 export async function expiryTime(db: Db): Promise<string> {
   const { trustedTime } = await db.selectFrom('school').selectAll().executeTakeFirstOrThrow();
   return hasJumped(trustedTime) ? trustedTime : now();

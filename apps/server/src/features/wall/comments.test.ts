@@ -3,7 +3,7 @@ import { makePdf } from '@textbook/book-extract/testing';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { seedClass } from '../../testing/client';
 import { outcome, serverForFile } from '../../testing/suite';
-import { DAY } from '../../time';
+import { DAY, now } from '../../time';
 import { eraseDeletedComments } from './erasure';
 
 const server = await serverForFile({ limits: { commentsPerPost: 5 } });
@@ -77,7 +77,7 @@ test('deleted text is kept for 30 days, then erased, that of a deleted post’s 
   onTestFinished(() => vi.useRealTimers());
   async function bodiesAfter(days) {
     vi.setSystemTime(start + days * DAY);
-    await eraseDeletedComments(db);
+    await eraseDeletedComments(db, now());
     return (
       await db.selectFrom('comments').select('body').where('postId', '=', post.id).execute()
     ).map((row) => row.body);

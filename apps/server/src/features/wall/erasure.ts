@@ -1,6 +1,6 @@
 import type { Db, Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
-import { DAY, fromNow, now } from '../../time';
+import { DAY, fromNow } from '../../time';
 import { comments, posts } from './collections';
 
 /** A deleted comment is never served, but the school may need it in a case of bullying. */
@@ -10,9 +10,10 @@ export function deletionMark(): Pick<Row<'comments'>, 'deleted' | 'eraseAt'> {
   return { deleted: true, eraseAt: fromNow(KEPT_MS) };
 }
 
-export async function eraseDeletedComments(db: Db): Promise<void> {
+/** `trustedTime` does not follow a clock that jumps ahead. */
+export async function eraseDeletedComments(db: Db, trustedTime: string): Promise<void> {
   const erasure = db.updateTable('comments').set({ body: '', quote: null, eraseAt: null });
-  await erasure.where('eraseAt', '<=', now()).execute();
+  await erasure.where('eraseAt', '<=', trustedTime).execute();
 }
 
 export async function anonymiseComments(write: Write, authorId: string): Promise<void> {
