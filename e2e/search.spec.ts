@@ -257,5 +257,5 @@ test('a real textbook goes from upload to an offline hit', async ({ open, school
   await searchFor(page, 'photosynthesis');
   await page.getByTestId('passage').first().click();
   await expectPage(page, 57);
-  await expect(ink(page, 'current-hit')).toBeVisible();
+  await expect(ink(page, 'current-hit').first()).toBeVisible();
 });
