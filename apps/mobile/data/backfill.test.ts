@@ -1,12 +1,20 @@
 import { startTestServer } from '@textbook/server/testing';
 import { afterAll, expect, test } from 'vitest';
-import { selectCurrentRecordsAreWhole, selectGroupIsWhole, selectOwnRecordsAreWhole } from './records/wholeness';
+import {
+  selectCurrentRecordsAreWhole,
+  selectGroupIsWhole,
+  selectOwnRecordsAreWhole,
+} from './records/wholeness';
 import { classWithQuiz, saveManyNotes, signedInDevice, startDevice } from './testing/testDevice';
 
 const server = await startTestServer();
 afterAll(() => server.close());
 
-const bodies = (phone) => phone.records('posts').map(({ body }) => body).sort();
+const bodies = (phone) =>
+  phone
+    .records('posts')
+    .map(({ body }) => body)
+    .sort();
 const losing = (part) => (request) => (request.includes(part) ? 'loseRequest' : 'deliver');
 const fetchesOf = (phone, { id }) =>
   phone.network.requests.filter((request) => request.includes(`${id}/contents`)).length;
@@ -87,7 +95,10 @@ test('a group that is restored, joined or rejoined is fetched, and is not whole 
   phone.network.fate = losing('/contents');
   await teacher.call('updateMember', { params, body: { status: 'active' } });
   await expect.poll(() => phone.records('groups')).toHaveLength(2);
-  expect([old, current].map(({ id }) => selectGroupIsWhole(phone.state, id))).toEqual([true, false]);
+  expect([old, current].map(({ id }) => selectGroupIsWhole(phone.state, id))).toEqual([
+    true,
+    false,
+  ]);
   phone.network.fate = () => 'deliver';
   await expect.poll(() => bodies(phone)).toEqual(['Last year', 'This year']);
 });
@@ -95,7 +106,9 @@ test('a group that is restored, joined or rejoined is fetched, and is not whole 
 test('what is deleted while its page is on the way does not stay', async () => {
   const { teacher, old, post } = await twoYears();
   const phone = await signedInDevice(server.url, teacher.email);
-  const heard = new Promise((resolve) => phone.account.onChanges(({ posts }) => posts && resolve()));
+  const heard = new Promise((resolve) =>
+    phone.account.onChanges(({ posts }) => posts && resolve()),
+  );
   phone.network.rewrite = (request) =>
     request.includes('/contents') && teacher.call('deletePost', { params: post }).then(() => heard);
   phone.account.openGroup(old.id);
@@ -119,7 +132,10 @@ test('after a kill at any write of a first fetch, nothing counts as whole that i
     expect([selectGroupIsWhole(phone.state, current.id), bodies(phone)]).toEqual([false, []]);
     phone.setOnline(true);
     await phone.settled();
-    expect([selectGroupIsWhole(phone.state, current.id), bodies(phone)]).toEqual([true, ['This year']]);
+    expect([selectGroupIsWhole(phone.state, current.id), bodies(phone)]).toEqual([
+      true,
+      ['This year'],
+    ]);
   }
 });
 

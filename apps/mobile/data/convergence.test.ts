@@ -142,60 +142,74 @@ test.each([1, 2, 3, 4])('three devices end equal to a fresh fetch (seed %i)', as
 
 const editWeights = { edit: 10, toggleNetwork: 3, loseReplies: 2, restart: 1 };
 const editStep = fc.record({
-  action: fc.constantFrom(...Object.entries(editWeights).flatMap(([name, n]) => Array(n).fill(name))),
+  action: fc.constantFrom(
+    ...Object.entries(editWeights).flatMap(([name, n]) => Array(n).fill(name)),
+  ),
   who: fc.nat(1),
   which: fc.nat(1000),
 });
 
-test.each([1, 2, 3])('two devices of one user keep the last change to each field (seed %i)', async (seed) => {
-  const { teacher, grade } = await classWithQuiz(server.url);
-  const phones = [await signedInDevice(server.url, teacher.email), await signedInDevice(server.url, teacher.email)];
-  const slot = { id: randomUUID(), weekday: 1, start: '09:00', end: '10:00', subject: 'Art' };
-  await phones[0].account.save('annotations', newNote('First'));
-  await phones[0].account.save('slots', slot);
-  await phones[0].account.save('subjects', { id: randomUUID(), name: 'Art', color: '#000000' });
-  await expect.poll(() => ['annotations', 'slots', 'subjects'].flatMap(phones[1].records)).toHaveLength(3);
+test.each([1, 2, 3])(
+  'two devices of one user keep the last change to each field (seed %i)',
+  async (seed) => {
+    const { teacher, grade } = await classWithQuiz(server.url);
+    const phones = [
+      await signedInDevice(server.url, teacher.email),
+      await signedInDevice(server.url, teacher.email),
+    ];
+    const slot = { id: randomUUID(), weekday: 1, start: '09:00', end: '10:00', subject: 'Art' };
+    await phones[0].account.save('annotations', newNote('First'));
+    await phones[0].account.save('slots', slot);
+    await phones[0].account.save('subjects', { id: randomUUID(), name: 'Art', color: '#000000' });
+    await expect
+      .poll(() => ['annotations', 'slots', 'subjects'].flatMap(phones[1].records))
+      .toHaveLength(3);
 
-  const fields = [
-    ['annotations', 'text', (n) => `Note ${n}`],
-    ['annotations', 'page', (n) => 100 + n],
-    ['slots', 'subject', (n) => `Subject ${n}`],
-    ['slots', 'room', (n) => `Room ${n}`],
-    ['subjects', 'name', (n) => `Subject ${n}`],
-    ['subjects', 'color', (n) => `#${100000 + n}`],
-    ['grades', 'score', (n) => n / 10],
-    ['grades', 'comment', (n) => `Comment ${n}`],
-  ];
-  const expected = { annotations: [{}], slots: [{}], subjects: [{}], grades: [{}] };
-  let latest = '';
+    const fields = [
+      ['annotations', 'text', (n) => `Note ${n}`],
+      ['annotations', 'page', (n) => 100 + n],
+      ['slots', 'subject', (n) => `Subject ${n}`],
+      ['slots', 'room', (n) => `Room ${n}`],
+      ['subjects', 'name', (n) => `Subject ${n}`],
+      ['subjects', 'color', (n) => `#${100000 + n}`],
+      ['grades', 'score', (n) => n / 10],
+      ['grades', 'comment', (n) => `Comment ${n}`],
+    ];
+    const expected = { annotations: [{}], slots: [{}], subjects: [{}], grades: [{}] };
+    let latest = '';
 
-  const actions = {
-    async edit({ phone, which, index }) {
-      const [name, field, valueAt] = fields[which % fields.length];
-      const change = { [field]: valueAt(index) };
-      // The devices know the time only roughly, so each waits until the last edit is in its past.
-      await expect.poll(() => phone.account.clock.now().toISOString() > latest, { interval: 2 }).toBe(true);
-      if (name === 'grades') await phone.account.saveGrades({ ...grade, ...change });
-      else await phone.account.update(name, phone.records(name)[0], change);
-      expect(phone.records(name)).toMatchObject([change]);
-      latest = phone.records(name)[0].updatedAt;
-      Object.assign(expected[name][0], change);
-    },
-    toggleNetwork: ({ phone, which }) => phone.setOnline(which % 3 === 0),
-    loseReplies: ({ phone, which }) => spoilNext(phone, 'loseReply', 1 + (which % 3)),
-    restart: ({ phone }) => phone.restart(),
-  };
-  for (const phone of phones) phone.setOnline(false);
-  for (const [index, { action, who, which }] of fc.sample(editStep, { seed, numRuns: 80 }).entries()) {
-    await actions[action]({ phone: phones[who], which, index });
-  }
+    const actions = {
+      async edit({ phone, which, index }) {
+        const [name, field, valueAt] = fields[which % fields.length];
+        const change = { [field]: valueAt(index) };
+        // The devices know the time only roughly, so each waits until the last edit is in its past.
+        await expect
+          .poll(() => phone.account.clock.now().toISOString() > latest, { interval: 2 })
+          .toBe(true);
+        if (name === 'grades') await phone.account.saveGrades({ ...grade, ...change });
+        else await phone.account.update(name, phone.records(name)[0], change);
+        expect(phone.records(name)).toMatchObject([change]);
+        latest = phone.records(name)[0].updatedAt;
+        Object.assign(expected[name][0], change);
+      },
+      toggleNetwork: ({ phone, which }) => phone.setOnline(which % 3 === 0),
+      loseReplies: ({ phone, which }) => spoilNext(phone, 'loseReply', 1 + (which % 3)),
+      restart: ({ phone }) => phone.restart(),
+    };
+    for (const phone of phones) phone.setOnline(false);
+    for (const [index, { action, who, which }] of fc
+      .sample(editStep, { seed, numRuns: 80 })
+      .entries()) {
+      await actions[action]({ phone: phones[who], which, index });
+    }
 
-  for (const phone of phones) {
-    spoilNext(phone, 'deliver', 0);
-    phone.setOnline(true);
-    await phone.settled();
-  }
-  const fresh = contents(await signedInDevice(server.url, teacher.email));
-  expect(fresh).toMatchObject(expected);
-  for (const phone of phones) await expect.poll(() => contents(phone)).toEqual(fresh);
-});
+    for (const phone of phones) {
+      spoilNext(phone, 'deliver', 0);
+      phone.setOnline(true);
+      await phone.settled();
+    }
+    const fresh = contents(await signedInDevice(server.url, teacher.email));
+    expect(fresh).toMatchObject(expected);
+    for (const phone of phones) await expect.poll(() => contents(phone)).toEqual(fresh);
+  },
+);

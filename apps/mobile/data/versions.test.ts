@@ -3,8 +3,18 @@ import { contractVersion, contractVersionHeader } from '@textbook/contract';
 import { startTestServer } from '@textbook/server/testing';
 import Database from 'better-sqlite3';
 import { afterAll, expect, test } from 'vitest';
-import { selectGradebookIsWhole, selectGroupIsWhole, selectOwnRecordsAreWhole } from './records/wholeness';
-import { classWithPost, classWithQuiz, newNote, signedInDevice, startDevice } from './testing/testDevice';
+import {
+  selectGradebookIsWhole,
+  selectGroupIsWhole,
+  selectOwnRecordsAreWhole,
+} from './records/wholeness';
+import {
+  classWithPost,
+  classWithQuiz,
+  newNote,
+  signedInDevice,
+  startDevice,
+} from './testing/testDevice';
 import { createUnreliableDisk } from './testing/unreliableDisk';
 
 const server = await startTestServer();
@@ -30,7 +40,8 @@ test('a Wi-Fi login page is not taken for an old server, in HTML or in JSON', as
   phone.network.fate = () => 'loginPage';
   await expect(phone.signIn('ana@school.example')).rejects.toThrow('No connection');
   phone.network.fate = () => 'deliver';
-  phone.network.rewrite = (_, reply) => Object.assign(reply, { headers: {}, body: { captive: true } });
+  phone.network.rewrite = (_, reply) =>
+    Object.assign(reply, { headers: {}, body: { captive: true } });
   await expect(phone.signIn('ana@school.example')).rejects.toThrow('No connection');
 });
 
@@ -79,7 +90,10 @@ test('what the app does not know is skipped, and its gradebook is not whole unti
   // As if it had been the app before this one that skipped it.
   await phone.settled();
   const before = { ...phone.state.sync.groups[group.id], versions: '1/2', skippedBy: 1 };
-  await phone.account.database.run('update accounts set held_groups = ?', JSON.stringify({ [group.id]: before }));
+  await phone.account.database.run(
+    'update accounts set held_groups = ?',
+    JSON.stringify({ [group.id]: before }),
+  );
   phone.network.rewrite = undefined;
   await phone.restart();
   await expect.poll(() => selectGradebookIsWhole(phone.state, group.id)).toBe(true);
@@ -109,7 +123,8 @@ test.each([
 ])('an unknown error code is judged by its status, %i', async (status, outcome) => {
   const { phone, post } = await classWithPost(server.url);
   phone.network.rewrite = (request, reply) =>
-    request.includes('/comments') && Object.assign(reply, { status, body: { code: 'new', message: 'No' } });
+    request.includes('/comments') &&
+    Object.assign(reply, { status, body: { code: 'new', message: 'No' } });
   await phone.comment({ id: post.groupId }, 'Which pages?');
   await expect.poll(() => phone.state.outbox).toMatchObject([outcome]);
   expect(phone.state.sync.status).toBe('live');
@@ -121,7 +136,8 @@ test('after a server’s upgrade all that is held is fetched again, and stays on
   await phone.account.catchUp();
   const shown = new Set();
   phone.account.store.subscribe(() => {
-    const whole = selectGroupIsWhole(phone.state, group.id) && selectOwnRecordsAreWhole(phone.state);
+    const whole =
+      selectGroupIsWhole(phone.state, group.id) && selectOwnRecordsAreWhole(phone.state);
     shown.add(whole && phone.records('posts').length);
   });
   phone.network.rewrite = (_, { headers, body }) => {
@@ -153,7 +169,12 @@ async function releasedDevice(serverUrl, { teacher, group, post, grade }) {
     [one('select server from accounts'), serverUrl],
     [one('select epoch from accounts'), (await teacher.call('getChanges')).epoch],
   ];
-  const columns = { accounts: ['server', 'user_id', 'epoch'], records: ['parent', 'key', 'json'], outbox: ['id', 'json'], local_values: ['json'] };
+  const columns = {
+    accounts: ['server', 'user_id', 'epoch'],
+    records: ['parent', 'key', 'json'],
+    outbox: ['id', 'json'],
+    local_values: ['json'],
+  };
   for (const [table, names] of Object.entries(columns)) {
     for (const name of names) {
       const update = database.prepare(`update ${table} set ${name} = replace(${name}, ?, ?)`);
@@ -176,7 +197,9 @@ async function releasedDevice(serverUrl, { teacher, group, post, grade }) {
     attempts: 0,
     state: 'sending',
   };
-  database.prepare('insert into outbox select key, ?, ? from accounts').run(entry.id, JSON.stringify(entry));
+  database
+    .prepare('insert into outbox select key, ?, ? from accounts')
+    .run(entry.id, JSON.stringify(entry));
   return createUnreliableDisk(database);
 }
 

@@ -80,7 +80,9 @@ export async function startDevice(serverUrl: string, { clockError = 0 } = {}) {
     /** Waits until its next edit is later than all that has happened so far. */
     async tick() {
       const now = Date.now();
-      await expect.poll(() => phone.account.clock.now().getTime(), { interval: 2 }).toBeGreaterThan(now + 5);
+      await expect
+        .poll(() => phone.account.clock.now().getTime(), { interval: 2 })
+        .toBeGreaterThan(now + 5);
     },
     async comment(post: { id: string }, text: string) {
       const id = randomUUID();
@@ -127,7 +129,10 @@ export async function saveManyNotes(user: TestUser) {
   const updatedAt = new Date().toISOString();
   let notes = 0;
   for (; notes <= 2000; notes += maxCount.syncBatch) {
-    const changes = Array.from({ length: maxCount.syncBatch }, () => ({ ...newNote(''), updatedAt }));
+    const changes = Array.from({ length: maxCount.syncBatch }, () => ({
+      ...newNote(''),
+      updatedAt,
+    }));
     await user.call('annotations', { body: { changes } });
   }
   return notes;

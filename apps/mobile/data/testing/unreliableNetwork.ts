@@ -5,7 +5,8 @@ import { text } from 'node:stream/consumers';
 import { contractVersionHeader, oldestAppVersion } from '@textbook/contract';
 
 /** What becomes of a request on its way to the server and back. */
-type Fate = 'deliver' | 'loseRequest' | 'loseReply' | 'loginPage' | 'badGateway' | 'tooLarge' | 'olderApp';
+type Fate =
+  'deliver' | 'loseRequest' | 'loseReply' | 'loginPage' | 'badGateway' | 'tooLarge' | 'olderApp';
 
 /** A reply of the server, which a test can make into that of another version. */
 interface Reply {
@@ -36,7 +37,11 @@ export async function startUnreliableNetwork(serverUrl: string) {
       if (!rewrite) return void reply.pipe(response.writeHead(reply.statusCode, reply.headers));
       const json = await text(reply).catch(() => '');
       const { 'content-length': length, ...headers } = reply.headers;
-      const changed = { status: reply.statusCode, headers, body: json ? JSON.parse(json) : undefined };
+      const changed = {
+        status: reply.statusCode,
+        headers,
+        body: json ? JSON.parse(json) : undefined,
+      };
       await rewrite(line, changed);
       response.writeHead(changed.status, changed.headers).end(JSON.stringify(changed.body));
     });

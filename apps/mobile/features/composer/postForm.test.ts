@@ -22,5 +22,5 @@ test('names what is wrong', () => {
   expect(problemsOf({ body: '👩‍🔬'.repeat(4000) })).toBeUndefined();
   expect(problemsOf({ body: 'a'.repeat(4001) })).toEqual(['tooLong:4000']);
   expect(problemsOf({ schedule: { day: '2027-03-26', time: '08:00' } })).toEqual(['past']);
-  expect(problemsOf({ schedule: { day: '', time: '08:00' } })).toEqual(['past']);
+  expect(problemsOf({ schedule: { day: '', time: '08:00' } })).toEqual(['date']);
 });

@@ -50,7 +50,9 @@ test('a socket that does not read is dropped, and the others go on', async () =>
   const padded = { ...big, padding: 'x'.repeat(500_000) };
   slow.socket.removeAllListeners('message');
   for (let sent = 0; sent < 40; sent++) {
-    await server.services.transact(async (write) => write.announce(() => [{ to: { userId: ana.id }, frame: padded }]));
+    await server.services.transact(async (write) =>
+      write.announce(() => [{ to: { userId: ana.id }, frame: padded }]),
+    );
   }
   const healthy = await teacher.listen();
   await teacher.post(group, 'Hello');
