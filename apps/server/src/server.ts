@@ -66,7 +66,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     const services: Services = {
       settings,
       db,
-      transact: (work) => givingWayTo(write(work)),
+      transact: (work, sessionId) => givingWayTo(write(work, sessionId)),
       files,
       jobs: new JobQueue(db, report),
       extractor: createExtractor({ ocrFolder: settings.ocrDir }),

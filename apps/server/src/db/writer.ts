@@ -2,6 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { markActivity, toEvents, type Announcement } from '../realtime/announcements';
 import type { Bus, BusEvent } from '../realtime/bus';
+import { Refusal } from '../refusal';
 import { isoTime } from '../time';
 import { MAX_SKEW_MS, takeTicks, type Ticks } from './clock';
 import { correctFutureDates } from './futureDates';
@@ -21,10 +22,15 @@ export interface Write {
   disconnect(userId: string, sessionId?: string): void;
 }
 
-export type Writer = <Result>(work: (write: Write) => Promise<Result>) => Promise<Result>;
+/** A request can outlast its sign-in, and even its account, so a write for `sessionId` checks again. */
+export type Writer = <Result>(
+  work: (write: Write) => Promise<Result>,
+  sessionId?: string,
+) => Promise<Result>;
 
 interface Waiting {
   work(write: Write): Promise<unknown>;
+  sessionId?: string;
   resolve(result: unknown): void;
   reject(error: unknown): void;
 }
@@ -63,18 +69,31 @@ async function startBatch(db: Db, count: number): Promise<{ ticks: Ticks; events
   return { ticks: await takeTicks(db, now, count), events };
 }
 
+async function liveSessions(db: Db, batch: Waiting[]): Promise<Set<string>> {
+  const ids = batch.flatMap(({ sessionId }) => sessionId ?? []);
+  if (ids.length === 0) return new Set();
+  const rows = await db.selectFrom('sessions').select('id').where('id', 'in', ids).execute();
+  return new Set(rows.map(({ id }) => id));
+}
+
 /** Runs writes in turn. One that fails is undone alone. Gives what to call after the commit. */
 async function runBatch(db: Db, bus: Bus, batch: Waiting[]): Promise<(() => void)[]> {
   const { ticks, events } = await startBatch(db, batch.length);
+  let sessions = await liveSessions(db, batch);
   const outcomes: Outcome[] = [];
   const replies: (() => void)[] = [];
 
   for (const [turn, waiting] of batch.entries()) {
+    if (waiting.sessionId && !sessions.has(waiting.sessionId)) {
+      replies.push(() => waiting.reject(new Refusal('unauthenticated')));
+      continue;
+    }
     try {
       const [, outcome] = await together(
         batch.length > 1 && sql`savepoint write`.execute(db),
         runWrite(db, ticks, turn, waiting),
       );
+      if (outcome.disconnections.length > 0) sessions = await liveSessions(db, batch);
       outcomes.push(outcome);
       replies.push(() => waiting.resolve(outcome.result));
     } catch (error) {
@@ -120,9 +139,9 @@ export function createWriter(database: Db, bus: Bus): Writer {
     draining = false;
   }
 
-  return (work) =>
+  return (work, sessionId) =>
     new Promise((resolve, reject) => {
-      waiting.push({ work, resolve, reject });
+      waiting.push({ work, sessionId, resolve, reject });
       if (!draining) void drain();
     });
 }

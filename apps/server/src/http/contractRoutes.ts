@@ -2,11 +2,8 @@ import { errorReply, fields, routes, type Route, type RouteName } from '@textboo
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { together } from '../db/pipeline';
-import type { Writer } from '../db/writer';
-import { requireSession } from '../features/accounts';
 import type { Services } from '../services';
-import type { Handlers, Viewer } from './handler';
+import type { Handlers } from './handler';
 
 const MIB = 1024 * 1024;
 
@@ -32,12 +29,6 @@ function schemaOf(name: string, route: Route): FastifySchema {
     ...(route.body && { body: route.body }),
     response: { ...(success ? { 200: success } : { 204: z.undefined() }), default: errorReply },
   };
-}
-
-function asViewer(transact: Writer, viewer: Viewer | null): Writer {
-  if (!viewer) return transact;
-  return (work) =>
-    transact(async (write) => (await together(requireSession(write, viewer), work(write)))[1]);
 }
 
 export function addContractRoutes(
@@ -74,7 +65,7 @@ export function addContractRoutes(
       async handler(request, reply) {
         const { viewer, params, query, body } = request;
         const context = { viewer, params, query, body, request, reply, ...services };
-        context.transact = asViewer(services.transact, viewer);
+        context.transact = (work) => services.transact(work, viewer?.sessionId);
         const result = await handle(context);
         return route.reply || route.download ? reply.send(result) : reply.code(204).send();
       },

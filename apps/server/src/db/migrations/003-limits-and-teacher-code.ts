@@ -16,7 +16,7 @@ create table usage (
 
 insert into usage ("userId", "personalBytes")
 select "userId", sum(octet_length(cast(fields as text))) from "personalRecords"
-where not deleted group by "userId"
+where not deleted and collection <> 'postViews' group by "userId"
 
 `;
 

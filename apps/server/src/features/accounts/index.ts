@@ -8,7 +8,7 @@ import { getTeacherCode } from './teacherCode';
 export { expiryTime, forgetExpiredSessions, SWEEP_INTERVAL_MS } from './expiry';
 export { hashPassword } from './passwords';
 export { loadSecret } from './secret';
-export { endSessions, findViewer, requireSession } from './sessions';
+export { endSessions, findViewer } from './sessions';
 export { alwaysNeedsTeacherCode, readTeacherCode } from './teacherCode';
 export { findByEmail, users } from './user';
 

@@ -35,8 +35,9 @@ function* inParts<Item extends { id: string }>(batch: Item[]): Generator<Edits<I
   if (part.size > 0) yield part;
 }
 
+/** A seen-mark has no fields, and so costs no query for its size. */
 function liveBytes(rows: { fields: object; deleted: boolean }[]): number {
-  const live = rows.filter(({ deleted }) => !deleted);
+  const live = rows.filter(({ fields, deleted }) => !deleted && Object.keys(fields).length > 0);
   return live.reduce((sum, { fields }) => sum + Buffer.byteLength(JSON.stringify(fields)), 0);
 }
 
