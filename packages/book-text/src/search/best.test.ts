@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { suggestAmong } from '..';
+import { openRows, splitIndex, suggestAmong } from '..';
 import { pageText, seeded } from '../testing/arbitraries';
-import { bookOf, finished, typeset } from '../testing/books';
+import { bookOf, finished, indexOf, typeset } from '../testing/books';
 
 const PLAIN = {
   size: 10,
@@ -15,21 +15,26 @@ const PLAIN = {
 };
 const RECT = { x: 0, y: 0, w: 1, h: 1 };
 
-/** Blank lines part blocks, "# " starts a heading, "^ " a running head, and *this* is italic. */
+const KINDS = { '# ': 'heading', '^ ': 'margin', '> ': 'code' };
+const TYPES = { '*': 'italic', '+': 'bold', '`': 'code' };
+
+/** Blank lines part blocks. `KINDS` start a block, and `TYPES` enclose a word, as in *this*. */
 function styled(markup: string) {
   let text = '';
   const [styles, blocks] = [[], []];
   for (const source of markup.split('\n\n')) {
-    const kind = { '# ': 'heading', '^ ': 'margin' }[source.slice(0, 2)] ?? 'paragraph';
+    const kind = KINDS[source.slice(0, 2)] ?? 'paragraph';
     const start = text.length;
-    `${source.replace(/^[#^] /, '')}\n`.split('*').forEach((piece, place) => {
+    for (const piece of `${source.replace(/^[#^>] /, '')}\n`.split(/([*+`]\w+[*+`])/)) {
+      const type = TYPES[piece[0]];
       styles.push({
         ...PLAIN,
-        italic: place % 2 === 1,
+        code: kind === 'code',
+        ...(type && { [type]: true }),
         start: text.length,
-        end: (text += piece).length,
+        end: (text += type ? piece.slice(1, -1) : piece).length,
       });
-    });
+    }
     blocks.push({ kind, start, end: text.length - 1, rect: RECT });
   }
   return finished({ ...typeset(text), styles, blocks }, PLAIN.size);
@@ -63,6 +68,27 @@ describe('best matches', () => {
   ])('%s comes before a mention', async (_kind, taught) => {
     const book = await styledBook(['See osmosis below.', 'Roots.', taught, 'Use osmosis now.']);
     expect(await pagesOf(book, 'osmosis')).toEqual([3, 1, 4]);
+  });
+
+  test.each([
+    ['a term, and one that qualifies another', 'Use a heap for it.', 'Use a heap sort.'],
+    ['bold, and italic', 'Use a +heap+.', 'Use a *heap*.'],
+    ['a declaration, and a call', '> x = 1; def heap(x)', '> x = 1; heap(x)'],
+    ['a synopsis, and a listing', '> heap -n\n\nSorts it.', '> heap -n\n\n> sort'],
+    ['an entry with its usage, and two uses', '> heap heap -n', '> heap -n heap'],
+    ['a name, and an argument', '> sort; heap', '> sort(heap)'],
+    ['prose with an example, and without', 'Use `heap`.\n\n> go heap', 'Use `heap`. Go heap.'],
+  ])('of %s, the first scores higher', async (_kinds, better, worse) => {
+    const scoreOf = async (page) => (await best(await styledBook([page]), 'heap'))[0].score;
+    expect(await scoreOf(better)).toBeGreaterThan(await scoreOf(worse));
+  });
+
+  test('a term that returns after a pause scores higher than one that goes on', async () => {
+    const scoreAfter = async (pause) => {
+      const book = await styledBook(['Use a heap.', ...filler(pause), 'Try a heap.']);
+      return (await best(book, 'heap')).find(({ page }) => page > 1).score;
+    };
+    expect(await scoreAfter(8)).toBeGreaterThan(await scoreAfter(2));
   });
 
   test('contents, running heads and review questions are no answer', async () => {
@@ -238,6 +264,13 @@ test.each([
   const results = await (await bookOf([`1 ${word} 2 ${word}`], { language })).search(query);
   expect(await results.forms()).toEqual([{ word, count: 2 }]);
   expect((await results.best()).passages).toMatchObject([{ page: 1 }]);
+});
+
+test('a version 1 index names no language, and so has no word forms', async () => {
+  const index = indexOf(['One chloroplast.']).replace('"writeVersion":2,', '');
+  const results = await (await openRows(splitIndex(index))).search('chloroplasts');
+  expect(await results.forms()).toEqual([]);
+  expect((await results.best()).passages).toEqual([]);
 });
 
 describe('contents and index pages', () => {

@@ -57,6 +57,7 @@ export async function prepareText(
     headings.push({ ...entry, words: foldQuery(entry.title).replace(NUMBERING, '') }),
   );
   headings.sort((a, b) => a.page - b.page);
-  const language = new Language(header.language);
+  // Version 1 names no language, and English endings would be wrong for any other.
+  const language = new Language(header.language, { forms: header.version > 1 });
   return { header, language, pages, listings, stretches, headings, loadPages };
 }

@@ -15,6 +15,10 @@ const SLACK = { alone: 3, inTerm: 30 };
 const MAX_GAP = 12;
 const CUE_REACH = 100;
 const DEFINITION_REACH = 400;
+/** A line of code that heads an entry has at most so many characters before and after its name. */
+const SYNOPSIS = { before: 15, after: 110 };
+/** The keyword or types before a declared name: "def ", "static int[] ". */
+const DECLARING = /(?:^|[;{}:)] )(?:[\w[\]<>]+ ){1,3}$/;
 const ASIDES: BlockKind[] = ['caption', 'picture', 'footnote'];
 /** "Definition 2.1" in the languages that have a grammar. */
 const DEFINITION = /(?:^|[.:] )(?:defini(?:tion|cion|cao|zione|tie)|определение)(?: [\d(]|[.:])/;
@@ -80,6 +84,12 @@ const isJoined = (text: string, sign: number, beyond: number): boolean =>
 const isQuestion = (text: string, from: number): boolean =>
   /^[^.]*\?/.test(text.slice(from, from + 100));
 
+/** Whether a word that carries meaning follows, as "frame" does in "data frame". */
+function startsWithContent(after: string, language: Language): boolean {
+  const [, word] = /^ (\p{L}+)/u.exec(after) ?? [];
+  return word !== undefined && !language.isStopWord(word);
+}
+
 /** What the words and the text around them say for or against a passage. Most are 0 or 1. */
 export interface Evidence {
   /** The worst fit of a word. */
@@ -93,10 +103,14 @@ export interface Evidence {
   reordered: number;
   /** The words are in different sentences. */
   split: number;
+  /** In prose, they may only qualify the next word. */
+  qualifies: number;
   heading: number;
   /** How much of the heading they are. */
   headingShare: number;
   stressed: number;
+  /** That stress is bold, which books keep for new terms more than they do italics. */
+  bold: number;
   inStressedTerm: number;
   /** In code type, amid prose. */
   code: number;
@@ -107,6 +121,14 @@ export interface Evidence {
   isEntry: number;
   /** The first name with brackets in a block of code, as where a function is declared. */
   signature: number;
+  /** It follows a keyword or a type, and has brackets: "def area(". */
+  declared: number;
+  /** It is near the start of a short line of code that a paragraph goes on to explain. */
+  synopsis: number;
+  /** It stands twice in a row, as where an entry's name is followed by its usage. */
+  repeated: number;
+  /** In code, it is only passed or assigned to something else. */
+  passed: number;
   /** "Enzymes are …" */
   subject: number;
   /** "… called enzymes" */
@@ -141,6 +163,9 @@ export function evidenceAt(page: SearchPage, window: Window, language: Language)
   const alone = slack <= SLACK.alone;
   const stressed = (style.emphasis & STRESS) !== 0 && slack <= SLACK.inTerm;
   const opens = !isHeading && start - block.start <= 2;
+  const isCode = (style.emphasis & EMPHASIS.code) !== 0;
+  const amidCode = isCode && style.start < start;
+  const rest = text.slice(end, Math.min(block.end, end + CUE_REACH));
   // A definition's label may be a block of its own.
   const leadStart = Math.max(
     blockAt(page, Math.max(0, block.start - 1)).start,
@@ -155,11 +180,13 @@ export function evidenceAt(page: SearchPage, window: Window, language: Language)
     spread: Math.log(1 + Math.max(0, end - start - length) / 8),
     reordered: Number(!window.inOrder),
     split: Number(words.length > 1 && (end > block.end || /[.?!] /.test(text.slice(start, end)))),
+    qualifies: Number(!isCode && !isHeading && startsWithContent(rest, language)),
     heading: Number(isHeading),
     headingShare: isHeading ? Math.min(1, length / title.length) : 0,
     stressed: Number(stressed && alone),
+    bold: Number(stressed && alone && (style.emphasis & EMPHASIS.bold) !== 0),
     inStressedTerm: Number(stressed && !alone),
-    code: Number((style.emphasis & EMPHASIS.code) !== 0 && alone),
+    code: Number(isCode && alone),
     opensBlock: Number(opens),
     opensEntry: Number(opens && style.emphasis !== 0 && slack <= SLACK.inTerm),
     isEntry: Number(opens && style.emphasis !== 0 && lengthOf(block) - length <= SLACK.inTerm),
@@ -168,6 +195,16 @@ export function evidenceAt(page: SearchPage, window: Window, language: Language)
         text[end] === '(' &&
         /^[^(=.]*$/.test(text.slice(block.start, start)),
     ),
+    declared: Number(amidCode && text[end] === '(' && DECLARING.test(before)),
+    synopsis: Number(
+      isCode &&
+        start - block.start <= SYNOPSIS.before &&
+        block.end - end <= SYNOPSIS.after &&
+        block.end < text.length &&
+        blockAt(page, block.end).kind === 'paragraph',
+    ),
+    repeated: Number(rest.startsWith(` ${text.slice(start, end)}`)),
+    passed: Number(amidCode && /[=(,] ?$/.test(before.slice(-2))),
     subject: Number(language.afterSubject.test(after) && language.beforeSubject.test(before)),
     named: Number(language.naming.test(before)),
     explained: Number(language.explaining.test(after)),

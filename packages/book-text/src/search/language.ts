@@ -131,11 +131,11 @@ export class Language {
   private readonly stems = new Map<string, string>();
 
   /** An unknown language counts as English. One without a grammar has no word forms. */
-  constructor(code: string) {
+  constructor(code: string, { forms }: { forms: boolean }) {
     const grammar = GRAMMARS[code || 'en'];
     const { stopWords = [], asking = '', naming = NOTHING, explaining = NOTHING } = grammar ?? {};
     const { articles = NOTHING, copula = NOTHING } = grammar ?? {};
-    this.stemmer = grammar?.stem;
+    this.stemmer = forms ? grammar?.stem : undefined;
     this.asking = new Set(asking.split(' '));
     this.stopWords = new Set(foldQuery(`${stopWords.join(' ')} ${asking}`).split(' '));
     this.naming = new RegExp(`(?:^|[ '(])(?:${naming})(?: [^ .]+){0,2} ["'(]?(?:l')?$`);

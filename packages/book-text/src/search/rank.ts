@@ -1,4 +1,4 @@
-import type { SearchPage } from '../format/text-part';
+import { EMPHASIS, type SearchPage } from '../format/text-part';
 import type { Matcher } from '../text/match';
 import type { BookText } from './book-text';
 import { blockAt, evidenceAt, isStressed, isTogether, styleAt, type Evidence } from './evidence';
@@ -15,15 +15,21 @@ const WEIGHTS = {
   spread: -1,
   reordered: -1,
   split: -2,
+  qualifies: -0.7,
   heading: 1,
   headingShare: 2,
   stressed: 3,
+  bold: 0.5,
   inStressedTerm: 1,
   code: 0.7,
   opensBlock: 0.8,
   opensEntry: 1.3,
   isEntry: 1,
   signature: 1.1,
+  declared: 0.5,
+  synopsis: 1,
+  repeated: 0.8,
+  passed: -0.5,
   subject: 1,
   named: 1.5,
   explained: 1,
@@ -34,15 +40,18 @@ const WEIGHTS = {
   // The rest compare a place with the others in the book.
   phrase: 2,
   uses: 1.1,
+  usesInProse: 0.4,
+  withExample: 0.7,
   usesAfter: 0.3,
   usesBefore: -0.4,
+  usesLately: -0.3,
   later: -0.6,
   first: 0.3,
   firstOnPage: 0.4,
   firstStressed: 0.9,
   oftenStressed: -0.5,
-  titled: 0.5,
-  titleShare: 1,
+  titled: 0.6,
+  titleShare: 1.2,
   frontMatter: -2,
   indexed: 5,
 } satisfies Record<keyof Evidence, number> & Record<string, number>;
@@ -55,6 +64,8 @@ const MAX_PLACES = 400;
 /** So many places are weighed in full. */
 const SHORTLIST = 40;
 const MAX_PER_PAGE = 6;
+/** A term that was in use on so many pages before is no longer new. */
+const RECENT_PAGES = 5;
 const ROMAN = /^[ivxl]+$/i;
 
 /** Where all the terms stand together, and how likely it is that they are taught there. */
@@ -74,6 +85,8 @@ interface Candidate {
   close: boolean;
   phrase: boolean;
   stressed: boolean;
+  inCodeBlock: boolean;
+  inCodeType: boolean;
   firstOnPage: boolean;
   promise: number;
 }
@@ -125,13 +138,25 @@ function candidatesOn(
     if (block.kind === 'margin') continue;
     const close = isClose(window);
     const heading = block.kind === 'heading';
-    const stressed = !heading && isStressed(styleAt(text, window.start), window);
+    const style = styleAt(text, window.start);
+    const stressed = !heading && isStressed(style, window);
     const asTyped = typed.length > 0 && typed.some((range) => overlap(range, window));
     const opens = window.start - block.start <= 2;
     const signs = Number(close) + Number(asTyped) + Number(stressed || heading) + Number(opens);
     const firstOnPage = !heading && !candidates.some((other) => other.firstOnPage);
     const promise = 3 * signs - 0.2 * candidates.length;
-    candidates.push({ page, text, window, close, phrase: asTyped, stressed, firstOnPage, promise });
+    candidates.push({
+      page,
+      text,
+      window,
+      close,
+      phrase: asTyped,
+      stressed,
+      inCodeBlock: block.kind === 'code',
+      inCodeType: (style.emphasis & EMPHASIS.code) !== 0,
+      firstOnPage,
+      promise,
+    });
   }
   return candidates;
 }
@@ -146,7 +171,7 @@ export function rank(book: BookText, terms: readonly Term[], phrase?: Matcher): 
   const indexed = indexShares(book, terms);
   const named = new Set([...titled.keys(), ...indexed.keys()]);
   /** By page: the close uses on it, and the pages with some before it. */
-  const uses: number[] = [];
+  const uses: Candidate[][] = [];
   const earlier: number[] = [];
   let candidates: Candidate[] = [];
   const stressed: Candidate[] = [];
@@ -166,7 +191,7 @@ export function rank(book: BookText, terms: readonly Term[], phrase?: Matcher): 
       candidate.promise += ofPage;
       candidates.push(candidate);
     }
-    uses[page] = close.length;
+    uses[page] = close;
     earlier[page] = close.length > 0 ? usingPages++ : usingPages;
   });
 
@@ -177,17 +202,25 @@ export function rank(book: BookText, terms: readonly Term[], phrase?: Matcher): 
   if (finished.length > 0) candidates = finished;
 
   const logUses = (first: number, last = first): number =>
-    Math.log(uses.slice(first, last + 1).reduce((sum, count) => sum + count, 1));
+    Math.log(uses.slice(Math.max(0, first), last + 1).reduce((sum, { length }) => sum + length, 1));
   return candidates
     .sort((a, b) => b.promise - a.promise)
     .slice(0, SHORTLIST)
     .map((candidate): Place => {
       const { page, text, window } = candidate;
+      const onPage = uses[page] ?? [];
+      const inProse = onPage.filter(({ inCodeBlock }) => !inCodeBlock);
       const evidence = Object.assign(evidenceAt(text, window, book.language), {
         phrase: Number(candidate.phrase),
         uses: logUses(page),
+        usesInProse: Math.log(1 + inProse.length),
+        // The prose names it in code type, and a listing shows it at work.
+        withExample: Number(
+          inProse.length < onPage.length && inProse.some(({ inCodeType }) => inCodeType),
+        ),
         usesAfter: logUses(page + 1, page + 2),
         usesBefore: logUses(page - 1),
+        usesLately: logUses(page - RECENT_PAGES, page - 1),
         later: Math.log(1 + (earlier[page] ?? 0)),
         first: Number(earlier[page] === 0),
         firstOnPage: Number(candidate.firstOnPage),
