@@ -59,7 +59,7 @@ export async function bestMatches(
   let best: Ranking = { terms, places: rank(book, terms, phrase) };
   if (best.places.length === 0 && hasHits && !typed.wholeWord) {
     // A word may stand only inside longer ones, as in German.
-    const inside = new Term({ text: query.phrase, literal: true }, book, FIT.inside);
+    const inside = new Term({ text: query.phrase, literal: true }, book, FIT.inside, typed);
     best.places = rank(book, [inside]);
   }
   const unanswered = query.isQuestion ? scoreOf(best) < CONVINCING : best.places.length === 0;

@@ -164,6 +164,8 @@ export function evidenceAt(page: SearchPage, window: Window, language: Language)
   const stressed = (style.emphasis & STRESS) !== 0 && slack <= SLACK.inTerm;
   const opens = !isHeading && start - block.start <= 2;
   const isCode = (style.emphasis & EMPHASIS.code) !== 0;
+  // Without blocks, a heading cannot be told from the start of the sentence under it.
+  const isProse = !isCode && !isHeading && page.blocks.length > 0;
   const amidCode = isCode && style.start < start;
   const rest = text.slice(end, Math.min(block.end, end + CUE_REACH));
   // A definition's label may be a block of its own.
@@ -180,7 +182,7 @@ export function evidenceAt(page: SearchPage, window: Window, language: Language)
     spread: Math.log(1 + Math.max(0, end - start - length) / 8),
     reordered: Number(!window.inOrder),
     split: Number(words.length > 1 && (end > block.end || /[.?!] /.test(text.slice(start, end)))),
-    qualifies: Number(!isCode && !isHeading && startsWithContent(rest, language)),
+    qualifies: Number(isProse && startsWithContent(rest, language)),
     heading: Number(isHeading),
     headingShare: isHeading ? Math.min(1, length / title.length) : 0,
     stressed: Number(stressed && alone),

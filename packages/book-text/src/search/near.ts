@@ -26,31 +26,57 @@ export function windowsOf(terms: readonly Term[]): (page: number) => readonly Wi
   };
 }
 
+const byStart = (a: TextRange, b: TextRange): number => a.start - b.start;
+
+/** The term that occurs next when so many occurrences of each have been `passed`, or -1. */
+function nextTerm(terms: (readonly Occurrence[])[], passed: number[]): number {
+  let next = -1;
+  let first: Occurrence | undefined;
+  for (let term = 0; term < terms.length; term++) {
+    const word = terms[term]?.[passed[term] ?? 0];
+    if (word && (!first || (word.start - first.start || word.fit - first.fit) < 0)) {
+      first = word;
+      next = term;
+    }
+  }
+  return next;
+}
+
 /** `terms` has the occurrences of each term on one page. */
 function windowsAmong(terms: (readonly Occurrence[])[]): Window[] {
   const [only] = terms;
   if (only && terms.length === 1) {
     return only.map((word) => ({ start: word.start, end: word.end, words: [word], inOrder: true }));
   }
-  const all = terms.flatMap((words, term) => words.map((word) => ({ word, term })));
-  all.sort((a, b) => a.word.start - b.word.start || a.word.fit - b.word.fit);
 
   const reach = REACH + REACH_PER_TERM * (terms.length - 2);
   const windows: Window[] = [];
   const latest: Occurrence[] = [];
-  let [seen, taken] = [0, 0];
-  for (const { word, term } of all) {
+  const passed = terms.map(() => 0);
+  let seen = 0;
+  let taken = 0;
+  let lastStart = -1;
+  for (let term = nextTerm(terms, passed); term >= 0; term = nextTerm(terms, passed)) {
+    const at = passed[term] ?? 0;
+    const word = terms[term]?.[at];
+    passed[term] = at + 1;
     // One word does not stand for two terms.
-    if (word.start < taken) continue;
+    if (!word || word.start < taken) continue;
     taken = word.end;
     if (!latest[term]) seen++;
     latest[term] = word;
     if (seen < terms.length) continue;
     let { start } = word;
-    for (const other of latest) start = Math.min(start, other.start);
-    if (word.end - start > reach || windows.at(-1)?.start === start) continue;
-    const words = [...latest].sort((a, b) => a.start - b.start);
-    const inOrder = words.every((other, place) => other === latest[place]);
+    let inOrder = true;
+    for (let other = 0, previous = -1; other < latest.length; other++) {
+      const own = latest[other]?.start ?? start;
+      if (own < start) start = own;
+      if (own < previous) inOrder = false;
+      previous = own;
+    }
+    if (word.end - start > reach || start === lastStart) continue;
+    lastStart = start;
+    const words = inOrder ? latest.slice() : latest.slice().sort(byStart);
     windows.push({ start, end: word.end, words, inOrder });
   }
   return windows;

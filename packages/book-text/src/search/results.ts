@@ -47,7 +47,7 @@ export class SearchResults extends Hits {
     // The last word may be unfinished, as it is while someone types.
     const unfinished = matcher.wholeWord ? undefined : query.parts.at(-1);
     this.terms = query.parts.map(
-      (part) => new Term(part, book, part === unfinished ? FIT.begun : FIT.derived),
+      (part) => new Term(part, book, part === unfinished ? FIT.begun : FIT.derived, matcher),
     );
   }
 

@@ -51,7 +51,13 @@ export class Term {
   private readonly found: (readonly Occurrence[])[] = [];
   private readonly pages: readonly Folded[];
 
-  constructor({ text, literal }: QueryPart, { language, pages }: BookText, worstFit: Fit) {
+  /** `typed` finds the whole query. A term that is all of it shares what that has found. */
+  constructor(
+    { text, literal }: QueryPart,
+    { language, pages }: BookText,
+    worstFit: Fit,
+    typed: Matcher,
+  ) {
     this.pages = pages;
     this.text = text;
     this.literal = literal;
@@ -59,7 +65,7 @@ export class Term {
     this.worstFit = worstFit;
     const plain = !literal && isOneWord(text);
     this.hasForms = plain && text.length >= MIN_ROOT;
-    this.matcher = plain ? undefined : new Matcher(text);
+    if (!plain) this.matcher = typed.needle === text ? typed : new Matcher(text);
     const shared = plain ? commonLength(text, language.stem(text)) : 0;
     this.root = text.slice(0, Math.max(shared - 1, MIN_ROOT));
   }

@@ -82,6 +82,8 @@ export class Matcher {
   /** Every match holds one of these strings, which start with the piece at `anchor`. */
   private readonly seeds: string[];
   private readonly anchor: number;
+  /** A search asks for a page's matches to count them, to rank them and to show them. */
+  private readonly found = new WeakMap<Folded, readonly TextRange[]>();
 
   constructor(query: string, { wholeWord = false }: MatchOptions = {}) {
     this.needle = foldQuery(query);
@@ -112,7 +114,13 @@ export class Matcher {
     return count;
   }
 
-  ranges(folded: Folded): TextRange[] {
+  ranges(folded: Folded): readonly TextRange[] {
+    let ranges = this.found.get(folded);
+    if (!ranges) this.found.set(folded, (ranges = this.scan(folded)));
+    return ranges;
+  }
+
+  private scan(folded: Folded): TextRange[] {
     const { text } = folded;
     const { seeds, wholeWord } = this;
     const found: TextRange[] = [];
