@@ -74,7 +74,12 @@ describe('best matches', () => {
     ['a term, and one that qualifies another', 'Use a heap for it.', 'Use a heap sort.'],
     ['bold, and italic', 'Use a +heap+.', 'Use a *heap*.'],
     ['a declaration, and a call', '> x = 1; def heap(x)', '> x = 1; heap(x)'],
-    ['a synopsis, and a listing', '> heap -n\n\nSorts it.', '> heap -n\n\n> sort'],
+    [
+      'a line of code that is explained, and one that is not',
+      '> heap -n\n\nSorts it.',
+      '> heap -n\n\n# Sort',
+    ],
+    ['uses in prose, and in a listing', 'Use a heap. Try a heap.', 'Use a heap.\n\n> go heap'],
     ['an entry with its usage, and two uses', '> heap heap -n', '> heap -n heap'],
     ['a name, and an argument', '> sort; heap', '> sort(heap)'],
     ['prose with an example, and without', 'Use `heap`.\n\n> go heap', 'Use `heap`. Go heap.'],
