@@ -51,6 +51,7 @@ const bracketed = ({ text, marks }) =>
 const best = async (book, query, options?) =>
   (await (await book.search(query, options)).best()).passages;
 const pagesOf = async (book, query) => (await best(book, query)).map(({ page }) => page);
+const scoreOf = async (page) => (await best(await styledBook([page]), 'heap'))[0].score;
 const listed = async (hits) =>
   (await hits.hits(0, hits.count)).map(({ snippet }) => bracketed(snippet));
 const filler = (count: number) => Array(count).fill('Nothing of note is here.');
@@ -84,8 +85,11 @@ describe('best matches', () => {
     ['a name, and an argument', '> sort; heap', '> sort(heap)'],
     ['prose with an example, and without', 'Use `heap`.\n\n> go heap', 'Use `heap`. Go heap.'],
   ])('of %s, the first scores higher', async (_kinds, better, worse) => {
-    const scoreOf = async (page) => (await best(await styledBook([page]), 'heap'))[0].score;
     expect(await scoreOf(better)).toBeGreaterThan(await scoreOf(worse));
+  });
+
+  test("a glossary's entry does not qualify the first word of its definition", async () => {
+    expect(await scoreOf('+Heap+ Sorted tree.')).toBe(await scoreOf('+Heap+ A sorted tree.'));
   });
 
   test('a term that returns after a pause scores higher than one that goes on', async () => {

@@ -163,6 +163,7 @@ export function evidenceAt(page: SearchPage, window: Window, language: Language)
   const alone = slack <= SLACK.alone;
   const stressed = (style.emphasis & STRESS) !== 0 && slack <= SLACK.inTerm;
   const opens = !isHeading && start - block.start <= 2;
+  const opensEntry = opens && style.emphasis !== 0 && slack <= SLACK.inTerm;
   const isCode = (style.emphasis & EMPHASIS.code) !== 0;
   // Without blocks, a heading cannot be told from the start of the sentence under it.
   const isProse = !isCode && !isHeading && page.blocks.length > 0;
@@ -182,7 +183,7 @@ export function evidenceAt(page: SearchPage, window: Window, language: Language)
     spread: Math.log(1 + Math.max(0, end - start - length) / 8),
     reordered: Number(!window.inOrder),
     split: Number(words.length > 1 && (end > block.end || /[.?!] /.test(text.slice(start, end)))),
-    qualifies: Number(isProse && startsWithContent(rest, language)),
+    qualifies: Number(isProse && !opensEntry && startsWithContent(rest, language)),
     heading: Number(isHeading),
     headingShare: isHeading ? Math.min(1, length / title.length) : 0,
     stressed: Number(stressed && alone),
@@ -190,7 +191,7 @@ export function evidenceAt(page: SearchPage, window: Window, language: Language)
     inStressedTerm: Number(stressed && !alone),
     code: Number(isCode && alone),
     opensBlock: Number(opens),
-    opensEntry: Number(opens && style.emphasis !== 0 && slack <= SLACK.inTerm),
+    opensEntry: Number(opensEntry),
     isEntry: Number(opens && style.emphasis !== 0 && lengthOf(block) - length <= SLACK.inTerm),
     signature: Number(
       block.kind === 'code' &&
