@@ -1,10 +1,14 @@
 import { pipeline, Transform, type Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-/** This fills a gigabit line with the shortest pause, and a fifth of one with the longest. */
 const BYTES_IN_A_TURN = 512 * 1024;
 const SHORTEST_PAUSE_MS = 1;
 const LONGEST_PAUSE_MS = 20;
+
+/** A busy server still gives transfers a gigabit line between them, unless writes pile up. */
+const BYTES_PER_MS = 140_000;
+const MAX_BYTES_IN_A_TURN = 4 * BYTES_IN_A_TURN;
+const WRITES_PILING_UP = 16;
 
 /** The chunks of all transfers that wait for their turn, oldest first. */
 const waiting: { bytes: number; release(): void }[] = [];
@@ -26,12 +30,14 @@ function releaseWhatFits(): void {
 /** A pause that ends late, or with writes queued, shows a busy server. The next one is longer. */
 async function pause(): Promise<void> {
   pausing = true;
-  const dueAt = performance.now() + pauseMs;
+  const pausedAt = performance.now();
   await sleep(pauseMs);
-  const lateMs = Math.max(0, performance.now() - dueAt);
+  const sleptMs = performance.now() - pausedAt;
+  const lateMs = Math.max(0, sleptMs - pauseMs);
   pauseMs = Math.min(SHORTEST_PAUSE_MS + Math.floor(2 * lateMs) + writesUnderWay, LONGEST_PAUSE_MS);
   pausing = false;
-  room = BYTES_IN_A_TURN;
+  const earned = writesUnderWay < WRITES_PILING_UP ? sleptMs * BYTES_PER_MS : 0;
+  room = Math.min(Math.max(BYTES_IN_A_TURN, earned), MAX_BYTES_IN_A_TURN);
   releaseWhatFits();
 }
 

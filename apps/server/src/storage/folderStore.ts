@@ -2,7 +2,7 @@ import { mkdir, open, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import type { FileStore } from './store';
 
-const READ_CHUNK_BYTES = 256 * 1024;
+const READ_CHUNK_BYTES = 512 * 1024;
 
 async function flush(path: string, flags: string): Promise<void> {
   const handle = await open(path, flags);
