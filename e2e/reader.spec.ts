@@ -138,7 +138,7 @@ test('the outline, the scrubber and a printed number lead to a page, with a way 
   await expectPage(page, 30);
   await goToPage(page, ' III ');
   await expectPage(page, 3);
-  await expect(text(page, 'printed iii')).toBeVisible();
+  await expect(text(page, 'PDF 3 of 40')).toBeVisible();
 
   await goToPage(page, 41);
   await expect(text(page, 'This book has no such page. It has pages 1 to 40.')).toBeVisible();

@@ -29,7 +29,7 @@ test('offline, a question gets its answer first, and the list folds, filters and
   await searchBox(page).fill('photosynthesis');
   await expect(hits(page).first()).toContainText('Page 6');
   await button(page, /^In the contents and index/).click();
-  await expect(hits(page).first()).toContainText('Page 3 · printed iii');
+  await expect(hits(page).first()).toContainText('Page iii · PDF 3');
   await button(page, 'All chapters').click();
   await button(page, /^3\. Photosynthesis \(/).click();
   await expect(hits(page).filter({ hasText: /^Page [36]\D/ })).toHaveCount(0);

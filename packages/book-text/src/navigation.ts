@@ -2,7 +2,7 @@ import type { BookLayout, OutlineEntry } from './format/header';
 import { foldQuery } from './text/fold';
 
 /** The number printed on a page, or `null` where that is just its position in the file. */
-export function printedLabel({ labels }: BookLayout, page: number): string | null {
+export function printedLabel({ labels }: Pick<BookLayout, 'labels'>, page: number): string | null {
   const label = labels[page - 1];
   return label && label !== String(page) ? label : null;
 }

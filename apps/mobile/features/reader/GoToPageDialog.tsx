@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/modals';
 import { Button, TextField } from '@/components/ui';
-import { usePageName } from '@/features/search';
+import { usePageName } from '@/components/usePageName';
 
 interface Props {
   layout: BookLayout;

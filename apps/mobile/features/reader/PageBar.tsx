@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { classes, IconButton, Text, Touchable, useIsWide } from '@/components/ui';
+import { usePageName } from '@/components/usePageName';
 import { useTheme } from '@/contexts/ThemeContext';
-import { usePageName } from '@/features/search';
 import { Slider } from '@/platform/Slider';
 import type { Placing } from './usePlace';
 
@@ -57,12 +57,14 @@ export function PageBar({
           onPress={() => place.turn(-1)}
         />
         <Touchable
-          aria-label={t('goTo.open', { position })}
+          aria-label={t('goTo.open', {
+            position: label ? `${label}, ${t('inFile', { position })}` : position,
+          })}
           onPress={onGoToPage}
           className="min-h-11 min-w-24 shrink items-center justify-center rounded-xl px-1"
         >
           <Text variant="label" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            {position}
+            {label ? t('page', { page: label }) : position}
           </Text>
           {label && (
             <Text
@@ -72,7 +74,7 @@ export function PageBar({
               maxFontSizeMultiplier={1.1}
               className="-mt-0.5"
             >
-              {t('printed', { label })}
+              {t('inFile', { position })}
             </Text>
           )}
         </Touchable>

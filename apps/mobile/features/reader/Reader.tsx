@@ -10,6 +10,7 @@ import { HitBar, LookUpSheet, SearchPanel, useBookSearch } from '@/features/sear
 import type { BookFile } from '@/platform/bookFolder';
 import { useDismissKey } from '@/platform/useDismissKey';
 import { useShortcuts } from '@/platform/useShortcuts';
+import { AppearanceSheet } from './appearance/AppearanceSheet';
 import { GoToPageDialog } from './GoToPageDialog';
 import { MarkedPage } from './MarkedPage';
 import { NoteDialog, useOpenNote } from './marks/NoteDialog';
@@ -41,6 +42,7 @@ export function Reader({ copy, file, book, opening }: Props): ReactNode {
   const [barsHidden, setBarsHidden] = useState(false);
   const [note, setNote] = useOpenNote(copy.materialId);
   const [askingPage, setAskingPage] = useState(false);
+  const [styling, setStyling] = useState(false);
   const [lookedUp, setLookedUp] = useState<string | null>(null);
   const [shownMark, setShownMark] = useState(opening.noteId ? { id: opening.noteId } : undefined);
   const annotations = useAnnotations(copy.materialId);
@@ -71,7 +73,7 @@ export function Reader({ copy, file, book, opening }: Props): ReactNode {
     panels.show('search');
   }
 
-  const usable = useIsFocused() && !note && !askingPage && !lookedUp;
+  const usable = useIsFocused() && !note && !askingPage && !lookedUp && !styling;
   useShortcuts(
     usable
       ? {
@@ -94,6 +96,7 @@ export function Reader({ copy, file, book, opening }: Props): ReactNode {
             bookmarked={annotations.all.some(
               (mark) => mark.kind === 'bookmark' && mark.page === page,
             )}
+            onAppearance={() => setStyling(true)}
             onBookmark={() => annotations.toggleBookmark(page)}
             onSearch={panels.startSearch}
           />
@@ -178,6 +181,7 @@ export function Reader({ copy, file, book, opening }: Props): ReactNode {
           onClose={() => setLookedUp(null)}
         />
       )}
+      {styling && <AppearanceSheet onClose={() => setStyling(false)} />}
       {askingPage && (
         <GoToPageDialog layout={layout} onJump={show} onClose={() => setAskingPage(false)} />
       )}

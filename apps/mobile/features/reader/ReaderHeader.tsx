@@ -8,6 +8,7 @@ interface Props {
   title: string;
   chapter: string | undefined;
   bookmarked: boolean;
+  onAppearance: () => void;
   onBookmark: () => void;
   onSearch: () => void;
 }
@@ -16,6 +17,7 @@ export function ReaderHeader({
   title,
   chapter,
   bookmarked,
+  onAppearance,
   onBookmark,
   onSearch,
 }: Props): ReactNode {
@@ -38,6 +40,7 @@ export function ReaderHeader({
           </Text>
         ) : null}
       </View>
+      <IconButton icon="text" label={t('appearance.title')} onPress={onAppearance} />
       <IconButton
         icon={bookmarked ? 'bookmark' : 'bookmark-outline'}
         tone={bookmarked ? 'accent' : 'default'}

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Routes } from '@/components/navigation';
 import { Button, Text, useFormats } from '@/components/ui';
+import { usePageName } from '@/components/usePageName';
 import { HitRow } from './HitRow';
 import type { NoteHit } from './noteHits';
 import type { BookResult } from './useLibrarySearch';
-import { usePageName } from './usePageName';
 
 const NOTES_SHOWN = 2;
 

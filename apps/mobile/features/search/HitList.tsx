@@ -14,13 +14,13 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View, VirtualizedList } from 'react-native';
 import { GUTTER, useTextScale } from '@/components/ui';
 import { useResolved } from '@/components/useResolved';
+import { usePageName } from '@/components/usePageName';
 import type { Found, HitRef, Snippets } from './found';
 import { HitRow, hitRowHeight } from './HitRow';
 import { BestMatches, ChapterFilter, Offers } from './ListHead';
 import type { NoteHit } from './noteHits';
 import { headingHeights, SectionHeading } from './SectionHeading';
 import { countRows, indexOfHit, rowAt, sectionsOf, type PlacedRow } from './sections';
-import { usePageName } from './usePageName';
 
 const GAP = 8;
 

@@ -2,8 +2,8 @@ import type { BookLayout, Passage } from '@textbook/book-text';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { classes, Text, Touchable } from '@/components/ui';
+import { usePageName } from '@/components/usePageName';
 import { MarkedText } from './HitRow';
-import { usePageName } from './usePageName';
 
 interface Props {
   layout: BookLayout;

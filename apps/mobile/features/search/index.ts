@@ -5,4 +5,3 @@ export { marksOn, type HitRef } from './found';
 export { searchable } from './query';
 export { SearchPanel } from './SearchPanel';
 export { useBookSearch, type BookSearch } from './useBookSearch';
-export { usePageName } from './usePageName';

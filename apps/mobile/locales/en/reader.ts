@@ -1,8 +1,9 @@
 export default {
   title: 'Reader',
   page: 'Page {{page}}',
-  pagePrinted: 'Page {{page}} · printed {{label}}',
-  printed: 'printed {{label}}',
+  pagePrinted: 'Page {{label}} · PDF {{page}}',
+  pageOfFile: 'PDF page {{page}}',
+  inFile: 'PDF {{position}}',
   of: '{{place}} of {{total}}',
   previousPage: 'Previous page',
   nextPage: 'Next page',
@@ -13,6 +14,13 @@ export default {
   pageFailed: {
     title: 'This page could not be shown',
     message: 'If it happens again, remove the download in the Library and download the book anew.',
+  },
+  appearance: {
+    title: 'Appearance',
+    paper: 'Page colour',
+    papers: { theme: 'Automatic', white: 'White', sepia: 'Sepia', night: 'Night' },
+    wholePage: 'Show the whole page',
+    wholePageDetail: 'With its margins, so the text is smaller',
   },
   goTo: {
     open: 'Go to page, now {{position}}',

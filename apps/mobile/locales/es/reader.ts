@@ -3,8 +3,9 @@ import type en from '../en/reader';
 export default {
   title: 'Lector',
   page: 'Página {{page}}',
-  pagePrinted: 'Página {{page}} · impresa {{label}}',
-  printed: 'impresa {{label}}',
+  pagePrinted: 'Página {{label}} · PDF {{page}}',
+  pageOfFile: 'Página {{page}} del PDF',
+  inFile: 'PDF {{position}}',
   of: '{{place}} de {{total}}',
   previousPage: 'Página anterior',
   nextPage: 'Página siguiente',
@@ -15,6 +16,13 @@ export default {
   pageFailed: {
     title: 'No se pudo mostrar esta página',
     message: 'Si vuelve a pasar, quita la descarga en la Biblioteca y descarga el libro de nuevo.',
+  },
+  appearance: {
+    title: 'Aspecto',
+    paper: 'Color de la página',
+    papers: { theme: 'Automático', white: 'Blanco', sepia: 'Sepia', night: 'Noche' },
+    wholePage: 'Mostrar la página entera',
+    wholePageDetail: 'Con sus márgenes, así que el texto es más pequeño',
   },
   goTo: {
     open: 'Ir a una página, ahora {{position}}',

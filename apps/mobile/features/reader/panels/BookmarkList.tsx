@@ -2,8 +2,8 @@ import { chapterOf, type BookLayout } from '@textbook/book-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Icon, IconButton, List, ListCard } from '@/components/ui';
+import { usePageName } from '@/components/usePageName';
 import { AfterFirstFetch } from '@/features/errors';
-import { usePageName } from '@/features/search';
 import type { Annotations } from '../marks/useAnnotations';
 
 interface Props {

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { showMenu } from '@/components/modals';
 import { EmptyState, IconButton, List, Text, Touchable } from '@/components/ui';
+import { usePageName } from '@/components/usePageName';
 import { AfterFirstFetch } from '@/features/errors';
-import { usePageName } from '@/features/search';
 import { colorOf } from '../marks/colors';
 import type { Annotations } from '../marks/useAnnotations';
 

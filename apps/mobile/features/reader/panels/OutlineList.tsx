@@ -2,7 +2,7 @@ import type { BookLayout } from '@textbook/book-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { classes, EmptyState, List, Text, Touchable } from '@/components/ui';
-import { usePageName } from '@/features/search';
+import { usePageName } from '@/components/usePageName';
 
 const INDENT = 16;
 const DEEPEST_INDENT = 4;

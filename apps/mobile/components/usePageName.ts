@@ -1,0 +1,21 @@
+import { printedLabel, type BookLayout } from '@textbook/book-text';
+import { useTranslation } from 'react-i18next';
+
+/**
+ * Names a page by its printed number, then by its position in the file where that differs:
+ * "Page 45 · PDF 57". Without the book's labels, only the position is known.
+ */
+export function usePageName(): (
+  layout: Pick<BookLayout, 'labels'> | undefined,
+  page: number,
+) => string {
+  const { t } = useTranslation('reader');
+  return (layout, page) => {
+    if (!layout) return t('pageOfFile', { page });
+    const label = printedLabel(layout, page);
+    if (label) return t('pagePrinted', { page, label });
+    // A cover or plate without a number must not pass for the page that is printed with its position.
+    const mistakable = !layout.labels[page - 1] && layout.labels.includes(String(page));
+    return t(mistakable ? 'pageOfFile' : 'page', { page });
+  };
+}
