@@ -1,14 +1,14 @@
 import { indexFully, openIndex } from '@textbook/book-extract';
-import { blockText, type Book } from '@textbook/book-text';
+import { flowPage, type Book } from '@textbook/book-text';
 import { typedPath } from './typed-path';
 
 /** A line of `book blocks`: what the text view makes of one page. */
 async function blocksOn(book: Book, position: string): Promise<object> {
   const page = await book.page(Number(position));
-  const blocks = page.blocks.map((block) => ({
-    kind: block.kind,
-    text: block.kind === 'picture' ? '' : blockText(page, block),
-    rect: block.rect,
+  const blocks = flowPage(page, book.header.bodySize).map(({ kind, text, rect }) => ({
+    kind,
+    text,
+    rect,
   }));
   return { page: Number(position), blocks };
 }

@@ -45,6 +45,12 @@ export { offsetAt, rangeText, wordAt } from './page/selection';
 export { blockText } from './page/structure';
 export type { Block, BlockKind, Link, PageStructure, Style, Typeface } from './page/structure';
 
+// The text view
+export { flowPage, sliceShown, type FlowBlock, type ShownText } from './flow/flow';
+export { flowedPage, fromFlowed, toFlowed, type CharacterBox } from './flow/layout';
+export { rangesIn } from './flow/ranges';
+export { spansOf, type Span } from './flow/spans';
+
 // Building an index
 export { firstWhere } from './bisect';
 export { INDEX_VERSION } from './format/header';
