@@ -1,4 +1,5 @@
 import {
+  completeMark,
   editableFields,
   editBetween,
   joinEdits,
@@ -25,7 +26,7 @@ type Personal<Name extends PersonalCollection> = Omit<
 > & { id: string };
 
 export type GradeEdit = Pick<Grade, 'assessmentId' | 'studentId' | 'groupId'> &
-  Partial<Pick<Grade, 'score' | 'comment'>>;
+  Partial<Pick<Grade, 'score' | 'status' | 'late' | 'comment'>>;
 
 /** Edits that show at once and wait for a connection. For each field, the later change wins. */
 export interface OfflineEdits {
@@ -40,7 +41,7 @@ export interface OfflineEdits {
   remove<Name extends PersonalCollection>(name: Name, ...records: RecordOf<Name>[]): Promise<void>;
   /** Undoes `remove`. */
   restore<Name extends PersonalCollection>(name: Name, ...records: RecordOf<Name>[]): Promise<void>;
-  /** Sets the score, the comment or both, whichever each edit gives. */
+  /** Sets the score or status, the late flag and the comment, whichever each edit gives. */
   saveGrades(...edits: GradeEdit[]): Promise<void>;
 }
 
@@ -112,7 +113,8 @@ export function createOfflineEdits(options: Options): RunningOfflineEdits {
     return personalWrite(name, dated(name, { ...values }, [...touched, 'deleted'], earlier));
   }
 
-  function gradeEdit({ assessmentId, studentId, groupId, ...values }: GradeEdit): QueuedWrite {
+  function gradeEdit({ assessmentId, studentId, groupId, ...given }: GradeEdit): QueuedWrite {
+    const values = completeMark(given);
     const id = gradeKey(assessmentId, studentId);
     const body = dated('grades', values, Object.keys(values), {
       shown: selectRecord(store.getState(), 'grades', studentId, assessmentId),

@@ -113,6 +113,10 @@ const table = {
   createAssessment: [teacher, () => on(group, quiz)],
   updateAssessment: [teacher, () => on(s.test, { title: 'Tissues' })],
   putGrade: [teacher, () => on(s.test, { score: 15 }, { studentId: pupil.id })],
+  updateGrading: [teacher, () => on(group, { method: 'points' })],
+  copyGrading: [teacher, () => on(group, { groupIds: [group.id] })],
+  updateTermDetails: [teacher, () => on(group, { termComment: 'Steady' }, { studentId: pupil.id })],
+  sendMarks: [teacher, () => on(s.test, { messages: [] })],
   deleteAssessment: [teacher, () => on(s.test)],
 
   removeMember: [teacher, () => on(group, undefined, { userId: pupil.id })],

@@ -5,6 +5,7 @@ import {
   idList,
   line,
   newPassword,
+  optionalLine,
   password,
   replicated,
   text,
@@ -23,6 +24,8 @@ export const user = z.object({
   role,
   createdAt: timestamp,
   pushEnabled: z.boolean(),
+  /** What a teacher's reports are headed with. */
+  schoolName: z.string().optional(),
   ...replicated,
 });
 export type User = z.infer<typeof user>;
@@ -81,8 +84,14 @@ export const accountRoutes = defineRoutes({
   updateProfile: {
     method: 'PATCH',
     path: '/me',
-    summary: 'Change your name or your notification choice',
-    body: z.object({ displayName, pushEnabled: z.boolean() }).partial(),
+    summary: 'Change your name, your notification choice or the school named on your reports',
+    body: z
+      .object({
+        displayName,
+        pushEnabled: z.boolean(),
+        schoolName: optionalLine(maxLength.schoolName),
+      })
+      .partial(),
     reply: user,
     collection: 'users',
   },

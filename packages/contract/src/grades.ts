@@ -1,12 +1,23 @@
 import { z } from 'zod';
 import { fieldTimes } from './edits';
-import { date, id, instant, line, optionalText, replicated, timestamp } from './fields';
-import { group } from './groups';
-import { maxLength, maxScoreLimit } from './limits';
+import {
+  date,
+  id,
+  idList,
+  instant,
+  line,
+  optionalLine,
+  optionalText,
+  replicated,
+  text,
+  timestamp,
+} from './fields';
+import { assessmentKind, gradingDetails } from './grading';
+import { group, member, termDetails } from './groups';
+import { maxCount, maxLength, maxScoreLimit } from './limits';
+import { markReport, markStatus, statusFitsScore } from './marks';
 import { problem } from './problems';
 import { defineRoutes } from './route';
-
-const assessmentKind = z.enum(['homework', 'quiz']);
 
 export const assessment = z.object({
   id,
@@ -15,6 +26,8 @@ export const assessment = z.object({
   title: z.string(),
   date: z.string().meta({ format: 'date' }),
   maxScore: z.number(),
+  /** See `categoryOf`. */
+  categoryId: id.nullable().optional(),
   ...replicated,
 });
 export type Assessment = z.infer<typeof assessment>;
@@ -24,7 +37,12 @@ export const grade = z.object({
   studentId: id,
   groupId: id,
   score: z.number().nullable(),
+  /** These two are absent from a grade that a device stored under version 1. */
+  status: markStatus.nullable().optional(),
+  late: z.boolean().optional(),
   comment: z.string(),
+  /** What the student was last told by `sendMarks`. */
+  sent: markReport.optional(),
   updatedAt: timestamp,
   fieldTimes,
   ...replicated,
@@ -41,6 +59,7 @@ export const assessmentDetails = z.object({
   title: line(maxLength.assessmentTitle),
   date,
   maxScore: points.positive(problem('notPositive')),
+  categoryId: id.nullable().optional(),
 });
 
 export const gradeRoutes = defineRoutes({
@@ -50,12 +69,14 @@ export const gradeRoutes = defineRoutes({
     summary: 'The active students of a group you teach, with its assessments and their grades',
     reply: z.object({
       group,
+      schoolName: z.string().optional(),
       students: z.array(
         z.object({
           id,
           displayName: z.string(),
           email: z.string(),
           registerName: z.string().nullable(),
+          ...termDetails.shape,
         }),
       ),
       assessments: z.array(assessment),
@@ -86,19 +107,82 @@ export const gradeRoutes = defineRoutes({
   putGrade: {
     method: 'PUT',
     path: '/assessments/:id/grades/:studentId',
-    summary: 'Set a score, a comment or both; for each, the later `updatedAt` wins',
+    summary:
+      'Set a score or status, the late flag or a comment; for each, the later `updatedAt` wins',
     body: z
       .object({
         score: points.nonnegative(problem('negative')).nullable().optional(),
+        status: markStatus.nullable().optional(),
+        late: z.boolean().optional(),
         comment: optionalText(maxLength.gradeComment).optional(),
         updatedAt: instant.optional(),
         fieldTimes,
       })
-      .refine(({ score, comment }) => score !== undefined || comment !== undefined, {
+      .refine(
+        ({ score, status, late, comment }) =>
+          [score, status, late, comment].some((value) => value !== undefined),
+        {
+          path: ['score'],
+          error: problem('required'),
+        },
+      )
+      .refine(statusFitsScore, {
         path: ['score'],
-        error: problem('required'),
+        error: 'Excused work has no score, and missing work has 0',
       }),
     reply: grade,
     collection: 'grades',
+  },
+  updateGrading: {
+    method: 'PATCH',
+    path: '/groups/:id/grading',
+    summary: 'Set up, change or turn off the term grade of a group',
+    body: gradingDetails.partial(),
+    reply: group,
+    collection: 'groups',
+  },
+  copyGrading: {
+    method: 'POST',
+    path: '/groups/:id/grading/copy',
+    summary: 'Give other groups that you teach the grading of this one',
+    body: z.object({ groupIds: idList(maxCount.targetGroups).min(1, problem('chooseGroup')) }),
+    reply: z.object({ items: z.array(group) }),
+    collection: 'groups',
+  },
+  updateTermDetails: {
+    method: 'PATCH',
+    path: '/groups/:id/grades/:studentId',
+    summary: 'Set a student’s number, term comment or overriding grade; empty clears one',
+    body: z
+      .object({
+        studentNumber: optionalLine(maxLength.studentNumber),
+        termOverride: optionalLine(maxLength.gradeLabel),
+        termComment: optionalText(maxLength.termComment),
+      })
+      .partial(),
+    reply: member,
+    collection: 'members',
+  },
+  /**
+   * Each message names the mark that it tells of. It is sent only if that is the student's mark now,
+   * and is not what they were last told.
+   */
+  sendMarks: {
+    method: 'POST',
+    path: '/assessments/:id/messages',
+    summary: 'Send students their own marks as private messages, once each',
+    body: z.object({
+      messages: z
+        .array(z.object({ studentId: id, mark: markReport, body: text(maxLength.message) }))
+        .max(maxCount.markMessages, problem('tooMany', maxCount.markMessages)),
+    }),
+    reply: z.object({
+      items: z.array(
+        z.object({
+          studentId: id,
+          outcome: z.enum(['sent', 'alreadySent', 'changed', 'unreachable']),
+        }),
+      ),
+    }),
   },
 });

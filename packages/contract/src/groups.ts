@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { role } from './accounts';
 import { id, line, optionalLine, replicated, timestamp } from './fields';
+import { grading } from './grading';
 import { maxLength } from './limits';
 import { problem } from './problems';
 import { defineRoutes, list, listQuery } from './route';
@@ -18,6 +19,8 @@ export const group = z.object({
   term: z.string(),
   /** Sent to the group's teacher only. */
   joinCode: z.string().optional(),
+  /** Likewise, once she has set up a term grade. */
+  grading: grading.optional(),
   createdAt: timestamp,
   archived: z.boolean(),
   /** When the viewer joined. For the teacher, when the group was created. */
@@ -29,6 +32,11 @@ export const group = z.object({
   ...replicated,
 });
 export type Group = z.infer<typeof group>;
+
+/** What a teacher adds to a student's term. Each is absent while it is empty. */
+export const termDetails = z
+  .object({ studentNumber: z.string(), termOverride: z.string(), termComment: z.string() })
+  .partial();
 
 const memberStatus = z.enum(['active', 'removed']);
 
@@ -50,6 +58,7 @@ export const member = z.object({
   email: z.string().optional(),
   registerName: z.string().nullable().optional(),
   muted: z.boolean().optional(),
+  ...termDetails.shape,
   ...replicated,
 });
 export type Member = z.infer<typeof member>;

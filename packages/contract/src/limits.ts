@@ -15,6 +15,11 @@ export const maxLength = {
   room: 30,
   assessmentTitle: 120,
   gradeComment: 300,
+  categoryName: 40,
+  gradeLabel: 16,
+  termComment: 1000,
+  studentNumber: 30,
+  schoolName: 120,
   supportRequest: 4000,
   search: 100,
 } as const;
@@ -26,10 +31,14 @@ export const maxCount = {
   targetGroups: 100,
   attachments: 20,
   rects: 200,
+  categories: 12,
+  scaleSteps: 30,
+  markMessages: 50,
   syncBatch: 100,
   accountsOnDevice: 1000,
 } as const;
 
 export const maxUploadBytes = 200 * 1024 * 1024;
 export const maxScoreLimit = 100_000;
+export const maxWeight = 1000;
 export const joinCodeLength = 6;

@@ -1,5 +1,6 @@
 import type { RecordOf } from './changes';
 import { mergeFields, type Dated } from './edits';
+import { statusFitsScore } from './marks';
 import type { PersonalCollection } from './personal';
 
 /** The collections whose records can be edited without a connection. */
@@ -27,7 +28,11 @@ const rules: { [Name in OfflineCollection]: Rules<RecordOf<Name>> } = {
   subjects: { fields: ['name', 'color', 'deleted'], blanks: { name: '' } },
   placements: { fields: ['subjectId', 'deleted'], blanks: { subjectId: null } },
   postViews: { fields: ['deleted'] },
-  grades: { fields: ['score', 'comment'] },
+  grades: {
+    fields: ['score', 'status', 'late', 'comment'],
+    // A score from release 0.1.0 has no status to change with it.
+    reconcile: (grade) => (statusFitsScore(grade) ? grade : { ...grade, status: null }),
+  },
 };
 
 export const editableFields = (name: OfflineCollection): readonly string[] => rules[name].fields;

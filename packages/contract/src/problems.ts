@@ -16,6 +16,10 @@ export const problems = {
   negative: 'Enter 0 or more',
   tooLarge: 'Enter at most {{limit}}',
   decimals: 'Use at most two decimals',
+  oneDecimal: 'Use at most one decimal',
+  repeated: 'This is already in the list',
+  notDescending: 'Enter less than the grade above',
+  notFromZero: 'The lowest grade starts at 0',
 } as const;
 
 export type ProblemKey = keyof typeof problems;

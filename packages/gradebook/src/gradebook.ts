@@ -1,3 +1,5 @@
+import type { Grading, Mark } from '@textbook/contract';
+
 export interface Student {
   id: string;
   displayName: string;
@@ -6,6 +8,10 @@ export interface Student {
   registerName?: string | null;
   /** Absent means active. */
   status?: 'active' | 'removed';
+  studentNumber?: string;
+  /** The term grade that the teacher gives in place of the one worked out. */
+  termOverride?: string;
+  termComment?: string;
 }
 
 export type AssessmentKind = 'homework' | 'quiz';
@@ -17,18 +23,19 @@ export interface Assessment {
   /** `YYYY-MM-DD`. */
   date: string;
   maxScore: number;
+  categoryId?: string | null;
 }
 
-export interface Grade {
+export interface Grade extends Mark {
   assessmentId: string;
   studentId: string;
-  score: number | null;
   comment: string;
 }
 
 /** What this package reads of a `GET /groups/:id/grades` reply. */
 export interface Gradebook {
-  group: { name: string; subject: string; term: string };
+  group: { name: string; subject: string; term: string; teacherName?: string; grading?: Grading };
+  schoolName?: string;
   students: readonly Student[];
   assessments: readonly Assessment[];
   grades: readonly Grade[];

@@ -1,14 +1,16 @@
 export { percentOf, type Percent } from './arithmetic';
 export { planPaste, type PasteProblem } from './entry/paste';
-export { parseScore, type ScoreProblem } from './entry/score';
+export { parseMark, parseScore, type MarkReading, type ScoreProblem } from './entry/score';
 export { exportOffice, exportPrint, missingFrom, type OfficeFormat } from './export';
 export { fileStem } from './fileName';
 export type { AssessmentKind, Gradebook, Student } from './gradebook';
 export { englishLabels } from './labels';
-export { notationFor, type Notation } from './notation';
+export { notationFor, type MarkCodes, type Notation } from './notation';
 export type { ExportOptions, Paper } from './options';
 export { layOut } from './print/layout';
 export type { Section } from './print/printout';
 export { isActive, nameOf, rosterOf, type NameOrder, type RosterEntry } from './roster';
+export { presetScales, type PresetScale } from './scales';
 export { distributionOf, statisticsOf } from './statistics';
 export { buildTable, type Column, type GradeTable, type TableOptions } from './table';
+export { gradingOf, type TermGrade, type TermPart } from './term';

@@ -1,4 +1,4 @@
-import { mergeEdit, type Grade } from '@textbook/contract';
+import { markChange, mergeEdit, type Grade } from '@textbook/contract';
 import { coalesce } from '../coalesce';
 import { defineLocal, type LocalValues } from '../localValues';
 import type { MarkContext, OutboxEntry } from '../outbox/entry';
@@ -20,14 +20,15 @@ export interface MarkSheet extends Omit<MarkContext, 'student'> {
 /** By assessment. A sheet goes when the server has all its marks, or the teacher discards it. */
 export const lostMarks = defineLocal<MarkSheet>('lostMarks');
 
-/** The score or comment of `mark` that `current` neither has nor has replaced with a later one. */
+/** The fields of `mark` that `current` neither has nor has replaced with a later one. */
 export function missingPart(
   mark: Grade,
   current: Grade | undefined,
-): Partial<Pick<Grade, 'score' | 'comment'>> | undefined {
-  const { score, comment } = current ? mergeEdit('grades', current, mark) : mark;
+): Partial<Pick<Grade, 'score' | 'status' | 'late' | 'comment'>> | undefined {
+  const merged = current ? mergeEdit('grades', current, mark) : mark;
+  const { comment } = merged;
   const part = {
-    ...(score !== (current?.score ?? null) && { score }),
+    ...markChange(current, merged),
     ...(comment !== (current?.comment ?? '') && { comment }),
   };
   return Object.keys(part).length > 0 ? part : undefined;

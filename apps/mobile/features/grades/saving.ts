@@ -1,5 +1,5 @@
-import type { Assessment, Grade } from '@textbook/contract';
-import { parseScore } from '@textbook/gradebook';
+import { markChange, markOf, type Assessment, type Grade, type Mark } from '@textbook/contract';
+import { parseMark, type MarkReading } from '@textbook/gradebook';
 import {
   defineLocal,
   gradeKey,
@@ -11,21 +11,42 @@ import {
   type OutboxEntry,
 } from '@/data';
 
-/** A score being typed. */
+/** A mark being typed. */
 interface Draft {
   studentId: string;
   text: string;
-  /** The score that it started from. */
+  /** The score that it started from, and the rest of that mark. */
   before: number | null;
-  /** The last text that was acted on, and the score that this left. */
-  saved?: { text: string; score: number | null };
+  flagsBefore?: Omit<Mark, 'score'>;
+  /** The last text that was acted on, and the mark that this left. */
+  saved?: { text: string } & Mark;
 }
 
 /** By `gradeKey`. Stored, so that a text that is no score outlives its row and a restart. */
 export const drafts = defineLocal<Draft>('scoreDrafts');
 
-const scoreIn = (state: AccountState, assessmentId: string, studentId: string): number | null =>
-  selectRecord(state, 'grades', studentId, assessmentId)?.score ?? null;
+const markIn = (state: AccountState, assessmentId: string, studentId: string): Mark =>
+  markOf(selectRecord(state, 'grades', studentId, assessmentId));
+
+function startingFrom({ score, ...flags }: Mark): Pick<Draft, 'before' | 'flagsBefore'> {
+  return { before: score, flagsBefore: flags };
+}
+
+/** The mark that a draft replaces: the one it started from, unless it was changed in another way. */
+function replacedMark({ before, flagsBefore, saved }: Draft, stored: Mark): Mark {
+  return saved && !markChange(saved, stored) ? { score: before, ...flagsBefore } : stored;
+}
+
+/**
+ * What a draft would make of the stored mark. Late work stays late when it gets another score, since
+ * it is often flagged first. Deleting just its "L", or everything, takes the flag off.
+ */
+export function readDraft(draft: Draft, stored: Mark, maxScore: number): MarkReading {
+  const reading = parseMark(draft.text, maxScore);
+  if ('problem' in reading || reading.score === null || reading.status) return reading;
+  const { late, score } = replacedMark(draft, stored);
+  return late && score !== reading.score ? { ...reading, late } : reading;
+}
 
 /** A draft lapses once its score is changed in another way, such as on another device. */
 export function selectDraft(
@@ -35,13 +56,13 @@ export function selectDraft(
 ): Draft | undefined {
   const draft = selectLocal(state, drafts)[gradeKey(assessmentId, studentId)];
   if (!draft || draft.saved?.text !== draft.text) return draft;
-  return draft.saved.score === scoreIn(state, assessmentId, studentId) ? draft : undefined;
+  return markChange(draft.saved, markIn(state, assessmentId, studentId)) ? undefined : draft;
 }
 
 /** What the teacher entered in a write that the server refused. */
 export const refusedEdit = (
   entry: OutboxEntry | undefined,
-): Partial<Pick<Grade, 'score' | 'comment'>> | undefined =>
+): Partial<Pick<Grade, keyof Mark | 'comment'>> | undefined =>
   entry?.state === 'refused' ? (entry.body as Partial<Grade>) : undefined;
 
 /** Queues the edits, which show at once. Resolves when they are safe on the device. */
@@ -62,7 +83,7 @@ export function typeScore(
   const state = account.store.getState();
   const draft = selectDraft(state, assessmentId, studentId) ?? {
     studentId,
-    before: scoreIn(state, assessmentId, studentId),
+    ...startingFrom(markIn(state, assessmentId, studentId)),
   };
   return account.local.set(drafts, gradeKey(assessmentId, studentId), { ...draft, text });
 }
@@ -82,20 +103,21 @@ export async function saveDraft(
   const draft = selectDraft(state, assessment.id, studentId);
   if (!draft) return true;
   const { text, saved } = draft;
-  const stored = scoreIn(state, assessment.id, studentId);
-  const before = saved?.score === stored ? draft.before : stored;
-  const reading = parseScore(text, assessment.maxScore);
+  const stored = markIn(state, assessment.id, studentId);
+  const before = replacedMark(draft, stored);
+  const reading = readDraft(draft, stored, assessment.maxScore);
   const isScore = 'score' in reading;
-  const score = isScore ? reading.score : before;
-  if (saved?.text === text && score === stored) return isScore;
+  const mark = isScore ? reading : before;
+  const change = markChange(stored, mark);
+  if (saved?.text === text && !change) return isScore;
 
   const refused = refusedEdit(state.outbox.find(({ id }) => id === key));
-  const changes = score !== stored || (isScore && refused);
-  const saving = changes && saveGrades(account, assessment, [{ studentId, score }]);
+  const edit = isScore && refused ? mark : change;
+  const saving = edit && saveGrades(account, assessment, [{ studentId, ...edit }]);
   try {
     await Promise.all([
       saving,
-      local.set(drafts, key, { ...draft, before, saved: { text, score } }),
+      local.set(drafts, key, { ...draft, ...startingFrom(before), saved: { text, ...mark } }),
     ]);
   } catch (error) {
     await local.set(drafts, key, { ...(local.get(drafts, key) ?? draft), saved });
@@ -119,6 +141,20 @@ export async function finishDraft(
   }
 }
 
+/** Saves a status or flag that was tapped. What was being typed is saved first, or else dropped. */
+export async function tapMark(
+  account: Account,
+  assessment: Assessment,
+  studentId: string,
+  edit: Partial<Mark>,
+): Promise<void> {
+  await saveDraft(account, assessment, studentId);
+  await Promise.all([
+    saveGrades(account, assessment, [{ studentId, ...edit }]),
+    account.local.set(drafts, gradeKey(assessment.id, studentId), undefined),
+  ]);
+}
+
 /** How many of an assessment's scores were typed wrongly, cut short by a restart, or refused. */
 export function countUnsaved(
   state: AccountState,
@@ -129,9 +165,7 @@ export function countUnsaved(
       ([key, { studentId }]) =>
         key === gradeKey(id, studentId) && selectDraft(state, id, studentId),
     )
-    .filter(
-      ([, { text, saved }]) => saved?.text !== text || 'problem' in parseScore(text, maxScore),
-    )
+    .filter(([, { text, saved }]) => saved?.text !== text || 'problem' in parseMark(text, maxScore))
     .map(([key]) => key);
   const refused = state.outbox.filter((entry) => entry.lane === id && entry.state === 'refused');
   return new Set([...mistyped, ...refused.map((entry) => entry.id)]).size;

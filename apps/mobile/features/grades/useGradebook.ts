@@ -92,6 +92,7 @@ export function useGradeTable(
   const students = useStudents(group.id);
   const assessments = useRecords('assessments', group.id);
   const order = useNameOrder(group.id);
+  const schoolName = useRecord('users', group.teacherId)?.schoolName;
   const focused = useIsFocused();
   const columns = useAccountState(
     (state) => assessments.map(({ id }) => selectRecords(state, 'grades', id)),
@@ -101,9 +102,9 @@ export function useGradeTable(
   return useMemo(
     () =>
       buildTable(
-        { group, students, assessments, grades: columns.flat() },
+        { group, schoolName, students, assessments, grades: columns.flat() },
         { locale, order, kind, from, to, studentId },
       ),
-    [group, students, assessments, columns, locale, order, kind, from, to, studentId],
+    [group, schoolName, students, assessments, columns, locale, order, kind, from, to, studentId],
   );
 }

@@ -66,5 +66,9 @@ export default {
     negative: 'Escribe 0 o más',
     tooLarge: 'Escribe como máximo {{limit}}',
     decimals: 'Usa como máximo dos decimales',
+    oneDecimal: 'Usa como máximo un decimal',
+    repeated: 'Ya está en la lista',
+    notDescending: 'Escribe menos que en la nota anterior',
+    notFromZero: 'La nota más baja empieza en 0',
   },
 } satisfies typeof en;

@@ -2,6 +2,9 @@ import type {
   Assessment,
   CollectionName,
   Comment,
+  Grading,
+  MarkReport,
+  MarkStatus,
   Material,
   PersonalCollection,
   Quote,
@@ -46,6 +49,7 @@ export interface Tables {
     displayName: string;
     role: Role;
     pushEnabled: boolean;
+    schoolName: string | null;
     disabled: boolean;
     createdAt: string;
     stamp: string;
@@ -79,6 +83,7 @@ export interface Tables {
     term: string;
     /** `null` once the teacher's account is deleted. */
     joinCode: string | null;
+    grading: NullableJson<Grading>;
     archived: boolean;
     createdAt: string;
     stamp: string;
@@ -94,6 +99,9 @@ export interface Tables {
     /** The last name that the group accepted. It takes none from a muted or former member. */
     displayName: string;
     registerName: string | null;
+    studentNumber: string | null;
+    termOverride: string | null;
+    termComment: string | null;
     joinedAt: string;
     joinedStamp: string;
     firstJoinedStamp: string;
@@ -183,13 +191,16 @@ export interface Tables {
     readAt: string | null;
     stamp: string;
   };
-  assessments: Assessment;
+  assessments: Required<Assessment>;
   grades: {
     assessmentId: string;
     studentId: string;
     groupId: string;
     score: number | null;
+    status: MarkStatus | null;
+    late: boolean;
     comment: string;
+    sent: NullableJson<MarkReport>;
     updatedAt: string;
     fieldTimes: NullableJson<Record<string, string>>;
     stamp: string;

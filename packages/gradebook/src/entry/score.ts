@@ -1,7 +1,11 @@
+import type { Mark, MarkStatus } from '@textbook/contract';
+
 export type ScoreProblem =
   'notANumber' | 'ambiguous' | 'tooManyDecimals' | 'outOfRange' | 'otherMaximum';
 
 export type ScoreReading = { score: number | null } | { problem: ScoreProblem };
+
+export type MarkReading = Required<Mark> | { problem: ScoreProblem };
 
 /** Past this it is prose, on which the patterns below would take quadratic time. */
 const LONGEST = 100;
@@ -49,6 +53,33 @@ export function parseScore(typed: string, maxScore: number): ScoreReading {
   const stated = readDecimal(outOf, Infinity);
   if ('problem' in stated) return stated;
   return stated.score === maxScore ? reading : { problem: 'otherMaximum' };
+}
+
+// In either language, whichever the app is in. No letter of a scale is among them: an E is a grade.
+const STATUS_WORDS: [MarkStatus, RegExp][] = [
+  ['excused', /^(ex|exc|excused|exempt|exent[oa]|justificad[oa])$/],
+  [
+    'missing',
+    /^(0([.,]0*)? ?)?(nh|nhi|m|mi|missing|not handed in|ne|np|no entregad[oa]|no presentad[oa]|sin entregar)$/,
+  ],
+];
+const LATE_WORD = '(?:late|l|tarde|t|con retraso)';
+const LATE = new RegExp(`^${LATE_WORD}(?![a-z])[ ,]*|(?:, |([^a-z]))${LATE_WORD}$`);
+
+/**
+ * Reads a score, "EX" for excused or "NH" for not handed in, each with or without an "L" for late,
+ * in any letter case, and also as whole words.
+ */
+export function parseMark(typed: string, maxScore: number): MarkReading {
+  if (typed.trim().length > LONGEST) return { problem: 'notANumber' };
+  const text = inAscii(typed.toLowerCase().replace(/[\s()]+/g, ' ')).replace(/([a-z])\./g, '$1');
+  const late = LATE.test(text);
+  const rest = text.replace(LATE, '$1').trim();
+  const [status] = STATUS_WORDS.find(([, words]) => words.test(rest)) ?? [];
+  if (status) return { score: status === 'missing' ? 0 : null, status, late };
+  // Brackets only set a code apart: accountants write a negative number in them.
+  const reading = parseScore(late ? rest : typed, maxScore);
+  return 'problem' in reading ? reading : { ...reading, status: null, late };
 }
 
 /** Whether this is meant as a score, right or wrong. */

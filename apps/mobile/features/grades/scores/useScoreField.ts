@@ -1,5 +1,5 @@
-import type { Assessment } from '@textbook/contract';
-import { parseScore, percentOf, type Percent, type ScoreProblem } from '@textbook/gradebook';
+import { markChange, markOf, type Assessment, type Mark } from '@textbook/contract';
+import { percentOf, type Percent, type ScoreProblem } from '@textbook/gradebook';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import {
@@ -11,13 +11,14 @@ import {
   type OutboxEntry,
 } from '@/data';
 import { toastError } from '@/features/errors';
-import { finishDraft, refusedEdit, saveDraft, selectDraft, typeScore } from '../saving';
+import { finishDraft, readDraft, refusedEdit, saveDraft, selectDraft, typeScore } from '../saving';
 import { useNotation } from '../useGradebook';
 
 const PAUSE = 700;
 
 export interface ScoreField {
   text: string;
+  mark: Mark;
   percent: Percent;
   comment: string;
   problem: ScoreProblem | undefined;
@@ -57,19 +58,19 @@ export function useScoreField(assessment: Assessment, studentId: string): ScoreF
 
   const refused = refusedEdit(delivery);
   const grade = { ...stored, ...refused };
-  const reading = draft
-    ? parseScore(draft.text, assessment.maxScore)
-    : { score: grade.score ?? null };
-  const score = 'score' in reading ? reading.score : null;
+  const reading = draft ? readDraft(draft, markOf(stored), assessment.maxScore) : markOf(grade);
+  const mark = 'score' in reading ? reading : markOf();
+  const { score } = mark;
 
   function status(): ScoreField['status'] {
-    if (score !== (stored?.score ?? null)) return 'saving';
+    if (markChange(stored, mark)) return 'saving';
     if (delivery) return isLive && delivery.attempts === 0 ? 'saving' : 'queued';
-    return score !== null || stored?.comment ? 'saved' : undefined;
+    return markChange(undefined, mark) || stored?.comment ? 'saved' : undefined;
   }
 
   return {
-    text: draft?.text ?? notation.score(score),
+    text: draft?.text ?? notation.mark(mark),
+    mark,
     percent: score === null ? null : percentOf(score, assessment.maxScore),
     comment: grade.comment ?? '',
     problem: 'problem' in reading ? reading.problem : undefined,

@@ -13,7 +13,13 @@ export const deleteAccount: Handlers['deleteAccount'] = async (context) => {
   await confirmPassword(context, body.password);
 
   await transact(async (write) => {
-    const blank = { email: null, passwordHash: null, displayName: '', disabled: true };
+    const blank = {
+      email: null,
+      passwordHash: null,
+      displayName: '',
+      schoolName: null,
+      disabled: true,
+    };
     await users.update(write, viewer, blank);
     await withdrawFromGroups(write, viewer.id);
     await deleteMaterialsOf(write, viewer.id);

@@ -31,6 +31,7 @@ export const signUp: Handlers['signUp'] = async (context) => {
       displayName: body.displayName,
       role: body.role,
       pushEnabled: true,
+      schoolName: null,
       disabled: false,
       createdAt: write.now,
     });

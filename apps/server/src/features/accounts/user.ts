@@ -3,7 +3,7 @@ import type { Db, Row } from '../../db/schema';
 import { userCollection } from '../../sync/userCollection';
 
 export function toUser(row: Row<'users'>): User {
-  const { id, email, displayName, role, createdAt, pushEnabled, stamp } = row;
+  const { id, email, displayName, role, createdAt, pushEnabled, schoolName, stamp } = row;
   return {
     id,
     email: email ?? '',
@@ -11,6 +11,7 @@ export function toUser(row: Row<'users'>): User {
     role,
     createdAt,
     pushEnabled,
+    ...(schoolName && { schoolName }),
     stamp,
     deleted: false,
   };

@@ -23,7 +23,7 @@ export const createAssessment: Handlers['createAssessment'] = (context) =>
   context.transact(async (write) => {
     const { viewer, params, body, settings } = context;
     const group = await teacherOf(write.db, viewer.id, params.id);
-    const { id = randomUUID() } = body;
+    const { id = randomUUID(), categoryId = null } = body;
     const sameId = write.db.selectFrom('assessments').selectAll().where('id', '=', id);
     const earlier = await sameId.executeTakeFirst();
     if (earlier) return earlier.groupId === group.id ? earlier : refuse('idTaken');
@@ -32,7 +32,7 @@ export const createAssessment: Handlers['createAssessment'] = (context) =>
     const inGroup = write.db.selectFrom('assessments').where('groupId', '=', group.id);
     const count = await countRows(inGroup.where('deleted', '=', false));
     checkLimit(count + 1, settings.limits.assessmentsPerGroup, 'assessments in a group');
-    return assessments.put(write, { ...body, id, groupId: group.id, deleted: false });
+    return assessments.put(write, { ...body, id, categoryId, groupId: group.id, deleted: false });
   });
 
 /** Removed pupils count too, since their marks return with them. */

@@ -1,5 +1,5 @@
 import type { Grade } from '@textbook/contract';
-import type { Row } from '../../db/schema';
+import type { Db, Row } from '../../db/schema';
 import { groupCollection } from '../../sync/groupCollection';
 
 export const assessments = groupCollection({
@@ -9,8 +9,8 @@ export const assessments = groupCollection({
   views: { teacher: (row) => row },
 });
 
-export function toGrade({ fieldTimes, ...row }: Row<'grades'>): Grade {
-  return { ...row, ...(fieldTimes && { fieldTimes }), deleted: false };
+export function toGrade({ fieldTimes, sent, ...row }: Row<'grades'>): Grade {
+  return { ...row, ...(fieldTimes && { fieldTimes }), ...(sent && { sent }), deleted: false };
 }
 
 export const grades = groupCollection({
@@ -18,3 +18,16 @@ export const grades = groupCollection({
   table: 'grades',
   views: { teacher: toGrade },
 });
+
+export function findGrade(
+  db: Db,
+  assessmentId: string,
+  studentId: string,
+): Promise<Row<'grades'> | undefined> {
+  return db
+    .selectFrom('grades')
+    .selectAll()
+    .where('assessmentId', '=', assessmentId)
+    .where('studentId', '=', studentId)
+    .executeTakeFirst();
+}

@@ -1,10 +1,17 @@
-import { errors, isInRegister, type Grade } from '@textbook/contract';
+import {
+  completeMark,
+  errors,
+  isInRegister,
+  termDetails,
+  type Dated,
+  type Grade,
+} from '@textbook/contract';
 import type { Handlers } from '../../http/handler';
 import { refuse } from '../../refusal';
 import { applyEdits } from '../../sync/offlineEdits';
 import { findAccess, memberOf, members, toGroup } from '../groups';
 import { liveAssessment } from './assessments';
-import { assessments, grades, toGrade } from './collections';
+import { assessments, findGrade, grades, toGrade } from './collections';
 
 const byText = (a = '', b = ''): number => (a < b ? -1 : Number(a > b));
 
@@ -14,12 +21,14 @@ export const getGradebook: Handlers['getGradebook'] = async ({ db, viewer, param
   const students = (await members.readAll(db, access))
     .filter(isInRegister)
     .sort((a, b) => byText(a.joinedAt, b.joinedAt))
-    .map(({ userId, displayName, email = '', registerName = null }) => {
-      return { id: userId, displayName, email, registerName };
+    .map(({ userId, displayName, email = '', registerName = null, ...member }) => {
+      return { id: userId, displayName, email, registerName, ...termDetails.parse(member) };
     });
   const listed = new Set([...students, ...columns].map(({ id }) => id));
+  const teacher = db.selectFrom('users').select('schoolName').where('id', '=', viewer.id);
   return {
     group: toGroup(access),
+    schoolName: (await teacher.executeTakeFirstOrThrow()).schoolName || undefined,
     students,
     assessments: columns.sort((a, b) => byText(a.date, b.date) || byText(a.id, b.id)),
     grades: (await grades.readAll(db, access)).filter(
@@ -27,6 +36,14 @@ export const getGradebook: Handlers['getGradebook'] = async ({ db, viewer, param
     ),
   };
 };
+
+/** A score and its status share one time, so that a merge takes both or neither. */
+function toEdit(body: Partial<Grade>, now: string): Partial<Grade> & Dated {
+  const { fieldTimes, updatedAt = now } = body;
+  const markedAt = fieldTimes?.score ?? fieldTimes?.status;
+  const times = markedAt && { fieldTimes: { ...fieldTimes, score: markedAt, status: markedAt } };
+  return completeMark({ ...body, updatedAt, ...times });
+}
 
 /** Someone outside the register can be marked too: the score may have been entered offline. */
 export const putGrade: Handlers['putGrade'] = ({ transact, viewer, params, body }) =>
@@ -36,21 +53,23 @@ export const putGrade: Handlers['putGrade'] = ({ transact, viewer, params, body 
     const { groupId, maxScore } = await liveAssessment(db, viewer.id, assessmentId);
     if ((await findAccess(db, studentId, groupId))?.teaches !== false) refuse('notFound');
 
-    const row = await db
-      .selectFrom('grades')
-      .selectAll()
-      .where('assessmentId', '=', assessmentId)
-      .where('studentId', '=', studentId)
-      .executeTakeFirst();
+    const row = await findGrade(db, assessmentId, studentId);
     const held = row && toGrade(row);
-    const edit = { ...body, updatedAt: body.updatedAt ?? write.now };
+    const edit = toEdit(body, write.now);
     const merged = applyEdits<Grade>(write, 'grades', held, [edit]);
     if (merged === held) return held;
 
-    const { score = null, comment = '', updatedAt, fieldTimes = null } = merged;
+    const {
+      score = null,
+      status = null,
+      late = false,
+      comment = '',
+      updatedAt,
+      fieldTimes = null,
+    } = merged;
     if ((score ?? 0) > maxScore) {
       refuse('scoreAboveMax', `${errors.scoreAboveMax.message} of ${maxScore}`);
     }
-    const mark = { score, comment, updatedAt, fieldTimes };
+    const mark = { score, status, late, comment, sent: row?.sent ?? null, updatedAt, fieldTimes };
     return toGrade(await grades.put(write, { assessmentId, studentId, groupId, ...mark }));
   });

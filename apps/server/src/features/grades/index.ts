@@ -1,7 +1,10 @@
 import { createAssessment, deleteAssessment, updateAssessment } from './assessments';
 import { getGradebook, putGrade } from './grades';
+import { sendMarks } from './sendMarks';
+import { copyGrading, updateGrading, updateTermDetails } from './term';
 
 export { assessments, grades } from './collections';
+export { copyGradebookSetUp } from './term';
 
 export const gradeHandlers = {
   getGradebook,
@@ -9,4 +12,8 @@ export const gradeHandlers = {
   updateAssessment,
   deleteAssessment,
   putGrade,
+  updateGrading,
+  copyGrading,
+  updateTermDetails,
+  sendMarks,
 };

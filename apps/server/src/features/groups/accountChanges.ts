@@ -1,7 +1,7 @@
 import type { Write } from '../../db/writer';
 import { refuse } from '../../refusal';
-import { groups, listAccess, selectMembers } from './collections';
-import { acceptName, changeMembership, MAY_RENAME } from './memberships';
+import { groups, listAccess, members, selectMembers } from './collections';
+import { acceptName, changeMembership, MAY_RENAME, noTermDetails } from './memberships';
 
 /** Members and groups show the user's name, so their records change with it. */
 export async function renameInGroups(write: Write, userId: string): Promise<void> {
@@ -18,7 +18,8 @@ async function closeGroup(write: Write, groupId: string): Promise<void> {
     .limit(1)
     .executeTakeFirst();
   if (someone) refuse('stillTeaching');
-  await groups.update(write, { id: groupId }, { joinCode: null });
+  await groups.update(write, { id: groupId }, { joinCode: null, grading: null });
+  await members.updateAll(write, { groupId }, noTermDetails);
   await write.db.deleteFrom('grades').where('groupId', '=', groupId).execute();
 }
 
@@ -35,7 +36,7 @@ export async function withdrawFromGroups(write: Write, userId: string): Promise<
     const marked = await marks.where('studentId', '=', userId).limit(1).executeTakeFirst();
     const change = marked
       ? { registerName: membership.registerName ?? membership.displayName }
-      : { registerName: null, active: false, left: true };
+      : { registerName: null, ...noTermDetails, active: false, left: true };
     await changeMembership(write, membership, change);
   }
   await acceptName(write, userId, {});

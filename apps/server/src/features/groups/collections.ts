@@ -11,7 +11,14 @@ export interface GroupAccess
     Row<'groups'>,
     Omit<
       Row<'memberships'>,
-      'stamp' | 'nameStamp' | 'firstJoinedStamp' | 'displayName' | 'registerName'
+      | 'studentNumber'
+      | 'termOverride'
+      | 'termComment'
+      | 'stamp'
+      | 'nameStamp'
+      | 'firstJoinedStamp'
+      | 'displayName'
+      | 'registerName'
     > {
   teacherName: string;
   teacherEmail: string | null;
@@ -38,7 +45,7 @@ export function toGroup(access: GroupAccess): Group {
     const blank = { teacherName: '', teacherEmail: '', name: '', subject: '', term: '' };
     return { ...known, ...blank, archived: false, muted: false, stamp: accessStamp, deleted: true };
   }
-  const { teacherName, name, subject, term, archived, muted, joinCode } = access;
+  const { teacherName, name, subject, term, archived, muted, joinCode, grading } = access;
   return {
     ...known,
     teacherName,
@@ -47,6 +54,7 @@ export function toGroup(access: GroupAccess): Group {
     subject,
     term,
     ...(teaches && joinCode && { joinCode }),
+    ...(teaches && grading && { grading }),
     archived,
     muted,
     stamp: later(access.stamp, accessStamp),
@@ -82,7 +90,13 @@ export function forTeacher(row: MemberRow): Member {
   const { role, active, left, joinedAt, email, registerName, muted, stamp } = row;
   const status = active ? 'active' : 'removed';
   const standing = { status, left, joinedAt, email: email ?? '', registerName, muted } as const;
-  return { ...forClassmates(row), role, ...standing, stamp };
+  const { studentNumber, termOverride, termComment } = row;
+  const term = {
+    ...(studentNumber && { studentNumber }),
+    ...(termOverride && { termOverride }),
+    ...(termComment && { termComment }),
+  };
+  return { ...forClassmates(row), role, ...standing, ...term, stamp };
 }
 
 export const members = groupCollection({

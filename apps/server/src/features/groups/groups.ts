@@ -55,6 +55,7 @@ export const createGroup: Handlers['createGroup'] = ({ transact, settings, viewe
         id,
         teacherId: viewer.id,
         joinCode: await unusedCode(db),
+        grading: null,
         archived: false,
         createdAt: write.now,
       });

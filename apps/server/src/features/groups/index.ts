@@ -11,7 +11,7 @@ export {
   teacherOfAll,
 } from './access';
 export { renameInGroups, withdrawFromGroups } from './accountChanges';
-export { groups, listAccess, members, toGroup } from './collections';
+export { forTeacher, groups, listAccess, members, selectMembers, toGroup } from './collections';
 
 export const groupHandlers = {
   listGroups,

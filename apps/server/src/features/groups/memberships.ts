@@ -46,6 +46,8 @@ export async function acceptName(
 /** Only a member who may comment can change what their comments are signed with. */
 export const MAY_RENAME = { active: true, muted: false };
 
+export const noTermDetails = { studentNumber: null, termOverride: null, termComment: null };
+
 export async function addMembership(write: Write, key: Key, teaches: boolean): Promise<void> {
   const { stamp, now } = write;
   await members.put(write, {
@@ -56,6 +58,7 @@ export async function addMembership(write: Write, key: Key, teaches: boolean): P
     muted: false,
     displayName: await profileName(write.db, key.userId),
     registerName: null,
+    ...noTermDetails,
     joinedAt: now,
     firstJoinedStamp: stamp,
     joinedStamp: stamp,

@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import type { Frame } from '@textbook/contract';
+import type { Frame, Message, Thread } from '@textbook/contract';
 import { readPage } from '../../db/paging';
+import type { Row } from '../../db/schema';
+import type { Write } from '../../db/writer';
 import type { Handlers } from '../../http/handler';
 import { pagedList } from '../../http/lists';
 import { refuse } from '../../refusal';
 import { sharesClass } from '../groups';
 import { limitSending } from '../throttles';
 import { messages, threads } from './collections';
+import { threadBetween } from './threads';
 
 const MESSAGES_PER_PAGE = 200;
 
@@ -27,6 +30,25 @@ export const listMessages: Handlers['listMessages'] = async ({ db, viewer, param
   );
 };
 
+async function deliver(
+  write: Write,
+  thread: Thread,
+  content: Pick<Row<'messages'>, 'id' | 'senderId' | 'recipientId' | 'body'>,
+): Promise<Message> {
+  const { stamp, now } = write;
+  const row = { ...content, threadId: thread.id, createdAt: now, readAt: null };
+  const message = messages.view({ ...row, stamp });
+  // One frame carries both records.
+  const event = (): Frame => ({
+    type: 'message.new',
+    message,
+    thread: { ...thread, lastMessageAt: now, stamp },
+  });
+  await messages.put(write, row, event);
+  await threads.update(write, { id: thread.id }, { lastMessageAt: now }, event);
+  return message;
+}
+
 export const sendMessage: Handlers['sendMessage'] = ({
   transact,
   settings,
@@ -35,7 +57,7 @@ export const sendMessage: Handlers['sendMessage'] = ({
   body,
 }) =>
   transact(async (write) => {
-    const { db, stamp, now } = write;
+    const { db } = write;
     const thread = await threads.find(db, viewer.id, params.id);
     const { id = randomUUID() } = body;
     const sameId = db.selectFrom('messages').selectAll().where('id', '=', id);
@@ -49,26 +71,19 @@ export const sendMessage: Handlers['sendMessage'] = ({
     if (!recipientId || !(await sharesClass(db, viewer.id, recipientId))) refuse('noSharedGroup');
     // A teacher may write to a whole year at once.
     if (viewer.role !== 'teacher') await limitSending(write, viewer.id, settings.limits);
-    const people = { senderId: viewer.id, recipientId };
-    const row = {
-      id,
-      threadId: thread.id,
-      ...people,
-      body: body.body,
-      createdAt: now,
-      readAt: null,
-    };
-    const message = messages.view({ ...row, stamp });
-    // One frame carries both records.
-    const event = (): Frame => ({
-      type: 'message.new',
-      message,
-      thread: { ...thread, lastMessageAt: now, stamp },
-    });
-    await messages.put(write, row, event);
-    await threads.update(write, { id: thread.id }, { lastMessageAt: now }, event);
-    return message;
+    return deliver(write, thread, { id, senderId: viewer.id, recipientId, body: body.body });
   });
+
+/** For a message that another feature sends in a teacher's name. */
+export async function messageFromTeacher(
+  write: Write,
+  senderId: string,
+  recipientId: string,
+  body: string,
+): Promise<void> {
+  const thread = await threadBetween(write, senderId, recipientId);
+  await deliver(write, thread, { id: randomUUID(), senderId, recipientId, body });
+}
 
 export const markThreadRead: Handlers['markThreadRead'] = ({ transact, viewer, params, body }) =>
   transact(async (write) => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Thread } from '@textbook/contract';
 import { readPage } from '../../db/paging';
 import type { Write } from '../../db/writer';
 import type { Handlers } from '../../http/handler';
@@ -23,21 +24,28 @@ export const listThreads: Handlers['listThreads'] = ({ db, viewer, query: { sinc
   );
 };
 
-export const openThread: Handlers['openThread'] = ({ transact, viewer, body: { userId } }) =>
-  transact(async (write) => {
-    const { db } = write;
-    const [firstId, secondId] = viewer.id < userId ? [viewer.id, userId] : [userId, viewer.id];
-    const existing = await selectThreads(db)
-      .where('firstId', '=', firstId)
-      .where('secondId', '=', secondId)
-      .executeTakeFirst();
-    if (existing) return threads.view(existing);
+/** Finds their thread, or starts it if they share a class. */
+export async function threadBetween(
+  write: Write,
+  userId: string,
+  otherId: string,
+): Promise<Thread> {
+  const { db } = write;
+  const [firstId, secondId] = userId < otherId ? [userId, otherId] : [otherId, userId];
+  const existing = await selectThreads(db)
+    .where('firstId', '=', firstId)
+    .where('secondId', '=', secondId)
+    .executeTakeFirst();
+  if (existing) return threads.view(existing);
 
-    if (!(await sharesClass(db, viewer.id, userId))) refuse('forbidden');
-    const id = randomUUID();
-    await threads.put(write, { id, firstId, secondId, lastMessageAt: write.now });
-    return threads.find(db, viewer.id, id);
-  });
+  if (!(await sharesClass(db, userId, otherId))) refuse('forbidden');
+  const id = randomUUID();
+  await threads.put(write, { id, firstId, secondId, lastMessageAt: write.now });
+  return threads.find(db, userId, id);
+}
+
+export const openThread: Handlers['openThread'] = ({ transact, viewer, body }) =>
+  transact((write) => threadBetween(write, viewer.id, body.userId));
 
 /** Threads show the user's name, so their records change with it. */
 export function renameInThreads(write: Write, userId: string): Promise<void> {
