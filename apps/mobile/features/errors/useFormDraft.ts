@@ -26,16 +26,18 @@ export function useFormDraft<Input extends FieldValues, Output>(
   key: string | undefined,
 ): () => void {
   const account = useSignedInAccount();
-  const opened: FieldValues | undefined = formState.defaultValues;
+
+  // The default values are read afresh, as their identity changes at the first keystroke.
+  const changedIn = useEffectEvent((values: FieldValues): [string, unknown][] => {
+    const opened: FieldValues | undefined = formState.defaultValues;
+    // Not lists: an old one would take back what was added elsewhere since.
+    return Object.entries(values).filter(
+      ([name, value]) => value !== opened?.[name] && !Array.isArray(value),
+    );
+  });
 
   useEffect(() => {
     if (!key || !account) return;
-    // Not lists: an old one would take back what was added elsewhere since.
-    const changedIn = (values: FieldValues): [string, unknown][] =>
-      Object.entries(values).filter(
-        ([name, value]) => value !== opened?.[name] && !Array.isArray(value),
-      );
-
     const kept = changedIn(account.local.get(formDrafts, key) ?? {});
     for (const [name, value] of kept) {
       setValue(name as FieldPath<Input>, value as never, { shouldDirty: true });
@@ -50,7 +52,7 @@ export function useFormDraft<Input extends FieldValues, Output>(
         if (name) saveDraft(account, key, changedIn(values));
       },
     });
-  }, [key, account, opened, subscribe, setValue]);
+  }, [key, account, subscribe, setValue]);
 
   return () => void (key && account && saveDraft(account, key, []));
 }
