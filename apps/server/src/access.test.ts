@@ -16,7 +16,7 @@ async function school() {
   const otherTeacher = await signUp(server.url, 'teacher');
   const guestTeacher = await signUp(server.url, 'teacher');
   await guestTeacher.join(group);
-  const material = await owner.upload(pdf, { groupIds: [group.id] });
+  const material = await owner.indexed(await owner.upload(pdf, { groupIds: [group.id] }));
   const post = await owner.post(group, 'Read chapter 1');
   const question = await member.comment(post, 'Why?', { kind: 'question' });
   const reply = await pupil.comment(post, 'Because', { parentId: question.id });
@@ -86,6 +86,7 @@ const table = {
   getMaterial: [members, () => on(material)],
   downloadFile: [members, () => on(material)],
   downloadIndex: [members, () => on(material)],
+  downloadPicture: [members, () => ({ ...on(material), query: { key: material.cover.small.key } })],
   updateMaterial: [teacher, () => on(material, details)],
   replaceMaterialFile: [teacher, () => on(material, uploadForm(pdf))],
   deleteMaterial: [teacher, () => on(material)],

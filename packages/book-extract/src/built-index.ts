@@ -12,6 +12,7 @@ import {
   type Book,
   type IndexContent,
 } from '@textbook/book-text';
+import type { Cover } from './images/draw';
 
 export interface BuiltIndex {
   /** UTF-8 text, gzipped. Store it as it is, and serve it with `Content-Encoding: gzip`. */
@@ -20,6 +21,8 @@ export interface BuiltIndex {
   hasText: boolean;
   /** How many pages `readScans` has still to read. */
   pagesToScan: number;
+  /** Comes with the PDF's own text, unless its first page cannot be drawn. */
+  cover?: Cover;
 }
 
 export const EMPTY_PAGE = indexPage({ text: '', runs: [] });
@@ -40,8 +43,12 @@ function* inChunks(rows: Iterable<string>): Generator<string> {
 }
 
 /** Compresses a piece at a time, so that a large book never holds up the event loop. */
-export async function pack(content: IndexContent): Promise<BuiltIndex> {
+export async function pack({
+  cover,
+  ...content
+}: IndexContent & Pick<BuiltIndex, 'cover'>): Promise<BuiltIndex> {
   return {
+    cover,
     gzipped: await buffer(
       Readable.from(inChunks(writeIndex(content))).pipe(createGzip({ chunkSize: CHUNK, level: 5 })),
     ),

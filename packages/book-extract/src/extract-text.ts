@@ -1,5 +1,6 @@
 import type { BookLayout, IndexContent } from '@textbook/book-text';
 import { EMPTY_PAGE, NO_TRAITS } from './built-index';
+import type { Cover } from './images/draw';
 import { PageQueue } from './page-queue';
 import type { ExtractedPage } from './pdf/page-text';
 import { labelsFrom } from './printed-numbers';
@@ -47,6 +48,16 @@ class Extraction {
     }
   }
 
+  async cover(worker: PdfWorker): Promise<Cover | undefined> {
+    const [size] = this.layout.sizes;
+    try {
+      return size && (await worker.run('cover', size));
+    } catch (error) {
+      if (error instanceof PdfRefusal) return undefined;
+      throw error;
+    }
+  }
+
   content(): IndexContent {
     const { layout } = this;
     const pages = layout.sizes.map((_size, index) => this.pages.get(index));
@@ -67,7 +78,7 @@ export async function extractText(
   leader: PdfWorker,
   recruit: Recruit,
   fileBytes: number,
-): Promise<IndexContent> {
+): Promise<IndexContent & { cover: Cover | undefined }> {
   const started = leader.run('layout').then((layout) => new Extraction(layout));
   const join = async (worker: PdfWorker): Promise<void> => {
     const [extraction] = await Promise.all([started, worker.run('open')]);
@@ -75,9 +86,15 @@ export async function extractText(
   };
   const extras = (wanted: number): Promise<unknown> =>
     Promise.all(Array.from({ length: Math.floor(wanted) }, () => recruit(join)));
+  // The cover is drawn here, since a worker of its own would cost more than it does.
+  let cover: Cover | undefined;
+  const begin = async (extraction: Extraction): Promise<void> => {
+    cover = await extraction.cover(leader);
+    await extraction.work(leader);
+  };
   const lead = (extraction: Extraction): Promise<unknown> =>
-    Promise.all([extraction.work(leader), extras(extraction.pageCount / PAGES_PER_WORKER)]);
+    Promise.all([begin(extraction), extras(extraction.pageCount / PAGES_PER_WORKER)]);
 
   await Promise.all([started.then(lead), extras(fileBytes / BYTES_PER_WORKER)]);
-  return leader.run('finish', (await started).content());
+  return { ...(await leader.run('finish', (await started).content())), cover };
 }

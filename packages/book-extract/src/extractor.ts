@@ -4,6 +4,7 @@ import { availableParallelism, constants } from 'node:os';
 import { INDEX_VERSION, type IndexContent } from '@textbook/book-text';
 import { EMPTY_PAGE, NO_TRAITS, pack, unpack, type BuiltIndex } from './built-index';
 import { extractText } from './extract-text';
+import { cutPack, type Pack, type PackProgress } from './images/packs';
 import { DEFAULT_LIMITS, type Limits } from './limits';
 import { keepingOldText } from './rebuild';
 import { scanBatch } from './scan-batch';
@@ -41,6 +42,13 @@ export interface Extractor {
    * No page loses its text meanwhile. Call it again with the result until `pagesToScan` is 0.
    */
   rebuild(path: string, stored: Uint8Array, signal?: AbortSignal): Promise<BuiltIndex>;
+  /** The next pack of the pictures that a finished index names. None if they are all cut. */
+  cutPictures(
+    path: string,
+    stored: Uint8Array,
+    before: PackProgress,
+    signal?: AbortSignal,
+  ): Promise<Pack | undefined>;
 }
 
 const { PRIORITY_NORMAL, PRIORITY_BELOW_NORMAL, PRIORITY_LOW } = constants.priority;
@@ -58,7 +66,10 @@ export function createExtractor({
   const extras = new WorkerPool(workersPerBook - 1, PRIORITY_BELOW_NORMAL);
   const scanners = new WorkerPool(1, PRIORITY_LOW);
   const rebuilders = new WorkerPool(1, PRIORITY_LOW);
+  const cutters = new WorkerPool(1, PRIORITY_LOW);
   const settings = { ocrFolder, limits: { ...DEFAULT_LIMITS, ...limits } };
+  // At the lowest priority, a page may wait long for a core.
+  const patient = { ocrFolder, limits: { ...settings.limits, stepMs: settings.limits.scanMs } };
 
   return {
     async inspect(path, signal) {
@@ -98,19 +109,17 @@ export function createExtractor({
     },
     async rebuild(path, stored, signal) {
       const old = await unpack(stored);
-      // At the lowest priority, a page may wait long for a core.
-      const job = {
-        ocrFolder,
-        path,
-        limits: { ...settings.limits, stepMs: settings.limits.scanMs },
-      };
-      const content = await rebuilders.use(job, signal, async (worker) =>
+      const content = await rebuilders.use({ ...patient, path }, signal, async (worker) =>
         old.version === INDEX_VERSION
           ? scanBatch(old, worker)
           : keepingOldText(await extractText(worker, async () => undefined, 0), old),
       );
       return pack(content);
     },
+    cutPictures: (path, stored, before, signal) =>
+      cutters.use({ ...patient, path }, signal, async (worker) =>
+        cutPack(await unpack(stored), before, worker),
+      ),
   };
 }
 

@@ -6,4 +6,6 @@
  */
 export { openIndex, type BuiltIndex } from './built-index';
 export { createExtractor, indexFully, type Extractor } from './extractor';
+export type { Cover } from './images/draw';
+export { PICTURE_BYTES_PER_PAGE, type Pack, type PackProgress } from './images/packs';
 export { PdfRefusal, type RefusalReason } from './refusal';

@@ -45,6 +45,9 @@ export { offsetAt, rangeText, wordAt } from './page/selection';
 export { blockText } from './page/structure';
 export type { Block, BlockKind, Link, PageStructure, Style, Typeface } from './page/structure';
 
+// The pictures that the server cuts from the pages
+export { openPack, writePack, type Picture, type PicturePack } from './format/pictures';
+
 // The text view
 export { flowPage, sliceShown, type FlowBlock, type ShownText } from './flow/flow';
 export { flowedPage, fromFlowed, toFlowed, type CharacterBox } from './flow/layout';

@@ -4,6 +4,10 @@ import { id, idList, line, replicated, timestamp } from './fields';
 import { maxCount, maxLength } from './limits';
 import { defineRoutes, list, listQuery } from './route';
 
+/** A file that `downloadPicture` gives. */
+const storedImage = z.object({ key: z.string(), bytes: z.int() });
+export type StoredImage = z.infer<typeof storedImage>;
+
 /** A material as one viewer sees it. Once it reaches them through no group, it is `deleted`. */
 export const material = z.object({
   id,
@@ -20,6 +24,10 @@ export const material = z.object({
   /** Rises with each better index, so a device can fetch that without the book. */
   indexVersion: z.int(),
   processing: z.enum(['pending', 'ready', 'failed']),
+  /** Its first page as WebP, once that is drawn. `aspect` is its width over its height. */
+  cover: z.object({ small: storedImage, large: storedImage, aspect: z.number() }).optional(),
+  /** The pictures cut from it so far. Each pack has the pages after those of the one before. */
+  packs: z.array(storedImage.extend({ lastPage: z.int() })).optional(),
   createdAt: timestamp,
   /** The viewer's groups that it is shared with. */
   groupIds: z.array(id),
@@ -98,5 +106,12 @@ export const materialRoutes = defineRoutes({
     summary: 'The page-text index',
     query: versionQuery,
     download: 'text/plain',
+  },
+  downloadPicture: {
+    method: 'GET',
+    path: '/materials/:id/pictures',
+    summary: 'A cover or a pack of pictures, by the key that the material gives',
+    query: z.object({ key: z.string() }),
+    download: 'application/octet-stream',
   },
 });

@@ -110,7 +110,7 @@ export function clearCachedRecords(database: Database, key: string): Promise<voi
 
 export function eraseAccount(database: Database, key: string): Promise<void> {
   return database.transaction(async (tx) => {
-    for (const table of ['records', 'outbox', 'local_values', 'book_rows']) {
+    for (const table of ['records', 'outbox', 'local_values', 'book_rows', 'covers']) {
       await tx.run(`delete from ${table} where account = ?`, key);
     }
     await tx.run('delete from accounts where key = ?', key);

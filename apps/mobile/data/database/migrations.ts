@@ -60,6 +60,14 @@ const migrations: string[][] = [
       where account = accounts.key and collection = 'groups' and json ->> 'joinedStamp' <= since)
     where since is not null`,
   ],
+  [
+    `create table covers (
+      account text not null,
+      name text not null,
+      uri text not null,
+      primary key (account, name)
+    )`,
+  ],
 ];
 
 export function migrate(database: Database): Promise<void> {

@@ -1,10 +1,19 @@
 import { useEffect } from 'react';
-import { useAccountState, useAllLocal, useRecords } from '@/data';
+import {
+  useAccount,
+  useAccountState,
+  useAllLocal,
+  useOwnRecordsAreWhole,
+  useRecords,
+} from '@/data';
 import { copies } from './copies';
+import { sweepCovers } from './covers';
 import { useDownloads } from './downloads';
 
-/** While signed in: clears stray files, fetches better indexes and resumes downloads. */
+/** While signed in: clears stray files, fetches better indexes and pictures, and resumes downloads. */
 export function DownloadUpdater(): null {
+  const account = useAccount();
+  const whole = useOwnRecordsAreWhole();
   const downloads = useDownloads();
   const materials = useRecords('materials');
   const downloaded = useAllLocal(copies);
@@ -23,6 +32,10 @@ export function DownloadUpdater(): null {
   useEffect(() => {
     if (live) downloads.resume();
   }, [downloads, live]);
+
+  useEffect(() => {
+    if (whole) sweepCovers(account).catch(() => undefined);
+  }, [account, whole, materials, downloaded]);
 
   return null;
 }

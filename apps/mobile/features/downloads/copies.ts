@@ -2,6 +2,9 @@ import type { Material } from '@textbook/contract';
 import { defineLocal, type FailureCode } from '@/data';
 import type { StorageError } from '@/platform/transfer';
 
+/** A pack of a book's pictures, with its name in the account's folder. */
+export type PackCopy = NonNullable<Material['packs']>[number] & { fileName: string };
+
 /** A book on this device. It describes itself, because it outlives the material's sharing. */
 export interface BookCopy extends Pick<
   Material,
@@ -14,6 +17,7 @@ export interface BookCopy extends Pick<
   | 'processing'
   | 'pageCount'
   | 'sizeBytes'
+  | 'cover'
 > {
   materialId: string;
   /** A copy from before this was kept gets it while its material is still there. */
@@ -23,6 +27,8 @@ export interface BookCopy extends Pick<
   /** The name of its rows in the database. */
   indexName: string;
   indexBytes: number;
+  /** The first so many of the material's, in their order. */
+  packs?: PackCopy[];
 }
 
 export type DownloadFailure = FailureCode | StorageError['reason'] | 'damaged';
@@ -57,5 +63,8 @@ export function stateOf(
     : 'downloaded';
 }
 
+export const packBytes = ({ packs = [] }: Pick<Material, 'packs'>): number =>
+  packs.reduce((sum, { bytes }) => sum + bytes, 0);
+
 export const bytesUsed = (books: readonly BookCopy[]): number =>
-  books.reduce((sum, { sizeBytes, indexBytes }) => sum + sizeBytes + indexBytes, 0);
+  books.reduce((sum, book) => sum + book.sizeBytes + book.indexBytes + packBytes(book), 0);

@@ -4,8 +4,18 @@ import { coalesce, selectRecord, useAccount, type Account } from '@/data';
 import { newId } from '@/platform/ids';
 import { awaitText } from './awaitText';
 import { openBookStore, type BookStore } from './bookStore';
-import { attempts, copies, stateOf, unfinished, type Attempt, type BookCopy } from './copies';
-import { failureOf, fetchFile, fetchIndex, isTransient, type Job } from './fetchParts';
+import {
+  attempts,
+  copies,
+  packBytes,
+  stateOf,
+  unfinished,
+  type Attempt,
+  type BookCopy,
+  type PackCopy,
+} from './copies';
+import { keepCover } from './covers';
+import { failureOf, fetchFile, fetchIndex, fetchPack, isTransient, type Job } from './fetchParts';
 
 export interface Downloads {
   store: BookStore;
@@ -19,9 +29,12 @@ export interface Downloads {
   cancel(materialId: string): void;
   /** Annotations stay. */
   remove(materialIds: string[]): Promise<void>;
-  /** Brings every copy's details and index up to date, without fetching a book. */
+  /** Brings every copy's details, index and pictures up to date, without fetching a book. */
   refresh(): Promise<void>;
 }
+
+const toFetch = (packs: Material['packs'] = []): PackCopy[] =>
+  packs.map((pack) => ({ ...pack, fileName: `${newId()}.pictures` }));
 
 function createDownloads(account: Account): Downloads {
   const { local } = account;
@@ -52,15 +65,26 @@ function createDownloads(account: Account): Downloads {
 
   async function download(job: Job): Promise<void> {
     const { id, title, subject, createdAt, version, indexVersion } = job.material;
-    const { processing, pageCount, sizeBytes, sha256, ownerId } = job.material;
-    const names = { fileName: `${newId()}.pdf`, indexName: newId() };
+    const { processing, pageCount, sizeBytes, sha256, ownerId, cover } = job.material;
+    const names = {
+      fileName: `${newId()}.pdf`,
+      indexName: newId(),
+      packs: toFetch(job.material.packs),
+    };
     const release = store.hold(names);
-    let shown = 0;
+    const total = sizeBytes + packBytes(names);
+    let [shown, fetched] = [0, 0];
+    const report = (bytes: number): void => {
+      const progress = Math.min(99, Math.floor((100 * (fetched + bytes)) / total)) / 100;
+      if (progress > shown && !job.signal.aborted) show(id, { progress: (shown = progress) });
+    };
     try {
-      await fetchFile(job, names.fileName, (bytes) => {
-        const progress = Math.min(99, Math.floor((100 * bytes) / sizeBytes)) / 100;
-        if (progress > shown && !job.signal.aborted) show(id, { progress: (shown = progress) });
-      });
+      await fetchFile(job, names.fileName, report);
+      fetched = sizeBytes;
+      for (const pack of names.packs) {
+        await fetchPack(job, pack, report);
+        fetched += pack.bytes;
+      }
       const indexBytes = await fetchIndex(job, names.indexName);
       if (job.signal.aborted) return;
       const details = { title, subject, createdAt, version, indexVersion, processing, pageCount };
@@ -71,6 +95,7 @@ function createDownloads(account: Account): Downloads {
         sizeBytes,
         sha256,
         ownerId,
+        cover,
         indexBytes,
       });
     } finally {
@@ -143,12 +168,8 @@ function createDownloads(account: Account): Downloads {
     await (changes.indexName ? record(amended) : local.set(copies, materialId, amended));
   }
 
-  async function refreshCopy(copy: BookCopy): Promise<void> {
-    const material = materialOf(copy.materialId);
-    if (!material) return;
-    const { title, subject, ownerId, sha256, indexVersion, processing } = material;
-    await amend(copy, { title, subject, ownerId });
-    if (sha256 !== copy.sha256 || unrecorded.has(material)) return;
+  async function refreshIndex(copy: BookCopy, material: Material): Promise<void> {
+    const { indexVersion, processing } = material;
     if (indexVersion <= copy.indexVersion) return amend(copy, { processing });
     const indexName = newId();
     const release = store.hold({ indexName });
@@ -164,6 +185,37 @@ function createDownloads(account: Account): Downloads {
         unrecorded.add(material);
       })
       .finally(release);
+  }
+
+  async function refreshPictures(copy: BookCopy, material: Material): Promise<void> {
+    const { cover, packs: offered = [] } = material;
+    // A server restored from a backup may have cut them again, under other keys.
+    const changedAt = offered.findIndex(({ key }, at) => key !== copy.packs?.[at]?.key);
+    let packs = copy.packs?.slice(0, changedAt) ?? [];
+    for (const pack of changedAt < 0 ? [] : toFetch(offered.slice(changedAt))) {
+      if (local.get(copies, copy.materialId)?.fileName !== copy.fileName) return;
+      const release = store.hold({ packs: [pack] });
+      try {
+        await fetchPack({ account, store, material, signal: account.signal }, pack);
+        packs = [...packs, pack];
+        await amend(copy, { packs });
+      } finally {
+        await release();
+      }
+    }
+    if (!cover) return;
+    if (cover.small.key !== copy.cover?.small.key) await amend(copy, { cover });
+    await keepCover(account, material.id, cover.small);
+  }
+
+  async function refreshCopy(copy: BookCopy): Promise<void> {
+    const material = materialOf(copy.materialId);
+    if (!material) return;
+    const { title, subject, ownerId, sha256 } = material;
+    await amend(copy, { title, subject, ownerId });
+    if (sha256 !== copy.sha256 || unrecorded.has(material)) return;
+    await refreshIndex(copy, material);
+    await refreshPictures(copy, material);
   }
 
   const refresh = coalesce(async () => {

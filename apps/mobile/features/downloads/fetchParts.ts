@@ -1,10 +1,10 @@
 import { splitIndex } from '@textbook/book-text';
-import type { Material } from '@textbook/contract';
+import type { Material, StoredImage } from '@textbook/contract';
 import axios from 'axios';
 import { ApiError, type Account, type FailureCode } from '@/data';
 import { StorageError, type Transfer, type TransferReply } from '@/platform/transfer';
 import type { BookStore } from './bookStore';
-import type { DownloadFailure } from './copies';
+import { packBytes, type DownloadFailure, type PackCopy } from './copies';
 
 /** About what a full page of a textbook takes in the database. */
 const INDEX_BYTES_PER_PAGE = 10_000;
@@ -34,7 +34,10 @@ async function request(
   onProgress: Transfer['onProgress'] = () => undefined,
 ): Promise<string> {
   const call = { params: { id }, query: { version }, signal, onProgress };
-  const { status, body } = await account.transfer(route, call, move);
+  return bodyOf(await account.transfer(route, call, move));
+}
+
+function bodyOf({ status, body }: TransferReply): string {
   if (status !== 200)
     throw new ApiError(refusals[status] ?? (status >= 500 ? 'internal' : 'noConnection'));
   return body;
@@ -47,7 +50,8 @@ export async function fetchFile(
 ): Promise<void> {
   const { files } = job.store;
   const { sizeBytes, pageCount, sha256 } = job.material;
-  if ((await files.freeBytes()) < sizeBytes + pageCount * INDEX_BYTES_PER_PAGE) {
+  const needed = sizeBytes + pageCount * INDEX_BYTES_PER_PAGE + packBytes(job.material);
+  if ((await files.freeBytes()) < needed) {
     throw new StorageError('noSpace');
   }
   await request(job, 'downloadFile', (transfer) => files.download(name, transfer), onProgress);
@@ -70,6 +74,42 @@ export async function fetchIndex(job: Job, name: string): Promise<number> {
   const { pageCount } = await job.store.indexes.open(name);
   if (pageCount !== job.material.pageCount) throw new Error('It is another index');
   return text.length;
+}
+
+export async function fetchPack(
+  { account, store, material: { id }, signal }: Job,
+  pack: PackCopy,
+  onProgress: (bytes: number) => void = () => undefined,
+): Promise<void> {
+  const { key, fileName, bytes } = pack;
+  const call = { params: { id }, query: { key }, signal, onProgress };
+  bodyOf(
+    await account.transfer('downloadPicture', call, (to) => store.files.download(fileName, to)),
+  );
+  if ((await store.files.measure(fileName)).size !== bytes) throw new Error('It is another pack');
+  await store.pictures.check(pack);
+}
+
+export async function fetchImage(
+  account: Account,
+  id: string,
+  { key, bytes }: StoredImage,
+): Promise<Uint8Array> {
+  let image = new Uint8Array();
+  const call = { params: { id }, query: { key }, signal: account.signal, onProgress() {} };
+  const move = async ({ url, onProgress, ...options }: Transfer): Promise<TransferReply> => {
+    const { status, data } = await axios.get<ArrayBuffer>(url, {
+      ...options,
+      responseType: 'arraybuffer',
+      onDownloadProgress: ({ loaded }) => onProgress(loaded),
+      validateStatus: null,
+    });
+    image = new Uint8Array(data);
+    return { status, body: '' };
+  };
+  bodyOf(await account.transfer('downloadPicture', call, move));
+  if (image.length !== bytes) throw new Error('It is another image');
+  return image;
 }
 
 const TRANSIENT: (DownloadFailure | undefined)[] = [

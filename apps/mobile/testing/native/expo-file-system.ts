@@ -127,7 +127,13 @@ export class File extends Entry {
 
   open() {
     const bytes = fs.readFileSync(this.path);
-    return { readBytes: (count: number) => bytes.subarray(0, count), close: () => undefined };
+    return {
+      offset: 0,
+      readBytes(count: number) {
+        return bytes.subarray(this.offset, (this.offset += count));
+      },
+      close: () => undefined,
+    };
   }
 
   async upload(url: string, options: UploadOptions) {

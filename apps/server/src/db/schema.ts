@@ -19,7 +19,7 @@ import type { ColumnType, Generated, Kysely, Selectable } from 'kysely';
 type Json<Value> = ColumnType<Value, string, string>;
 type NullableJson<Value> = ColumnType<Value | null, string | null, string | null>;
 
-export type JobKind = 'extractText' | 'readScans' | 'rebuildIndex' | 'removeFile';
+export type JobKind = 'extractText' | 'readScans' | 'rebuildIndex' | 'cutPictures' | 'removeFile';
 
 export interface Tables {
   /** One row. Every write locks it first, so stamps become visible in their own order. */
@@ -126,6 +126,10 @@ export interface Tables {
     indexBytes: number;
     indexVersion: number;
     processing: Material['processing'];
+    cover: NullableJson<NonNullable<Material['cover']>>;
+    packs: Json<NonNullable<Material['packs']>>;
+    /** Of the cover and the packs. */
+    pictureBytes: number;
     createdAt: string;
     stamp: string;
     deleted: boolean;

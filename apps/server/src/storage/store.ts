@@ -6,7 +6,7 @@ export interface ByteRange {
   end: number;
 }
 
-/** Holds PDFs and indexes. A key is written once and never changes its content. */
+/** Holds PDFs, indexes and pictures. A key is written once and never changes its content. */
 export interface FileStore {
   /** Has `fill` write the file at a local path. Once this resolves, the file survives a crash. */
   create<Result>(key: string, fill: (path: string) => Promise<Result>): Promise<Result>;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { openDatabase } from '../db/open';
+import { filesOf } from '../features/materials';
 import type { TestUser } from './client';
 import { freshFetch } from './replica';
 import { storedFiles, type StorageSettings } from './storage';
@@ -39,7 +40,7 @@ export function commentUntilFailure(author: TestUser, post: { id: string }) {
 /** Where the stored files differ from those that the school's only teacher should have. */
 export async function unaccountedFiles(storage: StorageSettings, teacher: TestUser) {
   const materials = Object.values((await freshFetch(teacher)).materials);
-  const wanted = materials.flatMap(({ fileKey, textIndexKey }) => [fileKey, textIndexKey]);
+  const wanted = materials.flatMap(filesOf);
   const stored = await storedFiles(storage);
   return [
     ...stored.filter((name) => !wanted.includes(name)).map((name) => `stray ${name}`),

@@ -1,4 +1,5 @@
 import { afterAll } from 'vitest';
+import { filesOf } from '../features/materials';
 import { ApiRefusal } from './client';
 import { startTestServer, type TestServer } from './start';
 import { storedFiles } from './storage';
@@ -26,6 +27,6 @@ export const quiz = { kind: 'quiz', title: 'Cells', date: '2027-01-04', maxScore
 export async function strayFiles({ services, settings }: TestServer) {
   const names = await storedFiles(settings);
   const live = services.db.selectFrom('materials').selectAll().where('deleted', '=', false);
-  const wanted = (await live.execute()).flatMap((row) => [row.fileKey, row.textIndexKey]);
+  const wanted = (await live.execute()).flatMap(filesOf);
   return names.filter((name) => !wanted.includes(name));
 }

@@ -13,7 +13,7 @@ export async function bundleExtractor(): Promise<string> {
   const outdir = await mkdtemp(here('../../../../node_modules/.book-bundle-'));
   await build({
     entryPoints: { extract: here('../index.ts'), 'book-worker': here('../workers/book-worker.ts') },
-    external: ['@embedpdf/pdfium', 'tesseract.js'],
+    external: ['@embedpdf/pdfium', '@jsquash/webp', 'tesseract.js'],
     outdir,
     bundle: true,
     platform: 'node',

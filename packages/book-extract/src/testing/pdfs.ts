@@ -1,4 +1,4 @@
-import { PDFDocument, PDFHexString, PDFName, StandardFonts, degrees } from 'pdf-lib';
+import { PDFDocument, PDFHexString, PDFName, StandardFonts, degrees, rgb } from 'pdf-lib';
 
 export interface PageSpec {
   /** Windows-1252 text in 14-point Helvetica, from (72, 72) at the top left. "\n" ends a line. */
@@ -27,6 +27,19 @@ async function drawPages(pages: (string | PageSpec)[]) {
     if (text) page.drawText(text, { ...place, font, size: 14, lineHeight: 20 });
   }
   return pdf;
+}
+
+/** Each page has its text, and under it a red disc with a blue one on its right. */
+export async function makeIllustratedPdf(
+  pages: (string | PageSpec)[],
+  radius = 20,
+): Promise<Buffer> {
+  const pdf = await drawPages(pages);
+  for (const page of pdf.getPages()) {
+    page.drawCircle({ x: 300 - radius, y: 500, size: radius, color: rgb(1, 0, 0) });
+    page.drawCircle({ x: 300 + radius, y: 500, size: radius, color: rgb(0, 0, 1) });
+  }
+  return Buffer.from(await pdf.save());
 }
 
 /** A PDF that needs a password, which nobody knows. */

@@ -1,5 +1,6 @@
 import type { IndexContent, PageSize } from '@textbook/book-text';
 import { finishIndex } from '../finish-index';
+import { cutPage, drawCover, type Cut } from '../images/draw';
 import { readLayout } from '../pdf/book-layout';
 import { openPdf } from '../pdf/open';
 import { extractPage } from '../pdf/page-text';
@@ -15,6 +16,8 @@ export interface Tasks {
   text(page: number, size: PageSize): ReturnType<typeof extractPage>;
   scan(page: number, size: PageSize): ReturnType<typeof scanPage>;
   finish(index: IndexContent): IndexContent;
+  cover(size: PageSize): ReturnType<typeof drawCover>;
+  pictures(page: number, size: PageSize, cuts: Cut[]): ReturnType<typeof cutPage>;
 }
 
 export function tasksFor({ path, limits, ocrFolder }: WorkerJob): Tasks {
@@ -28,5 +31,7 @@ export function tasksFor({ path, limits, ocrFolder }: WorkerJob): Tasks {
     text: (page, size) => extractPage(speller, pdf(), page, size),
     finish: finishIndex,
     scan: (page, size) => scanPage(recogniser, pdf(), page, size),
+    cover: (size) => drawCover(pdf(), size),
+    pictures: (page, size, cuts) => cutPage(pdf(), page, size, cuts),
   };
 }

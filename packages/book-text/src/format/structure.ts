@@ -6,7 +6,7 @@ const FLAGS = { bold: 1, italic: 2, code: 4, math: 8, raised: 16, lowered: 32 };
 /** A face is its size in tenths of a point times this, plus its flags. */
 const SIZE_STEP = 64;
 /** Blocks and links need less precision than letters, and fewer digits make a smaller index. */
-const RECT_UNITS = PAGE_UNITS / 4;
+export const RECT_UNITS = PAGE_UNITS / 4;
 
 const isCounts = (value: unknown): value is number[] =>
   isIntegers(value) && value.every((number) => number >= 0);

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import type { Db } from '../../db/schema';
+import { filesOf } from '../../features/materials';
 import type { FileStore } from '../../storage/store';
 
 export interface School {
@@ -14,16 +15,14 @@ export interface BookFile {
   title: string;
 }
 
-/** The PDFs and indexes that the database refers to. */
+/** The PDFs, indexes and pictures that the database refers to. */
 export async function filesInUse(db: Db): Promise<BookFile[]> {
   const books = await db
     .selectFrom('materials')
-    .select(['title', 'fileKey', 'textIndexKey'])
+    .select(['title', 'fileKey', 'textIndexKey', 'cover', 'packs'])
     .where('deleted', '=', false)
     .execute();
-  return books.flatMap(({ title, fileKey, textIndexKey }) =>
-    [fileKey, textIndexKey].map((key) => ({ key, title })),
-  );
+  return books.flatMap((book) => filesOf(book).map((key) => ({ key, title: book.title })));
 }
 
 export function missingFile({ key, title }: BookFile): Error {

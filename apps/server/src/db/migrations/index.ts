@@ -5,6 +5,7 @@ import * as limitsAndTeacherCode from './003-limits-and-teacher-code';
 import * as memberNames from './004-member-names';
 import * as rebuildIndexes from './005-rebuild-indexes';
 import * as materialPosts from './006-material-posts';
+import * as pictures from './007-pictures';
 import * as termGrades from './008-term-grades';
 
 /** Run in the order of their names. A released migration never changes: add the next one. */
@@ -15,5 +16,6 @@ export const migrations: Record<string, Migration> = {
   '004-member-names': memberNames,
   '005-rebuild-indexes': rebuildIndexes,
   '006-material-posts': materialPosts,
+  '007-pictures': pictures,
   '008-term-grades': termGrades,
 };

@@ -81,6 +81,8 @@ export function toMaterial({ userId, row, shares }: MaterialView): Material {
     ...known,
     ...{ title, subject, fileKey, sha256, textIndexKey },
     ...{ sizeBytes, pageCount, version, indexVersion, processing },
+    ...(row.cover && { cover: row.cover }),
+    packs: row.packs,
     stamp: later(row.stamp, accessStamp),
     deleted: false,
   };

@@ -5,6 +5,7 @@ import { paced } from '../../http/pacing';
 import { refuse } from '../../refusal';
 import type { ByteRange } from '../../storage/store';
 import { visibleMaterial } from '../library';
+import { picturesOf } from './storedFiles';
 
 interface StoredFile {
   key: string;
@@ -20,13 +21,14 @@ function readRange(header: string | undefined, size: number): ByteRange | undefi
 }
 
 async function download(
-  context: Context<'downloadFile' | 'downloadIndex'>,
+  context: Context<'downloadFile' | 'downloadIndex' | 'downloadPicture'>,
   pick: (material: Row<'materials'>) => StoredFile,
   missingKey?: string,
 ): Promise<Readable | undefined> {
   const { db, files, viewer, params, query, request, reply } = context;
   const { row } = await visibleMaterial(db, viewer.id, params.id);
-  if (query.version !== undefined && query.version !== row.version) refuse('versionChanged');
+  if ('version' in query && query.version !== undefined && query.version !== row.version)
+    refuse('versionChanged');
   const { key, size, headers } = pick(row);
   if (key === missingKey) throw new Error(`The stored file ${key} is missing`);
 
@@ -68,3 +70,12 @@ export const downloadIndex: Handlers['downloadIndex'] = (context) =>
     size: indexBytes,
     headers: { 'content-type': 'text/plain; charset=utf-8', 'content-encoding': 'gzip' },
   }));
+
+export const downloadPicture: Handlers['downloadPicture'] = (context) =>
+  download(context, (material) => {
+    const { key, bytes } =
+      picturesOf(material).find((picture) => picture.key === context.query.key) ??
+      refuse('notFound');
+    const type = key.endsWith('.webp') ? 'image/webp' : 'application/octet-stream';
+    return { key, size: bytes, headers: { 'content-type': type } };
+  });

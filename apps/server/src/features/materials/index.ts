@@ -1,9 +1,10 @@
-import { downloadFile, downloadIndex } from './downloads';
+import { downloadFile, downloadIndex, downloadPicture } from './downloads';
 import { deleteMaterial, updateMaterial } from './edits';
 import { replaceMaterialFile, uploadMaterial } from './uploads';
 
 export { deleteMaterialsOf } from './edits';
 export { materialJobs } from './indexing';
+export { filesOf } from './storedFiles';
 
 export const materialHandlers = {
   uploadMaterial,
@@ -12,4 +13,5 @@ export const materialHandlers = {
   deleteMaterial,
   downloadFile,
   downloadIndex,
+  downloadPicture,
 };

@@ -1,20 +1,16 @@
 import { buffer } from 'node:stream/consumers';
 import { PdfRefusal, type BuiltIndex } from '@textbook/book-extract';
-import type { Db, Row } from '../../db/schema';
+import type { Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
 import { addJob, type Claim } from '../../jobs/claim';
 import type { JobRunners } from '../../jobs/queue';
 import type { Services } from '../../services';
 import { materials } from '../library';
-import { withStoredIndex } from './storedFiles';
+import { packProgress, savePack, withStoredCover } from './pictures';
+import { materialOf, withStoredIndex } from './storedFiles';
 
 /** Tries in a row that saved nothing, crashes included, before a book is left as it is. */
 const MAX_ATTEMPTS = 8;
-
-function materialOf(db: Db, { job }: Claim): Promise<Row<'materials'>> {
-  const material = db.selectFrom('materials').selectAll().where('fileKey', '=', job.fileKey);
-  return material.executeTakeFirstOrThrow();
-}
 
 /** A book with text of its own is ready at once. A scan is pending until its last page is read. */
 async function saveIndex(services: Services, claim: Claim, index: BuiltIndex): Promise<void> {
@@ -22,37 +18,50 @@ async function saveIndex(services: Services, claim: Claim, index: BuiltIndex): P
   const settled = index.pagesToScan === 0 || (kind === 'extractText' && index.hasText);
   const processing = !settled ? undefined : index.hasText ? 'ready' : 'failed';
 
-  await withStoredIndex(services, index, (stored, commitIndex) =>
-    services.transact(async (write) => {
-      const { db } = write;
-      await (kind === 'readScans' && index.pagesToScan > 0 ? claim.progress(db) : claim.finish(db));
-      await commitIndex(db);
-      const old = await materialOf(db, claim);
-      await materials.update(write, old, {
-        ...stored,
-        indexVersion: old.indexVersion + 1,
-        processing,
-      });
-      await addJob(db, 'removeFile', old.textIndexKey);
-      if (index.pagesToScan === 0 || kind === 'readScans') return;
-      // A rebuild joins the end of the queue, so that a long scan holds up no other book.
+  const save = async (write: Write, files: Partial<Row<'materials'>>): Promise<void> => {
+    const { db } = write;
+    await (kind === 'readScans' && index.pagesToScan > 0 ? claim.progress(db) : claim.finish(db));
+    const old = await materialOf(db, fileKey);
+    await materials.update(write, old, {
+      ...files,
+      indexVersion: old.indexVersion + 1,
+      processing,
+    });
+    await addJob(db, 'removeFile', old.textIndexKey);
+    // Pictures come last, since reading a scan changes them.
+    if (index.pagesToScan === 0) return addJob(db, 'cutPictures', fileKey);
+    // A rebuild joins the end of the queue, so that a long scan holds up no other book.
+    if (kind !== 'readScans')
       await addJob(db, kind === 'extractText' ? 'readScans' : kind, fileKey);
-    }),
+  };
+
+  await withStoredIndex(services, index, (stored, commitIndex) =>
+    withStoredCover(services, index.cover, (cover, commitCover) =>
+      services.transact(async (write) => {
+        await save(write, { ...stored, ...cover });
+        await commitIndex(write.db);
+        await commitCover(write.db);
+      }),
+    ),
   );
 }
 
 async function giveUp(write: Write, claim: Claim): Promise<void> {
+  const { kind, fileKey } = claim.job;
   await claim.finish(write.db);
-  const material = await materialOf(write.db, claim);
+  if (kind === 'cutPictures') return;
+  const material = await materialOf(write.db, fileKey);
   if (material.processing === 'pending')
     await materials.update(write, material, { processing: 'failed' });
+  // The pages that were read still get theirs.
+  await addJob(write.db, 'cutPictures', fileKey);
 }
 
 export function materialJobs(services: Services): JobRunners {
   const { db, files, extractor, transact } = services;
 
   async function storedIndex(claim: Claim): Promise<Buffer> {
-    const stored = await files.read((await materialOf(db, claim)).textIndexKey);
+    const stored = await files.read((await materialOf(db, claim.job.fileKey)).textIndexKey);
     if (!stored) throw new Error(`The index of ${claim.job.fileKey} is missing`);
     return buffer(stored);
   }
@@ -91,6 +100,15 @@ export function materialJobs(services: Services): JobRunners {
       run: indexing(async (path, claim) => {
         const index = await extractor.rebuild(path, await storedIndex(claim), claim.signal);
         await saveIndex(services, claim, index);
+      }),
+    },
+    cutPictures: {
+      atOnce: 1,
+      run: indexing(async (path, claim) => {
+        const before = packProgress((await materialOf(db, claim.job.fileKey)).packs);
+        const stored = await storedIndex(claim);
+        const pack = await extractor.cutPictures(path, stored, before, claim.signal);
+        await (pack ? savePack(services, claim, pack) : claim.finish(db));
       }),
     },
     removeFile: {

@@ -14,6 +14,7 @@ test('a book that 0.1.0 stored gets a new index, and stays the same book', async
   await expect
     .poll(() => ana.call('getMaterial', { params: book }), { timeout: 60_000 })
     .toMatchObject({ indexVersion: 3, version: 1, sha256: book.sha256, processing: 'ready' });
+  expect((await ana.call('getMaterial', { params: book })).cover.aspect).toBeCloseTo(595 / 842);
   const index = await (await ana.send('downloadIndex', { params: book })).text();
   expect(JSON.parse(index.split('\n')[0])).toMatchObject({ writeVersion: 2, bodySize: 14 });
   expect(index).toContain('plants make sugar by photosynthesis');

@@ -16,6 +16,7 @@ import { addJob } from '../../jobs/claim';
 import { Outage } from '../../outage';
 import { refuse } from '../../refusal';
 import type { Services } from '../../services';
+import { NO_PICTURES } from './pictures';
 import { withNewFile, withStoredIndex, type StoredIndex } from './storedFiles';
 
 const FIELD_BYTES = 16 * 1024;
@@ -34,6 +35,7 @@ const REFUSALS: Record<RefusalReason, ErrorCode> = {
 };
 
 export type ReceivedPdf = StoredIndex &
+  typeof NO_PICTURES &
   Pick<Row<'materials'>, 'fileKey' | 'sizeBytes' | 'sha256' | 'pageCount' | 'processing'>;
 
 /** Reads a form up to the start of its file, so that the rest can be refused before it is stored. */
@@ -129,7 +131,7 @@ export async function receivePdf(
     await withStoredIndex(services, layout, (index, commitIndex) =>
       transact(async (write) => {
         const pdf = { fileKey, ...measures, ...index, pageCount: layout.pageCount };
-        if (!(await record(write, { ...pdf, processing: 'pending' }))) return;
+        if (!(await record(write, { ...pdf, ...NO_PICTURES, processing: 'pending' }))) return;
         await commitFile(write.db);
         await commitIndex(write.db);
         await addJob(write.db, 'extractText', fileKey);

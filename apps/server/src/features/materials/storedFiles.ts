@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import type { BuiltIndex } from '@textbook/book-extract';
+import type { Material, StoredImage } from '@textbook/contract';
 import type { Db, Row } from '../../db/schema';
 import { addJob } from '../../jobs/claim';
 import type { Services } from '../../services';
@@ -31,23 +32,46 @@ export function withNewFile<Result>(
   });
 }
 
+export function withStoredBytes<Result>(
+  services: Services,
+  extension: string,
+  content: Uint8Array,
+  use: (file: StoredImage, commit: CommitFile) => Promise<Result>,
+): Promise<Result> {
+  return withNewFile(services, extension, async (key, commit) => {
+    await services.files.create(key, (path) => writeFile(path, content));
+    return use({ key, bytes: content.length }, commit);
+  });
+}
+
 export function withStoredIndex<Result>(
   services: Services,
   { gzipped }: BuiltIndex,
   use: (index: StoredIndex, commit: CommitFile) => Promise<Result>,
 ): Promise<Result> {
-  return withNewFile(services, 'index.gz', async (textIndexKey, commit) => {
-    await services.files.create(textIndexKey, (path) => writeFile(path, gzipped));
-    return use({ textIndexKey, indexBytes: gzipped.length }, commit);
-  });
+  return withStoredBytes(services, 'index.gz', gzipped, ({ key, bytes }, commit) =>
+    use({ textIndexKey: key, indexBytes: bytes }, commit),
+  );
 }
 
-/** For a version that is replaced or deleted: stops its indexing, and has its files removed. */
-export async function discardFiles(
-  db: Db,
-  { fileKey, textIndexKey }: Pick<Row<'materials'>, 'fileKey' | 'textIndexKey'>,
-): Promise<void> {
-  await db.deleteFrom('jobs').where('fileKey', '=', fileKey).execute();
-  await addJob(db, 'removeFile', fileKey);
-  await addJob(db, 'removeFile', textIndexKey);
+export function materialOf(db: Db, fileKey: string): Promise<Row<'materials'>> {
+  const material = db.selectFrom('materials').selectAll().where('fileKey', '=', fileKey);
+  return material.executeTakeFirstOrThrow();
+}
+
+type WithFiles = Pick<Material | Row<'materials'>, 'fileKey' | 'textIndexKey' | 'cover' | 'packs'>;
+
+export function picturesOf({ cover, packs = [] }: WithFiles): StoredImage[] {
+  return [...(cover ? [cover.small, cover.large] : []), ...packs];
+}
+
+/** The keys of every file that a material refers to. */
+export function filesOf(material: WithFiles): string[] {
+  return [material.fileKey, material.textIndexKey, ...picturesOf(material).map(({ key }) => key)];
+}
+
+/** For a version that is replaced or deleted: stops the work on it, and has its files removed. */
+export async function discardFiles(db: Db, material: WithFiles): Promise<void> {
+  await db.deleteFrom('jobs').where('fileKey', '=', material.fileKey).execute();
+  for (const key of filesOf(material)) await addJob(db, 'removeFile', key);
 }

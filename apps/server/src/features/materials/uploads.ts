@@ -14,9 +14,9 @@ import { discardFiles } from './storedFiles';
 async function freeBytes(db: Db, limits: Limits, ownerId: string, id: string): Promise<number> {
   const others = await db
     .selectFrom('materials')
-    .select(({ fn }) => [
+    .select(({ fn, eb }) => [
       fn.countAll<number>().as('count'),
-      fn.sum<number | null>('sizeBytes').as('bytes'),
+      fn.sum<number | null>(eb('sizeBytes', '+', eb.ref('pictureBytes'))).as('bytes'),
     ])
     .where('ownerId', '=', ownerId)
     .where('id', '!=', id)
