@@ -1,4 +1,5 @@
 import { rangeText, type Book } from '@textbook/book-text';
+import type { Annotation } from '@textbook/contract';
 import { useCallback, useMemo, useState, type ReactNode, type Ref } from 'react';
 import { useResolved } from '@/components/useResolved';
 import type { BookFile } from '@/platform/bookFolder';
@@ -7,10 +8,13 @@ import { Ink, type Tint } from './marks/Ink';
 import { PassageSheet } from './marks/PassageSheet';
 import { boundsOf, followWords, markAt, passageOf } from './marks/placement';
 import type { Annotations, Draft } from './marks/useAnnotations';
+import { Resting } from './panels/Pane';
 import { Handles } from './selection/Handles';
 import { Transcript } from './Transcript';
 import { useSelection } from './selection/useSelection';
 import { Stage, type StageRef } from './stage/Stage';
+import { TextView } from './text/TextView';
+import type { ViewChoice } from './text/useViewChoice';
 import type { Placing } from './usePlace';
 
 /** About how far the sheet reaches above the bar that it covers. */
@@ -28,6 +32,7 @@ interface Props {
   inFront: boolean;
   /** Each new object opens the sheet of that mark. */
   shownMark: { id: string } | undefined;
+  viewChoice: ViewChoice;
   stage: Ref<StageRef>;
   onNote: (draft: Draft) => void;
   onSearch: (query: string) => void;
@@ -66,6 +71,16 @@ export function MarkedPage(props: Props): ReactNode {
     setTappedId(undefined);
   }
 
+  /** While words are selected, a tap only ends that. */
+  function tap(under: Annotation | undefined): boolean {
+    const mark = selected ? undefined : under;
+    selecting.clear();
+    setTappedId(mark?.id);
+    return Boolean(mark ?? target);
+  }
+
+  const flowing = props.viewChoice.view === 'text';
+  const covered = tapped || selecting.offered ? SHEET_OVERLAP : 0;
   const tints: Tint[] = [
     ...props.tints,
     { name: 'tapped', rects: tapped?.rects ?? [], color: paperColors.selection },
@@ -75,25 +90,36 @@ export function MarkedPage(props: Props): ReactNode {
 
   return (
     <>
-      <Stage
-        ref={stage}
-        {...{ file, page, inFront, onIdleTap }}
-        sizes={book.header.sizes}
-        selector={selecting}
-        focus={selecting.drag ? undefined : boundsOf(leading?.rects ?? [])}
-        covered={tapped || selecting.offered ? SHEET_OVERLAP : 0}
-        onTurn={place.turn}
-        onTap={(point, size) => {
-          const mark = selected ? undefined : markAt(marks, point, size);
-          selecting.clear();
-          setTappedId(mark?.id);
-          return Boolean(mark ?? target);
-        }}
-      >
-        {text && <Transcript text={text} />}
-        <Ink text={text} marks={marks} tints={tints} />
-        <Handles handles={selecting.grips} />
-      </Stage>
+      <Resting veiled={flowing} className="flex-1">
+        <Stage
+          ref={flowing ? null : stage}
+          {...{ file, page, covered, onIdleTap }}
+          inFront={inFront && !flowing}
+          sizes={book.header.sizes}
+          selector={selecting}
+          focus={selecting.drag ? undefined : boundsOf(leading?.rects ?? [])}
+          onTurn={place.turn}
+          onTap={(point, size) => tap(markAt(marks, point, size))}
+        >
+          {!flowing && (
+            <>
+              {text && <Transcript text={text} />}
+              <Ink text={text} marks={marks} tints={tints} />
+              <Handles handles={selecting.grips} />
+            </>
+          )}
+        </Stage>
+      </Resting>
+      {flowing && (
+        <TextView
+          ref={stage}
+          {...{ book, page, text, marks, tints, selecting, covered, inFront, onIdleTap }}
+          materialId={copy.materialId}
+          onTap={tap}
+          onTurn={place.turn}
+          onShowPage={() => props.viewChoice.choose('page')}
+        />
+      )}
       {target && inFront && (
         <PassageSheet
           {...{ copy, page, target, annotations, onNote, onSearch, onLookUp }}

@@ -11,6 +11,7 @@ import type { Placing } from './usePlace';
 interface Props {
   layout: BookLayout;
   place: Placing;
+  viewSwitch: ReactNode;
   onContents: () => void;
   onGoToPage: () => void;
   onNote: () => void;
@@ -21,6 +22,7 @@ interface Props {
 export function PageBar({
   layout,
   place,
+  viewSwitch,
   onContents,
   onGoToPage,
   onNote,
@@ -33,7 +35,14 @@ export function PageBar({
   const total = layout.sizes.length;
   const label = printedLabel(layout, page);
   const position = t('of', { place: page, total });
-  const scrubber = total > 1 && <Scrubber layout={layout} page={page} onJump={place.jump} />;
+  const scrubber = (
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1">
+        {total > 1 && <Scrubber layout={layout} page={page} onJump={place.jump} />}
+      </View>
+      {viewSwitch}
+    </View>
+  );
 
   return (
     <View className="pb-1">

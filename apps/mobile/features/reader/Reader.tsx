@@ -22,6 +22,9 @@ import { usePanels } from './panels/usePanels';
 import { ReaderHeader } from './ReaderHeader';
 import type { ReaderParams } from './routes';
 import type { StageRef } from './stage/Stage';
+import { TextControls } from './text/TextControls';
+import { useViewChoice } from './text/useViewChoice';
+import { TextViewOffer, ViewSwitch } from './text/ViewSwitch';
 import { usePageHits } from './usePageHits';
 import { usePlace } from './usePlace';
 import { useQuotedPassage } from './useQuotedPassage';
@@ -49,6 +52,7 @@ export function Reader({ copy, file, book, opening }: Props): ReactNode {
   const panels = usePanels(opening.query && opening.hit === undefined ? 'search' : null, field);
   const place = usePlace(copy.materialId, pageCount, opening);
   const { page, origin } = place;
+  const viewChoice = useViewChoice(copy.materialId, book);
 
   function show(to: number): void {
     place.jump(to);
@@ -101,9 +105,10 @@ export function Reader({ copy, file, book, opening }: Props): ReactNode {
             onSearch={panels.startSearch}
           />
         )}
+        <TextViewOffer {...viewChoice} />
         <View className="flex-1">
           <MarkedPage
-            {...{ copy, file, book, place, annotations, shownMark, stage }}
+            {...{ copy, file, book, place, annotations, shownMark, viewChoice, stage }}
             tints={[quote, ...hits]}
             inFront={usable && !panels.covering}
             onNote={setNote}
@@ -127,6 +132,7 @@ export function Reader({ copy, file, book, opening }: Props): ReactNode {
             <HitBar search={search} onList={() => panels.show('search')} />
             <PageBar
               {...{ layout, place }}
+              viewSwitch={<ViewSwitch {...viewChoice} />}
               onContents={() =>
                 panels.open === 'contents' ? panels.close() : panels.show('contents')
               }
@@ -181,7 +187,11 @@ export function Reader({ copy, file, book, opening }: Props): ReactNode {
           onClose={() => setLookedUp(null)}
         />
       )}
-      {styling && <AppearanceSheet onClose={() => setStyling(false)} />}
+      {styling && (
+        <AppearanceSheet onClose={() => setStyling(false)}>
+          {viewChoice.view === 'text' && <TextControls />}
+        </AppearanceSheet>
+      )}
       {askingPage && (
         <GoToPageDialog layout={layout} onJump={show} onClose={() => setAskingPage(false)} />
       )}

@@ -11,6 +11,7 @@ import messages from './messages';
 import reader from './reader';
 import schedule from './schedule';
 import settings from './settings';
+import textView from './textView';
 import wall from './wall';
 
 export const es = {
@@ -27,5 +28,6 @@ export const es = {
   reader,
   schedule,
   settings,
+  textView,
   wall,
 };

@@ -1,4 +1,4 @@
-import { wordAt, type PageText } from '@textbook/book-text';
+import { wordAt, type PageText, type Point } from '@textbook/book-text';
 import { useState } from 'react';
 import { haptics } from '@/platform/haptics';
 import type { Selector } from '../stage/useSelectGestures';
@@ -13,6 +13,9 @@ import {
 
 export interface Selecting extends Selection, Selector {
   grips: Handle[];
+  /** The text view passes the page as it has laid it out, and points of that. */
+  begin: (point: Point, hold: Parameters<Selector['begin']>[1], laidOut?: PageText) => void;
+  extend: (point: Point, laidOut?: PageText) => void;
   clear: () => void;
 }
 
@@ -24,18 +27,18 @@ export function useSelection(text: PageText | undefined): Selecting {
     setSelectedOn(text);
     setSelection(NO_SELECTION);
   }
-  const send = (event: SelectionEvent): void =>
-    setSelection((now) => (text ? nextSelection(text, now, event) : now));
+  const send = (event: SelectionEvent, page = text): void =>
+    setSelection((now) => (page ? nextSelection(page, now, event) : now));
 
   return {
     ...selection,
     enabled: text !== undefined && text.runs.length > 0,
     grips: text ? handlesOf(text, selection.range) : [],
-    begin(point, hold) {
-      if (text && hold === 'word' && wordAt(text, point)) haptics.select();
-      send({ type: 'begin', point, hold });
+    begin(point, hold, laidOut = text) {
+      if (laidOut && hold === 'word' && wordAt(laidOut, point)) haptics.select();
+      send({ type: 'begin', point, hold }, laidOut);
     },
-    extend: (point) => send({ type: 'extend', point }),
+    extend: (point, laidOut) => send({ type: 'extend', point }, laidOut),
     finish: () => send({ type: 'finish' }),
     clear: () => send({ type: 'clear' }),
   };

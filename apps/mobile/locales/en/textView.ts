@@ -1,0 +1,26 @@
+export default {
+  view: { text: 'Text view', page: 'Page view' },
+  viewShort: { text: 'Text', page: 'Page' },
+  offer: {
+    message: 'This book’s print is small here.',
+    accept: 'Read as text',
+    decline: 'Keep the pages',
+  },
+  size: 'Text size {{size}}',
+  larger: 'Larger text',
+  smaller: 'Smaller text',
+  typeface: 'Typeface',
+  typefaces: { serif: 'Serif', sans: 'Sans serif' },
+  spacing: 'Line spacing',
+  spacings: { tight: 'Tight lines', normal: 'Normal', wide: 'Wide lines' },
+  readOn: 'Read on',
+  nothing: 'This page has no text to show.',
+  showPage: 'Show the page',
+  picture: {
+    name: 'Picture',
+    open: 'Enlarge picture: {{words}}',
+    openPlain: 'Enlarge picture',
+    missing: 'This picture is not on the device yet.',
+  },
+  openNote: 'Your note: {{text}}',
+};
