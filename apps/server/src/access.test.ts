@@ -68,6 +68,7 @@ const table = {
   subjects: sync,
   placements: sync,
   postViews: sync,
+  ticks: sync,
 
   listGroups: [anyone],
   createGroup: [

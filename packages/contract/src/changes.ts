@@ -3,9 +3,10 @@ import { user } from './accounts';
 import { timestamp } from './fields';
 import { assessment, grade } from './grades';
 import { group, member } from './groups';
+import { completion } from './homework';
 import { material } from './materials';
 import { message, thread } from './messages';
-import { annotation, placement, postView, slot, subject } from './personal';
+import { annotation, placement, postView, slot, subject, tick } from './personal';
 import { defineRoutes, listQuery, paging } from './route';
 import { comment, post } from './wall';
 
@@ -24,11 +25,13 @@ const collections = z.object({
   members: z.array(member),
   posts: z.array(post),
   comments: z.array(comment),
+  completions: z.array(completion),
   assessments: z.array(assessment),
   grades: z.array(grade),
   threads: z.array(thread),
   messages: z.array(message),
   annotations: z.array(annotation),
+  ticks: z.array(tick),
   postViews: z.array(postView),
 });
 

@@ -31,6 +31,11 @@ export const date = z.iso
 /** An instant that someone chose. */
 export const chosenInstant = instant.refine(hasLikelyYear, problem('year'));
 
+/** The same, kept as written, because its offset tells which day it was for whoever chose it. */
+export const localInstant = z.iso
+  .datetime({ offset: true, abort: true })
+  .refine(hasLikelyYear, problem('year'));
+
 /** The longest emoji has 15 code units. Past that, a "character" is only a pile of accents. */
 const MAX_UNITS_PER_CHARACTER = 16;
 

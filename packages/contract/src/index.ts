@@ -7,6 +7,7 @@ export * from './events';
 export * from './grades';
 export * from './grading';
 export * from './groups';
+export * from './homework';
 export * from './limits';
 export * from './marks';
 export * from './materials';

@@ -10,6 +10,7 @@ export const maxLength = {
   note: 2000,
   passage: 2000,
   post: 4000,
+  postTitle: 120,
   comment: 1000,
   message: 4000,
   room: 30,
@@ -30,6 +31,7 @@ export const minLength = { password: 8, search: 2 } as const;
 export const maxCount = {
   targetGroups: 100,
   attachments: 20,
+  photos: 20,
   rects: 200,
   categories: 12,
   scaleSteps: 30,

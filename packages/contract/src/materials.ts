@@ -28,6 +28,8 @@ export const material = z.object({
   cover: z.object({ small: storedImage, large: storedImage, aspect: z.number() }).optional(),
   /** The pictures cut from it so far. Each pack has the pages after those of the one before. */
   packs: z.array(storedImage.extend({ lastPage: z.int() })).optional(),
+  /** Each page is a photo, so a wall shows it as a picture. */
+  photos: z.boolean(),
   createdAt: timestamp,
   /** The viewer's groups that it is shared with. */
   groupIds: z.array(id),
@@ -52,6 +54,10 @@ export const materialDetails = z.object({
 });
 export type MaterialDetails = z.infer<typeof materialDetails>;
 
+const fileKind = {
+  photos: z.enum(['true', 'false']).optional().describe('Whether each page is a photo'),
+};
+
 /** Asking for a version keeps a file and its index from straddling a replacement. */
 const versionQuery = z.object({ version: z.coerce.number().int().optional() });
 
@@ -67,7 +73,7 @@ export const materialRoutes = defineRoutes({
     method: 'POST',
     path: '/materials',
     summary: 'Upload a PDF to groups (`groupIds` is a JSON array), with a post on each wall',
-    upload: materialDetails.extend({ id: id.optional() }),
+    upload: materialDetails.extend({ id: id.optional(), ...fileKind }),
     reply: material,
     collection: 'materials',
   },
@@ -84,7 +90,7 @@ export const materialRoutes = defineRoutes({
     method: 'PUT',
     path: '/materials/:id/file',
     summary: 'Replace the file, as a new version',
-    upload: z.object({}),
+    upload: z.object(fileKind),
     reply: material,
     collection: 'materials',
   },

@@ -27,6 +27,7 @@ const rules: { [Name in OfflineCollection]: Rules<RecordOf<Name>> } = {
   },
   subjects: { fields: ['name', 'color', 'deleted'], blanks: { name: '' } },
   placements: { fields: ['subjectId', 'deleted'], blanks: { subjectId: null } },
+  ticks: { fields: ['deleted'] },
   postViews: { fields: ['deleted'] },
   grades: {
     fields: ['score', 'status', 'late', 'comment'],

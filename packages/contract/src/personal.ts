@@ -83,6 +83,11 @@ export type Placement = z.infer<typeof placement>;
 const postViewEdit = z.object(edit);
 export const postView = postViewEdit.extend(stored);
 
+/** That the user has done a piece of homework. Its `id` is the post's. */
+const tickEdit = z.object(edit);
+export const tick = tickEdit.extend(stored);
+export type Tick = z.infer<typeof tick>;
+
 interface SyncRoute<Name, Edit extends z.ZodType, Stored extends z.ZodType> {
   method: 'POST';
   path: `/sync/${string}`;
@@ -116,6 +121,7 @@ export const personalRoutes = defineRoutes({
   slots: syncRoute('slots', slotEdit, slot),
   subjects: syncRoute('subjects', subjectEdit, subject),
   placements: syncRoute('placements', placementEdit, placement),
+  ticks: syncRoute('ticks', tickEdit, tick),
   postViews: syncRoute('postViews', postViewEdit, postView),
 });
 

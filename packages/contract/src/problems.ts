@@ -11,6 +11,7 @@ export const problems = {
   year: 'Check the year. Write all four digits, like 2027.',
   time: 'Enter a time, like 09:30',
   past: 'Choose a time in the future',
+  dueBeforePost: 'Choose a time after the post appears',
   endBeforeStart: 'End must be after start',
   notPositive: 'Enter a number above 0',
   negative: 'Enter 0 or more',

@@ -4,6 +4,8 @@ import {
   chosenInstant,
   id,
   idList,
+  localInstant,
+  optionalLine,
   optionalText,
   pageNumber,
   rects,
@@ -11,6 +13,7 @@ import {
   text,
   timestamp,
 } from './fields';
+import { assessmentDetails } from './grades';
 import { maxCount, maxLength } from './limits';
 import { problem } from './problems';
 import { defineRoutes, list, listQuery } from './route';
@@ -33,7 +36,13 @@ export const post = z.object({
   batchId: id,
   groupId: id,
   authorId: id,
+  /** May be empty. */
+  title: z.string(),
   body: z.string(),
+  /** Makes it homework, which members can tick. */
+  dueAt: timestamp.nullable(),
+  /** Its assessment in the gradebook, which may since have been deleted. `null` for members. */
+  assessmentId: id.nullable(),
   /** It only announces a material, whose title is its `body`. It follows a rename or a withdrawal. */
   automatic: z.boolean(),
   materialIds: z.array(id),
@@ -77,6 +86,11 @@ const postScope = z.enum(['group', 'all']);
 export type PostScope = z.infer<typeof postScope>;
 const scopeQuery = z.object({ scope: postScope.default('group') });
 
+const { maxScore } = assessmentDetails.shape;
+const dueAtByGroup = z
+  .record(id, localInstant.nullable())
+  .describe('In place of `dueAt`, for the groups whose ids it names');
+
 export const wallRoutes = defineRoutes({
   listPosts: {
     method: 'GET',
@@ -92,7 +106,14 @@ export const wallRoutes = defineRoutes({
     summary: 'Post to each of the groups, or to none; attachments are shared when it appears',
     body: z.object({
       id: id.optional(),
+      title: optionalLine(maxLength.postTitle).default(''),
       body: text(maxLength.post),
+      dueAt: localInstant.nullable().default(null),
+      dueAtByGroup: dueAtByGroup.default({}),
+      maxScore: maxScore
+        .nullable()
+        .default(null)
+        .describe('Adds it to each group’s gradebook as homework. It needs a due date'),
       groupIds: idList(maxCount.targetGroups).min(1, problem('chooseGroup')),
       materialIds: idList(maxCount.attachments).default([]),
       quote: quote.nullable().default(null),
@@ -108,7 +129,13 @@ export const wallRoutes = defineRoutes({
     query: scopeQuery,
     body: z
       .object({
+        title: optionalLine(maxLength.postTitle),
         body: text(maxLength.post),
+        dueAt: localInstant.nullable(),
+        dueAtByGroup,
+        maxScore: maxScore
+          .nullable()
+          .describe('Adds it to the gradebook. `null` takes it out, unless it has grades'),
         materialIds: setEdit(maxCount.attachments),
         pinned: z.boolean(),
         commentsClosed: z.boolean(),

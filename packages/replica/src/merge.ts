@@ -17,9 +17,9 @@ import {
  */
 export type Tombstones = Map<string, string>;
 
-/** Names a tombstone. Ids are unique alone; a member's or grade's key is so only within its parent. */
+/** Names a tombstone. Ids are unique alone; a key that names a person is so only within its parent. */
 function nameOf({ collection, parent, key }: Address): string {
-  const scoped = collection === 'members' || collection === 'grades';
+  const scoped = ['members', 'grades', 'completions'].includes(collection);
   return `${collection}/${scoped ? parent : NO_PARENT}/${key}`;
 }
 

@@ -27,6 +27,7 @@ const layouts = {
   members: { key: 'userId', parent: 'groupId', parentIn: 'groups' },
   posts: { parent: 'groupId', parentIn: 'groups' },
   comments: { parent: 'postId', parentIn: 'posts' },
+  completions: { key: 'userId', parent: 'postId', parentIn: 'posts' },
   messages: { parent: 'threadId', parentIn: 'threads' },
   assessments: { parent: 'groupId', parentIn: 'groups' },
   grades: { key: 'studentId', parent: 'assessmentId', parentIn: 'assessments' },

@@ -52,6 +52,8 @@ const migrations: string[][] = [
         json ->> 'teacherId' = (select user_id from accounts where key = records.account),
         'true', 'false')))
     where collection = 'groups'`,
+    `update records set json = json_insert(json, '$.title', '', '$.dueAt', null, '$.assessmentId', null)
+    where collection = 'posts'`,
     // A finished catch-up brought every group that had been joined by then, whole.
     `update accounts set own_versions = '1/1', held_groups = (
       select json_group_object(

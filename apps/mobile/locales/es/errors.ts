@@ -61,6 +61,7 @@ export default {
     year: 'Revisa el año. Escribe las cuatro cifras, como 2027.',
     time: 'Escribe una hora, como 09:30',
     past: 'Elige un momento futuro',
+    dueBeforePost: 'Elige un momento posterior a la publicación',
     endBeforeStart: 'El fin debe ser posterior al inicio',
     notPositive: 'Escribe un número mayor que 0',
     negative: 'Escribe 0 o más',

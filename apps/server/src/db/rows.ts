@@ -25,6 +25,7 @@ export const primaryKeys: { [Table in KeyedTable]: (keyof Tables[Table] & string
   shares: ['materialId', 'groupId'],
   posts: ['id'],
   comments: ['id'],
+  completions: ['postId', 'userId'],
   threads: ['id'],
   messages: ['id'],
   assessments: ['id'],

@@ -5,6 +5,7 @@ import type {
   Grading,
   MarkReport,
   MarkStatus,
+  Completion,
   Material,
   PersonalCollection,
   Quote,
@@ -130,6 +131,7 @@ export interface Tables {
     packs: Json<NonNullable<Material['packs']>>;
     /** Of the cover and the packs. */
     pictureBytes: number;
+    photos: boolean;
     createdAt: string;
     stamp: string;
     deleted: boolean;
@@ -148,7 +150,10 @@ export interface Tables {
     batchId: string;
     groupId: string;
     authorId: string;
+    title: string;
     body: string;
+    dueAt: string | null;
+    assessmentId: string | null;
     automatic: boolean;
     materialIds: Json<string[]>;
     quote: NullableJson<Quote>;
@@ -183,6 +188,8 @@ export interface Tables {
     stamp: string;
     deleted: boolean;
   };
+  /** Follows each member's ticks, which are personal records, for their teacher to see. */
+  completions: Completion;
   /** `firstId` is the lesser id, so a pair has one thread. */
   threads: { id: string; firstId: string; secondId: string; lastMessageAt: string; stamp: string };
   messages: {

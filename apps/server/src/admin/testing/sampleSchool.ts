@@ -40,6 +40,7 @@ export async function seedSampleSchool(url: string) {
   await ana.call('annotations', {
     body: { changes: [{ ...edit(), ...mark, rects, text: 'Exam!' }] },
   });
+  await ana.call('ticks', { body: { changes: [{ ...edit(), id: post.id }] } });
   await ana.call('slots', { body: { changes: [{ ...edit(), ...slot }] } });
   await call(url, 'contactSupport', { body: { email: ana.email, body: 'My tablet is full' } });
   return { teacher, ana, group, book, pdf, post };

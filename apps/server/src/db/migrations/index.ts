@@ -7,6 +7,7 @@ import * as rebuildIndexes from './005-rebuild-indexes';
 import * as materialPosts from './006-material-posts';
 import * as pictures from './007-pictures';
 import * as termGrades from './008-term-grades';
+import * as homeworkAndPhotos from './010-homework-and-photos';
 
 /** Run in the order of their names. A released migration never changes: add the next one. */
 export const migrations: Record<string, Migration> = {
@@ -18,4 +19,5 @@ export const migrations: Record<string, Migration> = {
   '006-material-posts': materialPosts,
   '007-pictures': pictures,
   '008-term-grades': termGrades,
+  '010-homework-and-photos': homeworkAndPhotos,
 };

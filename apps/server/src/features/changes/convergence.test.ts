@@ -45,11 +45,19 @@ async function schoolDay(random: () => number) {
   const post = async () => {
     const body = { body: 'Post', groupIds: some(groups), materialIds: some(books) };
     const scheduledFor = pick([null, null, inMs(HOUR)]);
+    if (flag()) Object.assign(body, { title: 'Homework', dueAt: inMs(HOUR), maxScore: 10 });
     posts.push(...(await teacher.call('createPost', { body: { ...body, scheduledFor } })).items);
   };
 
+  const tick = () => {
+    const change = { id: pick(posts.slice(-3)).id, deleted: random() % 3 === 0 };
+    return pick(pupils).call('ticks', {
+      body: { changes: [{ ...change, updatedAt: inMs(HOUR) }] },
+    });
+  };
+
   const actions = [
-    ...[comment, comment, comment, post, post],
+    ...[comment, comment, comment, tick, tick, post, post],
     () => pick(pupils).join(pick(groups)),
     () => pick(pupils).join(pick(groups)),
     () => pick(pupils).call('leaveGroup', on(groups)),
@@ -72,6 +80,7 @@ async function schoolDay(random: () => number) {
         scoped(on(posts, { body: `P${random()}`, materialIds: some(books) })),
       ),
     () => teacher.call('updatePost', scoped(on(posts, { pinned: flag(), scheduledFor: null }))),
+    () => teacher.call('updatePost', on(posts, { dueAt: inMs(HOUR), maxScore: pick([5, null]) })),
     rarely(() => teacher.call('deletePost', scoped(on(posts)))),
     () => pick(users).call('deleteComment', on(comments)),
     () => teacher.call('endorseReply', on(comments, { endorsed: flag() })),

@@ -8,7 +8,7 @@ import { groups, listAccess, members } from '../groups';
 import { materials } from '../library';
 import { messages, threads } from '../messages';
 import { personalCollections } from '../personal';
-import { comments, posts } from '../wall';
+import { comments, completions, posts } from '../wall';
 
 /** Each collection of the contract must be here to compile. */
 const collections: { [Name in CollectionName]: HeldByGroups<Name> | HeldByUsers<Name> } = {
@@ -18,6 +18,7 @@ const collections: { [Name in CollectionName]: HeldByGroups<Name> | HeldByUsers<
   materials,
   posts,
   comments,
+  completions,
   threads,
   messages,
   assessments,

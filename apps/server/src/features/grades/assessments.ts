@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { errors, nameOf, type Assessment } from '@textbook/contract';
+import { errors, nameOf, type Assessment, type Body } from '@textbook/contract';
 import { countRows } from '../../db/rows';
 import type { Db } from '../../db/schema';
+import type { Write } from '../../db/writer';
 import type { Handlers } from '../../http/handler';
 import { checkLimit, refuse } from '../../refusal';
+import type { Limits } from '../../settings';
 import { requireOpen, teacherOf } from '../groups';
 import { assessments } from './collections';
 
@@ -19,20 +21,29 @@ export async function liveAssessment(db: Db, userId: string, id: string): Promis
   return assessment.deleted ? refuse('notFound') : assessment;
 }
 
+export async function addAssessment(
+  write: Write,
+  limits: Limits,
+  groupId: string,
+  { id = randomUUID(), categoryId = null, ...details }: Body<'createAssessment'>,
+): Promise<Assessment> {
+  const inGroup = write.db.selectFrom('assessments').where('groupId', '=', groupId);
+  const count = await countRows(inGroup.where('deleted', '=', false));
+  checkLimit(count + 1, limits.assessmentsPerGroup, 'assessments in a group');
+  return assessments.put(write, { ...details, id, categoryId, groupId, deleted: false });
+}
+
 export const createAssessment: Handlers['createAssessment'] = (context) =>
   context.transact(async (write) => {
     const { viewer, params, body, settings } = context;
     const group = await teacherOf(write.db, viewer.id, params.id);
-    const { id = randomUUID(), categoryId = null } = body;
+    const { id = randomUUID() } = body;
     const sameId = write.db.selectFrom('assessments').selectAll().where('id', '=', id);
     const earlier = await sameId.executeTakeFirst();
     if (earlier) return earlier.groupId === group.id ? earlier : refuse('idTaken');
 
     requireOpen(group);
-    const inGroup = write.db.selectFrom('assessments').where('groupId', '=', group.id);
-    const count = await countRows(inGroup.where('deleted', '=', false));
-    checkLimit(count + 1, settings.limits.assessmentsPerGroup, 'assessments in a group');
-    return assessments.put(write, { ...body, id, categoryId, groupId: group.id, deleted: false });
+    return addAssessment(write, settings.limits, group.id, { ...body, id });
   });
 
 /** Removed pupils count too, since their marks return with them. */
@@ -52,6 +63,16 @@ async function checkMaximum(db: Db, { id, maxScore }: Assessment): Promise<void>
   refuse('maxBelowScore', `${errors.maxBelowScore.message}: ${names.join(', ')}`);
 }
 
+export async function changeAssessment(
+  write: Write,
+  assessment: Assessment,
+  edit: Body<'updateAssessment'>,
+): Promise<Assessment> {
+  const edited = await assessments.update(write, assessment, edit);
+  await checkMaximum(write.db, edited);
+  return edited;
+}
+
 export const updateAssessment: Handlers['updateAssessment'] = ({
   transact,
   viewer,
@@ -60,9 +81,7 @@ export const updateAssessment: Handlers['updateAssessment'] = ({
 }) =>
   transact(async (write) => {
     const assessment = await liveAssessment(write.db, viewer.id, params.id);
-    const edited = await assessments.update(write, assessment, body);
-    await checkMaximum(write.db, edited);
-    return edited;
+    return changeAssessment(write, assessment, body);
   });
 
 export const deleteAssessment: Handlers['deleteAssessment'] = ({ transact, viewer, params }) =>

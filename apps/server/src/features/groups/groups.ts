@@ -1,11 +1,12 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { joinCodeLength, type Group } from '@textbook/contract';
+import { joinCodeLength, type Body, type Group } from '@textbook/contract';
 import { pageOf } from '../../db/paging';
 import type { Db, Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
 import type { Context, Handlers } from '../../http/handler';
 import { pagedList } from '../../http/lists';
 import { refuse } from '../../refusal';
+import type { Limits } from '../../settings';
 import { isNews } from '../../sync/collection';
 import { teacherOf } from './access';
 import { groups, listAccess, toGroup } from './collections';
@@ -38,30 +39,39 @@ export const listGroups: Handlers['listGroups'] = async ({ db, viewer, query }) 
   );
 };
 
+/** Gives whether it is new. If not, this is a repeat of the request that made it. */
+export async function addGroup(
+  write: Write,
+  limits: Limits,
+  teacherId: string,
+  { id, ...details }: Required<Body<'createGroup'>>,
+): Promise<boolean> {
+  const { db } = write;
+  const sameId = db.selectFrom('groups').select('teacherId').where('id', '=', id);
+  const existing = await sameId.executeTakeFirst();
+  if (existing) return existing.teacherId === teacherId ? false : refuse('idTaken');
+
+  const membership = { groupId: id, userId: teacherId };
+  await checkRoom(db, limits, membership);
+  await groups.put(write, {
+    ...details,
+    id,
+    teacherId,
+    joinCode: await unusedCode(db),
+    grading: null,
+    archived: false,
+    createdAt: write.now,
+  });
+  await addMembership(write, membership, true);
+  return true;
+}
+
 export const createGroup: Handlers['createGroup'] = ({ transact, settings, viewer, body }) =>
   transact(async (write) => {
-    const { db } = write;
     if (viewer.role !== 'teacher') refuse('forbidden');
-    const { id = randomUUID(), ...details } = body;
-    const sameId = db.selectFrom('groups').select('teacherId').where('id', '=', id);
-    const existing = await sameId.executeTakeFirst();
-    if (existing && existing.teacherId !== viewer.id) refuse('idTaken');
-
-    if (!existing) {
-      const membership = { groupId: id, userId: viewer.id };
-      await checkRoom(db, settings.limits, membership);
-      await groups.put(write, {
-        ...details,
-        id,
-        teacherId: viewer.id,
-        joinCode: await unusedCode(db),
-        grading: null,
-        archived: false,
-        createdAt: write.now,
-      });
-      await addMembership(write, membership, true);
-    }
-    return toGroup(await teacherOf(db, viewer.id, id));
+    const { id = randomUUID() } = body;
+    await addGroup(write, settings.limits, viewer.id, { ...body, id });
+    return toGroup(await teacherOf(write.db, viewer.id, id));
   });
 
 export const updateGroup: Handlers['updateGroup'] = (context) =>

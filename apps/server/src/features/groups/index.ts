@@ -11,6 +11,7 @@ export {
   teacherOfAll,
 } from './access';
 export { renameInGroups, withdrawFromGroups } from './accountChanges';
+export { addGroup } from './groups';
 export { forTeacher, groups, listAccess, members, selectMembers, toGroup } from './collections';
 
 export const groupHandlers = {

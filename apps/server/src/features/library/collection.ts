@@ -71,16 +71,17 @@ export function toMaterial({ userId, row, shares }: MaterialView): Material {
       ...texts,
       ...numbers,
       processing: 'ready',
+      photos: false,
       stamp: accessStamp,
       deleted: true,
     };
   }
   const { title, subject, fileKey, sha256, textIndexKey } = row;
-  const { sizeBytes, pageCount, version, indexVersion, processing } = row;
+  const { sizeBytes, pageCount, version, indexVersion, processing, photos } = row;
   return {
     ...known,
     ...{ title, subject, fileKey, sha256, textIndexKey },
-    ...{ sizeBytes, pageCount, version, indexVersion, processing },
+    ...{ sizeBytes, pageCount, version, indexVersion, processing, photos },
     ...(row.cover && { cover: row.cover }),
     packs: row.packs,
     stamp: later(row.stamp, accessStamp),

@@ -40,7 +40,8 @@ export const uploadMaterial: Handlers['uploadMaterial'] = async (context) => {
   if (viewer.role !== 'teacher') refuse('forbidden');
   const upload = await openUpload(request);
   const fields = readFields(upload, routes.uploadMaterial.upload);
-  const { id = randomUUID(), groupIds, ...details } = fields;
+  const { id = randomUUID(), groupIds, title, subject } = fields;
+  const details = { title, subject, photos: fields.photos === 'true' };
 
   const earlier = await earlierUpload(db, viewer.id, id);
   if (earlier) {
@@ -69,14 +70,16 @@ export const replaceMaterialFile: Handlers['replaceMaterialFile'] = async (conte
   const { id } = await ownMaterial(db, viewer.id, context.params.id);
   const room = (current: Db): Promise<number> => freeBytes(current, settings.limits, viewer.id, id);
   const free = await room(db);
+  const upload = await openUpload(request);
+  const photos = readFields(upload, routes.replaceMaterialFile.upload).photos === 'true';
 
-  await receivePdf(context, await openUpload(request), free, async (write, pdf) => {
+  await receivePdf(context, upload, free, async (write, pdf) => {
     const old = await ownMaterial(write.db, viewer.id, id);
     // The same bytes are a retry, and no reason for a class to download the book again.
     if (old.sha256 === pdf.sha256) return false;
     if (pdf.sizeBytes > (await room(write.db))) refuse('storageQuota');
     const next = { version: old.version + 1, indexVersion: old.indexVersion + 1 };
-    await materials.update(write, old, { ...pdf, ...next });
+    await materials.update(write, old, { ...pdf, ...next, photos });
     await discardFiles(write.db, old);
     return true;
   });

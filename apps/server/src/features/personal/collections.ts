@@ -40,6 +40,7 @@ export const personalCollections: {
   slots: personal('slots'),
   subjects: personal('subjects'),
   placements: personal('placements'),
+  ticks: personal('ticks'),
   postViews: personal('postViews'),
 };
 

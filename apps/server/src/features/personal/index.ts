@@ -1,6 +1,7 @@
 import { sync } from './sync';
 
 export { personalCollections, readPlacements } from './collections';
+export { sync } from './sync';
 
 export const personalHandlers = {
   annotations: sync('annotations'),

@@ -91,13 +91,20 @@ async function readChanges<Name extends PersonalCollection>(
   return { items, since: cut, next: cut };
 }
 
+/** `onSaved` is given the records as they then stand, inside the write that saves them. */
 export function sync<Name extends PersonalCollection>(
   name: Name,
+  onSaved?: (write: Write, userId: string, records: RecordOf<Name>[]) => Promise<void>,
 ): (context: SyncContext) => Promise<List<RecordOf<Name>>> {
   return async (context) => {
     const saved: RecordOf<Name>[] = [];
     for (const edits of inParts(context.body.changes as RecordOf<Name>[])) {
-      saved.push(...(await context.transact((write) => saveEdits(write, name, edits, context))));
+      const records = await context.transact(async (write) => {
+        const standing = await saveEdits(write, name, edits, context);
+        await onSaved?.(write, context.viewer.id, standing);
+        return standing;
+      });
+      saved.push(...records);
     }
     const changed = await readChanges(name, context);
     const records = [...saved, ...changed.items];

@@ -10,7 +10,10 @@ function toPost(row: Row<'posts'>): Post {
     batchId: row.batchId,
     groupId: row.groupId,
     authorId: row.authorId,
+    title: row.title,
     body: row.body,
+    dueAt: row.dueAt,
+    assessmentId: row.assessmentId,
     automatic: row.automatic,
     materialIds: row.materialIds,
     quote: row.quote,
@@ -24,11 +27,15 @@ function toPost(row: Row<'posts'>): Post {
   };
 }
 
+/** Members know nothing of the gradebook, nor of a post that has yet to appear. */
+const forMembers = (row: Row<'posts'>): Post | undefined =>
+  row.scheduledFor ? undefined : { ...toPost(row), assessmentId: null };
+
 export const posts = groupCollection({
   name: 'posts',
   table: 'posts',
   tombstones: true,
-  views: { teacher: toPost, member: (row) => (row.scheduledFor ? undefined : toPost(row)) },
+  views: { teacher: toPost, member: forMembers },
 });
 
 type CountedPost = Post & { commentCount: number };
@@ -36,7 +43,7 @@ type CountedPost = Post & { commentCount: number };
 export const withCount = (post: Post, { commentCount }: Row<'posts'>): CountedPost =>
   Object.assign(post, { commentCount });
 
-/** For a post that its viewer has found, or has just written. */
+/** For a post that its teacher has just written. */
 export const toCountedPost = (row: Row<'posts'>): CountedPost => withCount(toPost(row), row);
 
 export function requireLive(post: Row<'posts'>): Row<'posts'> {

@@ -6,22 +6,39 @@ import type { Write } from '../../db/writer';
 import type { Handlers } from '../../http/handler';
 import { wholeList } from '../../http/lists';
 import { checkLimit, refuse } from '../../refusal';
-import { now } from '../../time';
-import { teacherOfAll } from '../groups';
+import type { Limits } from '../../settings';
+import { inUtc, now } from '../../time';
+import { teacherOf, teacherOfAll } from '../groups';
 import { ownMaterial } from '../library';
 import { posts, toCountedPost } from './collections';
+import { addToGradebook, dueIn } from './gradedPosts';
 import { attachedIds, postAppeared, shareAttachments } from './publishing';
 
 type Draft = Required<Body<'createPost'>>;
+
+/** Gives the id of each group's assessment. */
+async function addHomework(
+  write: Write,
+  limits: Limits,
+  draft: Draft,
+): Promise<Map<string, string>> {
+  const assessmentIds = new Map<string, string>();
+  if (draft.maxScore === null) return assessmentIds;
+  for (const groupId of draft.groupIds) {
+    const homework = { ...draft, groupId, dueAt: dueIn(draft, groupId) ?? null };
+    assessmentIds.set(groupId, await addToGradebook(write, limits, homework, draft.maxScore));
+  }
+  return assessmentIds;
+}
 
 /** The first group's post takes the draft's id. */
 async function addPosts(
   write: Write,
   authorId: string,
   draft: Draft,
-  { automatic = false } = {},
+  { automatic = false, assessmentIds = new Map<string, string>() },
 ): Promise<Row<'posts'>[]> {
-  const { id: batchId, groupIds, body, materialIds, quote } = draft;
+  const { id: batchId, groupIds, title, body, materialIds, quote } = draft;
   const scheduledFor = draft.scheduledFor && draft.scheduledFor > now() ? draft.scheduledFor : null;
   const added: Row<'posts'>[] = [];
   for (const groupId of groupIds) {
@@ -30,7 +47,10 @@ async function addPosts(
       batchId,
       groupId,
       authorId,
+      title,
       body,
+      dueAt: inUtc(dueIn(draft, groupId) ?? null),
+      assessmentId: assessmentIds.get(groupId) ?? null,
       automatic,
       materialIds,
       quote,
@@ -56,8 +76,10 @@ export async function postMaterial(
   { id, ownerId, title }: Pick<Material, 'id' | 'ownerId' | 'title'>,
   groupIds: string[],
 ): Promise<void> {
-  const content = { body: title, materialIds: [id], quote: null, scheduledFor: null };
-  await addPosts(write, ownerId, { id: randomUUID(), groupIds, ...content }, { automatic: true });
+  const content = { title: '', body: title, materialIds: [id], quote: null, scheduledFor: null };
+  const notHomework = { dueAt: null, dueAtByGroup: {}, maxScore: null };
+  const draft = { id: randomUUID(), groupIds, ...content, ...notHomework };
+  await addPosts(write, ownerId, draft, { automatic: true });
 }
 
 async function earlierPosts(db: Db, authorId: string, draft: Draft): Promise<Row<'posts'>[]> {
@@ -78,7 +100,11 @@ export const createPost: Handlers['createPost'] = async ({ transact, settings, v
   const added = await transact(async (write) => {
     const { db } = write;
     const earlier = await earlierPosts(db, viewer.id, draft);
-    if (earlier.length > 0) return earlier;
+    if (earlier.length > 0) {
+      // A group may have changed hands since.
+      for (const { groupId } of earlier) await teacherOf(db, viewer.id, groupId);
+      return earlier;
+    }
 
     await teacherOfAll(db, viewer.id, draft.groupIds);
     for (const materialId of attachedIds(draft)) await ownMaterial(db, viewer.id, materialId);
@@ -86,7 +112,8 @@ export const createPost: Handlers['createPost'] = async ({ transact, settings, v
       const count = await countRows(db.selectFrom('posts').where('groupId', '=', groupId));
       checkLimit(count + 1, settings.limits.postsPerGroup, 'posts on a wall');
     }
-    return addPosts(write, viewer.id, draft);
+    const assessmentIds = await addHomework(write, settings.limits, draft);
+    return addPosts(write, viewer.id, draft, { assessmentIds });
   });
   return wholeList(viewer, added.map(toCountedPost));
 };

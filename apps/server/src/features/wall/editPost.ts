@@ -1,22 +1,23 @@
-import { editSet, maxCount, type Body } from '@textbook/contract';
+import { editSet, maxCount } from '@textbook/contract';
 import type { Db, Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
 import type { Context, Handlers } from '../../http/handler';
 import { wholeList } from '../../http/lists';
 import { checkLimit } from '../../refusal';
-import { now } from '../../time';
+import { inUtc, now } from '../../time';
 import { requireOpen, requireTeacher } from '../groups';
 import { keepShares, ownMaterial, share } from '../library';
 import { posts, requireLive, toCountedPost } from './collections';
 import { removePost } from './erasure';
+import { dueIn, followInGradebook } from './gradedPosts';
 import { takeBack } from './materialPosts';
 import { attachedIds, publish } from './publishing';
 
-/** The post's live copies on other walls, if the scope takes them in. */
+/** The post's live copies on the viewer's other walls, if the scope takes them in. */
 async function otherCopies(
   db: Db,
   post: Row<'posts'>,
-  { query }: Context<'updatePost' | 'deletePost'>,
+  { query, viewer }: Context<'updatePost' | 'deletePost'>,
   { archivedToo }: { archivedToo: boolean },
 ): Promise<Row<'posts'>[]> {
   if (query.scope === 'group') return [];
@@ -26,6 +27,7 @@ async function otherCopies(
     .selectAll('posts')
     .where('batchId', '=', post.batchId)
     .where('posts.id', '!=', post.id)
+    .where('teacherId', '=', viewer.id)
     .where('deleted', '=', false);
   return (archivedToo ? copies : copies.where('archived', '=', false)).execute();
 }
@@ -33,19 +35,28 @@ async function otherCopies(
 async function edit(
   write: Write,
   old: Row<'posts'>,
-  change: Body<'updatePost'>,
+  { body: change, viewer, settings }: Context<'updatePost'>,
 ): Promise<Row<'posts'>> {
-  const { body = old.body, pinned, commentsClosed } = change;
+  const { title = old.title, body = old.body, pinned, commentsClosed } = change;
+  const due = dueIn(change, old.groupId);
+  const dueAt = due === undefined ? old.dueAt : inUtc(due);
   const materialIds = editSet(old.materialIds, change.materialIds);
   checkLimit(materialIds.length, maxCount.attachments, 'attachments');
   // Only what is newly attached is shared, so an edit never brings back what was unshared.
   const added = materialIds.filter((id) => !old.materialIds.includes(id));
-  for (const id of added) await ownMaterial(write.db, old.authorId, id);
-  const reworded = body !== old.body || String(materialIds) !== String(old.materialIds);
+  for (const id of added) await ownMaterial(write.db, viewer.id, id);
+  const reworded =
+    title !== old.title ||
+    body !== old.body ||
+    dueAt !== old.dueAt ||
+    String(materialIds) !== String(old.materialIds);
   const waiting = old.scheduledFor !== null;
 
   const post = await posts.update(write, old, {
+    title,
     body,
+    dueAt,
+    assessmentId: await followInGradebook(write, settings.limits, old, change),
     materialIds,
     pinned,
     commentsClosed,
@@ -71,7 +82,7 @@ export const updatePost: Handlers['updatePost'] = (context) =>
     requireOpen(standing);
     const copies = await otherCopies(write.db, requireLive(post), context, { archivedToo: false });
     const edited = [];
-    for (const copy of [post, ...copies]) edited.push(await edit(write, copy, context.body));
+    for (const copy of [post, ...copies]) edited.push(await edit(write, copy, context));
     return wholeList(context.viewer, edited.map(toCountedPost));
   });
 

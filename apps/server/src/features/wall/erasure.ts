@@ -25,9 +25,18 @@ export async function anonymiseComments(write: Write, authorId: string): Promise
 
 /** Deletes a post with its comments. */
 export async function removePost(write: Write, { id }: { id: string }): Promise<void> {
-  const blank = { body: '', materialIds: [], quote: null, pinned: false, commentCount: 0 };
+  const blank = {
+    title: '',
+    body: '',
+    dueAt: null,
+    materialIds: [],
+    quote: null,
+    pinned: false,
+    commentCount: 0,
+  };
   await posts.update(write, { id }, { ...blank, deleted: true });
   // Devices drop these with the post, so they need no new stamp.
+  await write.db.deleteFrom('completions').where('postId', '=', id).execute();
   const marked = write.db.updateTable('comments').set(deletionMark());
   await marked.where('postId', '=', id).where('deleted', '=', false).execute();
 }

@@ -1,4 +1,5 @@
 import { addComment, deleteComment } from './comments';
+import { ticks } from './completions';
 import { createPost } from './createPost';
 import { deletePost, updatePost } from './editPost';
 import { endorseReply, setQuestionState } from './questions';
@@ -6,6 +7,7 @@ import { getPost, getPostReaders, listComments, listPosts } from './reading';
 
 export { comments, posts } from './collections';
 export { anonymiseComments, eraseDeletedComments } from './erasure';
+export { completions, eraseCompletions } from './completions';
 export { postMaterial } from './createPost';
 export { renameAutomaticPosts, withdrawAutomaticPosts } from './materialPosts';
 export { publishDuePosts } from './publishing';
@@ -17,6 +19,7 @@ export const wallHandlers = {
   updatePost,
   deletePost,
   getPostReaders,
+  ticks,
   listComments,
   addComment,
   setQuestionState,

@@ -24,7 +24,7 @@ export async function publish(write: Write, scheduled: Row<'posts'>): Promise<Ro
   const deleted = await write.db
     .selectFrom('materials')
     .select('id')
-    .where('ownerId', '=', scheduled.authorId)
+    .where('id', 'in', ['', ...attachedIds(scheduled)])
     .where('deleted', '=', true)
     .execute();
   const exists = (materialId: string): boolean => !deleted.some((gone) => gone.id === materialId);

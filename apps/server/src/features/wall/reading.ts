@@ -1,9 +1,10 @@
 import { readPage } from '../../db/paging';
 import type { Handlers } from '../../http/handler';
 import { pagedList } from '../../http/lists';
+import { refuse } from '../../refusal';
 import { mayBeNews } from '../../sync/collection';
 import { memberOf, requireTeacher } from '../groups';
-import { comments, posts, requireLive, toCountedPost, withCount } from './collections';
+import { comments, posts, requireLive, withCount } from './collections';
 
 const POSTS_PER_PAGE = 50;
 const COMMENTS_PER_PAGE = 200;
@@ -25,8 +26,10 @@ export const listPosts: Handlers['listPosts'] = async ({ db, viewer, params, que
   );
 };
 
-export const getPost: Handlers['getPost'] = async ({ db, viewer, params }) =>
-  toCountedPost(requireLive((await posts.find(db, viewer.id, params.id)).row));
+export const getPost: Handlers['getPost'] = async ({ db, viewer, params }) => {
+  const { row, standing } = await posts.find(db, viewer.id, params.id);
+  return withCount(posts.view(standing, requireLive(row)) ?? refuse('notFound'), row);
+};
 
 export const listComments: Handlers['listComments'] = async ({ db, viewer, params, query }) => {
   const { row: post, standing } = await posts.find(db, viewer.id, params.id);

@@ -1,0 +1,71 @@
+import { dueDayOf, headlineOf, type Body } from '@textbook/contract';
+import type { Row } from '../../db/schema';
+import type { Write } from '../../db/writer';
+import { invalidField } from '../../http/errors';
+import type { Limits } from '../../settings';
+import { inUtc } from '../../time';
+import { addAssessment, assessments, changeAssessment } from '../grades';
+
+type Homework = Pick<Row<'posts'>, 'groupId' | 'title' | 'body' | 'dueAt'>;
+
+/** When a request makes a post due in a group, as written. `undefined` if it does not say. */
+export function dueIn(
+  { dueAt, dueAtByGroup = {} }: Pick<Body<'updatePost'>, 'dueAt' | 'dueAtByGroup'>,
+  groupId: string,
+): string | null | undefined {
+  return groupId in dueAtByGroup ? dueAtByGroup[groupId] : dueAt;
+}
+
+/** Gives the assessment's id. With `dueAt` as its caller wrote it, the day is right for them. */
+export async function addToGradebook(
+  write: Write,
+  limits: Limits,
+  { groupId, dueAt, ...text }: Homework,
+  maxScore: number,
+): Promise<string> {
+  if (dueAt === null) throw invalidField('dueAt', 'required');
+  const details = { title: headlineOf(text), date: dueDayOf(dueAt), maxScore };
+  return (await addAssessment(write, limits, groupId, { kind: 'homework', ...details })).id;
+}
+
+/**
+ * Carries an edit of a post over to its assessment, and gives the `assessmentId` that it then has.
+ * A title that the teacher changed in the gradebook stays, and so does any assessment with grades.
+ */
+export async function followInGradebook(
+  write: Write,
+  limits: Limits,
+  old: Row<'posts'>,
+  change: Body<'updatePost'>,
+): Promise<string | null> {
+  const { title = old.title, body = old.body, maxScore } = change;
+  const written = dueIn(change, old.groupId);
+  const dueAt = written === undefined ? old.dueAt : written;
+  const linked = await write.db
+    .selectFrom('assessments')
+    .selectAll()
+    .where('id', '=', old.assessmentId ?? '')
+    .where('deleted', '=', false)
+    .executeTakeFirst();
+  if (!linked) {
+    const homework = { groupId: old.groupId, title, body, dueAt };
+    return maxScore ? addToGradebook(write, limits, homework, maxScore) : null;
+  }
+
+  if (maxScore === null) {
+    const grades = write.db.selectFrom('grades').select('studentId');
+    if (await grades.where('assessmentId', '=', linked.id).limit(1).executeTakeFirst())
+      return linked.id;
+    await assessments.update(write, linked, { title: '', deleted: true });
+    return null;
+  }
+
+  const headline = headlineOf({ title, body });
+  const edit = {
+    ...(linked.title === headlineOf(old) && linked.title !== headline && { title: headline }),
+    ...(dueAt && inUtc(dueAt) !== old.dueAt && { date: dueDayOf(dueAt) }),
+    ...(maxScore && { maxScore }),
+  };
+  if (Object.keys(edit).length > 0) await changeAssessment(write, linked, edit);
+  return linked.id;
+}
