@@ -108,7 +108,9 @@ test('a teacher can delete their account only once their groups are empty', asyn
   await button(page, 'Delete account').click();
   await field(page, 'Password').fill(teacher.password);
   await button(page, 'Delete forever').click();
-  await expect(page.getByRole('alert')).toHaveText(/Remove the members of your groups first/);
+  await expect(page.getByRole('alert')).toHaveText(
+    /Hand over your groups, or remove their members/,
+  );
   await expectAccessible(page);
 
   await teacher.call('removeMember', { params: { id: group.id, userId: student.id } });

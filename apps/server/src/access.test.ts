@@ -76,6 +76,8 @@ const table = {
     () => ({ body: { name: 'A', subject: 'B', term: 'C' } }),
   ],
   updateGroup: [teacher, () => on(group, { name: 'Biology 2C' })],
+  handOverGroup: [teacher, () => on(group, { userId: people.owner.id })],
+  askToTeach: [[404, 403, 404, 404, 403, 403], () => on(group, { asksToTeach: true })],
   listMembers: [teacher, () => on(group)],
   updateMember: [teacher, () => on(group, { muted: true }, { userId: pupil.id })],
 

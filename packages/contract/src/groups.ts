@@ -23,6 +23,10 @@ export const group = z.object({
   grading: grading.optional(),
   createdAt: timestamp,
   archived: z.boolean(),
+  /** Whether it takes no new members. Sent to the group's teacher only. */
+  closed: z.boolean().optional(),
+  /** Set if the viewer has handed it to a colleague: whether they have asked for it back. */
+  asksToTeach: z.boolean().optional(),
   /** When the viewer joined. For the teacher, when the group was created. */
   joinedAt: timestamp,
   /** Rises when more of its history becomes the viewer's to see, which must then be fetched. */
@@ -49,6 +53,8 @@ export const member = z.object({
   userId: id,
   /** It does not follow the profile while they are muted or out. Empty for a deleted account. */
   displayName: z.string(),
+  /** Set if they were once the group's teacher. */
+  taught: z.literal(true).optional(),
   /** The account's. A colleague is a member, but is not in the register. */
   role: role.optional(),
   status: memberStatus.optional(),
@@ -58,6 +64,8 @@ export const member = z.object({
   email: z.string().optional(),
   registerName: z.string().nullable().optional(),
   muted: z.boolean().optional(),
+  /** Set while a former teacher asks for the group back. */
+  asksToTeach: z.literal(true).optional(),
   ...termDetails.shape,
   ...replicated,
 });
@@ -73,10 +81,17 @@ const groupDetails = z.object({
   term: line(maxLength.term),
 });
 
-/** A code of the wrong length is simply not found, so only emptiness is a form error. */
+/** The address that opens the join form with this code, on the server at `origin`. */
+export const joinLink = (origin: string, code: string): string => `${origin}/app/join?code=${code}`;
+
+/**
+ * The code, or a pasted link or invitation that holds it. A code of the wrong length is simply not
+ * found, so only emptiness is a form error.
+ */
 const typedCode = z
   .string(problem('required'))
   .normalize('NFKC')
+  .overwrite((text) => /\/join\?code=(\w+)/i.exec(text)?.[1] ?? text)
   .overwrite((code) => code.replace(/[\s\p{Pd}\p{C}]/gu, '').toUpperCase())
   .min(1, problem('required'));
 
@@ -107,8 +122,8 @@ export const groupRoutes = defineRoutes({
   updateGroup: {
     method: 'PATCH',
     path: '/groups/:id',
-    summary: 'Rename, archive or restore a group',
-    body: groupDetails.extend({ archived: z.boolean() }).partial(),
+    summary: 'Rename a group, archive or restore it, or close or open it to newcomers',
+    body: groupDetails.extend({ archived: z.boolean(), closed: z.boolean() }).partial(),
     reply: group,
     collection: 'groups',
   },
@@ -116,6 +131,22 @@ export const groupRoutes = defineRoutes({
     method: 'POST',
     path: '/groups/:id/code',
     summary: 'Replace the join code',
+    reply: group,
+    collection: 'groups',
+  },
+  handOverGroup: {
+    method: 'PUT',
+    path: '/groups/:id/teacher',
+    summary: 'Hand a group to a colleague who is in it, and stay as a member',
+    body: z.object({ userId: id }),
+    reply: group,
+    collection: 'groups',
+  },
+  askToTeach: {
+    method: 'PUT',
+    path: '/groups/:id/teacher-request',
+    summary: 'Ask for a group back that you handed over, or withdraw the request',
+    body: z.object({ asksToTeach: z.boolean() }),
     reply: group,
     collection: 'groups',
   },
@@ -130,12 +161,14 @@ export const groupRoutes = defineRoutes({
   updateMember: {
     method: 'PATCH',
     path: '/groups/:id/members/:userId',
-    summary: 'Mute a member, set their register name (empty clears it), or let them back',
+    summary:
+      'Mute a member, set their register name (empty clears it), let them back, or decline their request to teach',
     body: z
       .object({
         muted: z.boolean(),
         registerName: optionalLine(maxLength.displayName).nullable(),
         status: z.literal('active'),
+        asksToTeach: z.literal(false),
       })
       .partial(),
     reply: member,

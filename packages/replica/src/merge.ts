@@ -1,4 +1,4 @@
-import { collectionNames, type Changes, type CollectionName } from '@textbook/contract';
+import { collectionNames, type Changes, type CollectionName, type Group } from '@textbook/contract';
 import {
   applyWrites,
   parentCollectionOf,
@@ -53,17 +53,29 @@ function cascade(tables: Tables, { collection, key }: Address): Write[] {
   });
 }
 
+/** A group that changes hands is seen otherwise, so what was held of it goes, to be fetched again. */
+function outdatedByHandOver(tables: Tables, { groups = [] }: Changes): Write[] {
+  return groups.flatMap((group) => {
+    const write = writeOf('groups', group);
+    const held = tables.groups[NO_PARENT]?.[group.id] as Group | undefined;
+    const changedHands = held && held.stamp < group.stamp && held.teaches !== group.teaches;
+    return changedHands ? cascade(tables, write) : [];
+  });
+}
+
 /**
  * What to write so that every record ends at its latest stamp, in whatever order replies and
  * frames arrive. It notes deletions in `tombstones`. With `replaceEqual` a record also replaces one
  * with the same stamp, which may lack the fields of a newer contract.
  */
 export function merge(
-  tables: Tables,
+  before: Tables,
   tombstones: Tombstones,
   changes: Changes,
   { replaceEqual = false } = {},
 ): Write[] {
+  const outdated = outdatedByHandOver(before, changes);
+  const tables = applyWrites(before, outdated);
   const writes: Write[] = [];
   for (const [collection, record] of listChanges(changes)) {
     const write = writeOf(collection, record);
@@ -83,9 +95,9 @@ export function merge(
     }
   }
   const deletions = writes.filter(({ record }) => !record);
-  if (deletions.length === 0) return writes;
+  if (deletions.length === 0) return [...outdated, ...writes];
   const merged = applyWrites(tables, writes);
-  return [...writes, ...deletions.flatMap((deletion) => cascade(merged, deletion))];
+  return [...outdated, ...writes, ...deletions.flatMap((deletion) => cascade(merged, deletion))];
 }
 
 /** Empties each address that still holds the very record that it held in `earlier`. */

@@ -24,8 +24,12 @@ export async function loadRecords(database: Queries, account: string): Promise<T
 }
 
 export async function storeWrites(tx: Queries, account: string, writes: Write[]): Promise<void> {
-  const puts = writes.filter(({ record }) => record);
-  const deletions = writes.filter(({ record }) => !record);
+  // Of several writes to one address the last counts, as in `applyWrites`.
+  const byAddress = new Map(
+    writes.map((write) => [`${write.collection}/${write.parent}/${write.key}`, write]),
+  );
+  const puts = [...byAddress.values()].filter(({ record }) => record);
+  const deletions = [...byAddress.values()].filter(({ record }) => !record);
   if (puts.length > 0) {
     await tx.run(
       `insert or replace into records

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { fields } from '@textbook/contract';
+import type { Db, Row } from '../db/schema';
 import { isPostgres, withSchool } from '../db/open';
 import { createWriter, type Write } from '../db/writer';
 import { endSessions, findByEmail, hashPassword } from '../features/accounts';
@@ -8,11 +9,20 @@ import { notifyingBus } from '../realtime/postgresBus';
 import type { Settings } from '../settings';
 
 /** A write whose events reach the school's running servers. */
-function transact(settings: Settings, work: (write: Write) => Promise<void>): Promise<void> {
-  return withSchool(settings, async (db) => {
+export function transact<Result>(
+  settings: Settings,
+  work: (write: Write) => Promise<Result>,
+): Promise<Result> {
+  return withSchool(settings, (db) => {
     const bus = isPostgres(settings.databaseUrl) ? notifyingBus : mailboxBus;
-    await createWriter(db, bus)(work);
+    return createWriter(db, bus)(work);
   });
+}
+
+export async function accountOf(db: Db, typedEmail: string): Promise<Row<'users'>> {
+  const [user] = await findByEmail(db, fields.email.safeParse(typedEmail).data ?? typedEmail);
+  if (!user) throw new Error(`No account has the address ${typedEmail}`);
+  return user;
 }
 
 function changeAccount(
@@ -21,11 +31,7 @@ function changeAccount(
   change: { passwordHash?: string; disabled?: boolean },
 ): Promise<void> {
   return transact(settings, async (write) => {
-    const [user] = await findByEmail(
-      write.db,
-      fields.email.safeParse(typedEmail).data ?? typedEmail,
-    );
-    if (!user) throw new Error(`No account has the address ${typedEmail}`);
+    const user = await accountOf(write.db, typedEmail);
     await write.db.updateTable('users').set(change).where('id', '=', user.id).execute();
     if (change.disabled !== false) await endSessions(write, user.id);
   });

@@ -3,6 +3,7 @@ import manifest from '../../../../package.json' with { type: 'json' };
 import { describeVariables, settingsFrom } from '../environment';
 import type { Settings } from '../settings';
 import { disable, enable, resetPassword } from './accounts';
+import { handOver } from './handOver';
 import { serve } from './serve';
 import { listSupportRequests } from './support';
 import { backUp } from './transfer/backup';
@@ -32,6 +33,11 @@ const commands = new Map<string, Command>(
       run: disable,
     },
     enable: { takes: 'EMAIL', summary: 'Let a disabled account sign in again', run: enable },
+    'hand-over': {
+      takes: 'FROM TO [GROUP]',
+      summary: 'Give the groups of a teacher who has left, or one of them, to a colleague',
+      run: handOver,
+    },
     backup: {
       takes: 'FOLDER',
       summary: 'Copy the school to a new folder. The server may be running',
@@ -53,7 +59,7 @@ const commands = new Map<string, Command>(
 const syntaxOf = (name: string, { takes }: Command): string => (takes ? `${name} ${takes}` : name);
 
 const table = (rows: [string, string][]): string =>
-  rows.map(([term, meaning]) => `  ${term.padEnd(25)}${meaning}`).join('\n');
+  rows.map(([term, meaning]) => `  ${term.padEnd(27)}${meaning}`).join('\n');
 
 const help = (): string => `Usage: ${manifest.name} [COMMAND | --help | --version]
 

@@ -22,6 +22,7 @@ export const primaryKeys: { [Table in KeyedTable]: (keyof Tables[Table] & string
   groups: ['id'],
   memberships: ['groupId', 'userId'],
   materials: ['id'],
+  formerOwners: ['materialId', 'userId'],
   shares: ['materialId', 'groupId'],
   posts: ['id'],
   comments: ['id'],

@@ -86,6 +86,7 @@ export interface Tables {
     joinCode: string | null;
     grading: NullableJson<Grading>;
     archived: boolean;
+    closed: boolean;
     createdAt: string;
     stamp: string;
   };
@@ -94,6 +95,9 @@ export interface Tables {
     groupId: string;
     userId: string;
     teaches: boolean;
+    /** They have handed the group to a colleague, and may ask for it back. */
+    taught: boolean;
+    asksToTeach: boolean;
     active: boolean;
     left: boolean;
     muted: boolean;
@@ -136,6 +140,8 @@ export interface Tables {
     stamp: string;
     deleted: boolean;
   };
+  /** Whose material it was until it passed to a colleague, so that their devices hear of it. */
+  formerOwners: { materialId: string; userId: string; stamp: string };
   shares: {
     materialId: string;
     groupId: string;

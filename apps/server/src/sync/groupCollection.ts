@@ -92,7 +92,7 @@ export function groupCollection<
         .where(matching(table, { groupId: viewer.groupId }))
         .where(mayBeNews(storage, undefined))
         .execute();
-      return rows.flatMap((row) => view(row as Found) ?? []);
+      return rows.flatMap((row) => view(row as Found) ?? []).filter(({ deleted }) => !deleted);
     },
   };
 }

@@ -8,6 +8,7 @@ import * as materialPosts from './006-material-posts';
 import * as pictures from './007-pictures';
 import * as termGrades from './008-term-grades';
 import * as homeworkAndPhotos from './010-homework-and-photos';
+import * as handOver from './011-hand-over';
 
 /** Run in the order of their names. A released migration never changes: add the next one. */
 export const migrations: Record<string, Migration> = {
@@ -20,4 +21,5 @@ export const migrations: Record<string, Migration> = {
   '007-pictures': pictures,
   '008-term-grades': termGrades,
   '010-homework-and-photos': homeworkAndPhotos,
+  '011-hand-over': handOver,
 };

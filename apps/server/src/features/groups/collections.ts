@@ -30,7 +30,7 @@ export function listAccess(db: Db, { userId, id }: Scope): Promise<GroupAccess[]
     .innerJoin('groups', 'groups.id', 'memberships.groupId')
     .innerJoin('users', 'users.id', 'groups.teacherId')
     .selectAll('groups')
-    .select(['groupId', 'userId', 'teaches', 'active', 'left', 'muted'])
+    .select(['groupId', 'userId', 'teaches', 'taught', 'asksToTeach', 'active', 'left', 'muted'])
     .select(['joinedAt', 'joinedStamp', 'accessStamp'])
     .select(['users.displayName as teacherName', 'users.email as teacherEmail']);
   if (userId) query = query.where('userId', '=', userId);
@@ -46,6 +46,7 @@ export function toGroup(access: GroupAccess): Group {
     return { ...known, ...blank, archived: false, muted: false, stamp: accessStamp, deleted: true };
   }
   const { teacherName, name, subject, term, archived, muted, joinCode, grading } = access;
+  const { closed, taught, asksToTeach } = access;
   return {
     ...known,
     teacherName,
@@ -53,7 +54,8 @@ export function toGroup(access: GroupAccess): Group {
     name,
     subject,
     term,
-    ...(teaches && joinCode && { joinCode }),
+    ...(teaches && joinCode && { joinCode, closed }),
+    ...(taught && { asksToTeach }),
     ...(teaches && grading && { grading }),
     archived,
     muted,
@@ -70,20 +72,29 @@ export const groups = derivedCollection({
 
 export type MemberRow = Row<'memberships'> & Pick<Row<'users'>, 'role' | 'email'>;
 
-/** Everyone who is or was in a group, its teacher aside. */
-export function selectMembers(
-  db: Db,
-): SelectQueryBuilder<Tables, 'memberships' | 'users', MemberRow> {
+type MemberQuery = SelectQueryBuilder<Tables, 'memberships' | 'users', MemberRow>;
+
+export function selectMemberships(db: Db): MemberQuery {
   return db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
     .selectAll('memberships')
-    .select(['users.role', 'users.email'])
-    .where('teaches', '=', false);
+    .select(['users.role', 'users.email']);
 }
 
-function forClassmates({ groupId, userId, displayName, nameStamp }: MemberRow): Member {
-  return { groupId, userId, displayName, stamp: nameStamp, deleted: false };
+/** Everyone who is or was in a group, its teacher aside. */
+export const selectMembers = (db: Db): MemberQuery =>
+  selectMemberships(db).where('teaches', '=', false);
+
+function forClassmates({ groupId, userId, displayName, taught, nameStamp }: MemberRow): Member {
+  return {
+    groupId,
+    userId,
+    displayName,
+    ...(taught && { taught }),
+    stamp: nameStamp,
+    deleted: false,
+  };
 }
 
 export function forTeacher(row: MemberRow): Member {
@@ -96,12 +107,23 @@ export function forTeacher(row: MemberRow): Member {
     ...(termOverride && { termOverride }),
     ...(termComment && { termComment }),
   };
-  return { ...forClassmates(row), role, ...standing, ...term, stamp };
+  const request = row.asksToTeach ? ({ asksToTeach: true } as const) : {};
+  return { ...forClassmates(row), role, ...standing, ...request, stamp };
+}
+
+/** The teacher is no member. One who was a member until a hand-over has a tombstone. */
+function unlessTeacher(view: (row: MemberRow) => Member): (row: MemberRow) => Member | undefined {
+  return (row) => {
+    if (!row.teaches) return view(row);
+    const { groupId, userId, joinedStamp: stamp } = row;
+    const tombstone = { groupId, userId, displayName: '', stamp, deleted: true };
+    return stamp === row.firstJoinedStamp ? undefined : tombstone;
+  };
 }
 
 export const members = groupCollection({
   name: 'members',
   table: 'memberships',
-  select: selectMembers,
-  views: { teacher: forTeacher, member: forClassmates },
+  select: selectMemberships,
+  views: { teacher: unlessTeacher(forTeacher), member: unlessTeacher(forClassmates) },
 });

@@ -60,6 +60,7 @@ export async function addGroup(
     joinCode: await unusedCode(db),
     grading: null,
     archived: false,
+    closed: false,
     createdAt: write.now,
   });
   await addMembership(write, membership, true);

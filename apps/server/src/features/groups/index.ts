@@ -1,4 +1,5 @@
 import { changeJoinCode, createGroup, listGroups, updateGroup } from './groups';
+import { askToTeach, handOverGroup } from './handOver';
 import { joinGroup, leaveGroup, listMembers, removeMember, updateMember } from './members';
 
 export {
@@ -13,6 +14,7 @@ export {
 export { renameInGroups, withdrawFromGroups } from './accountChanges';
 export { addGroup } from './groups';
 export { forTeacher, groups, listAccess, members, selectMembers, toGroup } from './collections';
+export { replaceTeacher } from './handOver';
 
 export const groupHandlers = {
   listGroups,
@@ -20,6 +22,8 @@ export const groupHandlers = {
   joinGroup,
   updateGroup,
   changeJoinCode,
+  handOverGroup,
+  askToTeach,
   leaveGroup,
   listMembers,
   updateMember,

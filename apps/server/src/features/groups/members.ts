@@ -5,10 +5,17 @@ import type { Write } from '../../db/writer';
 import type { Context, Handlers } from '../../http/handler';
 import { pagedList } from '../../http/lists';
 import { refuse } from '../../refusal';
-import { mayBeNews } from '../../sync/collection';
+import { isNews, mayBeNews } from '../../sync/collection';
 import { limitGuesses } from '../throttles';
 import { findAccess, memberOf, requireOpen, teacherOf } from './access';
-import { forTeacher, members, selectMembers, toGroup, type MemberRow } from './collections';
+import {
+  forTeacher,
+  members,
+  selectMembers,
+  selectMemberships,
+  toGroup,
+  type MemberRow,
+} from './collections';
 import { addMembership, changeMembership, checkRoom } from './memberships';
 
 /** To a removed member the code is as unknown as a wrong one. */
@@ -24,7 +31,7 @@ async function enter(
   if (access?.active) return toGroup(access);
   if (access && !access.left) return null;
 
-  requireOpen(group);
+  if (requireOpen(group).closed) refuse('groupClosed');
   const key = { groupId: group.id, userId: viewer.id };
   await checkRoom(db, settings.limits, key);
   if (access) await changeMembership(write, access, { active: true, left: false });
@@ -51,13 +58,14 @@ export const leaveGroup: Handlers['leaveGroup'] = ({ transact, viewer, params })
 
 export const listMembers: Handlers['listMembers'] = async ({ db, viewer, params, query }) => {
   const access = await teacherOf(db, viewer.id, params.id);
-  const rows = selectMembers(db)
+  const rows = selectMemberships(db)
     .where('groupId', '=', access.groupId)
     .where(mayBeNews(members.storage, query.since, access.joinedStamp));
   return pagedList(viewer, query, (range) =>
-    readPage(rows, { table: 'memberships', by: ['firstJoinedStamp', 'userId'] }, range, (row) =>
-      members.view(access, row),
-    ),
+    readPage(rows, { table: 'memberships', by: ['firstJoinedStamp', 'userId'] }, range, (row) => {
+      const member = members.view(access, row);
+      return member && isNews(member, query.since, access.joinedStamp) ? member : undefined;
+    }),
   );
 };
 
@@ -74,12 +82,13 @@ async function pupilOf(
 export const updateMember: Handlers['updateMember'] = (context) =>
   context.transact(async (write) => {
     const pupil = await pupilOf(write.db, context);
-    const { muted, registerName, status } = context.body;
+    const { muted, registerName, status, asksToTeach } = context.body;
     const returns = status === 'active' && !pupil.active;
     if (returns && pupil.left) refuse('forbidden', 'They left, and can come back with the code');
     if (returns) await checkRoom(write.db, context.settings.limits, pupil);
     await changeMembership(write, pupil, {
       muted,
+      asksToTeach,
       registerName: registerName === '' ? null : registerName,
       active: returns || pupil.active,
     });

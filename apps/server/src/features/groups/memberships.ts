@@ -18,7 +18,7 @@ export async function checkRoom(db: Db, limits: Limits, { groupId, userId }: Key
 }
 
 /** A membership decides which groups and materials its user sees. One who joins must catch up. */
-function announceAccess(write: Write, userId: string, { joins }: { joins: boolean }): void {
+export function announceAccess(write: Write, userId: string, { joins }: { joins: boolean }): void {
   const event = joins ? () => stale : undefined;
   groups.announceTo(write, userId, event);
   materials.announceTo(write, userId, event);
@@ -53,6 +53,8 @@ export async function addMembership(write: Write, key: Key, teaches: boolean): P
   await members.put(write, {
     ...key,
     teaches,
+    taught: false,
+    asksToTeach: false,
     active: true,
     left: false,
     muted: false,
@@ -71,16 +73,21 @@ export async function addMembership(write: Write, key: Key, teaches: boolean): P
 /** The member hears only of what changes their own picture of the group. */
 export async function changeMembership(
   write: Write,
-  before: Key & Pick<Row<'memberships'>, 'active' | 'muted'>,
-  change: Partial<Pick<Row<'memberships'>, 'active' | 'left' | 'muted' | 'registerName'>>,
+  before: Key & Pick<Row<'memberships'>, 'active' | 'muted' | 'asksToTeach'>,
+  change: Partial<
+    Pick<Row<'memberships'>, 'active' | 'left' | 'muted' | 'asksToTeach' | 'registerName'>
+  >,
 ): Promise<void> {
   const { stamp, now } = write;
   const { active = before.active, muted = before.muted } = change;
   const joins = active && !before.active;
-  const noticed = active !== before.active || (active && muted !== before.muted);
+  const asksToTeach = active && (change.asksToTeach ?? before.asksToTeach);
+  const differs = muted !== before.muted || asksToTeach !== before.asksToTeach;
+  const noticed = active !== before.active || (active && differs);
 
   await members.update(write, before, {
     ...change,
+    asksToTeach,
     ...(joins && { joinedAt: now, joinedStamp: stamp }),
     ...(noticed && { accessStamp: stamp }),
   });

@@ -15,11 +15,18 @@ interface MaterialView {
   userId: string;
   row: Row<'materials'>;
   shares: ViewerShare[];
+  /** Set if the material was once theirs. */
+  passedOnStamp?: string;
 }
 
 /** Each material with each user who can or once could see it. */
 export async function viewMaterials(db: Db, { userId, id }: Scope): Promise<MaterialView[]> {
   let owned = db.selectFrom('materials').selectAll();
+  let passedOn = db
+    .selectFrom('formerOwners')
+    .innerJoin('materials', 'materials.id', 'materialId')
+    .selectAll('materials')
+    .select(['userId', 'formerOwners.stamp as passedOnStamp']);
   let shared = db
     .selectFrom('memberships')
     .innerJoin('shares', 'shares.groupId', 'memberships.groupId')
@@ -34,10 +41,12 @@ export async function viewMaterials(db: Db, { userId, id }: Scope): Promise<Mate
     .where((eb) => eb('active', '=', true).or('firstSharedStamp', '<', eb.ref('accessStamp')));
   if (userId) {
     owned = owned.where('ownerId', '=', userId);
+    passedOn = passedOn.where('userId', '=', userId);
     shared = shared.where('userId', '=', userId);
   }
   if (id) {
     owned = owned.where('id', '=', id);
+    passedOn = passedOn.where('id', '=', id);
     shared = shared.where('materials.id', '=', id);
   }
 
@@ -45,22 +54,27 @@ export async function viewMaterials(db: Db, { userId, id }: Scope): Promise<Mate
   for (const row of await owned.execute()) {
     views.set(row.ownerId + row.id, { userId: row.ownerId, row, shares: [] });
   }
+  for (const { passedOnStamp, ...row } of await passedOn.execute()) {
+    views.set(row.userId + row.id, { userId: row.userId, row, shares: [], passedOnStamp });
+  }
   for (const row of await shared.execute()) {
     const { groupId, active, unshared, shareStamp, joinedStamp, accessStamp } = row;
     const stamp = active ? later(shareStamp, joinedStamp) : accessStamp;
-    const shares = views.get(row.userId + row.id)?.shares ?? [];
+    const { shares = [], passedOnStamp } = views.get(row.userId + row.id) ?? {};
     shares.push({ groupId, live: active && !unshared, stamp });
-    // The later row of the two queries is the one that agrees with its shares.
-    views.set(row.userId + row.id, { userId: row.userId, row, shares });
+    // The row of the last query is the one that agrees with its shares.
+    views.set(row.userId + row.id, { userId: row.userId, row, shares, passedOnStamp });
   }
   return [...views.values()];
 }
 
-export function toMaterial({ userId, row, shares }: MaterialView): Material {
+export function toMaterial({ userId, row, shares, passedOnStamp = '' }: MaterialView): Material {
   const { id, ownerId, createdAt } = row;
   const groupIds = shares.flatMap(({ live, groupId }) => (live ? groupId : [])).sort();
   const owns = ownerId === userId;
-  const accessStamp = shares.map(({ stamp }) => stamp).reduce(later, owns ? row.stamp : '');
+  const accessStamp = shares
+    .map(({ stamp }) => stamp)
+    .reduce(later, owns ? row.stamp : passedOnStamp);
   const known = { id, ownerId, createdAt, groupIds };
 
   if (row.deleted || (!owns && groupIds.length === 0)) {
@@ -116,4 +130,13 @@ export async function visibleMaterial(
 export async function ownMaterial(db: Db, userId: string, id: string): Promise<Material> {
   const { material } = await visibleMaterial(db, userId, id);
   return material.ownerId === userId ? material : refuse('forbidden');
+}
+
+/** For attaching or quoting: her own, or a colleague's that came with a group that she now teaches. */
+export async function usableMaterial(db: Db, userId: string, id: string): Promise<Material> {
+  const { material } = await visibleMaterial(db, userId, id);
+  if (material.ownerId === userId) return material;
+  const taught = db.selectFrom('groups').select('id').where('teacherId', '=', userId);
+  const found = await taught.where('id', 'in', material.groupIds).executeTakeFirst();
+  return found ? material : refuse('forbidden');
 }

@@ -20,7 +20,8 @@ export const libraryHandlers = {
       const subjectId = placement && !placement.deleted ? placement.subjectId : null;
       const stamp = later(material.stamp, placement?.stamp ?? '');
       const isPrivate = !material.deleted && material.groupIds.length === 0;
-      const own = material.ownerId === userId ? [{ groupId: null, live: isPrivate }] : [];
+      const wasOwn = material.ownerId === userId || view.passedOnStamp;
+      const own = wasOwn ? [{ groupId: null, live: isPrivate }] : [];
 
       return [...view.shares, ...own]
         .filter(({ live }) => isNews({ stamp, deleted: !live }, query.since))

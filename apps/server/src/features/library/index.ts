@@ -1,3 +1,11 @@
-export { materials, ownMaterial, readMaterials, visibleMaterial } from './collection';
+export {
+  materials,
+  ownMaterial,
+  readMaterials,
+  usableMaterial,
+  viewMaterials,
+  visibleMaterial,
+} from './collection';
 export { libraryHandlers } from './handlers';
+export { materialIdsOf, passOn } from './ownership';
 export { keepShares, share, sharedGroupIds, unshare, unshareUnlessKept } from './shares';

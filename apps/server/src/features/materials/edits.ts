@@ -1,14 +1,16 @@
 import { editSet, type Material } from '@textbook/contract';
 import type { Write } from '../../db/writer';
 import type { Handlers } from '../../http/handler';
-import { teacherOfAll } from '../groups';
-import { materials, ownMaterial, readMaterials, unshare } from '../library';
+import { findAccess, teacherOfAll } from '../groups';
+import { materials, ownMaterial, passOn, readMaterials, unshare, viewMaterials } from '../library';
 import { postMaterial, renameAutomaticPosts, withdrawAutomaticPosts } from '../wall';
 import { discardFiles } from './storedFiles';
 
-async function withdraw(write: Write, materialId: string, groupId: string): Promise<void> {
-  await unshare(write, materialId, groupId);
-  await withdrawAutomaticPosts(write, materialId, groupId);
+/** A group that she has handed to a colleague keeps the material. */
+async function withdraw(write: Write, { id, ownerId }: Material, groupId: string): Promise<void> {
+  if (!(await findAccess(write.db, ownerId, groupId))?.teaches) return;
+  await unshare(write, id, groupId);
+  await withdrawAutomaticPosts(write, id, groupId);
 }
 
 export const updateMaterial: Handlers['updateMaterial'] = ({ transact, viewer, params, body }) =>
@@ -21,7 +23,7 @@ export const updateMaterial: Handlers['updateMaterial'] = ({ transact, viewer, p
 
     await materials.update(write, old, details);
     for (const groupId of old.groupIds) {
-      if (!groupIds.includes(groupId)) await withdraw(write, old.id, groupId);
+      if (!groupIds.includes(groupId)) await withdraw(write, old, groupId);
     }
     if (details.title && details.title !== old.title)
       await renameAutomaticPosts(write, old.id, details.title);
@@ -30,15 +32,18 @@ export const updateMaterial: Handlers['updateMaterial'] = ({ transact, viewer, p
   });
 
 async function remove(write: Write, material: Material): Promise<void> {
+  for (const groupId of material.groupIds) await withdraw(write, material, groupId);
+  if (await passOn(write, material.id, { leaving: true })) return;
   await materials.update(write, material, { title: '', subject: '', deleted: true });
-  for (const groupId of material.groupIds) await withdraw(write, material.id, groupId);
   await discardFiles(write.db, material);
 }
 
 export const deleteMaterial: Handlers['deleteMaterial'] = ({ transact, viewer, params }) =>
   transact(async (write) => {
-    const [known] = await readMaterials(write.db, viewer.id, params.id);
-    if (known?.deleted && known.ownerId === viewer.id) return;
+    // A retry finds it deleted, or passed on.
+    const [known] = await viewMaterials(write.db, { userId: viewer.id, id: params.id });
+    if (known && (known.row.ownerId === viewer.id ? known.row.deleted : known.passedOnStamp))
+      return;
     await remove(write, await ownMaterial(write.db, viewer.id, params.id));
   });
 

@@ -9,7 +9,7 @@ import { checkLimit, refuse } from '../../refusal';
 import type { Limits } from '../../settings';
 import { inUtc, now } from '../../time';
 import { teacherOf, teacherOfAll } from '../groups';
-import { ownMaterial } from '../library';
+import { usableMaterial } from '../library';
 import { posts, toCountedPost } from './collections';
 import { addToGradebook, dueIn } from './gradedPosts';
 import { attachedIds, postAppeared, shareAttachments } from './publishing';
@@ -107,7 +107,7 @@ export const createPost: Handlers['createPost'] = async ({ transact, settings, v
     }
 
     await teacherOfAll(db, viewer.id, draft.groupIds);
-    for (const materialId of attachedIds(draft)) await ownMaterial(db, viewer.id, materialId);
+    for (const materialId of attachedIds(draft)) await usableMaterial(db, viewer.id, materialId);
     for (const groupId of draft.groupIds) {
       const count = await countRows(db.selectFrom('posts').where('groupId', '=', groupId));
       checkLimit(count + 1, settings.limits.postsPerGroup, 'posts on a wall');

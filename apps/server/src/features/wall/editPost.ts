@@ -6,7 +6,7 @@ import { wholeList } from '../../http/lists';
 import { checkLimit } from '../../refusal';
 import { inUtc, now } from '../../time';
 import { requireOpen, requireTeacher } from '../groups';
-import { keepShares, ownMaterial, share } from '../library';
+import { keepShares, usableMaterial, share } from '../library';
 import { posts, requireLive, toCountedPost } from './collections';
 import { removePost } from './erasure';
 import { dueIn, followInGradebook } from './gradedPosts';
@@ -44,7 +44,7 @@ async function edit(
   checkLimit(materialIds.length, maxCount.attachments, 'attachments');
   // Only what is newly attached is shared, so an edit never brings back what was unshared.
   const added = materialIds.filter((id) => !old.materialIds.includes(id));
-  for (const id of added) await ownMaterial(write.db, viewer.id, id);
+  for (const id of added) await usableMaterial(write.db, viewer.id, id);
   const reworded =
     title !== old.title ||
     body !== old.body ||
