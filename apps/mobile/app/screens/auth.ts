@@ -1,9 +1,11 @@
 import { SignInScreen, SignUpScreen } from '@/features/auth';
+import { InvitationScreen } from '@/features/groups';
 import type { FeatureEntry } from '../entries';
 
 export const auth: FeatureEntry = {
   screens: {
     SignIn: { component: SignInScreen, path: 'sign-in' },
     SignUp: { component: SignUpScreen, path: 'sign-up' },
+    Invitation: { component: InvitationScreen, path: 'join' },
   },
 };

@@ -1,4 +1,4 @@
-import { GroupFormScreen, GroupScreen, JoinGroupScreen } from '@/features/groups';
+import { GroupFormScreen, GroupScreen, InvitationOpener, JoinGroupScreen } from '@/features/groups';
 import type { FeatureEntry } from '../entries';
 
 export const groups: FeatureEntry = {
@@ -7,4 +7,5 @@ export const groups: FeatureEntry = {
     GroupForm: { component: GroupFormScreen, path: 'group-form' },
     Group: { component: GroupScreen, path: 'groups/:groupId/details' },
   },
+  Companion: InvitationOpener,
 };

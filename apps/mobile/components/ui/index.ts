@@ -16,6 +16,7 @@ export { List, type ListRef } from './List';
 export { Notice } from './Notice';
 export type { Option } from './options';
 export { ProgressRing } from './ProgressRing';
+export { QrCode } from './QrCode';
 export { Row, RowGroup, SectionTitle } from './Rows';
 export { Screen } from './Screen';
 export { ScreenBanner, ScreenFrame } from './ScreenFrame';

@@ -14,6 +14,7 @@ import {
 } from '@/components/ui';
 import { useDevice, useSignInEnded } from '@/data';
 import { useSubmit } from '@/features/errors';
+import { InvitationNotice } from '@/features/groups';
 import { confirmPlainHttp } from './confirmPlainHttp';
 import { emailInput } from './emailInput';
 import { ForgotPassword } from './ForgotPassword';
@@ -57,6 +58,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
             {t('tagline')}
           </Text>
         </View>
+        <InvitationNotice />
         {ended && <Notice message={t(ended)} />}
         <FormTextField
           {...emailInput}

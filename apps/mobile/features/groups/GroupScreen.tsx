@@ -8,6 +8,7 @@ import { Row, RowGroup, Screen } from '@/components/ui';
 import { useAccount } from '@/data';
 import { attempt } from '@/features/errors';
 import { GroupSettings } from './GroupSettings';
+import { AskToTeachRow, TeacherRequests } from './handOver';
 import { JoinCode } from './JoinCode';
 import { MemberRow } from './MemberRow';
 import { TeacherRow } from './TeacherRow';
@@ -34,6 +35,7 @@ function ForTeacher({ group }: { group: Group }): ReactNode {
     members.map((member) => <MemberRow key={member.userId} group={group} member={member} />);
   return (
     <>
+      <TeacherRequests group={group} />
       <JoinCode group={group} />
       <GroupSettings group={group} />
       <RowGroup title={t('members.count', { count: active.length })}>
@@ -68,6 +70,7 @@ function ForMember({ group }: { group: Group }): ReactNode {
         <TeacherRow group={group} />
       </RowGroup>
       <RowGroup>
+        {group.asksToTeach !== undefined && <AskToTeachRow group={group} />}
         <Row destructive icon="exit" label={t('leave.action')} onPress={leave} />
       </RowGroup>
     </>

@@ -3,9 +3,10 @@ import type { Group } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm, showMenu } from '@/components/modals';
-import { Row, RowGroup, toast } from '@/components/ui';
+import { Row, RowGroup, Switch, toast } from '@/components/ui';
 import { useAccount, useGroupIsWhole, useRecords } from '@/data';
 import { attempt } from '@/features/errors';
+import { useChooseColleague } from './handOver';
 
 /** What a teacher can do to a group as a whole. */
 export function GroupSettings({ group }: { group: Group }): ReactNode {
@@ -13,6 +14,7 @@ export function GroupSettings({ group }: { group: Group }): ReactNode {
   const account = useAccount();
   const navigation = useNavigation();
   const { id, name, archived } = group;
+  const chooseColleague = useChooseColleague(group);
   const whole = useGroupIsWhole(id);
   const posts = useRecords('posts', id);
 
@@ -78,6 +80,15 @@ export function GroupSettings({ group }: { group: Group }): ReactNode {
         />
       )}
       {!archived && <Row icon="key" label={t('code.change')} onPress={changeCode} />}
+      {!archived && (
+        <Switch
+          icon="lock-closed"
+          label={t('closed.action')}
+          value={group.closed ?? false}
+          onChange={(closed) => attempt(account.call('updateGroup', { params: { id }, body: { closed } }))}
+        />
+      )}
+      <Row icon="swap-horizontal" label={t('handOver.action')} onPress={chooseColleague} />
       <Row
         icon="archive"
         label={t(archived ? 'archive.restore' : 'archive.action')}

@@ -1,22 +1,28 @@
-import type { Group } from '@textbook/contract';
-import type { ReactNode } from 'react';
+import { joinLink, type Group } from '@textbook/contract';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, Text, toast } from '@/components/ui';
+import { Dialog } from '@/components/modals';
+import { Button, Card, Notice, QrCode, Text, toast } from '@/components/ui';
+import { useAccount } from '@/data';
 import { copyText } from '@/platform/clipboard';
 import { canShareText, shareText } from '@/platform/shareText';
 
 /** The code, large enough to hold up to a class. Only a group's teacher has it. */
 export function JoinCode({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation('groups');
-  const { name, joinCode: code, archived } = group;
+  const { server } = useAccount();
+  const [showsQr, setShowsQr] = useState(false);
+  const { name, joinCode: code, archived, closed } = group;
   if (!code || archived) return null;
+  if (closed) return <Notice tone="muted" icon="lock-closed" message={t('closed.notice')} />;
+  const link = joinLink(server, code);
 
-  const copy = async (): Promise<void> => {
-    if (await copyText(code)) toast.success(t('code.copied'));
+  const copy = async (text: string, done: string): Promise<void> => {
+    if (await copyText(text)) toast.success(done);
   };
   const share = (): Promise<void> =>
-    shareText(t('code.invitation', { name, code })).catch(() => toast.error(t('code.shareFailed')));
+    shareText(t('code.invitation', { name, code, link })).catch(() => toast.error(t('code.shareFailed')));
   const button = { compact: true, variant: 'secondary', className: 'grow' } as const;
 
   return (
@@ -33,11 +39,21 @@ export function JoinCode({ group }: { group: Group }): ReactNode {
         </Text>
       </View>
       <View className="flex-row flex-wrap gap-2">
-        <Button {...button} icon="copy-outline" label={t('code.copy')} onPress={copy} />
+        <Button {...button} icon="copy-outline" label={t('code.copy')} onPress={() => copy(code, t('code.copied'))} />
+        <Button {...button} icon="link-outline" label={t('code.copyLink')} onPress={() => copy(link, t('code.linkCopied'))} />
+        <Button {...button} icon="qr-code-outline" label={t('code.qr')} onPress={() => setShowsQr(true)} />
         {canShareText && (
           <Button {...button} icon="share-outline" label={t('code.share')} onPress={share} />
         )}
       </View>
+      {showsQr && (
+        <Dialog title={name} message={t('code.qrHint')} onClose={() => setShowsQr(false)}>
+          <QrCode text={link} label={t('code.qr')} />
+          <Text variant="code" tone="accent" className="text-center">
+            {code}
+          </Text>
+        </Dialog>
+      )}
     </Card>
   );
 }

@@ -1,17 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
 import { routes } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGoBack } from '@/components/navigation';
+import { useGoBack, type ScreenProps } from '@/components/navigation';
 import { Button, FormTextField, Notice, Screen, toast, useSchemaForm } from '@/components/ui';
 import { fonts } from '@/contexts/tokens';
 import { useAccount } from '@/data';
 import { useSubmit } from '@/features/errors';
 
-export function JoinGroupScreen(): ReactNode {
+export function JoinGroupScreen({ route }: ScreenProps<'JoinGroup'>): ReactNode {
+  const linked = route.params?.code;
+  return <JoinForm key={linked} linked={linked} />;
+}
+
+function JoinForm({ linked }: { linked: string | undefined }): ReactNode {
   const { t } = useTranslation('groups');
   const account = useAccount();
+  const navigation = useNavigation();
   const goBack = useGoBack();
-  const form = useSchemaForm(routes.joinGroup.body, { code: '' });
+  const form = useSchemaForm(routes.joinGroup.body, { code: linked ?? '' });
 
   const { submit: join } = useSubmit(form, {
     async send(body) {
@@ -21,9 +28,10 @@ export function JoinGroupScreen(): ReactNode {
     },
     onDone({ name }) {
       toast.success(t('join.done', { name }));
-      goBack();
+      if (linked) navigation.navigate('Tabs', { screen: 'Groups' }, { pop: true });
+      else goBack();
     },
-    fields: { codeNotFound: 'code' },
+    fields: { codeNotFound: 'code', groupClosed: 'code' },
   });
 
   return (
@@ -32,8 +40,8 @@ export function JoinGroupScreen(): ReactNode {
         control={form.control}
         name="code"
         label={t('join.code')}
-        hint={t('join.hint')}
-        autoFocus
+        hint={t(linked ? 'join.linked' : 'join.hint')}
+        autoFocus={!linked}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -32,6 +32,16 @@ export function MemberRow({ group, member }: { group: Group; member: Member }): 
     if (agreed) await attempt(account.call('removeMember', { params }));
   }
 
+  async function bar(): Promise<void> {
+    const agreed = await confirm({
+      title: t('members.barTitle', { name }),
+      message: t('members.barMessage'),
+      confirmLabel: t('members.bar'),
+      destructive: true,
+    });
+    if (agreed) await attempt(account.call('removeMember', { params }));
+  }
+
   const letBack = (): Promise<unknown> =>
     attempt(account.call('updateMember', { params, body: { status: 'active' } }));
 
@@ -72,6 +82,9 @@ export function MemberRow({ group, member }: { group: Group; member: Member }): 
         />
       )}
       {!active && member.left && <Tag tone="muted" label={t('members.left')} />}
+      {!active && member.left && (
+        <Button compact variant="secondary" label={t('members.bar')} onPress={bar} />
+      )}
       {!active && !member.left && !archived && (
         <Button compact variant="secondary" label={t('members.letBack')} onPress={letBack} />
       )}

@@ -1,6 +1,8 @@
 export { GroupFormScreen } from './GroupFormScreen';
 export { GroupList } from './GroupList';
 export { GroupScreen } from './GroupScreen';
+export { TeacherRequests } from './handOver';
+export { InvitationNotice, InvitationOpener, InvitationScreen } from './invitation';
 export { JoinCode } from './JoinCode';
 export { JoinGroupScreen } from './JoinGroupScreen';
 export { TeacherRow } from './TeacherRow';

@@ -2,7 +2,10 @@ export {};
 
 declare module '@/components/navigation' {
   interface Routes {
-    JoinGroup: undefined;
+    /** A join link brings the code. */
+    JoinGroup: { code?: string } | undefined;
+    /** The same link, while nobody is signed in. */
+    Invitation: { code?: string } | undefined;
     /** Without an id, it creates a group. */
     GroupForm: { groupId: string } | undefined;
     /** The teacher's code, members and settings, or what a member needs to know. */
