@@ -31,7 +31,7 @@ export const CommentRow = memo(function CommentRow(props: Props): ReactNode {
   const { id, authorId, parentId, questionState, quote } = comment;
   const { t } = useTranslation('comments');
   const account = useAccount();
-  const { name, hint, label } = usePersonIn(group)(authorId);
+  const { name, hint, label, taught } = usePersonIn(group)(authorId);
   const delivery = useDelivery(id);
   const openMenu = useCommentMenu(group);
   const replyBegun = useAccountState((state) => !!selectLocal(state, commentDrafts)[id]?.body);
@@ -53,7 +53,7 @@ export const CommentRow = memo(function CommentRow(props: Props): ReactNode {
           <Text variant="label" weight="semibold" className="shrink">
             {name}
           </Text>
-          {authorId === group.teacherId ? <Tag label={t('teacher')} /> : <PersonHint hint={hint} />}
+          {authorId === group.teacherId || taught ? <Tag label={t('teacher')} /> : <PersonHint hint={hint} />}
           {!delivery && (
             <Text variant="caption" tone="muted">
               <Ago when={comment.createdAt} />

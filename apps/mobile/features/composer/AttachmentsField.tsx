@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Field, IconButton, Row, RowGroup } from '@/components/ui';
-import { useAccount, useRecordsByKey } from '@/data';
+import { useRecordsByKey } from '@/data';
+import { useMayPost } from '@/features/groups';
 import { MaterialPicker } from './MaterialPicker';
 
 interface Props {
@@ -14,9 +15,8 @@ interface Props {
 
 export function AttachmentsField({ value, onChange, error, children }: Props): ReactNode {
   const { t } = useTranslation('wall');
-  const { userId } = useAccount();
   const materials = useRecordsByKey('materials');
-  const own = Object.values(materials).filter(({ ownerId }) => ownerId === userId);
+  const own = Object.values(materials).filter(useMayPost());
   const attached = value.flatMap((id) => materials[id] ?? []);
   const [picking, setPicking] = useState(false);
 

@@ -1,6 +1,6 @@
-import { nameOf, type Group, type Member } from '@textbook/contract';
+import { nameOf, type Group, type Material, type Member } from '@textbook/contract';
 import { useMemo } from 'react';
-import { useRecords } from '@/data';
+import { useAccount, useRecords, useRecordsByKey } from '@/data';
 import { byName } from '@/locales/formats';
 
 export const describeGroup = ({ subject, term }: Group): string => `${subject} · ${term}`;
@@ -20,6 +20,13 @@ export function useGroups(): Group[] {
 /** The groups that the user teaches and can still post to. */
 export function useTaughtGroups(): Group[] {
   return useGroups().filter(({ teaches, archived }) => teaches && !archived);
+}
+
+/** Whether the user may attach or quote a material: her own, or one that came with a group. */
+export function useMayPost(): (material: Material) => boolean {
+  const { userId } = useAccount();
+  const groups = useRecordsByKey('groups');
+  return ({ ownerId, groupIds }) => ownerId === userId || groupIds.some((id) => groups[id]?.teaches);
 }
 
 /** For the group's teacher: who is in it, and who was, by name. */

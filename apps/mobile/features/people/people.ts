@@ -14,6 +14,8 @@ export interface Person {
   hint?: string;
   /** Both, for a title or a sentence. */
   label: string;
+  /** Set if they have handed the group to its present teacher. */
+  taught?: true;
 }
 
 export function toPerson(name: string, hint?: string): Person {
@@ -39,7 +41,7 @@ export function peopleOf(
   members: readonly Member[],
   studentHint: string,
 ): Map<string, Person> {
-  const known = new Map<string, Named & { email?: string; isTeacher?: true }>();
+  const known = new Map<string, Named & { email?: string; isTeacher?: true; taught?: true }>();
   for (const member of members) {
     // Of several memberships, one with a register name says most, and a past one least.
     const held = known.get(member.userId);
@@ -55,9 +57,11 @@ export function peopleOf(
   return new Map(
     [...known].map(([id, someone]) => {
       const name = nameOf(someone);
-      const poses = !someone.isTeacher && teacherKeys.some((key) => borrowsName(name, key));
+      const teaches = someone.isTeacher ?? someone.taught;
+      const poses = !teaches && teacherKeys.some((key) => borrowsName(name, key));
       const hint = someone.email || studentHint;
-      return [id, toPerson(name, poses || namesakes.has(someone) ? hint : undefined)];
+      const person = toPerson(name, poses || namesakes.has(someone) ? hint : undefined);
+      return [id, someone.taught ? { ...person, taught: true } : person];
     }),
   );
 }

@@ -7,7 +7,7 @@ import type { ScreenProps } from '@/components/navigation';
 import { Button, EmptyState, List, Notice, RowGroup, Screen } from '@/components/ui';
 import { useAccount, useAccountState } from '@/data';
 import { StrandedComments, UnsentNotice } from '@/features/comments';
-import { describeGroup, JoinCode, TeacherRow, useMembers, WithGroup } from '@/features/groups';
+import { describeGroup, JoinCode, TeacherRequests, TeacherRow, useMembers, WithGroup } from '@/features/groups';
 import { PinnedStrip } from './PinnedStrip';
 import { PostCard } from './PostCard';
 import { selectFeed } from './selectors';
@@ -96,6 +96,7 @@ function WallHeader({ group }: { group: Group }): ReactNode {
           <TeacherRow group={group} />
         </RowGroup>
       )}
+      <TeacherRequests group={group} />
       {/* Until the class is in, and lessons have begun. */}
       {(members.length === 0 || published.length === 0) && <JoinCode group={group} />}
       <UnsentNotice groupId={group.id} />

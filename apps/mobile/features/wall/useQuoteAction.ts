@@ -7,7 +7,7 @@ import { selectGroupIsWhole, selectRecords, useAccount, useRecord } from '@/data
 import { startQuestion } from '@/features/comments';
 import { draftQuote } from '@/features/composer';
 import { attempt } from '@/features/errors';
-import { useGroups, useTaughtGroups } from '@/features/groups';
+import { useGroups, useMayPost, useTaughtGroups } from '@/features/groups';
 import { postToAskOn } from './feed';
 
 interface QuoteAction {
@@ -22,6 +22,7 @@ export function useQuoteAction(materialId: string): QuoteAction | null {
   const account = useAccount();
   const { navigate } = useNavigation();
   const material = useRecord('materials', materialId);
+  const mayPost = useMayPost();
   const teaches = useTaughtGroups().length > 0;
   const sharing = useGroups().filter(
     ({ id, archived }) => !archived && material?.groupIds.includes(id),
@@ -57,7 +58,7 @@ export function useQuoteAction(materialId: string): QuoteAction | null {
     else toast.info(t(allowed.length > 0 ? 'quote.noPost' : 'errors:api.muted'));
   }
 
-  if (material?.ownerId === account.userId) {
+  if (material && mayPost(material)) {
     return teaches ? { label: t('quote.post'), icon: 'megaphone-outline', run: post } : null;
   }
   return sharing.length > 0

@@ -27,7 +27,7 @@ interface Definition<
 
 /** What a viewer may do in the group of the row that they asked for. */
 export type Standing = GroupViewer &
-  Pick<Row<'groups'>, 'teacherId' | 'archived'> &
+  Pick<Row<'groups'>, 'archived'> &
   Pick<Row<'memberships'>, 'muted'>;
 
 export interface GroupCollection<Name extends CollectionName, Table extends StampedTable, Found>
@@ -75,14 +75,14 @@ export function groupCollection<
       const found = await selectRows(db, storage)
         .innerJoin('memberships', 'memberships.groupId', `${table}.groupId`)
         .innerJoin('groups', 'groups.id', `${table}.groupId`)
-        .select(['teacherId', 'archived', 'teaches', 'muted', 'joinedStamp'])
+        .select(['archived', 'teaches', 'muted', 'joinedStamp'])
         .where(matching(table, { id }))
         .where('memberships.userId', '=', userId)
         .where('memberships.active', '=', true)
         .executeTakeFirst();
-      const { teacherId, archived, teaches, muted, joinedStamp, ...row } = (found ??
+      const { archived, teaches, muted, joinedStamp, ...row } = (found ??
         refuse('notFound')) as unknown as Standing;
-      const standing = { groupId: row.groupId, teacherId, archived, teaches, muted, joinedStamp };
+      const standing = { groupId: row.groupId, archived, teaches, muted, joinedStamp };
       return viewOf(standing)(row as Found) ? { row: row as Found, standing } : refuse('notFound');
     },
 

@@ -112,5 +112,5 @@ export const deleteComment: Handlers['deleteComment'] = ({ transact, viewer, par
       comment,
     }));
     await changeCount(write, row.postId, -1);
-    if (row.parentId) await reopenIfUnanswered(write, row.parentId, standing.teacherId);
+    if (row.parentId) await reopenIfUnanswered(write, row.parentId);
   });

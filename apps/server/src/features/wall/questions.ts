@@ -12,20 +12,21 @@ export async function answerQuestion(write: Write, id: string): Promise<void> {
   await comments.update(write, question, { questionState: 'answered' });
 }
 
-export async function reopenIfUnanswered(
-  write: Write,
-  id: string,
-  teacherId: string,
-): Promise<void> {
+export async function reopenIfUnanswered(write: Write, id: string): Promise<void> {
   const question = await commentById(write.db, id);
   if (question?.questionState !== 'answered' || question.deleted) return;
+  const teachers = write.db
+    .selectFrom('memberships')
+    .select('userId')
+    .where('groupId', '=', question.groupId)
+    .where((eb) => eb.or({ teaches: true, taught: true }));
   const answer = await write.db
     .selectFrom('comments')
     .select('id')
     .where('postId', '=', question.postId)
     .where('parentId', '=', id)
     .where('deleted', '=', false)
-    .where((eb) => eb('endorsed', '=', true).or('authorId', '=', teacherId))
+    .where((eb) => eb('endorsed', '=', true).or('authorId', 'in', teachers))
     .limit(1)
     .executeTakeFirst();
   if (!answer) await comments.update(write, question, { questionState: 'open' });
@@ -57,7 +58,7 @@ export const endorseReply: Handlers['endorseReply'] = ({ transact, viewer, param
 
     const reply = await comments.update(write, comment, { endorsed: body.endorsed });
     if (body.endorsed) await answerQuestion(write, questionId);
-    else await reopenIfUnanswered(write, questionId, standing.teacherId);
+    else await reopenIfUnanswered(write, questionId);
     const question = await commentById(write.db, questionId);
     return wholeList(viewer, (question ? [reply, question] : [reply]).map(toComment));
   });
