@@ -53,7 +53,11 @@ export const CommentRow = memo(function CommentRow(props: Props): ReactNode {
           <Text variant="label" weight="semibold" className="shrink">
             {name}
           </Text>
-          {authorId === group.teacherId || taught ? <Tag label={t('teacher')} /> : <PersonHint hint={hint} />}
+          {authorId === group.teacherId || taught ? (
+            <Tag label={t('teacher')} />
+          ) : (
+            <PersonHint hint={hint} />
+          )}
           {!delivery && (
             <Text variant="caption" tone="muted">
               <Ago when={comment.createdAt} />

@@ -85,7 +85,9 @@ export function GroupSettings({ group }: { group: Group }): ReactNode {
           icon="lock-closed"
           label={t('closed.action')}
           value={group.closed ?? false}
-          onChange={(closed) => attempt(account.call('updateGroup', { params: { id }, body: { closed } }))}
+          onChange={(closed) =>
+            attempt(account.call('updateGroup', { params: { id }, body: { closed } }))
+          }
         />
       )}
       <Row icon="swap-horizontal" label={t('handOver.action')} onPress={chooseColleague} />

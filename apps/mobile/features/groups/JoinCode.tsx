@@ -22,7 +22,9 @@ export function JoinCode({ group }: { group: Group }): ReactNode {
     if (await copyText(text)) toast.success(done);
   };
   const share = (): Promise<void> =>
-    shareText(t('code.invitation', { name, code, link })).catch(() => toast.error(t('code.shareFailed')));
+    shareText(t('code.invitation', { name, code, link })).catch(() =>
+      toast.error(t('code.shareFailed')),
+    );
   const button = { compact: true, variant: 'secondary', className: 'grow' } as const;
 
   return (
@@ -39,9 +41,24 @@ export function JoinCode({ group }: { group: Group }): ReactNode {
         </Text>
       </View>
       <View className="flex-row flex-wrap gap-2">
-        <Button {...button} icon="copy-outline" label={t('code.copy')} onPress={() => copy(code, t('code.copied'))} />
-        <Button {...button} icon="link-outline" label={t('code.copyLink')} onPress={() => copy(link, t('code.linkCopied'))} />
-        <Button {...button} icon="qr-code-outline" label={t('code.qr')} onPress={() => setShowsQr(true)} />
+        <Button
+          {...button}
+          icon="copy-outline"
+          label={t('code.copy')}
+          onPress={() => copy(code, t('code.copied'))}
+        />
+        <Button
+          {...button}
+          icon="link-outline"
+          label={t('code.copyLink')}
+          onPress={() => copy(link, t('code.linkCopied'))}
+        />
+        <Button
+          {...button}
+          icon="qr-code-outline"
+          label={t('code.qr')}
+          onPress={() => setShowsQr(true)}
+        />
         {canShareText && (
           <Button {...button} icon="share-outline" label={t('code.share')} onPress={share} />
         )}

@@ -25,10 +25,16 @@ function useHandOver({ id, name: group }: Group): (colleague: Member) => Promise
     });
     if (!agreed) return;
     // The server takes no marks from a former teacher.
-    if (account.store.getState().outbox.some((entry) => entry.route === 'putGrade' && entry.state !== 'refused')) {
+    if (
+      account.store
+        .getState()
+        .outbox.some((entry) => entry.route === 'putGrade' && entry.state !== 'refused')
+    ) {
       return toast.error(t('handOver.marksUnsent'));
     }
-    const handed = await attempt(account.call('handOverGroup', { params: { id }, body: { userId } }));
+    const handed = await attempt(
+      account.call('handOverGroup', { params: { id }, body: { userId } }),
+    );
     if (handed) toast.success(t('handOver.done', { name }));
   };
 }
@@ -42,7 +48,13 @@ export function useChooseColleague(group: Group): () => void {
   return () =>
     showMenu({
       title: t('handOver.action'),
-      message: t(colleagues.length > 0 ? 'handOver.choose' : joinable ? 'handOver.nobody' : 'handOver.nobodyClosed'),
+      message: t(
+        colleagues.length > 0
+          ? 'handOver.choose'
+          : joinable
+            ? 'handOver.nobody'
+            : 'handOver.nobodyClosed',
+      ),
       actions: colleagues.map((colleague) => ({
         icon: 'person-outline',
         label: identify(colleague),
@@ -57,7 +69,12 @@ export function TeacherRequests({ group }: { group: Group }): ReactNode {
   const account = useAccount();
   const handOver = useHandOver(group);
   const decline = ({ userId }: Member): Promise<unknown> =>
-    attempt(account.call('updateMember', { params: { id: group.id, userId }, body: { asksToTeach: false } }));
+    attempt(
+      account.call('updateMember', {
+        params: { id: group.id, userId },
+        body: { asksToTeach: false },
+      }),
+    );
 
   return useMembers(group.id)
     .active.filter(({ asksToTeach }) => asksToTeach)
@@ -65,8 +82,19 @@ export function TeacherRequests({ group }: { group: Group }): ReactNode {
       <Card key={colleague.userId}>
         <Text weight="medium">{t('handOver.asks', { name: colleague.displayName })}</Text>
         <View className="flex-row flex-wrap gap-2">
-          <Button compact className="grow" variant="secondary" label={t('handOver.decline')} onPress={() => decline(colleague)} />
-          <Button compact className="grow" label={t('handOver.handBack')} onPress={() => handOver(colleague)} />
+          <Button
+            compact
+            className="grow"
+            variant="secondary"
+            label={t('handOver.decline')}
+            onPress={() => decline(colleague)}
+          />
+          <Button
+            compact
+            className="grow"
+            label={t('handOver.handBack')}
+            onPress={() => handOver(colleague)}
+          />
         </View>
       </Card>
     ));
@@ -82,7 +110,9 @@ export function AskToTeachRow({ group }: { group: Group }): ReactNode {
       icon="swap-horizontal"
       label={t(asked ? 'handOver.withdraw' : 'handOver.ask')}
       detail={t(asked ? 'handOver.waiting' : 'handOver.askHint', { name })}
-      onPress={() => attempt(account.call('askToTeach', { params: { id }, body: { asksToTeach: !asked } }))}
+      onPress={() =>
+        attempt(account.call('askToTeach', { params: { id }, body: { asksToTeach: !asked } }))
+      }
     />
   );
 }

@@ -26,7 +26,8 @@ export function useTaughtGroups(): Group[] {
 export function useMayPost(): (material: Material) => boolean {
   const { userId } = useAccount();
   const groups = useRecordsByKey('groups');
-  return ({ ownerId, groupIds }) => ownerId === userId || groupIds.some((id) => groups[id]?.teaches);
+  return ({ ownerId, groupIds }) =>
+    ownerId === userId || groupIds.some((id) => groups[id]?.teaches);
 }
 
 /** For the group's teacher: who is in it, and who was, by name. */

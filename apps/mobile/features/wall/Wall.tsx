@@ -7,7 +7,14 @@ import type { ScreenProps } from '@/components/navigation';
 import { Button, EmptyState, List, Notice, RowGroup, Screen } from '@/components/ui';
 import { useAccount, useAccountState } from '@/data';
 import { StrandedComments, UnsentNotice } from '@/features/comments';
-import { describeGroup, JoinCode, TeacherRequests, TeacherRow, useMembers, WithGroup } from '@/features/groups';
+import {
+  describeGroup,
+  JoinCode,
+  TeacherRequests,
+  TeacherRow,
+  useMembers,
+  WithGroup,
+} from '@/features/groups';
 import { PinnedStrip } from './PinnedStrip';
 import { PostCard } from './PostCard';
 import { selectFeed } from './selectors';

@@ -105,10 +105,13 @@ export default {
   handOver: {
     action: 'Hand over to a colleague',
     choose: 'These teachers are in the group.',
-    nobody: 'Give your colleague the join code. Once they have joined with a teacher’s account, you can choose them here.',
-    nobodyClosed: 'Your colleague has to join first, with a teacher’s account. Open or restore the group, and give them its code.',
+    nobody:
+      'Give your colleague the join code. Once they have joined with a teacher’s account, you can choose them here.',
+    nobodyClosed:
+      'Your colleague has to join first, with a teacher’s account. Open or restore the group, and give them its code.',
     title: 'Hand {{group}} to {{name}}?',
-    message: '{{name}} becomes its teacher, with its wall, books and grades. You stay as a member and no longer see the grades. You can have it back if they agree.',
+    message:
+      '{{name}} becomes its teacher, with its wall, books and grades. You stay as a member and no longer see the grades. You can have it back if they agree.',
     confirm: 'Hand over',
     done: '{{name}} now teaches this group',
     marksUnsent: 'Some of your marks have not been sent yet. Hand the group over once they have.',

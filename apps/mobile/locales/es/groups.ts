@@ -102,15 +102,19 @@ export default {
   },
   closed: {
     action: 'Cerrado a nuevos miembros',
-    notice: 'Este grupo está cerrado a nuevos miembros. Nadie puede entrar con su código, enlace o QR.',
+    notice:
+      'Este grupo está cerrado a nuevos miembros. Nadie puede entrar con su código, enlace o QR.',
   },
   handOver: {
     action: 'Ceder a otro docente',
     choose: 'Estos docentes están en el grupo.',
-    nobody: 'Dale el código de acceso. Cuando se una con una cuenta de docente, podrás elegirle aquí.',
-    nobodyClosed: 'Antes tiene que unirse con una cuenta de docente. Abre o restaura el grupo y dale el código.',
+    nobody:
+      'Dale el código de acceso. Cuando se una con una cuenta de docente, podrás elegirle aquí.',
+    nobodyClosed:
+      'Antes tiene que unirse con una cuenta de docente. Abre o restaura el grupo y dale el código.',
     title: '¿Ceder {{group}} a {{name}}?',
-    message: '{{name}} pasa a ser su docente, con el muro, los libros y las notas. Tú sigues como miembro y dejas de ver las notas. Podrás recuperarlo si acepta.',
+    message:
+      '{{name}} pasa a ser su docente, con el muro, los libros y las notas. Tú sigues como miembro y dejas de ver las notas. Podrás recuperarlo si acepta.',
     confirm: 'Ceder',
     done: '{{name}} es ahora docente de este grupo',
     marksUnsent: 'Aún hay notas sin enviar. Cede el grupo cuando se hayan enviado.',

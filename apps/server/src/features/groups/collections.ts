@@ -108,7 +108,7 @@ export function forTeacher(row: MemberRow): Member {
     ...(termComment && { termComment }),
   };
   const request = row.asksToTeach ? ({ asksToTeach: true } as const) : {};
-  return { ...forClassmates(row), role, ...standing, ...request, stamp };
+  return { ...forClassmates(row), role, ...standing, ...term, ...request, stamp };
 }
 
 /** The teacher is no member. One who was a member until a hand-over has a tombstone. */
