@@ -1,6 +1,6 @@
 import { createHash, createHmac, randomBytes } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
-import { MINUTE } from './time';
+import { MAX_SKEW_MS } from './time';
 
 export interface AccessClaims {
   userId: string;
@@ -22,9 +22,6 @@ export interface TokenSigner {
   mac(input: string): string;
 }
 
-/** Between servers of one school. */
-const MAX_CLOCK_SKEW_MS = 5 * MINUTE;
-
 export const random = (): string => randomBytes(32).toString('base64url');
 
 export const firstRefreshToken = (): string => `${random()}.${random()}`;
@@ -44,7 +41,7 @@ export function createTokenSigner(secret: string, accessTokenSeconds: number): T
         const claims: { sub: string; sid: string; exp: number } = verify(String(accessToken));
         const expiresAt = claims.exp * 1000;
         // One that was signed while the clock was fast must not last until then.
-        if (expiresAt > Date.now() + accessTokenSeconds * 1000 + MAX_CLOCK_SKEW_MS) return null;
+        if (expiresAt > Date.now() + accessTokenSeconds * 1000 + MAX_SKEW_MS) return null;
         return { userId: claims.sub, sessionId: claims.sid, expiresAt };
       } catch {
         return null;

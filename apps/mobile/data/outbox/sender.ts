@@ -48,10 +48,10 @@ export function createSender(options: SenderOptions): Sender {
     );
   }
 
-  async function refuse(batch: OutboxEntry[], refusal: FailureCode): Promise<void> {
-    const entries = queue.current(batch);
+  async function refuse(refused: OutboxEntry, refusal: FailureCode): Promise<void> {
+    const entries = queue.current([refused]);
     // Marking as read, or deleting, what no longer exists leaves nothing to do.
-    if (refusal === 'notFound' && !batch.some(holdsWork)) return queue.remove(entries);
+    if (refusal === 'notFound' && !holdsWork(refused)) return queue.remove(entries);
     await queue.put(entries.map((entry) => ({ ...entry, state: 'refused', refusal })));
   }
 
@@ -91,7 +91,7 @@ export function createSender(options: SenderOptions): Sender {
       if (mismatchOf(error)) return backOff(head.lane, Infinity);
       if (hasCode(error, 'sendingTooFast')) return slowDown(head);
       if (error instanceof ApiError && !error.transient) {
-        if (batch.length === 1) return refuse(batch, error.code);
+        if (batch.length === 1) return refuse(head, error.code);
         // A batch is refused whole, so it is halved until only the record at fault is left.
         const half = batch.length >> 1;
         await send(batch.slice(0, half));

@@ -1,9 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import { MINUTE } from '../time';
 import type { Db } from './schema';
-
-/** Servers' clocks differ a little. A date further ahead than this came from a wrong clock. */
-export const MAX_SKEW_MS = 5 * MINUTE;
 
 /** The first of a run of milliseconds that no other write has, as a stamp and as a date. */
 export interface Ticks {

@@ -1,6 +1,5 @@
 import type { BusEvent } from '../realtime/bus';
-import { DAY, isoTime } from '../time';
-import { MAX_SKEW_MS } from './clock';
+import { DAY, ERASURE_DELAY_MS, isoTime, MAX_SKEW_MS } from '../time';
 import { keyOf, primaryKeys, untyped, type AnyRow } from './rows';
 import type { Db, Tables } from './schema';
 
@@ -74,7 +73,7 @@ export async function correctFutureDates(db: Db, now: number, stamp: string): Pr
   // Those that cannot be moved show that it is today's clock that is wrong.
   if (future.length > 0 && moved.size === 0) return [];
 
-  const erasure = isoTime(now + 30 * DAY);
+  const erasure = isoTime(now + ERASURE_DELAY_MS);
   await db
     .updateTable('comments')
     .set({ eraseAt: erasure })

@@ -1,13 +1,10 @@
 import type { Db, Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
-import { DAY, fromNow } from '../../time';
+import { ERASURE_DELAY_MS, fromNow } from '../../time';
 import { comments, posts } from './collections';
 
-/** A deleted comment is never served, but the school may need it in a case of bullying. */
-const KEPT_MS = 30 * DAY;
-
 export function deletionMark(): Pick<Row<'comments'>, 'deleted' | 'eraseAt'> {
-  return { deleted: true, eraseAt: fromNow(KEPT_MS) };
+  return { deleted: true, eraseAt: fromNow(ERASURE_DELAY_MS) };
 }
 
 /** `trustedTime` does not follow a clock that jumps ahead. */
