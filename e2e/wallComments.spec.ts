@@ -42,7 +42,7 @@ test('Acceptance 8: Comments', async ({ given: { marta, ana, ben, group }, open 
   await button(student, 'Comment').click();
   await send(student, 'This is boring');
   for (const page of [teacher, classmate]) {
-    await button(page, '1 comment').click();
+    await button(page, '1 comment, 1 new').click();
     await expect(article(page, 'This is boring')).toContainText('Ana Ruiz');
   }
   await expectAccessible(classmate);

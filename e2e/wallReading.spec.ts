@@ -94,7 +94,7 @@ test('a wall, its unopened comments and its search work offline', async ({ schoo
   for (let count = 1; count <= 40; count++) await comment(marta, post, `Hint ${count}`);
   await comment(marta, post, 'FOTOSINTESIS needs light');
   const page = await open(ana, `groups/${group.id}`);
-  await expect(button(page, '41 comments')).toBeVisible();
+  await expect(button(page, '41 comments, 41 new')).toBeVisible();
   await goOffline(page);
   await page.reload();
 

@@ -69,6 +69,7 @@ const table = {
   placements: sync,
   postViews: sync,
   ticks: sync,
+  readMarks: sync,
 
   listGroups: [anyone],
   createGroup: [
@@ -104,7 +105,10 @@ const table = {
   addComment: [members, () => on(post, { body: 'Thanks' })],
   setQuestionState: [[404, 200, 404, 404, 403, 403], () => on(question, { state: 'closed' })],
   endorseReply: [teacher, () => on(reply, { endorsed: true })],
+  reportComment: [[404, 200, 404, 404, 200, 403], () => on(reply)],
+  closeReports: [teacher, () => on(reply)],
   deleteComment: [teacher, () => on(reply)],
+  deleteMemberComments: [teacher, () => on(group, undefined, { userId: pupil.id })],
   deletePost: [teacher, () => on(post)],
 
   listThreads: [anyone],

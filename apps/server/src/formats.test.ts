@@ -3,6 +3,7 @@ import { cp, readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { openRows, rangeText, splitIndex, wordAt } from '@textbook/book-text';
+import { spansCover } from '@textbook/contract';
 import { describe, expect, test } from 'vitest';
 import { admin, download, newStorage, onSqlite, serveFrom } from './admin/testing/schools';
 import { call, signIn } from './testing';
@@ -34,6 +35,11 @@ async function expectSampleSchool(url: string) {
     assessments: [{ title: 'Cells', date: '2027-01-04', maxScore: 20 }],
     grades: [{ studentId: ana.id, score: 17.3, comment: 'Good work' }],
   });
+
+  // Nothing from before there were read marks is news.
+  const { comments, members, readMarks } = await teacher.call('getChanges');
+  expect(comments).toMatchObject([{ createdStamp: null }]);
+  expect(spansCover(readMarks[0].spans, members[0].joinedStamp)).toBe(true);
 
   const pdf = await download(ana, book, 'File');
   expect(createHash('sha256').update(pdf).digest('hex')).toBe(book.sha256);

@@ -13,7 +13,7 @@ import {
 } from './features/accounts';
 import { materialJobs } from './features/materials';
 import { forgetLapsedThrottles } from './features/throttles';
-import { eraseDeletedComments, publishDuePosts } from './features/wall';
+import { eraseClosedReports, eraseDeletedComments, publishDuePosts } from './features/wall';
 import { givingWayTo } from './http/pacing';
 import { JobQueue } from './jobs/queue';
 import { repeat } from './jobs/repeat';
@@ -81,6 +81,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     closers.push(
       repeat(500, () => publishDuePosts(services), report),
       repeat(10 * MINUTE, async () => eraseDeletedComments(db, await expiryTime(db)), report),
+      repeat(10 * MINUTE, async () => eraseClosedReports(services, await expiryTime(db)), report),
       repeat(SWEEP_INTERVAL_MS, () => forgetExpiredSessions(db), report),
       repeat(10 * MINUTE, () => forgetLapsedThrottles(db), report),
       repeat(200, () => hub.sweep(), report),

@@ -6,9 +6,9 @@ import { group, member } from './groups';
 import { completion } from './homework';
 import { material } from './materials';
 import { message, thread } from './messages';
-import { annotation, placement, postView, slot, subject, tick } from './personal';
+import { annotation, placement, postView, readMark, slot, subject, tick } from './personal';
 import { defineRoutes, listQuery, paging } from './route';
-import { comment, post } from './wall';
+import { comment, post, report } from './wall';
 
 /**
  * Everything a device keeps, by collection, in the order of a catch-up: the Library first, and a
@@ -26,6 +26,7 @@ const collections = z.object({
   posts: z.array(post),
   comments: z.array(comment),
   completions: z.array(completion),
+  reports: z.array(report),
   assessments: z.array(assessment),
   grades: z.array(grade),
   threads: z.array(thread),
@@ -33,6 +34,7 @@ const collections = z.object({
   annotations: z.array(annotation),
   ticks: z.array(tick),
   postViews: z.array(postView),
+  readMarks: z.array(readMark),
 });
 
 export const collectionNames = collections.keyof().options;

@@ -61,6 +61,7 @@ export const member = z.object({
   /** Removed by their own choice, so only they can bring themselves back, with the code. */
   left: z.boolean().optional(),
   joinedAt: timestamp.optional(),
+  joinedStamp: timestamp.optional(),
   email: z.string().optional(),
   registerName: z.string().nullable().optional(),
   muted: z.boolean().optional(),

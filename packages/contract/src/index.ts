@@ -17,6 +17,7 @@ export * from './offlineEdits';
 export * from './personal';
 export * from './problems';
 export * from './routes';
+export * from './spans';
 export * from './version';
 export * from './wall';
 export * as fields from './fields';

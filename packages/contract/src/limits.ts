@@ -36,6 +36,7 @@ export const maxCount = {
   categories: 12,
   scaleSteps: 30,
   markMessages: 50,
+  readSpans: 100,
   syncBatch: 100,
   accountsOnDevice: 1000,
 } as const;

@@ -2,6 +2,7 @@ import type { RecordOf } from './changes';
 import { mergeFields, type Dated } from './edits';
 import { statusFitsScore } from './marks';
 import type { PersonalCollection } from './personal';
+import { joinSpans } from './spans';
 
 /** The collections whose records can be edited without a connection. */
 export type OfflineCollection = PersonalCollection | 'grades';
@@ -13,6 +14,8 @@ interface Rules<Item> {
   blanks?: Partial<Item>;
   /** Mends two edits that are each valid, but not together. */
   reconcile?(merged: Item, latest: Item): Item;
+  /** For a record that only grows: adds an edit to it, whichever is later. */
+  absorb?(held: Item, edit: Item): Item;
 }
 
 const rules: { [Name in OfflineCollection]: Rules<RecordOf<Name>> } = {
@@ -34,6 +37,15 @@ const rules: { [Name in OfflineCollection]: Rules<RecordOf<Name>> } = {
     // A score from release 0.1.0 has no status to change with it.
     reconcile: (grade) => (statusFitsScore(grade) ? grade : { ...grade, status: null }),
   },
+  readMarks: {
+    fields: ['spans', 'deleted'],
+    absorb(held, edit) {
+      const spans = joinSpans([...held.spans, ...edit.spans]);
+      return !held.deleted && spans.join() === held.spans.join()
+        ? held
+        : { ...held, spans, deleted: false };
+    },
+  },
 };
 
 export const editableFields = (name: OfflineCollection): readonly string[] => rules[name].fields;
@@ -50,8 +62,9 @@ export function joinEdits<Item extends Dated>(
   held: Item | undefined,
   edit: Partial<Item> & Dated,
 ): Item {
-  const { fields, blanks = {}, reconcile } = rules[name] as Rules<AnyItem>;
+  const { fields, blanks = {}, reconcile, absorb } = rules[name] as Rules<AnyItem>;
   const [old, change] = [held as AnyItem | undefined, edit as AnyItem];
+  if (old && absorb) return absorb(old, change) as Item;
   // Whoever edits a record wants it, so an edit made after a deletion undoes that.
   const named = change.fieldTimes && {
     fieldTimes: { deleted: change.updatedAt, ...change.fieldTimes },

@@ -88,6 +88,19 @@ const tickEdit = z.object(edit);
 export const tick = tickEdit.extend(stored);
 export type Tick = z.infer<typeof tick>;
 
+/**
+ * What the user has read, as spans of stamps. Under a post's id those are its comments'
+ * `createdStamp`s, and under a group's its members' `joinedStamp`s. Edits only add to it.
+ */
+const readMarkEdit = z.object({
+  ...edit,
+  spans: z
+    .array(z.tuple([instant, instant]))
+    .max(maxCount.readSpans, problem('tooMany', maxCount.readSpans)),
+});
+export const readMark = readMarkEdit.extend(stored);
+export type ReadMark = z.infer<typeof readMark>;
+
 interface SyncRoute<Name, Edit extends z.ZodType, Stored extends z.ZodType> {
   method: 'POST';
   path: `/sync/${string}`;
@@ -123,6 +136,7 @@ export const personalRoutes = defineRoutes({
   placements: syncRoute('placements', placementEdit, placement),
   ticks: syncRoute('ticks', tickEdit, tick),
   postViews: syncRoute('postViews', postViewEdit, postView),
+  readMarks: syncRoute('readMarks', readMarkEdit, readMark),
 });
 
 export type PersonalCollection = keyof typeof personalRoutes;

@@ -75,12 +75,33 @@ export const comment = z.object({
   body: z.string(),
   quote: storedQuote.nullable(),
   createdAt: timestamp,
+  /** What read marks go by. `null` for a comment from before there were any, which is never unread. */
+  createdStamp: timestamp.nullable(),
   /** `null` for all but questions. */
   questionState: z.enum(['open', 'answered', 'closed']).nullable(),
   endorsed: z.boolean(),
   ...replicated,
 });
 export type Comment = z.infer<typeof comment>;
+
+/** A member's report of a comment, for the teacher alone. It outlasts the comment and its post. */
+export const report = z.object({
+  id,
+  groupId: id,
+  postId: id,
+  commentId: id,
+  /** The comment's. `null` once that account is deleted. */
+  authorId: id.nullable(),
+  /** `null` once that account is deleted, and for a comment of the teacher's own. */
+  reporterId: id.nullable(),
+  body: z.string(),
+  quote: storedQuote.nullable(),
+  createdAt: timestamp,
+  /** Until the teacher closes it or deletes the comment. It is erased 30 days later. */
+  open: z.boolean(),
+  ...replicated,
+});
+export type Report = z.infer<typeof report>;
 
 const postScope = z.enum(['group', 'all']);
 export type PostScope = z.infer<typeof postScope>;
@@ -198,5 +219,22 @@ export const wallRoutes = defineRoutes({
     method: 'DELETE',
     path: '/comments/:id',
     summary: 'Delete your comment, or any in a group you teach',
+  },
+  deleteMemberComments: {
+    method: 'DELETE',
+    path: '/groups/:id/members/:userId/comments',
+    summary: 'Delete all that a member, past or present, has written on the wall',
+  },
+  reportComment: {
+    method: 'POST',
+    path: '/comments/:id/reports',
+    summary: 'Report a comment to the group’s teacher; a repeat changes nothing',
+  },
+  closeReports: {
+    method: 'POST',
+    path: '/comments/:id/reports/close',
+    summary: 'Close the reports on a comment, and leave the comment as it is',
+    reply: list(report),
+    collection: 'reports',
   },
 });

@@ -28,6 +28,7 @@ const layouts = {
   posts: { parent: 'groupId', parentIn: 'groups' },
   comments: { parent: 'postId', parentIn: 'posts' },
   completions: { key: 'userId', parent: 'postId', parentIn: 'posts' },
+  reports: { parent: 'groupId', parentIn: 'groups' },
   messages: { parent: 'threadId', parentIn: 'threads' },
   assessments: { parent: 'groupId', parentIn: 'groups' },
   grades: { key: 'studentId', parent: 'assessmentId', parentIn: 'assessments' },

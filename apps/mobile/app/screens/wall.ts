@@ -1,3 +1,4 @@
+import { ActivityScreen } from '@/features/activity';
 import { ReplyDraftWatcher } from '@/features/comments';
 import { ComposeScreen, EditPostScreen } from '@/features/composer';
 import {
@@ -18,6 +19,7 @@ export const wall: FeatureEntry = {
     EditPost: { component: EditPostScreen, path: 'posts/:postId/edit' },
     Compose: { component: ComposeScreen, path: 'compose/:from' },
     Questions: { component: QuestionsScreen, path: 'questions' },
+    Activity: { component: ActivityScreen, path: 'activity' },
   },
   Companion: ReplyDraftWatcher,
 };

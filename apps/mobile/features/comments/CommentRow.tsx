@@ -2,19 +2,16 @@ import type { Comment, Group } from '@textbook/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Button, classes, IconButton, Tag, Text } from '@/components/ui';
+import { Avatar, Button, classes, Dot, IconButton, Tag, Text } from '@/components/ui';
 import { useAccount, useAccountState, useDelivery, selectLocal } from '@/data';
-import { Ago, DeliveryLine, LinkedText } from '@/features/conversation';
+import { Ago, DeliveryLine } from '@/features/conversation';
 import { PersonHint, usePersonIn } from '@/features/people';
+import { CommentText } from './CommentText';
 import { commentDrafts, reopenDraft } from './drafts';
+import { QuestionTag } from './QuestionTag';
 import { QuoteCard } from './QuoteCard';
+import { anyIsOpen, ownReports, selectReports } from './reports';
 import { useCommentMenu } from './useCommentMenu';
-
-const stateTags = {
-  open: { icon: 'help-circle', tone: 'caution' },
-  answered: { icon: 'checkmark-circle', tone: 'success' },
-  closed: { icon: 'checkmark-done', tone: 'muted' },
-} as const;
 
 interface Props {
   group: Group;
@@ -22,19 +19,24 @@ interface Props {
   root: Comment | null;
   /** Marks the comment that a search or the list of questions led to. */
   marked: boolean;
+  isNew: boolean;
   /** Absent where the user cannot comment. */
   onReply?: (comment: Comment) => void;
 }
 
 export const CommentRow = memo(function CommentRow(props: Props): ReactNode {
-  const { group, comment, root, marked, onReply } = props;
+  const { group, comment, root, marked, isNew, onReply } = props;
   const { id, authorId, parentId, questionState, quote } = comment;
-  const { t } = useTranslation('comments');
+  const { t } = useTranslation(['comments', 'wall']);
   const account = useAccount();
   const { name, hint, label, taught } = usePersonIn(group)(authorId);
   const delivery = useDelivery(id);
   const openMenu = useCommentMenu(group);
   const replyBegun = useAccountState((state) => !!selectLocal(state, commentDrafts)[id]?.body);
+  const report = useAccountState((state) => {
+    if (anyIsOpen(selectReports(state).get(id))) return 'open';
+    return selectLocal(state, ownReports)[id] && 'own';
+  });
   const answers = questionState === 'open' && group.teaches;
 
   return (
@@ -63,18 +65,23 @@ export const CommentRow = memo(function CommentRow(props: Props): ReactNode {
               <Ago when={comment.createdAt} />
             </Text>
           )}
+          {isNew && <Dot label={t('wall:unread')} />}
         </View>
-        {(questionState || comment.endorsed) && (
-          <View className="flex-row">
-            {questionState ? (
-              <Tag label={t(`state.${questionState}`)} {...stateTags[questionState]} />
-            ) : (
-              <Tag label={t('endorsed')} icon="ribbon" tone="success" />
+        {(questionState || comment.endorsed || report) && (
+          <View className="flex-row flex-wrap gap-1.5">
+            {questionState && <QuestionTag state={questionState} />}
+            {comment.endorsed && <Tag label={t('endorsed')} icon="ribbon" tone="success" />}
+            {report && (
+              <Tag
+                label={t(`report.${report}`)}
+                icon="flag"
+                tone={report === 'open' ? 'danger' : 'muted'}
+              />
             )}
           </View>
         )}
         {quote && <QuoteCard quote={quote} source={{ commentId: id }} />}
-        <LinkedText text={comment.body} />
+        <CommentText id={id} body={comment.body} />
         {delivery ? (
           <DeliveryLine
             delivery={delivery}

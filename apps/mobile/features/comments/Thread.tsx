@@ -1,20 +1,32 @@
 import type { Comment, Group, Post } from '@textbook/contract';
-import { useCallback, useMemo, useRef, useState, type ComponentProps, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentProps,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
-import { List, Screen, Text } from '@/components/ui';
+import { Button, List, Screen, Text } from '@/components/ui';
 import { useAccount, useRecords } from '@/data';
 import { CommentBox } from './CommentBox';
 import { CommentRow } from './CommentRow';
 import { writeAt } from './drafts';
 import { commentBarrier } from './rules';
 import { threadRows } from './threadRows';
+import { useThreadReading } from './useThreadReading';
 import { useThreadScroll } from './useThreadScroll';
+
+/** Longer than a comment in view takes to be read, so the button never flashes for one. */
+const UNREAD_BUTTON_DELAY_MS = 800;
 
 interface Props extends Pick<ComponentProps<typeof Screen>, 'title' | 'subline' | 'onBack'> {
   group: Group;
   post: Post;
-  /** The comment to open at. */
+  /** The comment to open at. Without one, that is the first unread. */
   commentId?: string;
   /** Scrolls with the comments, above them. */
   children?: ReactNode;
@@ -26,10 +38,19 @@ export function Thread({ group, post, commentId, children, ...frame }: Props): R
   const account = useAccount();
   const comments = useRecords('comments', post.id);
   const rows = useMemo(() => threadRows(comments), [comments]);
-  const { listProps, reveal } = useThreadScroll(rows, commentId);
+  const { newIds, next, unreadCount, ...reading } = useThreadReading(post.id, rows);
+  const { listProps, reveal } = useThreadScroll(rows, commentId ?? next?.id);
   const box = useRef<TextInput>(null);
   const [tappedId, setTappedId] = useState<string>();
   const open = commentBarrier(group, post) === null;
+
+  const [marked, setMarked] = useState({ commentId, id: commentId });
+  function show(id: string | undefined): void {
+    setMarked({ commentId, id });
+    if (id) reveal(id);
+  }
+  // A link to another comment of this post comes to the screen that is open.
+  if (marked.commentId !== commentId) show(commentId);
 
   const reply = useCallback(
     ({ id, parentId }: Comment) => {
@@ -48,6 +69,7 @@ export function Thread({ group, post, commentId, children, ...frame }: Props): R
     >
       <List
         {...listProps}
+        {...reading.listProps}
         gap={0}
         data={rows}
         keyExtractor={({ id }) => id}
@@ -62,7 +84,8 @@ export function Thread({ group, post, commentId, children, ...frame }: Props): R
           comment ? (
             <CommentRow
               {...{ group, comment, root }}
-              marked={id === commentId}
+              marked={id === marked.id}
+              isNew={newIds.has(id)}
               onReply={open ? reply : undefined}
             />
           ) : (
@@ -72,6 +95,28 @@ export function Thread({ group, post, commentId, children, ...frame }: Props): R
           )
         }
       />
+      {next && (
+        <UnreadButton count={unreadCount} below={next.below} onPress={() => reveal(next.id)} />
+      )}
     </Screen>
+  );
+}
+
+function UnreadButton(props: { count: number; below: boolean; onPress: () => void }): ReactNode {
+  const { t } = useTranslation('wall');
+  const [due, setDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setDue(true), UNREAD_BUTTON_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!due) return null;
+  return (
+    <Button
+      compact
+      icon={props.below ? 'arrow-down' : 'arrow-up'}
+      label={t('nextUnread', { count: props.count })}
+      className="absolute bottom-3 self-center !rounded-full"
+      onPress={props.onPress}
+    />
   );
 }

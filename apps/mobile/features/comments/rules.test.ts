@@ -23,7 +23,8 @@ test.each([
     question,
     ['reopen', 'delete'],
   ],
-  ['a classmate', 'classmate', question, question, []],
+  ['a classmate', 'classmate', question, question, ['report']],
+  ['a pupil, to the teacher', 'student', { ...reply, authorId: 'teacher' }, question, []],
   ['the teacher, to an answer', 'teacher', reply, question, ['endorse', 'moderate', 'delete']],
   ['the teacher, to a mere reply', 'teacher', reply, aComment(), ['moderate', 'delete']],
   ['the teacher, to their own', 'teacher', { ...reply, authorId: 'teacher' }, question, ['delete']],
@@ -33,7 +34,9 @@ test.each([
       powersOver(userId, { ...group, teaches: userId === 'teacher' }, comment, root),
     ).flatMap(([power, held]) => (held ? power : []));
   expect(powers(aGroup())).toEqual(expected);
-  expect(powers(aGroup({ archived: true }))).toEqual([]);
+  expect(powers(aGroup({ archived: true }))).toEqual(
+    expected.filter((power) => ['report', 'moderate', 'delete'].includes(power)),
+  );
 });
 
 test('a comment that is still on its way can only be deleted', () => {

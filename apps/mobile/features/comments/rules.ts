@@ -9,7 +9,7 @@ export function commentBarrier(group: Group, post: Post): ErrorCode | null {
   return post.commentsClosed ? 'commentsClosed' : null;
 }
 
-type Power = 'endorse' | 'close' | 'reopen' | 'moderate' | 'delete';
+type Power = 'endorse' | 'close' | 'reopen' | 'report' | 'moderate' | 'delete';
 
 /** What a user may do to a comment, given the top-level comment that it is or belongs to. */
 export function powersOver(
@@ -18,15 +18,22 @@ export function powersOver(
   comment: Comment,
   root: Comment | null,
 ): Record<Power, boolean> {
-  const live = isDelivered(comment) && !group.archived;
-  const own = live && comment.authorId === userId;
-  const teaches = live && group.teaches;
+  const delivered = isDelivered(comment);
+  const own = comment.authorId === userId;
+  const teaches = delivered && group.teaches;
+  // An archived wall takes nothing new, but what is wrong on it can still be put right.
+  const live = delivered && !group.archived;
   return {
-    endorse: teaches && !own && comment.parentId !== null && root?.kind === 'question',
-    close: own && comment.questionState === 'open',
+    endorse: live && teaches && !own && comment.parentId !== null && root?.kind === 'question',
+    close: live && own && comment.questionState === 'open',
     reopen:
-      own && !group.muted && comment.questionState !== null && comment.questionState !== 'open',
+      live &&
+      own &&
+      !group.muted &&
+      comment.questionState !== null &&
+      comment.questionState !== 'open',
+    report: delivered && !own && !teaches && comment.authorId !== group.teacherId,
     moderate: teaches && !own,
-    delete: own || teaches || !isDelivered(comment),
+    delete: own || teaches,
   };
 }

@@ -19,6 +19,7 @@ export async function sendComment(account: Account, sending: Sending): Promise<v
     groupId: post.groupId,
     authorId: account.userId,
     createdAt: account.clock.editTime(),
+    createdStamp: null,
     questionState: draft.kind === 'question' ? 'open' : null,
     endorsed: false,
     stamp: '',

@@ -35,3 +35,6 @@ export function threadRows(comments: readonly Comment[]): ThreadRow[] {
 
 export const isOpenQuestion = (comment: Comment): boolean =>
   comment.questionState === 'open' && isDelivered(comment);
+
+/** For a preview, whose few lines must not go to line breaks. */
+export const oneLine = (text: string): string => text.replace(/\s+/g, ' ');

@@ -7,6 +7,7 @@ import { useAccount } from '@/data';
 import { attempt } from '@/features/errors';
 import { useStartThread } from '@/features/messages';
 import { usePersonIn } from '@/features/people';
+import { useDeleteCommentsAction } from './useDeleteCommentsAction';
 import { describeMember } from './useGroups';
 import { useMuteAction } from './useMuteAction';
 
@@ -16,6 +17,7 @@ export function MemberRow({ group, member }: { group: Group; member: Member }): 
   const account = useAccount();
   const startThread = useStartThread();
   const muteAction = useMuteAction(group);
+  const deleteCommentsAction = useDeleteCommentsAction(group);
   const { groupId, userId } = member;
   const { archived } = group;
   const person = usePersonIn(group)(userId);
@@ -55,6 +57,7 @@ export function MemberRow({ group, member }: { group: Group; member: Member }): 
           onPress: () => startThread(userId),
         },
         !archived && muteAction(member),
+        deleteCommentsAction(userId),
         {
           icon: 'person-remove-outline',
           label: t('members.remove'),

@@ -6,6 +6,7 @@ export { InvitationNotice, InvitationOpener, InvitationScreen } from './invitati
 export { JoinCode } from './JoinCode';
 export { JoinGroupScreen } from './JoinGroupScreen';
 export { TeacherRow } from './TeacherRow';
+export { useDeleteCommentsAction } from './useDeleteCommentsAction';
 export * from './useGroups';
 export { useMuteAction } from './useMuteAction';
 export { WithGroup } from './WithGroup';

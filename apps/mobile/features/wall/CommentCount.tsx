@@ -1,22 +1,33 @@
-import type { Post } from '@textbook/contract';
+import type { Group, Post } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Tag, Text, Touchable } from '@/components/ui';
 import { useAccountState } from '@/data';
-import { selectTally } from '@/features/comments';
+import { selectTally, selectUnreadComments } from '@/features/comments';
 
-/** A post's live count of comments, and of the questions among them that are open. */
-export function CommentCount({ post, onPress }: { post: Post; onPress?: () => void }): ReactNode {
+interface Props {
+  group: Group;
+  post: Post;
+  onPress?: () => void;
+}
+
+/** A post's live count of comments, and of those among them that are unread or open questions. */
+export function CommentCount({ group, post, onPress }: Props): ReactNode {
   const { t } = useTranslation(['wall', 'comments', 'groups']);
   const { count, openQuestions } = useAccountState((state) => selectTally(state, post.id));
+  const unread = useAccountState((state) =>
+    onPress ? selectUnreadComments(state, post.id).length : 0,
+  );
   const closed = post.commentsClosed;
   const tone = onPress ? 'accent' : 'muted';
+  const invites = onPress && !group.archived && !group.muted;
   const invitation = t(closed ? 'post.closed' : 'post.comment');
-  const label = count === 0 && (onPress || closed) ? invitation : t('comments:count', { count });
+  const label = count === 0 && (invites || closed) ? invitation : t('comments:count', { count });
   const waiting = openQuestions.length;
   const spoken = [
     label,
+    unread > 0 && t('comments:unreadCount', { count: unread }),
     closed && count > 0 && t('post.closed'),
     waiting > 0 && t('groups:openQuestions', { count: waiting }),
   ];
@@ -30,6 +41,7 @@ export function CommentCount({ post, onPress }: { post: Post; onPress?: () => vo
         <Text variant="label" tone={tone}>
           {label}
         </Text>
+        {unread > 0 && <Tag tone="onAccent" label={t('comments:unreadCount', { count: unread })} />}
         {waiting > 0 && <Tag icon="help-circle" tone="caution" label={String(waiting)} />}
       </>
     ),

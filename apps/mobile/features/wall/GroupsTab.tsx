@@ -5,7 +5,8 @@ import { Badge, Row, RowGroup, TwoPane, useIsWide } from '@/components/ui';
 import { useAccountState } from '@/data';
 import { UnsentNotice } from '@/features/comments';
 import { GroupList, useGroups, useTaughtGroups, WithGroup } from '@/features/groups';
-import { selectQuestionsToAnswer, selectWaiting, selectWaitingTotal } from './selectors';
+import { selectWaiting, selectWaitingTotal } from './news';
+import { selectQuestionsToAnswer } from './selectors';
 import { Wall } from './Wall';
 
 export const useGroupsBadge = (): number => useAccountState(selectWaitingTotal);

@@ -42,7 +42,7 @@ export const PostCard = memo(function PostCard(props: Props): ReactNode {
       ))}
       {published && (
         <View className="-mx-4 -mb-4 flex-row flex-wrap items-center border-t border-hairline pr-0.5">
-          <CommentCount post={post} onPress={open} />
+          <CommentCount group={group} post={post} onPress={open} />
           {teaches && <SeenBy group={group} postId={postId} />}
         </View>
       )}

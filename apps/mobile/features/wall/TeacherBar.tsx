@@ -6,7 +6,8 @@ import { View } from 'react-native';
 import { Chip, RoundIcon, Tag, Text, Touchable } from '@/components/ui';
 import { useAccount, useAccountState, useAllLocal, useLocal, useRecordsByKey } from '@/data';
 import { forgetIfPosted, postDrafts } from '@/features/composer';
-import { selectFeed, selectWaiting } from './selectors';
+import { selectNews } from './news';
+import { selectFeed } from './selectors';
 
 /** The top of a teacher's wall: where to write, and the rest of the class one tap away. */
 export function TeacherBar({ group }: { group: Group }): ReactNode {
@@ -19,7 +20,7 @@ export function TeacherBar({ group }: { group: Group }): ReactNode {
     .filter(([key]) => !groups[key])
     .filter(([, { groupIds }]) => groupIds.length === 0 || groupIds.includes(groupId))
     .map(([key]) => key);
-  const questions = useAccountState((state) => selectWaiting(state)[groupId] ?? 0);
+  const questions = useAccountState((state) => selectNews(state)[groupId]?.questions ?? 0);
   const scheduled = useAccountState((state) => selectFeed(state, groupId).scheduled.length);
 
   return (

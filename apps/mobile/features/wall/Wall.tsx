@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { ScreenProps } from '@/components/navigation';
 import { Button, EmptyState, List, Notice, RowGroup, Screen } from '@/components/ui';
 import { useAccount, useAccountState } from '@/data';
+import { NewMembers } from '@/features/activity';
 import { StrandedComments, UnsentNotice } from '@/features/comments';
 import {
   describeGroup,
@@ -106,6 +107,7 @@ function WallHeader({ group }: { group: Group }): ReactNode {
       <TeacherRequests group={group} />
       {/* Until the class is in, and lessons have begun. */}
       {(members.length === 0 || published.length === 0) && <JoinCode group={group} />}
+      {teaches && <NewMembers group={group} />}
       <UnsentNotice groupId={group.id} />
       <StrandedComments groupId={group.id} />
       <PinnedStrip posts={pinned} />

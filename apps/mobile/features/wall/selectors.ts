@@ -1,15 +1,13 @@
-import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { Comment, Group, Post } from '@textbook/contract';
-import { shallowEqual } from 'react-redux';
 import {
   selectByKey,
-  selectGroupIsWhole,
   selectOwnRecordsAreWhole,
   selectRecords,
   selectTable,
   type AccountState,
 } from '@/data';
-import { selectOpenQuestions } from '@/features/comments';
+import { selectOpenQuestions, selectUserId, selectWholeGroups } from '@/features/comments';
 import { arrangeFeed, isUnread, type Feed } from './feed';
 
 const feedOf = weakMapMemoize(arrangeFeed);
@@ -26,21 +24,9 @@ export function selectIsUnread(state: AccountState, group: Group, post: Post): b
   );
 }
 
-/** The store holds one user: its own. */
-const selectUserId = (state: AccountState): string => selectRecords(state, 'users')[0]?.id ?? '';
-
-/** The groups that the device holds whole. The others have no counts yet. */
-const selectGroups = lruMemoize(
-  (state: AccountState): Readonly<Record<string, Group>> =>
-    Object.fromEntries(
-      Object.entries(selectByKey(state, 'groups')).filter(([id]) => selectGroupIsWhole(state, id)),
-    ),
-  { resultEqualityCheck: shallowEqual },
-);
-
 /** What those who are still in the group are waiting for this teacher to answer. */
 export const selectQuestionsToAnswer = createSelector(
-  [selectOpenQuestions, selectGroups, (state: AccountState) => selectTable(state, 'members')],
+  [selectOpenQuestions, selectWholeGroups, (state: AccountState) => selectTable(state, 'members')],
   (questions, groups, members): Comment[] =>
     questions.filter(({ groupId, authorId }) => {
       const group = groups[groupId];
@@ -50,9 +36,9 @@ export const selectQuestionsToAnswer = createSelector(
     }),
 );
 
-const selectUnreadCounts = createSelector(
+export const selectUnreadPostCounts = createSelector(
   [
-    selectGroups,
+    selectWholeGroups,
     (state: AccountState) => selectTable(state, 'posts'),
     (state: AccountState) => selectByKey(state, 'postViews'),
     selectUserId,
@@ -67,17 +53,3 @@ const selectUnreadCounts = createSelector(
       ]),
     ),
 );
-
-/** By group, what waits for the user: unread posts, or open questions where they teach. */
-export const selectWaiting = createSelector(
-  [selectUnreadCounts, selectQuestionsToAnswer],
-  (unread, questions): Readonly<Record<string, number>> => {
-    const waiting = { ...unread };
-    for (const { groupId } of questions) waiting[groupId] = (waiting[groupId] ?? 0) + 1;
-    return waiting;
-  },
-);
-
-export function selectWaitingTotal(state: AccountState): number {
-  return Object.values(selectWaiting(state)).reduce((total, count) => total + count, 0);
-}

@@ -3,6 +3,7 @@ import type { Group, Post } from '@textbook/contract';
 import { useCallback, useMemo, useRef, useState, type ComponentProps } from 'react';
 import type { List, ListRef } from '@/components/ui';
 import { useAccount, useAccountState, useOwnRecordsAreWhole, useRecordsByKey } from '@/data';
+import { selectDiscussions } from '@/features/comments';
 import { countNewer, isUnread } from './feed';
 import { selectFeed } from './selectors';
 import { useAttention } from './useAttention';
@@ -20,6 +21,7 @@ interface FeedState {
   /** New posts that wait above, so that the list does not move under the reader. */
   heldBack: number;
   showNewest: () => void;
+  /** Posts further down that are unread, or have unread comments. */
   unreadBelow: number;
   showUnread: () => void;
 }
@@ -43,10 +45,16 @@ export function useFeed(group: Group): FeedState {
   );
   const views = useRecordsByKey('postViews');
   const knowsViews = useOwnRecordsAreWhole();
+  const discussions = useAccountState(selectDiscussions);
   const lastInView = inView.at(-1) ?? data.length;
   const unreadBelow = useMemo(
-    () => data.slice(lastInView + 1).filter((post) => isUnread(post, group, userId, views)),
-    [data, lastInView, userId, group, views],
+    () =>
+      data
+        .slice(lastInView + 1)
+        .filter(
+          (post) => isUnread(post, group, userId, views) || discussions.get(post.id)?.unread.length,
+        ),
+    [data, lastInView, userId, group, views, discussions],
   );
 
   return {

@@ -78,7 +78,7 @@ test('Acceptance 8: a teacher sees a comment arrive, and deletes it', async () =
   const { teacher, student, group, params } = await classWithPost();
   await openApp(teacher, `groups/${group.id}`);
   await student.call('addComment', { params, body: { body: 'This is boring' } });
-  await press('1 comment');
+  await press('1 comment, 1 new');
   await press('Options for Ana Ruiz’s comment');
   await press('Delete comment');
   await press('Delete');

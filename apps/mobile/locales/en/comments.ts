@@ -32,6 +32,27 @@ export default {
     title: 'Delete this comment?',
     message: 'It disappears for everyone. Replies to it stay.',
   },
+  removeAll: {
+    action: 'Delete all comments by {{name}}',
+    title_one: 'Delete the only comment by {{name}}?',
+    title_other: 'Delete all {{count}} comments by {{name}}?',
+    message: 'They disappear from {{group}} for everyone. Replies to them stay, and so do reports.',
+    confirm: 'Delete all',
+    done: 'The comments by {{name}} are deleted',
+  },
+  report: {
+    action: 'Report to the teacher',
+    title: 'Report this comment?',
+    message:
+      '{{teacher}} gets its text, its author and your name, even if it is then deleted. Nobody else learns that you reported it.',
+    confirm: 'Report',
+    done: 'Reported to {{teacher}}',
+    queued: 'Your report goes out as soon as there is a connection',
+    own: 'You reported this',
+    open: 'Reported',
+  },
+  unreadCount_one: '{{count}} new',
+  unreadCount_other: '{{count}} new',
   quote: {
     source: '{{title}} · page {{page}}',
     unknownBook: 'Book no longer shared',

@@ -1,3 +1,4 @@
+import activity from './activity';
 import auth from './auth';
 import comments from './comments';
 import common from './common';
@@ -15,6 +16,7 @@ import textView from './textView';
 import wall from './wall';
 
 export const en = {
+  activity,
   auth,
   comments,
   common,

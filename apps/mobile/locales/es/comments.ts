@@ -34,6 +34,27 @@ export default {
     title: '¿Eliminar este comentario?',
     message: 'Desaparece para todos. Las respuestas se conservan.',
   },
+  removeAll: {
+    action: 'Eliminar todos los comentarios de {{name}}',
+    title_one: '¿Eliminar el único comentario de {{name}}?',
+    title_other: '¿Eliminar los {{count}} comentarios de {{name}}?',
+    message: 'Desaparecen de {{group}} para todos. Las respuestas y las denuncias se conservan.',
+    confirm: 'Eliminar todos',
+    done: 'Se eliminaron los comentarios de {{name}}',
+  },
+  report: {
+    action: 'Denunciar el comentario',
+    title: '¿Denunciar este comentario?',
+    message:
+      '{{teacher}} recibe el texto, quién lo escribió y tu nombre, aunque después se elimine. Nadie más sabrá que lo denunciaste.',
+    confirm: 'Denunciar',
+    done: 'Denuncia enviada a {{teacher}}',
+    queued: 'Tu denuncia se enviará en cuanto haya conexión',
+    own: 'Lo has denunciado',
+    open: 'Denunciado',
+  },
+  unreadCount_one: '{{count}} nuevo',
+  unreadCount_other: '{{count}} nuevos',
   quote: {
     source: '{{title}} · página {{page}}',
     unknownBook: 'Libro que ya no se comparte',

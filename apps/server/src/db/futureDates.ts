@@ -11,6 +11,7 @@ const DATE_COLUMNS = {
   materials: ['createdAt'],
   posts: ['createdAt', 'editedAt'],
   comments: ['createdAt'],
+  reports: ['createdAt'],
   threads: ['lastMessageAt'],
   messages: ['createdAt', 'readAt'],
 } satisfies { [Table in keyof Tables]?: (keyof Tables[Table])[] };
@@ -74,11 +75,9 @@ export async function correctFutureDates(db: Db, now: number, stamp: string): Pr
   if (future.length > 0 && moved.size === 0) return [];
 
   const erasure = isoTime(now + ERASURE_DELAY_MS);
-  await db
-    .updateTable('comments')
-    .set({ eraseAt: erasure })
-    .where('eraseAt', '>', erasure)
-    .execute();
+  for (const table of ['comments', 'reports'] as const) {
+    await db.updateTable(table).set({ eraseAt: erasure }).where('eraseAt', '>', erasure).execute();
+  }
   const requests = db.updateTable('supportRequests').set({ createdAt: today });
   await requests.where('createdAt', '>', today).execute();
   if (moved.size === 0) return [];

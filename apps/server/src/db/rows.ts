@@ -27,6 +27,7 @@ export const primaryKeys: { [Table in KeyedTable]: (keyof Tables[Table] & string
   posts: ['id'],
   comments: ['id'],
   completions: ['postId', 'userId'],
+  reports: ['id'],
   threads: ['id'],
   messages: ['id'],
   assessments: ['id'],

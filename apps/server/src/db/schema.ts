@@ -187,6 +187,7 @@ export interface Tables {
     body: string;
     quote: NullableJson<Quote>;
     createdAt: string;
+    createdStamp: string | null;
     questionState: Comment['questionState'];
     endorsed: boolean;
     /** When a deleted comment's text is due to be erased. */
@@ -196,6 +197,22 @@ export interface Tables {
   };
   /** Follows each member's ticks, which are personal records, for their teacher to see. */
   completions: Completion;
+  /** Each has its own copy of the comment's text, which is not erased with the comment. */
+  reports: {
+    id: string;
+    groupId: string;
+    postId: string;
+    commentId: string;
+    authorId: string | null;
+    reporterId: string | null;
+    body: string;
+    quote: NullableJson<Quote>;
+    createdAt: string;
+    /** Set when it is closed. */
+    eraseAt: string | null;
+    stamp: string;
+    deleted: boolean;
+  };
   /** `firstId` is the lesser id, so a pair has one thread. */
   threads: { id: string; firstId: string; secondId: string; lastMessageAt: string; stamp: string };
   messages: {

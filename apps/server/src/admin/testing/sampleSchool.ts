@@ -22,6 +22,9 @@ export async function seedSampleSchool(url: string) {
   const quote = { materialId: book.id, version: 1, page: 2, text: 'Plants make sugar', rects };
   await ana.comment(post, '¿Y de noche?', { kind: 'question', quote });
   await teacher.call('deleteComment', { params: await ana.comment(post, 'Oops') });
+  const rude = await teacher.comment(post, 'Hurry up');
+  await ana.call('reportComment', { params: rude });
+  await teacher.call('deleteComment', { params: rude });
 
   const thread = await ana.call('openThread', { body: { userId: teacher.id } });
   await ana.call('sendMessage', { params: thread, body: { body: 'I was ill on Monday' } });

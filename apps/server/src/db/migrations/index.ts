@@ -7,6 +7,7 @@ import * as rebuildIndexes from './005-rebuild-indexes';
 import * as materialPosts from './006-material-posts';
 import * as pictures from './007-pictures';
 import * as termGrades from './008-term-grades';
+import * as readMarksAndReports from './009-read-marks-and-reports';
 import * as homeworkAndPhotos from './010-homework-and-photos';
 import * as handOver from './011-hand-over';
 
@@ -20,6 +21,7 @@ export const migrations: Record<string, Migration> = {
   '006-material-posts': materialPosts,
   '007-pictures': pictures,
   '008-term-grades': termGrades,
+  '009-read-marks-and-reports': readMarksAndReports,
   '010-homework-and-photos': homeworkAndPhotos,
   '011-hand-over': handOver,
 };

@@ -1,7 +1,7 @@
 import type { Handlers } from '../../http/handler';
 import { withdrawFromGroups } from '../groups';
 import { deleteMaterialsOf } from '../materials';
-import { anonymiseComments, eraseCompletions } from '../wall';
+import { anonymiseComments, anonymiseReports, eraseCompletions } from '../wall';
 import { confirmPassword } from './passwords';
 import { announceRename } from './profile';
 import { endSessions } from './sessions';
@@ -25,6 +25,7 @@ export const deleteAccount: Handlers['deleteAccount'] = async (context) => {
     await deleteMaterialsOf(write, viewer.id);
     await anonymiseComments(write, viewer.id);
     await eraseCompletions(write, viewer.id);
+    await anonymiseReports(write, viewer.id);
     await write.db.deleteFrom('personalRecords').where('userId', '=', viewer.id).execute();
     await write.db.deleteFrom('usage').where('userId', '=', viewer.id).execute();
     await announceRename(write, viewer.id);

@@ -86,6 +86,15 @@ async function schoolDay(random: () => number) {
     () => teacher.call('updatePost', on(posts, { dueAt: inMs(HOUR), maxScore: pick([5, null]) })),
     rarely(() => teacher.call('deletePost', scoped(on(posts)))),
     () => pick(users).call('deleteComment', on(comments)),
+    () => pick(pupils).call('reportComment', on(comments)),
+    () => pick(pupils).call('reportComment', on(comments.slice(-3))),
+    () => teacher.call('closeReports', on(comments)),
+    rarely(() => teacher.call('deleteMemberComments', member())),
+    () => {
+      const { postId: id, createdStamp } = pick(comments);
+      const change = { id, spans: [[createdStamp, createdStamp]], updatedAt: inMs(0) };
+      return pick(users).call('readMarks', { body: { changes: [change] } });
+    },
     () => teacher.call('endorseReply', on(comments, { endorsed: flag() })),
     () => pick(users).call('setQuestionState', on(comments, { state: pick(['open', 'closed']) })),
     async () =>

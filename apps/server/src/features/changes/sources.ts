@@ -8,7 +8,7 @@ import { groups, listAccess, members } from '../groups';
 import { materials } from '../library';
 import { messages, threads } from '../messages';
 import { personalCollections } from '../personal';
-import { comments, completions, posts } from '../wall';
+import { comments, completions, posts, reports } from '../wall';
 
 /** Each collection of the contract must be here to compile. */
 const collections: { [Name in CollectionName]: HeldByGroups<Name> | HeldByUsers<Name> } = {
@@ -19,6 +19,7 @@ const collections: { [Name in CollectionName]: HeldByGroups<Name> | HeldByUsers<
   posts,
   comments,
   completions,
+  reports,
   threads,
   messages,
   assessments,

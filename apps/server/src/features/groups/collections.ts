@@ -98,7 +98,7 @@ function forClassmates({ groupId, userId, displayName, taught, nameStamp }: Memb
 }
 
 export function forTeacher(row: MemberRow): Member {
-  const { role, active, left, joinedAt, email, registerName, muted, stamp } = row;
+  const { role, active, left, joinedAt, joinedStamp, email, registerName, muted, stamp } = row;
   const status = active ? 'active' : 'removed';
   const standing = { status, left, joinedAt, email: email ?? '', registerName, muted } as const;
   const { studentNumber, termOverride, termComment } = row;
@@ -108,7 +108,7 @@ export function forTeacher(row: MemberRow): Member {
     ...(termComment && { termComment }),
   };
   const request = row.asksToTeach ? ({ asksToTeach: true } as const) : {};
-  return { ...forClassmates(row), role, ...standing, ...term, ...request, stamp };
+  return { ...forClassmates(row), role, ...standing, ...term, ...request, joinedStamp, stamp };
 }
 
 /** The teacher is no member. One who was a member until a hand-over has a tombstone. */

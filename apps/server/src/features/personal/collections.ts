@@ -42,6 +42,7 @@ export const personalCollections: {
   placements: personal('placements'),
   ticks: personal('ticks'),
   postViews: personal('postViews'),
+  readMarks: personal('readMarks'),
 };
 
 export function rowsOf(

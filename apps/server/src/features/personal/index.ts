@@ -9,4 +9,5 @@ export const personalHandlers = {
   subjects: sync('subjects'),
   placements: sync('placements'),
   postViews: sync('postViews'),
+  readMarks: sync('readMarks'),
 };

@@ -62,6 +62,7 @@ export function toComment(row: Row<'comments'>): Comment {
     body: row.deleted ? '' : row.body,
     quote: row.deleted ? null : row.quote,
     createdAt: row.createdAt,
+    createdStamp: row.createdStamp,
     questionState: row.questionState,
     endorsed: row.endorsed,
     stamp: row.stamp,

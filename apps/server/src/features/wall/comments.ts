@@ -7,12 +7,13 @@ import type { Handlers } from '../../http/handler';
 import { checkLimit, refuse } from '../../refusal';
 import type { Limits } from '../../settings';
 import type { Standing } from '../../sync/groupCollection';
-import { requireOpen } from '../groups';
+import { findAccess, requireOpen, teacherOf } from '../groups';
 import { sharedGroupIds } from '../library';
 import { limitSending } from '../throttles';
 import { commentById, comments, posts, requireLive, toComment } from './collections';
 import { deletionMark } from './erasure';
 import { answerQuestion, reopenIfUnanswered } from './questions';
+import { closeOpenReports } from './reports';
 
 function checkMayComment(post: Row<'posts'>, standing: Standing): void {
   requireLive(post);
@@ -87,6 +88,7 @@ export const addComment: Handlers['addComment'] = ({ transact, settings, viewer,
       body: body.body,
       quote,
       createdAt: write.now,
+      createdStamp: write.stamp,
       questionState: kind === 'question' ? 'open' : null,
       endorsed: false,
       eraseAt: null,
@@ -105,6 +107,7 @@ export const deleteComment: Handlers['deleteComment'] = ({ transact, viewer, par
   transact(async (write) => {
     const { row, standing } = await comments.find(write.db, viewer.id, params.id);
     if (!standing.teaches && row.authorId !== viewer.id) refuse('forbidden');
+    if (standing.teaches) await closeOpenReports(write, { commentId: row.id });
     if (row.deleted) return;
 
     await comments.update(write, row, deletionMark(), (comment) => ({
@@ -113,4 +116,35 @@ export const deleteComment: Handlers['deleteComment'] = ({ transact, viewer, par
     }));
     await changeCount(write, row.postId, -1);
     if (row.parentId) await reopenIfUnanswered(write, row.parentId);
+  });
+
+export const deleteMemberComments: Handlers['deleteMemberComments'] = ({
+  transact,
+  viewer,
+  params,
+}) =>
+  transact(async (write) => {
+    const { db } = write;
+    const { groupId } = await teacherOf(db, viewer.id, params.id);
+    const member = await findAccess(db, params.userId, groupId);
+    if (!member || member.teaches) refuse('notFound');
+    const written = { groupId, authorId: params.userId };
+    const live = db.selectFrom('comments').where((eb) => eb.and({ ...written, deleted: false }));
+    const [counts, answers] = await together(
+      live
+        .select(({ fn }) => ['postId', fn.countAll<number>().as('count')])
+        .groupBy('postId')
+        .execute(),
+      (member.taught ? live : live.where('endorsed', '=', true))
+        .select('parentId')
+        .distinct()
+        .execute(),
+    );
+
+    await comments.updateAll(write, { ...written, deleted: false }, deletionMark());
+    await closeOpenReports(write, written);
+    for (const { postId, count } of counts) await changeCount(write, postId, -count);
+    for (const { parentId } of answers) {
+      if (parentId) await reopenIfUnanswered(write, parentId);
+    }
   });

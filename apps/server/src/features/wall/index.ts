@@ -1,9 +1,10 @@
-import { addComment, deleteComment } from './comments';
+import { addComment, deleteComment, deleteMemberComments } from './comments';
 import { ticks } from './completions';
 import { createPost } from './createPost';
 import { deletePost, updatePost } from './editPost';
 import { endorseReply, setQuestionState } from './questions';
 import { getPost, getPostReaders, listComments, listPosts } from './reading';
+import { closeReports, reportComment } from './reports';
 
 export { comments, posts } from './collections';
 export { anonymiseComments, eraseDeletedComments } from './erasure';
@@ -11,6 +12,7 @@ export { completions, eraseCompletions } from './completions';
 export { postMaterial } from './createPost';
 export { renameAutomaticPosts, withdrawAutomaticPosts } from './materialPosts';
 export { publishDuePosts } from './publishing';
+export { anonymiseReports, eraseClosedReports, reports } from './reports';
 
 export const wallHandlers = {
   listPosts,
@@ -25,4 +27,7 @@ export const wallHandlers = {
   setQuestionState,
   endorseReply,
   deleteComment,
+  deleteMemberComments,
+  reportComment,
+  closeReports,
 };

@@ -1,0 +1,9 @@
+export { ActivityScreen } from './ActivityScreen';
+export { NewMembers } from './NewMembers';
+export {
+  selectNewMembers,
+  selectRequests,
+  selectUnreadEntries,
+  useActivityCount,
+} from './selectors';
+export { useUpToDate } from './useUpToDate';

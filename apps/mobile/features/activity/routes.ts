@@ -1,0 +1,7 @@
+export {};
+
+declare module '@/components/navigation' {
+  interface Routes {
+    Activity: undefined;
+  }
+}
