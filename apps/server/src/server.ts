@@ -66,7 +66,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     const services: Services = {
       settings,
       db,
-      transact: (work, sessionId) => givingWayTo(write(work, sessionId)),
+      transact: (work, options) => givingWayTo(write(work, options)),
       files,
       jobs: new JobQueue(db, report),
       extractor: createExtractor({ ocrFolder: settings.ocrDir }),

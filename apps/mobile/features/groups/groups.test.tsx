@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { caughtUp, openApp, press, restartApp, school, signIn } from '@/testing';
+import { caughtUp, fill, openApp, press, restartApp, school } from '@/testing';
 import { classWithQuiz } from '../../../../tools/testing/gradebook';
 
 test('a join link waits through a restart and a sign-in', async () => {
@@ -8,7 +8,9 @@ test('a join link waits through a restart and a sign-in', async () => {
   await openApp(undefined, `join?code=${group.joinCode}`);
   await screen.findByText(/^You have been invited/);
   await restartApp();
-  await signIn(student);
+  await fill('E-mail', student.email);
+  await fill('Password', student.password);
+  await press('Sign in');
   await screen.findByDisplayValue(group.joinCode);
   await press('Join');
   await screen.findByText('You are in Biology 2B');

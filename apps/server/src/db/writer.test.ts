@@ -35,6 +35,34 @@ test('of writes that share a commit, one that fails is undone alone, and says no
   expect(deliver.mock.calls).toEqual([[[{ to: ['first', 'last'], frame: { type: 'stale' } }]]]);
 });
 
+test('writes with different keys run at once, and one that fails is still undone alone', async () => {
+  let [running, most] = [0, 0];
+  const add = (key, keys, fails = false) =>
+    transact(
+      async ({ db, stamp }) => {
+        most = Math.max(most, ++running);
+        await db.insertInto('throttles').values({ key, count: 3, resetAt: stamp }).execute();
+        running--;
+        if (fails) throw new Error('No');
+      },
+      { keys },
+    );
+  const stored = async () => {
+    const threes = db.selectFrom('throttles').select('key').where('count', '=', 3);
+    return (await threes.orderBy('resetAt').execute()).map(({ key }) => key).join('');
+  };
+
+  await Promise.all([add('a', ['1']), add('b', ['1', '2']), add('c', ['3']), add('d', ['2'])]);
+  expect([most, await stored()]).toEqual([2, 'acbd']);
+  const outcomes = await Promise.allSettled([
+    add('e', ['1']),
+    add('f', ['2'], true),
+    add('g', ['3']),
+  ]);
+  expect(outcomes.map(({ status }) => status === 'fulfilled')).toEqual([true, false, true]);
+  expect(await stored()).toBe('acbdeg');
+});
+
 test('stamps rise strictly, even when the machine’s clock goes back', async () => {
   const stamps = await Promise.all(Array.from({ length: 100 }, stamp));
   onTestFinished(() => vi.useRealTimers());

@@ -9,7 +9,7 @@ import { correctFutureDates } from './futureDates';
 import { pipelined, together } from './pipeline';
 import type { Db } from './schema';
 
-/** All of it happens or none. No other runs meanwhile, on any server, so what it reads stays true. */
+/** All of it happens or none. No write on any server changes meanwhile what it depends on. */
 export interface Write {
   db: Db;
   /** Orders writes: later than that of every write before it. It is no date. */
@@ -22,15 +22,23 @@ export interface Write {
   disconnect(userId: string, sessionId?: string): void;
 }
 
-/** A request can outlast its sign-in, and even its account, so a write for `sessionId` checks again. */
+export interface WriteOptions {
+  /** A request can outlast its sign-in, and even its account, so the write checks again. */
+  sessionId?: string;
+  /**
+   * Lets the write run at the same time as others that have `keys`, none of them in common. It must
+   * not depend on what those change, and may be undone and run again.
+   */
+  keys?: string[];
+}
+
 export type Writer = <Result>(
   work: (write: Write) => Promise<Result>,
-  sessionId?: string,
+  options?: WriteOptions,
 ) => Promise<Result>;
 
-interface Waiting {
+interface Waiting extends WriteOptions {
   work(write: Write): Promise<unknown>;
-  sessionId?: string;
   resolve(result: unknown): void;
   reject(error: unknown): void;
 }
@@ -76,33 +84,63 @@ async function liveSessions(db: Db, batch: Waiting[]): Promise<Set<string>> {
   return new Set(rows.map(({ id }) => id));
 }
 
-/** Runs writes in turn. One that fails is undone alone. Gives what to call after the commit. */
+/** The writes that can go first and all at once, without passing an earlier one of their sign-in. */
+function independentIn(batch: Waiting[]): Waiting[] {
+  const taken = new Set<string>();
+  return batch.filter(({ sessionId, keys }) => {
+    const all = (keys ?? []).concat(sessionId ?? []);
+    const free = keys && !all.some((key) => taken.has(key));
+    for (const key of all) taken.add(key);
+    return free;
+  });
+}
+
+/** Runs writes, and undoes one that fails alone. Gives what to call after the commit. */
 async function runBatch(db: Db, bus: Bus, batch: Waiting[]): Promise<(() => void)[]> {
-  const { ticks, events } = await startBatch(db, batch.length);
-  let sessions = await liveSessions(db, batch);
-  const outcomes: Outcome[] = [];
+  const [{ ticks, events }, signedIn] = await together(
+    startBatch(db, batch.length),
+    liveSessions(db, batch),
+  );
+  let sessions = signedIn;
+  const isSignedIn = ({ sessionId }: Waiting): boolean => !sessionId || sessions.has(sessionId);
+  const done = new Map<Waiting, Outcome>();
   const replies: (() => void)[] = [];
 
-  for (const [turn, waiting] of batch.entries()) {
-    if (waiting.sessionId && !sessions.has(waiting.sessionId)) {
+  /** All of them succeed, or all are undone. */
+  async function run(writes: Waiting[]): Promise<void> {
+    const [, ...outcomes] = await together(
+      batch.length > 1 && sql`savepoint write`.execute(db),
+      ...writes.map((waiting, at) => runWrite(db, ticks, done.size + at, waiting)),
+    );
+    if (outcomes.some(({ disconnections }) => disconnections.length > 0)) {
+      sessions = await liveSessions(db, batch);
+    }
+    for (const [at, outcome] of outcomes.entries()) done.set(writes[at] as Waiting, outcome);
+  }
+
+  async function undo(error: unknown): Promise<void> {
+    if (batch.length === 1) throw error;
+    await sql`rollback to savepoint write`.execute(db).catch(() => Promise.reject(error));
+  }
+
+  // If one of these fails, they take their turns with the rest, which shows whose fault it was.
+  const independent = independentIn(batch).filter(isSignedIn);
+  if (independent.length > 1) await run(independent).catch(undo);
+
+  for (const waiting of batch) {
+    if (done.has(waiting)) continue;
+    if (!isSignedIn(waiting)) {
       replies.push(() => waiting.reject(new Refusal('unauthenticated')));
       continue;
     }
-    try {
-      const [, outcome] = await together(
-        batch.length > 1 && sql`savepoint write`.execute(db),
-        runWrite(db, ticks, turn, waiting),
-      );
-      if (outcome.disconnections.length > 0) sessions = await liveSessions(db, batch);
-      outcomes.push(outcome);
-      replies.push(() => waiting.resolve(outcome.result));
-    } catch (error) {
-      if (batch.length === 1) throw error;
-      await sql`rollback to savepoint write`.execute(db).catch(() => Promise.reject(error));
+    await run([waiting]).catch(async (error: unknown) => {
+      await undo(error);
       replies.push(() => waiting.reject(error));
-    }
+    });
   }
 
+  const outcomes = [...done.values()];
+  for (const [{ resolve }, { result }] of done) replies.push(() => resolve(result));
   const announcements = outcomes.flatMap((outcome) => outcome.announcements);
   const [, frames] = await together(
     markActivity(db, announcements, isoTime(ticks.stampMs + batch.length - 1)),
@@ -139,9 +177,9 @@ export function createWriter(database: Db, bus: Bus): Writer {
     draining = false;
   }
 
-  return (work, sessionId) =>
+  return (work, options) =>
     new Promise((resolve, reject) => {
-      waiting.push({ work, sessionId, resolve, reject });
+      waiting.push({ work, resolve, reject, ...options });
       if (!draining) void drain();
     });
 }

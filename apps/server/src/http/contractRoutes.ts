@@ -65,7 +65,8 @@ export function addContractRoutes(
       async handler(request, reply) {
         const { viewer, params, query, body } = request;
         const context = { viewer, params, query, body, request, reply, ...services };
-        context.transact = (work) => services.transact(work, viewer?.sessionId);
+        context.transact = (work, options) =>
+          services.transact(work, { sessionId: viewer?.sessionId, ...options });
         const result = await handle(context);
         return route.reply || route.download ? reply.send(result) : reply.code(204).send();
       },

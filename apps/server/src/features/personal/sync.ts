@@ -99,11 +99,14 @@ export function sync<Name extends PersonalCollection>(
   return async (context) => {
     const saved: RecordOf<Name>[] = [];
     for (const edits of inParts(context.body.changes as RecordOf<Name>[])) {
-      const records = await context.transact(async (write) => {
-        const standing = await saveEdits(write, name, edits, context);
-        await onSaved?.(write, context.viewer.id, standing);
-        return standing;
-      });
+      const records = await context.transact(
+        async (write) => {
+          const standing = await saveEdits(write, name, edits, context);
+          await onSaved?.(write, context.viewer.id, standing);
+          return standing;
+        },
+        { keys: [context.viewer.id] },
+      );
       saved.push(...records);
     }
     const changed = await readChanges(name, context);

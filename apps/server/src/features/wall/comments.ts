@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import type { Comment } from '@textbook/contract';
 import { together } from '../../db/pipeline';
 import { countRows } from '../../db/rows';
 import type { Db, Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
-import type { Handlers } from '../../http/handler';
+import type { Context, Handlers } from '../../http/handler';
 import { checkLimit, refuse } from '../../refusal';
 import type { Limits } from '../../settings';
 import type { Standing } from '../../sync/groupCollection';
@@ -46,62 +47,73 @@ async function topOfThread(db: Db, postId: string, parentId: string): Promise<st
 }
 
 /** Only lists carry the count, so the post's own record does not change. */
-async function changeCount({ db, stamp }: Write, postId: string, by: number): Promise<void> {
-  await db
+async function changeCount({ db, stamp }: Write, postId: string, by: number): Promise<number> {
+  const { commentCount } = await db
     .updateTable('posts')
     .set((eb) => ({ commentCount: eb('commentCount', '+', by), countStamp: stamp }))
     .where('id', '=', postId)
-    .execute();
+    .returning('commentCount')
+    .executeTakeFirstOrThrow();
+  return commentCount;
 }
 
-export const addComment: Handlers['addComment'] = ({ transact, settings, viewer, params, body }) =>
-  transact(async (write) => {
-    const { db } = write;
-    const [{ row: post, standing }, earlier] = await together(
-      posts.find(db, viewer.id, params.id),
-      body.id && commentById(db, body.id),
-    );
-    const { id: postId, groupId } = post;
-    if (earlier) {
-      const isRetry = earlier.authorId === viewer.id && earlier.postId === postId;
-      return isRetry ? toComment(earlier) : refuse('idTaken');
-    }
+async function saveComment(
+  write: Write,
+  { settings, viewer, params, body }: Context<'addComment'>,
+): Promise<Comment> {
+  const { db } = write;
+  const [{ row: post, standing }, earlier] = await together(
+    posts.find(db, viewer.id, params.id),
+    body.id && commentById(db, body.id),
+  );
+  const { id: postId, groupId } = post;
+  if (earlier) {
+    const isRetry = earlier.authorId === viewer.id && earlier.postId === postId;
+    return isRetry ? toComment(earlier) : refuse('idTaken');
+  }
 
-    checkMayComment(post, standing);
-    checkLimit(post.commentCount + 1, settings.limits.commentsPerPost, 'comments on a post');
-    if (!standing.teaches) await checkOwnShare(db, post, viewer.id, settings.limits);
-    const { quote } = body;
-    if (quote && !(await sharedGroupIds(db, quote.materialId)).includes(groupId)) {
-      refuse('materialNotShared');
-    }
+  checkMayComment(post, standing);
+  if (!standing.teaches) await checkOwnShare(db, post, viewer.id, settings.limits);
+  const { quote } = body;
+  if (quote && !(await sharedGroupIds(db, quote.materialId)).includes(groupId)) {
+    refuse('materialNotShared');
+  }
 
-    const parentId = body.parentId && (await topOfThread(db, postId, body.parentId));
-    const kind = parentId ? 'comment' : body.kind;
-    const values: Omit<Row<'comments'>, 'stamp'> = {
-      id: body.id ?? randomUUID(),
-      postId,
-      groupId,
-      authorId: viewer.id,
-      anonymous: false,
-      parentId,
-      kind,
-      body: body.body,
-      quote,
-      createdAt: write.now,
-      createdStamp: write.stamp,
-      questionState: kind === 'question' ? 'open' : null,
-      endorsed: false,
-      eraseAt: null,
-      deleted: false,
-    };
-    const [, row] = await together(
-      !standing.teaches && limitSending(write, viewer.id, settings.limits),
-      comments.put(write, values, (comment) => ({ type: 'comment.new', comment })),
-      changeCount(write, postId, 1),
-    );
-    if (parentId && standing.teaches) await answerQuestion(write, parentId);
-    return toComment(row);
-  });
+  const parentId = body.parentId && (await topOfThread(db, postId, body.parentId));
+  const kind = parentId ? 'comment' : body.kind;
+  const values: Omit<Row<'comments'>, 'stamp'> = {
+    id: body.id ?? randomUUID(),
+    postId,
+    groupId,
+    authorId: viewer.id,
+    anonymous: false,
+    parentId,
+    kind,
+    body: body.body,
+    quote,
+    createdAt: write.now,
+    createdStamp: write.stamp,
+    questionState: kind === 'question' ? 'open' : null,
+    endorsed: false,
+    eraseAt: null,
+    deleted: false,
+  };
+  const [, row, count] = await together(
+    !standing.teaches && limitSending(write, viewer.id, settings.limits),
+    comments.put(write, values, (comment) => ({ type: 'comment.new', comment })),
+    changeCount(write, postId, 1),
+  );
+  checkLimit(count, settings.limits.commentsPerPost, 'comments on a post');
+  if (parentId && standing.teaches) await answerQuestion(write, parentId);
+  return toComment(row);
+}
+
+export const addComment: Handlers['addComment'] = (context) => {
+  const { transact, viewer, body } = context;
+  // A class that comments at once is saved at once.
+  const keys = body.id ? [viewer.id, body.id] : [viewer.id];
+  return transact((write) => saveComment(write, context), { keys });
+};
 
 export const deleteComment: Handlers['deleteComment'] = ({ transact, viewer, params }) =>
   transact(async (write) => {
