@@ -10,10 +10,24 @@ export interface PrintJob {
   height: number;
 }
 
-export async function sharePdf({ name, html, width, height }: PrintJob): Promise<void> {
+async function print({ html, width, height }: PrintJob): Promise<File> {
   // Android would otherwise apply the phone's text size, and rows would run off their pages.
   const { uri } = await printToFileAsync({ html, width, height, textZoom: 100 });
-  await shareFilled({ name, mimeType: 'application/pdf', uti: 'com.adobe.pdf' }, (file) =>
-    new File(uri).move(file),
-  );
+  return new File(uri);
 }
+
+export async function sharePdf(job: PrintJob): Promise<void> {
+  const printed = await print(job);
+  const type = { name: job.name, mimeType: 'application/pdf', uti: 'com.adobe.pdf' };
+  await shareFilled(type, (file) => printed.move(file));
+}
+
+/** The PDF itself, with no copy left on the device. Absent in browsers. */
+export const printToBytes: ((job: PrintJob) => Promise<Uint8Array>) | undefined = async (job) => {
+  const printed = await print(job);
+  try {
+    return await printed.bytes();
+  } finally {
+    printed.delete();
+  }
+};

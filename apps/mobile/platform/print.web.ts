@@ -22,3 +22,6 @@ export async function sharePdf({ name, html }: PrintJob): Promise<void> {
   });
   frame.contentWindow?.print();
 }
+
+/** A browser gives its PDF to the user, never to the page. */
+export const printToBytes = undefined;

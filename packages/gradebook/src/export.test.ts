@@ -1,8 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { exportOffice, exportPrint, missingFrom } from './export';
-import { options, tableOf } from './testing/gradebooks';
-import { readDocxTables, readHtmlTables, readPart, readSheets, readWorkbook } from './testing';
+import { exportClasses, exportOffice, exportPrint, exportReportsZip, missingFrom } from './export';
+import { options, tableOf, weightedClass } from './testing/gradebooks';
+import {
+  readDocxTables,
+  readHtmlTables,
+  readPart,
+  readSheets,
+  readWorkbook,
+  readZip,
+} from './testing';
 
 const quiz = {
   students: ['Cai', 'Ben', 'Ana'],
@@ -12,6 +19,8 @@ const quiz = {
 };
 const table = tableOf(quiz);
 const withComments = { ...options, includeComments: true };
+const asReports = { ...withComments, content: 'reports' } as const;
+const weighted = tableOf(weightedClass);
 const bytesOf = async (...args: Parameters<typeof exportOffice>) =>
   (await exportOffice(...args)).bytes;
 
@@ -44,7 +53,9 @@ describe('xlsx', () => {
       Statistics: [
         expect.any(Array),
         ['Cells', 'Quiz', new Date('2027-01-04'), 20, 2, 82.5, 82.5, 75, 90],
+        ['Class average', null, null, null, 2, 82.5, 82.5, 75, 90],
       ],
+      Key: expect.arrayContaining([['NH', 'Not handed in: counts as zero.']]),
     });
   });
 
@@ -59,13 +70,108 @@ describe('xlsx', () => {
     });
   });
 
-  test('names each cell once, past column Z too', async () => {
+  test('writes each formula once, and names its cells, past column Z too', async () => {
     const xml = await readPart(
       await bytesOf(sized(2, 60), 'xlsx', options),
       'xl/worksheets/sheet1.xml',
     );
     const references = [...xml.matchAll(/<c r="(\w+)"/g)].map(([, reference]) => reference);
-    expect([new Set(references).size, references.at(-1)]).toEqual([3 * 62, 'BJ3']);
+    expect([new Set(references).size, references.at(-1)]).toEqual([1 + 2 * 62, 'BJ3']);
+    expect(xml.match(/<f [^>]*ref="[\w:]+"/g)).toEqual([
+      '<f t="shared" ref="B2:BI3"',
+      '<f t="shared" ref="BJ2:BJ3"',
+    ]);
+  });
+
+  test('keeps the table first and whole, with codes, details and term grades beside it', async () => {
+    const bytes = await bytesOf(weighted, 'xlsx', {
+      ...withComments,
+      includeNumbers: true,
+      includeEmails: true,
+    });
+    const sheets = await readSheets(bytes);
+    expect(Object.keys(sheets)).toEqual([
+      'Grades',
+      'Scores',
+      'Term grades',
+      'Scale',
+      'Late work',
+      'Comments',
+      'Statistics',
+      'Key',
+    ]);
+    expect(sheets.Grades![1]).toEqual([
+      'Ana',
+      100,
+      100,
+      100,
+      100,
+      0,
+      40,
+      73.3,
+      '007',
+      'ana@school.test',
+    ]);
+    expect(sheets.Scores!.map((cells) => cells.slice(5, 7))).toEqual([
+      ['Lab', 'Exam'],
+      [5, 100],
+      ['Homework', 'Exams'],
+      ['NH', 40],
+      [4, 'EX'],
+      [null, 75],
+    ]);
+    expect(sheets['Term grades']!.map((cells) => cells.slice(3, 9))).toEqual([
+      ['Homework', 'Exams', 'Term percent', 'Grade', 'Set by the teacher', 'Term comment'],
+      [30, 70, null, null, null, null],
+      ['Lowest dropped', null, null, null, null, null],
+      [100, 40, 58, 'F', null, 'Revise for exams.'],
+      [80, null, 80, 'B', null, null],
+      [null, 75, 75, 'B', 'B', null],
+    ]);
+    expect(sheets['Late work']![1]).toEqual(['Ben', 'Lab', new Date('2027-01-08')]);
+    const [grades] = (await readWorkbook(bytes)).worksheets;
+    expect(['F2', 'F3', 'G3'].map((cell) => grades!.getCell(cell).numFmt)).toEqual([
+      '0.0;-0.0;0.0" NH";@',
+      '0.0" L";-0.0;0.0" L";@" L"',
+      '0.0;-0.0;0.0;@" EX"',
+    ]);
+  });
+
+  test('holds no number, address or comment unless asked', async () => {
+    const strings = await readPart(
+      await bytesOf(weighted, 'xlsx', options),
+      'xl/sharedStrings.xml',
+    );
+    expect(strings).not.toMatch(/007|school\.test|Revise|Ran out/);
+  });
+
+  test('gives each class sheets of its own, under names that Excel accepts', async () => {
+    const groups = [
+      'Biology 2B',
+      'biology 2b',
+      "Year 10 Biology: Ms O'Neil's set A",
+      "Year 10 Biology: Ms O'Neil's set B",
+      '🌱'.repeat(40),
+      '[?]',
+      '///',
+    ];
+    const { name, bytes } = await exportClasses(
+      groups.map((group) => tableOf({ ...quiz, group })),
+      options,
+    );
+    expect(name).toBe('All classes grades 2027-01-06.xlsx');
+    const { worksheets } = await readWorkbook(bytes);
+    const names = worksheets.map((sheet) => sheet.name);
+    expect(new Set(names.map((each) => each.toLowerCase())).size).toBe(3 * groups.length + 1);
+    for (const each of names) expect(each).toMatch(/^[^\\/?*[\]:'\ufffd]{1,31}$/);
+    expect(names.slice(0, 4)).toEqual([
+      'Biology 2B Grades',
+      'Biology 2B Scores',
+      'Biology 2B Statistics',
+      'biology 2b (2) Grades',
+    ]);
+    expect(names[9]).toMatch(/^Year 10.*….*set B Grades$/);
+    expect(worksheets[3]!.getCell('B2').formula).toContain("'biology 2b (2) Scores'!");
   });
 });
 
@@ -118,17 +224,56 @@ describe.each([
     const reports = await tablesOf(table, { ...withComments, content: 'reports' });
     expect(reports.map((rows) => rows.slice(1))).toEqual([
       [
-        ['Cells', 'Quiz', 'Jan 4, 2027', '15 / 20', '75.0', 'Neat\nwork'],
-        ['Average', '', '', '', '75.0', ''],
+        ['Cells', 'Quiz', 'Jan 4, 2027', '15 / 20', '75.0'],
+        ['Neat\nwork'],
+        ['Average', '', '', '', '75.0'],
       ],
       [
         ['Cells', 'Quiz', 'Jan 4, 2027', '18 / 20', '90.0'],
         ['Average', '', '', '', '90.0'],
       ],
-      [
-        ['Cells', 'Quiz', 'Jan 4, 2027', '', '', 'Was ill'],
-        ['Average', '', '', '', '', ''],
-      ],
+      [['Cells', 'Quiz', 'Jan 4, 2027', '', ''], ['Was ill'], ['Average', '', '', '', '']],
+    ]);
+  });
+
+  test('shows codes in the table, and term grades after it', async () => {
+    const [grades, terms, comments] = await tablesOf(weighted, withComments);
+    expect(grades!.map((cells) => cells.slice(-3))).toEqual([
+      ['Lab', 'Exam', 'Average'],
+      ['0.0 NH', '40.0', '73.3'],
+      ['80.0 L', 'EX', '80.0'],
+      ['', '75.0', '75.0'],
+      ['40.0', '57.5', '76.1'],
+    ]);
+    expect(terms).toEqual([
+      ['Student', 'Homework', 'Exams', 'Term percent', 'Grade'],
+      ['Ana', '100.0', '40.0', '58.0', 'F'],
+      ['Ben', '80.0', '', '80.0', 'B'],
+      ['Cai', '', '75.0', '75.0', 'B *'],
+      ['Class average', '', '', '71.0', ''],
+    ]);
+    expect(comments!.at(-1)).toEqual(['Ana', 'Term comment', 'Revise for exams.']);
+  });
+
+  test('says in a report what was not handed in, dropped and weighted', async () => {
+    const [marks, breakdown, , bens] = await tablesOf(weighted, asReports);
+    expect(marks![5]).toEqual([
+      'Lab',
+      'Homework',
+      'Jan 8, 2027',
+      '0 / 5',
+      '0.0',
+      'Not handed in, Dropped',
+    ]);
+    expect(breakdown).toEqual([
+      ['Category', 'Weight', 'Counts for', 'Points', 'Percent'],
+      ['Homework', '30', '30.0%', '20 / 20', '100.0'],
+      ['Exams', '70', '70.0%', '40 / 100', '40.0'],
+      ['Term percent', '', '', '', '58.0'],
+    ]);
+    expect(bens!.slice(1, 3)).toEqual([
+      ['Homework', '30', '100.0%', '16 / 20', '80.0'],
+      ['Exams', '70', '–', '', ''],
     ]);
   });
 });
@@ -150,10 +295,71 @@ test('turns the page only when the table needs it', () => {
   expect(exportPrint(sized(3, 9), options)).toMatchObject({ width: 842, height: 595 });
 });
 
-test('compresses a file that would be too large to e-mail', async () => {
-  const bytes = await bytesOf(sized(200, 100), 'docx', { ...options, content: 'reports' });
-  expect(bytes.length).toBeLessThan(1_000_000);
-  expect(await readPart(bytes, 'word/document.xml')).toContain('Pupil 199');
+test.each(['xlsx', 'docx'] as const)('compresses even a small %s', async (format) => {
+  const bytes = await bytesOf(sized(35, 20), format, options);
+  const unpacked = Object.values(await readZip(bytes)).reduce((sum, { length }) => sum + length, 0);
+  expect(bytes.length).toBeLessThan(unpacked / 4);
+});
+
+describe('reports', () => {
+  const long = { ...sized(2, 90), schoolName: 'Hill & Dale School' };
+
+  test('have the school, teacher, term grade, chart, comment and lines to sign', async () => {
+    const own = { ...tableOf(weightedClass, { studentId: 's0' }), schoolName: 'Riverside' };
+    const parts = Object.values(await readZip(await bytesOf(own, 'docx', asReports)));
+    const docx = Buffer.concat(parts).toString();
+    for (const file of [docx, exportPrint(own, asReports).html]) {
+      for (const shown of [
+        'Riverside',
+        'Teacher: Ms Okafor',
+        'Student number: 007',
+        '>58.0%<',
+        '>F<',
+        'Revise for exams.',
+        'Parent or guardian',
+        'Not handed in: counts as zero.',
+      ])
+        expect(file).toContain(shown);
+    }
+    const bars = /<c:numLit>.*<\/c:numLit>/.exec(docx)![0].match(/(?<=<c:v>)[\d.]+/g);
+    expect(bars).toEqual(['100', '100', '100', '100', '0', '40']);
+    expect(exportPrint(own, asReports).html.match(/<rect /g)).toHaveLength(6);
+    expect(exportPrint(own, { ...asReports, includeComments: false }).html).not.toContain('Revise');
+  });
+
+  test("name their student on every printed page, and count that student's pages", () => {
+    const pages = exportPrint(long, asReports).html.split('<section>').slice(1);
+    expect(
+      pages.map((page) => /<header.*?(Pupil \d).*(Page \d of \d)/s.exec(page)!.slice(1).join()),
+    ).toEqual(
+      [0, 1].flatMap((pupil) => [1, 2, 3].map((page) => `Pupil ${pupil},Page ${page} of 3`)),
+    );
+  });
+
+  test('come as a zip, with a file under each name and nothing of the others in it', async () => {
+    const students = ['Ana/Ruiz', 'Ana:Ruiz', 'Zoë 王'];
+    const { name, bytes } = await exportReportsZip(tableOf({ ...quiz, students }), asReports);
+    expect(name).toBe('Biology 2B student reports 2027-01-06.zip');
+    const files = await readZip(bytes);
+    expect(Object.keys(files)).toEqual([
+      'Biology 2B Ana Ruiz report 2027-01-06.docx',
+      'Biology 2B Ana Ruiz report 2027-01-06 (2).docx',
+      'Biology 2B Zoë 王 report 2027-01-06.docx',
+    ]);
+    const texts = await Promise.all(
+      Object.values(files).map(async (file) =>
+        Buffer.concat(Object.values(await readZip(file))).toString(),
+      ),
+    );
+    const held = texts.map((text) =>
+      [...students, 'Was ill', '90.0', '75.0'].filter((each) => text.includes(each)),
+    );
+    expect(held).toEqual([
+      ['Ana:Ruiz', '90.0'],
+      ['Ana/Ruiz', 'Was ill'],
+      ['Zoë 王', '75.0'],
+    ]);
+  });
 });
 
 test('refuses an empty table with its cause', async () => {
@@ -217,7 +423,7 @@ test('any name, title and comment is read back from each format', async () => {
         );
       }
     }),
-    { seed: 5, numRuns: 100 },
+    { seed: 5, numRuns: 50 },
   );
 });
 

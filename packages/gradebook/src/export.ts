@@ -1,15 +1,17 @@
+import JSZip from 'jszip';
 import { writeDocx } from './docx/document';
-import { fileStem } from './fileName';
+import { allClassesStem, fileStem } from './fileName';
 import type { ExportOptions } from './options';
 import { writeHtml } from './print/html';
 import { layOut } from './print/layout';
-import type { PageSize } from './print/printout';
+import type { PageSize, Printout } from './print/printout';
 import type { GradeTable } from './table';
+import { tellApart } from './text';
 import { writeXlsx } from './xlsx/workbook';
 
 export type OfficeFormat = 'xlsx' | 'docx';
 
-export interface OfficeExport {
+export interface FileExport {
   name: string;
   mimeType: string;
   /** Apple's name for the type. */
@@ -36,33 +38,80 @@ function assertComplete(table: GradeTable): void {
   if (missing) throw new Error(`There is nothing to export: the group has no ${missing}.`);
 }
 
+const officeFile = (stem: string, format: OfficeFormat, bytes: Uint8Array): FileExport => ({
+  name: `${stem}.${format}`,
+  mimeType: `application/vnd.openxmlformats-officedocument.${TYPES[format]}`,
+  uti: `org.openxmlformats.${TYPES[format]}`,
+  bytes,
+});
+
+/** Browsers name the saved PDF after the page's title. */
+const printJob = (printout: Printout, stem: string, options: ExportOptions): PrintExport => ({
+  name: `${stem}.pdf`,
+  html: writeHtml({ ...printout, title: stem }, options),
+  ...printout.page,
+});
+
 export async function exportOffice(
   table: GradeTable,
   format: OfficeFormat,
   options: ExportOptions,
-): Promise<OfficeExport> {
+): Promise<FileExport> {
   assertComplete(table);
   if (format === 'xlsx' && options.content === 'reports') {
     throw new Error('Student reports are written as docx or PDF, not xlsx.');
   }
+  const bytes = await (format === 'xlsx'
+    ? writeXlsx([table], table.group.name, options)
+    : writeDocx(layOut(table, options), options));
+  return officeFile(fileStem(table, options), format, bytes);
+}
+
+/** One workbook, with the sheets of each class in turn. */
+export async function exportClasses(
+  tables: readonly GradeTable[],
+  options: ExportOptions,
+): Promise<FileExport> {
+  if (tables.length === 0) throw new Error('There is nothing to export: there are no classes.');
+  tables.forEach(assertComplete);
+  const bytes = await writeXlsx(tables, options.labels.allClassesFile, options);
+  return officeFile(allClassesStem(options), 'xlsx', bytes);
+}
+
+/** Turns HTML into a PDF, which only the platform can. */
+export type Printer = (job: PrintExport) => Promise<Uint8Array>;
+
+/** A zip with each student's report under their name: as docx or, given a printer, as PDF. */
+export async function exportReportsZip(
+  table: GradeTable,
+  options: ExportOptions,
+  print?: Printer,
+): Promise<FileExport> {
+  assertComplete(table);
+  const asReports = { ...options, content: 'reports' } as const;
+  const printout = layOut(table, asReports);
+  // Two names may differ only in what a file's name cannot hold.
+  const stems = tellApart(
+    table.rows,
+    (row) => fileStem({ ...table, rows: [row] }, asReports),
+    () => null,
+  );
+  const zip = new JSZip();
+  for (const [index, { label: stem }] of stems.entries()) {
+    const own = { ...printout, chapters: printout.chapters.slice(index, index + 1) };
+    if (print) zip.file(`${stem}.pdf`, await print(printJob(own, stem, asReports)));
+    else zip.file(`${stem}.docx`, await writeDocx(own, asReports));
+  }
   return {
-    name: `${fileStem(table, options)}.${format}`,
-    mimeType: `application/vnd.openxmlformats-officedocument.${TYPES[format]}`,
-    uti: `org.openxmlformats.${TYPES[format]}`,
-    bytes: await (format === 'xlsx'
-      ? writeXlsx(table, options)
-      : writeDocx(layOut(table, options), options)),
+    name: `${fileStem(table, asReports)}.zip`,
+    mimeType: 'application/zip',
+    uti: 'public.zip-archive',
+    // Each file is compressed already.
+    bytes: await zip.generateAsync({ type: 'uint8array' }),
   };
 }
 
 export function exportPrint(table: GradeTable, options: ExportOptions): PrintExport {
   assertComplete(table);
-  const printout = layOut(table, options);
-  // Browsers name the saved PDF after the page's title.
-  const title = fileStem(table, options);
-  return {
-    name: `${title}.pdf`,
-    html: writeHtml({ ...printout, title }, options),
-    ...printout.page,
-  };
+  return printJob(layOut(table, options), fileStem(table, options), options);
 }

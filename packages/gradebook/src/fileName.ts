@@ -13,11 +13,15 @@ function legalPart(text: string): string {
   return characters.join('').replace(WINDOWS_DEVICE, '$1 ');
 }
 
+const stemOf = (...parts: string[]): string => parts.join(' ').replace(/\s+/g, ' ').trim();
+
 /** Such as `Biology 2B grades 2027-01-06`, legal on every system once it has its extension. */
 export function fileStem({ group, rows }: GradeTable, options: ExportOptions): string {
   const { content, labels, date } = options;
   const [only] = rows.length === 1 ? rows : [];
   const reports = only ? `${legalPart(only.name)} ${labels.reportFile}` : labels.reportsFile;
-  const subject = content === 'table' ? labels.gradesFile : reports;
-  return `${legalPart(group.name)} ${subject} ${date}`.replace(/\s+/g, ' ').trim();
+  return stemOf(legalPart(group.name), content === 'table' ? labels.gradesFile : reports, date);
 }
+
+export const allClassesStem = ({ labels, date }: ExportOptions): string =>
+  stemOf(labels.allClassesFile, labels.gradesFile, date);

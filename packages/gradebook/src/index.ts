@@ -1,14 +1,21 @@
 export { percentOf, type Percent } from './arithmetic';
 export { planPaste, type PasteProblem } from './entry/paste';
 export { parseMark, parseScore, type MarkReading, type ScoreProblem } from './entry/score';
-export { exportOffice, exportPrint, missingFrom, type OfficeFormat } from './export';
-export { fileStem } from './fileName';
+export {
+  exportClasses,
+  exportOffice,
+  exportPrint,
+  exportReportsZip,
+  missingFrom,
+  type OfficeFormat,
+} from './export';
+export { allClassesStem, fileStem } from './fileName';
 export type { AssessmentKind, Gradebook, Student } from './gradebook';
 export { englishLabels } from './labels';
 export { notationFor, type MarkCodes, type Notation } from './notation';
 export type { ExportOptions, Paper } from './options';
 export { layOut } from './print/layout';
-export type { Section } from './print/printout';
+export type { Block, TableBlock } from './print/printout';
 export { isActive, nameOf, rosterOf, type NameOrder, type RosterEntry } from './roster';
 export { presetScales, type PresetScale } from './scales';
 export { distributionOf, statisticsOf } from './statistics';

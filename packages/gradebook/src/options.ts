@@ -12,6 +12,9 @@ export interface ExportOptions {
   /** The class in one table, or a page for each of the table's students. */
   content: 'table' | 'reports';
   includeComments: boolean;
+  /** These two add a column to a spreadsheet. */
+  includeNumbers?: boolean;
+  includeEmails?: boolean;
   paper: Paper;
   /** The day of the export, `YYYY-MM-DD`. */
   date: string;

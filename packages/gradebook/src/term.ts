@@ -70,7 +70,7 @@ interface Work {
 
 /**
  * The lowest percent as shown. Of equals, the one with the largest maximum, which weighs most, and
- * then the lowest score. A spreadsheet finds the same with MINIFS, MAXIFS and MINIFS.
+ * then the lowest score. The xlsx's formulas find the same one.
  */
 function lowestOf(works: Work[]): Work {
   const compare = (a: Work, b: Work): number =>

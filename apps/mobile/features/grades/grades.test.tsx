@@ -41,7 +41,7 @@ test('Acceptance 10: Grade export', async () => {
   const figures = [...sheet.matchAll(/<c r="([BC][2-4])".*?<v>(.*?)<\/v>/g)].map(
     ([, cell, value]) => `${cell}=${value}`,
   );
-  expect(figures).toEqual(['B2=75', 'C2=75', 'B3=90', 'C3=90', 'C4=']);
+  expect(figures).toEqual(['B2=75', 'C2=75', 'B3=90', 'C3=90', 'B4=', 'C4=']);
 
   await press(/^Document/, 'radio');
   const docx = await exportAs('docx');

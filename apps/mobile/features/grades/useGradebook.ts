@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { isInRegister, type Group } from '@textbook/contract';
+import { isInRegister, type Group, type Member } from '@textbook/contract';
 import {
   buildTable,
   isActive,
@@ -24,6 +24,7 @@ import {
   useLocal,
   useRecord,
   useRecords,
+  type AccountState,
 } from '@/data';
 import { useLanguage } from '@/locales';
 
@@ -45,30 +46,27 @@ const notationOf = weakMapMemoize(notationFor);
 export const useNotation = (): Notation => notationOf(useLanguage());
 
 /** Removed students too. A colleague counts as one if she was given marks, and else is left out. */
+export const selectListedMembers = (state: AccountState, groupId: string): Member[] =>
+  selectRecords(state, 'members', groupId).filter(
+    ({ role, userId }) =>
+      role !== 'teacher' ||
+      selectRecords(state, 'assessments', groupId).some(({ id }) =>
+        selectRecord(state, 'grades', userId, id),
+      ),
+  );
+
+/** `formerName` stands for the name of one who deleted their account. */
+export const asStudent = (member: Member, formerName: string): Student => ({
+  ...member,
+  status: isInRegister(member) ? 'active' : 'removed',
+  id: member.userId,
+  displayName: member.displayName || formerName,
+});
+
 function useStudents(groupId: string): Student[] {
   const { t } = useTranslation('grades');
-  const members = useRecords('members', groupId);
-  const listed = useAccountState(
-    (state) =>
-      members.filter(
-        ({ role, userId }) =>
-          role !== 'teacher' ||
-          selectRecords(state, 'assessments', groupId).some(({ id }) =>
-            selectRecord(state, 'grades', userId, id),
-          ),
-      ),
-    shallowEqual,
-  );
-  return useMemo(
-    () =>
-      listed.map((member) => ({
-        ...member,
-        status: isInRegister(member) ? 'active' : 'removed',
-        id: member.userId,
-        displayName: member.displayName || t('formerStudent'),
-      })),
-    [listed, t],
-  );
+  const listed = useAccountState((state) => selectListedMembers(state, groupId), shallowEqual);
+  return useMemo(() => listed.map((member) => asStudent(member, t('formerStudent'))), [listed, t]);
 }
 
 export function useRoster(groupId: string, status: 'active' | 'removed' = 'active'): RosterEntry[] {

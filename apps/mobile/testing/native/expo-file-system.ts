@@ -120,6 +120,10 @@ export class File extends Entry {
     fs.writeFileSync(this.path, content);
   }
 
+  async bytes() {
+    return new Uint8Array(fs.readFileSync(this.path));
+  }
+
   async move(to: File) {
     fs.renameSync(this.path, to.path);
     this.path = to.path;

@@ -1,68 +1,124 @@
-import { RELATIONSHIPS, relationshipId, zipOfficeFile } from '../ooxml/package';
+import { RELATIONSHIPS, relationshipId, zipOfficeFile, type Part } from '../ooxml/package';
 import type { ExportOptions } from '../options';
 import {
+  COLORS,
+  contentWidth,
   FOOTER_HEIGHT,
   MARGIN,
-  TYPE,
+  type Block,
+  type Chapter,
   type PageSize,
   type Printout,
-  type Section,
 } from '../print/printout';
-import { NAMESPACE, paragraph, runs, twips } from './markup';
+import { chartPart, chartXml } from './chart';
+import { NAMESPACE, paragraph, runs, shading, twips } from './markup';
 import { stylesXml } from './styles';
-import { tableXml } from './table';
+import { boxesXml, tableXml } from './table';
 
-const LINE_STYLES = { title: 'Title', subtitle: 'Subtitle', heading: 'Heading1', note: 'Note' };
+const LINE_STYLES = {
+  title: 'Title',
+  subtitle: 'Subtitle',
+  heading: 'Heading1',
+  note: 'Note',
+  body: 'Body',
+};
+const TAB = '<w:r><w:tab/></w:r>';
 
 // Without this, Word opens the file in compatibility mode.
 const SETTINGS = `<w:settings ${NAMESPACE}><w:compat><w:compatSetting w:name="compatibilityMode" w:uri="http://schemas.microsoft.com/office/word" w:val="15"/></w:compat></w:settings>`;
 
-// Word needs a paragraph after the last table. This one is too small to start a blank page.
-const CLOSING = '<w:p><w:pPr><w:spacing w:line="20" w:lineRule="exact"/></w:pPr></w:p>';
+/** Adds a part to the file, and gives the id by which the document refers to it. */
+const attach = (parts: Part[], part: Part): string => relationshipId(parts.push(part) - 1);
 
-function sectionXml(section: Section): string {
-  const lines = section.lines.map(({ style, text }, index) =>
+function bodyXml(block: Block, width: number, parts: Part[]): string {
+  switch (block.type) {
+    case 'table':
+      return tableXml(block);
+    case 'chart': {
+      const id = parts.length;
+      const part = { name: `charts/chart${id}.xml`, role: 'chart', xml: chartPart(block) };
+      return chartXml(block, width, attach(parts, { ...part, family: 'drawingml' }), id);
+    }
+    case 'tiles': {
+      const tiles = block.tiles.map(
+        ({ label, value }) => paragraph('Cell', runs(label)) + paragraph('Tile', runs(value)),
+      );
+      return boxesXml('Tiles', tiles, width, shading(COLORS.header));
+    }
+    case 'signatures': {
+      const lines = block.captions.map((caption) => paragraph('Signature', runs(caption)));
+      return boxesXml('Plain', lines, width);
+    }
+  }
+}
+
+function blockXml(block: Block, width: number, parts: Part[]): string {
+  const startsPage = block.type === 'table' && block.startsPage;
+  const lines = block.lines.map(({ style, text }, index) =>
     paragraph(
       LINE_STYLES[style],
       runs(text),
-      section.startsPage && index === 0 ? '<w:pageBreakBefore/>' : '',
+      startsPage && index === 0 ? '<w:pageBreakBefore/>' : '',
     ),
   );
-  return lines.join('') + tableXml(section);
+  // Two tables with nothing between them would be read as one.
+  return (lines.join('') || paragraph('Closing', '')) + bodyXml(block, width, parts);
 }
 
-function pageSetup({ width, height }: PageSize): string {
+/** Each chapter is a section of its own. The footer is the first of the parts. */
+function sectionSetup({ header }: Chapter, { width, height }: PageSize, parts: Part[]): string {
+  const headerId =
+    header &&
+    attach(parts, {
+      name: `header${parts.length}.xml`,
+      role: 'header',
+      xml: `<w:hdr ${NAMESPACE}>${paragraph('Header', runs(header.left) + TAB + runs(header.right))}</w:hdr>`,
+    });
   const margin = twips(MARGIN);
   return (
-    `<w:sectPr><w:footerReference w:type="default" r:id="${relationshipId(0)}"/>` +
-    `<w:pgSz w:w="${twips(width)}" w:h="${twips(height)}" w:orient="${width > height ? 'landscape' : 'portrait'}"/>` +
-    `<w:pgMar w:top="${margin}" w:right="${margin}" w:bottom="${twips(MARGIN + FOOTER_HEIGHT)}" w:left="${margin}" w:header="${twips(MARGIN - TYPE.small.line)}" w:footer="${margin}" w:gutter="0"/></w:sectPr>`
+    `<w:sectPr>${headerId ? `<w:headerReference w:type="default" r:id="${headerId}"/>` : ''}` +
+    `<w:footerReference w:type="default" r:id="${relationshipId(0)}"/>` +
+    `<w:pgSz w:w="${twips(width)}" w:h="${twips(height)}"${width > height ? ' w:orient="landscape"' : ''}/>` +
+    `<w:pgMar w:top="${margin}" w:right="${margin}" w:bottom="${twips(MARGIN + FOOTER_HEIGHT)}" w:left="${margin}" w:header="${margin}" w:footer="${margin}" w:gutter="0"/>` +
+    '<w:pgNumType w:start="1"/></w:sectPr>'
   );
 }
 
-function footerXml({ footer }: Printout, { labels }: ExportOptions): string {
+function footerXml({ footer, chapters }: Printout, { labels }: ExportOptions): string {
   const field = (name: string): string =>
     `<w:fldSimple w:instr="${name}">${runs('1')}</w:fldSimple>`;
-  const number =
-    runs(`${labels.page} `) + field('PAGE') + runs(` ${labels.of} `) + field('NUMPAGES');
-  return `<w:ftr ${NAMESPACE}>${paragraph('Footer', `${runs(footer)}<w:r><w:tab/></w:r>${number}`)}</w:ftr>`;
+  // Only Word can count the pages of one section.
+  const total = chapters.length > 1 ? '' : runs(` ${labels.of} `) + field('NUMPAGES');
+  const number = runs(`${labels.page} `) + field('PAGE') + total;
+  return `<w:ftr ${NAMESPACE}>${paragraph('Footer', runs(footer) + TAB + number)}</w:ftr>`;
 }
 
 export function writeDocx(printout: Printout, options: ExportOptions): Promise<Uint8Array> {
-  const body = printout.sections.map(sectionXml).join('') + CLOSING + pageSetup(printout.page);
+  const { title, page, chapters } = printout;
+  const parts: Part[] = [
+    { name: 'footer1.xml', role: 'footer', xml: footerXml(printout, options) },
+    { name: 'styles.xml', role: 'styles', xml: stylesXml(page, options.locale) },
+    { name: 'settings.xml', role: 'settings', xml: SETTINGS },
+  ];
+  const body = chapters.map((chapter, index) => {
+    const blocks = chapter.blocks.map((block) => blockXml(block, contentWidth(page), parts));
+    const setup = sectionSetup(chapter, page, parts);
+    // A section's setup is in its last paragraph, except the last one's, which ends the body.
+    const isLast = index === chapters.length - 1;
+    return (
+      blocks.join('') +
+      (isLast ? paragraph('Closing', '') + setup : paragraph('Closing', '', setup))
+    );
+  });
   return zipOfficeFile({
-    title: printout.title,
+    title,
     family: 'wordprocessingml',
     folder: 'word',
     main: {
       name: 'document.xml',
       role: 'document.main',
-      xml: `<w:document ${NAMESPACE} xmlns:r="${RELATIONSHIPS}"><w:body>${body}</w:body></w:document>`,
+      xml: `<w:document ${NAMESPACE} xmlns:r="${RELATIONSHIPS}"><w:body>${body.join('')}</w:body></w:document>`,
     },
-    parts: [
-      { name: 'footer1.xml', role: 'footer', xml: footerXml(printout, options) },
-      { name: 'styles.xml', role: 'styles', xml: stylesXml(printout.page, options.locale) },
-      { name: 'settings.xml', role: 'settings', xml: SETTINGS },
-    ],
+    parts,
   });
 }

@@ -1,38 +1,66 @@
-import { COLORS, type PrintColumn, type Section } from '../print/printout';
-import { paragraph, runs, twips } from './markup';
-import { shading } from './styles';
+import { COLORS, GAP, sharedWidth, type PrintColumn, type TableBlock } from '../print/printout';
+import { cell, cellWidth, KEEP_NEXT, paragraph, row, runs, shading, table } from './markup';
+
+/** A heading row, with and without stripes. */
+const LOOKS = { striped: '0420', plain: '0620' };
 
 const BODY_STYLES = { text: 'Cell', figure: 'Figure', average: 'FigureBold' };
 
-const row = (cells: string[], properties = ''): string =>
-  `<w:tr><w:trPr><w:cantSplit/>${properties}</w:trPr>${cells.join('')}</w:tr>`;
+const without = (side: 'top' | 'bottom'): string =>
+  `<w:tcBorders><w:${side} w:val="nil"/></w:tcBorders>`;
 
-function bodyCell(text: string, { holds }: PrintColumn, properties: string): string {
-  // Figures need no escaping, and there may be fifty thousand of them.
-  const content = holds === 'text' ? runs(text) : text && `<w:r><w:t>${text}</w:t></w:r>`;
-  return `<w:tc>${paragraph(BODY_STYLES[holds], content, properties)}</w:tc>`;
+function plainCell(text: string, { holds }: PrintColumn): string {
+  if (text === '') return '<w:tc><w:p/></w:tc>';
+  // There may be fifty thousand figures. They need no escaping, and take the table's style.
+  if (holds === 'figure') return `<w:tc><w:p><w:r><w:t>${text}</w:t></w:r></w:p></w:tc>`;
+  return cell(paragraph(BODY_STYLES[holds], runs(text)));
 }
+
+/** A cell that stays on a page with the row below. */
+const keptCell = (text: string, { holds }: PrintColumn, properties?: string): string =>
+  cell(paragraph(BODY_STYLES[holds], runs(text), KEEP_NEXT), properties);
 
 function shadedCell(text: string, { width, holds }: PrintColumn, detail?: string): string {
-  const properties = `<w:tcW w:w="${twips(width)}" w:type="dxa"/>${shading(COLORS.header)}<w:vAlign w:val="bottom"/>`;
   const heading = paragraph(holds === 'text' ? 'CellBold' : 'FigureBold', runs(text));
-  return `<w:tc><w:tcPr>${properties}</w:tcPr>${heading}${detail ? paragraph('Detail', runs(detail)) : ''}</w:tc>`;
+  return cell(
+    heading + (detail ? paragraph('Detail', runs(detail)) : ''),
+    `${cellWidth(width)}${shading(COLORS.header)}<w:vAlign w:val="bottom"/>`,
+  );
 }
 
-export function tableXml({ columns, rows, total }: Section): string {
-  const width = columns.reduce((sum, column) => sum + twips(column.width), 0);
-  const grid = columns.map((column) => `<w:gridCol w:w="${twips(column.width)}"/>`);
+export function tableXml({ columns, rows, notes, total }: TableBlock): string {
   const header = columns.map((column) => shadedCell(column.heading, column, column.detail));
+  const span = `<w:gridSpan w:val="${columns.length}"/>${without('top')}`;
   const body = rows.map((cells, at) => {
-    // The total is never alone on a page.
-    const properties = total && at === rows.length - 1 ? '<w:keepNext/>' : '';
-    return row(columns.map((column, index) => bodyCell(cells[index] ?? '', column, properties)));
+    const draw = (each: (text: string, column: PrintColumn) => string): string =>
+      row(columns.map((column, index) => each(cells[index] ?? '', column)).join(''));
+    // Neither a note nor the total is ever first on a page.
+    const note = notes?.[at];
+    const isBeforeTotal = total && at === rows.length - 1;
+    if (!note) return draw(isBeforeTotal ? keptCell : plainCell);
+    return (
+      draw((text, column) => keptCell(text, column, without('bottom'))) +
+      row(cell(paragraph('Remark', runs(note), isBeforeTotal ? KEEP_NEXT : ''), span))
+    );
   });
   const foot = total
-    ? row(columns.map((column, index) => shadedCell(total[index] ?? '', column)))
+    ? row(columns.map((column, index) => shadedCell(total[index] ?? '', column)).join(''))
     : '';
-  return (
-    `<w:tbl><w:tblPr><w:tblStyle w:val="GradeTable"/><w:tblW w:w="${width}" w:type="dxa"/><w:tblLayout w:type="fixed"/><w:tblLook w:val="0420"/></w:tblPr>` +
-    `<w:tblGrid>${grid.join('')}</w:tblGrid>${row(header, '<w:tblHeader/>')}${body.join('')}${foot}</w:tbl>`
+  return table(
+    'Grades',
+    columns.map(({ width }) => width),
+    row(header.join(''), '<w:tblHeader/>') + body.join('') + foot,
+    notes ? LOOKS.plain : LOOKS.striped,
+  );
+}
+
+/** Boxes of equal width in a row, with an empty cell for each gap. */
+export function boxesXml(style: string, boxes: string[], width: number, properties = ''): string {
+  const each = sharedWidth(width, boxes.length);
+  const gap = cell('<w:p/>', cellWidth(GAP));
+  return table(
+    style,
+    boxes.flatMap(() => [GAP, each]).slice(1),
+    row(boxes.map((content) => cell(content, cellWidth(each) + properties)).join(gap)),
   );
 }

@@ -1,21 +1,17 @@
 import JSZip from 'jszip';
 import { escapeMarkup } from '../text';
 
-const SCHEMAS = 'http://schemas.openxmlformats.org';
+export const SCHEMAS = 'http://schemas.openxmlformats.org';
 export const RELATIONSHIPS = `${SCHEMAS}/officeDocument/2006/relationships`;
 const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 
-/**
- * Compressing takes four fifths of an export's time on a phone, and a class's file is about 100 kB
- * without it. So it is kept for files that would otherwise be too large to e-mail.
- */
-const LARGEST_UNCOMPRESSED = 8_000_000;
-
-interface Part {
+export interface Part {
   /** Its file name, in the main part's folder. */
   name: string;
   /** Names both its content type and its relationship, such as `styles`. */
   role: string;
+  /** For a part that is not of its file's family, such as a chart. */
+  family?: 'drawingml';
   xml: string;
 }
 
@@ -40,8 +36,8 @@ function relationships(targets: [type: string, target: string][]): string {
 
 function contentTypes({ family, folder, main, parts }: OfficeFile): string {
   const overrides = [main, ...parts].map(
-    ({ name, role }) =>
-      `<Override PartName="/${folder}/${name}" ContentType="application/vnd.openxmlformats-officedocument.${family}.${role}+xml"/>`,
+    (part) =>
+      `<Override PartName="/${folder}/${part.name}" ContentType="application/vnd.openxmlformats-officedocument.${part.family ?? family}.${part.role}+xml"/>`,
   );
   return (
     `<Types xmlns="${SCHEMAS}/package/2006/content-types">` +
@@ -56,12 +52,9 @@ function contentTypes({ family, folder, main, parts }: OfficeFile): string {
 export function zipOfficeFile(file: OfficeFile): Promise<Uint8Array> {
   const { title, folder, main, parts } = file;
   const zip = new JSZip();
-  let size = 0;
   const add = (path: string, xml: string): void => {
     // As bytes: given a string, JSZip corrupts an emoji that straddles two of its chunks.
-    const bytes = new TextEncoder().encode(DECLARATION + xml);
-    size += bytes.length;
-    zip.file(path, bytes, { createFolders: false });
+    zip.file(path, new TextEncoder().encode(DECLARATION + xml), { createFolders: false });
   };
 
   add('[Content_Types].xml', contentTypes(file));
@@ -83,7 +76,8 @@ export function zipOfficeFile(file: OfficeFile): Promise<Uint8Array> {
   );
   return zip.generateAsync({
     type: 'uint8array',
-    compression: size > LARGEST_UNCOMPRESSED ? 'DEFLATE' : 'STORE',
+    compression: 'DEFLATE',
+    // Deflating is most of an export's time. Higher levels save a fifth, and take twice as long.
     compressionOptions: { level: 1 },
   });
 }

@@ -1,15 +1,24 @@
 import { commentsIn } from '../comments';
+import { flagsIn, ruleOf, shortKey } from '../key';
 import { PAPERS } from '../options';
-import type { Column, GradeTable } from '../table';
+import type { Column, GradeTable, Row } from '../table';
+import { oneLine } from '../text';
 import { textWidth } from './measure';
-import { columnWidth, commentForPrint, joined, scopeOf, type LayoutOptions } from './parts';
+import {
+  columnWidth,
+  commentForPrint,
+  joined,
+  scopeOf,
+  termLegend,
+  type LayoutOptions,
+} from './parts';
 import {
   contentWidth,
   TYPE,
   type Line,
   type PrintColumn,
   type Printout,
-  type Section,
+  type TableBlock,
 } from './printout';
 
 /** Blocks with more rows than this start on a page of their own. */
@@ -20,18 +29,19 @@ const ROOMY_COLUMN = 110;
 const totalWidth = (columns: readonly PrintColumn[]): number =>
   columns.reduce((sum, { width }) => sum + width, 0);
 
-function assessmentColumn({ heading, assessment }: Column, options: LayoutOptions): PrintColumn {
-  const date = options.notation.date(assessment.date);
-  const kind = options.labels[assessment.kind];
+function figureColumn(heading: string, details: string[]): PrintColumn {
   const wrapped = Math.min(ROOMY_COLUMN, textWidth(heading, TYPE.cell.size) / HEADING_LINES);
-  const least = Math.max(wrapped, 60);
+  const words = [heading, ...details].flatMap((text) => text.split(' '));
   return {
     heading,
-    detail: `${kind}\n${date}`,
-    width: columnWidth([...heading.split(' '), kind], least, ROOMY_COLUMN),
+    detail: details.join('\n'),
+    width: columnWidth(words, Math.max(wrapped, 60), ROOMY_COLUMN),
     holds: 'figure',
   };
 }
+
+const assessmentColumn = ({ heading, assessment }: Column, options: LayoutOptions): PrintColumn =>
+  figureColumn(heading, [options.labels[assessment.kind], options.notation.date(assessment.date)]);
 
 /** The indexes at which blocks start and end: as few blocks as fit, of about equal width. */
 function splitIntoBlocks(columns: readonly PrintColumn[], room: number): [number, number][] {
@@ -61,15 +71,26 @@ function fillWidth(names: PrintColumn, figures: PrintColumn[], room: number): Pr
   const share = Math.floor((room - names.width - totalWidth(figures)) / figures.length);
   const widened = figures.map((column) => ({
     ...column,
-    width: Math.min(column.width + share, ROOMY_COLUMN),
+    width: Math.max(column.width, Math.min(column.width + share, ROOMY_COLUMN)),
   }));
   return [{ ...names, width: room - totalWidth(widened) }, ...widened];
 }
 
-function commentSections(table: GradeTable, room: number, options: LayoutOptions): Section[] {
+function commentBlocks(table: GradeTable, room: number, options: LayoutOptions): TableBlock[] {
   const { labels } = options;
-  const remarks = options.includeComments ? commentsIn(table) : [];
-  if (remarks.length === 0) return [];
+  if (!options.includeComments) return [];
+  const rows = table.rows.flatMap((row) =>
+    [
+      ...commentsIn({ ...table, rows: [row] }).map(({ column, comment }) => ({
+        about: column.heading,
+        comment,
+      })),
+      { about: labels.termComment, comment: row.student.termComment },
+    ]
+      .map(({ about, comment }) => [row.name, about, commentForPrint(comment)])
+      .filter(([, , comment]) => comment),
+  );
+  if (rows.length === 0) return [];
   const names = columnWidth(
     table.rows.map(({ name }) => name),
     80,
@@ -82,7 +103,7 @@ function commentSections(table: GradeTable, room: number, options: LayoutOptions
   );
   return [
     {
-      startsPage: false,
+      type: 'table',
       lines: [{ style: 'heading', text: labels.comments }],
       caption: labels.comments,
       columns: [
@@ -90,11 +111,84 @@ function commentSections(table: GradeTable, room: number, options: LayoutOptions
         { heading: labels.assessment, width: titles, holds: 'text' },
         { heading: labels.comment, width: room - names - titles, holds: 'text' },
       ],
-      rows: remarks.map(({ name, column, comment }) => [
-        name,
-        column.heading,
-        commentForPrint(comment),
-      ]),
+      rows,
+    },
+  ];
+}
+
+/** Figures beside the students' names, which may be too many for the width of a page. */
+interface WideTable {
+  isFirst?: boolean;
+  names: PrintColumn;
+  figures: PrintColumn[];
+  cellsOf: (row: Row) => string[];
+  totals: string[];
+  /** The lines and the caption of the block that holds this range of figures. */
+  head: (range: [number, number], isWhole: boolean) => Pick<TableBlock, 'lines' | 'caption'>;
+}
+
+function inBlocks(
+  wide: WideTable,
+  rows: Row[],
+  room: number,
+  { labels }: LayoutOptions,
+): TableBlock[] {
+  const { names, figures, totals } = wide;
+  const body = rows.map(wide.cellsOf);
+  return splitIntoBlocks(figures, room - names.width).map(([start, end], index, all) => ({
+    type: 'table',
+    ...wide.head([start, end], all.length === 1),
+    continues: index > 0,
+    startsPage: (index > 0 || !wide.isFirst) && rows.length > SHORT_TABLE,
+    columns: fillWidth(names, figures.slice(start, end), room),
+    rows: rows.map(({ name }, at) => [name].concat(body[at]?.slice(start, end) ?? [])),
+    total: [labels.classAverage, ...totals.slice(start, end)],
+  }));
+}
+
+function termTable(table: GradeTable, names: PrintColumn, options: LayoutOptions): WideTable[] {
+  const { labels, notation } = options;
+  const { grading, rows } = table;
+  if (!grading) return [];
+  const categories = grading.method === 'categories' ? grading.categories : [];
+  const gradeOf = ({ term }: Row): string =>
+    oneLine(term?.grade ?? '') + (term?.overridden ? ' *' : '');
+  const grades = rows.map(gradeOf);
+  const legend = [
+    termLegend(grading, options),
+    rows.some(({ term }) => term?.overridden) ? `* ${labels.override}.` : '',
+  ];
+  const gradeColumn: PrintColumn = {
+    heading: labels.grade,
+    width: columnWidth([labels.grade, ...grades], 50, ROOMY_COLUMN),
+    holds: 'text',
+  };
+  return [
+    {
+      names,
+      figures: [
+        ...categories.map(({ name, weight, dropLowest }) =>
+          figureColumn(oneLine(name), [
+            `${labels.weight} ${notation.score(weight)}`,
+            ...(dropLowest ? [labels.lowestDropped] : []),
+          ]),
+        ),
+        { ...figureColumn(labels.termPercent, []), holds: 'average' },
+        ...(grades.some(Boolean) ? [gradeColumn] : []),
+      ],
+      cellsOf: (row) => [
+        ...categories.map((_, index) => notation.percent(row.term?.parts[index]?.percent ?? null)),
+        notation.percent(row.term?.percent ?? null),
+        gradeOf(row),
+      ],
+      totals: [...categories.map(() => ''), notation.percent(table.termAverage), ''],
+      head: () => ({
+        caption: labels.termGrades,
+        lines: [
+          { style: 'heading', text: labels.termGrades },
+          { style: 'note', text: legend.join(' ').trim() },
+        ],
+      }),
     },
   ];
 }
@@ -117,35 +211,53 @@ export function layOutClass(table: GradeTable, options: LayoutOptions): Printout
   const fitsUpright = totalWidth([names, ...figures]) <= contentWidth(paper);
   const page = fitsUpright ? paper : { width: paper.height, height: paper.width };
   const room = contentWidth(page);
-  const blocks = splitIntoBlocks(figures, room - names.width);
 
+  const flags = flagsIn(rows);
+  const key = flags.map((flag) => `${notation.codes[flag]} = ${ruleOf(flag, labels)}`);
   const titleBlock: Line[] = [
     { style: 'title', text: group.name },
     {
       style: 'subtitle',
       text: joined(labels.grades, group.subject, group.term, scopeOf(table, options)),
     },
-    { style: 'note', text: labels.tableLegend },
+    { style: 'note', text: [labels.tableLegend, ...key].join(' ') },
   ];
-  const body = rows.map((row) => [...row.percents, row.average].map(notation.percent));
-  const totals = [...columns.map(({ average }) => average), table.average].map(notation.percent);
-  const sections = blocks.map(([start, end], index): Section => {
-    const range = `${start + 1}–${Math.min(end, columns.length)} ${labels.of} ${columns.length}`;
-    const caption = `${labels.assessments} ${range}`;
-    const heading: Line[] = blocks.length > 1 ? [{ style: 'heading', text: caption }] : [];
-    return {
-      startsPage: index > 0 && rows.length > SHORT_TABLE,
-      lines: index === 0 ? [...titleBlock, ...heading] : heading,
-      caption: blocks.length > 1 ? caption : labels.grades,
-      columns: fillWidth(names, figures.slice(start, end), room),
-      rows: rows.map(({ name }, at) => [name].concat(body[at]?.slice(start, end) ?? [])),
-      total: [labels.classAverage, ...totals.slice(start, end)],
-    };
-  });
+  const grades: WideTable = {
+    isFirst: true,
+    names,
+    figures,
+    cellsOf: (row) =>
+      row.percents
+        .map((percent, index) => notation.markedPercent(percent, row.grades[index]))
+        .concat(notation.percent(row.average)),
+    totals: [...columns.map(({ average }) => average), table.average].map(notation.percent),
+    head: ([start, end], isWhole) => {
+      if (isWhole) return { lines: titleBlock, caption: labels.grades };
+      const range = `${start + 1}–${Math.min(end, columns.length)} ${labels.of} ${columns.length}`;
+      const caption = start < columns.length ? `${labels.assessments} ${range}` : labels.average;
+      return {
+        lines: [...(start === 0 ? titleBlock : []), { style: 'heading', text: caption }],
+        caption,
+      };
+    },
+  };
+  const blocks = [grades, ...termTable(table, names, options)].flatMap((wide) =>
+    inBlocks(wide, rows, room, options),
+  );
+  const letterhead = table.schoolName && { left: table.schoolName, right: group.teacherName ?? '' };
   return {
     title: joined(group.name, labels.grades),
-    footer: joined(group.name, notation.date(options.date)),
+    footer: joined(
+      group.name,
+      notation.date(options.date),
+      shortKey(flags, notation.codes, labels),
+    ),
     page,
-    sections: [...sections, ...commentSections(table, room, options)],
+    chapters: [
+      {
+        header: letterhead || undefined,
+        blocks: [...blocks, ...commentBlocks(table, room, options)],
+      },
+    ],
   };
 }

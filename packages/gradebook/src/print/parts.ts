@@ -1,6 +1,8 @@
+import type { Grading } from '@textbook/contract';
 import type { ExportOptions } from '../options';
 import type { Notation } from '../notation';
 import type { GradeTable } from '../table';
+import { printable } from '../text';
 import { clamp, widest } from './measure';
 import { CELL_PADDING, TYPE } from './printout';
 
@@ -19,8 +21,10 @@ export function columnWidth(texts: readonly string[], least: number, most: numbe
   return Math.ceil(clamp(widest(texts, TYPE.cell.size) + 2 * CELL_PADDING.x, least, most));
 }
 
-export function commentForPrint(comment: string): string {
-  const lines = comment.replace(/\t/g, ' ').split(/\s*\n\s*/);
+export function commentForPrint(comment = ''): string {
+  const lines = printable(comment)
+    .replace(/\t/g, ' ')
+    .split(/\s*\n\s*/);
   return lines.join(lines.length > MAX_COMMENT_LINES ? ' ' : '\n');
 }
 
@@ -32,4 +36,10 @@ export function scopeOf(
   const ends = [columns[0], columns.at(-1)].flatMap((column) => column?.assessment.date ?? []);
   const period = [...new Set(ends)].map(notation.date).join(' – ');
   return joined(kind && labels[`${kind}Only`], period);
+}
+
+/** How the term percent is worked out. */
+export function termLegend({ method, dropLowest }: Grading, { labels }: LayoutOptions): string {
+  if (method === 'categories') return labels.categoriesLegend;
+  return dropLowest ? `${labels.pointsLegend} ${labels.lowestDropped}.` : labels.pointsLegend;
 }

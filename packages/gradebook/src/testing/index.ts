@@ -1,3 +1,3 @@
-export { gradebookOf } from './gradebooks';
-export { readDocxTables, readHtmlTables, readPart } from './readers';
+export { gradebookOf, options, weightedClass } from './gradebooks';
+export { readDocxTables, readHtmlTables, readPart, readZip } from './readers';
 export { readSheets, readWorkbook } from './workbook';

@@ -8,6 +8,15 @@ export async function readPart(bytes: Uint8Array, path: string) {
   return new TextDecoder().decode(part);
 }
 
+/** Each file's bytes, by its name. */
+export async function readZip(bytes: Uint8Array) {
+  const files: Record<string, Uint8Array> = {};
+  for (const file of Object.values((await JSZip.loadAsync(bytes)).files)) {
+    files[file.name] = await file.async('uint8array');
+  }
+  return files;
+}
+
 const all = (parent: Document | Element, tag: string) =>
   Array.from(parent.getElementsByTagName(tag));
 
@@ -21,11 +30,15 @@ function parse(markup: string, type: 'text/xml' | 'text/html') {
 /** Tables as rows of cells. A header cell gives its heading, without the small print. */
 export async function readDocxTables(bytes: Uint8Array) {
   const xml = (await readPart(bytes, 'word/document.xml')).replaceAll('<w:br/>', '\n');
-  return all(parse(xml, 'text/xml'), 'w:tbl').map((table) =>
-    all(table, 'w:tr').map((row) =>
-      all(row, 'w:tc').map((cell) => all(cell, 'w:p')[0]!.textContent!),
-    ),
-  );
+  // The others only set boxes side by side.
+  const isData = (table: Element) => all(table, 'w:tblHeader').length > 0;
+  return all(parse(xml, 'text/xml'), 'w:tbl')
+    .filter(isData)
+    .map((table) =>
+      all(table, 'w:tr').map((row) =>
+        all(row, 'w:tc').map((cell) => all(cell, 'w:p')[0]!.textContent!),
+      ),
+    );
 }
 
 export function readHtmlTables(html: string) {

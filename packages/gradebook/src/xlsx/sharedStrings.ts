@@ -17,7 +17,8 @@ export class SharedStrings {
 
   toXml(): string {
     const items = [...this.indexes.keys()].map(
-      (text) => `<si><t xml:space="preserve">${escapeString(text)}</t></si>`,
+      (text) =>
+        `<si><t${text.includes('\n') ? ' xml:space="preserve"' : ''}>${escapeString(text)}</t></si>`,
     );
     return `<sst ${NAMESPACE}>${items.join('')}</sst>`;
   }

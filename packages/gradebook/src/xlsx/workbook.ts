@@ -1,30 +1,25 @@
+import { flagsIn, shortKey } from '../key';
+import { notationFor } from '../notation';
 import { RELATIONSHIPS, relationshipId, zipOfficeFile } from '../ooxml/package';
 import type { ExportOptions } from '../options';
 import type { GradeTable } from '../table';
 import { escapeMarkup } from '../text';
 import { SharedStrings } from './sharedStrings';
+import { headerRowsOf, type Sheet } from './sheet';
 import { sheetsOf } from './sheets';
 import { NAMESPACE, stylesXml } from './styles';
-import { filterRange, headerRowsOf, worksheetXml, type Sheet } from './worksheet';
-
-/** Sheets are named by labels, never by users. This keeps a translation within Excel's rules. */
-const legalName = ({ name }: Sheet): string =>
-  escapeMarkup(
-    name
-      .replace(/[\\/?*[\]:']/g, ' ')
-      .slice(0, 31)
-      .trim(),
-  );
+import { filterRange, worksheetXml } from './worksheet';
 
 function workbookXml(sheets: Sheet[]): string {
   const entries = sheets.map(
-    (sheet, index) =>
-      `<sheet name="${legalName(sheet)}" sheetId="${index + 1}" r:id="${relationshipId(index)}"/>`,
+    ({ name }, index) =>
+      `<sheet name="${escapeMarkup(name)}" sheetId="${index + 1}" r:id="${relationshipId(index)}"/>`,
   );
   const names = sheets.map((sheet, index) => {
-    const on = `'${legalName(sheet)}'!`;
+    const on = `'${escapeMarkup(sheet.name)}'!`;
+    const filter = `<definedName name="_xlnm._FilterDatabase" localSheetId="${index}" hidden="1">${on}${filterRange(sheet, '$')}</definedName>`;
     return (
-      `<definedName name="_xlnm._FilterDatabase" localSheetId="${index}" hidden="1">${on}${filterRange(sheet, '$')}</definedName>` +
+      (sheet.sortable ? filter : '') +
       `<definedName name="_xlnm.Print_Titles" localSheetId="${index}">${on}$A:$A,${on}$1:$${headerRowsOf(sheet)}</definedName>`
     );
   });
@@ -34,14 +29,19 @@ function workbookXml(sheets: Sheet[]): string {
   );
 }
 
-export function writeXlsx(table: GradeTable, options: ExportOptions): Promise<Uint8Array> {
-  const title = table.group.name;
-  const sheets = sheetsOf(table, options);
+export function writeXlsx(
+  tables: readonly GradeTable[],
+  title: string,
+  options: ExportOptions,
+): Promise<Uint8Array> {
+  const sheets = sheetsOf(tables, options);
+  const { codes } = notationFor(options.locale);
+  const key = shortKey(flagsIn(tables.flatMap(({ rows }) => rows)), codes, options.labels);
   const strings = new SharedStrings();
   const worksheets = sheets.map((sheet, index) => ({
     name: `worksheets/sheet${index + 1}.xml`,
     role: 'worksheet',
-    xml: worksheetXml(sheet, strings, title, options),
+    xml: worksheetXml(sheet, strings, key, options),
   }));
   return zipOfficeFile({
     title,
@@ -50,7 +50,7 @@ export function writeXlsx(table: GradeTable, options: ExportOptions): Promise<Ui
     main: { name: 'workbook.xml', role: 'sheet.main', xml: workbookXml(sheets) },
     parts: [
       ...worksheets,
-      { name: 'styles.xml', role: 'styles', xml: stylesXml() },
+      { name: 'styles.xml', role: 'styles', xml: stylesXml(codes) },
       { name: 'sharedStrings.xml', role: 'sharedStrings', xml: strings.toXml() },
     ],
   });

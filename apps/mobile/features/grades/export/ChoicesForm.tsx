@@ -4,16 +4,19 @@ import { View } from 'react-native';
 import { DateField, Pair, RowGroup, Segmented, Select, Switch } from '@/components/ui';
 import { useRecords } from '@/data';
 import { useRoster } from '../useGradebook';
-import { withContent, type Choices } from './choices';
+import { canZip, isZip, withContent, type Choices } from './choices';
 import { FormatTiles } from './FormatTiles';
+import { SchoolRow } from './SchoolRow';
 
 interface Props {
   groupId: string;
+  /** How many classes one workbook could hold. */
+  classCount: number;
   choices: Choices;
   onChange: (change: Partial<Choices>) => void;
 }
 
-export function ChoicesForm({ groupId, choices, onChange }: Props): ReactNode {
+export function ChoicesForm({ groupId, classCount, choices, onChange }: Props): ReactNode {
   const { t } = useTranslation('grades');
   const active = useRoster(groupId);
   const removed = useRoster(groupId, 'removed');
@@ -21,6 +24,13 @@ export function ChoicesForm({ groupId, choices, onChange }: Props): ReactNode {
     .map(({ date }) => date)
     .sort();
   const { content, format, byDate, from, to } = choices;
+  const include = (field: Extract<keyof Choices, `include${string}`>): ReactNode => (
+    <Switch
+      label={t(`export.${field}`)}
+      value={choices[field]}
+      onChange={(value) => onChange({ [field]: value })}
+    />
+  );
 
   return (
     <View className="gap-4">
@@ -54,6 +64,29 @@ export function ChoicesForm({ groupId, choices, onChange }: Props): ReactNode {
         value={format}
         onChange={(value) => onChange({ format: value })}
       />
+      <RowGroup>
+        {format === 'xlsx' && classCount > 1 && (
+          <Switch
+            label={t('export.allClasses')}
+            detail={t('export.allClassesHint', { count: classCount })}
+            value={choices.allClasses}
+            onChange={(allClasses) => onChange({ allClasses })}
+          />
+        )}
+        {content === 'reports' && !choices.studentId && (
+          <Switch
+            label={t('export.fileEach')}
+            detail={t(canZip(choices) ? 'export.fileEachHint' : 'export.fileEachNeedsDocx')}
+            disabled={!canZip(choices)}
+            value={isZip(choices)}
+            onChange={(fileEach) => onChange({ fileEach })}
+          />
+        )}
+        {include('includeComments')}
+        {format === 'xlsx' && include('includeNumbers')}
+        {format === 'xlsx' && include('includeEmails')}
+        {format !== 'xlsx' && <SchoolRow />}
+      </RowGroup>
       <Segmented
         label={t('assessments')}
         options={(['all', 'homework', 'quiz'] as const).map((value) => ({
@@ -80,13 +113,11 @@ export function ChoicesForm({ groupId, choices, onChange }: Props): ReactNode {
             <Pair>
               <DateField
                 label={t('export.from')}
-
                 value={from}
                 onChange={(value) => onChange({ from: value })}
               />
               <DateField
                 label={t('export.to')}
-
                 error={to && to < from ? t('export.backwards') : undefined}
                 value={to}
                 onChange={(value) => onChange({ to: value })}
@@ -94,11 +125,6 @@ export function ChoicesForm({ groupId, choices, onChange }: Props): ReactNode {
             </Pair>
           </View>
         )}
-        <Switch
-          label={t('export.comments')}
-          value={choices.includeComments}
-          onChange={(includeComments) => onChange({ includeComments })}
-        />
       </RowGroup>
       <Segmented
         label={t('export.paper')}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { classes, Field, Icon, Text, Touchable } from '@/components/ui';
+import { useWindowDimensions, View } from 'react-native';
+import { classes, Field, Icon, Text, Touchable, useTextScale } from '@/components/ui';
 import type { Choices } from './choices';
 
 type Format = Choices['format'];
@@ -12,6 +12,11 @@ export const FORMAT_ICONS = {
   pdf: 'print-outline',
 } as const;
 
+/** At the usual text size, the room that a tile takes without breaking "Spreadsheet". */
+const TILE_ROOM = 108;
+/** The form is no wider than this beside its preview, and its screen has this much padding. */
+const FORM = { maxWidth: 380, padding: 32 };
+
 interface Props {
   formats: Format[];
   value: Format;
@@ -20,9 +25,15 @@ interface Props {
 
 export function FormatTiles({ formats, value, onChange }: Props): ReactNode {
   const { t } = useTranslation('grades');
+  const room = Math.min(FORM.maxWidth, useWindowDimensions().width - FORM.padding);
+  const stacked = formats.length * TILE_ROOM * useTextScale() > room;
   return (
     <Field label={t('export.format')}>
-      <View role="radiogroup" aria-label={t('export.format')} className="flex-row flex-wrap gap-2">
+      <View
+        role="radiogroup"
+        aria-label={t('export.format')}
+        className={classes('gap-2', !stacked && 'flex-row')}
+      >
         {formats.map((format) => {
           const chosen = format === value;
           return (
@@ -33,7 +44,8 @@ export function FormatTiles({ formats, value, onChange }: Props): ReactNode {
               aria-label={`${t(`export.formats.${format}`)} (.${format})`}
               onPress={() => onChange(format)}
               className={classes(
-                'grow gap-0.5 rounded-2xl p-2.5',
+                'rounded-2xl',
+                stacked ? 'flex-row items-center gap-3 p-3' : 'flex-1 gap-0.5 px-2 py-2.5',
                 chosen ? 'bg-accent' : 'bg-card',
               )}
             >
@@ -42,7 +54,7 @@ export function FormatTiles({ formats, value, onChange }: Props): ReactNode {
                 variant="label"
                 weight="semibold"
                 tone={chosen ? 'onAccent' : 'default'}
-                className="pt-1.5"
+                className={stacked ? 'flex-1 text-left' : 'pt-1.5'}
               >
                 {t(`export.formats.${format}`)}
               </Text>

@@ -1,16 +1,10 @@
-import {
-  fileStem,
-  layOut,
-  type ExportOptions,
-  type GradeTable,
-  type Section,
-} from '@textbook/gradebook';
-import { useMemo, type ReactNode } from 'react';
+import { layOut, type Block, type TableBlock } from '@textbook/gradebook';
+import { Fragment, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Card, classes, RoundIcon, Text, useTextScale } from '@/components/ui';
-import type { Choices } from './choices';
 import { FORMAT_ICONS } from './FormatTiles';
+import { fileNameOf, type ExportJob } from './handOver';
 
 const ROWS_SHOWN = 6;
 const WIDTHS = { text: 104, figure: 84, average: 72 };
@@ -19,6 +13,7 @@ const LINE_STYLES = {
   subtitle: { variant: 'label', tone: 'accent' },
   heading: { variant: 'label', tone: 'accent' },
   note: { variant: 'caption', tone: 'muted' },
+  body: { variant: 'caption' },
 } as const;
 
 /** So that no word is broken, short of one as long as an address. */
@@ -27,7 +22,7 @@ function roomForWords(texts: string[]): number {
   return Math.min(140, 20 + 7.5 * Math.max(...lengths));
 }
 
-function Excerpt({ section: { lines, columns, rows, total } }: { section: Section }): ReactNode {
+function TableExcerpt({ columns, rows, notes, total }: TableBlock): ReactNode {
   const { t } = useTranslation('grades');
   const textScale = useTextScale();
   const shown = rows.slice(0, ROWS_SHOWN);
@@ -38,6 +33,7 @@ function Excerpt({ section: { lines, columns, rows, total } }: { section: Sectio
         roomForWords([heading, ...shown.map((cells) => cells[index] ?? '')]),
       ) * textScale,
   );
+  const noteWidth = widths.reduce((sum, width) => sum + width, 0);
   const row = (cells: string[], key: number | string, shaded = false): ReactNode => (
     <View
       key={key}
@@ -63,11 +59,6 @@ function Excerpt({ section: { lines, columns, rows, total } }: { section: Sectio
   );
   return (
     <View className="gap-1">
-      {lines.map(({ style, text }) => (
-        <Text key={style} {...LINE_STYLES[style]}>
-          {text}
-        </Text>
-      ))}
       <ScrollView horizontal tabIndex={0} contentContainerClassName="grow pt-1">
         <View role="table" className="grow">
           {row(
@@ -75,7 +66,24 @@ function Excerpt({ section: { lines, columns, rows, total } }: { section: Sectio
             'header',
             true,
           )}
-          {shown.map((cells, index) => row(cells, index))}
+          {shown.map((cells, index) => (
+            <Fragment key={index}>
+              {row(cells, index)}
+              {notes?.[index] ? (
+                <View role="row" className="border-b border-hairline">
+                  <Text
+                    role="cell"
+                    variant="caption"
+                    tone="muted"
+                    className="px-2 py-1.5"
+                    style={{ width: noteWidth }}
+                  >
+                    {notes[index]}
+                  </Text>
+                </View>
+              ) : null}
+            </Fragment>
+          ))}
           {total && row(total, 'total', true)}
         </View>
       </ScrollView>
@@ -88,33 +96,97 @@ function Excerpt({ section: { lines, columns, rows, total } }: { section: Sectio
   );
 }
 
-interface Props {
-  table: GradeTable;
-  format: Choices['format'];
-  options: ExportOptions;
+function Body({ block }: { block: Block }): ReactNode {
+  switch (block.type) {
+    case 'table':
+      return <TableExcerpt {...block} />;
+    case 'tiles':
+      return (
+        <View className="flex-row flex-wrap gap-2 pt-1">
+          {block.tiles.map(({ label, value }) => (
+            <View key={label} className="grow basis-20 justify-between rounded-xl bg-field p-2.5">
+              <Text variant="caption">{label}</Text>
+              <Text variant="heading">{value}</Text>
+            </View>
+          ))}
+        </View>
+      );
+    case 'chart':
+      return (
+        <View
+          role="img"
+          aria-label={block.description}
+          className="h-16 flex-row items-end border-b border-hairline"
+        >
+          {block.bars.map(({ percent }, index) => (
+            <View key={index} className="flex-1 items-center" style={{ height: `${percent}%` }}>
+              <View className="w-3/5 max-w-8 flex-1 rounded-t-sm bg-accent" />
+            </View>
+          ))}
+        </View>
+      );
+    case 'signatures':
+      return (
+        <View className="flex-row gap-2 pt-6">
+          {block.captions.map((caption) => (
+            <View key={caption} className="flex-1 border-t border-muted pt-1">
+              <Text variant="caption" tone="muted">
+                {caption}
+              </Text>
+            </View>
+          ))}
+        </View>
+      );
+  }
 }
 
-/** The file's name, and the start of its table and of its comments, from the layout that is printed. */
-export function Preview({ table, format, options }: Props): ReactNode {
-  const excerpts = useMemo(() => {
+/** The file's name and the start of each of its parts, from the layout that is printed. */
+export function Preview(job: ExportJob): ReactNode {
+  const { t } = useTranslation('grades');
+  const {
+    table,
+    options,
+    choices: { format },
+  } = job;
+  const { header, blocks } = useMemo(() => {
     const rows = options.content === 'reports' ? table.rows.slice(0, 1) : table.rows;
-    const { sections } = layOut({ ...table, rows }, options);
-    // Only comments have no total. A spreadsheet has neither the title block nor the totals.
-    return sections
-      .filter(({ total }, index) => index === 0 || !total)
-      .map((section) =>
-        format === 'xlsx' && section.total ? { ...section, lines: [], total: undefined } : section,
-      );
+    const [chapter] = layOut({ ...table, rows }, options).chapters;
+    const starts =
+      chapter?.blocks.filter((block) => block.type !== 'table' || !block.continues) ?? [];
+    if (format !== 'xlsx') return { ...chapter, blocks: starts };
+    // A spreadsheet's table has neither the title block nor the totals.
+    return {
+      blocks: starts.map((block, index) => ({
+        ...block,
+        total: undefined,
+        ...(index === 0 && { lines: [] }),
+      })),
+    };
   }, [table, format, options]);
+  const topLine = format === 'xlsx' ? t('export.live') : header?.left;
 
   return (
     <Card>
       <View className="flex-row items-center gap-3">
         <RoundIcon name={FORMAT_ICONS[format]} tone="onAccent" />
-        <Text variant="label" className="flex-1">{`${fileStem(table, options)}.${format}`}</Text>
+        <Text variant="label" className="flex-1">
+          {fileNameOf(job)}
+        </Text>
       </View>
-      {excerpts.map((section, index) => (
-        <Excerpt key={index} section={section} />
+      {topLine ? (
+        <Text variant="caption" tone="muted">
+          {topLine}
+        </Text>
+      ) : null}
+      {blocks.map((block, index) => (
+        <View key={index} className="gap-1">
+          {block.lines.map(({ style, text }) => (
+            <Text key={style} {...LINE_STYLES[style]}>
+              {text}
+            </Text>
+          ))}
+          <Body block={block} />
+        </View>
       ))}
     </Card>
   );

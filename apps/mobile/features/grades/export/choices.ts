@@ -1,11 +1,15 @@
 import type { AssessmentKind, ExportOptions, Paper } from '@textbook/gradebook';
 import { getLocales } from 'expo-localization';
+import { printToBytes } from '@/platform/print';
 import type { Selection } from '../useGradebook';
 
-export interface Choices extends Pick<ExportOptions, 'content' | 'includeComments' | 'paper'> {
+export interface Choices extends Required<Omit<ExportOptions, 'date' | 'locale' | 'labels'>> {
   format: 'xlsx' | 'docx' | 'pdf';
   /** Whose report. `null` is everyone's. */
   studentId: string | null;
+  /** These two are kept while they do not apply: see `isZip` and `isAllClasses`. */
+  fileEach: boolean;
+  allClasses: boolean;
   kind: AssessmentKind | 'all';
   byDate: boolean;
   from: string;
@@ -37,6 +41,10 @@ export function initialChoices(studentId: string | undefined): Choices {
   return {
     ...withContent(studentId ? 'reports' : 'table', 'xlsx'),
     studentId: studentId ?? null,
+    fileEach: false,
+    allClasses: false,
+    includeNumbers: false,
+    includeEmails: false,
     kind: 'all',
     byDate: false,
     from: '',
@@ -44,6 +52,17 @@ export function initialChoices(studentId: string | undefined): Choices {
     paper: localPaper(),
   };
 }
+
+export const canZip = ({ format }: Choices): boolean => format !== 'pdf' || !!printToBytes;
+
+export const isZip = (choices: Choices): boolean =>
+  choices.fileEach && choices.content === 'reports' && !choices.studentId && canZip(choices);
+
+export const isAllClasses = ({ allClasses, format }: Choices): boolean =>
+  allClasses && format === 'xlsx';
+
+export const extensionOf = (choices: Choices): Choices['format'] | 'zip' =>
+  isZip(choices) ? 'zip' : choices.format;
 
 export function selectionOf({ content, studentId, kind, byDate, from, to }: Choices): Selection {
   return {
