@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import type { Body } from '@textbook/contract';
+import { presetScales } from '@textbook/gradebook';
 import type { School } from './school';
 
 const DAY = 86_400_000;
@@ -22,8 +25,39 @@ function commentOn(share: number): string {
   return share < 0.5 ? 'Let’s go over this together after class.' : '';
 }
 
-/** Five weeks of marks for Biology 2B. Today's quiz is half marked, and one student missed a lesson. */
-export async function seedGrades({ biology }: School): Promise<void> {
+/** By row and column. */
+const exceptions: Record<string, Body<'putGrade'>> = {
+  '4 3': { score: null, status: 'excused', comment: 'In hospital that week.' },
+  '2 2': { late: true },
+  '7 4': { score: 0, status: 'missing', comment: '' },
+};
+
+async function seedTerm({ biology: { id, teacher, students } }: School): Promise<void> {
+  await teacher.call('updateProfile', { body: { schoolName: 'Riverside Secondary School' } });
+  await teacher.call('updateGrading', {
+    params: { id },
+    body: {
+      method: 'categories',
+      categories: [
+        { id: randomUUID(), name: 'Homework', weight: 30, dropLowest: true, kinds: ['homework'] },
+        { id: randomUUID(), name: 'Quizzes', weight: 70, kinds: ['quiz'] },
+      ],
+      scale: presetScales.letters,
+    },
+  });
+  for (const [row, student] of students.entries()) {
+    const termComment = row === 0 ? 'A fine term. Asks good questions, and helps others.' : '';
+    await teacher.call('updateTermDetails', {
+      params: { id, studentId: student.id },
+      body: { studentNumber: String(20401 + row * 7), termComment },
+    });
+  }
+}
+
+/** Five weeks of marks for Biology 2B, and its term grade. Today's quiz is half marked. */
+export async function seedGrades(school: School): Promise<void> {
+  await seedTerm(school);
+  const { biology } = school;
   const { teacher, students } = biology;
   for (const [column, { daysAgo, ...details }] of assessments.entries()) {
     const date = new Date(Date.now() - daysAgo * DAY).toISOString().slice(0, 10);
@@ -34,10 +68,8 @@ export async function seedGrades({ biology }: School): Promise<void> {
     const marked = daysAgo === 0 ? students.slice(0, students.length / 2) : students;
     for (const [row, student] of marked.entries()) {
       const share = shareOf(row, column);
-      const body =
-        row === 4 && column === 3
-          ? { score: null, comment: 'Absent. To be taken next week.' }
-          : { score: Math.round(share * details.maxScore * 2) / 2, comment: commentOn(share) };
+      const score = Math.round(share * details.maxScore * 2) / 2;
+      const body = { score, comment: commentOn(share), ...exceptions[`${row} ${column}`] };
       await teacher.call('putGrade', { params: { id, studentId: student.id }, body });
     }
   }

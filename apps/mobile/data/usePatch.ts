@@ -15,7 +15,7 @@ export function editFrom<Values extends object>(versions: Values[], wanted: Valu
       const all = (part: 'add' | 'remove'): string[] => [
         ...new Set(sets.flatMap((set) => set?.[part] ?? [])),
       ];
-      const isSet = Array.isArray(wanted[field as keyof Values]);
+      const isSet = Array.isArray(wanted[field as keyof Values]) && !Array.isArray(change);
       edit[field] = isSet ? { add: all('add'), remove: all('remove') } : change;
     }
   }

@@ -1,4 +1,4 @@
-export { percentOf, type Percent } from './arithmetic';
+export { percentOf, sumOf, type Percent } from './arithmetic';
 export { planPaste, type PasteProblem } from './entry/paste';
 export { parseMark, parseScore, type MarkReading, type ScoreProblem } from './entry/score';
 export {
@@ -18,6 +18,6 @@ export { layOut } from './print/layout';
 export type { Block, TableBlock } from './print/printout';
 export { isActive, nameOf, rosterOf, type NameOrder, type RosterEntry } from './roster';
 export { presetScales, type PresetScale } from './scales';
-export { distributionOf, statisticsOf } from './statistics';
+export { countExpected, distributionOf, statisticsOf } from './statistics';
 export { buildTable, type Column, type GradeTable, type TableOptions } from './table';
 export { gradingOf, type TermGrade, type TermPart } from './term';

@@ -1,3 +1,4 @@
+import type { Mark } from '@textbook/contract';
 import { averageOf, type Percent } from './arithmetic';
 
 export interface Statistics {
@@ -27,3 +28,7 @@ export function distributionOf(percents: readonly Percent[]): number[] {
   );
   return Array.from({ length: 10 }, (_, band) => bands.filter((each) => each === band).length);
 }
+
+/** How many of these are to be marked, which excused work is not. */
+export const countExpected = (marks: readonly (Mark | undefined)[]): number =>
+  marks.filter((mark) => mark?.status !== 'excused').length;

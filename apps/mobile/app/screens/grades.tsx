@@ -4,10 +4,12 @@ import {
   ExportCleaner,
   ExportScreen,
   GradesScreen,
+  GradingScreen,
   LostMarksAlert,
   LostMarksScreen,
   PasteScreen,
   ScoresScreen,
+  SendMarksScreen,
   StudentScreen,
 } from '@/features/grades';
 import type { FeatureEntry } from '../entries';
@@ -30,6 +32,8 @@ export const grades: FeatureEntry = {
     Scores: { component: ScoresScreen, path: `${root}/scores/:assessmentId` },
     PasteScores: { component: PasteScreen, path: `${root}/scores/:assessmentId/paste` },
     StudentGrades: { component: StudentScreen, path: `${root}/students/:studentId` },
+    SendMarks: { component: SendMarksScreen, path: `${root}/scores/:assessmentId/send` },
+    Grading: { component: GradingScreen, path: `${root}/term` },
     GradeExport: { component: ExportScreen, path: `${root}/export` },
     LostMarks: { component: LostMarksScreen, path: 'lost-marks' },
   },

@@ -8,4 +8,6 @@ export { LostMarksScreen } from './lost/LostMarksScreen';
 export { GradesScreen } from './overview/GradesScreen';
 export { PasteScreen } from './scores/PasteScreen';
 export { ScoresScreen } from './scores/ScoresScreen';
+export { SendMarksScreen } from './send/SendMarksScreen';
 export { StudentScreen } from './student/StudentScreen';
+export { GradingScreen } from './term/GradingScreen';

@@ -5,6 +5,8 @@ declare module '@/components/navigation' {
     Grades: { groupId: string };
     AssessmentForm: { groupId: string; assessmentId?: string };
     Scores: { groupId: string; assessmentId: string };
+    SendMarks: { groupId: string; assessmentId: string };
+    Grading: { groupId: string };
     LostMarks: undefined;
     PasteScores: { groupId: string; assessmentId: string };
     StudentGrades: { groupId: string; studentId: string };

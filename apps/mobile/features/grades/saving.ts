@@ -39,12 +39,15 @@ function replacedMark({ before, flagsBefore, saved }: Draft, stored: Mark): Mark
 
 /**
  * What a draft would make of the stored mark. Late work stays late when it gets another score, since
- * it is often flagged first. Deleting just its "L", or everything, takes the flag off.
+ * it is often flagged first. An "L" alone flags the score that is there, and deleting it takes the
+ * flag off.
  */
 export function readDraft(draft: Draft, stored: Mark, maxScore: number): MarkReading {
   const reading = parseMark(draft.text, maxScore);
-  if ('problem' in reading || reading.score === null || reading.status) return reading;
-  const { late, score } = replacedMark(draft, stored);
+  if ('problem' in reading || reading.status) return reading;
+  const { late, score, status } = markOf(replacedMark(draft, stored));
+  if (reading.score === null)
+    return reading.late && !late && !status ? { ...reading, score } : reading;
   return late && score !== reading.score ? { ...reading, late } : reading;
 }
 

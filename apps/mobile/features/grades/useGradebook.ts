@@ -40,6 +40,13 @@ export function useTaughtGroup(groupId: string): Group | undefined {
   return group?.teaches ? group : undefined;
 }
 
+/** The other groups that this user teaches and can still change, by name. */
+export function useOtherGroups(groupId: string): Group[] {
+  return useRecords('groups')
+    .filter(({ id, teaches, archived }) => teaches && !archived && id !== groupId)
+    .sort((a, b) => a.name.localeCompare(b.name));
+}
+
 /** Shared, since each makes its own `Intl` formatters and every score row asks for one. */
 const notationOf = weakMapMemoize(notationFor);
 

@@ -101,7 +101,7 @@ export default {
     label: 'Comment',
     add: 'Add a comment for {{name}}',
     edit: 'Edit the comment for {{name}}',
-    hint: 'Only you see it, unless you export it.',
+    hint: 'Only you see it, unless you export it or send the marks.',
   },
   problems: {
     notANumber: 'Enter a number, like {{example}}',

@@ -12,6 +12,7 @@ import messages from './messages';
 import reader from './reader';
 import schedule from './schedule';
 import settings from './settings';
+import term from './term';
 import textView from './textView';
 import wall from './wall';
 
@@ -30,6 +31,7 @@ export const en = {
   reader,
   schedule,
   settings,
+  term,
   textView,
   wall,
 };

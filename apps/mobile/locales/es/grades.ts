@@ -101,7 +101,7 @@ export default {
     label: 'Comentario',
     add: 'Añadir un comentario para {{name}}',
     edit: 'Editar el comentario para {{name}}',
-    hint: 'Solo lo ves tú, salvo que lo exportes.',
+    hint: 'Solo lo ves tú, salvo que lo exportes o envíes las notas.',
   },
   problems: {
     notANumber: 'Escribe un número, como {{example}}',

@@ -124,7 +124,7 @@ function SheetCard({ sheet }: { sheet: MarkSheet }): ReactNode {
               </Text>
             ) : null}
           </View>
-          <Text weight="semibold">{notation.score(grade?.score ?? null) || t('notMarked')}</Text>
+          <Text weight="semibold">{notation.mark(grade) || t('notMarked')}</Text>
         </View>
       ))}
       <Notice tone="muted" message={obstacle && t(`lost.${obstacle}`)} />

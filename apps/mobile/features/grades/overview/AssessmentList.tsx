@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Column } from '@textbook/gradebook';
+import { countExpected, type Column } from '@textbook/gradebook';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +8,7 @@ import { useAccountState } from '@/data';
 import { AverageCard } from '../figures/AverageCard';
 import { PercentRing } from '../figures/PercentRing';
 import { countUnsaved } from '../saving';
+import { GradingRow } from '../term/GradingRow';
 import type { ViewProps } from './view';
 
 interface CardProps {
@@ -20,7 +21,7 @@ function AssessmentCard({ groupId, column, total }: CardProps): ReactNode {
   const { t } = useTranslation('grades');
   const navigation = useNavigation();
   const formats = useFormats();
-  const { assessment, marked, average } = column;
+  const { assessment, category, marked, average } = column;
   const unsaved = useAccountState((state) => countUnsaved(state, assessment));
   return (
     <ListCard
@@ -32,7 +33,9 @@ function AssessmentCard({ groupId, column, total }: CardProps): ReactNode {
       onPress={() => navigation.navigate('Scores', { groupId, assessmentId: assessment.id })}
     >
       <Text variant="caption" tone="muted">
-        {t('outOf', { max: formats.number(assessment.maxScore) })}
+        {[t('outOf', { max: formats.number(assessment.maxScore) }), category?.name]
+          .filter(Boolean)
+          .join(' · ')}
       </Text>
       {unsaved > 0 && (
         <Text variant="label" tone="danger">
@@ -59,25 +62,32 @@ export function AssessmentList({ group, table, onRefresh }: ViewProps): ReactNod
   const { t } = useTranslation('grades');
   const { columns, rows, average } = table;
   const summary = (
-    <View className="pb-3">
-      <AverageCard
-        title={t('classAverage')}
-        percent={average}
-        details={[
-          t('assessmentCount', { count: columns.length }),
-          t('studentCount', { count: rows.length }),
-        ]}
-      />
+    <View className="gap-3 pb-3">
+      {columns.length > 0 && (
+        <AverageCard
+          title={t('classAverage')}
+          percent={average}
+          details={[
+            t('assessmentCount', { count: columns.length }),
+            t('studentCount', { count: rows.length }),
+          ]}
+        />
+      )}
+      <GradingRow group={group} table={table} />
     </View>
   );
   return (
     <List
       data={[...columns].reverse()}
       keyExtractor={({ assessment }) => assessment.id}
-      renderItem={({ item }) => (
-        <AssessmentCard groupId={group.id} column={item} total={rows.length} />
+      renderItem={({ item, index }) => (
+        <AssessmentCard
+          groupId={group.id}
+          column={item}
+          total={countExpected(rows.map(({ grades }) => grades.at(-1 - index)))}
+        />
       )}
-      ListHeaderComponent={columns.length > 0 ? summary : null}
+      ListHeaderComponent={summary}
       ListEmptyComponent={NoAssessments}
       onRefresh={onRefresh}
     />

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { nameOf } from '@textbook/gradebook';
+import { countExpected, nameOf } from '@textbook/gradebook';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { List, ListCard, Row, RowGroup, Segmented } from '@/components/ui';
+import { List, ListCard, Row, RowGroup, Segmented, Text, useFormats } from '@/components/ui';
 import { useAccount } from '@/data';
 import { attempt } from '@/features/errors';
 import { PercentRing } from '../figures/PercentRing';
@@ -13,8 +13,9 @@ import { nameOrders, useNameOrder, useRoster } from '../useGradebook';
 import type { ViewProps } from './view';
 
 export function StudentList({ group, table, onRefresh }: ViewProps): ReactNode {
-  const { t } = useTranslation('grades');
+  const { t } = useTranslation(['grades', 'term']);
   const navigation = useNavigation();
+  const formats = useFormats();
   const { local } = useAccount();
   const order = useNameOrder(group.id);
   const removed = useRoster(group.id, 'removed');
@@ -44,17 +45,35 @@ export function StudentList({ group, table, onRefresh }: ViewProps): ReactNode {
       data={table.rows}
       gap={8}
       keyExtractor={({ student }) => student.id}
-      renderItem={({ item: { student, name, percents, average } }) => (
+      renderItem={({ item: { student, name, grades, percents, average, term } }) => (
         <ListCard
           title={nameOf(student)}
           detail={t('marked', {
             marked: percents.filter((percent) => percent !== null).length,
-            total: percents.length,
+            total: countExpected(grades),
           })}
-          trailing={<PercentRing percent={average} label={t('average')} size={60} />}
+          trailing={
+            <>
+              {term?.grade ? (
+                <Text variant="heading" className="max-w-[30%] text-right">
+                  {term.grade}
+                </Text>
+              ) : null}
+              <PercentRing
+                percent={term ? term.percent : average}
+                label={t(term ? 'term:title' : 'average')}
+                size={60}
+              />
+            </>
+          }
           onPress={() => open(student.id)}
         >
           <Namesake {...{ name, student }} />
+          {term && average !== null && (
+            <Text variant="caption" tone="muted">
+              {t('term:pupil.average', { percent: formats.percent(average) })}
+            </Text>
+          )}
         </ListCard>
       )}
       ListHeaderComponent={table.rows.length > 1 ? sorting : null}

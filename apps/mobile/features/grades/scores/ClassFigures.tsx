@@ -1,5 +1,5 @@
 import type { Assessment } from '@textbook/contract';
-import { percentOf, statisticsOf, type RosterEntry } from '@textbook/gradebook';
+import { countExpected, percentOf, statisticsOf, type RosterEntry } from '@textbook/gradebook';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -24,13 +24,14 @@ export function ClassFigures({ assessment, roster, inFull }: Props): ReactNode {
     return score === null ? null : percentOf(score, assessment.maxScore);
   });
   const { average, marked, ...measures } = statisticsOf(percents);
+  const total = countExpected(roster.map(({ student }) => grades[student.id]));
 
   return (
     <View className="gap-3">
       <AverageCard
         title={t('classAverage')}
         percent={average}
-        details={[t('marked', { marked, total: roster.length })]}
+        details={[t('marked', { marked, total })]}
         ringSize={inFull ? undefined : 68}
       />
       {inFull && marked === 0 && <Notice tone="muted" message={t('scores.noneYet')} />}

@@ -6,11 +6,14 @@ import { Platform, View, type TextInput } from 'react-native';
 import { classes, IconButton, Text, TextField, useTextScale } from '@/components/ui';
 import { haptics } from '@/platform/haptics';
 import { Namesake } from '../Namesake';
+import { MarkButton } from './MarkButton';
 import { ScoreStatus } from './ScoreStatus';
 import type { FocusChain } from './useFocusChain';
 import { useScoreField } from './useScoreField';
 
 const FIELD_WIDTH = 80;
+/** With less than this, the name takes a line of its own. */
+const MIN_NAME_WIDTH = 112;
 const ARROW_STEPS: Record<string, 1 | -1> = { ArrowDown: 1, ArrowUp: -1 };
 
 interface Props {
@@ -48,52 +51,55 @@ export const ScoreRow = memo(function ScoreRow({
         isWrong ? 'border-danger-ink' : 'border-transparent',
       )}
     >
-      <View className="flex-row items-center gap-1">
-        <View className="flex-1 pr-1">
+      <View className="flex-row flex-wrap items-center justify-end gap-1">
+        <View className="shrink grow" style={{ flexBasis: MIN_NAME_WIDTH * textScale }}>
           <Text weight="semibold" className="text-left">
             {nameOf(student)}
           </Text>
           <Namesake {...entry} />
           <ScoreStatus field={field} maxScore={assessment.maxScore} />
         </View>
-        <View style={{ width: FIELD_WIDTH * Math.min(textScale, 1.5) }}>
-          <TextField
-            ref={attach}
-            label={t('scores.of', { name })}
-            hideLabel
-            readOnly={readOnly}
-            aria-invalid={isWrong}
-            value={field.text}
-            onChange={field.type}
-            onBlur={field.finish}
-            inputMode="decimal"
-            autoComplete="off"
-            // iOS's number pad has no return key. Given these, React Native puts one above it.
-            enterKeyHint={isLast ? 'done' : 'next'}
-            inputAccessoryViewButtonLabel={isLast ? t('common:done') : t('scores.next')}
-            submitBehavior="submit"
-            blurOnSubmit={false}
-            onSubmitEditing={() => (field.problem ? haptics.error() : chain.move(student.id, 1))}
-            onKeyPress={(event) => {
-              const step = ARROW_STEPS[event.nativeEvent.key];
-              if (!step) return;
-              event.preventDefault();
-              chain.move(student.id, step);
-            }}
-            // On the web that prop selects a moment late, and so swallows a quick first digit.
-            selectTextOnFocus={Platform.OS !== 'web'}
-            onFocus={({ target }) => (target as { select?: () => void }).select?.()}
-            style={{ textAlign: 'center', paddingHorizontal: 4 }}
+        <View className="flex-row items-center">
+          <View style={{ width: FIELD_WIDTH * Math.min(textScale, 1.5) }}>
+            <TextField
+              ref={attach}
+              label={t('scores.of', { name })}
+              hideLabel
+              readOnly={readOnly}
+              aria-invalid={isWrong}
+              value={field.text}
+              onChange={field.type}
+              onBlur={field.finish}
+              inputMode="decimal"
+              autoComplete="off"
+              // iOS's number pad has no return key. Given these, React Native puts one above it.
+              enterKeyHint={isLast ? 'done' : 'next'}
+              inputAccessoryViewButtonLabel={isLast ? t('common:done') : t('scores.next')}
+              submitBehavior="submit"
+              blurOnSubmit={false}
+              onSubmitEditing={() => (field.problem ? haptics.error() : chain.move(student.id, 1))}
+              onKeyPress={(event) => {
+                const step = ARROW_STEPS[event.nativeEvent.key];
+                if (!step) return;
+                event.preventDefault();
+                chain.move(student.id, step);
+              }}
+              // On the web that prop selects a moment late, and so swallows a quick first digit.
+              selectTextOnFocus={Platform.OS !== 'web'}
+              onFocus={({ target }) => (target as { select?: () => void }).select?.()}
+              style={{ textAlign: 'center', paddingHorizontal: 4 }}
+            />
+          </View>
+          <MarkButton assessment={assessment} entry={entry} mark={field.mark} disabled={readOnly} />
+          <IconButton
+            variant="plain"
+            icon={field.comment ? 'chatbubble' : 'chatbubble-outline'}
+            tone={field.comment ? 'accent' : 'muted'}
+            label={t(field.comment ? 'comment.edit' : 'comment.add', { name })}
+            disabled={readOnly}
+            onPress={() => onComment(entry)}
           />
         </View>
-        <IconButton
-          variant="plain"
-          icon={field.comment ? 'chatbubble' : 'chatbubble-outline'}
-          tone={field.comment ? 'accent' : 'muted'}
-          label={t(field.comment ? 'comment.edit' : 'comment.add', { name })}
-          disabled={readOnly}
-          onPress={() => onComment(entry)}
-        />
       </View>
       {field.comment ? (
         <Text

@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import { Button, Icon, Text, useFormats } from '@/components/ui';
 import { ApiError, useAccount } from '@/data';
 import { attempt, describeError } from '@/features/errors';
+import { MarkTags } from '../figures/MarkTags';
 import { toneOf } from '../figures/tone';
+import { useNotation } from '../useGradebook';
 import { useProblemText } from '../useProblemText';
 import type { ScoreField } from './useScoreField';
 
@@ -30,12 +32,17 @@ export function ScoreStatus({
   field: ScoreField;
   maxScore: number;
 }): ReactNode {
-  const { t } = useTranslation(['grades', 'common']);
+  const { t } = useTranslation(['grades', 'term', 'common']);
   const { outbox } = useAccount();
   const formats = useFormats();
   const problemText = useProblemText();
-  const { problem, refused, percent, status } = field;
+  const notation = useNotation();
+  const { problem, refused, mark, percent, status } = field;
 
+  if (problem === 'notANumber') {
+    const example = notation.score(7.5);
+    return <Fault message={t('term:mark.unreadable', { example, ...notation.codes })} />;
+  }
   if (problem) return <Fault message={problemText(problem, maxScore)} />;
   if (refused) {
     const reason = describeError(new ApiError(refused.refusal ?? 'invalid'));
@@ -60,14 +67,17 @@ export function ScoreStatus({
     );
   }
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2">
-      <Text
-        variant="caption"
-        weight={percent === null ? 'regular' : 'semibold'}
-        tone={toneOf(percent)}
-      >
-        {percent === null ? t('notMarked') : formats.percent(percent)}
-      </Text>
+    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+      {!mark.status && (
+        <Text
+          variant="caption"
+          weight={percent === null ? 'regular' : 'semibold'}
+          tone={toneOf(percent)}
+        >
+          {percent === null ? t('notMarked') : formats.percent(percent)}
+        </Text>
+      )}
+      <MarkTags mark={mark} />
       {status && (
         <View className="shrink flex-row items-center gap-1">
           <Icon name={ICONS[status]} size={14} tone="muted" />

@@ -10,6 +10,7 @@ import {
   List,
   Screen,
   Segmented,
+  Text,
   useFormats,
   type HeaderAction,
   type ListRef,
@@ -19,7 +20,7 @@ import { attempt } from '@/features/errors';
 import { ArchivedNotice } from '../ArchivedNotice';
 import { forAssessment } from '../guards';
 import { NoStudents } from '../NoStudents';
-import { useRoster } from '../useGradebook';
+import { useNotation, useRoster } from '../useGradebook';
 import { ClassFigures } from './ClassFigures';
 import { CommentDialog } from './CommentDialog';
 import { ScoreRow } from './ScoreRow';
@@ -27,7 +28,7 @@ import { useColumnPaste } from './useColumnPaste';
 import { useFocusChain } from './useFocusChain';
 
 function useActions({ id: assessmentId, groupId, title }: Assessment): HeaderAction[] {
-  const { t } = useTranslation(['grades', 'common']);
+  const { t } = useTranslation(['grades', 'term', 'common']);
   const navigation = useNavigation();
   const goBack = useGoBack();
   const account = useAccount();
@@ -58,6 +59,11 @@ function useActions({ id: assessmentId, groupId, title }: Assessment): HeaderAct
           onPress: () => navigation.navigate('PasteScores', params),
         },
         {
+          icon: 'send-outline',
+          label: t('term:send.title'),
+          onPress: () => navigation.navigate('SendMarks', params),
+        },
+        {
           icon: 'create-outline',
           label: t('assessment.edit'),
           onPress: () => navigation.navigate('AssessmentForm', params),
@@ -74,8 +80,9 @@ function useActions({ id: assessmentId, groupId, title }: Assessment): HeaderAct
 }
 
 export const ScoresScreen = forAssessment(function Scores({ group, assessment }) {
-  const { t } = useTranslation('grades');
+  const { t } = useTranslation(['grades', 'term']);
   const formats = useFormats();
+  const { codes } = useNotation();
   const account = useAccount();
   const roster = useRoster(group.id);
   const list = useRef<ListRef<RosterEntry>>(null);
@@ -100,6 +107,11 @@ export const ScoresScreen = forAssessment(function Scores({ group, assessment })
         onChange={setView}
       />
       <ClassFigures assessment={assessment} roster={roster} inFull={view === 'analytics'} />
+      {view === 'table' && !group.archived && (
+        <Text variant="caption" tone="muted">
+          {t('term:mark.key', codes)}
+        </Text>
+      )}
     </View>
   );
   return (

@@ -1,62 +1,58 @@
 import { useNavigation } from '@react-navigation/native';
-import { fields, maxLength } from '@textbook/contract';
-import { isActive } from '@textbook/gradebook';
+import { countExpected, isActive } from '@textbook/gradebook';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Routes } from '@/components/navigation';
-import { Button, List, ListCard, Row, RowGroup, Screen, Text, useFormats } from '@/components/ui';
-import { useAccount } from '@/data';
+import { Button, List, ListCard, Screen, Tag, Text, useFormats } from '@/components/ui';
 import { AverageCard } from '../figures/AverageCard';
+import { MarkTags } from '../figures/MarkTags';
 import { PercentRing } from '../figures/PercentRing';
 import { TrendChart } from '../figures/TrendChart';
 import { forGroup, Unavailable } from '../guards';
-import { TextDialog } from '../TextDialog';
 import { useGradeTable } from '../useGradebook';
+import { DetailDialog, DetailRows, type Detail } from './StudentDetails';
+import { TermCard } from './TermCard';
 
 export const StudentScreen = forGroup<Routes['StudentGrades']>(function Student({
   group,
   groupId,
   studentId,
 }) {
-  const { t } = useTranslation('grades');
+  const { t } = useTranslation(['grades', 'term']);
   const navigation = useNavigation();
   const formats = useFormats();
-  const account = useAccount();
   const {
     columns,
     rows: [row],
   } = useGradeTable(group, { studentId });
-  const [renaming, setRenaming] = useState(false);
+  const [editing, setEditing] = useState<Detail>();
   if (!row) return <Unavailable />;
 
-  const { student, name, grades, percents, average } = row;
+  const { student, name, grades, percents, average, term } = row;
   const marked = percents.filter((percent) => percent !== null);
-  const results = columns.map(({ assessment }, index) => ({
+  const results = columns.map(({ assessment, category }, index) => ({
     assessment,
+    category,
+    isDropped: term?.parts.some(({ dropped }) => dropped === index),
     grade: grades[index],
     percent: percents[index] ?? null,
   }));
 
   const header = (
     <View className="gap-3 pb-3">
+      {term && <TermCard term={term} columns={columns} />}
       <AverageCard
+        ringSize={term && 68}
         title={t('average')}
         percent={average}
         details={[
-          t('marked', { marked: marked.length, total: columns.length }),
+          t('marked', { marked: marked.length, total: countExpected(grades) }),
           student.email ?? '',
         ]}
       />
       {marked.length > 1 && <TrendChart percents={marked} />}
-      <RowGroup>
-        <Row
-          icon="create"
-          label={t('pupil.registerName')}
-          detail={student.registerName ?? student.displayName}
-          onPress={() => setRenaming(true)}
-        />
-      </RowGroup>
+      <DetailRows group={group} student={student} onEdit={setEditing} />
     </View>
   );
   return (
@@ -76,18 +72,26 @@ export const StudentScreen = forGroup<Routes['StudentGrades']>(function Student(
         data={results.reverse()}
         keyExtractor={({ assessment }) => assessment.id}
         ListHeaderComponent={header}
-        renderItem={({ item: { assessment, grade, percent } }) => (
+        renderItem={({ item: { assessment, category, isDropped, grade, percent } }) => (
           <ListCard
-            status={`${t(`kind.${assessment.kind}`)} · ${formats.date(assessment.date)}`}
+            status={`${category?.name ?? t(`kind.${assessment.kind}`)} · ${formats.date(assessment.date)}`}
             title={assessment.title}
             detail={
               percent === null
-                ? t('notMarked')
+                ? grade?.status
+                  ? undefined
+                  : t('notMarked')
                 : `${formats.number(grade?.score ?? 0)} / ${formats.number(assessment.maxScore)}`
             }
             trailing={<PercentRing percent={percent} label={assessment.title} />}
             onPress={() => navigation.navigate('Scores', { groupId, assessmentId: assessment.id })}
           >
+            {(grade?.status || grade?.late || isDropped) && (
+              <View className="flex-row flex-wrap gap-1.5">
+                <MarkTags mark={grade} />
+                {isDropped && <Tag tone="muted" label={t('term:pupil.dropped')} />}
+              </View>
+            )}
             {grade?.comment ? (
               <Text variant="caption" tone="muted">
                 {grade.comment}
@@ -96,27 +100,12 @@ export const StudentScreen = forGroup<Routes['StudentGrades']>(function Student(
           </ListCard>
         )}
       />
-      {renaming && (
-        <TextDialog
-          title={t('pupil.registerName')}
-          message={t('pupil.registerNameMessage', { name: student.displayName })}
-          icon="create"
-          field={{
-            label: t('pupil.name'),
-            hint: t('pupil.registerNameHint'),
-            limit: maxLength.displayName,
-            autoCapitalize: 'words',
-          }}
-          schema={fields.optionalLine(maxLength.displayName)}
-          draft={`registerName/${groupId}/${studentId}`}
-          initial={student.registerName ?? ''}
-          onSave={(registerName) =>
-            account.call('updateMember', {
-              params: { id: groupId, userId: studentId },
-              body: { registerName },
-            })
-          }
-          onClose={() => setRenaming(false)}
+      {editing && (
+        <DetailDialog
+          group={group}
+          student={student}
+          detail={editing}
+          onClose={() => setEditing(undefined)}
         />
       )}
     </Screen>
