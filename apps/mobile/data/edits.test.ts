@@ -43,6 +43,18 @@ test.each([
   await expectOnBoth('grades', [{ score: 14, comment: 'Good' }]);
 });
 
+test.each([
+  [{ status: 'excused' }, { score: 14 }, { score: 14, status: null }],
+  [{ score: 14 }, { status: 'missing' }, { score: 0, status: 'missing' }],
+  [{ late: true }, { score: 14 }, { score: 14, late: true }],
+])('%o offline, and later %o elsewhere, give one whole mark', async (offline, elsewhere, mark) => {
+  const { phone, laptop, grade, expectOnBoth } = await twoDevices();
+  await phone.account.saveGrades({ ...grade, ...offline });
+  await laptop.tick();
+  await laptop.account.saveGrades({ ...grade, ...elsewhere });
+  await expectOnBoth('grades', [mark]);
+});
+
 test('a highlight recoloured offline keeps the note that was added elsewhere', async () => {
   const { phone, laptop, mark, expectOnBoth } = await twoDevices();
   await laptop.account.update('annotations', mark, { text: 'Exam!' });

@@ -35,7 +35,13 @@ test.each(['student', 'teacher'])(
         params: { id: group.id, userId: id },
         body: { registerName: 'SECRET' },
       });
+      await teacher.call('updateTermDetails', {
+        params: { id: group.id, studentId: id },
+        body: { studentNumber: 'SECRET', termOverride: 'SECRET', termComment: 'SECRET' },
+      });
     }
+    const scale = [{ label: 'SECRET', from: 0 }];
+    await teacher.call('updateGrading', { params: group, body: { method: 'points', scale } });
     const thread = await ben.call('openThread', { body: { userId: teacher.id } });
     await ben.call('sendMessage', { params: thread, body: { body: 'SECRET' } });
     const note = { id: randomUUID(), materialId: book.id, page: 1, kind: 'note', text: 'SECRET' };

@@ -141,3 +141,17 @@ test('a queued mark whose assessment was deleted elsewhere is kept, also over a 
   expect(await marksOn(teacher, group)).toEqual([['Cells of 20', '15', '']]);
   expect(lostOn(phone)).toEqual([]);
 });
+
+test('a lost status and late flag are put back with their score', async () => {
+  const server = await serve();
+  const { teacher, group, grade } = await classWithQuiz(server.url);
+  const phone = await signedInDevice(server.url, teacher.email);
+  phone.setOnline(false);
+  await phone.account.saveGrades({ ...grade, status: 'excused', late: true });
+  await teacher.call('deleteAssessment', { params: { id: grade.assessmentId } });
+  phone.setOnline(true);
+  await expect.poll(() => lostOn(phone)).toHaveLength(1);
+  await putAllBack(phone);
+  const { grades } = await teacher.call('getGradebook', { params: group });
+  expect(grades).toMatchObject([{ score: null, status: 'excused', late: true }]);
+});

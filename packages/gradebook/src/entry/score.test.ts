@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { parseScore } from './score';
+import { notationFor } from '../notation';
+import { parseMark, parseScore } from './score';
 
 test.each([
   ['7,5', 7.5],
@@ -64,5 +65,44 @@ test('whatever is typed, a score is in range and has at most two decimals', () =
       return /^\d+(\.\d\d?)?$/.test(String(reading.score)) && reading.score <= 80;
     }),
     { seed: 5, numRuns: 5000 },
+  );
+});
+
+test.each([
+  [
+    ['EX', ' ex ', 'Exc.', 'excused', 'Exenta', 'ＥＸ'],
+    { score: null, status: 'excused', late: false },
+  ],
+  [
+    ['NH', 'm', 'Not  handed in', 'N.P.', 'ne', 'no entregado', '0 NH', '0,0 (NE)'],
+    { score: 0, status: 'missing', late: false },
+  ],
+  [
+    ['7,5 L', '7.5l', 'L 7.5', '7½ late', '7.5/20 (Late)', '7,5 T', '7.5, tarde', '7.5\u00a0L'],
+    { score: 7.5, status: null, late: true },
+  ],
+  [['L', 'late'], { score: null, status: null, late: true }],
+  [['', '  '], { score: null, status: null, late: false }],
+  [
+    ['E', 'F', 'A', '5 EX', '5 NH', 'lol', 'LL', '(5)', 'extra', '1 L 5'],
+    { problem: 'notANumber' },
+  ],
+  [['21 L'], { problem: 'outOfRange' }],
+])('%j is read as %o', (spellings, reading) => {
+  expect(spellings.map((typed) => parseMark(typed, 20))).toEqual(spellings.map(() => reading));
+});
+
+test.each(['en', 'es'])('a mark is read back as it is written in %s', (locale) => {
+  const scored = fc.option(fc.nat(2000).map((hundredths) => hundredths / 100));
+  const marks = fc.oneof(
+    scored.map((score) => ({ score, status: null })),
+    fc.constantFrom({ score: null, status: 'excused' }, { score: 0, status: 'missing' }),
+  );
+  const notation = notationFor(locale);
+  fc.assert(
+    fc.property(marks, fc.boolean(), (mark, late) => {
+      expect(parseMark(notation.mark({ ...mark, late }), 20)).toEqual({ ...mark, late });
+    }),
+    { seed: 3, numRuns: 300 },
   );
 });

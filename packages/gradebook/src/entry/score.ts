@@ -72,7 +72,13 @@ const LATE = new RegExp(`^${LATE_WORD}(?![a-z])[ ,]*|(?:, |([^a-z]))${LATE_WORD}
  */
 export function parseMark(typed: string, maxScore: number): MarkReading {
   if (typed.trim().length > LONGEST) return { problem: 'notANumber' };
-  const text = inAscii(typed.toLowerCase().replace(/[\s()]+/g, ' ')).replace(/([a-z])\./g, '$1');
+  const text = inAscii(
+    typed.replace(/[\uff21-\uff5a]/g, (fullWidth) => fullWidth.normalize('NFKC')),
+  )
+    .toLowerCase()
+    .replace(/[\s()]+/g, ' ')
+    .replace(/([a-z])\./g, '$1')
+    .trim();
   const late = LATE.test(text);
   const rest = text.replace(LATE, '$1').trim();
   const [status] = STATUS_WORDS.find(([, words]) => words.test(rest)) ?? [];

@@ -36,6 +36,21 @@ export async function seedSampleSchool(url: string) {
     params: { id: quiz.id, studentId: ana.id },
     body: { score: 17.3, comment: 'Good work' },
   });
+  const told = { score: 17.3, maxScore: 20, status: null, late: true, comment: 'Good work' };
+  await teacher.call('putGrade', {
+    params: { id: quiz.id, studentId: ana.id },
+    body: { late: true },
+  });
+  const messages = [{ studentId: ana.id, mark: told, body: '17.3 / 20' }];
+  await teacher.call('sendMarks', { params: quiz, body: { messages } });
+  await teacher.call('updateGrading', {
+    params: group,
+    body: { method: 'points', scale: [{ label: 'Pass', from: 0 }] },
+  });
+  await teacher.call('updateTermDetails', {
+    params: { id: group.id, studentId: ana.id },
+    body: { studentNumber: '007' },
+  });
 
   const edit = () => ({ id: randomUUID(), updatedAt: new Date().toISOString() });
   const mark = { materialId: book.id, page: 2, kind: 'highlight', color: 'green' } as const;

@@ -104,6 +104,27 @@ async function schoolDay(random: () => number) {
     async () => tests.push(await teacher.call('createAssessment', on(groups, quiz))),
     () =>
       teacher.call('putGrade', on(tests, { score: random() % 20 }, { studentId: pick(pupils).id })),
+    () => {
+      const body = pick([{ status: 'excused' }, { status: 'missing' }, { late: flag() }]);
+      return teacher.call('putGrade', on(tests, body, { studentId: pick(pupils).id }));
+    },
+    () => teacher.call('updateGrading', on(groups, { method: pick(['off', 'points']) })),
+    rarely(() => teacher.call('copyGrading', on(groups, { groupIds: some(groups) }))),
+    () => {
+      const body = { termComment: pick(['', 'Steady']) };
+      return teacher.call('updateTermDetails', on(groups, body, { studentId: pick(pupils).id }));
+    },
+    () => {
+      const mark = {
+        score: 0,
+        maxScore: quiz.maxScore,
+        status: 'missing',
+        late: false,
+        comment: '',
+      };
+      const messages = pupils.map(({ id }) => ({ studentId: id, mark, body: 'Nothing came' }));
+      return teacher.call('sendMarks', on(tests, { messages }));
+    },
     rarely(() => teacher.call('deleteAssessment', on(tests))),
     () => {
       const change = { ...pick(notes), name: 'Art', color: '#112233', deleted: flag() };
