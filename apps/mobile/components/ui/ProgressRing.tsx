@@ -16,6 +16,8 @@ interface Props {
   children?: ReactNode;
 }
 
+const MIN_FONT_SIZE = 12;
+
 export function ProgressRing({
   value,
   label,
@@ -60,7 +62,7 @@ export function ProgressRing({
           weight="semibold"
           tone={tone}
           allowFontScaling={false}
-          style={{ fontSize: size * 0.21, lineHeight: size * 0.3 }}
+          style={{ fontSize: Math.max(size * 0.21, MIN_FONT_SIZE), lineHeight: size * 0.3 }}
         >
           {children}
         </Text>

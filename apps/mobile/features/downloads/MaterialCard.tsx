@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { IconButton, ListCard, Text } from '@/components/ui';
+import { useWindowDimensions, View } from 'react-native';
+import { IconButton, ListCard, ProgressRing, Text, useFormats, useTextScale } from '@/components/ui';
+import { Cover } from './Cover';
 import { DownloadButton } from './DownloadButton';
+import { useReading } from './reading';
 import { useDownload, type Download } from './useDownload';
 import { useDownloadStatus } from './useDownloadStatus';
 import { useOpenOrDownload } from './useOpenOrDownload';
@@ -12,6 +14,10 @@ interface Props {
   onMenu: (download: Download) => void;
 }
 
+/** In a narrower window, or with larger text, the title needs the cover's room. */
+const MIN_WIDTH_FOR_COVER = 320;
+const RING_SIZE = 48;
+
 /** A material as a card of a list. */
 export function MaterialCard({ materialId, onMenu }: Props): ReactNode {
   const { t } = useTranslation('library');
@@ -19,6 +25,9 @@ export function MaterialCard({ materialId, onMenu }: Props): ReactNode {
   const { label, tone, size, advice } = useDownloadStatus(download);
   const press = useOpenOrDownload(download);
   const title = download.details?.title ?? '';
+  const reading = useReading(download.state === 'downloaded' ? download.copy : undefined);
+  const formats = useFormats();
+  const roomy = useWindowDimensions().width / useTextScale() > MIN_WIDTH_FOR_COVER;
 
   return (
     <ListCard
@@ -27,11 +36,16 @@ export function MaterialCard({ materialId, onMenu }: Props): ReactNode {
       status={label}
       statusTone={tone}
       detail={size}
+      leading={roomy && <Cover materialId={materialId} width={48} />}
       onPress={press}
       onLongPress={() => onMenu(download)}
       action={
         <View className="flex-row items-center pl-2">
-          <DownloadButton download={download} size={44} />
+          {reading ? (
+<ProgressRing value={reading.progress} label={t('reading.progress', { title })} size={RING_SIZE} tone="success">
+{formats.percent(reading.progress * 100, 0)}
+</ProgressRing>
+) : (<DownloadButton download={download} size={RING_SIZE} />)}
           <IconButton
             variant="plain"
             icon="ellipsis-vertical"

@@ -7,6 +7,7 @@ export { DownloadPrompt } from './DownloadPrompt';
 export { useDownloads } from './downloads';
 export { MaterialCard } from './MaterialCard';
 export { MaterialRow } from './MaterialRow';
+export { openingTimes, readingPositions, useCurrentBook, useReading } from './reading';
 export { StorageSettings } from './StorageSettings';
 export { useBlockPicture, type BlockPicture } from './useBlockPicture';
 export type { Download } from './useDownload';

@@ -6,6 +6,7 @@ import { EmptyState, List, TabScreen, type HeaderAction } from '@/components/ui'
 import { useAccount, useMe, useOwnRecordsAreWhole } from '@/data';
 import { AfterFirstFetch } from '@/features/errors';
 import { useGroups } from '@/features/groups';
+import { ContinueReading } from './ContinueReading';
 import { EmptyLibrary } from './EmptyLibrary';
 import { LibraryItem } from './LibraryItem';
 import { LibraryTools } from './LibraryTools';
@@ -57,7 +58,10 @@ export function LibraryScreen(): ReactNode {
         onRefresh={account.catchUp}
         ListHeaderComponent={
           count > 0 ? (
-            <LibraryTools {...{ subjects, groups, filter }} onFilter={setFilter} />
+            <>
+<ContinueReading />
+<LibraryTools {...{ subjects, groups, filter }} onFilter={setFilter} />
+</>
           ) : (
             <View className="pb-4">
               <EmptyLibrary />

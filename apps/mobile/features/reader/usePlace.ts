@@ -1,9 +1,8 @@
 import { useEffect, useReducer } from 'react';
-import { defineLocal, useAccount } from '@/data';
+import { useAccount } from '@/data';
+import { openingTimes, readingPositions } from '@/features/downloads';
 import { move, openAt, readingPage, type Move, type Place } from './place';
 import { leadsSomewhere, type ReaderParams } from './routes';
-
-const readingPositions = defineLocal<number>('readingPositions');
 
 export interface Placing extends Place {
   turn: (step: number) => void;
@@ -12,7 +11,7 @@ export interface Placing extends Place {
 
 /** The page in view, kept on the device as it changes. */
 export function usePlace(materialId: string, pageCount: number, opening: ReaderParams): Placing {
-  const { local } = useAccount();
+  const { local, clock } = useAccount();
   const [place, dispatch] = useReducer(
     (now: Place, action: Move) => move(now, action, pageCount),
     undefined,
@@ -30,6 +29,11 @@ export function usePlace(materialId: string, pageCount: number, opening: ReaderP
     // A full disk must not stop anyone reading.
     local.set(readingPositions, materialId, reading).catch(() => undefined);
   }, [local, materialId, reading]);
+
+  const { visiting } = place;
+  useEffect(() => {
+    if (!visiting) local.set(openingTimes, materialId, +clock.now()).catch(() => undefined);
+  }, [local, clock, materialId, visiting]);
 
   return {
     ...place,

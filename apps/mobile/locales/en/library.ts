@@ -7,6 +7,11 @@ export default {
   pages_other: '{{count}} pages',
   searchPending: 'Its text for search has not all arrived yet.',
   moreFor: 'More options for {{title}}',
+  reading: {
+    title: 'Continue reading',
+    label: 'Continue reading {{title}}. {{page}}, {{percent}} read',
+    progress: 'Read so far in {{title}}',
+  },
   empty: {
     new: {
       title: 'Join a group to receive materials',

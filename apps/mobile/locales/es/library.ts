@@ -9,6 +9,11 @@ export default {
   pages_other: '{{count}} páginas',
   searchPending: 'Aún no ha llegado todo su texto para buscar.',
   moreFor: 'Más opciones de {{title}}',
+  reading: {
+    title: 'Seguir leyendo',
+    label: 'Seguir leyendo {{title}}. {{page}}, {{percent}} leído',
+    progress: 'Leído hasta ahora en {{title}}',
+  },
   empty: {
     new: {
       title: 'Únete a un grupo para recibir materiales',

@@ -1,0 +1,93 @@
+import { around, baselineOf, heightOf, middleOf, widthOf, type Box } from '../layout/glyph';
+import {
+  areaOf,
+  areNear,
+  cluster,
+  holds,
+  isRule,
+  sharedHeight,
+  sharedWidth,
+  type Area,
+  type Drawing,
+} from './block';
+import type { Row } from './rows';
+
+/** In ems. A smaller mark is a bullet, an icon or a speck. */
+const MIN_MARK = { width: 1.3, height: 0.6 };
+/** Ink that glyphs cover more of than this is their own, or their ground. */
+const COVERED = 0.3;
+const LONGEST_BAR = 25;
+
+const glyphsAt = (rows: Row[], box: Box, reach: number): Box[] =>
+  rows.filter((row) => areNear(row, box, 0, reach)).flatMap(({ lines }) => lines.flat());
+
+/** Whether a paragraph has a fraction that one line of text cannot show. */
+function hasFraction({ rows }: Area, bar: Box, em: number): boolean {
+  const glyphs = glyphsAt(rows, bar, em).filter(
+    (glyph) => middleOf(glyph) > bar.left && middleOf(glyph) < bar.right,
+  );
+  const side = (from: number, to: number): Box[] =>
+    glyphs.filter((glyph) => {
+      const drop = (baselineOf(glyph) - bar.top) / em;
+      return drop > from && drop < to;
+    });
+  const halves = [side(-0.75, -0.05), side(0.4, 1.1)];
+  const isCentred = (half: Box[]): boolean =>
+    half.length > 0 &&
+    Math.abs(middleOf(around(half)) - middleOf(bar)) < 0.15 * em &&
+    widthOf(around(half)) < widthOf(bar) + 0.1 * em;
+  // An underlined word has the next row under it, and its own row level with it.
+  const isOnAxis = (row: Row): boolean => Math.abs((row.baseline - bar.top) / em - 0.27) < 0.15;
+  return halves.every(isCentred) && rows.some((row) => isOnAxis(row) && holds(row, bar));
+}
+
+/** Images and ink that no block shows: a formula pasted into a line, or what a scan's reading missed. */
+function unshownMarks(areas: Area[], drawings: Drawing[], em: number): Box[] {
+  const pictures = areas.filter(({ kind }) => kind === 'picture');
+  const rows = areas.flatMap((area) => (area.kind === 'picture' ? [] : area.rows));
+  const isCovered = (mark: Box): boolean => {
+    const over = glyphsAt(rows, mark, 0).filter((glyph) => sharedHeight(glyph, mark) > 0);
+    const width = over.reduce((sum, glyph) => sum + Math.max(sharedWidth(glyph, mark), 0), 0);
+    return width > COVERED * widthOf(mark);
+  };
+  const marks = drawings.filter(
+    (mark) =>
+      (mark.image || !mark.plain) &&
+      !isRule(mark) &&
+      !pictures.some((picture) => holds(picture, mark)) &&
+      !isCovered(mark),
+  );
+  return cluster(marks, (a, b) => areNear(a, b, 0.8 * em, 0.1 * em)).filter(
+    (mark) => widthOf(mark) > MIN_MARK.width * em && heightOf(mark) > MIN_MARK.height * em,
+  );
+}
+
+/** Shows as a picture whatever text alone would drop or scramble. */
+export function picturesWhereInDoubt(areas: Area[], drawings: Drawing[], em: number): Area[] {
+  const bars = drawings.filter((bar) => heightOf(bar) < 1.5 && widthOf(bar) < LONGEST_BAR * em);
+  const isScrambled = (area: Area): boolean =>
+    area.kind !== 'picture' &&
+    area.rows.some(({ math, lines }) => math || lines.length > 1) &&
+    bars.some((bar) => areNear(area, bar, 0) && hasFraction(area, bar, em));
+  const marks = unshownMarks(areas, drawings, em).map((mark) => areaOf('picture', [], [mark]));
+  let result = [
+    ...areas.map((area): Area => (isScrambled(area) ? { ...area, kind: 'picture' } : area)),
+    ...marks,
+  ];
+
+  // A small picture inside a line is part of that line.
+  const isIn = (picture: Area, row: Row): boolean =>
+    sharedWidth(picture, row) > 0.5 * Math.min(widthOf(picture), em) &&
+    sharedHeight(picture, row) > 0.6 * Math.min(heightOf(picture), heightOf(row)) &&
+    (heightOf(picture) < 4 * em || picture.rows.some(({ math }) => math));
+  for (const text of result.filter(({ kind }) => kind !== 'picture' && kind !== 'caption')) {
+    const inside = result.filter(
+      (other) => other.kind === 'picture' && text.rows.some((row) => isIn(other, row)),
+    );
+    if (inside.length === 0) continue;
+    const parts = [text, ...inside];
+    const rows = parts.flatMap((part) => part.rows).sort((a, b) => a.order - b.order);
+    result = [...result.filter((area) => !parts.includes(area)), areaOf('picture', rows, parts)];
+  }
+  return result;
+}
