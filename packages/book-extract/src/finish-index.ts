@@ -12,6 +12,7 @@ import { SENTENCE_END } from './blocks/labels';
 import { findRunningHeads } from './blocks/running-heads';
 import { EMPTY_PAGE } from './built-index';
 import { commonest } from './commonest';
+import { findCompounds } from './hyphens';
 import { languageOf } from './language';
 
 type Page = PageContent & PageStructure;
@@ -50,19 +51,31 @@ export function finishIndex(index: IndexContent): IndexContent {
   const bodySize =
     commonest(styles, ({ size, code, start, end }) => [size, (end - start) / (code ? 10 : 1)]) ?? 0;
   const heads = findRunningHeads(pages);
-  const paragraphs: string[] = [];
-  const finished = pages.map((page, at) => {
-    const blocks = page.blocks.map((block) => ({
+  const settled = pages.map((page) =>
+    page.blocks.map((block) => ({
+      ...block,
       kind: settledKind(page, block, heads.has(block), bodySize),
-      start: block.start,
-      end: block.end,
-      rect: block.rect,
-    }));
-    for (const { kind, start, end } of blocks) {
-      if (kind === 'paragraph' || kind === 'item') paragraphs.push(page.text.slice(start, end));
-    }
-    const { text, anchors, styles } = page;
-    return finishPage(index.pages[at] ?? EMPTY_PAGE, { text, anchors, styles, blocks }, bodySize);
+    })),
+  );
+  const paragraphs = pages.flatMap(({ text }, at) =>
+    (settled[at] ?? [])
+      .filter(({ kind }) => kind === 'paragraph' || kind === 'item')
+      .map(({ start, end }) => text.slice(start, end)),
+  );
+  const language = languageOf(paragraphs);
+  const compounds = findCompounds(
+    pages.map(({ text }) => text),
+    language,
+  );
+  const finished = pages.map(({ text, anchors, styles }, at) => {
+    const page = {
+      text,
+      anchors,
+      styles,
+      blocks: settled[at] ?? [],
+      compounds: compounds[at] ?? [],
+    };
+    return finishPage(index.pages[at] ?? EMPTY_PAGE, page, bodySize);
   });
-  return { ...index, pages: finished, bodySize, language: languageOf(paragraphs) };
+  return { ...index, pages: finished, bodySize, language };
 }

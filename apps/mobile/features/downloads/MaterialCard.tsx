@@ -1,7 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { IconButton, ListCard, ProgressRing, Text, useFormats, useTextScale } from '@/components/ui';
+import {
+  IconButton,
+  ListCard,
+  ProgressRing,
+  Text,
+  useFormats,
+  useTextScale,
+} from '@/components/ui';
 import { Cover } from './Cover';
 import { DownloadButton } from './DownloadButton';
 import { useReading } from './reading';
@@ -42,10 +49,17 @@ export function MaterialCard({ materialId, onMenu }: Props): ReactNode {
       action={
         <View className="flex-row items-center pl-2">
           {reading ? (
-<ProgressRing value={reading.progress} label={t('reading.progress', { title })} size={RING_SIZE} tone="success">
-{formats.percent(reading.progress * 100, 0)}
-</ProgressRing>
-) : (<DownloadButton download={download} size={RING_SIZE} />)}
+            <ProgressRing
+              value={reading.progress}
+              label={t('reading.progress', { title })}
+              size={RING_SIZE}
+              tone="success"
+            >
+              {formats.percent(reading.progress * 100, 0)}
+            </ProgressRing>
+          ) : (
+            <DownloadButton download={download} size={RING_SIZE} />
+          )}
           <IconButton
             variant="plain"
             icon="ellipsis-vertical"

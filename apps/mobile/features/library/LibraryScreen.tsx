@@ -59,9 +59,9 @@ export function LibraryScreen(): ReactNode {
         ListHeaderComponent={
           count > 0 ? (
             <>
-<ContinueReading />
-<LibraryTools {...{ subjects, groups, filter }} onFilter={setFilter} />
-</>
+              <ContinueReading />
+              <LibraryTools {...{ subjects, groups, filter }} onFilter={setFilter} />
+            </>
           ) : (
             <View className="pb-4">
               <EmptyLibrary />

@@ -5,12 +5,15 @@ import type { Row } from './rows';
 /** A path or an image. A plain one may be only the frame or the ground of some text. */
 export interface Drawing extends Box {
   plain: boolean;
+  image?: boolean;
 }
 
 /** A block while it is being found. Its box is as the page's usual text sees it. */
 export interface Area extends Box {
   kind: BlockKind;
   rows: Row[];
+  /** Its box in each column, if it is in several. */
+  columns?: Box[];
 }
 
 /** A block before its text is written. Its box is on the displayed page. */
@@ -18,6 +21,7 @@ export interface LineBlock {
   kind: BlockKind;
   lines: Line[];
   box: Box;
+  parts?: Box[];
 }
 
 export function areaOf(kind: BlockKind, rows: Row[], more: Box[] = []): Area {

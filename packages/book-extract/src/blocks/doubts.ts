@@ -62,6 +62,11 @@ function unshownMarks(areas: Area[], drawings: Drawing[], em: number): Box[] {
   );
 }
 
+function asPicture(parts: Area[]): Area {
+  const rows = parts.flatMap((part) => part.rows).sort((a, b) => a.order - b.order);
+  return areaOf('picture', rows, parts);
+}
+
 /** Shows as a picture whatever text alone would drop or scramble. */
 export function picturesWhereInDoubt(areas: Area[], drawings: Drawing[], em: number): Area[] {
   const bars = drawings.filter((bar) => heightOf(bar) < 1.5 && widthOf(bar) < LONGEST_BAR * em);
@@ -75,19 +80,24 @@ export function picturesWhereInDoubt(areas: Area[], drawings: Drawing[], em: num
     ...marks,
   ];
 
-  // A small picture inside a line is part of that line.
+  const isFormula = ({ rows }: Area): boolean => rows.some(({ math }) => math);
+  // A formula or a small picture inside a line is part of that line.
   const isIn = (picture: Area, row: Row): boolean =>
-    sharedWidth(picture, row) > 0.5 * Math.min(widthOf(picture), em) &&
+    sharedWidth(picture, row) > (row.math && isFormula(picture) ? -0.5 : 0.5) * em &&
     sharedHeight(picture, row) > 0.6 * Math.min(heightOf(picture), heightOf(row)) &&
-    (heightOf(picture) < 4 * em || picture.rows.some(({ math }) => math));
+    (heightOf(picture) < 4 * em || isFormula(picture));
   for (const text of result.filter(({ kind }) => kind !== 'picture' && kind !== 'caption')) {
     const inside = result.filter(
       (other) => other.kind === 'picture' && text.rows.some((row) => isIn(other, row)),
     );
     if (inside.length === 0) continue;
     const parts = [text, ...inside];
-    const rows = parts.flatMap((part) => part.rows).sort((a, b) => a.order - b.order);
-    result = [...result.filter((area) => !parts.includes(area)), areaOf('picture', rows, parts)];
+    result = [...result.filter((area) => !parts.includes(area)), asPicture(parts)];
   }
-  return result;
+  const pictures = result.filter(({ kind }) => kind === 'picture');
+  const whole = cluster(pictures, (a, b) => areNear(a, b, -0.5 * em, -0.3 * em));
+  return [
+    ...result.filter(({ kind }) => kind !== 'picture'),
+    ...whole.map(({ parts }) => asPicture(parts)),
+  ];
 }

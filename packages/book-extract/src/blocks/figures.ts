@@ -23,7 +23,13 @@ export function thinOut(drawings: Drawing[], side = FIRST_SQUARE): Drawing[] {
     const other = squares.get(square);
     squares.set(
       square,
-      other ? { ...around([other, drawing]), plain: other.plain && drawing.plain } : drawing,
+      other
+        ? {
+            ...around([other, drawing]),
+            plain: other.plain && drawing.plain,
+            image: other.image || drawing.image,
+          }
+        : drawing,
     );
   }
   return thinOut([...squares.values()], 2 * side);
@@ -33,6 +39,12 @@ export function thinOut(drawings: Drawing[], side = FIRST_SQUARE): Drawing[] {
 function hasColumns({ parts, left, right }: Cluster<Drawing>, em: number): boolean {
   const isInner = (rule: Box): boolean => Math.min(rule.left - left, right - rule.right) > 1.5 * em;
   return parts.some((part) => isRule(part) && heightOf(part) > 0.7 * em && isInner(part));
+}
+
+/** A table with sentences in its cells has rules between its rows too. */
+function hasRows({ parts, top, bottom }: Cluster<Drawing>, em: number): boolean {
+  const isInner = (rule: Box): boolean => Math.min(rule.top - top, bottom - rule.bottom) > em;
+  return parts.some((part) => isRule(part) && widthOf(part) > 3 * em && isInner(part));
 }
 
 /** The figures and ruled tables that a page's drawings make. Frames and grounds of text are none. */
@@ -54,7 +66,8 @@ export function findFigures(drawings: Drawing[], rows: Row[], em: number): Box[]
     if (inside.length === 0) return true;
     const few = inside.length < FRAME.rows;
     // Columns of running text may have a rule between them too.
-    if (hasColumns(figure, em)) return few || rows.some((row) => row.gaps[0] && holds(figure, row));
+    if (hasColumns(figure, em))
+      return few || hasRows(figure, em) || rows.some((row) => row.gaps[0] && holds(figure, row));
     const filled = inside.reduce((sum, row) => sum + extentOf(row), 0) / extentOf(figure);
     return few && filled < FRAME.filled && figure.parts.some((part) => narrowSide(part) > 1.5 * em);
   }

@@ -1,7 +1,16 @@
 import type { PageSize } from '@textbook/book-text';
 import { commonest } from '../commonest';
-import { around, asDisplayed, upright, type Box, type Line, type Turn } from '../layout/glyph';
+import {
+  around,
+  asDisplayed,
+  heightOf,
+  upright,
+  type Box,
+  type Line,
+  type Turn,
+} from '../layout/glyph';
 import { areaOf, areNear, isRule, type Area, type Drawing, type LineBlock } from './block';
+import { picturesWhereInDoubt } from './doubts';
 import { findFigures, thinOut } from './figures';
 import { kindOf, markFootnotes } from './kinds';
 import { marginRows } from './margins';
@@ -10,12 +19,16 @@ import { goesOnInNextColumn, intoParagraphs } from './paragraphs';
 import { fillPictures, gatherPictures } from './pictures';
 import { bodySizeOf, intoRows, isProse, type Row } from './rows';
 import { findTables } from './tables';
+import { markWrapped } from './wrapping';
 
 /** Turned text beside the body is a printer's stamp, unless it has more glyphs than this. */
 const LONGEST_STAMP = 80;
 
 /** A page with more is a map or a chart, and would take too long to sort. */
 const MAX_ROWS = 1500;
+
+/** In points. */
+const PADDING = 2;
 
 const turnOf = (line: Line): Turn => line[0]?.turn ?? 0;
 
@@ -34,7 +47,8 @@ function joinColumns(areas: Area[]): Area[] {
     const last = joined.findLast(({ kind }) => kind !== 'picture' && kind !== 'caption');
     const flows = area.kind === 'footnote' || (area.kind === 'paragraph' && last?.kind !== 'code');
     if (last && flows && goesOnInNextColumn(last.rows, area.rows)) {
-      Object.assign(last, areaOf(last.kind, [...last.rows, ...area.rows]));
+      const columns = [...(last.columns ?? [around(last.rows)]), area];
+      Object.assign(last, areaOf(last.kind, [...last.rows, ...area.rows]), { columns });
     } else {
       joined.push(area);
     }
@@ -47,20 +61,24 @@ function findAreas(lines: Line[], drawings: Drawing[], page: Box): Area[] {
   const rows = intoRows(lines);
   if (rows.length > MAX_ROWS) return [areaOf('picture', rows, drawings)];
   unmarkTypescript(rows);
+  markWrapped(rows);
   const em = bodySizeOf(rows);
   const margins = marginRows(rows, page, em);
   const inner = rows.filter((row) => !margins.includes(row));
   const marks = drawings.filter(
-    (drawing) => !isRule(drawing) || !margins.some((row) => areNear(row, drawing, 0, em)),
+    (drawing) => heightOf(drawing) > em || !margins.some((row) => areNear(row, drawing, 0, em)),
   );
   const rules = marks.filter(isRule);
   const drawn = [...findFigures(marks, inner, em), ...findTables(inner, rules, em)];
   const { pictures, rest } = fillPictures(drawn, inner);
-  const texts = intoParagraphs(rest).map((paragraph) => areaOf(kindOf(paragraph, em), paragraph));
+  const texts = intoParagraphs(rest, pictures).map((paragraph) =>
+    areaOf(kindOf(paragraph, em), paragraph),
+  );
   const small = marks.filter(
     (mark) => isRule(mark) || !inner.some((row) => row.words > 0 && areNear(row, mark, 0)),
   );
-  const body = inReadingOrder(gatherPictures(pictures, texts, small, em));
+  const gathered = gatherPictures(pictures, texts, small, em);
+  const body = inReadingOrder(picturesWhereInDoubt(gathered, marks, em));
   markFootnotes(body, rules, em);
 
   const edges = margins.map((row) => areaOf('margin', [row]));
@@ -93,6 +111,14 @@ function addTurned(blocks: LineBlock[], lines: Line[]): void {
   }
 }
 
+/** Slanted letters, accents and thick strokes reach a little beyond their boxes. */
+const padded = ({ left, right, top, bottom }: Box): Box => ({
+  left: left - PADDING,
+  right: right + PADDING,
+  top: top - PADDING / 2,
+  bottom: bottom + PADDING / 2,
+});
+
 /** Sorts all of a page's lines into blocks, in reading order. */
 export function findBlocks(lines: Line[], drawings: Drawing[], size: PageSize): LineBlock[] {
   const sheet = { left: 0, top: 0, right: size.width, bottom: size.height };
@@ -101,14 +127,15 @@ export function findBlocks(lines: Line[], drawings: Drawing[], size: PageSize): 
   const areas = findAreas(
     text.filter((line) => turnOf(line) === turn),
     thinOut(drawings.filter((drawing) => areNear(drawing, sheet, 0))).map((drawing) =>
-      turn === 0 ? drawing : { ...upright(drawing, turn), plain: drawing.plain },
+      turn === 0 ? drawing : { ...drawing, ...upright(drawing, turn) },
     ),
     upright(sheet, turn),
   );
   const blocks = areas.map((area) => ({
     kind: area.kind,
     lines: area.rows.flatMap((row) => row.lines),
-    box: asDisplayed(area, turn),
+    box: asDisplayed(area.kind === 'picture' ? padded(area) : area, turn),
+    parts: area.columns?.map((column) => asDisplayed(column, turn)),
   }));
   addTurned(
     blocks,

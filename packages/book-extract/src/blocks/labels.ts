@@ -1,6 +1,6 @@
 /** What the start or the end of a row's text says about it. */
 
-export const BULLET = /^(?:[•◦▪▫■□●○‣⁃∙·▶►▸➢➤✓✔❒❏・]|[-–*∗] )/;
+export const BULLET = /^(?:[•◦▪▫■□●○‣⁃∙·▶►▸➢➤✓✔❒❏❑❖◆◇★・]|[-–—*∗] )/;
 
 export const ENUMERATOR =
   /^(?:\(?(?:\d{1,3}|\p{L}|[ivx]{2,4}|[IVX]{2,4})\)|(?:\d{1,3}|[a-z]|[ivx]{2,4})\.(?= )|\[\d{1,3}\]|[①-⑳])/u;

@@ -10,12 +10,22 @@ const OUTER_MARGIN = 0.07;
 /** In ems. */
 const APART = 0.5;
 
-/** Whether a row is a number, or has one set far apart at either end. */
+/** Whether a row is a number, or has one set far apart: at either end, or in its middle. */
 function hasPageNumber({ text, gaps, left, right, size }: Row): boolean {
   const isAtEnd = (gap: Box): boolean =>
     widthOf(gap) > 3 * size && Math.min(gap.left - left, right - gap.right) < 3 * size;
+  const [first, second, third] = gaps.toSorted((a, b) => a.left - b.left);
+  const isBetween =
+    first &&
+    second &&
+    !third &&
+    second.left - first.right < 3 * size &&
+    Math.min(widthOf(first), widthOf(second)) > 5 * size &&
+    / \p{Nd}{1,5} /u.test(text);
   return (
-    PAGE_NUMBER.test(text) || (/^\p{Nd}{1,5} | \p{Nd}{1,5}$/u.test(text) && gaps.some(isAtEnd))
+    isBetween ||
+    PAGE_NUMBER.test(text) ||
+    (/^\p{Nd}{1,5} | \p{Nd}{1,5}$/u.test(text) && gaps.some(isAtEnd))
   );
 }
 

@@ -40,6 +40,10 @@ function isFlush(area: Area, prose: Row[]): boolean {
 
 const isWordless = ({ rows }: Area): boolean => rows.every(({ words }) => words === 0);
 
+/** Its names may be long, as in "size = front.size() + back.size()", but hardly any stands alone. */
+const isEquation = ({ math, text }: Row): boolean =>
+  math && OPERATOR.test(text) && !/[\u2e80-\u9fff]|(?:^| )\p{L}{2,} \p{L}{2,}/u.test(text);
+
 /** Whether a paragraph is a formula on lines of its own. */
 function isFormula(area: Area, prose: Row[]): boolean {
   const { kind, rows } = area;
@@ -47,6 +51,7 @@ function isFormula(area: Area, prose: Row[]): boolean {
   if (kind !== 'paragraph') return false;
   if (rows.every(isNumberedFormula)) return true;
   if (!rows.some(({ math, text }) => math || OPERATOR.test(text))) return false;
+  if (rows.every(isEquation) && !isFlush(area, prose)) return true;
   if (rows.some((row) => row.wordShare > 0.45 || (isProse(row) && row.words > 4))) return false;
   return isWordless(area) || !isFlush(area, prose);
 }
@@ -113,10 +118,5 @@ export function gatherPictures(pictures: Area[], texts: Area[], marks: Box[], em
         ),
       );
   }
-  const rest = takeInWords(gathered, fixed, em);
-  const whole = cluster(gathered, (a, b) => areNear(a, b, -0.5 * em)).map(({ parts }) => {
-    const rows = parts.flatMap((part) => part.rows).sort((a, b) => a.order - b.order);
-    return areaOf('picture', rows, parts);
-  });
-  return [...rest, ...whole];
+  return [...takeInWords(gathered, fixed, em), ...gathered];
 }

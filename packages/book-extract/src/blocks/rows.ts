@@ -37,6 +37,8 @@ export interface Row extends Box {
   firstWordWidth: number;
   /** Whether it starts with a raised sign, as a footnote does. */
   startsRaised: boolean;
+  /** Whether the rows around it show it to be running text. */
+  wrapped: boolean;
 }
 
 // In ems.
@@ -74,8 +76,12 @@ function countWords(glyphs: Glyph[]): { words: number; wordShare: number } {
 
 function wideGaps(line: Line, size: number): Box[] {
   const gaps: Box[] = [];
-  line.forEach((glyph, index) => {
-    const last = line[index - 1];
+  // Where the direction changes, the next glyph to be read is not the next on the page.
+  const placed = line.some(({ leftwards }) => leftwards)
+    ? line.toSorted((a, b) => b.right - a.right)
+    : line;
+  placed.forEach((glyph, index) => {
+    const last = placed[index - 1];
     if (!last || gapBetween(last, glyph) < WIDE_GAP * size) return;
     const [left, right] = [Math.min(last.right, glyph.right), Math.max(last.left, glyph.left)];
     gaps.push({ left, right, top: glyph.top, bottom: glyph.bottom });
@@ -137,6 +143,7 @@ function measure(lines: Line[], order: number): Row[] {
     bold: bold > NEARLY_ALL * (glyphs.length - math),
     code: code > NEARLY_ALL * glyphs.length,
     math: math > 0,
+    wrapped: false,
     gaps: lines.flatMap((line) => wideGaps(line, size)),
     firstWordWidth: widthOf(around(wordEnd < 0 ? glyphs : glyphs.slice(0, wordEnd))),
     startsRaised:
@@ -148,7 +155,9 @@ function measure(lines: Line[], order: number): Row[] {
 /** Whether a line goes on with the row that `band` encloses the first line of. */
 function goesOn(row: Box, band: Box, line: Box, em: number): boolean {
   const middle = (line.top + line.bottom) / 2;
-  const level = middle > band.top - 0.45 * em && middle < band.bottom + 0.45 * em;
+  // Rows of one size may be set solid, with no room between them.
+  const reach = (heightOf(line) > 0.95 * heightOf(band) ? 0.35 : 0.45) * em;
+  const level = middle > band.top - reach && middle < band.bottom + reach;
   const within = middle > band.top && middle < band.bottom;
   return (
     level && gapBetween(row, line) < WIDE_GAP * em && (within || line.left > row.left + em / 2)
@@ -176,14 +185,17 @@ export function intoRows(lines: Line[]): Row[] {
 
 /** Whether a row is running text, and not a label, a formula or the cells of a table. */
 export const isProse = (row: Row): boolean =>
-  row.words >= 3 &&
-  row.wordShare > 0.3 &&
-  row.gaps.length < 2 &&
-  !isNumberedFormula(row) &&
-  widthOf(row) > MIN_PROSE_WIDTH * row.size;
+  row.wrapped ||
+  (row.words >= 3 &&
+    row.wordShare > 0.3 &&
+    row.gaps.length < 2 &&
+    !isNumberedFormula(row) &&
+    widthOf(row) > MIN_PROSE_WIDTH * row.size);
 
-export const isNumberedFormula = ({ text, gaps, right, size, math }: Row): boolean =>
-  math && FORMULA_NUMBER.test(text) && right - (gaps.at(-1)?.right ?? -Infinity) < 4 * size;
+export const isNumberedFormula = ({ text, gaps, right, size, math, words }: Row): boolean =>
+  (math || words === 0) &&
+  FORMULA_NUMBER.test(text) &&
+  right - (gaps.at(-1)?.right ?? -Infinity) < 4 * size;
 
 export function isContentsLine({ text, gaps, right, size, words }: Row): boolean {
   const end = text.slice(-16);

@@ -8,6 +8,8 @@ const MAX_LENGTH = 200;
 const SAME_PLACE = 0.006;
 /** A head may have this many blocks between it and the page's edge. */
 const MAX_OUTSIDE = 1;
+/** A logo lies within this share of the page from its edge. */
+const LOGO_MARGIN = 0.13;
 
 interface Page extends PageContent {
   blocks: readonly Block[];
@@ -15,7 +17,7 @@ interface Page extends PageContent {
 
 interface Candidate {
   block: Block;
-  /** Its letters, since its numbers change from page to page. */
+  /** Its letters, since its numbers change from page to page. For a picture, also its place. */
   words: string;
 }
 
@@ -29,8 +31,11 @@ function candidatesOf({ text, blocks }: Page): Candidate[] {
     const [top, bottom] = [rect.y, rect.y + rect.h];
     const atTop = bottom < MARGIN && inner.filter(({ y, h }) => y + h < top).length <= MAX_OUTSIDE;
     const atFoot = top > 1 - MARGIN && inner.filter(({ y }) => y > bottom).length <= MAX_OUTSIDE;
-    if (!(atTop || atFoot) || kind === 'picture' || end - start > MAX_LENGTH) return [];
-    return { block, words: text.slice(start, end).replace(/\P{L}+/gu, '') };
+    if (!(atTop || atFoot) || end - start > MAX_LENGTH) return [];
+    const words = text.slice(start, end).replace(/\P{L}+/gu, '');
+    if (kind !== 'picture') return { block, words };
+    const mayBeLogo = bottom < LOGO_MARGIN || top > 1 - LOGO_MARGIN;
+    return mayBeLogo ? { block, words: [words, rect.x, rect.w].join() } : [];
   });
 }
 
@@ -53,8 +58,9 @@ export function findRunningHeads(pages: Page[]): Set<Block> {
   );
   const sure = new Set(repeated.map(({ block }) => block));
   // A short section's title is the head of only one page.
-  const alike = placed.filter(({ level }) => {
-    const heads = level.filter(({ block }) => sure.has(block)).length;
+  const alike = placed.filter(({ block, level }) => {
+    if (block.kind === 'picture') return false;
+    const heads = level.filter((other) => sure.has(other.block)).length;
     return heads >= 2 && heads > level.length / 2;
   });
   return new Set([...sure, ...alike.map(({ block }) => block)]);

@@ -1,4 +1,5 @@
 import type { PageSize, Rect } from '@textbook/book-text';
+import { loadPage } from '../pdf/open';
 import { renderColour } from '../pdf/render';
 import { loadFilledPage } from '../pdf/typed-text';
 import { toWebp } from './webp';
@@ -37,7 +38,8 @@ const MAX_SHRINKS = 3;
 
 /** None for a page that cannot be loaded. */
 export async function drawCover(document: number, size: PageSize): Promise<Cover | undefined> {
-  const page = loadFilledPage(document, 1);
+  // Filling a page in works only once, and its text is still to be read.
+  const page = loadPage(document, 1);
   if (!page) return undefined;
   const draw = (pixels: number): Promise<Uint8Array> => {
     const scale = pixels / Math.max(size.width, size.height);

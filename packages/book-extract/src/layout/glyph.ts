@@ -15,7 +15,12 @@ export interface Box {
 export type Space = 'none' | 'drawn' | 'guessed' | 'doubtful';
 
 /** What a font says of the text that is set in it. */
-export type Face = Pick<Typeface, 'bold' | 'italic' | 'code' | 'math'>;
+export interface Face extends Pick<Typeface, 'bold' | 'italic' | 'code' | 'math'> {
+  /** Not painted, as the text that a scanner's program lays over its picture. */
+  hidden?: boolean;
+  /** What its codes stand for, where the file does not say. */
+  signs?: Record<string, string>;
+}
 
 export const PLAIN: Face = { bold: false, italic: false, code: false, math: false };
 

@@ -63,10 +63,16 @@ class ContentWriter {
     this.size = size;
   }
 
-  writeBlock({ kind, lines, box }: LineBlock): Block {
+  writeBlock({ kind, lines, box, parts }: LineBlock): Block {
     const start = this.text.length + Number(this.text !== '' && lines.length > 0);
     for (const line of lines) this.writeLine(line);
-    return { kind, start, end: this.text.length, rect: rectOf(box, this.size) };
+    return {
+      kind,
+      start,
+      end: this.text.length,
+      rect: rectOf(box, this.size),
+      parts: parts?.map((part) => rectOf(part, this.size)),
+    };
   }
 
   private writeLine(line: Line): void {

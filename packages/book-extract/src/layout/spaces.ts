@@ -20,6 +20,7 @@ const WIDEST_CLUSTER = 2;
 const LIGATURE = /^(f[fijlt]+|Th|[\ufb00-\ufb06])$/;
 
 const isHangul = (glyph: Glyph): boolean => startsWithin(glyph, 0xac00, 0xd7b0);
+const isHanOrKana = (glyph: Glyph): boolean => startsWithin(glyph, 0x3040, 0xa000);
 const isThai = (glyph: Glyph): boolean => startsWithin(glyph, 0x0e00, 0x0e80);
 
 const gapShare = (a: Glyph, b: Glyph): number =>
@@ -65,6 +66,11 @@ function spaceBetween(last: Glyph, glyph: Glyph, gap: number, spacesAreDrawn: bo
   // Persian keeps two letters from joining by a space that takes no room.
   if (gap < TRACKING && (LIGATURE.test(last.text) || joinsNext(last))) return 'doubtful';
   if (space === 'drawn') return space;
+  // TeX leaves room after a slanted letter.
+  if (gap < WORD_GAP && ',.)'.includes(glyph.text) && isLetter(last)) return 'doubtful';
+  // Chinese and Japanese are set a little apart from Latin letters and figures, with no space typed.
+  const isMixed = (a: Glyph, b: Glyph): boolean => isHanOrKana(a) && /^[\p{L}\d]/u.test(b.text);
+  if (gap < WIDEST_TRACKING && (isMixed(last, glyph) || isMixed(glyph, last))) return 'doubtful';
   // Korean is set a little apart from other letters and signs, and Thai is spread to fill its line.
   const setApart = isHangul(last) !== isHangul(glyph) || isThai(last);
   if (setApart && spacesAreDrawn && gap < WIDEST_TRACKING) return 'doubtful';

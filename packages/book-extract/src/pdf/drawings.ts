@@ -3,7 +3,7 @@ import type { Box } from '../layout/glyph';
 import { pdfium, runtime, scratch, scratchFloat } from './pdfium';
 import { displayOf } from './text-page';
 
-const OBJECTS = { text: 1, path: 2, form: 5 };
+const OBJECTS = { text: 1, path: 2, image: 3, form: 5 };
 /** A box with round corners has this many, at most. */
 const MAX_FRAME_SEGMENTS = 20;
 /** A form with more objects than this is a figure, whose parts do not matter. */
@@ -92,7 +92,7 @@ export function readDrawings(page: number): Drawing[] {
     const plain =
       type !== OBJECTS.path || pdfium.FPDFPath_CountSegments(object) <= MAX_FRAME_SEGMENTS;
     const { left, right, top, bottom } = place(box);
-    drawings.push({ left, right, top, bottom, plain });
+    drawings.push({ left, right, top, bottom, plain, image: type === OBJECTS.image });
   }
 
   const display = displayOf(page);

@@ -1,11 +1,13 @@
 import { sizeOf, widthOf, type Face, type Glyph } from '../layout/glyph';
 import { pdfium, readString } from './pdfium';
+import { signsOf } from './tex-signs';
 import type { Setting } from './text-page';
 
 // A font descriptor's flags. Its stem width and its flag for fixed pitch are wrong too often to use.
 const ITALIC_FLAG = 0x40;
 const BOLD_FLAG = 0x40000;
 const FILL_AND_STROKE = 2;
+const INVISIBLE = 3;
 
 // Words in a font's name, and the letters that TeX and Linux Libertine have in their place.
 const BOLD =
@@ -27,6 +29,7 @@ function readFace(font: number): Face {
     italic: (flags & ITALIC_FLAG) !== 0 || ITALIC.test(name),
     code: CODE.test(name) && !/unicode/i.test(name),
     math: MATH.test(name),
+    signs: signsOf(name),
   };
 }
 
@@ -37,12 +40,13 @@ export class PageFonts {
   /** Some programs thicken or shear a plain font, for want of a bold or italic one. */
   faceOf(object: number, { sheared }: Setting): Face {
     const font = pdfium.FPDFTextObj_GetFont(object);
-    const stroked = pdfium.FPDFTextObj_GetTextRenderMode(object) === FILL_AND_STROKE;
-    const key = font * 4 + Number(stroked) * 2 + Number(sheared);
+    const mode = pdfium.FPDFTextObj_GetTextRenderMode(object);
+    const key = font * 32 + mode * 2 + Number(sheared);
     let face = this.faces.get(key);
     if (!face) {
       this.faces.set(key, (face = readFace(font)));
-      face.bold ||= stroked;
+      face.bold ||= mode === FILL_AND_STROKE;
+      face.hidden = mode === INVISIBLE;
       face.italic ||= sheared;
     }
     return face;

@@ -26,6 +26,7 @@ import {
   settingAt,
   type Setting,
 } from './text-page';
+import { HANGING_SIGN, lowerToLine, withNegations } from './tex-signs';
 
 /** The most room that a letter leaves before its ink. */
 const BEARING = 0.15;
@@ -94,6 +95,15 @@ export function readGlyphs(page: number, size: PageSize): Glyph[] {
     return isStretch(ink, upright(display(origin(textPage, index)), glyph.turn), setting.em);
   }
 
+  function readSign(glyph: Glyph, signs: Record<string, string>, index: number): void {
+    if (pdfium.FPDFText_HasUnicodeMapError(textPage, index) === 1) {
+      const code = String.fromCharCode(pdfium.FPDFText_GetUnicode(textPage, index));
+      glyph.text = signs[code] ?? glyph.text;
+    }
+    if (HANGING_SIGN.test(glyph.text))
+      lowerToLine(glyph, upright(display(inkBox(textPage, index)), glyph.turn));
+  }
+
   function identify(glyph: Glyph, object: number, index: number): string | undefined {
     const inkHeight =
       heightOf(upright(display(inkBox(textPage, index)), glyph.turn)) / sizeOf(glyph);
@@ -149,7 +159,8 @@ export function readGlyphs(page: number, size: PageSize): Glyph[] {
             : pdfium.FPDFText_HasUnicodeMapError(textPage, index) === 1,
         unknown: undefined,
       };
-      if (!glyph.face.math && (text === UNREADABLE || (glyph.unmapped && !isAscii)))
+      if (glyph.face.signs) readSign(glyph, glyph.face.signs, index);
+      if (!glyph.face.math && (glyph.text === UNREADABLE || (glyph.unmapped && !isAscii)))
         glyph.unknown = identify(glyph, object, index);
       glyphs.push(glyph);
       previous = { glyph, object, setting, box, pen };
@@ -162,5 +173,5 @@ export function readGlyphs(page: number, size: PageSize): Glyph[] {
     if (glyph.text.length > 1 && !glyph.rough) glyph.text = ligatureAsTyped(glyph.text);
   }
   findMonospaced(glyphs);
-  return withoutRepeats(glyphs);
+  return withNegations(withoutRepeats(glyphs));
 }

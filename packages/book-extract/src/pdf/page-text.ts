@@ -1,7 +1,9 @@
 import { indexPage, type IndexedPage, type PageSize } from '@textbook/book-text';
-import type { Drawing } from '../blocks/block';
+import type { LineBlock } from '../blocks/block';
 import { findBlocks } from '../blocks/find-blocks';
-import { asDisplayed, type Glyph, type Line } from '../layout/glyph';
+import { readBullets } from '../layout/bullets';
+import { readBars } from '../layout/fractions';
+import { asDisplayed, type Glyph } from '../layout/glyph';
 import { intoLines } from '../layout/lines';
 import { pageContent } from '../layout/page-content';
 import { marginNumbers } from '../printed-numbers';
@@ -48,18 +50,22 @@ export function readableGlyphs(glyphs: Glyph[]): Glyph[] {
   return readable.length > glyphs.length * (guessed ? 1 - GIBBERISH : 0.5) ? readable : [];
 }
 
+/** Whether they are a reading of a scan. Its figures are then still to be found. */
+export const isTextLayer = (glyphs: Glyph[]): boolean =>
+  glyphs.length > LONGEST_STAMP &&
+  glyphs.filter(({ face }) => face.hidden).length > glyphs.length / 2;
+
 interface OpenPage {
   document: number;
   page: number;
   size: PageSize;
 }
 
-export function indexLines(
-  lines: Line[],
-  drawings: Drawing[],
+export function indexBlocks(
+  blocks: LineBlock[],
   { document, page, size }: OpenPage,
 ): Omit<ExtractedPage, 'needsScan'> {
-  const content = pageContent(findBlocks(lines, drawings, size), size);
+  const content = pageContent(blocks, size);
   const indexed = indexPage({ ...content, links: readLinks(document, page, size) });
   return { indexed, numbers: marginNumbers(content.text) };
 }
@@ -78,10 +84,12 @@ export async function extractPage(
   const needsScan =
     glyphs.length === 0
       ? pdfium.FPDFPage_CountObjects(page) > 0
-      : glyphs.length <= LONGEST_STAMP && isPicture(page, size);
+      : (glyphs.length <= LONGEST_STAMP || isTextLayer(glyphs)) && isPicture(page, size);
   // The large brackets of a formula have no text, and belong in its picture.
   const unread = glyphs.length < drawn.length ? drawn.filter(isUnreadable) : [];
   const signs = unread.map((glyph) => ({ ...asDisplayed(glyph, glyph.turn), plain: false }));
-  const drawings = [...readDrawings(page), ...signs];
-  return { ...indexLines(intoLines(glyphs), drawings, { document, page, size }), needsScan };
+  const read = readBars(glyphs, readDrawings(page));
+  const lines = intoLines(read.glyphs);
+  const blocks = findBlocks(lines, [...readBullets(lines, read.drawings), ...signs], size);
+  return { ...indexBlocks(blocks, { document, page, size }), needsScan };
 }

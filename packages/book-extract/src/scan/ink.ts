@@ -14,6 +14,9 @@ function paperShade(pixels: Uint8Array): number {
   return sample[Math.floor(sample.length * 0.8)] ?? 255;
 }
 
+/** The shade that parts the letters of a scan from its paper. */
+export const letterShade = ({ pixels }: Bitmap): number => 0.6 * paperShade(pixels);
+
 /** The ink on a scan that is not in any of its `words`, as a strip for each row of cells. */
 export function inkBeside(words: Box[], bitmap: Bitmap, turn: Turn): Drawing[] {
   const { width, height, scale, x, y } = bitmap;

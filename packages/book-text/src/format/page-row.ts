@@ -21,7 +21,7 @@ export interface IndexedPage {
 }
 
 // The fields of a row, which tabs part. Version 1 has the first two.
-const [TEXT, RUNS, STYLES, BLOCKS, LINKS] = [0, 1, 2, 3, 4];
+const [TEXT, RUNS, STYLES, BLOCKS, LINKS, COMPOUNDS] = [0, 1, 2, 3, 4, 5];
 
 export function indexPage(content: PageContent & Partial<PageStructure>): IndexedPage {
   const { text, styles = [], blocks = [], links = [] } = content;
@@ -39,11 +39,13 @@ export function indexPage(content: PageContent & Partial<PageStructure>): Indexe
 /** A page with its final blocks, and with what ranking needs, once the whole book is known. */
 export function finishPage(
   { row, folded }: IndexedPage,
-  { text, anchors, styles, blocks }: Pick<StoredPage, 'text' | 'anchors' | 'styles' | 'blocks'>,
+  page: Pick<StoredPage, 'text' | 'anchors' | 'styles' | 'blocks' | 'compounds'>,
   bodySize: number,
 ): IndexedPage {
-  const fields = row.split('\t');
+  const { text, anchors, styles, blocks, compounds } = page;
+  const fields = row.split('\t').slice(0, COMPOUNDS);
   if (fields.length > BLOCKS) fields[BLOCKS] = writeBlocks(blocks);
+  if (fields.length > LINKS && compounds.length > 0) fields.push(JSON.stringify(compounds));
   const structure = foldStructure({ text, anchors, styles, blocks }, folded, bodySize);
   return { row: fields.join('\t'), folded: { ...folded, ...structure } };
 }
@@ -77,6 +79,12 @@ export class StoredPage implements PageText, PageStructure {
 
   get blocks(): Block[] {
     return (this.read.blocks ??= readBlocks(this.fields[BLOCKS], this.text.length));
+  }
+
+  get compounds(): string[] {
+    const compounds = readJson(this.fields[COMPOUNDS] ?? '[]', 'page');
+    check(isList(compounds) && compounds.every((each) => typeof each === 'string'), 'page');
+    return compounds;
   }
 
   get links(): Link[] {

@@ -70,11 +70,11 @@ export function readStyles(json: string | undefined, textLength: number): Style[
 
 export function writeBlocks(blocks: readonly Block[]): string {
   return JSON.stringify(
-    blocks.map(({ kind, start, end, rect }, at) => [
+    blocks.map(({ kind, start, end, rect, parts = [] }, at) => [
       BLOCK_KINDS.indexOf(kind),
       start - (blocks[at - 1]?.end ?? 0),
       end - start,
-      ...writeRect(rect),
+      ...[rect, ...parts].flatMap(writeRect),
     ]),
   );
 }
@@ -85,11 +85,14 @@ export function readBlocks(json: string | undefined, textLength: number): Block[
     check(isCount(kind) && isCount(gap) && isCount(length, textLength - end - gap), 'page block');
     const start = end + gap;
     end = start + length;
+    const parts = [];
+    for (let at = 4; at < rect.length; at += 4) parts.push(readRect(rect.slice(at), 'page block'));
     return {
       kind: BLOCK_KINDS[kind] ?? 'paragraph',
       start,
       end,
       rect: readRect(rect, 'page block'),
+      ...(parts.length > 0 && { parts }),
     };
   });
 }

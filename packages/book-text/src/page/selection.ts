@@ -1,5 +1,5 @@
 import { clusterEnd, clusterStart, continuesWord, type TextRange } from '../text/characters';
-import { joinLines } from '../text/join-lines';
+import { compoundsOf, joinLines } from '../text/join-lines';
 import { lowest } from '../lowest';
 import { alongRun, edgeAt, nearestRun, outside, runEnd } from './runs';
 import type { PageContent, PageText, Point } from './types';
@@ -51,5 +51,5 @@ export function offsetAt(page: PageText, point: Point): number | null {
 
 /** A range's text on one line, to copy or to keep with a mark. */
 export function rangeText(page: PageContent, { start, end }: TextRange): string {
-  return joinLines(page.text.slice(start, end).trim(), page.text);
+  return joinLines(page.text.slice(start, end).trim(), compoundsOf(page));
 }

@@ -1,5 +1,5 @@
 import type { TextRange } from '../text/characters';
-import { joinLines } from '../text/join-lines';
+import { compoundsOf, joinLines } from '../text/join-lines';
 import type { PageContent, Rect } from './types';
 
 /** How type is set. */
@@ -40,6 +40,8 @@ export type BlockKind = (typeof BLOCK_KINDS)[number];
 export interface Block extends TextRange {
   kind: BlockKind;
   rect: Rect;
+  /** Where a paragraph goes on in another column, its place in each. `rect` is around them all. */
+  parts?: Rect[];
 }
 
 /** To the web, or to a page of the book and a fraction of the way down it. */
@@ -57,6 +59,6 @@ export interface PageStructure {
 /** A block's text as it is read: on one line, with broken words made whole. Code keeps its lines. */
 export function blockText(page: PageContent, { kind, start, end }: Block): string {
   const text = page.text.slice(start, end);
-  if (kind !== 'code') return joinLines(text, page.text);
+  if (kind !== 'code') return joinLines(text, compoundsOf(page));
   return text.replaceAll('\u200a', '');
 }

@@ -35,6 +35,8 @@ export interface Run {
 export interface PageContent {
   readonly text: string;
   readonly runs: readonly Run[];
+  /** The hyphens at its line ends that belong to their words, each with the letters around it. */
+  readonly compounds?: readonly string[];
 }
 
 export interface PageText extends PageContent {

@@ -5,7 +5,7 @@ import { rangeRects } from '../page/rects';
 import type { Rect } from '../page/types';
 import type { TextRange } from '../text/characters';
 import { sourceRange } from '../text/fold';
-import { joinLines } from '../text/join-lines';
+import { compoundsOf, joinLines } from '../text/join-lines';
 import { snippetOfWords, type Snippet } from '../text/snippet';
 import type { BookText } from './book-text';
 
@@ -64,7 +64,7 @@ export const rectsOf = (page: StoredPage, words: readonly TextRange[]): Rect[] =
 /** A range of a page's folded text as the book spells it. */
 export function spelling(page: StoredPage, word: TextRange): string {
   const { start, end } = sourceRange(page.text, page.anchors, word);
-  return joinLines(page.text.slice(start, end), page.text);
+  return joinLines(page.text.slice(start, end), compoundsOf(page));
 }
 
 /** Hits in page order. Counts at once, and makes snippets and rectangles only on demand. */

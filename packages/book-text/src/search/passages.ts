@@ -6,6 +6,7 @@ import type { Rect } from '../page/types';
 import type { TextRange } from '../text/characters';
 import { sourceRange } from '../text/fold';
 import { findInText } from '../text/match';
+import { compoundsOf } from '../text/join-lines';
 import { sentenceAround } from '../text/sentence';
 import { quote, type Snippet } from '../text/snippet';
 import type { BookText } from './book-text';
@@ -124,7 +125,7 @@ async function sentenceAt(
     end: word.end + shift,
   }));
   const { open, ...sentence } = sentenceAround(text, words);
-  return quote(text, sentence, words, { open, compounds: stored.text });
+  return quote(text, sentence, words, { open, compounds: compoundsOf(stored) });
 }
 
 /** Where the sentence lacks the words, the title shows why it was chosen. */
