@@ -2,17 +2,20 @@ import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareFilled } from './share';
 
-/** HTML that draws its own pages and margins, on paper of this size in points. */
+/** HTML for paper of this size in points. */
 export interface PrintJob {
   name: string;
   html: string;
   width: number;
   height: number;
+  /** That of its `@page` rule, which iOS ignores. Left out, the HTML draws its own pages. */
+  margin?: number;
 }
 
-async function print({ html, width, height }: PrintJob): Promise<File> {
+async function print({ html, width, height, margin }: PrintJob): Promise<File> {
+  const margins = margin ? { top: margin, right: margin, bottom: margin, left: margin } : undefined;
   // Android would otherwise apply the phone's text size, and rows would run off their pages.
-  const { uri } = await printToFileAsync({ html, width, height, textZoom: 100 });
+  const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
   return new File(uri);
 }
 

@@ -27,7 +27,7 @@ export type { BestMatches } from './search/best';
 export type { SearchResults, WordForm } from './search/results';
 export { inSlices } from './search/slices';
 export { FEW_HITS, suggestAmong } from './search/suggest';
-export { chapterOf, findPage, printedLabel } from './navigation';
+export { chapterOf, chapters, findPage, printedLabel } from './navigation';
 
 // The same matching for plain strings, such as notes and wall posts
 export type { TextRange } from './text/characters';

@@ -7,7 +7,7 @@ const WINDOWS_DEVICE = /^(con|prn|aux|nul|com\d|lpt\d) ?\./i;
 /** File systems allow 255 bytes; this leaves room for two parts, a label and the date. */
 const PART_BYTES = 100;
 
-function legalPart(text: string): string {
+export function legalPart(text: string): string {
   const characters = [...text.replace(UNSAFE, ' ').replace(/^[\s.]+/, '')].slice(0, PART_BYTES);
   while (new TextEncoder().encode(characters.join('')).length > PART_BYTES) characters.pop();
   return characters.join('').replace(WINDOWS_DEVICE, '$1 ');

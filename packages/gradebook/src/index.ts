@@ -9,11 +9,11 @@ export {
   missingFrom,
   type OfficeFormat,
 } from './export';
-export { allClassesStem, fileStem } from './fileName';
+export { allClassesStem, fileStem, legalPart } from './fileName';
 export type { AssessmentKind, Gradebook, Student } from './gradebook';
 export { englishLabels } from './labels';
 export { notationFor, type MarkCodes, type Notation } from './notation';
-export type { ExportOptions, Paper } from './options';
+export { PAPERS, type ExportOptions, type Paper } from './options';
 export { layOut } from './print/layout';
 export type { Block, TableBlock } from './print/printout';
 export { isActive, nameOf, rosterOf, type NameOrder, type RosterEntry } from './roster';
@@ -21,3 +21,4 @@ export { presetScales, type PresetScale } from './scales';
 export { countExpected, distributionOf, statisticsOf } from './statistics';
 export { buildTable, type Column, type GradeTable, type TableOptions } from './table';
 export { gradingOf, type TermGrade, type TermPart } from './term';
+export { escapeMarkup } from './text';

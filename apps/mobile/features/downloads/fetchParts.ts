@@ -1,4 +1,4 @@
-import { splitIndex } from '@textbook/book-text';
+import { openRows, splitIndex, type BookLayout } from '@textbook/book-text';
 import type { Material, StoredImage } from '@textbook/contract';
 import axios from 'axios';
 import { ApiError, type Account, type FailureCode } from '@/data';
@@ -28,7 +28,7 @@ export interface Job {
 }
 
 async function request(
-  { account, material: { id, version }, signal }: Job,
+  { account, material: { id, version }, signal }: Omit<Job, 'store'>,
   route: 'downloadFile' | 'downloadIndex',
   move: (transfer: Transfer) => Promise<TransferReply>,
   onProgress: Transfer['onProgress'] = () => undefined,
@@ -59,9 +59,8 @@ export async function fetchFile(
   if (found.size !== sizeBytes || found.sha256 !== sha256) throw new Error('It is another file');
 }
 
-/** Gives the size of the index. */
-export async function fetchIndex(job: Job, name: string): Promise<number> {
-  const text = await request(job, 'downloadIndex', async ({ url, onProgress, ...options }) => {
+function fetchIndexText(job: Omit<Job, 'store'>): Promise<string> {
+  return request(job, 'downloadIndex', async ({ url, onProgress, ...options }) => {
     const { status, data } = await axios.get<string>(url, {
       ...options,
       responseType: 'text',
@@ -70,6 +69,16 @@ export async function fetchIndex(job: Job, name: string): Promise<number> {
     });
     return { status, body: data };
   });
+}
+
+/** A book's page labels and outline, where the book itself is not wanted. Nothing is stored. */
+export async function fetchLayout(job: Omit<Job, 'store'>): Promise<BookLayout> {
+  return (await openRows(splitIndex(await fetchIndexText(job)))).header;
+}
+
+/** Gives the size of the index. */
+export async function fetchIndex(job: Job, name: string): Promise<number> {
+  const text = await fetchIndexText(job);
   await job.store.indexes.write(name, splitIndex(text));
   const { pageCount } = await job.store.indexes.open(name);
   if (pageCount !== job.material.pageCount) throw new Error('It is another index');

@@ -5,6 +5,7 @@ export { useCover } from './covers';
 export { DownloadUpdater } from './DownloadUpdater';
 export { DownloadPrompt } from './DownloadPrompt';
 export { useDownloads } from './downloads';
+export { fetchLayout } from './fetchParts';
 export { MaterialCard } from './MaterialCard';
 export { MaterialRow } from './MaterialRow';
 export { openingTimes, readingPositions, useCurrentBook, useReading } from './reading';

@@ -1,4 +1,7 @@
-/** The user's notes in books that are not on the device, where the reader cannot show them. */
+/** The user's highlights and notes, to revise from and to share, with their book or without it. */
+export { colorOf, markColors } from './colors';
+export { contentsOf, useKnownContents } from './contents';
+export { NoteBrowser } from './NoteBrowser';
 export { NotesCard } from './NotesCard';
 export { BookDetailsRecorder } from './BookDetailsRecorder';
 export { NotesScreen } from './NotesScreen';

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Routes } from '@/components/navigation';
 import { Button, Text, useFormats } from '@/components/ui';
-import type { NotedBook } from '@/features/notes';
+import { usePageName } from '@/components/usePageName';
+import { useKnownContents, type NotedBook } from '@/features/notes';
 import { HitRow } from './HitRow';
 import type { NoteHit } from './noteHits';
 
@@ -18,7 +19,9 @@ interface Props {
 
 /** The hits in the notes of a book that is not on the device. */
 export function NotedBookResults({ book: { materialId, title }, hits, onOpen }: Props): ReactNode {
-  const { t } = useTranslation(['reader', 'library']);
+  const { t } = useTranslation('reader');
+  const pageName = usePageName();
+  const contents = useKnownContents(materialId);
   const formats = useFormats();
   const own = hits.filter(({ note }) => note.materialId === materialId);
   if (own.length === 0) return null;
@@ -30,7 +33,7 @@ export function NotedBookResults({ book: { materialId, title }, hits, onOpen }: 
       {own.slice(0, NOTES_SHOWN).map(({ note: { id, page }, snippet }) => (
         <HitRow
           key={id}
-          place={t('library.note', { place: t('library:notes.page', { page }) })}
+          place={t('library.note', { place: pageName(contents, page) })}
           snippet={snippet}
           onPress={() => onOpen({ materialId, noteId: id })}
         />

@@ -129,6 +129,19 @@ test('code gets its indents back', () => {
   expect(page.text[block!.offsets[block!.text.indexOf('return')]!]).toBe('r');
 });
 
+test('the space after code type is an ordinary one', () => {
+  const styles = [
+    { ...face, code: true, start: 0, end: 6 },
+    { ...face, start: 6, end: 11 },
+  ];
+  const spans = spansOf(flowOf('ls -l lists'), styles, []);
+  expect(spans.map(({ text, style }) => [text, style?.code])).toEqual([
+    ['ls -l', true],
+    [' ', undefined],
+    ['lists', false],
+  ]);
+});
+
 test('items hang from their marker, and lose most of their dot leaders', () => {
   const markers = ['• Leaf', '12. Leaf', '(b) Leaf', 'iv) Leaf', 'A leaf'].map((text) =>
     text.slice(0, flowOf(text, 'item').markerLength),

@@ -23,10 +23,15 @@ export function spansOf<Layer extends TextRange>(
     const offset = offsets[from] ?? 0;
     const style = styles[firstWhere(styles.length, (index) => (styles[index]?.end ?? 0) > offset)];
     const ahead = layers.flatMap(({ start, end }) => [start, end]).filter((at) => at > offset);
-    const to = indexOf(Math.min(style?.end ?? Infinity, ...ahead));
+    const end = indexOf(Math.min(style?.end ?? Infinity, ...ahead));
+    // A style holds the space after it, which in code type would be too wide, and if raised too narrow.
+    const setApart =
+      style && (style.code || style.raised || style.lowered) && (offsets[end] ?? 0) >= style.end;
+    const letters = setApart ? text.slice(from, end).trimEnd().length : end - from;
+    const to = letters > 0 ? from + letters : end;
     spans.push({
       text: text.slice(from, to),
-      style,
+      style: letters > 0 ? style : undefined,
       layers: layers.filter(({ start, end }) => start <= offset && offset < end),
     });
     from = to;

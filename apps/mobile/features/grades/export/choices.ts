@@ -1,5 +1,5 @@
-import type { AssessmentKind, ExportOptions, Paper } from '@textbook/gradebook';
-import { getLocales } from 'expo-localization';
+import type { AssessmentKind, ExportOptions } from '@textbook/gradebook';
+import { localPaper } from '@/locales/paper';
 import { printToBytes } from '@/platform/print';
 import type { Selection } from '../useGradebook';
 
@@ -15,11 +15,6 @@ export interface Choices extends Required<Omit<ExportOptions, 'date' | 'locale' 
   from: string;
   to: string;
 }
-
-const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
-
-const localPaper = (): Paper =>
-  LETTER_REGIONS.includes(getLocales()[0].regionCode ?? '') ? 'letter' : 'a4';
 
 /**
  * What changes with the content. Comments stay out of the class table, which goes to the office,

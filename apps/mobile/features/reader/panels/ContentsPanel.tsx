@@ -58,7 +58,9 @@ export function ContentsPanel({
       </View>
       {tab === 'outline' && <OutlineList {...shared} />}
       {tab === 'bookmarks' && <BookmarkList {...shared} />}
-      {tab === 'notes' && <NoteList {...shared} onOpen={onOpenMark} onEdit={onEditMark} />}
+      {tab === 'notes' && (
+        <NoteList {...shared} title={title} onOpen={onOpenMark} onEdit={onEditMark} />
+      )}
     </View>
   );
 }

@@ -9,6 +9,7 @@ import {
   type PageStructure,
   type PageText,
   type Point,
+  type Rect,
 } from '@textbook/book-text';
 import type { Annotation } from '@textbook/contract';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
@@ -47,8 +48,9 @@ export interface TextPageProps {
   page: number;
   text: PageText & PageStructure;
   marks: readonly Annotation[];
-  /** The last that is not passive is kept in view. */
+  /** The last that is not passive is kept in view, and without one, `target`. */
   tints: readonly Tint[];
+  target?: Rect;
   selecting: Selecting;
   typography: Typography;
   paper: Paper;
@@ -98,7 +100,7 @@ export function TextPage(props: TextPageProps): ReactNode {
   );
   const blockRef = useReveal({
     ...{ text, blocks, layout, scroll, covered },
-    rects: selecting.drag ? undefined : leading?.rects,
+    rects: selecting.drag ? undefined : (leading?.rects ?? (props.target && [props.target])),
   });
 
   const around = ({ y }: Point): PageText => layout.measure({ y, range: selecting.range });
@@ -162,6 +164,7 @@ export function TextPage(props: TextPageProps): ReactNode {
           >
             <Animated.View
               role="article"
+              testID={`text-page-${page}`}
               aria-label={pageName(header, page)}
               style={[
                 {
