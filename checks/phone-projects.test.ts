@@ -51,9 +51,17 @@ describe.each([
         .map((tag) => /permission\.(\w+)/.exec(tag)![1]);
     expect(names(false)).toEqual(['INTERNET', 'VIBRATE']);
     expect(names(true)).toEqual(
-      expect.arrayContaining(['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE']),
+      expect.arrayContaining(['READ_EXTERNAL_STORAGE', 'RECORD_AUDIO', 'WRITE_EXTERNAL_STORAGE']),
     );
-    expect(infoPlist().match(/NS\w+UsageDescription/g)).toEqual(['NSLocalNetworkUsageDescription']);
+    expect(
+      infoPlist()
+        .match(/NS\w+UsageDescription/g)!
+        .sort(),
+    ).toEqual([
+      'NSCameraUsageDescription',
+      'NSLocalNetworkUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
   });
 
   test('open textbook:// links', () => {

@@ -44,6 +44,8 @@ const config: ExpoConfig = {
     es: {
       ios: {
         NSLocalNetworkUsageDescription: 'Textbook se conecta al servidor de tu centro en esta red.',
+        NSCameraUsageDescription: 'Textbook hace las fotos que compartes con tu clase.',
+        NSPhotoLibraryUsageDescription: 'Textbook comparte con tu clase las fotos que elijas.',
       },
     },
   },
@@ -62,6 +64,14 @@ const config: ExpoConfig = {
           packagingOptions: { pickFirst: ['**/libc++_shared.so'] },
         },
         ios: firebase.enabled ? { useFrameworks: 'dynamic' } : {},
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Textbook takes the photos that you share with your class.',
+        photosPermission: 'Textbook shares the photos that you choose with your class.',
+        microphonePermission: false,
       },
     ],
     // A mirrored layout, on a phone set to Arabic, would also mirror the marks on a book's page.

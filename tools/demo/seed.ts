@@ -1,5 +1,6 @@
 import { seedGrades } from './grades';
 import { seedGroups } from './groups';
+import { seedHomework } from './homework';
 import { seedMaterials } from './materials';
 import { seedMessages } from './messages';
 import { seedPeople } from './people';
@@ -13,6 +14,7 @@ export async function seedSchool(address: string): Promise<School> {
   const classes = await seedGroups(people);
   const school = { ...people, ...classes, ...(await seedMaterials(classes)) };
   await seedWall(school);
+  await seedHomework(school);
   await seedMessages(school);
   await seedSchedule(school);
   await seedGrades(school);

@@ -78,11 +78,11 @@ function TabButton({ tab, active, wide, onPress }: TabButtonProps): ReactNode {
     >
       <View>
         <Icon name={active ? icon : `${icon}-outline`} size={25} tone={tone} />
-        <View className="absolute -top-1.5 left-4">
-          <Badge count={count} tone="onDanger" />
+        <View className="absolute -top-1.5 left-[23px]">
+          <Badge small count={count} tone="onDanger" />
         </View>
         {unsent && (
-          <View className="absolute -top-1 right-6 rounded-full bg-page">
+          <View className="absolute -top-1.5 right-6 rounded-full bg-page">
             <Icon name="alert-circle" size={18} tone="danger" />
           </View>
         )}

@@ -60,3 +60,15 @@ export function cssVariables(palette: Palette): Record<string, string> {
     ]),
   );
 }
+
+/** Tell subjects and classes apart, the same in both themes. */
+export const labelColors = {
+  sky: '#27b1fa',
+  green: '#2faf7f',
+  yellow: '#fcc245',
+  orange: '#f67c15',
+  red: '#e5484d',
+  pink: '#ec6cb9',
+  violet: '#9b7bf5',
+  teal: '#1fc2c2',
+} as const;

@@ -44,6 +44,9 @@ export function dayOf(date: Date): string {
   return `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
 }
 
+/** As a deadline it means the whole of that minute, and is not shown. */
+export const END_OF_DAY = '23:59';
+
 /** The local time of a moment, as `HH:MM`. */
 export function clockOf(date: Date): string {
   return `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;

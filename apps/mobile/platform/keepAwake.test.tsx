@@ -2,7 +2,7 @@ import { willPick } from 'expo-document-picker';
 import { awakeTags } from 'expo-keep-awake';
 import { serverUrl } from '@/testing/network';
 import { openBookFolder } from './bookFolder';
-import { pickFile } from './pickFile';
+import { pickFiles } from './pickFile';
 
 const request = (signal: AbortSignal) => ({
   url: `${serverUrl}/health`,
@@ -13,7 +13,7 @@ const request = (signal: AbortSignal) => ({
 
 test('the screen stays on until the last transfer has ended, however it ends', async () => {
   willPick('Cells.pdf', '%PDF-');
-  const file = (await pickFile('application/pdf'))!;
+  const [file] = await pickFiles('application/pdf');
   const cancel = new AbortController();
 
   const download = openBookFolder('account').download(

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
+import { newId } from './ids';
 import { keepingAwake } from './keepAwake';
 import type { Transfer, TransferReply } from './transfer';
 
@@ -19,8 +20,9 @@ export interface PickedFile {
   release(): void;
 }
 
-/** Where the picker copies a file to, and where iOS copies it again as a multipart body. */
-const COPY_FOLDERS = ['DocumentPicker', 'uploads'];
+const MADE_FOLDER = 'made';
+/** Where the pickers copy files to, photos are shrunk, and iOS builds a multipart body. */
+const COPY_FOLDERS = ['DocumentPicker', 'ImagePicker', 'ImageManipulator', 'uploads', MADE_FOLDER];
 
 /** Deletes the copies that a kill kept from being released. For when the app starts. */
 export function clearPickedFiles(): void {
@@ -30,14 +32,24 @@ export function clearPickedFiles(): void {
   }
 }
 
-/** Opens the system's file picker. Gives `null` if the user backs out. */
-export async function pickFile(mimeType: string): Promise<PickedFile | null> {
-  const { assets } = await getDocumentAsync({ type: mimeType, copyToCacheDirectory: true });
-  if (!assets?.[0]) return null;
-  const file = new File(assets[0].uri);
+/** Opens the system's file picker. Gives none if the user backs out. */
+export async function pickFiles(type: string, { multiple = false } = {}): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ type, multiple, copyToCacheDirectory: true });
+  return (assets ?? []).map(({ uri, name }) => toPicked(new File(uri), name, type));
+}
 
+/** For what the app has made itself, to be sent as a picked file is. */
+export function fileFromBytes(name: string, type: string, bytes: Uint8Array): PickedFile {
+  const folder = new Directory(Paths.cache, MADE_FOLDER);
+  folder.create({ idempotent: true });
+  const file = new File(folder, newId());
+  file.write(bytes);
+  return toPicked(file, name, type);
+}
+
+function toPicked(file: File, name: string, mimeType: string): PickedFile {
   return {
-    name: assets[0].name,
+    name,
     size: file.size,
     async firstBytes(count) {
       const handle = file.open(FileMode.ReadOnly);

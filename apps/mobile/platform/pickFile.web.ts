@@ -5,11 +5,19 @@ import type { PickedFile } from './pickFile';
 /** A browser reads the file where it is, and makes no copy. */
 export function clearPickedFiles(): void {}
 
-export async function pickFile(mimeType: string): Promise<PickedFile | null> {
-  const { assets } = await getDocumentAsync({ type: mimeType, base64: false });
-  if (!assets?.[0]?.file) return null;
-  const { file, uri } = assets[0];
+export async function pickFiles(type: string, { multiple = false } = {}): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ type, multiple, base64: false });
+  return (assets ?? []).flatMap(({ file, uri }) => {
+    URL.revokeObjectURL(uri);
+    return file ? toPicked(file) : [];
+  });
+}
 
+export function fileFromBytes(name: string, type: string, bytes: Uint8Array): PickedFile {
+  return toPicked(new File([bytes as Uint8Array<ArrayBuffer>], name, { type }));
+}
+
+function toPicked(file: File): PickedFile {
   return {
     name: file.name,
     size: file.size,
@@ -27,6 +35,6 @@ export async function pickFile(mimeType: string): Promise<PickedFile | null> {
       });
       return { status, body: data };
     },
-    release: () => URL.revokeObjectURL(uri),
+    release: () => undefined,
   };
 }

@@ -76,6 +76,7 @@ const table = {
     [403, 403, 403, 200, 200, 200],
     () => ({ body: { name: 'A', subject: 'B', term: 'C' } }),
   ],
+  copyGroup: [teacher, () => on(group, { name: 'A', subject: 'B', term: 'C' })],
   updateGroup: [teacher, () => on(group, { name: 'Biology 2C' })],
   handOverGroup: [teacher, () => on(group, { userId: people.owner.id })],
   askToTeach: [[404, 403, 404, 404, 403, 403], () => on(group, { asksToTeach: true })],

@@ -9,6 +9,7 @@ import { groupHandlers } from './features/groups';
 import { libraryHandlers } from './features/library';
 import { materialHandlers } from './features/materials';
 import { messageHandlers } from './features/messages';
+import { nextTermHandlers } from './features/nextTerm';
 import { personalHandlers } from './features/personal';
 import { wallHandlers } from './features/wall';
 import { requireSignIn } from './http/authentication';
@@ -33,6 +34,7 @@ const handlers: Handlers = {
   },
   ...accountHandlers,
   ...groupHandlers,
+  ...nextTermHandlers,
   ...libraryHandlers,
   ...materialHandlers,
   ...wallHandlers,

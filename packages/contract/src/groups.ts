@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { role } from './accounts';
-import { id, line, optionalLine, replicated, timestamp } from './fields';
+import { date, id, idList, line, optionalLine, replicated, timestamp } from './fields';
 import { grading } from './grading';
-import { maxLength } from './limits';
+import { maxCount, maxLength } from './limits';
 import { problem } from './problems';
 import { defineRoutes, list, listQuery } from './route';
 
@@ -109,6 +109,21 @@ export const groupRoutes = defineRoutes({
     path: '/groups',
     summary: 'Create a group',
     body: groupDetails.extend({ id: id.optional() }),
+    reply: group,
+    collection: 'groups',
+  },
+  copyGroup: {
+    method: 'POST',
+    path: '/groups/:id/copy',
+    summary: 'Create a group with the books, assessments and grading of one you teach',
+    body: groupDetails.extend({
+      id: id.optional(),
+      materialIds: idList(maxCount.copiedMaterials)
+        .optional()
+        .describe('Without it, all its books'),
+      gradebook: z.boolean().default(true).describe('Whether to copy assessments and grading'),
+      firstDate: date.optional().describe('Of the first assessment. The others move with it'),
+    }),
     reply: group,
     collection: 'groups',
   },

@@ -32,6 +32,7 @@ export const maxCount = {
   targetGroups: 100,
   attachments: 20,
   photos: 20,
+  copiedMaterials: 5000,
   rects: 200,
   categories: 12,
   scaleSteps: 30,

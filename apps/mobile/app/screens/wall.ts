@@ -1,6 +1,7 @@
 import { ActivityScreen } from '@/features/activity';
 import { ReplyDraftWatcher } from '@/features/comments';
 import { ComposeScreen, EditPostScreen } from '@/features/composer';
+import { DueScreen } from '@/features/due';
 import {
   PostScreen,
   QuestionsScreen,
@@ -18,6 +19,7 @@ export const wall: FeatureEntry = {
     Post: { component: PostScreen, path: 'posts/:postId' },
     EditPost: { component: EditPostScreen, path: 'posts/:postId/edit' },
     Compose: { component: ComposeScreen, path: 'compose/:from' },
+    Due: { component: DueScreen, path: 'homework' },
     Questions: { component: QuestionsScreen, path: 'questions' },
     Activity: { component: ActivityScreen, path: 'activity' },
   },

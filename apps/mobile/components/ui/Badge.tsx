@@ -6,14 +6,31 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { tones, type Tone } from './tones';
 
+interface BadgeProps {
+  count: number;
+  tone?: Tone;
+  /** For the corner of an icon. */
+  small?: boolean;
+}
+
 /** A count of things that wait. Zero shows nothing. */
-export function Badge({ count, tone = 'onAccent' }: { count: number; tone?: Tone }): ReactNode {
+export function Badge({ count, tone = 'onAccent', small }: BadgeProps): ReactNode {
   if (count === 0) return null;
   return (
     <View
-      className={classes('min-w-[22px] items-center rounded-full px-1.5 py-0.5', tones[tone].wash)}
+      className={classes(
+        'items-center rounded-full',
+        small ? 'min-w-4 px-1' : 'min-w-[22px] px-1.5 py-0.5',
+        tones[tone].wash,
+      )}
     >
-      <Text variant="caption" weight="semibold" tone={tone} maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        tone={tone}
+        maxFontSizeMultiplier={small ? 1.1 : 1.4}
+        style={small && { fontSize: 11, lineHeight: 16 }}
+      >
         {count > 99 ? '99+' : count}
       </Text>
     </View>

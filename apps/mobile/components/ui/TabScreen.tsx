@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { IconButton } from './Button';
+import { Button, IconButton } from './Button';
 import type { IconName } from './Icon';
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
 import { Text } from './Text';
@@ -14,14 +14,17 @@ export interface HeaderAction {
   disabled?: boolean;
 }
 
+/** Without an icon it shows its label, for an action that no icon explains. */
+export type TabAction = Omit<HeaderAction, 'icon'> & { icon?: IconName };
+
 interface Props extends FrameProps {
   title: string;
   subline?: ReactNode;
-  /** At most two fit beside Help on a small phone. */
-  actions?: HeaderAction[];
+  /** The main one first. At most two fit beside Help on a small phone. */
+  actions?: TabAction[];
 }
 
-/** The frame of a tab: a large title, and square accent buttons that end with Help. */
+/** The frame of a tab: a large title, and square buttons that end with Help. Only the main one has the accent. */
 export function TabScreen({ title, subline, actions = [], ...frame }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -39,9 +42,14 @@ export function TabScreen({ title, subline, actions = [], ...frame }: Props): Re
           {title}
         </Text>
         <View className="flex-row gap-2">
-          {[...actions, help].map((action) => (
-            <IconButton key={action.label} variant="primary" {...action} />
-          ))}
+          {[...actions, help].map(({ icon, ...action }, index) => {
+            const variant = index === 0 && actions.length > 0 ? 'primary' : 'secondary';
+            return icon ? (
+              <IconButton key={action.label} {...{ icon, variant }} {...action} />
+            ) : (
+              <Button key={action.label} compact variant={variant} {...action} />
+            );
+          })}
         </View>
       </View>
       {subline ? (

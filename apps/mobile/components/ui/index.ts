@@ -25,7 +25,7 @@ export { Segmented } from './Segmented';
 export { Select } from './Select';
 export { Loading, Spinner } from './Spinner';
 export { Switch } from './Switch';
-export { TabScreen, type HeaderAction } from './TabScreen';
+export { TabScreen, type HeaderAction, type TabAction } from './TabScreen';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { toast, ToastHost } from './toast';

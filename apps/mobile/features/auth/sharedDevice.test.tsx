@@ -3,7 +3,7 @@ import { willPick } from 'expo-document-picker';
 import { Directory, Paths } from 'expo-file-system';
 import { toast } from '@/components/ui';
 import { openAppDevice } from '@/data';
-import { pickFile } from '@/platform/pickFile';
+import { pickFiles } from '@/platform/pickFile';
 import { fill, openApp, press, restartApp, school, type Person } from '@/testing';
 import { shared } from '@/testing/native/expo-sharing';
 import { makePdf } from '../../../../packages/book-extract/src/testing/pdfs';
@@ -70,7 +70,7 @@ test('exported grades and a passing message go with their account', async () => 
 test('the copy of a file that was being uploaded at a kill goes at the next start', async () => {
   await openApp(await school.teacher());
   willPick('Exam.pdf', await makePdf(['Answers']));
-  await pickFile('application/pdf');
+  await pickFiles('application/pdf');
   expect(cachedFiles()).toHaveLength(1);
   await restartApp();
   expect(cachedFiles()).toEqual([]);

@@ -33,7 +33,7 @@ function Composer({ draftKey: key }: { draftKey: string }): ReactNode {
   const goBack = useGoBack();
   const groups = useTaughtGroups();
 
-  const saved = local.get(postDrafts, key) ?? blankDraft([key]);
+  const saved = { ...blankDraft([key]), ...local.get(postDrafts, key) };
   const form = usePostForm(
     { ...saved, groupIds: saved.groupIds.filter((id) => groups.some((group) => group.id === id)) },
     (values) =>
@@ -50,13 +50,14 @@ function Composer({ draftKey: key }: { draftKey: string }): ReactNode {
   });
 
   async function send(content: PostContent): Promise<void> {
-    let id = local.get(postDrafts, key)?.id ?? newId();
+    const triedId = local.get(postDrafts, key)?.id;
+    let id = triedId ?? newId();
     const firstId = id;
     for (let left = content.groupIds; left.length > 0; id = newId()) {
       const draft: PostDraft = { ...form.getValues(), id, groupIds: left };
       await local.set(postDrafts, key, draft);
       if (left !== content.groupIds) form.setValue('groupIds', left);
-      left = await publish(account, id, { ...content, groupIds: left });
+      left = await publish(account, id, { ...content, groupIds: left }, { again: id === triedId });
     }
     await local.set(postDrafts, key, undefined);
     if (content.scheduledFor && warnIfPosted(account, copiesOf(account, { batchId: firstId })))

@@ -16,7 +16,14 @@ import { QuoteCard } from '@/features/comments';
 import { AfterFirstFetch, attempt } from '@/features/errors';
 import { postEdits } from './drafts';
 import { PostEditor, usePostForm } from './PostEditor';
-import { scheduleAt, type PostContent, type PostValues } from './postForm';
+import {
+  dueDatesOf,
+  localTimeOf,
+  type Due,
+  type DueDates,
+  type PostContent,
+  type PostValues,
+} from './postForm';
 import { copiesOf, editableIn, warnIfPosted, type EditablePost } from './publish';
 
 export function EditPostScreen({ route }: ScreenProps<'EditPost'>): ReactNode {
@@ -27,7 +34,7 @@ export function EditPostScreen({ route }: ScreenProps<'EditPost'>): ReactNode {
   const [post, setPost] = useState<Post>();
   // Its copies may be in any group.
   const held = useCurrentRecordsAreWhole() && selectRecord(store.getState(), 'posts', postId);
-  if (held && !post) setPost(local.get(postEdits, postId)?.opened ?? held);
+  if (held && !post) setPost({ ...held, ...local.get(postEdits, postId)?.opened });
   if (post) return <EditPost post={post} />;
   return (
     <Screen title={t('post.edit')}>
@@ -38,13 +45,29 @@ export function EditPostScreen({ route }: ScreenProps<'EditPost'>): ReactNode {
   );
 }
 
-const editable = ({ body, materialIds, schedule }: PostValues): string =>
-  JSON.stringify([body, materialIds, schedule?.day, schedule?.time]);
+const editable = ({ title, body, materialIds, schedule, due, maxScore }: PostValues): string =>
+  JSON.stringify([title, body, materialIds, schedule?.day, schedule?.time, due, maxScore]);
+
+/** Copies that are due at other times keep them, also in an edit for all groups. */
+function dueOf({ dueAt }: Post, others: Post[]): Due | null {
+  if (dueAt === null) return null;
+  const differing = others.flatMap((copy) =>
+    copy.dueAt && copy.dueAt !== dueAt ? [[copy.groupId, localTimeOf(new Date(copy.dueAt))]] : [],
+  );
+  const byGroup = differing.length > 0 ? (Object.fromEntries(differing) as Due['byGroup']) : null;
+  return { common: localTimeOf(new Date(dueAt)), byGroup };
+}
 
 /** The pickers know no seconds, so a time that has some must not count as changed. */
-const asInForm = ({ body, materialIds, scheduledFor }: Post): EditablePost => ({
+const asInForm = (
+  { title, body, materialIds, scheduledFor }: Post,
+  dueAtByGroup: DueDates,
+): EditablePost => ({
+  title,
   body,
   materialIds,
+  dueAtByGroup,
+  maxScore: null,
   scheduledFor: scheduledFor && `${scheduledFor.slice(0, 16)}:00.000Z`,
 });
 
@@ -52,7 +75,7 @@ function EditPost({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation(['wall', 'common']);
   const account = useAccount();
   const goBack = useGoBack();
-  const { id, groupId, body, materialIds, quote, scheduledFor } = post;
+  const { id, groupId, title, body, materialIds, quote, scheduledFor } = post;
   const group = useRecord('groups', groupId);
   const [others] = useState(() =>
     copiesOf(account, post).filter(
@@ -61,11 +84,24 @@ function EditPost({ post }: { post: Post }): ReactNode {
     ),
   );
   const count = others.length + 1;
-  const patch = usePatch('updatePost', asInForm(post));
+  const dueDates = dueDatesOf([post, ...others]);
+  const patch = usePatch('updatePost', asInForm(post, dueDates));
   const current = useRecord('posts', id) ?? post;
   const waiting = current.scheduledFor !== null;
-  const schedule = waiting && scheduledFor ? scheduleAt(new Date(scheduledFor)) : null;
-  const original = { body, materialIds, quote, schedule, groupIds: [groupId] };
+  const schedule = waiting && scheduledFor ? localTimeOf(new Date(scheduledFor)) : null;
+  const original = {
+    title,
+    body,
+    materialIds,
+    quote,
+    schedule,
+    due: dueOf(post, others),
+    maxScore: null,
+    groupIds: [groupId],
+  };
+  const groupsIn = (chosen: PostScope): string[] =>
+    chosen === 'all' ? Object.keys(dueDates) : [groupId];
+  const inGradebook = useRecord('assessments', current.assessmentId ?? '', groupId) !== undefined;
   const draft = useLocal(postEdits, id);
   const [scope, setScope] = useState<PostScope>(count > 1 ? (draft?.scope ?? 'group') : 'group');
   const dropDraft = (): Promise<void> => account.local.set(postEdits, id, undefined);
@@ -73,7 +109,11 @@ function EditPost({ post }: { post: Post }): ReactNode {
     editable(values) === editable(original)
       ? dropDraft()
       : account.local.set(postEdits, id, { ...values, opened: post, scope: chosen });
-  const form = usePostForm(draft ?? original, saveDraft);
+  const form = usePostForm(
+    { ...original, ...draft, groupIds: groupsIn(scope) },
+    saveDraft,
+    dueDates,
+  );
   const attached = useWatch({ control: form.control, name: 'materialIds' });
 
   const { isSubmitting } = form.formState;
@@ -86,6 +126,7 @@ function EditPost({ post }: { post: Post }): ReactNode {
   function chooseScope(chosen: PostScope): void {
     if (isSubmitting) return;
     setScope(chosen);
+    form.setValue('groupIds', groupsIn(chosen));
     void attempt(saveDraft(form.getValues(), chosen));
   }
 
@@ -93,7 +134,11 @@ function EditPost({ post }: { post: Post }): ReactNode {
     // Copies may have been edited one by one, and "all" makes each what the form shows.
     const copies = scope === 'all' ? others : [];
     const call = { params: { id }, query: { scope } };
-    await patch(call, editableIn(current, content), ...copies.map(asInForm));
+    const versions = copies.map((copy) => asInForm(copy, dueDates));
+    // The gradebook takes its day from the due date as this device writes it, so that is sent too.
+    if (content.maxScore !== null) versions.push(asInForm(post, {}));
+    const dueAtByGroup = { ...dueDates, ...content.dueAtByGroup };
+    await patch(call, editableIn(current, { ...content, dueAtByGroup }), ...versions);
     await dropDraft();
     if (content.scheduledFor) warnIfPosted(account, [post, ...copies]);
   }
@@ -111,6 +156,7 @@ function EditPost({ post }: { post: Post }): ReactNode {
       }}
       subject={group?.subject ?? ''}
       canSchedule={schedule !== null}
+      inGradebook={inGradebook}
       quote={quote && <QuoteCard quote={quote} source={{ postId: id }} />}
     >
       <Notice tone="caution" message={cameDue ? t('schedule.cameDue') : undefined} />

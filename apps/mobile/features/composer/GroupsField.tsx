@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, Field } from '@/components/ui';
-import { describeGroup } from '@/features/groups';
+import { nameAmong } from '@/features/groups';
 
 interface Props {
   groups: Group[];
@@ -19,14 +19,13 @@ export function GroupsField({ groups, value, onChange, error }: Props): ReactNod
     <Field label={t('compose.groups')} error={error}>
       <View role="group" aria-label={t('compose.groups')} className="flex-row flex-wrap gap-x-2">
         {groups.map((group) => {
-          const { id, name } = group;
-          const hasTwin = groups.some((other) => other.name === name && other.id !== id);
+          const { id } = group;
           const chosen = value.includes(id);
           return (
             <Chip
               key={id}
               whole
-              label={hasTwin ? `${name} · ${describeGroup(group)}` : name}
+              label={nameAmong(group, groups)}
               icon={chosen ? 'checkmark' : 'add'}
               selected={chosen}
               onPress={() => onChange(chosen ? value.filter((one) => one !== id) : [...value, id])}

@@ -16,7 +16,8 @@ import { selectRecord, useAccount } from '@/data';
 import { attempt, useSubmit, type RequestOptions } from '@/features/errors';
 import { UploadPdfButton } from '@/features/materials';
 import { AttachmentsField } from './AttachmentsField';
-import { postForm, type PostContent, type PostValues } from './postForm';
+import { DueFields } from './DueFields';
+import { postForm, type DueDates, type PostContent, type PostValues } from './postForm';
 import { ScheduleField } from './ScheduleField';
 
 type PostFormState = UseFormReturn<PostValues, unknown, PostContent>;
@@ -25,8 +26,9 @@ type PostFormState = UseFormReturn<PostValues, unknown, PostContent>;
 export function usePostForm(
   initial: PostValues,
   saveDraft: (values: PostValues) => Promise<void>,
+  dueDates?: DueDates,
 ): PostFormState {
-  const form = useSchemaForm(postForm(useAccount().clock.now), initial);
+  const form = useSchemaForm(postForm(useAccount().clock.now, dueDates), initial);
   const onChange = useEffectEvent((values: PostValues) => void attempt(saveDraft(values)));
   useEffect(
     () =>
@@ -45,6 +47,7 @@ interface Props {
   /** The subject of a PDF that is uploaded from here. */
   subject: string;
   canSchedule: boolean;
+  inGradebook?: boolean;
   quote?: ReactNode;
   /** Chooses the groups that it applies to. */
   children: ReactNode;
@@ -89,15 +92,26 @@ export function PostEditor(props: Props): ReactNode {
       {quote}
       <FormTextField
         control={control}
+        name="title"
+        hideLabel
+        label={t('compose.postTitle')}
+        placeholder={t('compose.postTitle')}
+        limit={maxLength.postTitle}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('body')}
+      />
+      <FormTextField
+        control={control}
         name="body"
         hideLabel
         autoFocus
-        rows={wide ? 12 : 6}
+        rows={wide ? 8 : 5}
         label={t('compose.body')}
         placeholder={t('compose.placeholder')}
         limit={maxLength.post}
       />
       {children}
+      <DueFields control={control} inGradebook={props.inGradebook} />
       <FormField control={control} name="materialIds">
         {(field) => (
           <AttachmentsField {...field}>

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DateField, Field, Pair, RowGroup, Switch, TimeField } from '@/components/ui';
 import { useAccount } from '@/data';
-import { suggestedSchedule, type Schedule } from './postForm';
+import { suggestedSchedule, type LocalTime } from './postForm';
 
 interface Props {
-  value: Schedule | null;
-  onChange: (value: Schedule | null) => void;
+  value: LocalTime | null;
+  onChange: (value: LocalTime | null) => void;
   error?: string;
 }
 

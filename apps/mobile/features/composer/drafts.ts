@@ -1,13 +1,13 @@
 import type { Post, PostScope, Quote } from '@textbook/contract';
-import { defineLocal, selectRecords, type Account } from '@/data';
-import type { PostValues } from './postForm';
+import { defineLocal, selectRecord, selectRecords, type Account } from '@/data';
+import { suggestedDue, type PostValues } from './postForm';
 
 export interface PostDraft extends PostValues {
   /** Given at the first attempt to send, and the same for every later one. */
   id?: string;
 }
 
-/** Under the id of what they were begun from: a group's wall, or a book. */
+/** Under the id of what they were begun from: a group's wall, a book, or a post that is reused. */
 export const postDrafts = defineLocal<PostDraft>('postDrafts');
 
 export interface PostEdit extends PostValues {
@@ -20,11 +20,20 @@ export interface PostEdit extends PostValues {
 export const postEdits = defineLocal<PostEdit>('postEdits');
 
 export function blankDraft(groupIds: string[]): PostDraft {
-  return { body: '', groupIds, materialIds: [], quote: null, schedule: null };
+  return {
+    title: '',
+    body: '',
+    groupIds,
+    materialIds: [],
+    quote: null,
+    schedule: null,
+    due: null,
+    maxScore: null,
+  };
 }
 
-export function isBlank({ body, materialIds, quote }: PostValues): boolean {
-  return body.trim() === '' && materialIds.length === 0 && quote === null;
+export function isBlank({ title, body, materialIds, quote }: PostValues): boolean {
+  return `${title}${body}`.trim() === '' && materialIds.length === 0 && quote === null;
 }
 
 /**
@@ -50,4 +59,29 @@ export function draftQuote(account: Account, quote: Quote, groupIds: string[]): 
   const draft = local.get(postDrafts, materialId) ?? blankDraft(groupIds);
   const materialIds = [...new Set([materialId, ...draft.materialIds])];
   return local.set(postDrafts, materialId, { ...draft, quote, materialIds });
+}
+
+/**
+ * Begins a new post like this one, for groups yet to be chosen, unless one was begun already.
+ * Materials that the teacher can no longer share are left out.
+ */
+export async function draftReuse(account: Account, post: Post): Promise<void> {
+  const { local, store, userId, clock } = account;
+  forgetIfPosted(account, post.id);
+  if (local.get(postDrafts, post.id)) return;
+  const state = store.getState();
+  function isUsable(id: string): boolean {
+    const material = selectRecord(state, 'materials', id);
+    return material?.ownerId === userId || (material?.groupIds.includes(post.groupId) ?? false);
+  }
+  const assessment = selectRecord(state, 'assessments', post.assessmentId ?? '', post.groupId);
+  await local.set(postDrafts, post.id, {
+    ...blankDraft([]),
+    title: post.title,
+    body: post.body,
+    materialIds: post.materialIds.filter(isUsable),
+    quote: post.quote && isUsable(post.quote.materialId) ? post.quote : null,
+    due: post.dueAt === null ? null : suggestedDue(clock.now()),
+    maxScore: assessment ? String(assessment.maxScore) : null,
+  });
 }

@@ -1,4 +1,4 @@
 export { ComposeScreen } from './ComposeScreen';
 export { copiesOf } from './publish';
-export { draftQuote, forgetIfPosted, postDrafts, postEdits } from './drafts';
+export { draftQuote, draftReuse, forgetIfPosted, postDrafts, postEdits } from './drafts';
 export { EditPostScreen } from './EditPostScreen';

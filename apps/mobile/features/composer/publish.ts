@@ -2,23 +2,24 @@ import { editBetween, type Post } from '@textbook/contract';
 import { toast } from '@/components/ui';
 import { selectRecord, selectRecords, type Account } from '@/data';
 import { i18n } from '@/locales';
-import type { PostContent } from './postForm';
+import { dueDatesOf, type PostContent } from './postForm';
 
-export type EditablePost = Pick<Post, 'body' | 'materialIds'> & Partial<Pick<Post, 'scheduledFor'>>;
+export type EditablePost = Pick<PostContent, 'title' | 'body' | 'materialIds' | 'dueAtByGroup'> &
+  Partial<Pick<PostContent, 'scheduledFor' | 'maxScore'>>;
 
 /** What an edit can make of a post. One that is already on the wall stays there. */
 export function editableIn(
   post: Pick<Post, 'scheduledFor'>,
-  { body, materialIds, scheduledFor }: PostContent,
+  { groupIds, quote, scheduledFor, ...content }: PostContent,
 ): EditablePost {
-  return { body, materialIds, ...(post.scheduledFor !== null && { scheduledFor }) };
+  return { ...content, ...(post.scheduledFor !== null && { scheduledFor }) };
 }
 
-/** A post and its copies on other walls, of those that the device holds. */
+/** A post and its copies on the teacher's other walls, of those that the device holds. */
 export function copiesOf({ store }: Account, { batchId }: Pick<Post, 'batchId'>): Post[] {
   const state = store.getState();
-  return selectRecords(state, 'groups').flatMap(({ id }) =>
-    selectRecords(state, 'posts', id).filter((post) => post.batchId === batchId),
+  return selectRecords(state, 'groups').flatMap(({ id, teaches }) =>
+    teaches ? selectRecords(state, 'posts', id).filter((post) => post.batchId === batchId) : [],
   );
 }
 
@@ -42,14 +43,24 @@ export async function publish(
   account: Pick<Account, 'call'>,
   id: string,
   wanted: PostContent,
+  { again }: { again: boolean },
 ): Promise<string[]> {
   const { items } = await account.call('createPost', { body: { ...wanted, id } });
   const copies = items.filter((post) => !post.deleted);
-  for (const post of copies) {
+  for (const post of again ? copies : []) {
     const params = { id: post.id };
-    const body = editBetween<EditablePost>(post, editableIn(post, wanted));
-    if (!wanted.groupIds.includes(post.groupId)) await account.call('deletePost', { params });
-    else if (Object.keys(body).length > 0) await account.call('updatePost', { params, body });
+    const graded = post.assessmentId !== null;
+    if (!wanted.groupIds.includes(post.groupId)) {
+      if (graded) await account.call('updatePost', { params, body: { maxScore: null } });
+      await account.call('deletePost', { params });
+      continue;
+    }
+    // A post does not say its maximum, so that of a graded one is always sent.
+    const dueAtByGroup = { ...wanted.dueAtByGroup, ...dueDatesOf([post]) };
+    const found = { ...post, dueAtByGroup, maxScore: graded ? undefined : null };
+    const body = editBetween<EditablePost>(found, editableIn(post, wanted));
+    if (body.maxScore) body.dueAtByGroup = wanted.dueAtByGroup;
+    if (Object.keys(body).length > 0) await account.call('updatePost', { params, body });
   }
   return wanted.groupIds.filter((groupId) => !copies.some((post) => post.groupId === groupId));
 }

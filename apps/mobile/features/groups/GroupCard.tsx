@@ -2,42 +2,41 @@ import type { Group } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Icon, ListCard, Text, type Tone } from '@/components/ui';
-import { selectGroupIsWhole, useAccountState, useOwnRecordsAreWhole } from '@/data';
+import { selectGroupIsWhole, useAccountState } from '@/data';
+import { GroupMark } from './GroupMark';
 import { describeGroup, useMembers } from './useGroups';
+
+/** What a group has for the user, in words and as the number on its badge. */
+export interface GroupStatus {
+  label: string;
+  tone: Tone;
+  count: number;
+}
 
 interface Props {
   group: Group;
-  /** Unread posts for a member, open questions for the teacher. */
-  waiting: number;
+  /** None until the device holds the group. */
+  status: GroupStatus | undefined;
   selected: boolean;
   onPress: () => void;
 }
 
-export function GroupCard({ group, waiting, ...card }: Props): ReactNode {
+export function GroupCard({ group, status, ...card }: Props): ReactNode {
   const { t } = useTranslation('groups');
-  const { teaches } = group;
-  const whole = useAccountState((state) => selectGroupIsWhole(state, group.id));
-  const knowsUnread = useOwnRecordsAreWhole() || teaches;
-  const { active } = useMembers(group.id);
-
-  function statusOf(): [string, Tone] | [] {
-    if (group.archived) return [t('archived'), 'muted'];
-    if (!whole || !knowsUnread) return [];
-    if (waiting === 0) return [t('upToDate'), 'muted'];
-    if (teaches) return [t('openQuestions', { count: waiting }), 'caution'];
-    return [t('unread', { count: waiting }), 'accent'];
-  }
-  const [status, tone] = statusOf();
+  const { id, teaches, archived } = group;
+  const whole = useAccountState((state) => selectGroupIsWhole(state, id));
+  const { active } = useMembers(id);
 
   return (
     <ListCard
       title={group.name}
       detail={describeGroup(group)}
-      status={status}
-      statusTone={tone}
+      status={status?.label ?? (archived ? t('archived') : undefined)}
+      statusTone={status?.tone ?? 'muted'}
+      leading={<GroupMark groupId={id} size={48} />}
       trailing={
-        waiting > 0 ? (
-          <Badge count={waiting} tone={teaches ? 'caution' : 'onAccent'} />
+        status?.count ? (
+          <Badge count={status.count} />
         ) : (
           <Icon name="chevron-forward" size={18} tone="muted" />
         )

@@ -3,39 +3,45 @@ import type { Group } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState, TabScreen, useFirstRows, type HeaderAction } from '@/components/ui';
-import { useAccount, useMe, useOwnRecordsAreWhole } from '@/data';
+import {
+  Button,
+  EmptyState,
+  SectionTitle,
+  TabScreen,
+  useFirstRows,
+  type TabAction,
+} from '@/components/ui';
+import { useAccount, useMe } from '@/data';
 import { AfterFirstFetch } from '@/features/errors';
-import { GroupCard } from './GroupCard';
+import { GroupCard, type GroupStatus } from './GroupCard';
 import { useGroups } from './useGroups';
 
 interface Props {
-  /** By group: how much on its wall waits for the user. */
-  waiting: Readonly<Record<string, number>>;
+  /** By group. */
+  statuses: Readonly<Record<string, GroupStatus>>;
   selectedId?: string;
   onOpen: (groupId: string) => void;
   /** Stands above the groups. */
   children?: ReactNode;
 }
 
-export function GroupList({ waiting, selectedId, onOpen, children }: Props): ReactNode {
+export function GroupList({ statuses, selectedId, onOpen, children }: Props): ReactNode {
   const { t } = useTranslation('groups');
   const navigation = useNavigation();
   const { catchUp } = useAccount();
-  const { role } = useMe();
+  const { role, displayName } = useMe();
   const groups = useGroups();
-  const whole = useOwnRecordsAreWhole();
   const current = groups.filter((group) => !group.archived);
-  const firstRows = useFirstRows(current, 10);
+  const firstRows = useFirstRows(current, 4);
   const archived = groups.filter((group) => group.archived);
-  const [showsArchived, setShowsArchived] = useState(false);
+  const [toggled, setToggled] = useState<boolean>();
+  const showsArchived = toggled ?? current.length === 0;
 
-  const join: HeaderAction = {
-    icon: 'enter-outline',
+  const join: TabAction = {
     label: t('join.action'),
     onPress: () => navigation.navigate('JoinGroup'),
   };
-  const create: HeaderAction = {
+  const create: TabAction = {
     icon: 'add',
     label: t('form.create'),
     onPress: () => navigation.navigate('GroupForm'),
@@ -46,7 +52,7 @@ export function GroupList({ waiting, selectedId, onOpen, children }: Props): Rea
     <GroupCard
       key={group.id}
       group={group}
-      waiting={waiting[group.id] ?? 0}
+      status={statuses[group.id]}
       selected={group.id === selectedId}
       onPress={() => onOpen(group.id)}
     />
@@ -55,18 +61,19 @@ export function GroupList({ waiting, selectedId, onOpen, children }: Props): Rea
   return (
     <TabScreen
       title={t('title')}
-      subline={whole && current.length > 0 && t('summary', { count: current.length })}
-      actions={role === 'teacher' ? [join, create] : [join]}
+      subline={t('greeting', { name: displayName })}
+      actions={role === 'teacher' ? [create, join] : [join]}
       onRefresh={catchUp}
     >
       <View className="gap-3">
         {children}
+        {current.length > 0 && <SectionTitle title={t('summary', { count: current.length })} />}
         {firstRows.map(card)}
         {current.length === 0 && (
           <AfterFirstFetch of="own">
             <EmptyState
               icon="people-outline"
-              title={t('empty.title')}
+              title={t(archived.length > 0 ? 'empty.onlyArchived' : 'empty.title')}
               message={t(`empty.${role}`)}
               action={{ label, onPress }}
             />
@@ -80,7 +87,7 @@ export function GroupList({ waiting, selectedId, onOpen, children }: Props): Rea
             icon={showsArchived ? 'chevron-up' : 'chevron-down'}
             label={t('showArchived', { count: archived.length })}
             aria-expanded={showsArchived}
-            onPress={() => setShowsArchived(!showsArchived)}
+            onPress={() => setToggled(!showsArchived)}
           />
         )}
         {showsArchived && archived.map(card)}

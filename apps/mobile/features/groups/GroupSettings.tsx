@@ -92,6 +92,11 @@ export function GroupSettings({ group }: { group: Group }): ReactNode {
       )}
       <Row icon="swap-horizontal" label={t('handOver.action')} onPress={chooseColleague} />
       <Row
+        icon="duplicate"
+        label={t('copy.action')}
+        onPress={() => navigation.navigate('GroupForm', { from: id })}
+      />
+      <Row
         icon="archive"
         label={t(archived ? 'archive.restore' : 'archive.action')}
         onPress={archived ? restore : archive}

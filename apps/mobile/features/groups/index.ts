@@ -1,5 +1,7 @@
+export type { GroupStatus } from './GroupCard';
 export { GroupFormScreen } from './GroupFormScreen';
 export { GroupList } from './GroupList';
+export { GroupMark, useGroupMark } from './GroupMark';
 export { GroupScreen } from './GroupScreen';
 export { TeacherRequests } from './handOver';
 export { InvitationNotice, InvitationOpener, InvitationScreen } from './invitation';

@@ -6,8 +6,8 @@ declare module '@/components/navigation' {
     JoinGroup: { code?: string } | undefined;
     /** The same link, while nobody is signed in. */
     Invitation: { code?: string } | undefined;
-    /** Without an id, it creates a group. */
-    GroupForm: { groupId: string } | undefined;
+    /** Without an id, it creates a group, which `from` starts from an old one. */
+    GroupForm: { groupId?: string; from?: string } | undefined;
     /** The teacher's code, members and settings, or what a member needs to know. */
     Group: { groupId: string };
   }

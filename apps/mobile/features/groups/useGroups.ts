@@ -5,6 +5,12 @@ import { byName } from '@/locales/formats';
 
 export const describeGroup = ({ subject, term }: Group): string => `${subject} · ${term}`;
 
+/** With its subject and term, if another of these has the same name. */
+export function nameAmong(group: Group, groups: readonly Group[]): string {
+  const hasTwin = groups.some(({ id, name }) => name === group.name && id !== group.id);
+  return hasTwin ? `${group.name} · ${describeGroup(group)}` : group.name;
+}
+
 /** Under a member's name: what classmates see, if that differs, and the address. */
 export const describeMember = (member: Member): string =>
   [nameOf(member) !== member.displayName && member.displayName, member.email]

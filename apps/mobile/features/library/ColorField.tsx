@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Field, Icon, Touchable } from '@/components/ui';
-import { subjectColors } from './subjects';
+import { labelColors } from '@/contexts/tokens';
 
 interface Props {
   value: string;
   onChange: (color: string) => void;
 }
 
-const colorNames = Object.keys(subjectColors) as (keyof typeof subjectColors)[];
+const colorNames = Object.keys(labelColors) as (keyof typeof labelColors)[];
 
 export function ColorField({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation('library');
@@ -21,15 +21,15 @@ export function ColorField({ value, onChange }: Props): ReactNode {
             key={name}
             role="radio"
             aria-label={t(`colors.${name}`)}
-            aria-checked={subjectColors[name] === value}
+            aria-checked={labelColors[name] === value}
             className="h-12 w-1/4 items-center justify-center rounded-xl"
-            onPress={() => onChange(subjectColors[name])}
+            onPress={() => onChange(labelColors[name])}
           >
             <View
               className="size-9 items-center justify-center rounded-full"
-              style={{ backgroundColor: subjectColors[name] }}
+              style={{ backgroundColor: labelColors[name] }}
             >
-              {subjectColors[name] === value && <Icon name="checkmark" tone="onAccent" />}
+              {labelColors[name] === value && <Icon name="checkmark" tone="onAccent" />}
             </View>
           </Touchable>
         ))}

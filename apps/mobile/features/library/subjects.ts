@@ -1,18 +1,8 @@
 import { foldQuery } from '@textbook/book-text';
 import type { Placement, Subject } from '@textbook/contract';
 import type { Option } from '@/components/ui';
+import { labelColors } from '@/contexts/tokens';
 import { byName } from '@/locales/formats';
-
-export const subjectColors = {
-  sky: '#27b1fa',
-  green: '#2faf7f',
-  yellow: '#fcc245',
-  orange: '#f67c15',
-  red: '#e5484d',
-  pink: '#ec6cb9',
-  violet: '#9b7bf5',
-  teal: '#1fc2c2',
-} as const;
 
 /** What the library needs of a material, or of the copy of one that is no longer shared. */
 export interface LibraryBook {
@@ -58,7 +48,7 @@ export function subjectPlacementId(key: string): string {
 export function freeColor(others: Iterable<LibrarySubject>, key = ''): string {
   const uses = new Map<string, number>();
   for (const { color } of others) uses.set(color, (uses.get(color) ?? 0) + 1);
-  const colors = Object.values(subjectColors);
+  const colors = Object.values(labelColors);
   const first = [...key].reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % colors.length;
   return [...colors.slice(first), ...colors.slice(0, first)].reduce((best, color) =>
     (uses.get(color) ?? 0) < (uses.get(best) ?? 0) ? color : best,

@@ -12,9 +12,17 @@ interface Props {
   locked: boolean;
   /** The subject that the form began with, if that was only a suggestion. */
   initialSuggestion?: string;
+  /** Stands in place of the title's field. */
+  titleNote?: string;
 }
 
-export function DetailsFields({ form, groups, locked, initialSuggestion = '' }: Props): ReactNode {
+export function DetailsFields({
+  form,
+  groups,
+  locked,
+  initialSuggestion = '',
+  titleNote,
+}: Props): ReactNode {
   const { t } = useTranslation('library');
   const { control } = form;
   const suggested = useRef(initialSuggestion);
@@ -28,13 +36,16 @@ export function DetailsFields({ form, groups, locked, initialSuggestion = '' }: 
 
   return (
     <View className={classes('gap-4', locked && 'opacity-50')}>
-      <FormTextField
-        readOnly={locked}
-        control={control}
-        name="title"
-        label={t('material.title')}
-        limit={maxLength.materialTitle}
-      />
+      <Notice tone="muted" message={titleNote} />
+      {!titleNote && (
+        <FormTextField
+          readOnly={locked}
+          control={control}
+          name="title"
+          label={t('material.title')}
+          limit={maxLength.materialTitle}
+        />
+      )}
       <FormTextField
         readOnly={locked}
         control={control}

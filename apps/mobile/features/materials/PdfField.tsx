@@ -4,10 +4,12 @@ import { View } from 'react-native';
 import { RoundIcon, Text, Touchable, useFormats } from '@/components/ui';
 import type { PdfUpload } from './usePdfUpload';
 
-/** The chosen file, or the invitation to choose one. */
-export function PdfField({ file, progress, choose }: PdfUpload): ReactNode {
+/** The chosen files, or the invitation to choose one. */
+export function PdfField({ files, multiple, progress, choose }: PdfUpload): ReactNode {
   const { t } = useTranslation('library');
   const formats = useFormats();
+  const [file] = files;
+  const size = formats.bytes(files.reduce((sum, one) => sum + one.size, 0));
   return (
     <Touchable
       disabled={progress !== undefined}
@@ -17,10 +19,19 @@ export function PdfField({ file, progress, choose }: PdfUpload): ReactNode {
       <RoundIcon name={file ? 'document-text' : 'cloud-upload'} size={48} />
       <View className="flex-1">
         <Text weight="semibold" numberOfLines={2}>
-          {file?.name ?? t('upload.choose')}
+          {files.length > 1
+            ? t('upload.several', { count: files.length })
+            : (file?.name ?? t('upload.choose'))}
         </Text>
+        {files.length > 1 && (
+          <Text variant="caption" numberOfLines={4}>
+            {files.map(({ name }) => name).join(', ')}
+          </Text>
+        )}
         <Text variant="caption" tone="muted">
-          {file ? `${formats.bytes(file.size)} · ${t('upload.chooseAnother')}` : t('upload.limit')}
+          {file
+            ? `${size} · ${t('upload.chooseAnother')}`
+            : t(multiple ? 'upload.limitEach' : 'upload.limit')}
         </Text>
       </View>
     </Touchable>

@@ -46,7 +46,7 @@ export function ReplaceDialog({ material, onClose }: Props): ReactNode {
       <PdfField {...upload} />
       <Notice tone="danger" message={upload.problem} />
       <Notice message={arrived ? t('replace.arrived') : undefined} />
-      {progress !== undefined && <UploadProgress progress={progress} />}
+      {progress !== undefined && <UploadProgress {...upload} progress={progress} />}
     </Dialog>
   );
 }

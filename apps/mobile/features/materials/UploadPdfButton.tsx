@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Notice } from '@/components/ui';
 import { titleFrom } from './pdfChecks';
+import { PhotosButton } from './PhotosButton';
 import { UploadProgress } from './UploadProgress';
 import { useNewMaterial } from './useNewMaterial';
 import { usePdfUpload } from './usePdfUpload';
@@ -15,19 +16,22 @@ interface Props {
   onBusyChange?: (busy: boolean) => void;
 }
 
-/** Picks a PDF and uploads it at once under its file's name, private until a post attaches it. */
+/** Uploads PDFs or photos at once under their files' names, private until a post attaches them. */
 export function UploadPdfButton({ subject, onUploaded, onBusyChange }: Props): ReactNode {
   const { t } = useTranslation(['library', 'common']);
-  const upload = usePdfUpload(({ sending }) => ({
-    unsaved: sending,
-    question: {
-      title: t('upload.stopTitle'),
-      message: t('upload.stopMessage'),
-      confirmLabel: t('upload.stop'),
-      cancelLabel: t('upload.keep'),
-      destructive: true,
-    },
-  }));
+  const upload = usePdfUpload({
+    multiple: true,
+    guard: ({ sending, photos }) => ({
+      unsaved: sending || photos,
+      question: {
+        title: t('upload.stopTitle'),
+        message: t('upload.stopMessage'),
+        confirmLabel: t('upload.stop'),
+        cancelLabel: t('upload.keep'),
+        destructive: true,
+      },
+    }),
+  });
   const material = useNewMaterial();
   const [uploaded, setUploaded] = useState<Material>();
   const busy = upload.progress !== undefined;
@@ -46,22 +50,31 @@ export function UploadPdfButton({ subject, onUploaded, onBusyChange }: Props): R
     );
 
   if (upload.progress !== undefined) {
-    return <UploadProgress progress={upload.progress} onCancel={upload.cancel} />;
+    return <UploadProgress {...upload} progress={upload.progress} onCancel={upload.cancel} />;
   }
   return (
     <View className="gap-2">
       <Notice
-        tone="danger"
-        message={upload.problem}
-        action={upload.file && { label: t('common:retry'), onPress: send }}
+        tone={upload.problem ? 'danger' : 'muted'}
+        message={upload.problem ?? (upload.files[0]?.photos ? t('photos.notSent') : undefined)}
+        action={upload.files.length > 0 ? { label: t('common:retry'), onPress: send } : undefined}
       />
-      <Button
-        compact
-        variant="secondary"
-        icon="cloud-upload-outline"
-        label={t('upload.attach')}
-        onPress={async () => (await upload.choose()) && send()}
-      />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          className="grow"
+          compact
+          variant="secondary"
+          icon="cloud-upload-outline"
+          label={t('upload.attach')}
+          onPress={async () => (await upload.choose()).length > 0 && send()}
+        />
+        <PhotosButton
+          onMade={(pdf) => {
+            upload.take(pdf);
+            void send();
+          }}
+        />
+      </View>
     </View>
   );
 }

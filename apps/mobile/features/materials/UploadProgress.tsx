@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, ProgressRing, Spinner, Text, useFormats } from '@/components/ui';
+import type { PdfUpload } from './usePdfUpload';
 
-interface Props {
+interface Props extends Pick<PdfUpload, 'files' | 'total'> {
   progress: number;
   onCancel?: () => void;
 }
 
-export function UploadProgress({ progress, onCancel }: Props): ReactNode {
+export function UploadProgress({ progress, files, total, onCancel }: Props): ReactNode {
   const { t } = useTranslation('library');
   const formats = useFormats();
   const sent = progress === 1;
@@ -19,9 +20,14 @@ export function UploadProgress({ progress, onCancel }: Props): ReactNode {
       <ProgressRing value={progress} label={label} size={44}>
         {sent && <Spinner />}
       </ProgressRing>
-      <Text weight="medium" className="flex-1">
-        {label}
-      </Text>
+      <View className="flex-1">
+        <Text weight="medium">{label}</Text>
+        {total > 1 && files[0] && (
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {`${t('upload.position', { number: total - files.length + 1, total })} · ${files[0].name}`}
+          </Text>
+        )}
+      </View>
       {/* Once the server has the whole file, stopping would no longer take it back. */}
       {onCancel && (
         <IconButton icon="close" label={t('upload.cancel')} disabled={sent} onPress={onCancel} />

@@ -1,6 +1,7 @@
 import { materialDetails, type Material } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
 import { Button, EmptyState, Notice, Screen, toast, useSchemaForm } from '@/components/ui';
 import { useOwnRecordsAreWhole, useMe } from '@/data';
@@ -8,6 +9,8 @@ import { Unfetched } from '@/features/errors';
 import { DetailsFields } from './DetailsFields';
 import { titleFrom } from './pdfChecks';
 import { PdfField } from './PdfField';
+import { PhotosButton } from './PhotosButton';
+import type { ChosenPdf } from './sendPdf';
 import { UploadProgress } from './UploadProgress';
 import { useNewMaterial } from './useNewMaterial';
 import { usePdfUpload } from './usePdfUpload';
@@ -41,24 +44,38 @@ function UploadForm({ groupId }: { groupId: string | undefined }): ReactNode {
     groupIds: from ? [from.id] : [],
   });
   const { isDirty } = form.formState;
-  const upload = usePdfUpload(({ chosen }) => ({ unsaved: isDirty || chosen }));
+  const upload = usePdfUpload({
+    multiple: true,
+    guard: ({ chosen }) => ({ unsaved: isDirty || chosen }),
+  });
+  const several = upload.total > 1;
   const material = useNewMaterial();
 
-  async function choose(): ReturnType<typeof upload.choose> {
-    const file = await upload.choose();
+  function suggestTitle(files: ChosenPdf[]): ChosenPdf[] {
+    const [file] = files;
     // A title that came from a file's name is not dirty, so it follows the next file too.
-    if (file && !form.getFieldState('title').isDirty) {
+    if (file && (files.length > 1 || !form.getFieldState('title').isDirty)) {
       form.resetField('title', { defaultValue: titleFrom(file.name) });
     }
-    return file;
+    return files;
   }
 
-  function finish({ title }: Material): void {
-    toast.success(t('upload.done', { title }));
-    goBack();
+  function onSent({ title }: Material, finished: boolean): void {
+    const count = upload.total;
+    toast.success(
+      finished && several ? t('upload.doneSeveral', { count }) : t('upload.done', { title }),
+    );
+    if (finished) goBack();
   }
   const submit = form.handleSubmit((details) =>
-    upload.send((sending) => material.upload(sending, details), finish),
+    upload.send(
+      (sending) =>
+        material.upload(
+          sending,
+          several ? { ...details, title: titleFrom(sending.file.name) } : details,
+        ),
+      onSent,
+    ),
   );
   const arrived = upload.progress === undefined ? material.arrived : undefined;
 
@@ -73,16 +90,26 @@ function UploadForm({ groupId }: { groupId: string | undefined }): ReactNode {
           {upload.progress === undefined ? (
             <Button icon="cloud-upload" label={t('upload.submit')} onPress={submit} />
           ) : (
-            <UploadProgress progress={upload.progress} onCancel={upload.cancel} />
+            <UploadProgress {...upload} progress={upload.progress} onCancel={upload.cancel} />
           )}
         </>
       }
     >
-      <PdfField {...upload} choose={choose} />
+      <View className="gap-2">
+        <PdfField {...upload} choose={() => upload.choose().then(suggestTitle)} />
+        <PhotosButton
+          disabled={upload.progress !== undefined}
+          onMade={(pdf) => {
+            upload.take(pdf);
+            suggestTitle([pdf]);
+          }}
+        />
+      </View>
       <DetailsFields
         form={form}
         groups={groups}
         initialSuggestion={from?.subject}
+        titleNote={several ? t('upload.severalHint') : undefined}
         locked={upload.progress !== undefined}
       />
     </Screen>

@@ -3,9 +3,14 @@ import { readReply, type Account } from '@/data';
 import type { Attempt } from '@/features/errors';
 import type { PickedFile, Upload } from '@/platform/pickFile';
 
+export interface ChosenPdf extends PickedFile {
+  /** The app made it from photos. */
+  photos?: boolean;
+}
+
 export interface Sending extends Attempt, Pick<Upload, 'onProgress'> {
   account: Account;
-  file: PickedFile;
+  file: ChosenPdf;
 }
 
 function jsonOrNothing(body: string): unknown {
@@ -28,7 +33,11 @@ export async function sendPdf<Name extends 'uploadMaterial' | 'replaceMaterialFi
   }
   const { method } = routes[name];
   const reply = await account.transfer(name, { ...call, signal, onProgress }, (transfer) =>
-    file.upload({ ...transfer, method, fields }),
+    file.upload({
+      ...transfer,
+      method,
+      fields: { ...fields, ...(file.photos && { photos: 'true' }) },
+    }),
   );
   commit();
   const material = readReply('getMaterial', reply.status, jsonOrNothing(reply.body));

@@ -38,7 +38,10 @@ interface NewMaterial {
 }
 
 export function useNewMaterial(): NewMaterial {
-  const [lostId, setLostId] = useState<string>();
+  const [shownLostId, showLostId] = useState<string>();
+  // A ref too, since the next of several files is sent by the same render.
+  const lostId = useRef<string>(undefined);
+  const setLostId = (id: string | undefined): void => showLostId((lostId.current = id));
   const groupsSent = useRef(new Set<string>());
 
   async function correct(
@@ -59,7 +62,7 @@ export function useNewMaterial(): NewMaterial {
   const upload: NewMaterial['upload'] = async (sending, details) => {
     const { account, file, signal } = sending;
     const key = `${file.size}:${file.name}`;
-    const earlierId = lostId ?? unansweredId(account, key);
+    const earlierId = lostId.current ?? unansweredId(account, key);
     const id = earlierId ?? newId();
     // On a full disk it is still known until the app closes.
     const remember = (value?: { id: string; sentAt: number }): Promise<void> =>
@@ -83,5 +86,5 @@ export function useNewMaterial(): NewMaterial {
     }
   };
 
-  return { upload, arrived: useRecord('materials', lostId ?? '') };
+  return { upload, arrived: useRecord('materials', shownLostId ?? '') };
 }

@@ -1,85 +1,159 @@
 import type { Material } from '@textbook/contract';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ApiError, useAccount } from '@/data';
+import { ApiError, useAccount, type FailureCode } from '@/data';
 import { describeError, useRequest, type RequestOptions } from '@/features/errors';
-import { pickFile, type PickedFile } from '@/platform/pickFile';
+import { pickFiles } from '@/platform/pickFile';
 import { refusalOf } from './pdfChecks';
-import type { Sending } from './sendPdf';
+import type { ChosenPdf, Sending } from './sendPdf';
+
+/** These are faults of one file, and no reason to hold back the others. */
+const FILE_FAULTS: FailureCode[] = [
+  'notPdf',
+  'fileTooLarge',
+  'pdfDamaged',
+  'pdfLocked',
+  'pdfPortfolio',
+  'tooManyPages',
+];
 
 export interface PdfUpload {
-  file: PickedFile | undefined;
-  /** From 0 to 1 while sending. At 1 the server is checking the file, and it cannot be stopped. */
+  /** Those that are still to be sent. */
+  files: ChosenPdf[];
+  /** How many were chosen together. */
+  total: number;
+  multiple: boolean;
+  /** Of the first file, from 0 to 1. At 1 the server is checking it, and it cannot be stopped. */
   progress: number | undefined;
-  /** Why the last choice or attempt failed. */
+  /** Why the last choice or attempt failed. Of several files, it names each that did. */
   problem: string | undefined;
-  /** Opens the picker. Gives the file, unless the user backed out or it was refused. */
-  choose(): Promise<PickedFile | undefined>;
-  /** After a failure or a cancel the file stays chosen, to be sent again. */
+  /** Opens the picker. Gives the files that were not refused. */
+  choose(): Promise<ChosenPdf[]>;
+  /** In place of the picker. */
+  take(file: ChosenPdf): void;
+  /**
+   * Sends them one by one. After a failure or a cancel the rest stay chosen, to be sent again.
+   * `finished` says that this was the last, and that nothing is left to report.
+   */
   send(
     how: (sending: Sending) => Promise<Material>,
-    onDone: (material: Material) => void,
+    onSent: (material: Material, finished: boolean) => void,
   ): Promise<void>;
   cancel(): void;
   mayLeave(): Promise<boolean>;
 }
 
-/** One PDF, from the picker to the server. `guard` says what leaving would lose. */
-export function usePdfUpload(
-  guard?: (state: { chosen: boolean; sending: boolean }) => RequestOptions,
-): PdfUpload {
+interface Options {
+  multiple?: boolean;
+  /** Says what leaving would lose. */
+  guard?: (state: { chosen: boolean; photos: boolean; sending: boolean }) => RequestOptions;
+}
+
+interface Choice {
+  files: ChosenPdf[];
+  total: number;
+  /** Why each of those that were dropped was. */
+  refusals: string[];
+}
+
+const NO_CHOICE: Choice = { files: [], total: 0, refusals: [] };
+
+/** PDFs, from the picker to the server. */
+export function usePdfUpload({ multiple = false, guard }: Options = {}): PdfUpload {
   const { t } = useTranslation('library');
   const account = useAccount();
-  const [file, setFile] = useState<PickedFile>();
-  const [share, setShare] = useState<number>();
-  const [problem, setProblem] = useState<string>();
+  const [shown, show] = useState(NO_CHOICE);
   // A ref too, so that `send` can follow `choose` without a render between them.
-  const chosen = useRef<PickedFile>(undefined);
+  const choice = useRef(NO_CHOICE);
+  const [share, setShare] = useState<number>();
+  const [failure, setFailure] = useState<string>();
   const { phase, run, stop, mayLeave } = useRequest({
-    ...guard?.({ chosen: file !== undefined, sending: share !== undefined }),
+    ...guard?.({
+      chosen: shown.files.length > 0,
+      photos: shown.files.some(({ photos }) => photos),
+      sending: share !== undefined,
+    }),
     stoppable: true,
   });
   if (phase === 'idle' && share !== undefined) setShare(undefined);
 
-  useEffect(() => () => file?.release(), [file]);
+  useEffect(() => () => choice.current.files.forEach((file) => file.release()), []);
 
-  function select(picked: PickedFile | undefined, refusal?: string): PickedFile | undefined {
-    chosen.current = picked;
-    setFile(picked);
-    setProblem(refusal);
-    return picked;
+  function select(next: Choice): ChosenPdf[] {
+    for (const file of choice.current.files) if (!next.files.includes(file)) file.release();
+    show((choice.current = next));
+    setFailure(undefined);
+    return next.files;
   }
 
-  async function choose(): Promise<PickedFile | undefined> {
-    const picked = await pickFile('application/pdf');
-    if (!picked) return undefined;
-    const refusal = await refusalOf(picked);
-    if (!refusal) return select(picked);
-    picked.release();
-    return select(undefined, describeError(new ApiError(refusal)));
+  const describeRefusal = ({ name }: ChosenPdf, problem: string, total: number): string =>
+    total > 1 ? t('upload.fileProblem', { name, problem }) : problem;
+
+  async function check(file: ChosenPdf): Promise<string | null> {
+    try {
+      const refusal = await refusalOf(file);
+      return refusal && describeError(new ApiError(refusal));
+    } catch {
+      return t('upload.unreadable');
+    }
   }
 
-  const send: PdfUpload['send'] = async (how, onDone) => {
-    const picked = chosen.current;
-    if (!picked) return setProblem(problem ?? t('upload.missing'));
-    await run(async (attempt) => {
-      const onProgress = (bytes: number): void => {
-        if (!attempt.signal.aborted) setShare(Math.min(1, bytes / picked.size));
-      };
-      setProblem(undefined);
-      setShare(0);
-      // A small request finds a stale token, a dead connection or an earlier attempt before 200 MB does.
-      await account.catchUp();
-      if (attempt.signal.aborted) throw new ApiError('noConnection');
-      return how({ ...attempt, account, file: picked, onProgress });
-    }, onDone).catch((error: unknown) => setProblem(describeError(error)));
+  async function choose(): Promise<ChosenPdf[]> {
+    const picked = await pickFiles('application/pdf', { multiple });
+    if (picked.length === 0) return [];
+    const next: Choice = { files: [], total: picked.length, refusals: [] };
+    for (const file of picked) {
+      const problem = await check(file);
+      if (problem) {
+        next.refusals.push(describeRefusal(file, problem, next.total));
+        file.release();
+      } else next.files.push(file);
+    }
+    return select(next);
+  }
+
+  const send: PdfUpload['send'] = async (how, onSent) => {
+    const { files, total, refusals } = choice.current;
+    const [file, ...rest] = files;
+    if (!file) return refusals.length > 0 ? undefined : setFailure(t('upload.missing'));
+    try {
+      await run(
+        async (attempt) => {
+          const onProgress = (bytes: number): void => {
+            if (!attempt.signal.aborted) setShare(Math.min(1, bytes / file.size));
+          };
+          setFailure(undefined);
+          setShare(0);
+          // A small request finds a stale token, a dead connection or an earlier attempt before 200 MB does.
+          await account.catchUp();
+          if (attempt.signal.aborted) throw new ApiError('noConnection');
+          return how({ ...attempt, account, file, onProgress });
+        },
+        (material) => {
+          select({ files: rest, total, refusals });
+          onSent(material, rest.length + refusals.length === 0);
+        },
+      );
+    } catch (error) {
+      const problem = describeError(error);
+      const skip = total > 1 && error instanceof ApiError && FILE_FAULTS.includes(error.code);
+      if (!skip) return setFailure(problem);
+      select({
+        files: rest,
+        total,
+        refusals: [...refusals, describeRefusal(file, problem, total)],
+      });
+    }
+    if (rest.length > 0 && choice.current.files === rest) await send(how, onSent);
   };
 
   return {
-    file,
+    ...{ files: shown.files, total: shown.total, multiple },
     progress: phase === 'committed' ? 1 : share,
-    problem,
-    choose: () => choose().catch(() => select(undefined, t('upload.unreadable'))),
+    problem: [...shown.refusals, ...(failure ? [failure] : [])].join('\n') || undefined,
+    choose: () =>
+      choose().catch(() => select({ ...NO_CHOICE, refusals: [t('upload.unreadable')] })),
+    take: (file) => void select({ files: [file], total: 1, refusals: [] }),
     send,
     cancel: stop,
     mayLeave,

@@ -1,45 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Row, RowGroup, TwoPane, useIsWide } from '@/components/ui';
+import { View } from 'react-native';
+import { Badge, Icon, Text, Touchable, TwoPane, useIsWide, type IconName } from '@/components/ui';
 import { useAccountState } from '@/data';
+import { useActivityCount } from '@/features/activity';
 import { UnsentNotice } from '@/features/comments';
+import { MemberCard, TeacherCard } from '@/features/due';
 import { GroupList, useGroups, useTaughtGroups, WithGroup } from '@/features/groups';
-import { selectWaiting, selectWaitingTotal } from './news';
-import { selectQuestionsToAnswer } from './selectors';
+import { selectWaitingTotal, useGroupStatuses, useNewsTotal } from './news';
 import { Wall } from './Wall';
 
 export const useGroupsBadge = (): number => useAccountState(selectWaitingTotal);
 
-/** The user's groups, and on a wide screen the wall of one of them. */
+/** What is due and what waits, the user's groups, and on a wide screen the wall of one of them. */
 export function GroupsTab({ notice }: { notice?: ReactNode }): ReactNode {
-  const { t } = useTranslation('wall');
   const { navigate } = useNavigation();
   const wide = useIsWide();
   const groups = useGroups();
-  const teaches = useTaughtGroups().length > 0;
-  const waiting = useAccountState(selectWaiting);
-  const questions = useAccountState(selectQuestionsToAnswer).length;
+  const firstCurrent = groups.find(({ archived }) => !archived);
   const [chosenId, setChosenId] = useState<string>();
-  const shown = wide
-    ? (groups.find(({ id }) => id === chosenId) ?? groups.find(({ archived }) => !archived))
-    : undefined;
+  const shown = wide ? (groups.find(({ id }) => id === chosenId) ?? firstCurrent) : undefined;
 
   const list = (
     <GroupList
-      waiting={waiting}
+      statuses={useGroupStatuses()}
       selectedId={shown?.id}
       onOpen={wide ? setChosenId : (groupId) => navigate('Wall', { groupId })}
     >
       {notice}
       <UnsentNotice />
-      {teaches && (
-        <RowGroup>
-          <Row icon="help" label={t('questions.title')} onPress={() => navigate('Questions')}>
-            {questions > 0 ? <Badge count={questions} /> : undefined}
-          </Row>
-        </RowGroup>
-      )}
+      {firstCurrent && <Overview />}
     </GroupList>
   );
   if (!shown) return list;
@@ -49,4 +40,55 @@ export function GroupsTab({ notice }: { notice?: ReactNode }): ReactNode {
     </WithGroup>
   );
   return <TwoPane list={list} detail={wall} />;
+}
+
+function Overview(): ReactNode {
+  const { t } = useTranslation(['wall', 'activity']);
+  const { navigate } = useNavigation();
+  const teaches = useTaughtGroups().length > 0;
+  const news = useNewsTotal();
+  return (
+    <>
+      {teaches && <TeacherCard waiting={news} />}
+      <MemberCard onlyWithHomework={teaches} />
+      <View className="flex-row flex-wrap gap-3">
+        <Shortcut
+          icon="notifications-outline"
+          label={t('activity:title')}
+          count={useActivityCount()}
+          onPress={() => navigate('Activity')}
+        />
+        {teaches && (
+          <Shortcut
+            icon="help-circle-outline"
+            label={t('questions.title')}
+            count={news.questions}
+            onPress={() => navigate('Questions')}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+interface ShortcutProps {
+  icon: IconName;
+  label: string;
+  count: number;
+  onPress: () => void;
+}
+
+function Shortcut({ icon, label, count, onPress }: ShortcutProps): ReactNode {
+  return (
+    <Touchable
+      className="min-h-[52px] max-w-full grow flex-row items-center gap-2 rounded-2xl bg-card px-3.5"
+      onPress={onPress}
+    >
+      <Icon name={icon} size={20} tone="accent" />
+      <Text variant="label" className="shrink grow text-left">
+        {label}
+      </Text>
+      <Badge count={count} />
+    </Touchable>
+  );
 }

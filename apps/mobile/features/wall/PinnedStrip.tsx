@@ -11,7 +11,7 @@ export function PinnedStrip({ posts }: { posts: Post[] }): ReactNode {
   const navigation = useNavigation();
   if (posts.length === 0) return null;
 
-  const tiles = posts.map(({ id, body }) => (
+  const tiles = posts.map(({ id, title, body }) => (
     <Touchable
       key={id}
       className={classes('gap-1 rounded-2xl bg-accent/15 p-3.5', posts.length > 1 && 'w-[250px]')}
@@ -24,7 +24,7 @@ export function PinnedStrip({ posts }: { posts: Post[] }): ReactNode {
         </Text>
       </View>
       <Text variant="label" weight="regular" numberOfLines={2}>
-        {body.replace(/\s+/g, ' ')}
+        {title || body.replace(/\s+/g, ' ')}
       </Text>
     </Touchable>
   ));

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { Group, Post } from '@textbook/contract';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card } from '@/components/ui';
+import { Card, Text } from '@/components/ui';
 import { useAccountState } from '@/data';
 import { QuoteCard } from '@/features/comments';
 import { MaterialRow } from '@/features/downloads';
+import { DueTile, hasDueDate } from '@/features/due';
 import { CommentCount } from './CommentCount';
 import { PostByline } from './PostByline';
 import { PostText } from './PostText';
@@ -35,7 +36,13 @@ export const PostCard = memo(function PostCard(props: Props): ReactNode {
     <Card role="article">
       <PostByline group={group} post={post} unread={!opened && (unread || justRead)} />
       {teaches && !group.archived && <UnsavedEdit postId={postId} />}
+      {post.title !== '' && (
+        <Text role="heading" aria-level={2} variant="heading" className="-mb-1.5">
+          {post.title}
+        </Text>
+      )}
       <PostText post={post} onOpen={published ? open : undefined} />
+      {hasDueDate(post) && <DueTile post={post} group={group} />}
       {quote && <QuoteCard quote={quote} source={{ postId }} />}
       {materialIds.map((id) => (
         <MaterialRow key={id} materialId={id} />

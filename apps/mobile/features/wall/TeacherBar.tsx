@@ -15,8 +15,9 @@ export function TeacherBar({ group }: { group: Group }): ReactNode {
   const { navigate } = useNavigation();
   const groupId = group.id;
   const groups = useRecordsByKey('groups');
-  // A draft that was begun in a book shows on the walls that it is for, or on all until it names one.
-  const bookDraftKeys = Object.entries(useAllLocal(postDrafts))
+  const materials = useRecordsByKey('materials');
+  // A draft that was begun in a book or from an old post shows on the walls that it is for, or on all until it names one.
+  const otherDraftKeys = Object.entries(useAllLocal(postDrafts))
     .filter(([key]) => !groups[key])
     .filter(([, { groupIds }]) => groupIds.length === 0 || groupIds.includes(groupId))
     .map(([key]) => key);
@@ -27,8 +28,12 @@ export function TeacherBar({ group }: { group: Group }): ReactNode {
     <View className="gap-2">
       {!group.archived && <ComposerCard draftKey={groupId} label={t('write')} />}
       {!group.archived &&
-        bookDraftKeys.map((key) => (
-          <ComposerCard key={key} draftKey={key} label={t('bookDraft')} />
+        otherDraftKeys.map((key) => (
+          <ComposerCard
+            key={key}
+            draftKey={key}
+            label={t(materials[key] ? 'bookDraft' : 'reusedDraft')}
+          />
         ))}
       <View className="flex-row flex-wrap gap-x-2">
         <Chip
@@ -84,7 +89,7 @@ function ComposerCard({ draftKey, label }: { draftKey: string; label: string }):
     >
       <RoundIcon name={draft?.quote ? 'book' : 'pencil'} size={40} />
       <Text tone="muted" numberOfLines={1} className="flex-1">
-        {draft?.body || draft?.quote?.text || t('prompt')}
+        {draft?.title || draft?.body || draft?.quote?.text || t('prompt')}
       </Text>
       {draft && <Tag tone="caution" label={t('draft')} />}
     </Touchable>

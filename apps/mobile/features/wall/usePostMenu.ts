@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { Body, Group, Post, PostScope } from '@textbook/contract';
 import { useTranslation } from 'react-i18next';
 import { confirm, showMenu } from '@/components/modals';
-import { useAccount } from '@/data';
-import { copiesOf } from '@/features/composer';
+import { selectRecords, useAccount } from '@/data';
+import { copiesOf, draftReuse } from '@/features/composer';
 import { copyWords } from '@/features/conversation';
 import { attempt } from '@/features/errors';
 
-/** Opens what a teacher can do to a post. In an archived group it can only be copied or deleted. */
+/** Opens what a teacher can do to a post. In an archived group it can only be reused, copied or deleted. */
 export function usePostMenu({ archived }: Group, post: Post): () => void {
   const { t } = useTranslation(['wall', 'comments', 'common']);
   const account = useAccount();
@@ -27,7 +27,14 @@ export function usePostMenu({ archived }: Group, post: Post): () => void {
     if (agreed) await attempt(account.call('deletePost', { params: { id }, query: { scope } }));
   }
 
+  async function reuse(): Promise<void> {
+    if (await attempt(draftReuse(account, post))) navigation.navigate('Compose', { from: id });
+  }
+
   return () => {
+    const canPost = selectRecords(account.store.getState(), 'groups').some(
+      (group) => group.teaches && !group.archived,
+    );
     const count = copiesOf(account, post).length;
     const removal = { icon: 'trash-outline', destructive: true } as const;
     showMenu({
@@ -54,6 +61,7 @@ export function usePostMenu({ archived }: Group, post: Post): () => void {
           label: t(commentsClosed ? 'post.reopen' : 'post.close'),
           onPress: update({ commentsClosed: !commentsClosed }),
         },
+        canPost && { icon: 'repeat', label: t('post.reuse'), onPress: reuse },
         { icon: 'copy-outline', label: t('comments:copy'), onPress: () => copyWords(post.body) },
         {
           ...removal,

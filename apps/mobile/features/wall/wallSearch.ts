@@ -11,7 +11,11 @@ const wordsOf = (query: string): string[] => query.split(/\s+/).filter(foldQuery
 const titlesOf = (entry: Entry, titleOf: TitleOf): string[] =>
   'materialIds' in entry ? entry.materialIds.flatMap((id) => titleOf(id) ?? []) : [];
 
-const ownTexts = ({ body, quote }: Entry): string[] => [body, quote?.text ?? ''];
+const ownTexts = (entry: Entry): string[] => [
+  entry.body,
+  'title' in entry ? entry.title : '',
+  entry.quote?.text ?? '',
+];
 
 /** A record never changes, so each is folded once and not at every keystroke. */
 const foldedTexts = new WeakMap<Entry, string>();

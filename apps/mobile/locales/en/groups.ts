@@ -1,9 +1,11 @@
 export default {
   title: 'Groups',
+  greeting: 'Hello, {{name}}',
   summary_one: '{{count}} group',
   summary_other: '{{count}} groups',
   empty: {
     title: 'No groups yet',
+    onlyArchived: 'No current groups',
     student: 'Ask your teacher for the group’s 6-character code.',
     teacher: 'Create a group, then give its code to your students.',
   },
@@ -36,6 +38,19 @@ export default {
     nameExample: 'e.g. Biology 2B',
     subjectExample: 'e.g. Biology',
     termExample: 'e.g. Spring term',
+  },
+  copy: {
+    action: 'Start next term’s group',
+    from: 'Start from',
+    fromHint: 'No students, posts or marks come along.',
+    nothing: 'An empty group',
+    books: 'Books',
+    booksHint: 'New students get these as soon as they join.',
+    gradebook: 'Assessments and grading',
+    assessments_one: '{{count}} assessment',
+    assessments_other: '{{count}} assessments',
+    firstDate: 'Date of the first assessment',
+    firstDateHint: 'The others move with it.',
   },
   code: {
     title: 'Join code',

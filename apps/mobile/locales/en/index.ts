@@ -3,6 +3,7 @@ import auth from './auth';
 import comments from './comments';
 import common from './common';
 import conversation from './conversation';
+import due from './due';
 import errors from './errors';
 import grades from './grades';
 import groups from './groups';
@@ -22,6 +23,7 @@ export const en = {
   comments,
   common,
   conversation,
+  due,
   errors,
   grades,
   groups,

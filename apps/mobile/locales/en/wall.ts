@@ -9,6 +9,7 @@ export default {
   upload: 'Upload Material',
   draft: 'Draft',
   bookDraft: 'Finish the post begun in a book',
+  reusedDraft: 'Finish the reused post',
   archived: 'This group is archived. Its wall is read-only.',
   pinned: 'Pinned',
   pinnedPosts: 'Pinned posts',
@@ -26,6 +27,7 @@ export default {
     closed: 'Comments closed',
     options: 'Post options',
     edit: 'Edit post',
+    reuse: 'Reuse post',
     unsavedEdit: 'Your changes to this post are not saved yet.',
     resumeEdit: 'Finish editing',
     pin: 'Pin to the top',
@@ -51,6 +53,7 @@ export default {
   },
   compose: {
     title: 'New post',
+    postTitle: 'Title (optional)',
     body: 'Post text',
     placeholder: 'What should your class know?',
     groups: 'Post to',

@@ -2,10 +2,12 @@ import type en from '../en/groups';
 
 export default {
   title: 'Grupos',
+  greeting: 'Hola, {{name}}',
   summary_one: '{{count}} grupo',
   summary_other: '{{count}} grupos',
   empty: {
     title: 'Aún no tienes grupos',
+    onlyArchived: 'No tienes grupos en curso',
     student: 'Pide a tu docente el código de 6 caracteres del grupo.',
     teacher: 'Crea un grupo y da su código a tus estudiantes.',
   },
@@ -38,6 +40,19 @@ export default {
     nameExample: 'p. ej., Biología 2B',
     subjectExample: 'p. ej., Biología',
     termExample: 'p. ej., Segundo trimestre',
+  },
+  copy: {
+    action: 'Crear el grupo del próximo periodo',
+    from: 'Partir de',
+    fromHint: 'No se copian estudiantes, publicaciones ni notas.',
+    nothing: 'Un grupo vacío',
+    books: 'Libros',
+    booksHint: 'Los nuevos estudiantes los reciben en cuanto se unen.',
+    gradebook: 'Evaluaciones y criterios de nota',
+    assessments_one: '{{count}} evaluación',
+    assessments_other: '{{count}} evaluaciones',
+    firstDate: 'Fecha de la primera evaluación',
+    firstDateHint: 'Las demás se mueven con ella.',
   },
   code: {
     title: 'Código de acceso',

@@ -11,6 +11,7 @@ export default {
   upload: 'Subir material',
   draft: 'Borrador',
   bookDraft: 'Terminar la publicación empezada en un libro',
+  reusedDraft: 'Terminar la publicación reutilizada',
   archived: 'Este grupo está archivado. Su muro es de solo lectura.',
   pinned: 'Fijada',
   pinnedPosts: 'Publicaciones fijadas',
@@ -28,6 +29,7 @@ export default {
     closed: 'Comentarios cerrados',
     options: 'Opciones de la publicación',
     edit: 'Editar publicación',
+    reuse: 'Reutilizar publicación',
     unsavedEdit: 'Aún no has guardado tus cambios en esta publicación.',
     resumeEdit: 'Terminar de editar',
     pin: 'Fijar arriba',
@@ -53,6 +55,7 @@ export default {
   },
   compose: {
     title: 'Nueva publicación',
+    postTitle: 'Título (opcional)',
     body: 'Texto de la publicación',
     placeholder: '¿Qué debe saber tu clase?',
     groups: 'Publicar en',

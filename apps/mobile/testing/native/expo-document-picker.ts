@@ -1,20 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
-let next: { name: string; content: Uint8Array | string } | undefined;
+const next: { name: string; content: Uint8Array | string }[] = [];
 
-/** Sets what the user will choose. Without it they back out of the picker. */
+/** Adds to what the user will choose. Without it they back out of the picker. */
 export function willPick(name: string, content: Uint8Array | string) {
-  next = { name, content };
+  next.push({ name, content });
 }
 
-export async function getDocumentAsync() {
-  if (!next) return { canceled: true, assets: null };
-  const { name, content } = next;
-  next = undefined;
+export async function getDocumentAsync({ multiple = false } = {}) {
+  const chosen = next.splice(0).slice(multiple ? 0 : -1);
+  if (chosen.length === 0) return { canceled: true, assets: null };
   const folder = new Directory(Paths.cache, 'DocumentPicker');
   folder.create({ idempotent: true });
-  const copy = new File(folder, `${randomUUID()}.pdf`);
-  copy.write(content);
-  return { canceled: false, assets: [{ name, uri: copy.uri }] };
+  const assets = chosen.map(({ name, content }) => {
+    const copy = new File(folder, `${randomUUID()}.pdf`);
+    copy.write(content);
+    return { name, uri: copy.uri };
+  });
+  return { canceled: false, assets };
 }

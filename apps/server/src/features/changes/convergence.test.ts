@@ -60,6 +60,7 @@ async function schoolDay(random: () => number) {
     ...[comment, comment, comment, tick, tick, post, post],
     () => pick(pupils).join(pick(groups)),
     () => pick(pupils).join(pick(groups)),
+    rarely(() => teacher.call('copyGroup', on(groups, { name: 'A', subject: 'B', term: 'C' }))),
     () => pick(pupils).call('leaveGroup', on(groups)),
     () => teacher.call('removeMember', member()),
     rarely(() => teacher.call('handOverGroup', on(groups, { userId: pupils[1].id }))),

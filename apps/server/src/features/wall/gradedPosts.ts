@@ -1,5 +1,5 @@
-import { dueDayOf, headlineOf, type Body } from '@textbook/contract';
-import type { Row } from '../../db/schema';
+import { dueDayOf, headlineOf, type Assessment, type Body } from '@textbook/contract';
+import type { Db, Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
 import { invalidField } from '../../http/errors';
 import type { Limits } from '../../settings';
@@ -16,6 +16,25 @@ export function dueIn(
   return groupId in dueAtByGroup ? dueAtByGroup[groupId] : dueAt;
 }
 
+/** Homework of this title that has neither grades nor a post, such as one copied from last term. */
+function findPlanned(db: Db, groupId: string, title: string): Promise<Assessment | undefined> {
+  const graded = db.selectFrom('grades').select('assessmentId').where('groupId', '=', groupId);
+  const posted = db
+    .selectFrom('posts')
+    .select('assessmentId')
+    .where((eb) => eb.and({ groupId, deleted: false }))
+    .where('assessmentId', 'is not', null);
+  return db
+    .selectFrom('assessments')
+    .selectAll()
+    .where((eb) => eb.and({ groupId, title, kind: 'homework', deleted: false }))
+    .where('id', 'not in', graded)
+    .where('id', 'not in', posted)
+    .orderBy('date')
+    .limit(1)
+    .executeTakeFirst();
+}
+
 /** Gives the assessment's id. With `dueAt` as its caller wrote it, the day is right for them. */
 export async function addToGradebook(
   write: Write,
@@ -25,6 +44,8 @@ export async function addToGradebook(
 ): Promise<string> {
   if (dueAt === null) throw invalidField('dueAt', 'required');
   const details = { title: headlineOf(text), date: dueDayOf(dueAt), maxScore };
+  const planned = await findPlanned(write.db, groupId, details.title);
+  if (planned) return (await changeAssessment(write, planned, details)).id;
   return (await addAssessment(write, limits, groupId, { kind: 'homework', ...details })).id;
 }
 
