@@ -37,6 +37,7 @@ test('a term grade is set up, copied, shown and overridden, and an exam goes to 
   await button(page, 'Save').click();
   await expect(text(page, 'Enter a number, like 7.5')).toBeVisible();
   await field(page, 'Weight of Exam').fill('70 %');
+  await button(page, 'Save').click();
   await expect(text(page, 'Enter less than the grade above')).toBeVisible();
   await field(page, 'Lowest percent for D').fill('57,5');
   await button(page, 'Remove Quizzes').click();

@@ -158,6 +158,17 @@ export async function tapMark(
   ]);
 }
 
+export function hasUnsavedDraft(
+  state: AccountState,
+  { id, maxScore }: Pick<Assessment, 'id' | 'maxScore'>,
+  studentId: string,
+): boolean {
+  const draft = selectDraft(state, id, studentId);
+  return (
+    !!draft && (draft.saved?.text !== draft.text || 'problem' in parseMark(draft.text, maxScore))
+  );
+}
+
 /** How many of an assessment's scores were typed wrongly, cut short by a restart, or refused. */
 export function countUnsaved(
   state: AccountState,
@@ -166,9 +177,8 @@ export function countUnsaved(
   const mistyped = Object.entries(selectLocal(state, drafts))
     .filter(
       ([key, { studentId }]) =>
-        key === gradeKey(id, studentId) && selectDraft(state, id, studentId),
+        key === gradeKey(id, studentId) && hasUnsavedDraft(state, { id, maxScore }, studentId),
     )
-    .filter(([, { text, saved }]) => saved?.text !== text || 'problem' in parseMark(text, maxScore))
     .map(([key]) => key);
   const refused = state.outbox.filter((entry) => entry.lane === id && entry.state === 'refused');
   return new Set([...mistyped, ...refused.map((entry) => entry.id)]).size;

@@ -9,7 +9,7 @@ import type { RosterEntry } from '@textbook/gradebook';
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { gradeKey, useAccountState, useRecordsByKey } from '@/data';
-import { selectDraft } from '../saving';
+import { hasUnsavedDraft } from '../saving';
 import { useRoster } from '../useGradebook';
 
 export interface Recipient extends RosterEntry {
@@ -30,7 +30,8 @@ export function useRecipients(assessment: Assessment): Recipient[] {
   const unsaved = useAccountState((state) => {
     const queued = new Set(state.outbox.map((entry) => entry.id));
     return roster.map(
-      ({ student }) => queued.has(gradeKey(id, student.id)) || !!selectDraft(state, id, student.id),
+      ({ student }) =>
+        queued.has(gradeKey(id, student.id)) || hasUnsavedDraft(state, assessment, student.id),
     );
   }, shallowEqual);
 

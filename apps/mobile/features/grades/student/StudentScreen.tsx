@@ -51,8 +51,8 @@ export const StudentScreen = forGroup<Routes['StudentGrades']>(function Student(
           student.email ?? '',
         ]}
       />
-      {marked.length > 1 && <TrendChart percents={marked} />}
       <DetailRows group={group} student={student} onEdit={setEditing} />
+      {marked.length > 1 && <TrendChart percents={marked} />}
     </View>
   );
   return (

@@ -88,22 +88,18 @@ export function CategoryFields({
                 inputMode="decimal"
                 className="flex-[2]"
               />
-            </View>
-            <View className="flex-row items-center gap-1">
-              <View className="flex-1">
-                <FormField control={control} name={`categories.${index}.dropLowest`}>
-                  {(field) => <Switch label={t('dropLowestIn', { name })} {...field} />}
-                </FormField>
-              </View>
               <IconButton
                 variant="plain"
                 icon="trash-outline"
                 label={t('category.remove', { name })}
                 disabled={fields.length === 1}
                 onPress={() => remove(index)}
-                className="-mr-2"
+                className="-ml-1 -mr-2.5 mt-7"
               />
             </View>
+            <FormField control={control} name={`categories.${index}.dropLowest`}>
+              {(field) => <Switch label={t('dropLowestIn', { name })} {...field} />}
+            </FormField>
           </Card>
         );
       })}
