@@ -2,6 +2,7 @@ import type { PageSize, Rect } from '@textbook/book-text';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { paintPage } from './pdf/painter';
+import { Toned } from './pdf/Toned';
 import type { PdfAbilities, PdfPageProps } from './pdf/types';
 
 export const pdfAbilities: PdfAbilities = { neighbours: true, closeUps: true };
@@ -13,10 +14,10 @@ const MAX_PIXELS = 4096 * 4096;
 /** A page in a browser: one picture of all of it and, when magnified, one of the part in view. */
 export function PdfPage({ closeUp, ...props }: PdfPageProps): ReactNode {
   return (
-    <>
+    <Toned tone={props.tone} style={{ flex: 1 }}>
       <Picture {...props} region={WHOLE_PAGE} zoom={1} />
       {closeUp && <Picture {...props} {...closeUp} />}
-    </>
+    </Toned>
   );
 }
 

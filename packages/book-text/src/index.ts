@@ -16,7 +16,7 @@
 // Storing and opening an index
 export { openBook, openRows, type Book, type SearchState } from './book';
 export { splitIndex } from './format/document';
-export type { BookLayout, OutlineEntry } from './format/header';
+export type { BookLayout, IndexHeader, OutlineEntry } from './format/header';
 export { IndexFormatError, NewerIndexError } from './format/read';
 
 // Search results, and page labels and chapters (pass these `book.header`)
@@ -27,7 +27,7 @@ export type { BestMatches } from './search/best';
 export type { SearchResults, WordForm } from './search/results';
 export { inSlices } from './search/slices';
 export { FEW_HITS, suggestAmong } from './search/suggest';
-export { chapterOf, chapters, findPage, printedLabel } from './navigation';
+export { chapterOf, chapters, findPage, printedLabel, printedNumber } from './navigation';
 
 // The same matching for plain strings, such as notes and wall posts
 export type { TextRange } from './text/characters';

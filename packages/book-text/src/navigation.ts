@@ -7,6 +7,10 @@ export function printedLabel({ labels }: Pick<BookLayout, 'labels'>, page: numbe
   return label && label !== String(page) ? label : null;
 }
 
+/** What people call a page: its printed number if it has one, and else its position. */
+export const printedNumber = (layout: Pick<BookLayout, 'labels'>, page: number): string =>
+  printedLabel(layout, page) ?? String(page);
+
 const compact = (text: string): string => foldQuery(text).replaceAll(' ', '');
 
 /** A number as it is copied from a task: "p. 57", "pág. 57", "057". */

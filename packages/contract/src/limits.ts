@@ -9,6 +9,7 @@ export const maxLength = {
   materialTitle: 120,
   note: 2000,
   passage: 2000,
+  pageLabel: 40,
   post: 4000,
   postTitle: 120,
   comment: 1000,

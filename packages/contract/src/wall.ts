@@ -23,11 +23,13 @@ export const quote = z.object({
   materialId: id,
   version: z.int32().min(1),
   page: pageNumber,
+  /** The number printed on that page, for those who have not downloaded the book. */
+  label: optionalText(maxLength.pageLabel).optional(),
   text: optionalText(maxLength.passage),
   rects: rects.default([]),
 });
 /** Replies hold what was stored, which the rules for typed input may since have come to refuse. */
-const storedQuote = quote.extend({ text: z.string() });
+const storedQuote = quote.extend({ text: z.string(), label: z.string().optional() });
 export type Quote = z.infer<typeof quote>;
 
 export const post = z.object({

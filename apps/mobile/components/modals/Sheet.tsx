@@ -17,12 +17,17 @@ import { takeFocus } from './takeFocus';
 import { useRelay } from './useRelay';
 
 const MAX_WIDTH = 560;
+const HANDLE_HEIGHT = 18;
 
 interface Props {
   title: string;
   onClose: () => void;
   /** False leaves the screen behind it undimmed and usable. */
   modal?: boolean;
+  /** Lifts the limit on its width, to save height. */
+  fullWidth?: boolean;
+  /** Tells how much of the window's foot it covers. */
+  onHeight?: (height: number) => void;
   children: ReactNode;
 }
 
@@ -35,10 +40,11 @@ export function Sheet(props: Props): ReactNode {
   return useIsFocused() && <OpenSheet {...props} />;
 }
 
-function OpenSheet({ title, onClose, modal = true, children }: Props): ReactNode {
+function OpenSheet(props: Props): ReactNode {
+  const { title, onClose, modal = true, fullWidth, onHeight, children } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const sheet = useRef<BottomSheetModal>(null);
   const content = useRelay(children);
@@ -69,10 +75,12 @@ function OpenSheet({ title, onClose, modal = true, children }: Props): ReactNode
       backgroundComponent={null}
       handleComponent={Handle}
       style={{
-        marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2),
+        marginHorizontal: fullWidth ? Math.max(left, right) : Math.max(0, (width - MAX_WIDTH) / 2),
         backgroundColor: colors.card,
         borderTopLeftRadius: 24,
         borderTopRightRadius: 24,
+        // Without a backdrop, nothing else sets it off from a page of its own colour.
+        boxShadow: modal ? undefined : `0 -1px 0 ${colors.hairline}`,
       }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -81,6 +89,9 @@ function OpenSheet({ title, onClose, modal = true, children }: Props): ReactNode
           aria-label={title}
           aria-modal={modal}
           onAccessibilityEscape={onClose}
+          onLayout={
+            onHeight && ((event) => onHeight(event.nativeEvent.layout.height + HANDLE_HEIGHT))
+          }
           className="gap-3 px-5"
           style={{ paddingBottom: bottom + GUTTER }}
         >
@@ -126,7 +137,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
 
 function Handle(): ReactNode {
   return (
-    <View className="items-center pb-1 pt-2.5">
+    <View className="items-center pt-2.5" style={{ height: HANDLE_HEIGHT }}>
       <View className="h-1 w-9 rounded-full bg-muted/50" />
     </View>
   );

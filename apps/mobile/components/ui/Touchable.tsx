@@ -14,12 +14,13 @@ export interface TouchableProps extends Omit<PressableProps, 'children' | 'onPre
 
 const TOGGLES = ['checkbox', 'combobox', 'radio', 'switch', 'tab'];
 
-/** Browsers press only buttons with the space bar, and people expect it of these too. */
-function pressOnSpace({ role, disabled }: PressableProps, press?: () => unknown): object {
-  if (Platform.OS !== 'web' || disabled || !TOGGLES.includes(role ?? '')) return {};
+/** Browsers give keys only to real buttons and links, and people expect them of these too. */
+function pressOnKey({ role, disabled }: PressableProps, press?: () => unknown): object {
+  const key = role === 'link' ? 'Enter' : TOGGLES.includes(role ?? '') && ' ';
+  if (Platform.OS !== 'web' || disabled || !key) return {};
   return {
     onKeyDown(event: KeyboardEvent) {
-      if (event.key !== ' ') return;
+      if (event.key !== key) return;
       event.preventDefault();
       press?.();
     },
@@ -41,7 +42,7 @@ export function Touchable({ onPress, repeats, className, ...props }: TouchablePr
         haptics.press();
         onPress?.();
       }}
-      {...pressOnSpace(props, onPress)}
+      {...pressOnKey(props, onPress)}
       {...props}
     />
   );

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Quote } from '@textbook/contract';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, IconButton, Text, Touchable } from '@/components/ui';
+import { usePageName } from '@/components/usePageName';
+import { useResolved } from '@/components/useResolved';
 import { useRecord } from '@/data';
+import { useDownloadedBooks, useIndexOpener } from '@/features/downloads';
 
 interface Props {
   quote: Quote;
@@ -14,10 +17,24 @@ interface Props {
   onRemove?: () => void;
 }
 
+/** A quote without its printed number gets it from the book, if that version is on the device. */
+function useQuotedPage({ materialId, version, page, label }: Quote): string {
+  const pageName = usePageName();
+  const openIndex = useIndexOpener();
+  const copy = useDownloadedBooks().find(
+    (book) => book.materialId === materialId && book.version === version,
+  );
+  const { value: book } = useResolved(
+    useCallback(() => (copy && !label ? openIndex(copy) : undefined), [copy, label, openIndex]),
+  );
+  return pageName(label || book?.header, page);
+}
+
 /** A passage of a book. Tapping it opens that page. */
 export function QuoteCard({ quote, source, lines = 6, onRemove }: Props): ReactNode {
   const { t } = useTranslation('comments');
   const navigation = useNavigation();
+  const pageName = useQuotedPage(quote);
   const { materialId, page, text } = quote;
   const title = useRecord('materials', materialId)?.title ?? t('quote.unknownBook');
 
@@ -38,7 +55,7 @@ export function QuoteCard({ quote, source, lines = 6, onRemove }: Props): ReactN
           <View className="flex-row items-center gap-1.5">
             <Icon name="book-outline" size={14} tone="accent" />
             <Text variant="caption" weight="medium" tone="accent" className="shrink">
-              {t('quote.source', { title, page })}
+              {t('quote.source', { title, page: pageName })}
             </Text>
           </View>
         </View>

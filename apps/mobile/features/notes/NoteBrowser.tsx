@@ -29,6 +29,8 @@ interface Props {
   /** The note that the list opens at. */
   currentId?: string;
   empty: ReactNode;
+  /** Drawn under a note's page number. */
+  remark?: (note: Annotation) => ReactNode;
   /** Without these the words can be selected instead. */
   onOpen?: (note: Annotation) => void;
   onOptions?: (note: Annotation) => void;
@@ -146,6 +148,7 @@ function Note(props: Props & { note: Annotation; place: string }): ReactNode {
         <Text variant="label" tone="accent" className={onOptions && 'pr-8'}>
           {place}
         </Text>
+        {props.remark?.(note)}
         {note.passage ? (
           <Text
             selectable={!onOpen}

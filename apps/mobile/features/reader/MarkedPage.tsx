@@ -1,24 +1,36 @@
-import { rangeText, type Book } from '@textbook/book-text';
-import type { Annotation } from '@textbook/contract';
-import { useCallback, useMemo, useState, type ReactNode, type Ref } from 'react';
+import { rangeText, type Book, type Link } from '@textbook/book-text';
+import { countCharacters, maxLength, type Annotation } from '@textbook/contract';
+import { useCallback, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useResolved } from '@/components/useResolved';
 import type { BookFile } from '@/platform/bookFolder';
+import { linkAt } from './links/links';
+import { PageLinks } from './links/PageLinks';
+import { useLinks } from './links/useLinks';
 import { paperColors } from './marks/colors';
 import { Ink, type Tint } from './marks/Ink';
 import { PassageSheet } from './marks/PassageSheet';
-import { boundsOf, followWords, markAt, passageOf } from './marks/placement';
+import {
+  boundsOf,
+  markAt,
+  markBeneath,
+  passageOf,
+  wordsUnder,
+  type Passage,
+} from './marks/placement';
+import { StrayNotice, StraySheet } from './marks/StraySheet';
 import type { Annotations, Draft } from './marks/useAnnotations';
+import { usePageMarks } from './marks/usePageMarks';
 import { Resting } from './panels/Pane';
 import { Handles } from './selection/Handles';
 import { Transcript } from './Transcript';
 import { useSelection } from './selection/useSelection';
+import { columnAt } from './stage/column';
 import { Stage, type StageRef } from './stage/Stage';
+import { useTrim } from './stage/useTrim';
 import { TextView } from './text/TextView';
 import type { ViewChoice } from './text/useViewChoice';
 import type { Placing } from './usePlace';
-
-/** About how far the sheet reaches above the bar that it covers. */
-const SHEET_OVERLAP = 220;
 
 interface Props {
   copy: { materialId: string; version: number };
@@ -47,22 +59,27 @@ export function MarkedPage(props: Props): ReactNode {
   const { shownMark, onLookUp } = props;
   const { page } = place;
   const { value: text } = useResolved(useCallback(() => book.page(page), [book, page]));
-  const marks = useMemo(
-    () =>
-      annotations.all
-        .filter((mark) => mark.page === page && mark.kind !== 'bookmark')
-        .map((mark) => (text ? followWords(mark, text) : mark)),
-    [annotations.all, page, text],
-  );
+  const { marks, strays } = usePageMarks(copy, book, page, text, annotations.all);
+  const partOf = useTrim(book, page, annotations.all);
+  const links = useLinks(place);
+  const area = useRef<View>(null);
+  const window = useWindowDimensions();
+  const [foot, setFoot] = useState(0);
+  const [sheetHeight, setSheetHeight] = useState(0);
 
   const selecting = useSelection(text);
   const [tappedId, setTappedId] = useState(shownMark?.id);
   const [lastShown, setLastShown] = useState(shownMark);
   const tapped = marks.find(({ id }) => id === tappedId);
+  const stray = strays.find(({ id }) => id === tappedId);
+  const beneath = tapped && markBeneath(marks, tapped);
+  const onPage = annotations.all.some(
+    (mark) => mark.id === tappedId && Math.min(mark.page, book.pageCount) === page,
+  );
   if (shownMark !== lastShown) {
     setLastShown(shownMark);
     setTappedId(shownMark?.id);
-  } else if (tappedId && (!tapped || selecting.drag)) setTappedId(undefined);
+  } else if (tappedId && (!onPage || selecting.drag)) setTappedId(undefined);
   const selected = text && selecting.range ? passageOf(text, selecting.range) : undefined;
   const target = tapped ?? (selecting.offered ? selected : undefined);
 
@@ -71,16 +88,24 @@ export function MarkedPage(props: Props): ReactNode {
     setTappedId(undefined);
   }
 
-  /** While words are selected, a tap only ends that. */
-  function tap(under: Annotation | undefined): boolean {
-    const mark = selected ? undefined : under;
+  /** While words are selected, a tap only ends that. On the open mark, it opens the one beneath. */
+  function tap(under: Annotation | undefined, link?: Link): boolean {
+    const mark = selected ? undefined : (under === tapped && beneath) || under;
+    const busy = Boolean(mark ?? target ?? stray);
     selecting.clear();
     setTappedId(mark?.id);
-    return Boolean(mark ?? target);
+    if (link && !busy) links.follow(link);
+    return busy || link !== undefined;
+  }
+
+  function wordsOf({ passage, rects }: Passage): string {
+    if (text && selecting.range) return rangeText(text, selecting.range);
+    const cutShort = countCharacters(passage ?? '') >= maxLength.passage;
+    return (text && cutShort && wordsUnder(text, rects)) || (passage ?? '');
   }
 
   const flowing = props.viewChoice.view === 'text';
-  const covered = tapped || selecting.offered ? SHEET_OVERLAP : 0;
+  const covered = tapped || selecting.offered ? Math.max(0, foot + sheetHeight - window.height) : 0;
   const tints: Tint[] = [
     ...props.tints,
     { name: 'tapped', rects: tapped?.rects ?? [], color: paperColors.selection },
@@ -90,22 +115,30 @@ export function MarkedPage(props: Props): ReactNode {
 
   return (
     <>
+      <StrayNotice {...{ copy, strays }} onShow={setTappedId} />
+      <View
+        ref={area}
+        className="flex-1"
+        onLayout={() => area.current?.measureInWindow((_x, y, _width, height) => setFoot(y + height))}
+      >
       <Resting veiled={flowing} className="flex-1">
         <Stage
           ref={flowing ? null : stage}
-          {...{ file, page, covered, onIdleTap }}
+          {...{ file, page, partOf, covered, onIdleTap }}
           inFront={inFront && !flowing}
-          sizes={book.header.sizes}
+          layout={book.header}
           selector={selecting}
-          focus={selecting.drag ? undefined : boundsOf(leading?.rects ?? [])}
+          focus={selecting.drag ? undefined : (boundsOf(leading?.rects ?? []) ?? links.target)}
+ columnAt={(point) => text && columnAt(text, point)}
           onTurn={place.turn}
-          onTap={(point, size) => tap(markAt(marks, point, size))}
+          onTap={(point, size, crop) => tap(markAt(marks, point, size, crop), linkAt(text?.links ?? [], point, size))}
         >
           {!flowing && (
             <>
               {text && <Transcript text={text} />}
               <Ink text={text} marks={marks} tints={tints} />
-              <Handles handles={selecting.grips} />
+              {text && <PageLinks layout={book.header} text={text} onFollow={links.follow} />}
+<Handles handles={selecting.grips} />
             </>
           )}
         </Stage>
@@ -116,16 +149,28 @@ export function MarkedPage(props: Props): ReactNode {
           {...{ book, page, text, marks, tints, selecting, covered, inFront, onIdleTap }}
           materialId={copy.materialId}
           onTap={tap}
+ onLink={links.follow}
           onTurn={place.turn}
           onShowPage={() => props.viewChoice.choose('page')}
         />
       )}
+</View>
       {target && inFront && (
         <PassageSheet
           {...{ copy, page, target, annotations, onNote, onSearch, onLookUp }}
-          words={
-            text && selecting.range ? rangeText(text, selecting.range) : (target.passage ?? '')
-          }
+          layout={book.header}
+          words={wordsOf(target)}
+          onNext={beneath && (() => setTappedId(beneath.id))}
+          onHeight={setSheetHeight}
+          onClose={dismiss}
+        />
+      )}
+      {stray && inFront && (
+        <StraySheet
+          {...{ copy, book, strays, annotations, onNote }}
+          mark={stray}
+          onShow={setTappedId}
+          onJump={place.jump}
           onClose={dismiss}
         />
       )}

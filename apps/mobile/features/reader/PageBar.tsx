@@ -1,8 +1,8 @@
-import { chapterOf, printedLabel, type BookLayout } from '@textbook/book-text';
+import { chapterOf, printedLabel, printedNumber, type BookLayout } from '@textbook/book-text';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { classes, IconButton, Text, Touchable, useIsWide } from '@/components/ui';
+import { classes, Icon, IconButton, Text, Touchable, useIsWide } from '@/components/ui';
 import { usePageName } from '@/components/usePageName';
 import { useTheme } from '@/contexts/ThemeContext';
 import { Slider } from '@/platform/Slider';
@@ -36,7 +36,8 @@ export function PageBar({
   const label = printedLabel(layout, page);
   const position = t('of', { place: page, total });
   const scrubber = (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row items-center gap-2">
+      <WayBack layout={layout} place={place} />
       <View className="flex-1">
         {total > 1 && <Scrubber layout={layout} page={page} onJump={place.jump} />}
       </View>
@@ -127,6 +128,36 @@ export function PageBar({
   );
 }
 
+/** In the bar, where it covers nothing of the page and takes no height from it. */
+function WayBack({ layout, place }: Pick<Props, 'layout' | 'place'>): ReactNode {
+  const { t } = useTranslation('reader');
+  const origin = place.trail.at(-1);
+  if (origin === undefined) return null;
+  const page = printedNumber(layout, origin);
+  return (
+    <View className="max-w-[50%] flex-row items-center">
+      <View className="absolute inset-x-0 inset-y-1 rounded-xl bg-field" />
+      <Touchable
+        aria-label={t('backToPage', { page })}
+        onPress={() => place.jump(origin)}
+        className="h-11 shrink flex-row items-center gap-1.5 rounded-xl pl-3"
+      >
+        <Icon name="arrow-undo" size={16} tone="accent" />
+        <Text
+          variant="label"
+          weight="semibold"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          className="shrink"
+        >
+          {t('page', { page })}
+        </Text>
+      </Touchable>
+      <IconButton variant="plain" icon="close" label={t('stayHere')} onPress={place.stay} />
+    </View>
+  );
+}
+
 interface ScrubberProps {
   layout: BookLayout;
   page: number;
@@ -144,7 +175,10 @@ function Scrubber({ layout, page, onJump }: ScrubberProps): ReactNode {
   return (
     <View>
       {under !== null && under !== page && (
-        <View pointerEvents="none" className="absolute inset-x-0 bottom-14 items-center">
+        <View
+          pointerEvents="none"
+          className="absolute -inset-x-16 bottom-14 items-center"
+        >
           <View className="max-w-full items-center rounded-xl border border-hairline bg-field px-4 py-2">
             <Text variant="label" weight="semibold">
               {pageName(layout, under)}

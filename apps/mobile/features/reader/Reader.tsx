@@ -1,16 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { chapterOf, type Book } from '@textbook/book-text';
 import type { Annotation } from '@textbook/contract';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
-import { Button } from '@/components/ui';
+import { toast } from '@/components/ui';
 import type { BookCopy } from '@/features/downloads';
 import { HitBar, LookUpSheet, SearchPanel, useBookSearch } from '@/features/search';
 import type { BookFile } from '@/platform/bookFolder';
 import { useDismissKey } from '@/platform/useDismissKey';
 import { useShortcuts } from '@/platform/useShortcuts';
 import { AppearanceSheet } from './appearance/AppearanceSheet';
+import { WholePageSwitch } from './appearance/WholePageSwitch';
 import { GoToPageDialog } from './GoToPageDialog';
 import { MarkedPage } from './MarkedPage';
 import { NoteDialog, useOpenNote } from './marks/NoteDialog';
@@ -51,15 +52,23 @@ export function Reader({ copy, file, book, opening }: Props): ReactNode {
   const annotations = useAnnotations(copy.materialId);
   const panels = usePanels(opening.query && opening.hit === undefined ? 'search' : null, field);
   const place = usePlace(copy.materialId, pageCount, opening);
-  const { page, origin } = place;
+  const { page } = place;
   const viewChoice = useViewChoice(copy.materialId, book);
 
+  /** A note, a bookmark or a quote may come from a longer version of the book. */
+  function warnIfPastEnd(to = 1): void {
+    if (to > pageCount) toast.info(t('pastEnd', { total: pageCount }));
+  }
+  const warnOnOpening = useEffectEvent(() => !opening.noteId && warnIfPastEnd(opening.page));
+  useEffect(() => void warnOnOpening(), []);
+
   function show(to: number): void {
+    warnIfPastEnd(to);
     place.jump(to);
     panels.uncover();
   }
   function showNote({ id, page: on }: Annotation): void {
-    show(on);
+    show(Math.min(on, pageCount));
     setShownMark({ id });
   }
 
@@ -116,16 +125,6 @@ export function Reader({ copy, file, book, opening }: Props): ReactNode {
             onLookUp={setLookedUp}
             onIdleTap={() => setBarsHidden((hidden) => !hidden)}
           />
-          {origin !== null && !barsHidden && (
-            <Button
-              compact
-              variant="secondary"
-              icon="arrow-undo"
-              label={t('backToPage', { page: origin })}
-              onPress={() => place.jump(origin)}
-              className="absolute bottom-3 left-5 border border-hairline"
-            />
-          )}
         </View>
         {!barsHidden && (
           <View className="px-5">
@@ -145,11 +144,10 @@ export function Reader({ copy, file, book, opening }: Props): ReactNode {
       </Resting>
       <Pane open={panels.open === 'contents'}>
         <ContentsPanel
-          {...{ layout, page, annotations }}
-          title={copy.title}
+          {...{ copy, book, page, annotations }}
           open={panels.open === 'contents'}
           onJump={show}
-          onOpenMark={(mark) => show(mark.page)}
+          onOpenMark={(mark, stray) => (stray ? showNote(mark) : show(mark.page))}
           onEditMark={setNote}
           onClose={panels.close}
         />
@@ -168,6 +166,7 @@ export function Reader({ copy, file, book, opening }: Props): ReactNode {
       {note && (
         <NoteDialog
           materialId={copy.materialId}
+          layout={layout}
           draft={note}
           annotations={annotations}
           onClose={() => setNote(null)}
@@ -189,7 +188,7 @@ export function Reader({ copy, file, book, opening }: Props): ReactNode {
       )}
       {styling && (
         <AppearanceSheet onClose={() => setStyling(false)}>
-          {viewChoice.view === 'text' && <TextControls />}
+          {viewChoice.view === 'text' ? <TextControls /> : <WholePageSwitch />}
         </AppearanceSheet>
       )}
       {askingPage && (

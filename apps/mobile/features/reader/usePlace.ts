@@ -7,6 +7,10 @@ import { leadsSomewhere, type ReaderParams } from './routes';
 export interface Placing extends Place {
   turn: (step: number) => void;
   jump: (page: number) => void;
+  /** A jump by a link, whose way back leads to the link. */
+  follow: (page: number) => void;
+  /** Gives up the way back. */
+  stay: () => void;
 }
 
 /** The page in view, kept on the device as it changes. */
@@ -39,5 +43,7 @@ export function usePlace(materialId: string, pageCount: number, opening: ReaderP
     ...place,
     turn: (step) => dispatch({ type: 'turn', step }),
     jump: (page) => dispatch({ type: 'jump', page }),
+    follow: (page) => dispatch({ type: 'follow', page }),
+    stay: () => dispatch({ type: 'stay' }),
   };
 }

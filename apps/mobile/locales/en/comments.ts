@@ -54,7 +54,7 @@ export default {
   unreadCount_one: '{{count}} new',
   unreadCount_other: '{{count}} new',
   quote: {
-    source: '{{title}} · page {{page}}',
+    source: '{{title}} · {{page}}',
     unknownBook: 'Book no longer shared',
     remove: 'Remove the quote',
   },

@@ -56,7 +56,7 @@ export default {
   unreadCount_one: '{{count}} nuevo',
   unreadCount_other: '{{count}} nuevos',
   quote: {
-    source: '{{title}} · página {{page}}',
+    source: '{{title}} · {{page}}',
     unknownBook: 'Libro que ya no se comparte',
     remove: 'Quitar la cita',
   },

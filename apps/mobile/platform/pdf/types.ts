@@ -1,5 +1,6 @@
 import type { PageSize, Rect } from '@textbook/book-text';
 import type { BookFile } from '../bookFolder';
+import type { Tone } from './Toned';
 
 /** The part of a magnified page that is in view. */
 export interface CloseUp {
@@ -14,12 +15,16 @@ export interface PdfPageProps {
   page: number;
   /** The page's box before any zoom, in points. The view fills it. */
   frame: PageSize;
+  tone: Tone;
+  /** Whether the book's pages are photographs, which are slow to draw. */
+  scanned: boolean;
   /** How far this page is from the one being read. */
   ahead: number;
   closeUp: CloseUp | null;
   /** False while another screen covers this one. */
   focused: boolean;
-  onPainted: (page: number) => void;
+  /** Names the page that can be seen, or `null` when that has gone blank again. */
+  onPainted: (page: number | null) => void;
   onError: (page: number) => void;
 }
 

@@ -1,10 +1,12 @@
-import { PDFDocument, PDFHexString, PDFName, StandardFonts, degrees, rgb } from 'pdf-lib';
+import { PDFDocument, PDFHexString, PDFName, PDFString, StandardFonts, degrees, rgb } from 'pdf-lib';
 
 export interface PageSpec {
   /** Windows-1252 text in 14-point Helvetica, from (72, 72) at the top left. "\n" ends a line. */
   text: string;
   size?: [width: number, height: number];
   rotation?: 0 | 90 | 180 | 270;
+  /** Makes the first line a link, to a page or to the web. */
+  link?: number | string;
 }
 
 /** A PDF with one A4 page for each text. */
@@ -26,6 +28,7 @@ async function drawPages(pages: (string | PageSpec)[]) {
     const place = { x: 72, y: size[1] - 86, maxWidth: size[0] - 144 };
     if (text) page.drawText(text, { ...place, font, size: 14, lineHeight: 20 });
   }
+  pages.forEach((spec, index) => typeof spec !== 'string' && addLink(pdf, index, spec.link));
   return pdf;
 }
 
@@ -40,6 +43,18 @@ export async function makeIllustratedPdf(
     page.drawCircle({ x: 300 + radius, y: 500, size: radius, color: rgb(0, 0, 1) });
   }
   return Buffer.from(await pdf.save());
+}
+
+function addLink(pdf: PDFDocument, index: number, link: PageSpec['link']) {
+  if (link === undefined) return;
+  const page = pdf.getPage(index);
+  const target =
+    typeof link === 'string'
+      ? { A: { S: 'URI', URI: PDFString.of(link) } }
+      : { Dest: [pdf.getPage(link - 1).ref, 'Fit'] };
+  const Rect = [70, page.getHeight() - 90, page.getWidth() / 2, page.getHeight() - 72];
+  const annotation = pdf.context.obj({ Type: 'Annot', Subtype: 'Link', Rect, ...target });
+  page.node.addAnnot(pdf.context.register(annotation));
 }
 
 /** A PDF that needs a password, which nobody knows. */

@@ -3,6 +3,7 @@ import type { Annotation } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui';
+import { usePaper } from '../appearance/paper';
 import { usePageBox } from '../stage/pageBox';
 import { Upright } from '../stage/Upright';
 import { colorOf, paperColors } from './colors';
@@ -11,6 +12,8 @@ import { placePins } from './placement';
 const PIN = 20;
 /** Keeps the words legible on Android 9 and older, which cannot blend. */
 const MARKER_ALPHA = 'a0';
+/** At full strength, a marker would be as bright as the print on a night page. */
+const NIGHT_STRENGTH = 0.55;
 
 const borders = {
   top: 'borderTopWidth',
@@ -35,15 +38,20 @@ interface Props {
   tints: readonly Tint[];
 }
 
-/** All that is drawn over a page's words. It multiplies, like a marker, so the print stays black. */
+/** All that is drawn over a page's words. It blends like a marker, so the print keeps its colour. */
 export function Ink({ text, marks, tints }: Props): ReactNode {
-  const { frame } = usePageBox();
+  const { frame, crop } = usePageBox();
+  const { dark } = usePaper();
+  const fill = (color: string): ViewStyle => ({
+    backgroundColor: color,
+    opacity: dark ? NIGHT_STRENGTH : 1,
+  });
   /** Lines are as heavy as the print that they go with. */
   const lineFor = ({ w, h }: Rect): number =>
     Math.max(1, Math.min(w * frame.width, h * frame.height) / 14);
 
   function styleOf(mark: Annotation, rect: Rect): ViewStyle {
-    if (mark.kind !== 'underline') return { backgroundColor: colorOf(mark) + MARKER_ALPHA };
+    if (mark.kind !== 'underline') return fill(colorOf(mark) + MARKER_ALPHA);
     return {
       borderColor: colorOf(mark),
       [borders[text ? underlineSide(text, rect) : 'bottom']]: lineFor(rect),
@@ -54,7 +62,7 @@ export function Ink({ text, marks, tints }: Props): ReactNode {
     <>
       <View
         pointerEvents="none"
-        style={{ position: 'absolute', inset: 0, mixBlendMode: 'multiply' }}
+        style={{ position: 'absolute', inset: 0, mixBlendMode: dark ? 'screen' : 'multiply' }}
       >
         {marks.flatMap((mark) =>
           mark.rects.map((rect, index) => (
@@ -63,7 +71,7 @@ export function Ink({ text, marks, tints }: Props): ReactNode {
         )}
         {tints.flatMap(({ name, rects, color }) =>
           rects.map((rect, index) => (
-            <Box key={name + index} name={name} rect={rect} style={{ backgroundColor: color }} />
+            <Box key={name + index} name={name} rect={rect} style={fill(color)} />
           )),
         )}
       </View>
@@ -77,7 +85,7 @@ export function Ink({ text, marks, tints }: Props): ReactNode {
           />
         )),
       )}
-      {placePins(marks, frame).map(({ note, at }) => (
+      {placePins(marks, frame, crop).map(({ note, at }) => (
         <Upright key={note.id} at={at} size={PIN}>
           <View
             testID="note-pin"

@@ -1,9 +1,9 @@
 import { highlightColors, type Annotation, type HighlightColor } from '@textbook/contract';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Sheet, type MenuAction } from '@/components/modals';
-import { classes, Icon, Text, Touchable } from '@/components/ui';
+import { classes, Icon, Text, toast, Touchable } from '@/components/ui';
 import { markColors, paperColors } from './colors';
 
 interface Props {
@@ -13,77 +13,100 @@ interface Props {
   onUnderline: () => void;
   /** `false` is skipped. */
   actions: (MenuAction | false)[];
+  onHeight?: (height: number) => void;
   onClose: () => void;
 }
 
 /** What can be done with a selection or a mark. The page stays usable behind it. */
-export function MarkSheet({ mark, onColor, onUnderline, actions, onClose }: Props): ReactNode {
+export function MarkSheet(props: Props): ReactNode {
+  const { mark, onColor, onUnderline, actions, onHeight, onClose } = props;
   const { t } = useTranslation('reader');
   const underlined = mark?.kind === 'underline';
+  // On a phone on its side, a second row would leave no room for the words.
+  const { width, height } = useWindowDimensions();
+  const oneRow = height < 480 && width >= 640;
+  // The last change's Undo would lie over the colours.
+  useEffect(() => toast.dismiss(), []);
+
   return (
-    <Sheet modal={false} title={t(`marks.kind.${mark?.kind ?? 'selection'}`)} onClose={onClose}>
+    <Sheet
+      modal={false}
+      fullWidth={oneRow}
+      title={t(`marks.kind.${mark?.kind ?? 'selection'}`)}
+      {...{ onHeight, onClose }}
+    >
       {mark?.text ? <Text selectable>{mark.text}</Text> : null}
-      {mark?.rects.length !== 0 && (
-        <View className="flex-row justify-between">
-          {highlightColors.map((color) => (
+      <View className={classes('gap-3', oneRow && 'flex-row items-center')}>
+        {mark?.rects.length !== 0 && (
+          <View className="flex-row justify-between">
+            {highlightColors.map((color) => (
+              <Swatch
+                key={color}
+                label={t(`marks.color.${color}`)}
+                chosen={mark && mark.color === color}
+                onPress={() => onColor(color)}
+              >
+                <View
+                  className="size-9 items-center justify-center rounded-full"
+                  style={{ backgroundColor: markColors[color].fill }}
+                >
+                  {mark?.color === color && (
+                    <Icon name="checkmark" size={20} color={paperColors.pinInk} />
+                  )}
+                </View>
+              </Swatch>
+            ))}
             <Swatch
-              key={color}
-              label={t(`marks.color.${color}`)}
-              chosen={mark && mark.color === color}
-              onPress={() => onColor(color)}
+              label={t('marks.kind.underline')}
+              chosen={mark && underlined}
+              onPress={onUnderline}
             >
               <View
-                className="size-9 items-center justify-center rounded-full"
-                style={{ backgroundColor: markColors[color].fill }}
-              >
-                {mark?.color === color && (
-                  <Icon name="checkmark" size={20} color={paperColors.pinInk} />
+                className={classes(
+                  'size-9 items-center justify-center rounded-full',
+                  underlined ? 'bg-accent' : 'bg-field',
                 )}
+              >
+                <Text
+                  aria-hidden
+                  allowFontScaling={false}
+                  weight="semibold"
+                  tone={underlined ? 'onAccent' : 'default'}
+                >
+                  A
+                </Text>
+                <View className="-mt-0.5 h-0.5 w-4 rounded-full bg-danger" />
               </View>
             </Swatch>
-          ))}
-          <Swatch
-            label={t('marks.kind.underline')}
-            chosen={mark && underlined}
-            onPress={onUnderline}
-          >
-            <View
-              className={classes(
-                'size-9 items-center justify-center rounded-full',
-                underlined ? 'bg-accent' : 'bg-field',
-              )}
-            >
-              <Text
-                aria-hidden
-                allowFontScaling={false}
-                weight="semibold"
-                tone={underlined ? 'onAccent' : 'default'}
-              >
-                A
-              </Text>
-              <View className="-mt-0.5 h-0.5 w-4 rounded-full bg-danger" />
-            </View>
-          </Swatch>
+          </View>
+        )}
+        <View className={classes(oneRow && 'flex-1')}>
+          <MarkActions actions={actions} />
         </View>
-      )}
-      <View className="flex-row flex-wrap gap-2">
-        {actions
-          .filter((action) => action !== false)
-          .map(({ label, icon, destructive, onPress }) => (
-            <Touchable
-              key={label}
-              aria-label={label}
-              onPress={onPress}
-              className="min-h-14 grow items-center justify-center gap-0.5 rounded-xl bg-field px-2.5 py-1.5"
-            >
-              <Icon name={icon} size={20} tone={destructive ? 'danger' : 'accent'} />
-              <Text variant="caption" weight="medium" tone={destructive ? 'danger' : 'default'}>
-                {label}
-              </Text>
-            </Touchable>
-          ))}
       </View>
     </Sheet>
+  );
+}
+
+export function MarkActions({ actions }: Pick<Props, 'actions'>): ReactNode {
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {actions
+        .filter((action) => action !== false)
+        .map(({ label, icon, destructive, onPress }) => (
+          <Touchable
+            key={label}
+            aria-label={label}
+            onPress={onPress}
+            className="min-h-14 grow items-center justify-center gap-0.5 rounded-xl bg-field px-2.5 py-1.5"
+          >
+            <Icon name={icon} size={20} tone={destructive ? 'danger' : 'accent'} />
+            <Text variant="caption" weight="medium" tone={destructive ? 'danger' : 'default'}>
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+    </View>
   );
 }
 

@@ -1,3 +1,4 @@
+import { printedNumber, type BookLayout } from '@textbook/book-text';
 import { maxLength, noteDetails } from '@textbook/contract';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,13 +33,14 @@ export function useOpenNote(materialId: string): [Draft | null, (note: Draft | n
 
 interface Props {
   materialId: string;
+  layout: BookLayout;
   draft: Draft;
   annotations: Annotations;
   onClose: () => void;
 }
 
 /** Writes or edits the note of a mark, a selection or a whole page. */
-export function NoteDialog({ materialId, draft, annotations, onClose }: Props): ReactNode {
+export function NoteDialog({ materialId, layout, draft, annotations, onClose }: Props): ReactNode {
   const { t } = useTranslation('reader');
   const form = useSchemaForm(noteDetails, {
     text: draft.text ?? '',
@@ -69,7 +71,7 @@ export function NoteDialog({ materialId, draft, annotations, onClose }: Props): 
 
   return (
     <Dialog
-      title={t('marks.noteOnPage', { page: draft.page })}
+      title={t('marks.noteOnPage', { page: printedNumber(layout, draft.page) })}
       action={{ label: t('save', { ns: 'common' }), busy: isSubmitting, onPress: submit }}
       mayClose={mayLeave}
       onClose={close}

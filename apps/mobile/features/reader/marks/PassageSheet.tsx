@@ -1,4 +1,5 @@
-import { maxCount, type Annotation } from '@textbook/contract';
+import { printedNumber, type BookLayout } from '@textbook/book-text';
+import { firstCharacters, maxCount, maxLength, type Annotation } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/ui';
@@ -12,6 +13,7 @@ import type { Annotations, Draft } from './useAnnotations';
 
 interface Props {
   copy: { materialId: string; version: number };
+  layout: BookLayout;
   page: number;
   /** A mark that was tapped, or the words that are selected. */
   target: Annotation | Passage;
@@ -21,12 +23,16 @@ interface Props {
   onNote: (draft: Draft) => void;
   onSearch: (query: string) => void;
   onLookUp: (words: string) => void;
+  /** Given where another mark lies on the same words. */
+  onNext?: () => void;
+  onHeight: (height: number) => void;
   onClose: () => void;
 }
 
-/** Gives the sheet's choices their effect. Each of them closes it. */
+/** Gives the sheet's choices their effect. All but the way to the next mark close it. */
 export function PassageSheet(props: Props): ReactNode {
   const { copy, page, target, words, annotations, onNote, onSearch, onLookUp, onClose } = props;
+  const { layout, onNext, onHeight } = props;
   const { t } = useTranslation('reader');
   const quoting = useQuoteAction(copy.materialId);
   const mark = 'id' in target ? target : undefined;
@@ -53,10 +59,12 @@ export function PassageSheet(props: Props): ReactNode {
   useShortcuts({ 'Mod+c': mark ? undefined : copyWords });
 
   const { materialId, version } = copy;
+  const label = firstCharacters(printedNumber(layout, page), maxLength.pageLabel);
   const rects = target.rects.slice(0, maxCount.rects);
   return (
     <MarkSheet
       mark={mark}
+      onHeight={onHeight}
       onClose={onClose}
       onColor={(color) =>
         closing(() => color !== mark?.color && save(draft('highlight'), { color }))()
@@ -88,9 +96,10 @@ export function PassageSheet(props: Props): ReactNode {
           icon: quoting.icon,
           label: quoting.label,
           onPress: closing(() =>
-            quoting.run({ materialId, version, page, rects, text: target.passage ?? '' }),
+            quoting.run({ materialId, version, page, label, rects, text: target.passage ?? '' }),
           ),
         },
+        onNext !== undefined && { icon: 'layers-outline', label: t('marks.next'), onPress: onNext },
         mark !== undefined && {
           icon: 'trash-outline',
           label: t('delete', { ns: 'common' }),

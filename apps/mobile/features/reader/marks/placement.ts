@@ -1,7 +1,10 @@
 import {
   findPassage,
+  foldQuery,
   rangeRects,
+  rangesIn,
   rangeText,
+  type Book,
   type PageSize,
   type PageText,
   type Point,
@@ -9,6 +12,7 @@ import {
   type TextRange,
 } from '@textbook/book-text';
 import { countCharacters, firstCharacters, maxLength, type Annotation } from '@textbook/contract';
+import { WHOLE_PAGE } from '../stage/camera';
 
 /** Words of a page, as a mark or a quote keeps them. */
 export interface Passage {
@@ -32,15 +36,85 @@ export function boundsOf(rects: readonly Rect[]): Rect | undefined {
   return { x, y, w, h };
 }
 
-/** A new version of a book can move a mark's words on their page. The mark goes with them. */
-export function followWords(mark: Annotation, page: PageText): Annotation {
-  const range = mark.passage && findPassage(page, mark.passage, mark.rects[0]);
-  return range && mark.rects.length > 0 ? { ...mark, rects: rangeRects(page, range) } : mark;
+const overlap = (a: Rect, b: Rect): boolean =>
+  Math.abs(a.x + a.w / 2 - b.x - b.w / 2) < (a.w + b.w) / 2 &&
+  // The boxes of neighbouring lines may touch.
+  Math.abs(a.y + a.h / 2 - b.y - b.h / 2) < Math.max(a.h, b.h) / 2;
+
+export const sharePlace = (a: readonly Rect[], b: readonly Rect[]): boolean =>
+  a.some((one) => b.some((other) => overlap(one, other)));
+
+/** All the words under a mark, where its passage holds only the first 2,000 characters. */
+export const wordsUnder = (page: PageText, rects: readonly Rect[]): string =>
+  rangesIn(page, rects)
+    .map((range) => rangeText(page, range))
+    .join(' ');
+
+const LETTERS_COMPARED = 120;
+const MIN_LETTERS_KEPT = 0.8;
+
+const lettersOf = (text: string): string[] => foldQuery(text).match(/[\p{L}\p{N}]/gu) ?? [];
+
+/** The length of the longest sequence that is in both, in order. */
+function lettersInCommon(a: string[], b: string[]): number {
+  let row = new Array<number>(b.length + 1).fill(0);
+  for (const letter of a) {
+    const next = [0];
+    b.forEach((other, at) =>
+      next.push(letter === other ? (row[at] ?? 0) + 1 : Math.max(row[at + 1] ?? 0, next[at] ?? 0)),
+    );
+    row = next;
+  }
+  return row[b.length] ?? 0;
 }
 
-/** A pin's distance from the page's edge, and from the next, in fractions of the page's width. */
-const PIN_INSET = 0.04;
+/** A rebuilt index reads the same print better: it has ligatures that a passage lacks, or another order. */
+function liesOnItsWords({ passage, rects }: Annotation, page: PageText): boolean {
+  const stored = lettersOf(passage ?? '').slice(0, LETTERS_COMPARED);
+  const lines = rects.slice(0, LETTERS_COMPARED).map((rect) => wordsUnder(page, [rect]));
+  const present = lettersOf(lines.join(' ')).slice(0, 1.5 * LETTERS_COMPARED);
+  return lettersInCommon(stored, present) >= MIN_LETTERS_KEPT * stored.length;
+}
+
+/** A new version of a book can move a mark's words on their page. `null` if they have left it. */
+export function followWords(mark: Annotation, page: PageText): Annotation | null {
+  if (!mark.passage || mark.rects.length === 0) return mark;
+  const range = findPassage(page, mark.passage, mark.rects[0]);
+  const found = range && { ...mark, rects: rangeRects(page, range) };
+  if (found && sharePlace(found.rects, mark.rects)) return found;
+  return liesOnItsWords(mark, page) ? mark : found;
+}
+
+/** How many pages a new version is expected to have added or dropped before a mark. */
+const MAX_PAGES_MOVED = 20;
+
+/** The nearest page that has a mark's words, and their place there. */
+export async function findNearby(
+  book: Book,
+  { passage, rects, page: from }: Annotation,
+): Promise<{ page: number; rects: Rect[] } | undefined> {
+  if (!passage) return undefined;
+  const start = Math.min(from, book.pageCount);
+  for (let distance = 0; distance <= MAX_PAGES_MOVED; distance++) {
+    for (const page of new Set([start + distance, start - distance])) {
+      if (page < 1 || page > book.pageCount) continue;
+      const text = await book.page(page);
+      const range = findPassage(text, passage, rects[0]);
+      if (range) return { page, rects: rangeRects(text, range) };
+    }
+  }
+  return undefined;
+}
+
+/** A pin's distance from the edge of what is shown, and from the next, in fractions of that width. */
+const PIN_INSET = 0.03;
 const PIN_SPACING = 0.065;
+
+/** A trimmed page with enough of its right margin that pins cover no words. */
+export const withRoomForPins = (part: Rect): Rect => ({
+  ...part,
+  w: Math.min(1 - part.x, part.w * (1 + 1.5 * PIN_INSET)),
+});
 
 export interface Pin {
   note: Annotation;
@@ -48,19 +122,20 @@ export interface Pin {
 }
 
 /** A pin in the right margin for each note, level with its words where the others leave room. */
-export function placePins(marks: readonly Annotation[], size: PageSize): Pin[] {
-  const aspect = size.width / size.height;
+export function placePins(marks: readonly Annotation[], size: PageSize, crop = WHOLE_PAGE): Pin[] {
+  const aspect = (crop.w * size.width) / size.height;
   const [inset, spacing] = [PIN_INSET * aspect, PIN_SPACING * aspect];
   const notes = marks
     .filter(({ text }) => text)
     .map((note) => ({ note, y: note.rects[0] ? note.rects[0].y + note.rects[0].h / 2 : 0 }))
     .sort((a, b) => a.y - b.y);
-  let free = inset;
+  const foot = crop.y + crop.h - inset;
+  let free = crop.y + inset;
   return notes.map(({ note, y }, index) => {
-    const lowest = 1 - inset - (notes.length - 1 - index) * spacing;
-    const placed = Math.min(Math.max(Math.min(y, lowest), free), 1 - inset);
+    const lowest = foot - (notes.length - 1 - index) * spacing;
+    const placed = Math.min(Math.max(Math.min(y, lowest), free), foot);
     free = placed + spacing;
-    return { note, at: { x: 1 - PIN_INSET, y: placed } };
+    return { note, at: { x: crop.x + crop.w * (1 - PIN_INSET), y: placed } };
   });
 }
 
@@ -68,26 +143,41 @@ export function placePins(marks: readonly Annotation[], size: PageSize): Pin[] {
 const PIN_REACH = 22;
 const MARK_REACH = 8;
 
+/** In points on the screen, on a page that is `shown` this large. */
+export const distanceTo = ({ x, y, w, h }: Rect, point: Point, shown: PageSize): number =>
+  Math.hypot(
+    Math.max(0, x - point.x, point.x - x - w) * shown.width,
+    Math.max(0, y - point.y, point.y - y - h) * shown.height,
+  );
+
 /** The mark that a tap means, on a page that is `shown` this large. Of several, the smallest. */
 export function markAt(
   marks: readonly Annotation[],
   point: Point,
   shown: PageSize,
+  crop = WHOLE_PAGE,
 ): Annotation | undefined {
-  const distanceTo = ({ x, y, w, h }: Rect): number =>
-    Math.hypot(
-      Math.max(0, x - point.x, point.x - x - w) * shown.width,
-      Math.max(0, y - point.y, point.y - y - h) * shown.height,
-    );
+  const missOf = (rect: Rect): number => distanceTo(rect, point, shown);
   const area = ({ rects }: Annotation): number => rects.reduce((sum, { w, h }) => sum + w * h, 0);
   const candidates = [
-    ...placePins(marks, shown).map(({ note, at }) => ({
+    ...placePins(marks, shown, crop).map(({ note, at }) => ({
       mark: note,
-      miss: distanceTo({ ...at, w: 0, h: 0 }) / PIN_REACH,
+      miss: missOf({ ...at, w: 0, h: 0 }) / PIN_REACH,
     })),
-    ...marks.map((mark) => ({ mark, miss: Math.min(...mark.rects.map(distanceTo)) / MARK_REACH })),
+    ...marks.map((mark) => ({ mark, miss: Math.min(...mark.rects.map(missOf)) / MARK_REACH })),
   ];
   return candidates
     .filter(({ miss }) => miss <= 1)
     .sort((a, b) => a.miss - b.miss || area(a.mark) - area(b.mark))[0]?.mark;
+}
+
+/** The next of the marks that lie on the same words as this one, round and round. */
+export function markBeneath(
+  marks: readonly Annotation[],
+  mark: Annotation,
+): Annotation | undefined {
+  const at = marks.indexOf(mark);
+  return [...marks.slice(at + 1), ...marks.slice(0, at)].find(({ rects }) =>
+    sharePlace(rects, mark.rects),
+  );
 }

@@ -1,4 +1,4 @@
-import { chapterOf, type BookLayout } from '@textbook/book-text';
+import { chapterOf, printedNumber, type BookLayout } from '@textbook/book-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Icon, IconButton, List, ListCard } from '@/components/ui';
@@ -34,14 +34,14 @@ export function BookmarkList({ layout, annotations, onJump }: Props): ReactNode 
       renderItem={({ item: page }) => (
         <ListCard
           title={pageName(layout, page)}
-          detail={chapterOf(layout, page)?.title}
+          detail={page > layout.sizes.length ? t('strays.title') : chapterOf(layout, page)?.title}
           leading={<Icon name="bookmark" tone="accent" />}
           onPress={() => onJump(page)}
           action={
             <IconButton
               variant="plain"
               icon="trash-outline"
-              label={t('contents.removeBookmark', { page })}
+              label={t('contents.removeBookmark', { page: printedNumber(layout, page) })}
               onPress={() => annotations.toggleBookmark(page)}
             />
           }

@@ -1,9 +1,10 @@
-import type { BookLayout } from '@textbook/book-text';
+import type { Book } from '@textbook/book-text';
 import type { Annotation } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, Segmented, Text } from '@/components/ui';
+import type { BookCopy } from '@/features/downloads';
 import type { Annotations } from '../marks/useAnnotations';
 import { BookmarkList } from './BookmarkList';
 import { NoteList } from './NoteList';
@@ -12,27 +13,29 @@ import { OutlineList } from './OutlineList';
 const tabs = ['outline', 'bookmarks', 'notes'] as const;
 
 interface Props {
-  title: string;
-  layout: BookLayout;
+  copy: BookCopy;
+  book: Book;
   page: number;
   /** The lists are built only while they show. */
   open: boolean;
   annotations: Annotations;
   onJump: (page: number) => void;
-  onOpenMark: (mark: Annotation) => void;
+  onOpenMark: (mark: Annotation, stray: boolean) => void;
   onEditMark: (mark: Annotation) => void;
   onClose: () => void;
 }
 
 /** The book's outline, and the user's bookmarks and notes. */
 export function ContentsPanel({
-  title,
+  copy,
+  book,
   open,
   onOpenMark,
   onEditMark,
   onClose,
-  ...shared
+  ...rest
 }: Props): ReactNode {
+  const shared = { ...rest, layout: book.header };
   const { t } = useTranslation('reader');
   const [tab, setTab] = useState<(typeof tabs)[number]>(
     shared.layout.outline.length > 0 ? 'outline' : 'bookmarks',
@@ -44,7 +47,7 @@ export function ContentsPanel({
       <View className="gap-3 px-5 pb-2 pt-3">
         <View className="flex-row items-center gap-2">
           <Text role="heading" aria-level={2} variant="book" numberOfLines={2} className="flex-1">
-            {title}
+            {copy.title}
           </Text>
           <IconButton icon="close" label={t('contents.close')} onPress={onClose} />
         </View>
@@ -59,7 +62,7 @@ export function ContentsPanel({
       {tab === 'outline' && <OutlineList {...shared} />}
       {tab === 'bookmarks' && <BookmarkList {...shared} />}
       {tab === 'notes' && (
-        <NoteList {...shared} title={title} onOpen={onOpenMark} onEdit={onEditMark} />
+        <NoteList {...{ copy, book }} annotations={rest.annotations} onOpen={onOpenMark} onEdit={onEditMark} />
       )}
     </View>
   );

@@ -1,25 +1,30 @@
-import type { BookLayout } from '@textbook/book-text';
+import type { Book } from '@textbook/book-text';
 import type { Annotation } from '@textbook/contract';
-import { useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showMenu } from '@/components/modals';
-import { EmptyState } from '@/components/ui';
+import { EmptyState, Text } from '@/components/ui';
 import { usePageName } from '@/components/usePageName';
+import { useResolved } from '@/components/useResolved';
+import type { BookCopy } from '@/features/downloads';
 import { contentsOf, NoteBrowser } from '@/features/notes';
 import type { Annotations } from '../marks/useAnnotations';
+import { isStray, useVersions } from '../marks/usePageMarks';
 
 interface Props {
-  title: string;
-  layout: BookLayout;
+  copy: BookCopy;
+  book: Book;
   annotations: Annotations;
-  onOpen: (mark: Annotation) => void;
+  onOpen: (mark: Annotation, stray: boolean) => void;
   onEdit: (mark: Annotation) => void;
 }
 
 /** Every highlight, underline and note of the book, to open, edit or delete. */
-export function NoteList({ title, layout, annotations, onOpen, onEdit }: Props): ReactNode {
+export function NoteList({ copy, book, annotations, onOpen, onEdit }: Props): ReactNode {
   const { t } = useTranslation('reader');
   const pageName = usePageName();
+  const { replaced } = useVersions(copy);
+  const layout = book.header;
   const contents = useMemo(() => contentsOf(layout), [layout]);
 
   const showOptions = (mark: Annotation): void =>
@@ -42,7 +47,10 @@ export function NoteList({ title, layout, annotations, onOpen, onEdit }: Props):
 
   return (
     <NoteBrowser
-      {...{ title, contents, onOpen }}
+      title={copy.title}
+      contents={contents}
+      remark={replaced ? (mark) => <StrayRemark {...{ copy, book, mark }} /> : undefined}
+      onOpen={async (mark) => onOpen(mark, replaced && (await isStray(book, mark)))}
       annotations={annotations.all}
       onOptions={showOptions}
       empty={
@@ -53,5 +61,18 @@ export function NoteList({ title, layout, annotations, onOpen, onEdit }: Props):
         />
       }
     />
+  );
+}
+
+function StrayRemark({ copy, book, mark }: Pick<Props, 'copy' | 'book'> & { mark: Annotation }): ReactNode {
+  const { t } = useTranslation('reader');
+  const { outdated } = useVersions(copy);
+  const { value: stray } = useResolved(useCallback(() => isStray(book, mark), [book, mark]));
+  return (
+    stray && (
+      <Text variant="caption" weight="medium" tone="caution">
+        {t(outdated ? 'strays.titleOutdated' : 'strays.title')}
+      </Text>
+    )
   );
 }

@@ -1,4 +1,4 @@
-import type { BookLayout } from '@textbook/book-text';
+import { printedNumber, type BookLayout } from '@textbook/book-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { classes, EmptyState, List, Text, Touchable } from '@/components/ui';
@@ -55,7 +55,7 @@ export function OutlineList({ layout, page, onJump }: Props): ReactNode {
             {title}
           </Text>
           <Text variant="label" tone="muted">
-            {to}
+            {printedNumber(layout, to)}
           </Text>
         </Touchable>
       )}

@@ -1,11 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { PageSize, Rect } from '@textbook/book-text';
+import type { IndexHeader, PageSize, Rect } from '@textbook/book-text';
 import { useImperativeHandle, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
+import { usePageName } from '@/components/usePageName';
 import type { BookFile } from '@/platform/bookFolder';
 import { pdfAbilities } from '@/platform/PdfPage';
-import { fitPage } from './camera';
+import { usePaper } from '../appearance/paper';
+import { fitPart } from './camera';
 import { PageSheet } from './PageSheet';
 import { useCamera } from './useCamera';
 import { useCloseUp } from './useCloseUp';
@@ -21,8 +23,10 @@ export interface StageRef {
 
 interface Props extends TapHandlers {
   file: BookFile;
-  sizes: readonly PageSize[];
+  layout: IndexHeader;
   page: number;
+  /** The part of a page that is to fill the stage. Nothing shows until it is known. */
+  partOf: ((page: number) => Rect) | undefined;
   selector: Selector;
   /** A part of the page to keep in view. */
   focus: Rect | undefined;
@@ -36,7 +40,7 @@ interface Props extends TapHandlers {
 }
 
 /** Shows one page at a time, and turns touches, the mouse and keys into moves, turns and selections. */
-export function Stage(props: Props): ReactNode {
+export function Stage({ partOf, ...props }: Props): ReactNode {
   const [viewport, setViewport] = useState<PageSize>();
   return (
     <View
@@ -49,22 +53,33 @@ export function Stage(props: Props): ReactNode {
         }
       }}
     >
-      {viewport && <Pages {...props} viewport={viewport} />}
+      {viewport && partOf && <Pages {...props} {...{ viewport, partOf }} />}
     </View>
   );
 }
 
-function Pages({ ref, ...props }: Props & { viewport: PageSize }): ReactNode {
-  const { file, sizes, page, viewport, covered, selector, focus, onTurn, children } = props;
+interface PagesProps extends Props {
+  viewport: PageSize;
+  partOf: (page: number) => Rect;
+}
+
+function Pages({ ref, ...props }: PagesProps): ReactNode {
+  const { file, layout, page, viewport, covered, selector, focus, onTurn, children } = props;
+  const { partOf } = props;
+  const { sizes } = layout;
   const view = useRef<View>(null);
   const focused = useIsFocused();
+  const paper = usePaper();
+  const pageName = usePageName();
   const window = useWindowDimensions();
   const byWidth = window.height < 480 && window.width > window.height;
-  const frameOf = (at: number): PageSize => fitPage(sizes[at - 1] ?? viewport, viewport, byWidth);
-  const { width, height } = frameOf(page);
+  const fit = (at: number): { frame: PageSize; crop: Rect } =>
+    fitPart(sizes[at - 1] ?? viewport, partOf(at), viewport, byWidth);
+  const size = sizes[page - 1] ?? viewport;
+  const { x, y, w, h } = partOf(page);
   const scene = useMemo(
-    () => ({ viewport, frame: { width, height }, covered }),
-    [viewport, width, height, covered],
+    () => ({ viewport, covered, ...fitPart(size, { x, y, w, h }, viewport, byWidth) }),
+    [viewport, covered, size, x, y, w, h, byWidth],
   );
 
   const camera = useCamera(page);
@@ -98,10 +113,12 @@ function Pages({ ref, ...props }: Props & { viewport: PageSize }): ReactNode {
             <PageSheet
               // Where a book has only one view, that stays mounted and the pages pass through it.
               key={pdfAbilities.neighbours ? at : at - page}
-              {...{ file, sizes, camera, viewport, focused }}
+              {...{ file, sizes, paper, camera, viewport, focused }}
+              {...(at === page ? { frame: scene.frame, crop: scene.crop } : fit(at))}
+              name={pageName(layout, at)}
+              scanned={layout.scan.total > sizes.length / 2}
               page={at}
               ahead={at - page}
-              frame={at === page ? scene.frame : frameOf(at)}
               closeUp={at === page ? closeUp : null}
             >
               {at === page && children}

@@ -1,9 +1,10 @@
-import type { PageSize } from '@textbook/book-text';
+import type { PageSize, Rect } from '@textbook/book-text';
 import { createContext, use } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
 interface PageBox {
   frame: PageSize;
+  crop: Rect;
   zoom: SharedValue<number>;
 }
 
