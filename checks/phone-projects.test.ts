@@ -96,6 +96,11 @@ describe.each([
     expect(read('android/gradle.properties')).toContain('pickFirsts=**/libc++_shared.so');
   });
 
+  test("outlive the PDF viewer's drawing thread", () => {
+    const application = read('android/app/src/main/java/org/studentteacher/textbook/MainApplication.kt');
+    expect(application).toMatch(/super\.onCreate\(\)[^]+thread\.name != "PDF renderer"[^]+loadReactNative\(this\)/);
+  });
+
   test('may check for messages in the background', () => {
     expect(infoPlist()).toMatch(
       /<key>UIBackgroundModes<\/key><array>(<string>\w+<\/string>)*<string>processing/,

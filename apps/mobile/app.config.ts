@@ -53,6 +53,7 @@ const config: ExpoConfig = {
   plugins: [
     './withoutCloudBackup',
     './withoutRemotePush',
+    './withSafePdfClose',
     'expo-background-task',
     [
       'expo-build-properties',

@@ -119,42 +119,46 @@ export function MarkedPage(props: Props): ReactNode {
       <View
         ref={area}
         className="flex-1"
-        onLayout={() => area.current?.measureInWindow((_x, y, _width, height) => setFoot(y + height))}
+        onLayout={() =>
+          area.current?.measureInWindow((_x, y, _width, height) => setFoot(y + height))
+        }
       >
-      <Resting veiled={flowing} className="flex-1">
-        <Stage
-          ref={flowing ? null : stage}
-          {...{ file, page, partOf, covered, onIdleTap }}
-          inFront={inFront && !flowing}
-          layout={book.header}
-          selector={selecting}
-          focus={selecting.drag ? undefined : (boundsOf(leading?.rects ?? []) ?? links.target)}
- columnAt={(point) => text && columnAt(text, point)}
-          onTurn={place.turn}
-          onTap={(point, size, crop) => tap(markAt(marks, point, size, crop), linkAt(text?.links ?? [], point, size))}
-        >
-          {!flowing && (
-            <>
-              {text && <Transcript text={text} />}
-              <Ink text={text} marks={marks} tints={tints} />
-              {text && <PageLinks layout={book.header} text={text} onFollow={links.follow} />}
-<Handles handles={selecting.grips} />
-            </>
-          )}
-        </Stage>
-      </Resting>
-      {flowing && (
-        <TextView
-          ref={stage}
-          {...{ book, page, text, marks, tints, selecting, covered, inFront, onIdleTap }}
-          materialId={copy.materialId}
-          onTap={tap}
- onLink={links.follow}
-          onTurn={place.turn}
-          onShowPage={() => props.viewChoice.choose('page')}
-        />
-      )}
-</View>
+        <Resting veiled={flowing} className="flex-1">
+          <Stage
+            ref={flowing ? null : stage}
+            {...{ file, page, partOf, covered, onIdleTap }}
+            inFront={inFront && !flowing}
+            layout={book.header}
+            selector={selecting}
+            focus={selecting.drag ? undefined : (boundsOf(leading?.rects ?? []) ?? links.target)}
+            columnAt={(point) => text && columnAt(text, point)}
+            onTurn={place.turn}
+            onTap={(point, size, crop) =>
+              tap(markAt(marks, point, size, crop), linkAt(text?.links ?? [], point, size))
+            }
+          >
+            {!flowing && (
+              <>
+                {text && <Transcript text={text} />}
+                <Ink text={text} marks={marks} tints={tints} />
+                {text && <PageLinks layout={book.header} text={text} onFollow={links.follow} />}
+                <Handles handles={selecting.grips} />
+              </>
+            )}
+          </Stage>
+        </Resting>
+        {flowing && (
+          <TextView
+            ref={stage}
+            {...{ book, page, text, marks, tints, selecting, covered, inFront, onIdleTap }}
+            materialId={copy.materialId}
+            onTap={tap}
+            onLink={links.follow}
+            onTurn={place.turn}
+            onShowPage={() => props.viewChoice.choose('page')}
+          />
+        )}
+      </View>
       {target && inFront && (
         <PassageSheet
           {...{ copy, page, target, annotations, onNote, onSearch, onLookUp }}

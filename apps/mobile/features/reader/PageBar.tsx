@@ -175,10 +175,7 @@ function Scrubber({ layout, page, onJump }: ScrubberProps): ReactNode {
   return (
     <View>
       {under !== null && under !== page && (
-        <View
-          pointerEvents="none"
-          className="absolute -inset-x-16 bottom-14 items-center"
-        >
+        <View pointerEvents="none" className="absolute -inset-x-16 bottom-14 items-center">
           <View className="max-w-full items-center rounded-xl border border-hairline bg-field px-4 py-2">
             <Text variant="label" weight="semibold">
               {pageName(layout, under)}

@@ -1,19 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
+import { PDFDocument } from 'pdf-lib';
 import { PixelRatio, Platform, StyleSheet } from 'react-native';
 import { pdfEngine, pdfViews, releaseLoads, resetPdf } from 'react-native-pdf';
 import { press, pressSystemBack, restartApp, setOnline } from '@/testing';
-import { makePdf, makeIllustratedPdf } from '../../../../packages/book-extract/src/testing/pdfs';
+import { makePdf } from '../../../../packages/book-extract/src/testing/pdfs';
 import { rendererFailure } from '../../withSafePdfClose';
-import {
-  expectPage,
-  FIRST_WORD,
-  layOut,
-  openBook,
-  perform,
-  swipe,
-  untilProcessed,
-} from './testing/book';
+import { expectPage, FIRST_WORD, layOut, openBook, perform, swipe } from './testing/book';
 
 const android = Platform.OS === 'android';
 
@@ -25,6 +18,24 @@ const sheetWidths = () =>
     while (!StyleSheet.flatten(view.props.style)?.width) view = view.parent!;
     return Math.round(StyleSheet.flatten(view.props.style).width * PixelRatio.get());
   });
+
+/** A page that is one picture, with a stamp on it. */
+async function makeScan() {
+  const pdf = await PDFDocument.create();
+  const page = pdf.addPage([595, 842]);
+  const picture = {
+    Subtype: 'Image',
+    Width: 1,
+    Height: 1,
+    ColorSpace: 'DeviceGray',
+    BitsPerComponent: 8,
+  };
+  const image = pdf.context.register(pdf.context.stream(Uint8Array.of(250), picture));
+  const content = `q 595 0 0 842 0 0 cm ${page.node.newXObject('Scan', image)} Do Q`;
+  page.node.addContentStream(pdf.context.register(pdf.context.stream(content)));
+  page.drawText('School library', { x: 72, y: 40, size: 10 });
+  return Buffer.from(await pdf.save());
+}
 
 const pinch = (scale: number) =>
   perform(
@@ -101,7 +112,7 @@ test('a broken page fails alone', async () => {
 });
 
 test('Android draws a scan small at first, and larger once it is magnified', async () => {
-  await openBook(await makeScannedPdf([{ text: 'Chlorophyll is green', size: [420, 595] }]));
+  await openBook(await makeScan());
   expect(sheetWidths()).toEqual([android ? 1080 : 2000]);
   await pinch(3);
   await waitFor(() => expect(sheetWidths()).toEqual(android ? [1080, 2000] : [2000]));
@@ -130,9 +141,11 @@ test('after a page is added, a mark is not painted on other words, and can be mo
   await press('Green');
   await screen.findByTestId('ink-highlight');
   const past = { id: crypto.randomUUID(), materialId: id, page: 9, kind: 'note', text: 'Lost' };
-  await student.call('annotations', { body: { changes: [{ ...past, updatedAt: new Date().toISOString() }] } });
-  await teacher.replace(id, await makePdf(['Preface to this edition', 'Cells are small.']));
-  await untilProcessed(teacher, id);
+  await student.call('annotations', {
+    body: { changes: [{ ...past, updatedAt: new Date().toISOString() }] },
+  });
+  await teacher.replaceFile({ id }, await makePdf(['Preface to this edition', 'Cells are small.']));
+  await teacher.indexed({ id });
   await restartApp('library');
   await press(/^Update/);
   await screen.findByText(/^Downloaded/);

@@ -4,20 +4,23 @@ import Pdf, { type PdfRef } from 'react-native-pdf';
 interface Props {
   uri: string;
   firstPage: number;
-  singlePage: boolean;
+  /** Lets what is behind it show until it has drawn. */
+  seeThrough?: boolean;
   onLoad: () => void;
   onPageChanged?: (page: number) => void;
-  onError: () => void;
+  onError?: () => void;
   ref?: Ref<PdfRef>;
 }
 
 const FILL = { flex: 1, backgroundColor: 'white' };
+/** Android paints a view white if it has no background at all. */
+const CLEAR = { flex: 1, backgroundColor: '#ffffff01' };
 const nothing = (): ReactElement => <></>;
 
 function FixedView({
   uri,
   firstPage,
-  singlePage,
+  seeThrough,
   onLoad,
   onPageChanged,
   onError,
@@ -28,7 +31,7 @@ function FixedView({
       ref={ref}
       source={{ uri }}
       page={firstPage}
-      singlePage={singlePage}
+      singlePage
       spacing={0}
       fitPolicy={0}
       scale={1}
@@ -44,7 +47,7 @@ function FixedView({
       onLoadComplete={onLoad}
       onPageChanged={onPageChanged}
       onError={onError}
-      style={FILL}
+      style={seeThrough ? CLEAR : FILL}
     />
   );
 }

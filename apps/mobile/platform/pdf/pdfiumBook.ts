@@ -1,13 +1,12 @@
 import type { WrappedPdfiumModule } from '@embedpdf/pdfium';
 import { blockReader } from './blockReader';
+import { findMissingGlyphs, withGlyphs, type Memory } from './missingGlyphs';
 import type { PaintRequest } from './types';
 
 /** The package's types rest on Emscripten's, which it does not ship, and leave the memory out. */
-interface Runtime {
-  wasmExports: { malloc(bytes: number): number; free(pointer: number): void };
+interface Runtime extends Memory {
   addFunction(callback: (...numbers: number[]) => number, signature: string): number;
   removeFunction(pointer: number): void;
-  HEAPU8: Uint8Array<ArrayBuffer>;
   HEAPU32: Uint32Array;
 }
 
@@ -51,8 +50,10 @@ export function openPdfiumBook(pdfium: WrappedPdfiumModule, file: Blob): PdfiumB
   }
 
   return {
-    paint({ page, pageWidth, pageHeight, left, top, width, height }) {
+    async paint(request) {
+      const { page, pageWidth, pageHeight, left, top, width, height } = request;
       const handle = loadPage(page);
+      const glyphs = findMissingGlyphs(pdfium, runtime, handle);
       const bytes = width * height * 4;
       const pixels = malloc(bytes);
       const bitmap = pdfium.FPDFBitmap_CreateEx(width, height, FOUR_CHANNELS, pixels, width * 4);
@@ -60,10 +61,13 @@ export function openPdfiumBook(pdfium: WrappedPdfiumModule, file: Blob): PdfiumB
       pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE);
       pdfium.FPDF_RenderPageBitmap(bitmap, handle, -left, -top, pageWidth, pageHeight, 0, flags);
       const painted = new Uint8ClampedArray(runtime.HEAPU8.buffer, pixels, bytes);
-      return createImageBitmap(new ImageData(painted, width, height)).finally(() => {
+      const picture = new ImageData(painted, width, height);
+      try {
+        return glyphs.length > 0 ? withGlyphs(picture, glyphs, request) : await createImageBitmap(picture);
+      } finally {
         pdfium.FPDFBitmap_Destroy(bitmap);
         free(pixels);
-      });
+      }
     },
     close() {
       openPages.forEach((handle) => pdfium.FPDF_ClosePage(handle));

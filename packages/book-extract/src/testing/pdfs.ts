@@ -1,4 +1,12 @@
-import { PDFDocument, PDFHexString, PDFName, PDFString, StandardFonts, degrees, rgb } from 'pdf-lib';
+import {
+  PDFDocument,
+  PDFHexString,
+  PDFName,
+  PDFString,
+  StandardFonts,
+  degrees,
+  rgb,
+} from 'pdf-lib';
 
 export interface PageSpec {
   /** Windows-1252 text in 14-point Helvetica, from (72, 72) at the top left. "\n" ends a line. */

@@ -4,7 +4,7 @@ import { countCharacters, type Annotation } from '@textbook/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { nextSelection, NO_SELECTION, type SelectionEvent } from '../selection/selection';
-import { followWords, markAt, passageOf, placePins } from './placement';
+import { followWords, markAt, markBeneath, passageOf, placePins, wordsUnder } from './placement';
 
 const pageOf = async (text: string, rotation: 0 | 90 | 180 | 270 = 0) =>
   (await openRows(splitIndex(await makeIndex(await makePdf([{ text, rotation }]))))).page(1);
@@ -31,20 +31,42 @@ test.each([0, 90, 180, 270] as const)(
         );
         expect(offered).toBe(range !== null);
         const mark = range && markOf(passageOf(page, range));
-        if (mark) expect(followWords(mark, page).rects).toEqual(mark.rects);
+        if (mark) expect(followWords(mark, page)!.rects).toEqual(mark.rects);
       }),
       { seed: 1, numRuns: 300 },
     );
   },
 );
 
-test('a mark follows its words when a new version moves them, and stays if they are gone', async () => {
+test('a mark follows its words when a new version moves them, and has no place if they are gone', async () => {
   const [before, after] = [await pageOf('Roots drink.'), await pageOf('A new line.\nRoots drink.')];
   const mark = markOf(passageOf(before, findPassage(before, 'drink')!));
-  expect(followWords(mark, after).rects).toEqual(
+  expect(followWords(mark, after)!.rects).toEqual(
     passageOf(after, findPassage(after, 'drink')!).rects,
   );
-  expect(followWords(mark, await pageOf('Other words.'))).toBe(mark);
+  expect(followWords(mark, await pageOf('Other words lie here.'))).toBeNull();
+});
+
+test.each(['ecient ow', 'e\uf001cient \u0003ow', 'e cient ow'])(
+  'a mark stored as %j, before its ligatures could be read, stays on its words',
+  async (passage) => {
+    const page = await pageOf('An efficient flow of water.');
+    const mark = markOf({ ...passageOf(page, findPassage(page, 'efficient flow')!), passage });
+    expect(followWords(mark, page)).toBe(mark);
+  },
+);
+
+test('a word without its ligature is not moved to another that spells the same', async () => {
+  const page = await pageOf('A flame.\nThe word ame.');
+  const mark = markOf({ ...passageOf(page, findPassage(page, 'flame')!), passage: 'ame' });
+  expect(followWords(mark, page)!.rects[0]!.y).toBe(mark.rects[0]!.y);
+});
+
+test('every mark on the same words can be reached from any other', () => {
+  const [a, b, c] = [0.1, 0.12, 0.14].map((x) => markOf({ rects: [{ x, y: 0.5, w: 0.1, h: 0.02 }] }));
+  const below = markOf({ rects: [{ x: 0.1, y: 0.519, w: 0.1, h: 0.02 }] });
+  const marks = [a, b, below, c];
+  expect(marks.map((mark) => marks.indexOf(markBeneath(marks, mark)!))).toEqual([1, 3, -1, 0]);
 });
 
 test('a passage past the limit is cut short, and all of it is still marked', async () => {
@@ -54,6 +76,9 @@ test('a passage past the limit is cut short, and all of it is still marked', asy
   const { passage, rects } = passageOf(page, { start: 0, end: page.text.length });
   expect(countCharacters(passage!)).toBe(2000);
   expect(rects).toHaveLength(36);
+  expect(wordsUnder(page, rects)).toBe(page.text.replaceAll('\n', ' '));
+  const mark = markOf({ passage, rects });
+  expect(followWords(mark, page)).toBe(mark);
 });
 
 test('pins stay on the page and clear of each other', () => {
@@ -61,7 +86,7 @@ test('pins stay on the page and clear of each other', () => {
     fc.property(fc.array(fc.double({ min: 0, max: 1, noNaN: true }), { maxLength: 15 }), (ys) => {
       const notes = ys.map((y) => markOf({ text: 'Note', rects: [{ x: 0, y, w: 0.1, h: 0 }] }));
       const tops = placePins(notes, shown).map(({ at }) => at.y * shown.height);
-      return tops.every((top, index) => top < 590 && top - (tops[index - 1] ?? -15) >= 25);
+      return tops.every((top, index) => top < 590 && top - (tops[index - 1] ?? -14) >= 25);
     }),
     { seed: 1 },
   );

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { pdfEngine, pdfViews } from 'react-native-pdf';
@@ -28,15 +28,6 @@ export async function expectPage(page: number) {
   expect([...new Set(shown)]).toEqual([page]);
 }
 
-export const untilProcessed = (teacher, id: string) =>
-  waitFor(
-    async () =>
-      expect(await teacher.call('getMaterial', { params: { id } })).toMatchObject({
-        processing: 'ready',
-      }),
-    { timeout: 60_000, interval: 250 },
-  );
-
 /** Takes the pages' texts, or a whole PDF. */
 export async function openBook(pages: (string | PageSpec)[] | Buffer = LESSONS) {
   const [teacher, student] = [await school.teacher(), await school.student()];
@@ -44,7 +35,7 @@ export async function openBook(pages: (string | PageSpec)[] | Buffer = LESSONS) 
   const pdf = Array.isArray(pages) ? await makePdf(pages) : pages;
   const { id, pageCount } = await teacher.upload(pdf, { groupIds: [group.id] });
   pdfEngine.pageCount = pageCount;
-  await untilProcessed(teacher, id);
+  await teacher.indexed({ id });
   await openApp(student, `read/${id}`);
   await press('Download');
   await layOut();
@@ -69,4 +60,3 @@ export const swipe = (by: number) =>
     { x: 300, y: 400, translationX: 0 },
     { x: 300 + by, y: 400, translationX: by, velocityX: by },
   );
-
