@@ -97,8 +97,12 @@ describe.each([
   });
 
   test("outlive the PDF viewer's drawing thread", () => {
-    const application = read('android/app/src/main/java/org/studentteacher/textbook/MainApplication.kt');
-    expect(application).toMatch(/super\.onCreate\(\)[^]+thread\.name != "PDF renderer"[^]+loadReactNative\(this\)/);
+    const application = read(
+      'android/app/src/main/java/org/studentteacher/textbook/MainApplication.kt',
+    );
+    expect(application).toMatch(
+      /super\.onCreate\(\)[^]+thread\.name != "PDF renderer"[^]+loadReactNative\(this\)/,
+    );
   });
 
   test('may check for messages in the background', () => {

@@ -24,6 +24,7 @@ import {
   printOf,
   selectWithMouse,
   shareBook,
+  sheet,
   test,
 } from './reading';
 
@@ -96,10 +97,9 @@ test('a long press selects a word, and its handles reach further at any zoom', a
   await expect(button(page, 'Yellow')).toBeVisible();
   await expectAccessible(page);
   await dragHandle('end', 'Hooke', 'slice');
+  const fitted = (await sheet(page).boundingBox())!.width;
   await page.keyboard.press('+');
-  await expect
-    .poll(async () => (await page.getByRole('img', { name: 'Page 5' }).boundingBox())!.width)
-    .toBe(585);
+  await expect.poll(async () => (await sheet(page).boundingBox())!.width).toBe(fitted * 1.5);
   await dragHandle('start', 'Hooke', 'Robert');
   await button(page, 'Copy').click();
   await expect(text(page, 'Copied')).toBeVisible();

@@ -29,7 +29,9 @@ export function AndroidPage(props: PdfPageProps): ReactNode {
     if (props.focused) replace();
   }
   return (
-    loaded === props.page && <LoadedPage key={`${loaded} ${generation}`} {...props} onReload={replace} />
+    loaded === props.page && (
+      <LoadedPage key={`${loaded} ${generation}`} {...props} onReload={replace} />
+    )
   );
 }
 
@@ -70,7 +72,12 @@ function LoadedPage({ onReload, ...props }: PdfPageProps & { onReload: () => voi
   const shared = { uri: file as string, page, size, frame, tone, onReload };
   return (
     <>
-      <Picture {...shared} pixels={quick} onLoad={() => setPainted(true)} onError={() => props.onError(page)} />
+      <Picture
+        {...shared}
+        pixels={quick}
+        onLoad={() => setPainted(true)}
+        onError={() => props.onError(page)}
+      />
       {painted && magnified && quick < sharp && <Picture {...shared} pixels={sharp} seeThrough />}
     </>
   );
@@ -87,11 +94,24 @@ interface PictureProps extends Pick<PdfPageProps, 'page' | 'frame' | 'tone'> {
   onError?: () => void;
 }
 
-function Picture({ uri, page, size, pixels, frame, tone, seeThrough, ...on }: PictureProps): ReactNode {
+function Picture({
+  uri,
+  page,
+  size,
+  pixels,
+  frame,
+  tone,
+  seeThrough,
+  ...on
+}: PictureProps): ReactNode {
   const loads = useRef(0);
   const width = pixels / PixelRatio.get();
   return (
-    <ScaledSheet size={{ width, height: (width * size.height) / size.width }} visible {...{ frame, tone }}>
+    <ScaledSheet
+      size={{ width, height: (width * size.height) / size.width }}
+      visible
+      {...{ frame, tone }}
+    >
       <NativeView
         uri={uri}
         firstPage={page}

@@ -32,7 +32,11 @@ export interface Memory {
   HEAPU8: Uint8Array<ArrayBuffer>;
 }
 
-export function findMissingGlyphs(pdfium: WrappedPdfiumModule, memory: Memory, page: number): Glyph[] {
+export function findMissingGlyphs(
+  pdfium: WrappedPdfiumModule,
+  memory: Memory,
+  page: number,
+): Glyph[] {
   const text = pdfium.FPDFText_LoadPage(page);
   const at = memory.wasmExports.malloc(SCRATCH_BYTES);
   const read = (): DataView => new DataView(memory.HEAPU8.buffer, at, SCRATCH_BYTES);
@@ -47,13 +51,24 @@ export function findMissingGlyphs(pdfium: WrappedPdfiumModule, memory: Memory, p
     const [x, y] = [read().getFloat64(0, true), read().getFloat64(8, true)];
     pdfium.FPDFText_GetMatrix(text, index, at);
     const size = pdfium.FPDFText_GetFontSize(text, index);
-    const [a = 0, b = 0, c = 0, d = 0] = [0, 4, 8, 12].map((byte) => size * read().getFloat32(byte, true));
-    const [origin, across, down] = [displayed(x, y), displayed(x + a, y + b), displayed(x - c, y - d)];
-    const axes = [across, down].flatMap(([toX, toY]) => [(toX - origin[0]) / EM, (toY - origin[1]) / EM]);
+    const [a = 0, b = 0, c = 0, d = 0] = [0, 4, 8, 12].map(
+      (byte) => size * read().getFloat32(byte, true),
+    );
+    const [origin, across, down] = [
+      displayed(x, y),
+      displayed(x + a, y + b),
+      displayed(x - c, y - d),
+    ];
+    const axes = [across, down].flatMap(([toX, toY]) => [
+      (toX - origin[0]) / EM,
+      (toY - origin[1]) / EM,
+    ]);
     pdfium.FPDFText_GetFillColor(text, index, at, at + 4, at + 8, at + 12);
     const color = `rgb(${[0, 4, 8].map((byte) => read().getUint32(byte, true)).join()})`;
     const length = pdfium.FPDFText_GetFontInfo(text, index, at, SCRATCH_BYTES, 0);
-    const name = String.fromCharCode(...memory.HEAPU8.subarray(at, at + Math.min(length, SCRATCH_BYTES)));
+    const name = String.fromCharCode(
+      ...memory.HEAPU8.subarray(at, at + Math.min(length, SCRATCH_BYTES)),
+    );
     const family = SANS_SERIF.test(name) ? 'sans-serif' : 'serif';
     return { character, family, color, matrix: new DOMMatrix([...axes, ...origin]) };
   }
@@ -66,7 +81,9 @@ export function findMissingGlyphs(pdfium: WrappedPdfiumModule, memory: Memory, p
     const font = pdfium.FPDFTextObj_GetFont(object);
     if (pdfium.FPDFFont_GetIsEmbedded(font) === 0) unembedded.push({ index, character, font });
   }
-  const missing = new Set(unembedded.flatMap(({ character, font }) => (CJK.test(character) ? font : [])));
+  const missing = new Set(
+    unembedded.flatMap(({ character, font }) => (CJK.test(character) ? font : [])),
+  );
   const glyphs = unembedded
     .filter(({ font }) => missing.has(font))
     .map(({ index, character }) => glyphAt(index, character));
@@ -75,7 +92,11 @@ export function findMissingGlyphs(pdfium: WrappedPdfiumModule, memory: Memory, p
   return glyphs;
 }
 
-export function withGlyphs(picture: ImageData, glyphs: Glyph[], request: PaintRequest): ImageBitmap {
+export function withGlyphs(
+  picture: ImageData,
+  glyphs: Glyph[],
+  request: PaintRequest,
+): ImageBitmap {
   const canvas = new OffscreenCanvas(picture.width, picture.height);
   const context = canvas.getContext('2d');
   if (!context) throw new Error('The browser gave no canvas');

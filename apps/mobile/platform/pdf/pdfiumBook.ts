@@ -63,7 +63,9 @@ export function openPdfiumBook(pdfium: WrappedPdfiumModule, file: Blob): PdfiumB
       const painted = new Uint8ClampedArray(runtime.HEAPU8.buffer, pixels, bytes);
       const picture = new ImageData(painted, width, height);
       try {
-        return glyphs.length > 0 ? withGlyphs(picture, glyphs, request) : await createImageBitmap(picture);
+        return glyphs.length > 0
+          ? withGlyphs(picture, glyphs, request)
+          : await createImageBitmap(picture);
       } finally {
         pdfium.FPDFBitmap_Destroy(bitmap);
         free(pixels);

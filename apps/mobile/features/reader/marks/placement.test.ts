@@ -44,26 +44,25 @@ test('a mark follows its words when a new version moves them, and has no place i
   expect(followWords(mark, after)!.rects).toEqual(
     passageOf(after, findPassage(after, 'drink')!).rects,
   );
-  expect(followWords(mark, await pageOf('Other words lie here.'))).toBeNull();
+  expect(followWords(mark, { ...after, text: after.text.replace('drink', 'sleep') })).toBeNull();
 });
 
-test.each(['ecient ow', 'e\uf001cient \u0003ow', 'e cient ow'])(
-  'a mark stored as %j, before its ligatures could be read, stays on its words',
-  async (passage) => {
-    const page = await pageOf('An efficient flow of water.');
-    const mark = markOf({ ...passageOf(page, findPassage(page, 'efficient flow')!), passage });
+test('a mark stored before its ligatures could be read stays on its words', async () => {
+  const page = await pageOf('An efficient flow of flame.\nThe word ame.');
+  const stored = (words: string, passage: string) =>
+    markOf({ ...passageOf(page, findPassage(page, words)!), passage });
+  for (const passage of ['ecient ow', 'e\uf001cient \u0003ow', 'e cient ow']) {
+    const mark = stored('efficient flow', passage);
     expect(followWords(mark, page)).toBe(mark);
-  },
-);
-
-test('a word without its ligature is not moved to another that spells the same', async () => {
-  const page = await pageOf('A flame.\nThe word ame.');
-  const mark = markOf({ ...passageOf(page, findPassage(page, 'flame')!), passage: 'ame' });
-  expect(followWords(mark, page)!.rects[0]!.y).toBe(mark.rects[0]!.y);
+  }
+  const short = stored('flame', 'ame');
+  expect(followWords(short, page)!.rects[0]!.y).toBe(short.rects[0]!.y);
 });
 
 test('every mark on the same words can be reached from any other', () => {
-  const [a, b, c] = [0.1, 0.12, 0.14].map((x) => markOf({ rects: [{ x, y: 0.5, w: 0.1, h: 0.02 }] }));
+  const [a, b, c] = [0.1, 0.12, 0.14].map((x) =>
+    markOf({ rects: [{ x, y: 0.5, w: 0.1, h: 0.02 }] }),
+  );
   const below = markOf({ rects: [{ x: 0.1, y: 0.519, w: 0.1, h: 0.02 }] });
   const marks = [a, b, below, c];
   expect(marks.map((mark) => marks.indexOf(markBeneath(marks, mark)!))).toEqual([1, 3, -1, 0]);

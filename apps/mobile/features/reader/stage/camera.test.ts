@@ -1,6 +1,16 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { fitColumn, fitPage, fitPart, MAX_ZOOM, reveal, settle, toPage, visibleRegion, zoomAbout } from './camera';
+import {
+  fitColumn,
+  fitPage,
+  fitPart,
+  MAX_ZOOM,
+  reveal,
+  settle,
+  toPage,
+  visibleRegion,
+  zoomAbout,
+} from './camera';
 
 const between = (min: number, max: number) => fc.double({ min, max, noNaN: true });
 const size = (min: number, max: number) =>
@@ -61,20 +71,37 @@ test('any point of a page can be brought into view above the sheet, at any zoom'
   );
 });
 
-const parts = fc
-  .record({ x: between(0, 0.2), y: between(0, 0.2), w: between(0.5, 0.8), h: between(0.5, 0.8) });
+const parts = fc.record({
+  x: between(0, 0.2),
+  y: between(0, 0.2),
+  w: between(0.5, 0.8),
+  h: between(0.5, 0.8),
+});
 const trimmed = fc
   .record({ page: size(300, 1000), viewport: size(320, 2000), part: parts })
-  .map(({ page, viewport, part }) => ({ part, viewport, covered: 0, ...fitPart(page, part, viewport, false) }));
+  .map(({ page, viewport, part }) => ({
+    part,
+    viewport,
+    covered: 0,
+    ...fitPart(page, part, viewport, false),
+  }));
 
 test('a trimmed page shows all of its print, as large as it fits', () => {
   check(
     fc.property(trimmed, cameras, (scene, camera) => {
       const { part, frame, viewport } = scene;
       const seen = visibleRegion(settle({ ...camera, zoom: 1 }, scene), scene);
-      const cut = [seen.x - part.x, seen.y - part.y, part.x + part.w - seen.x - seen.w, part.y + part.h - seen.y - seen.h];
+      const cut = [
+        seen.x - part.x,
+        seen.y - part.y,
+        part.x + part.w - seen.x - seen.w,
+        part.y + part.h - seen.y - seen.h,
+      ];
       expect(Math.max(...cut)).toBeLessThan(0.004);
-      const spare = [viewport.width - frame.width * part.w, viewport.height - frame.height * part.h];
+      const spare = [
+        viewport.width - frame.width * part.w,
+        viewport.height - frame.height * part.h,
+      ];
       expect(Math.min(...spare)).toBeLessThan(22);
     }),
   );
@@ -83,8 +110,15 @@ test('a trimmed page shows all of its print, as large as it fits', () => {
 test('a column fills the width, and the line under the finger stays there', () => {
   const viewport = { width: 390, height: 680 };
   const part = { x: 0.06, y: 0.04, w: 0.88, h: 0.94 };
-  const scene = { viewport, covered: 0, ...fitPart({ width: 612, height: 792 }, part, viewport, false) };
-  const [rest, finger] = [{ x: 0, y: 0, zoom: 1 }, { x: 40, y: 300 }];
+  const scene = {
+    viewport,
+    covered: 0,
+    ...fitPart({ width: 612, height: 792 }, part, viewport, false),
+  };
+  const [rest, finger] = [
+    { x: 0, y: 0, zoom: 1 },
+    { x: 40, y: 300 },
+  ];
   const fitted = settle(fitColumn(rest, { x: 0.073, w: 0.275 }, finger, scene), scene);
   expect(toPage({ x: 8, y: 0 }, fitted, scene).x).toBeCloseTo(0.073, 3);
   expect(toPage({ x: 382, y: 0 }, fitted, scene).x).toBeCloseTo(0.348, 3);

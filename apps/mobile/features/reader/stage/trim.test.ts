@@ -24,7 +24,9 @@ const holds = (box: Rect, { x, y, w, h }: Rect) =>
   box.x <= x && box.y <= y && box.x + box.w >= x + w - 1e-9 && box.y + box.h >= y + h - 1e-9;
 
 test('facing pages, and short ones, are trimmed to one size, and a wide page alone gets more', async () => {
-  const pages = Array.from({ length: 12 }, (_, at): [number, string][] => [[at % 2 ? 130 : 70, lines(40)]]);
+  const pages = Array.from({ length: 12 }, (_, at): [number, string][] => [
+    [at % 2 ? 130 : 70, lines(40)],
+  ]);
   pages[4] = [[70, 'The end of a chapter.']];
   pages[7] = [[30, lines(40, `${LINE} and on and on and on`)]];
   const book = await bookOf(pages);
@@ -54,21 +56,37 @@ test('no print is ever trimmed away', () => {
   const size = { width: 600, height: 800 };
   const sizes = fc.constantFrom(size, { width: 800, height: 600 });
   fc.assert(
-    fc.property(rect, fc.array(rect, { minLength: 1, maxLength: 3 }), sizes, (usual, rects, own) => {
-      const page = { size: own, blocks: rects.map((rect) => ({ kind: 'picture', start: 0, end: 0, rect })) };
-      const box = trimmedBox({ size, even: usual, odd: usual }, 1, page);
-      return holds(box, printedArea(page)!) && holds(WHOLE_PAGE, box);
-    }),
+    fc.property(
+      rect,
+      fc.array(rect, { minLength: 1, maxLength: 3 }),
+      sizes,
+      (usual, rects, own) => {
+        const page = {
+          size: own,
+          blocks: rects.map((rect) => ({ kind: 'picture', start: 0, end: 0, rect })),
+        };
+        const box = trimmedBox({ size, even: usual, odd: usual }, 1, page);
+        return holds(box, printedArea(page)!) && holds(WHOLE_PAGE, box);
+      },
+    ),
     { seed: 1, numRuns: 2000 },
   );
 });
 
 test('the column under a point is found, whatever runs across both', async () => {
   const half = lines(30, 'the quick brown fox jumps over the lazy dog');
-  const book = await bookOf([[[50, `${LINE}\n\n${half}`], [310, `\n\n${half}`]]]);
+  const book = await bookOf([
+    [
+      [50, `${LINE}\n\n${half}`],
+      [310, `\n\n${half}`],
+    ],
+  ]);
   const page = await book.page(1);
   const [left, right] = [0.1, 0.6].map((x) => columnAt(page, { x, y: 0.17 })!);
-  expect([left.x * 600, right.x * 600]).toEqual([expect.closeTo(50, -0.5), expect.closeTo(310, -0.5)]);
+  expect([left.x * 600, right.x * 600]).toEqual([
+    expect.closeTo(50, -0.5),
+    expect.closeTo(310, -0.5),
+  ]);
   expect(left.w).toBeCloseTo(right.w);
   expect(left.w).toBeLessThan(0.42);
   expect(columnAt(page, { x: 0.6, y: 0.95 })).toBeUndefined();
