@@ -1,7 +1,6 @@
 import type { Book, PageText } from '@textbook/book-text';
 import type { Annotation } from '@textbook/contract';
-import { useCallback, useMemo } from 'react';
-import { useResolved } from '@/components/useResolved';
+import { useMemo } from 'react';
 import { useRecord } from '@/data';
 import { followWords } from './placement';
 
@@ -19,11 +18,9 @@ export function useVersions({ materialId, version }: BookVersion): {
   return { replaced: version > 1 || outdated, outdated };
 }
 
-/** Whether a mark on this page can have been made in another file, and the page's text can tell. */
-function useCanStray(copy: BookVersion, book: Book, page: number): boolean {
-  const { extracted, scan } = book.header;
-  return useVersions(copy).replaced && extracted && !scan.pending.includes(page);
-}
+/** Whether the index has all of a page's words yet. */
+const isRead = ({ header: { extracted, scan } }: Book, page: number): boolean =>
+  extracted && !scan.pending.includes(page);
 
 interface PageMarks {
   /** On the words that they were made on, wherever those now stand. */
@@ -39,7 +36,7 @@ export function usePageMarks(
   text: PageText | undefined,
   all: readonly Annotation[],
 ): PageMarks {
-  const canStray = useCanStray(copy, book, page);
+  const canStray = useVersions(copy).replaced && isRead(book, page);
   return useMemo(() => {
     const found: PageMarks = { marks: [], strays: [] };
     for (const mark of all) {
@@ -54,14 +51,8 @@ export function usePageMarks(
   }, [all, book, page, text, canStray]);
 }
 
-/** The same for one mark in a list. */
-export function useIsStray(copy: BookVersion, book: Book, mark: Annotation): boolean {
-  const canStray = useCanStray(copy, book, mark.page);
-  const { value } = useResolved(
-    useCallback(
-      async () => canStray && followWords(mark, await book.page(mark.page)) === null,
-      [book, mark, canStray],
-    ),
-  );
-  return mark.page > book.pageCount || value === true;
+/** The same for one mark of a book whose file has been replaced. */
+export async function isStray(book: Book, mark: Annotation): Promise<boolean> {
+  if (mark.page > book.pageCount) return true;
+  return isRead(book, mark.page) && followWords(mark, await book.page(mark.page)) === null;
 }

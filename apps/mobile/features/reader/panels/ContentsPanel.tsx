@@ -62,7 +62,12 @@ export function ContentsPanel({
       {tab === 'outline' && <OutlineList {...shared} />}
       {tab === 'bookmarks' && <BookmarkList {...shared} />}
       {tab === 'notes' && (
-        <NoteList {...{ copy, book }} annotations={rest.annotations} onOpen={onOpenMark} onEdit={onEditMark} />
+        <NoteList
+          {...{ copy, book }}
+          annotations={rest.annotations}
+          onOpen={onOpenMark}
+          onEdit={onEditMark}
+        />
       )}
     </View>
   );

@@ -64,7 +64,11 @@ export function NoteList({ copy, book, annotations, onOpen, onEdit }: Props): Re
   );
 }
 
-function StrayRemark({ copy, book, mark }: Pick<Props, 'copy' | 'book'> & { mark: Annotation }): ReactNode {
+function StrayRemark({
+  copy,
+  book,
+  mark,
+}: Pick<Props, 'copy' | 'book'> & { mark: Annotation }): ReactNode {
   const { t } = useTranslation('reader');
   const { outdated } = useVersions(copy);
   const { value: stray } = useResolved(useCallback(() => isStray(book, mark), [book, mark]));
