@@ -153,8 +153,9 @@ test('grades and their export', async ({ school, open }) => {
   await button(page, 'Edit assessment').click();
   await check(field(page, 'Maximum score'));
 
-  await page.goto(`${path}/scores/${id}/paste`);
+  await page.goto(`${path}/import?assessmentId=${id}`);
   await field(page, 'Cells from a spreadsheet').fill('Ana\t7\nZed\t4');
+  await button(page, 'Preview').click();
   await check(text(page, 'Replaces 9'));
 
   await page.goto(path);

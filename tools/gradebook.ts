@@ -6,12 +6,48 @@ import {
   englishLabels,
   exportOffice,
   exportPrint,
+  findSheet,
+  layOutSheet,
+  previewImport,
+  readSheetFile,
   type ExportOptions,
+  type Gradebook,
 } from '@textbook/gradebook';
 import { typedPath } from './typed-path';
 
-const USAGE =
-  'Usage: npm run -s gradebook -- FILE.json OUT.xlsx|OUT.docx|OUT.html [--comments] [--reports] [--letter] [--by-last-name]';
+const USAGE = `Usage: npm run -s gradebook -- FILE.json OUT.xlsx|OUT.docx|OUT.html [--comments] [--reports] [--letter] [--by-last-name]
+       npm run -s gradebook -- import FILE.json SHEET [TITLE]`;
+
+async function readGradebook(path: string): Promise<Gradebook> {
+  const gradebook = JSON.parse(new TextDecoder().decode(await readFile(typedPath(path))));
+  if (
+    !gradebook?.group ||
+    ![gradebook.students, gradebook.assessments, gradebook.grades].every(Array.isArray)
+  ) {
+    throw new Error(
+      `${path} is not a gradebook: it needs group, students, assessments and grades.`,
+    );
+  }
+  return gradebook;
+}
+
+/** Prints the scores that the import's preview offers before the teacher changes anything. */
+async function printImport([input, path, title]: string[]): Promise<void> {
+  if (!input || !path) throw new Error(USAGE);
+  const table = buildTable(await readGradebook(input), { locale: 'en', order: 'first' });
+  const into = table.columns.find(({ heading, assessment }) =>
+    [heading, assessment.title].includes(title ?? ''),
+  )?.assessment.id;
+  if (title && !into) throw new Error(`${input} has no assessment called "${title}".`);
+  const sheet = findSheet(await readSheetFile(await readFile(typedPath(path)), table), table, into);
+  const placements = sheet
+    ? previewImport(layOutSheet(sheet, table, { into }), table).placements
+    : [];
+  const placed = placements.flatMap(({ studentId, assessment, after: { score } }) =>
+    typeof score === 'number' ? { studentId, assessmentId: assessment.id, score } : [],
+  );
+  console.log(JSON.stringify({ placed }));
+}
 
 async function main(): Promise<void> {
   const flag = { type: 'boolean', default: false } as const;
@@ -19,6 +55,7 @@ async function main(): Promise<void> {
     options: { comments: flag, reports: flag, letter: flag, 'by-last-name': flag },
     allowPositionals: true,
   });
+  if (positionals[0] === 'import') return printImport(positionals.slice(1));
   const [input, output = ''] = positionals;
   const format = extname(output).slice(1).toLowerCase();
   if (!input || (format !== 'xlsx' && format !== 'docx' && format !== 'html'))
@@ -32,16 +69,7 @@ async function main(): Promise<void> {
     locale: 'en',
     labels: englishLabels,
   };
-  const gradebook = JSON.parse(new TextDecoder().decode(await readFile(typedPath(input))));
-  if (
-    !gradebook?.group ||
-    ![gradebook.students, gradebook.assessments, gradebook.grades].every(Array.isArray)
-  ) {
-    throw new Error(
-      `${input} is not a gradebook: it needs group, students, assessments and grades.`,
-    );
-  }
-  const table = buildTable(gradebook, {
+  const table = buildTable(await readGradebook(input), {
     locale: 'en',
     order: values['by-last-name'] ? 'last' : 'first',
   });

@@ -8,7 +8,8 @@ declare module '@/components/navigation' {
     SendMarks: { groupId: string; assessmentId: string };
     Grading: { groupId: string };
     LostMarks: undefined;
-    PasteScores: { groupId: string; assessmentId: string };
+    /** With an assessment, the sheet is taken to be about that one. */
+    ImportScores: { groupId: string; assessmentId?: string };
     StudentGrades: { groupId: string; studentId: string };
     /** With a student, it starts on that student's report. */
     GradeExport: { groupId: string; studentId?: string };

@@ -1,9 +1,9 @@
-import type { PasteProblem } from '@textbook/gradebook';
+import type { ScoreProblem } from '@textbook/gradebook';
 import { useTranslation } from 'react-i18next';
 import { useNotation } from './useGradebook';
 
 /** Says why a typed or pasted score was not taken. */
-export function useProblemText(): (problem: PasteProblem, maxScore: number) => string {
+export function useProblemText(): (problem: ScoreProblem, maxScore: number) => string {
   const { t } = useTranslation('grades');
   const notation = useNotation();
   return (problem, maxScore) =>

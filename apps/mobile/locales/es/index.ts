@@ -13,6 +13,7 @@ import messages from './messages';
 import reader from './reader';
 import schedule from './schedule';
 import settings from './settings';
+import sheets from './sheets';
 import term from './term';
 import textView from './textView';
 import wall from './wall';
@@ -33,6 +34,7 @@ export const es = {
   reader,
   schedule,
   settings,
+  sheets,
   term,
   textView,
   wall,

@@ -87,9 +87,3 @@ export function parseMark(typed: string, maxScore: number): MarkReading {
   const reading = parseScore(late ? rest : typed, maxScore);
   return 'problem' in reading ? reading : { ...reading, status: null, late };
 }
-
-/** Whether this is meant as a score, right or wrong. */
-export function looksLikeScore(typed: string): boolean {
-  const reading = parseScore(typed, Infinity);
-  return 'problem' in reading ? reading.problem !== 'notANumber' : reading.score !== null;
-}

@@ -3,22 +3,23 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { Routes } from '@/components/navigation';
-import { Button, Column, Screen, Segmented, type HeaderAction } from '@/components/ui';
+import { Button, Column, Screen, Segmented, useIsWide, type HeaderAction } from '@/components/ui';
 import { useAccount } from '@/data';
 import { attempt } from '@/features/errors';
 import { ArchivedNotice } from '../ArchivedNotice';
 import { forGroup } from '../guards';
+import { UndoImport } from '../import/UndoImport';
 import { LostMarksNotice } from '../lost/LostMarksNotice';
+import { ClassTable } from '../table/ClassTable';
 import { useGradeTable } from '../useGradebook';
 import { AssessmentList } from './AssessmentList';
-import { GradeGrid } from './GradeGrid';
 import { StudentList } from './StudentList';
 
-const views = { assessments: AssessmentList, students: StudentList, overview: GradeGrid };
+const views = { assessments: AssessmentList, students: StudentList, overview: ClassTable };
 const viewNames = Object.keys(views) as (keyof typeof views)[];
 
 export const GradesScreen = forGroup<Routes['Grades']>(function Grades({ group, groupId }) {
-  const { t } = useTranslation('grades');
+  const { t } = useTranslation(['grades', 'sheets']);
   const navigation = useNavigation();
   const account = useAccount();
   const table = useGradeTable(group);
@@ -32,33 +33,48 @@ export const GradesScreen = forGroup<Routes['Grades']>(function Grades({ group, 
     label: t('export.title'),
     onPress: () => navigation.navigate('GradeExport', { groupId }),
   };
+  const importing: HeaderAction = {
+    icon: 'download-outline',
+    label: t('sheets:title'),
+    onPress: () => navigation.navigate('ImportScores', { groupId }),
+  };
+  const adding: HeaderAction = {
+    icon: 'add',
+    label: t('assessment.add'),
+    onPress: () => navigation.navigate('AssessmentForm', { groupId }),
+  };
+  // A spreadsheet has a use for all the height, so its buttons join the header.
+  const isSpreadsheet = useIsWide() && view === 'overview';
+  const actions = [
+    !group.archived && importing,
+    (isCramped || isSpreadsheet) && exporting,
+    !group.archived && isSpreadsheet && adding,
+  ].filter((action) => action !== false);
 
   return (
     <Screen
       title={t('title')}
       subline={group.name}
-      actions={isCramped ? [exporting] : []}
+      actions={actions}
+      width={view === 'overview' ? 'full' : 'reading'}
       scroll={false}
       footer={
-        <View className="flex-row flex-wrap gap-2">
-          {!isCramped && <Button variant="secondary" className="grow" {...exporting} />}
-          {!group.archived && (
-            <Button
-              icon="add"
-              label={t('assessment.add')}
-              className="grow"
-              onPress={() => navigation.navigate('AssessmentForm', { groupId })}
-            />
-          )}
-        </View>
+        !isSpreadsheet && (
+          <View className="flex-row flex-wrap gap-2">
+            {!isCramped && <Button variant="secondary" className="grow" {...exporting} />}
+            {!group.archived && <Button className="grow" {...adding} />}
+          </View>
+        )
       }
     >
       <Column className="gap-2 pb-2">
         <ArchivedNotice group={group} />
         <LostMarksNotice />
+        <UndoImport groupId={groupId} />
         <Segmented
           label={t('view')}
           hideLabel
+          className="w-full max-w-[720px] self-center"
           options={viewNames.map((value) => ({ value, label: t(value) }))}
           value={view}
           onChange={setView}

@@ -19,16 +19,17 @@ import { useAccount } from '@/data';
 import { attempt } from '@/features/errors';
 import { ArchivedNotice } from '../ArchivedNotice';
 import { forAssessment } from '../guards';
+import { useColumnPaste } from '../import/pastedCells';
+import { UndoImport } from '../import/UndoImport';
 import { NoStudents } from '../NoStudents';
 import { useNotation, useRoster } from '../useGradebook';
 import { ClassFigures } from './ClassFigures';
 import { CommentDialog } from './CommentDialog';
 import { ScoreRow } from './ScoreRow';
-import { useColumnPaste } from './useColumnPaste';
 import { useFocusChain } from './useFocusChain';
 
 function useActions({ id: assessmentId, groupId, title }: Assessment): HeaderAction[] {
-  const { t } = useTranslation(['grades', 'term', 'common']);
+  const { t } = useTranslation(['grades', 'sheets', 'term', 'common']);
   const navigation = useNavigation();
   const goBack = useGoBack();
   const account = useAccount();
@@ -55,8 +56,8 @@ function useActions({ id: assessmentId, groupId, title }: Assessment): HeaderAct
       actions: [
         {
           icon: 'clipboard-outline',
-          label: t('paste.title'),
-          onPress: () => navigation.navigate('PasteScores', params),
+          label: t('sheets:title'),
+          onPress: () => navigation.navigate('ImportScores', params),
         },
         {
           icon: 'send-outline',
@@ -96,6 +97,7 @@ export const ScoresScreen = forAssessment(function Scores({ group, assessment })
   const header = (
     <View className="gap-3 pb-3">
       <ArchivedNotice group={group} />
+      <UndoImport groupId={group.id} />
       <Segmented
         label={t('view')}
         hideLabel

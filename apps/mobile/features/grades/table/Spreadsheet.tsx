@@ -1,0 +1,205 @@
+import type { Assessment } from '@textbook/contract';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View, type TextInput } from 'react-native';
+import { Chip, Column, GUTTER, useTextScale } from '@/components/ui';
+import { copyText } from '@/platform/clipboard';
+import { haptics } from '@/platform/haptics';
+import type { ViewProps } from '../overview/view';
+import { useNotation } from '../useGradebook';
+import { CellBar } from './CellBar';
+import { CellInput } from './CellInput';
+import { ColumnPager } from './ColumnPager';
+import { headingWidth, useColumnWindow } from './columnWindow';
+import { moveCursor, type Key } from './cursor';
+import { percentColumn, useTotalColumns, type Row } from './figures';
+import { Headings } from './Headings';
+import { Line } from './Line';
+import { SheetRow, type RowLayout } from './SheetRow';
+import { useBlockPaste, useHistory } from './useBlockPaste';
+import { useCellEditor } from './useCellEditor';
+import { useRowInView, useSidewaysWheel } from './useScrolling';
+
+const ROW_HEIGHT = 44;
+const NAME_WIDTH = 210;
+const CELL_WIDTH = { min: 72, max: 220 };
+const TOTAL_WIDTHS = [80, 110];
+
+const sum = (widths: number[]): number => widths.reduce((total, width) => total + width, 0);
+const keyOf = ({ student }: Row): string => student.id;
+
+/** The class table on a wide screen, edited like a spreadsheet. */
+export function Spreadsheet({ group, table, width }: ViewProps & { width: number }): ReactNode {
+  const { t } = useTranslation('sheets');
+  const notation = useNotation();
+  const textScale = useTextScale();
+  const input = useRef<TextInput>(null);
+  const [showsPercents, setShowsPercents] = useState(false);
+  const { rows, columns } = table;
+  const readOnly = group.archived;
+
+  const height = ROW_HEIGHT * textScale;
+  const totals = useTotalColumns(table).map((column, at) => ({
+    ...column,
+    width: (TOTAL_WIDTHS[at] ?? 0) * textScale,
+  }));
+  const totalWidths = totals.map(({ width }) => width);
+  const needed = useMemo(
+    () => columns.map(({ heading }) => Math.max(CELL_WIDTH.min, headingWidth(heading)) * textScale),
+    [columns, textScale],
+  );
+  const paged = useColumnWindow(needed, width - NAME_WIDTH - sum(totalWidths), CELL_WIDTH.max);
+  const { first, widths } = paged;
+  const shown = columns
+    .slice(first, first + widths.length)
+    .map((column, at) => ({
+      ...percentColumn(column, first + at),
+      index: first + at,
+      width: widths[at] ?? 0,
+    }));
+
+  // Held by ids, so that a student who joins meanwhile does not push another under the cursor.
+  const [selected, setSelected] = useState<{ studentId?: string; assessmentId?: string }>({});
+  const chosenColumn = columns.findIndex(
+    ({ assessment }) => assessment.id === selected.assessmentId,
+  );
+  const cursor = {
+    row: Math.max(
+      0,
+      rows.findIndex(({ student }) => student.id === selected.studentId),
+    ),
+    column: Math.max(first, Math.min(first + widths.length - 1, chosenColumn)),
+  };
+  const row = rows[cursor.row] as Row;
+  const assessment = columns[cursor.column]?.assessment as Assessment;
+  const history = useHistory(group.id);
+  const editor = useCellEditor(assessment, row.student.id, (change) => history.record([change]));
+  const { list, scrolling, reveal } = useRowInView<Row>(height);
+  const wheel = useSidewaysWheel(paged.shift);
+
+  useBlockPaste({
+    groupId: group.id,
+    table,
+    cursor,
+    history,
+    takes(text) {
+      const isBlock = editor.mode === 'ready' || /[\t\r\n]/.test(text.trim());
+      const isTaken = !readOnly && isBlock && input.current?.isFocused() === true;
+      if (isTaken && editor.mode !== 'ready') editor.cancel();
+      return isTaken;
+    },
+  });
+
+  function move(key: Key): boolean {
+    const next = moveCursor(cursor, key, rows.length, columns.length);
+    if (!next) return false;
+    if (editor.mode !== 'ready' && editor.problem) {
+      haptics.error();
+      return true;
+    }
+    editor.commit();
+    setSelected({
+      studentId: rows[next.row]?.student.id,
+      assessmentId: columns[next.column]?.assessment.id,
+    });
+    paged.reveal(next.column);
+    reveal(next.row);
+    return true;
+  }
+
+  const select = useRef<RowLayout['onSelect']>(undefined);
+  useEffect(() => {
+    select.current = (studentId, assessmentId) => {
+      const isAgain = studentId === selected.studentId && assessmentId === selected.assessmentId;
+      if (isAgain && !readOnly) editor.edit();
+      setSelected({ studentId, assessmentId });
+      reveal(rows.findIndex(({ student }) => student.id === studentId));
+      input.current?.focus();
+    };
+  });
+
+  const next: RowLayout = {
+    groupId: group.id,
+    height,
+    columns: shown.map(({ assessment, heading, index, width }) => ({
+      assessment: assessment as Assessment,
+      heading,
+      index,
+      width,
+    })),
+    totalWidths,
+    showsPercents,
+    onSelect: (...cell) => select.current?.(...cell),
+  };
+  const layout = useLastEqual(next);
+  const renderRow = useCallback(
+    ({ item }: { item: Row }) => <SheetRow row={item} layout={layout} />,
+    [layout],
+  );
+
+  const at = cursor.column - first;
+  const box = {
+    top: cursor.row * height,
+    right: sum([...widths.slice(at + 1), ...totalWidths]),
+    width: widths[at] ?? 0,
+    height,
+  };
+  return (
+    <View className="flex-1" {...wheel}>
+      <Column>
+        <View className="flex-row items-center gap-4">
+          <CellBar
+            assessment={assessment}
+            entry={row}
+            problem={editor.problem}
+            readOnly={readOnly}
+          />
+          <Chip
+            label={t('table.percents')}
+            selected={showsPercents}
+            onPress={() => setShowsPercents(!showsPercents)}
+          />
+          <ColumnPager columns={paged} />
+        </View>
+        <Headings groupId={group.id} columns={[...shown, ...totals]} showsMaxima={!showsPercents} />
+        <Line columns={[...shown, ...totals]} />
+      </Column>
+      <FlatList
+        ref={list}
+        data={rows}
+        keyExtractor={keyOf}
+        renderItem={renderRow}
+        getItemLayout={(_, index) => ({ length: height, offset: height * index, index })}
+        initialNumToRender={16}
+        windowSize={3}
+        removeClippedSubviews={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ width, marginLeft: GUTTER }}
+        ListHeaderComponentStyle={{ zIndex: 1 }}
+        ListHeaderComponent={
+          <CellInput
+            ref={input}
+            label={t('table.cell', { name: row.name, title: columns[cursor.column]?.heading })}
+            box={box}
+            editor={editor}
+            readOnly={readOnly}
+            onMove={move}
+            shortcuts={{
+              z: () => history.undo(),
+              c: () => void copyText(notation.mark(row.grades[cursor.column])),
+            }}
+          />
+        }
+        {...scrolling}
+      />
+    </View>
+  );
+}
+
+/** Keeps the earlier layout while the new one says the same. */
+function useLastEqual(layout: RowLayout): RowLayout {
+  const [kept, setKept] = useState(layout);
+  if (JSON.stringify(kept) === JSON.stringify(layout)) return kept;
+  setKept(layout);
+  return layout;
+}

@@ -1,0 +1,198 @@
+import type { Assessment } from '../gradebook';
+import type { GradeTable } from '../table';
+import { isMark, isWords, numberIn } from './cells';
+import { saysScore, SCORE_TERMS, type ColumnFacts } from './columnFacts';
+import type { HeadingReader } from './headings';
+import type { Identity } from './identityColumns';
+import { keyOf } from './words';
+
+/** Why a column that may hold scores is not taken unasked. */
+export type ColumnDoubt =
+  | 'unknownHeading'
+  | 'otherAssessment'
+  | 'severalAssessments'
+  | 'severalColumns'
+  | 'otherTitle'
+  | 'otherList'
+  | 'otherMaximum'
+  | 'overMaximum'
+  | 'mayBePercents'
+  | 'notScores';
+
+export type Verdict = { assessment: Assessment; outOf?: number } | { doubt: ColumnDoubt };
+
+export interface Evidence {
+  table: GradeTable;
+  /** The assessment that the sheet was pasted on. */
+  into?: Assessment;
+  columns: ColumnFacts[];
+  identity: Identity;
+  /** The tab's name, and the cells above the headings. */
+  titles: string[];
+  readHeading: HeadingReader;
+}
+
+const numbersIn = ({ cells }: ColumnFacts): number[] =>
+  cells.flatMap((cell) => numberIn(cell) ?? []);
+
+export const isPercents = ({ holds, term, named }: ColumnFacts): boolean =>
+  holds === 'percent' || (term === 'percent' && named.length === 0);
+
+/** Whole numbers that only rise may be the rows' or the students' numbers. */
+const rises = (numbers: number[]): boolean =>
+  numbers.every((number, at) => Number.isInteger(number) && number > (numbers[at - 1] ?? 0));
+
+const counts = (numbers: number[]): boolean =>
+  numbers.length > 2 && numbers.every((number, at) => number === at + 1);
+
+/** One score too high is a slip. More, or one among few, mean that the column has another scale. */
+function isOverMaximum(numbers: number[], maximum: number): boolean {
+  const [first, second] = numbers.filter((number) => number > maximum);
+  if (first === undefined || second !== undefined) return first !== undefined;
+  const couldBePercent = first <= 100;
+  return couldBePercent ? maximum > 50 || numbers.length < 10 : numbers.length < 3;
+}
+
+function checkContent(column: ColumnFacts, assessment: Assessment, { columns }: Evidence): Verdict {
+  const { maxScore } = assessment;
+  const { cells } = column;
+  const outOf = isPercents(column) ? 100 : undefined;
+  const numbers = numbersIn(column);
+  if (cells.filter(isMark).length * 2 < cells.length) return { doubt: 'notScores' };
+  if (column.maximaVary || (!outOf && (column.maxScore ?? maxScore) !== maxScore)) {
+    return { doubt: 'otherMaximum' };
+  }
+  if (column.maxScore !== maxScore || outOf) {
+    if (isOverMaximum(numbers, outOf ?? maxScore)) return { doubt: 'overMaximum' };
+    const areFractions =
+      (outOf ?? maxScore) > 2 && numbers.every((n) => n <= 1) && numbers.some((n) => n % 0.5 !== 0);
+    // Our own table of percents, as it is copied: one decimal everywhere, and then the average.
+    const areOurs =
+      !outOf &&
+      maxScore !== 100 &&
+      columns.some(({ term }) => term === 'summary') &&
+      numbers.length > 0 &&
+      cells.every((cell) => /^(\d+[.,]\d\b|\D)/.test(cell));
+    if (areFractions || areOurs) return { doubt: 'mayBePercents' };
+  }
+  return { assessment, outOf };
+}
+
+/** What the sheet's own title says it is about: an assessment, nothing, or `null` if that is in doubt. */
+function subjectOf({ table, into, titles, readHeading }: Evidence): Assessment | undefined | null {
+  const parts = titles.flatMap((title) => [title, ...title.split(/ [-–—] |[:,|]/)]);
+  const named = new Set(parts.flatMap((part) => readHeading(part.trim()).named));
+  const keys = titles.map((title) => ` ${keyOf(title)} `);
+  const mentions = (key: string): boolean => keys.some((title) => title.includes(` ${key} `));
+  if (!into) return named.size === 1 ? [...named][0]?.assessment : undefined;
+
+  const key = keyOf(into.title);
+  const others = table.columns
+    .map(({ assessment }) => keyOf(assessment.title))
+    .filter((other) => other !== key);
+  if (mentions(key))
+    return others.some((other) => other.includes(key) && mentions(other)) ? null : into;
+  // "Quiz 4" is not "Quiz 1", even if the gradebook has no Quiz 4.
+  const series = / \d+$/.test(key) ? key.replace(/\d+$/, '') : undefined;
+  const isSibling = keys.some((title) => series && /^\d/.test(title.split(` ${series}`)[1] ?? ''));
+  return isSibling || others.some(mentions) ? null : into;
+}
+
+/** The columns that could hold the scores of a sheet that is about one assessment. */
+function findUntitled({ columns, identity }: Evidence, open: number[], maxScore: number): number[] {
+  const at = (index: number): ColumnFacts => columns[index] as ColumnFacts;
+  const vague = open.filter((index) => at(index).named.length === 0);
+  const figures = open.filter((index) => at(index).holdsFigures);
+
+  for (const terms of SCORE_TERMS) {
+    const found = vague.filter((index) => {
+      const column = at(index);
+      const numbers = numbersIn(column);
+      if (!terms.includes(column.term) || (column.cells.length > 0 && column.cells.every(isWords)))
+        return false;
+      if (column.maxScore === maxScore) return true;
+      // A whole class with one "Grade" is in that school year.
+      if (column.term === 'grade')
+        return !/grade/i.test(column.title) || numbers.length < 2 || new Set(numbers).size > 1;
+      const isAlone = figures.every((other) => other === index || at(other).term);
+      return column.term === 'total' || column.term === 'percent' ? isAlone : true;
+    });
+    const points = found.filter((index) => !isPercents(at(index)));
+    if (found.length > 0) return points.length > 0 ? points : found;
+  }
+
+  // Without headings: the one column of figures that does not number the rows.
+  const names = Math.min(...identity.kinds.keys());
+  const unheaded = figures.filter((index) => {
+    const numbers = numbersIn(at(index));
+    const isBeforeNames = index < names && identity.kinds.size > 0;
+    return (
+      !at(index).isHeaded &&
+      !(isBeforeNames && numbers.length > 0 && rises(numbers)) &&
+      !counts(numbers)
+    );
+  });
+  if (figures.some((index) => at(index).isHeaded && !at(index).term)) return [];
+  const isLeftAlone =
+    unheaded.length === 1 && (unheaded[0] ?? 0) < names && identity.kinds.size > 0;
+  // Before the names, whole numbers that all differ may be seats.
+  const numbers = isLeftAlone ? numbersIn(at(unheaded[0] ?? 0)) : [0];
+  const maySeat =
+    numbers.every((n) => Number.isInteger(n) && n > 0) && new Set(numbers).size === numbers.length;
+  return maySeat && numbers.length > 0 ? [] : unheaded;
+}
+
+/** Decides, for each column that may hold scores, whose they certainly are or why that is in doubt. */
+export function judgeColumns(evidence: Evidence): Map<number, Verdict> {
+  const { columns, identity, into } = evidence;
+  const at = (index: number): ColumnFacts => columns[index] as ColumnFacts;
+  const open = columns.flatMap(({ holds }, index) =>
+    identity.kinds.has(index) || (holds && holds !== 'percent') ? [] : index,
+  );
+  const verdicts = new Map<number, Verdict>();
+  const claims = new Map<Assessment, number[]>();
+  const claim = (assessment: Assessment, index: number): unknown =>
+    claims.set(assessment, [...(claims.get(assessment) ?? []), index]);
+
+  for (const index of open) {
+    const { named, term, holdsFigures } = at(index);
+    const [first, second] = named.map(({ assessment }) => assessment);
+    if (index > identity.secondList && holdsFigures) verdicts.set(index, { doubt: 'otherList' });
+    else if (second) verdicts.set(index, { doubt: 'severalAssessments' });
+    else if (first && into && first.id !== into.id)
+      verdicts.set(index, { doubt: 'otherAssessment' });
+    else if (first) claim(first, index);
+    else if (holdsFigures && (!term || term === 'assessment' || saysScore(at(index)))) {
+      verdicts.set(index, { doubt: 'unknownHeading' });
+    }
+  }
+
+  const subject = subjectOf(evidence);
+  const target = subject ?? into;
+  // A column of titles says that the rows are about several assessments.
+  const listsWork = columns.some(({ term, cells }) => term === 'assessment' && cells.some(isWords));
+  if (target && ![...claims.keys()].some(({ id }) => id === target.id)) {
+    const listed = open.filter((index) => index < identity.secondList);
+    // Beside another assessment's column, a "Total" or a "Score" may be about that one.
+    const namesOther = listed.some((index) => at(index).named.length > 0);
+    for (const index of findUntitled(evidence, listed, target.maxScore)) {
+      if (!subject || listsWork || namesOther) verdicts.set(index, { doubt: 'otherTitle' });
+      else claim(target, index);
+    }
+  }
+
+  for (const [assessment, claimed] of claims) {
+    const dated = claimed.filter((index) => at(index).date === assessment.date);
+    const rivals = dated.length > 0 ? dated : claimed;
+    const points = rivals.filter((index) => !isPercents(at(index)));
+    const best = points.length > 0 ? points : rivals;
+    for (const index of claimed) {
+      const isSole = best.length === 1 && best[0] === index;
+      verdicts.set(
+        index,
+        isSole ? checkContent(at(index), assessment, evidence) : { doubt: 'severalColumns' },
+      );
+    }
+  }
+  return verdicts;
+}
