@@ -1,6 +1,6 @@
 const WORDS = /\p{L}+(?:[-\u2010]\p{L}+)*/gu;
-const LAST_WORD = /([-\u2010]?)(\p{L}+)([-\u2010])$/u;
-const FIRST_WORD = /^(\p{L}+)([-\u2010]\p{L})?/u;
+const LAST_WORD = /([-\u2010/]?)(\p{L}+)([-\u2010])$/u;
+const FIRST_WORD = /^(\p{L}+)([-\u2010/]\p{L})?/u;
 const MAX_WORD_LENGTH = 40;
 /** These write a compound as one word, so its halves being words says nothing. */
 const COMPOUNDING = new Set(['de', 'nl', 'sv', 'da', 'no', 'nb', 'fi', 'hu']);
@@ -12,7 +12,7 @@ const UNHYPHENATED = { lines: 100, breaks: 0.03, inWords: 0.15 };
 interface Break {
   left: string;
   right: string;
-  /** Whether another hyphen ties more to either half, as in "day-to-day". */
+  /** Whether another hyphen or a slash ties more to either half, as in "day-to-day". */
   inChain: boolean;
   /** The hyphen with the letters around it, as `joinLines` looks it up. */
   compound: string;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, Tag, Text, Touchable, useFormats } from '@/components/ui';
 import { useRecord } from '@/data';
 import { CoverPicture } from './Cover';
+import { downloadBytes } from './copies';
 import { DownloadButton } from './DownloadButton';
 import { useDownload } from './useDownload';
 import { useDownloadStatus } from './useDownloadStatus';
@@ -38,7 +39,7 @@ export function MaterialRow({ materialId }: { materialId: string }): ReactNode {
           </Text>
           <Text variant="caption" tone={advice ? tone : 'muted'}>
             <Text>{label}</Text>
-            {details && ` · ${advice ?? formats.bytes(details.sizeBytes)}`}
+            {details && ` · ${advice ?? formats.bytes(downloadBytes(details))}`}
           </Text>
           {download.failure && download.copy && (
             <Text variant="caption" tone="muted">

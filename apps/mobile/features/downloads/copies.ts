@@ -63,8 +63,11 @@ export function stateOf(
     : 'downloaded';
 }
 
-export const packBytes = ({ packs = [] }: Pick<Material, 'packs'>): number =>
+const packBytes = ({ packs = [] }: Pick<Material, 'packs'>): number =>
   packs.reduce((sum, { bytes }) => sum + bytes, 0);
 
+export const downloadBytes = (book: Pick<Material, 'sizeBytes' | 'packs'>): number =>
+  book.sizeBytes + packBytes(book);
+
 export const bytesUsed = (books: readonly BookCopy[]): number =>
-  books.reduce((sum, book) => sum + book.sizeBytes + book.indexBytes + packBytes(book), 0);
+  books.reduce((sum, book) => sum + downloadBytes(book) + book.indexBytes, 0);

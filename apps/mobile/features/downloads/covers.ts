@@ -63,7 +63,7 @@ export interface CoverImage {
 /** A material's first page. Once seen it needs no connection. */
 export function useCover(materialId: string, size: CoverSize): CoverImage {
   const account = useAccount();
-  const online = useAccountState(({ sync }) => sync.status !== 'offline');
+  const status = useAccountState(({ sync }) => sync.status);
   const material = useRecord('materials', materialId);
   const copy = useLocal(copies, materialId);
   const cover = material?.cover ?? copy?.cover;
@@ -74,9 +74,10 @@ export function useCover(materialId: string, size: CoverSize): CoverImage {
   useEffect(() => {
     if (!key || !smallKey) return;
     let wanted = true;
-    const finding = online
-      ? keepCover(account, materialId, { key, bytes }).catch(() => undefined)
-      : storedCover(account, key);
+    const finding =
+      status !== 'offline'
+        ? keepCover(account, materialId, { key, bytes }).catch(() => undefined)
+        : storedCover(account, key);
     // A coarse cover is better than none.
     finding
       .then((uri) => uri ?? storedCover(account, smallKey))
@@ -87,7 +88,7 @@ export function useCover(materialId: string, size: CoverSize): CoverImage {
     return () => {
       wanted = false;
     };
-  }, [account, materialId, key, bytes, smallKey, online]);
+  }, [account, materialId, key, bytes, smallKey, status]);
 
   return { uri: shown?.key === key ? shown?.uri : undefined, aspect: cover?.aspect };
 }

@@ -7,7 +7,7 @@ import { openBookStore, type BookStore } from './bookStore';
 import {
   attempts,
   copies,
-  packBytes,
+  downloadBytes,
   stateOf,
   unfinished,
   type Attempt,
@@ -72,7 +72,7 @@ function createDownloads(account: Account): Downloads {
       packs: toFetch(job.material.packs),
     };
     const release = store.hold(names);
-    const total = sizeBytes + packBytes(names);
+    const total = downloadBytes(job.material);
     let [shown, fetched] = [0, 0];
     const report = (bytes: number): void => {
       const progress = Math.min(99, Math.floor((100 * (fetched + bytes)) / total)) / 100;
@@ -187,7 +187,9 @@ function createDownloads(account: Account): Downloads {
       .finally(release);
   }
 
-  async function refreshPictures(copy: BookCopy, material: Material): Promise<void> {
+  async function refreshPictures(copy: BookCopy): Promise<void> {
+    const material = materialOf(copy.materialId);
+    if (material?.sha256 !== copy.sha256) return;
     const { cover, packs: offered = [] } = material;
     // A server restored from a backup may have cut them again, under other keys.
     const changedAt = offered.findIndex(({ key }, at) => key !== copy.packs?.[at]?.key);
@@ -213,17 +215,17 @@ function createDownloads(account: Account): Downloads {
     if (!material) return;
     const { title, subject, ownerId, sha256 } = material;
     await amend(copy, { title, subject, ownerId });
-    if (sha256 !== copy.sha256 || unrecorded.has(material)) return;
-    await refreshIndex(copy, material);
-    await refreshPictures(copy, material);
+    if (sha256 === copy.sha256 && !unrecorded.has(material)) await refreshIndex(copy, material);
   }
 
-  const refresh = coalesce(async () => {
-    // Nobody asked for this, so a failure is quiet. The next change or connection tries again.
-    for (const copy of Object.values(local.all(copies))) {
-      await refreshCopy(copy).catch(() => undefined);
-    }
-  });
+  // Nobody asked for this, so a failure is quiet. The next change or connection tries again.
+  const forEachCopy = (step: (copy: BookCopy) => Promise<void>): (() => Promise<void>) =>
+    coalesce(async () => {
+      for (const copy of Object.values(local.all(copies))) await step(copy).catch(() => undefined);
+    });
+  // Apart, so that no book's text waits for another's pictures.
+  const [allCopies, allPictures] = [forEachCopy(refreshCopy), forEachCopy(refreshPictures)];
+  const refresh = (): Promise<void> => allCopies().then(allPictures);
 
   account.signal.addEventListener('abort', () => running.forEach((each) => each.abort()));
   const start = (id: string): Promise<void> => run(id, { resumable: true });

@@ -4,7 +4,7 @@ import axios from 'axios';
 import { ApiError, type Account, type FailureCode } from '@/data';
 import { StorageError, type Transfer, type TransferReply } from '@/platform/transfer';
 import type { BookStore } from './bookStore';
-import { packBytes, type DownloadFailure, type PackCopy } from './copies';
+import { downloadBytes, type DownloadFailure, type PackCopy } from './copies';
 
 /** About what a full page of a textbook takes in the database. */
 const INDEX_BYTES_PER_PAGE = 10_000;
@@ -50,7 +50,7 @@ export async function fetchFile(
 ): Promise<void> {
   const { files } = job.store;
   const { sizeBytes, pageCount, sha256 } = job.material;
-  const needed = sizeBytes + pageCount * INDEX_BYTES_PER_PAGE + packBytes(job.material);
+  const needed = downloadBytes(job.material) + pageCount * INDEX_BYTES_PER_PAGE;
   if ((await files.freeBytes()) < needed) {
     throw new StorageError('noSpace');
   }
@@ -91,6 +91,7 @@ export async function fetchPack(
   onProgress: (bytes: number) => void = () => undefined,
 ): Promise<void> {
   const { key, fileName, bytes } = pack;
+  if ((await store.files.freeBytes()) < bytes) throw new StorageError('noSpace');
   const call = { params: { id }, query: { key }, signal, onProgress };
   bodyOf(
     await account.transfer('downloadPicture', call, (to) => store.files.download(fileName, to)),

@@ -17,7 +17,7 @@ export interface Download {
   progress: number;
   failure: DownloadFailure | undefined;
   /** From the material, or else from the copy. With neither there is nothing to show or do. */
-  details: Pick<Material, 'title' | 'pageCount' | 'sizeBytes'> | undefined;
+  details: Pick<Material, 'title' | 'pageCount' | 'sizeBytes' | 'packs'> | undefined;
   /** Whenever there is one it can be read, also while its update is downloading or has failed. */
   copy: BookCopy | undefined;
   /** False once it can no longer be downloaded. */

@@ -3,7 +3,7 @@ import { useFormats, type Tone } from '@/components/ui';
 import { ApiError, useAccount } from '@/data';
 import { describeError } from '@/features/errors';
 import type { StorageError } from '@/platform/transfer';
-import type { DownloadFailure, DownloadState } from './copies';
+import { downloadBytes, type DownloadFailure, type DownloadState } from './copies';
 import type { Download } from './useDownload';
 
 interface DownloadStatus {
@@ -37,7 +37,8 @@ export function useDownloadStatus(download: Download): DownloadStatus {
   const { userId } = useAccount();
   const { state, progress, failure, details, copy, shared } = download;
   const size =
-    details && `${t('pages', { count: details.pageCount })} · ${formats.bytes(details.sizeBytes)}`;
+    details &&
+    `${t('pages', { count: details.pageCount })} · ${formats.bytes(downloadBytes(details))}`;
   if (!shared) {
     const label = t(copy?.ownerId === userId ? 'state.deleted' : 'state.unshared');
     return { label, tone: 'warning', size, advice: undefined };

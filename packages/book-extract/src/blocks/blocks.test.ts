@@ -8,6 +8,7 @@ const FONTS = {
   B: StandardFonts.HelveticaBold,
   I: StandardFonts.HelveticaOblique,
   C: StandardFonts.Courier,
+  S: StandardFonts.Symbol,
 };
 
 /** Rows under each other, the first at `y`. A row's leading spaces indent it. */
@@ -119,6 +120,65 @@ const CASES = [
       ['paragraph', second],
     ],
   ],
+  [
+    'double spacing parts no paragraph',
+    FIRST.map((row, at) => rows([row], 60, 600 - 27 * at)).join(''),
+    [['paragraph', first]],
+  ],
+  [
+    'a narrow justified column is no table',
+    ['Green leaves make', 'sugar', 'water', 'their growing cells.']
+      .map(
+        (row, at) =>
+          rows([row], 60, 600 - 12 * at) +
+          (row.length < 6 ? rows(['under'], 118, 600 - 12 * at) : ''),
+      )
+      .join(''),
+    [['paragraph', 'Green leaves make sugar under water under their growing cells.']],
+  ],
+  [
+    'bullets that are drawn as shapes begin items',
+    `52 601 4 4 re f 52 589 4 4 re f ${rows(['Leaves make their sugar from light.', 'Roots draw their water from soil.'], 62, 600)}`,
+    [
+      ['item', '• Leaves make their sugar from light.'],
+      ['item', '• Roots draw their water from soil.'],
+    ],
+  ],
+  [
+    'a small fraction in a line is written out',
+    `${rows(['The share of green leaves is'], 60, 600)}${rows(['1+2'], 190, 604.5, 'S', 7)}190 602.3 11 .4 re f ` +
+      `${rows(['4'], 193.7, 596, 'S', 7)}${rows(['of their whole number.'], 205, 600)}`,
+    [['paragraph', 'The share of green leaves is (1+2)/4 of their whole number.']],
+  ],
+  [
+    'a line with a formula that was pasted in as an image is a picture',
+    `${rows(['The share of green leaves is'], 60, 600)}${rows(['of their whole number.'], 225, 600)}` +
+      'q 30 0 0 11 190 597 cm BI /W 1 /H 1 /BPC 8 /CS /G /F /AHx ID 80> EI Q ',
+    [['picture', 'The share of green leaves is of their whole number.']],
+  ],
+  [
+    'a hyphen stays where the book spells the word with it, and an address stays whole',
+    rows(
+      [
+        'These leaves are grown under strong well-',
+        'known lamps which are sold at https://',
+        'example.org for everybody.',
+      ],
+      60,
+      600,
+    ),
+    [
+      [
+        'paragraph',
+        'These leaves are grown under strong well-known lamps which are sold at https://example.org for everybody.',
+      ],
+    ],
+  ],
+  [
+    'a short line is a paragraph',
+    rows(['That is well-known.'], 60, 600),
+    [['paragraph', 'That is well-known.']],
+  ],
 ];
 const STYLED =
   'BT /F 10 Tf 60 600 Td (An ) Tj /B 10 Tf (enzyme ) Tj /I 10 Tf (in vitro ) Tj /C 10 Tf (len ) Tj ' +
@@ -164,6 +224,11 @@ test('a picture’s rectangle covers its drawing', async () => {
   expect(
     [rect.x * 600, rect.y * 800, rect.h * 800].map((points) => Math.round(points / 10)),
   ).toEqual([10, 26, 10]);
+});
+
+test('a paragraph in two columns has a rectangle in each', async () => {
+  const { parts } = (await book.page(2)).blocks[2];
+  expect(parts.map(({ x }) => Math.round(x * 60))).toEqual([6, 32]);
 });
 
 test('styles give the emphasis and size of each stretch', async () => {

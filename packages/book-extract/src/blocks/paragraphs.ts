@@ -144,7 +144,8 @@ function startsAnew(paragraph: Row[], row: Row, next: Row | undefined, column: C
   if (above.gaps.some((gap) => widthOf(gap) > LABEL_GAP * size) && !row.gaps[0] && !inList)
     return true;
   if (isContentsLine(above) || (first.code && short)) return true;
-  if (BULLET.test(text) && (/^[^-–—*∗·]/.test(text) || ended || short || inList)) return true;
+  if (BULLET.test(text) && (/^[^-–—*∗·]/.test(text) || ended || short || first.text[0] === text[0]))
+    return true;
   if (
     ENUMERATOR.test(text) &&
     (ended || short || (inList ? indentOf(row, first) < INDENT : indent > INDENT))
@@ -152,6 +153,8 @@ function startsAnew(paragraph: Row[], row: Row, next: Row | undefined, column: C
     return true;
   if (row.startsRaised && (ended || short || first.startsRaised)) return true;
   if (BROKEN_WORD.test(above.text) && LOWER_CASE_START.test(text)) return false;
+  const endsSentence = isProse(above) && /\p{Ll}$/u.test(above.text) && /[\w)/][.:]$/.test(text);
+  if (row.code && endsSentence && indent < INDENT) return false;
   const hangs = inList && paragraph.length === 1 && indent > 0 && indent < BESIDE;
   const introduced = above.text.endsWith(':') && !text.endsWith('.');
   if (row.code && (short || (Math.abs(indent) > INDENT && !hangs) || introduced)) return true;

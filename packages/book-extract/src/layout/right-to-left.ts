@@ -64,13 +64,23 @@ const readLeftwards = (items: Item[]): Item[] =>
 const readRightwards = (items: Item[]): Item[] =>
   mapStretches(items, WITHIN_LEFT_TO_RIGHT, readLeftwards, asDrawn).flat();
 
-/** Files differ on whether a mirrored bracket is named by its look or its meaning. Spacing tells. */
-function bracketFor({ text, leftwards }: Glyph, before?: Item, after?: Item): string {
-  const pair = leftwards && BRACKETS.find((brackets) => brackets.includes(text));
-  const [opens, closes] = [after, before].map(
-    (item) => isGlyph(item) && 'RLD'.includes(kindOf(item)),
+/**
+ * Files differ on whether a mirrored bracket is named by its look or its meaning. Spacing tells, or
+ * between two scripts the brackets that are still `open`.
+ */
+function bracketFor({ text, leftwards }: Glyph, open: Set<string>, before?: Item, after?: Item): string {
+  const pair = BRACKETS.find((brackets) => brackets.includes(text));
+  if (!pair) return text;
+  const [next = '', last = ''] = [after, before].map((item) =>
+    isGlyph(item) ? kindOf(item).replace(/[^RLD]/, '') : '',
   );
-  return pair && opens !== closes ? pair.charAt(opens ? 0 : 1) : text;
+  let opens = /RL|LR/.test(next + last) ? !open.has(pair) : text === pair[0];
+  // In a formula a bracket may stand before a sign, as in "f(-1)".
+  const isSpaced = leftwards || !isGlyph(next ? before : after);
+  if (!next !== !last && isSpaced) opens = next !== '';
+  if (opens) open.add(pair);
+  else open.delete(pair);
+  return pair.charAt(opens ? 0 : 1);
 }
 
 function isMostlyRightToLeft(glyphs: Glyph[]): boolean {
@@ -86,12 +96,13 @@ export function intoReadingOrder(lines: Line[]): Line[] {
       return line;
     pageRunsLeft ??= isMostlyRightToLeft(lines.flat());
     const read = pageRunsLeft || isMostlyRightToLeft(line) ? readLeftwards : readRightwards;
+    const open = new Set<string>();
     return read(fromTheLeft(line)).flatMap((item, index, items) => {
       if (!isGlyph(item)) return [];
       const [before, after] = [items[index - 1], items[index + 1]];
       return {
         ...item,
-        text: bracketFor(item, before, after),
+        text: bracketFor(item, open, before, after),
         space: typeof before === 'string' ? before : 'none',
       };
     });

@@ -26,7 +26,7 @@ import {
   settingAt,
   type Setting,
 } from './text-page';
-import { HANGING_SIGN, lowerToLine, withNegations } from './tex-signs';
+import { DOUBLE_STRUCK, HANGING_SIGN, lowerToLine, withNegations } from './tex-signs';
 
 /** The most room that a letter leaves before its ink. */
 const BEARING = 0.15;
@@ -96,7 +96,7 @@ export function readGlyphs(page: number, size: PageSize): Glyph[] {
   }
 
   function readSign(glyph: Glyph, signs: Record<string, string>, index: number): void {
-    if (pdfium.FPDFText_HasUnicodeMapError(textPage, index) === 1) {
+    if (signs === DOUBLE_STRUCK || pdfium.FPDFText_HasUnicodeMapError(textPage, index) === 1) {
       const code = String.fromCharCode(pdfium.FPDFText_GetUnicode(textPage, index));
       glyph.text = signs[code] ?? glyph.text;
     }

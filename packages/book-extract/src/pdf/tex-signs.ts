@@ -8,6 +8,9 @@ import { baselineOf, heightOf, sizeOf, type Box, type Glyph } from '../layout/gl
 /** Strikes another sign through. */
 const NEGATION = '\u0338';
 
+/** These have the names of ordinary letters, so they are wrong even with a map. */
+export const DOUBLE_STRUCK = { C: 'ℂ', H: 'ℍ', N: 'ℕ', P: 'ℙ', Q: 'ℚ', R: 'ℝ', Z: 'ℤ' };
+
 const FONTS: [name: RegExp, signs: Record<string, string>][] = [
   [
     /CMB?SY|LMMathSymbols/,
@@ -22,6 +25,7 @@ const FONTS: [name: RegExp, signs: Record<string, string>][] = [
     /CMEX|LMMathExtension/,
     { P: '∑', X: '∑', Q: '∏', Y: '∏', R: '∫', Z: '∫', H: '∮', I: '∮', S: '⋃', T: '⋂', L: '⨁' },
   ],
+  [/MSBM/, DOUBLE_STRUCK],
   [/MSAM/, { 6: '⩽', '>': '⩾', '\x03': '□', '\x04': '■' }],
   [/Dingbats/, { r: '❒', o: '❏', q: '❑', l: '●', n: '■', 3: '✓', 4: '✔', 7: '✗', 8: '✘' }],
 ];

@@ -47,7 +47,7 @@ function stemsOf(word: Glyph, { pixels, width, scale, x, y }: Bitmap, ink: numbe
     [...counts.values()].reduce((sum, count) => sum + count ** 2, 0),
   );
   // The longest strokes are bars, and the shortest are hairlines.
-  const stems = strokes.sort((a, b) => a - b).slice(strokes.length * 0.3, strokes.length * 0.8);
+  const stems = strokes.sort((a, b) => a - b).slice(strokes.length * 0.25, strokes.length * 0.65);
   const thickness = stems.reduce((sum, stroke) => sum + stroke, 0) / Math.max(stems.length, 1) / em;
   return { thickness, italic: leaning > ITALIC_GAIN * straight };
 }

@@ -2,11 +2,18 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { PDFDocument, PDFName } from 'pdf-lib';
+import {
+  PDFDocument,
+  PDFName,
+  setTextRenderingMode,
+  StandardFonts,
+  TextRenderingMode,
+} from 'pdf-lib';
 import { expect, test } from 'vitest';
 import { createExtractor, indexFully, openIndex } from '..';
-import { makeIndex, makePdf, makeScannedPdf, withFile } from '../testing';
+import { makeIllustratedPdf, makeIndex, makePdf, makeScannedPdf, withFile } from '../testing';
 import { drawPdf } from '../testing/drawing';
+import { scanOf } from '../testing/pdfs';
 
 const TEXT =
   'Green leaves make sugar from light and water\nand this is called photosynthesis by biologists';
@@ -104,4 +111,38 @@ test('a rebuild keeps a scan’s old text until it has read the page again', asy
     const second = await extractor.rebuild(path, first.gzipped);
     expect([await textOf(second), second.pagesToScan]).toEqual([TEXT, 0]);
   });
+});
+
+async function firstPageOf(pdf) {
+  return (await openIndex((await withFile(await pdf, indexFully)).gzipped)).page(1);
+}
+
+test('a scan has its bold and italic words', async () => {
+  const line = (font, word) =>
+    `/F 12 Tf (Green leaves make their ) Tj /${font} 12 Tf (${word}) Tj /F 12 Tf ( under strong light) Tj T* `;
+  const content = `BT 16 TL 60 700 Td ${line('F', 'sugar')}${line('B', 'glucose')}${line('I', 'protein')} ET`;
+  const printed = await drawPdf([content], (pdf) => {
+    const fonts = { B: StandardFonts.HelveticaBold, I: StandardFonts.HelveticaOblique };
+    for (const [name, font] of Object.entries(fonts))
+      pdf.getPage(0).node.setFontDictionary(PDFName.of(name), pdf.embedStandardFont(font).ref);
+  });
+  const { text, styles } = await firstPageOf(scanOf([printed]));
+  const where = (flag) =>
+    styles.filter((style) => style[flag]).map(({ start, end }) => text.slice(start, end).trim());
+  expect([where('bold'), where('italic')]).toEqual([['glucose'], ['protein']]);
+});
+
+test('a scan that brings its own text has its figures too', async () => {
+  const text = `${TEXT}\nwho have studied these plants for many years.\nTwo of their cells are drawn below.`;
+  const pdf = await PDFDocument.load(await scanOf([await makeIllustratedPdf([text], 60)]));
+  pdf.getPage(0).pushOperators(setTextRenderingMode(TextRenderingMode.Invisible));
+  pdf.getPage(0).drawText(text, { x: 72, y: 756, size: 14, lineHeight: 20 });
+  const { blocks } = await firstPageOf(pdf.save());
+  const pictures = blocks.filter(({ kind }) => kind === 'picture');
+  expect(pictures.map(({ rect }) => rect.w * 595)).toEqual([expect.closeTo(245, -1.5)]);
+});
+
+test('a photograph without words is one picture of the whole page', async () => {
+  const { blocks } = await firstPageOf(scanOf([await makeIllustratedPdf([''], 100)]));
+  expect(blocks).toMatchObject([{ kind: 'picture', rect: { x: 0, y: 0, w: 1, h: 1 } }]);
 });

@@ -83,9 +83,14 @@ export async function makeDamagedPdf(): Promise<Buffer> {
 
 /** A PDF whose pages are only pictures of the given texts. An empty text gives a blank picture. */
 export async function makeScannedPdf(pages: (string | PageSpec)[]): Promise<Buffer> {
+  return scanOf(await Promise.all(pages.map((spec) => makePdf([spec]))));
+}
+
+/** A PDF with a picture of the first page of each of these. */
+export async function scanOf(originals: Buffer[]): Promise<Buffer> {
   const pdf = await PDFDocument.create({ updateMetadata: false });
-  for (const spec of pages) {
-    const { width, height, pixels } = await photograph(await makePdf([spec]));
+  for (const original of originals) {
+    const { width, height, pixels } = await photograph(original);
     const image = pdf.context.flateStream(pixels, {
       Subtype: 'Image',
       Width: width * 2,
