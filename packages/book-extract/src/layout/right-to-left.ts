@@ -68,7 +68,12 @@ const readRightwards = (items: Item[]): Item[] =>
  * Files differ on whether a mirrored bracket is named by its look or its meaning. Spacing tells, or
  * between two scripts the brackets that are still `open`.
  */
-function bracketFor({ text, leftwards }: Glyph, open: Set<string>, before?: Item, after?: Item): string {
+function bracketFor(
+  { text, leftwards }: Glyph,
+  open: Set<string>,
+  before?: Item,
+  after?: Item,
+): string {
   const pair = BRACKETS.find((brackets) => brackets.includes(text));
   if (!pair) return text;
   const [next = '', last = ''] = [after, before].map((item) =>
@@ -78,6 +83,7 @@ function bracketFor({ text, leftwards }: Glyph, open: Set<string>, before?: Item
   // In a formula a bracket may stand before a sign, as in "f(-1)".
   const isSpaced = leftwards || !isGlyph(next ? before : after);
   if (!next !== !last && isSpaced) opens = next !== '';
+  if (open.has(pair) && (!isGlyph(after) || kindOf(after) === 'S')) opens = false;
   if (opens) open.add(pair);
   else open.delete(pair);
   return pair.charAt(opens ? 0 : 1);

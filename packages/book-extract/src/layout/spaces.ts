@@ -67,8 +67,10 @@ function spaceBetween(last: Glyph, glyph: Glyph, gap: number, spacesAreDrawn: bo
   if (gap < TRACKING && (LIGATURE.test(last.text) || joinsNext(last))) return 'doubtful';
   if (space === 'drawn') return space;
   // TeX leaves room after a slanted letter.
-  const followsClosely = ',.)'.includes(glyph.text) || (glyph.face.math && isLetter(glyph) && last.face.math);
-  if (gap < WORD_GAP && followsClosely && isLetter(last) && (last.face.italic || last.face.math)) return 'doubtful';
+  const followsClosely =
+    ',.)'.includes(glyph.text) || (glyph.face.math && isLetter(glyph) && last.face.math);
+  if (gap < WORD_GAP && followsClosely && isLetter(last) && (last.face.italic || last.face.math))
+    return 'doubtful';
   // Chinese and Japanese are set a little apart from Latin letters and figures, with no space typed.
   const isMixed = (a: Glyph, b: Glyph): boolean => isHanOrKana(a) && /^[\p{L}\d]/u.test(b.text);
   if (gap < WIDEST_TRACKING && (isMixed(last, glyph) || isMixed(glyph, last))) return 'doubtful';
