@@ -85,9 +85,11 @@ test('no token or password reaches the log, at its most detailed', async () => {
     await fetch(`${logging.url}/auth/login`, { ...broken, body: `{"password": ${PASSWORD}` })
   ).text();
 
+  await user.call('contactSupport', { body: { email: user.email, body: PASSWORD } });
   expect(await logging.kill('SIGTERM')).toBe(0);
   expect(await socket.closed).toBe(1012);
   expect(logging.output()).toContain('/auth/login');
+  expect(logging.output()).toContain('A new support request');
   for (const secret of [PASSWORD.slice(0, 7), accessToken, refreshToken])
     expect(logging.output()).not.toContain(secret);
 });

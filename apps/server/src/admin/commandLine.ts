@@ -3,9 +3,12 @@ import manifest from '../../../../package.json' with { type: 'json' };
 import { describeVariables, settingsFrom } from '../environment';
 import type { Settings } from '../settings';
 import { disable, enable, resetPassword } from './accounts';
+import { erase } from './erase';
+import { exportPerson } from './exportPerson';
 import { handOver } from './handOver';
+import { listAccounts } from './listAccounts';
 import { serve } from './serve';
-import { listSupportRequests } from './support';
+import { closeSupportRequest, listSupportRequests } from './support';
 import { backUp } from './transfer/backup';
 import { moveToPostgres } from './transfer/move';
 import { restore } from './transfer/restore';
@@ -22,6 +25,8 @@ const commands = new Map<string, Command>(
   Object.entries({
     serve: { summary: 'Serve the API and the web app. This is the default', run: serve },
     support: { summary: 'List support requests, oldest first', run: listSupportRequests },
+    'close-support': { takes: 'ID', summary: 'Erase a support request', run: closeSupportRequest },
+    accounts: { summary: 'List the accounts, with what each stores', run: listAccounts },
     'reset-password': {
       takes: 'EMAIL',
       summary: 'Give an account a new password, and sign it out everywhere',
@@ -37,6 +42,16 @@ const commands = new Map<string, Command>(
       takes: 'FROM TO [GROUP]',
       summary: 'Give the groups of a teacher who has left, or one of them, to a colleague',
       run: handOver,
+    },
+    export: {
+      takes: 'EMAIL FOLDER',
+      summary: 'Write all that is held on one person to a new folder',
+      run: exportPerson,
+    },
+    erase: {
+      takes: 'EMAIL [with-groups]',
+      summary: 'Erase an account with its uploads, and if asked the groups that it teaches',
+      run: erase,
     },
     backup: {
       takes: 'FOLDER',

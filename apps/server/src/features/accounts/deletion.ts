@@ -1,3 +1,4 @@
+import type { Write } from '../../db/writer';
 import type { Handlers } from '../../http/handler';
 import { withdrawFromGroups } from '../groups';
 import { deleteMaterialsOf } from '../materials';
@@ -8,29 +9,29 @@ import { endSessions } from './sessions';
 import { users } from './user';
 
 /** The row stays, with nothing of the person in it, for the messages and marks that refer to it. */
-export const deleteAccount: Handlers['deleteAccount'] = async (context) => {
-  const { transact, viewer, body } = context;
-  await confirmPassword(context, body.password);
+export async function eraseAccount(write: Write, userId: string): Promise<void> {
+  const blank = {
+    email: null,
+    passwordHash: null,
+    displayName: '',
+    schoolName: null,
+    disabled: true,
+  };
+  await users.update(write, { id: userId }, blank);
+  await withdrawFromGroups(write, userId);
+  await deleteMaterialsOf(write, userId);
+  await anonymiseComments(write, userId);
+  await eraseCompletions(write, userId);
+  await anonymiseReports(write, userId);
+  await write.db.deleteFrom('personalRecords').where('userId', '=', userId).execute();
+  await write.db.deleteFrom('usage').where('userId', '=', userId).execute();
+  await announceRename(write, userId);
+  await endSessions(write, userId);
+}
 
-  await transact(async (write) => {
-    const blank = {
-      email: null,
-      passwordHash: null,
-      displayName: '',
-      schoolName: null,
-      disabled: true,
-    };
-    await users.update(write, viewer, blank);
-    await withdrawFromGroups(write, viewer.id);
-    await deleteMaterialsOf(write, viewer.id);
-    await anonymiseComments(write, viewer.id);
-    await eraseCompletions(write, viewer.id);
-    await anonymiseReports(write, viewer.id);
-    await write.db.deleteFrom('personalRecords').where('userId', '=', viewer.id).execute();
-    await write.db.deleteFrom('usage').where('userId', '=', viewer.id).execute();
-    await announceRename(write, viewer.id);
-    await endSessions(write, viewer.id);
-  });
+export const deleteAccount: Handlers['deleteAccount'] = async (context) => {
+  await confirmPassword(context, context.body.password);
+  await context.transact((write) => eraseAccount(write, context.viewer.id));
 };
 
 /** A device that holds an account's books and notes asks, since no sign-in is left to tell it. */

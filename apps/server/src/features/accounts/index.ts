@@ -5,6 +5,7 @@ import { refresh, signIn, signOut, signUp } from './signIn';
 import { contactSupport } from './support';
 import { getTeacherCode } from './teacherCode';
 
+export { eraseAccount } from './deletion';
 export { expiryTime, forgetExpiredSessions, SWEEP_INTERVAL_MS } from './expiry';
 export { hashPassword } from './passwords';
 export { loadSecret } from './secret';

@@ -18,12 +18,17 @@ async function countSender(write: Write, context: Context<'contactSupport'>): Pr
 }
 
 /** A repeat with the same id is not counted, and may carry a correction. */
-export const contactSupport: Handlers['contactSupport'] = (context) =>
-  context.transact(async (write) => {
-    const { id = randomUUID(), ...written } = context.body;
+export const contactSupport: Handlers['contactSupport'] = async (context) => {
+  const { id = randomUUID(), ...written } = context.body;
+  const isNew = await context.transact(async (write) => {
     const repeat = write.db.updateTable('supportRequests').set(written).where('id', '=', id);
-    if (await repeat.returning('id').executeTakeFirst()) return;
+    if (await repeat.returning('id').executeTakeFirst()) return false;
     await countSender(write, context);
     const row = { id, ...written, createdAt: now() };
     await write.db.insertInto('supportRequests').values(row).execute();
+    return true;
   });
+  // At the level that is logged by default. Its words and sender stay out of the log.
+  if (isNew)
+    context.request.log.warn({ id }, 'A new support request. The `support` command lists it');
+};

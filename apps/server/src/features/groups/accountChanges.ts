@@ -1,3 +1,4 @@
+import type { Db } from '../../db/schema';
 import type { Write } from '../../db/writer';
 import { refuse } from '../../refusal';
 import { groups, listAccess, members, selectMembers } from './collections';
@@ -9,15 +10,27 @@ export async function renameInGroups(write: Write, userId: string): Promise<void
   await groups.updateAll(write, { teacherId: userId }, {});
 }
 
-/** Nobody can reach the group again, so its register goes. */
-async function closeGroup(write: Write, groupId: string): Promise<void> {
-  const someone = await selectMembers(write.db)
+const presentIn = (db: Db, groupId: string): ReturnType<typeof selectMembers> =>
+  selectMembers(db)
     .where('groupId', '=', groupId)
     .where('active', '=', true)
-    .where('email', 'is not', null)
-    .limit(1)
-    .executeTakeFirst();
-  if (someone) refuse('stillTeaching');
+    .where('email', 'is not', null);
+
+/** Removes the members of a teacher's groups. Gives the names of the groups that had any. */
+export async function dismissClasses(write: Write, teacherId: string): Promise<string[]> {
+  const names = [];
+  for (const { groupId, teaches, name } of await listAccess(write.db, { userId: teacherId })) {
+    const present = teaches ? await presentIn(write.db, groupId).execute() : [];
+    for (const member of present)
+      await changeMembership(write, member, { active: false, left: false });
+    if (present.length > 0) names.push(name);
+  }
+  return names;
+}
+
+/** Nobody can reach the group again, so its register goes. */
+async function closeGroup(write: Write, groupId: string): Promise<void> {
+  if (await presentIn(write.db, groupId).limit(1).executeTakeFirst()) refuse('stillTeaching');
   await groups.update(write, { id: groupId }, { joinCode: null, grading: null });
   await members.updateAll(write, { groupId }, noTermDetails);
   await write.db.deleteFrom('grades').where('groupId', '=', groupId).execute();

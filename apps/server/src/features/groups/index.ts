@@ -11,7 +11,7 @@ export {
   teacherOf,
   teacherOfAll,
 } from './access';
-export { renameInGroups, withdrawFromGroups } from './accountChanges';
+export { dismissClasses, renameInGroups, withdrawFromGroups } from './accountChanges';
 export { addGroup } from './groups';
 export { forTeacher, groups, listAccess, members, selectMembers, toGroup } from './collections';
 export { replaceTeacher } from './handOver';
