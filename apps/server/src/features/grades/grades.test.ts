@@ -1,24 +1,11 @@
 import { expect, test } from 'vitest';
-import { seedClass } from '../../testing/client';
-import { HOUR, inMs, outcome, quiz, serverForFile } from '../../testing/suite';
+import { classWithQuiz } from '../../testing/gradebook';
+import { HOUR, inMs, outcome, serverForFile } from '../../testing/suite';
 
 const { url } = await serverForFile();
 
-async function classWithQuiz() {
-  const {
-    teacher,
-    group,
-    students: [ana, ben],
-  } = await seedClass(url);
-  const assessment = await teacher.call('createAssessment', { params: group, body: quiz });
-  const mark = ({ id }, body) =>
-    teacher.call('putGrade', { params: { id: assessment.id, studentId: id }, body });
-  const gradebook = () => teacher.call('getGradebook', { params: group });
-  return { teacher, group, ana, ben, assessment, mark, gradebook };
-}
-
 test('a score is exact, within the maximum, and for a pupil of the group', async () => {
-  const { teacher, ana, ben, mark, gradebook } = await classWithQuiz();
+  const { teacher, ana, ben, mark, gradebook } = await classWithQuiz(url);
   await mark(ana, { score: 19.99 });
   await mark(ben, { score: null, comment: 'Absent' });
   expect(await outcome(mark(ana, { score: 20.01 }))).toBe('scoreAboveMax');
@@ -28,7 +15,7 @@ test('a score is exact, within the maximum, and for a pupil of the group', async
 });
 
 test('the later edit wins, and a clock that runs ahead does not win for ever', async () => {
-  const { ana, mark } = await classWithQuiz();
+  const { ana, mark } = await classWithQuiz(url);
   await mark(ana, { score: 1, updatedAt: inMs(-HOUR) });
   expect((await mark(ana, { score: 2, updatedAt: inMs(-2 * HOUR) })).score).toBe(1);
   const ahead = await mark(ana, { score: 3, updatedAt: inMs(24 * HOUR) });
@@ -37,7 +24,7 @@ test('the later edit wins, and a clock that runs ahead does not win for ever', a
 });
 
 test('a maximum below a score is refused, naming who has it', async () => {
-  const { teacher, group, ana, ben, assessment, mark } = await classWithQuiz();
+  const { teacher, group, ana, ben, assessment, mark } = await classWithQuiz(url);
   await mark(ana, { score: 18 });
   await mark(ben, { score: 15 });
   await teacher.call('updateMember', {
@@ -51,7 +38,7 @@ test('a maximum below a score is refused, naming who has it', async () => {
 });
 
 test('a removed pupil’s marks return with them, and go with their assessment', async () => {
-  const { teacher, group, ana, ben, assessment, mark, gradebook } = await classWithQuiz();
+  const { teacher, group, ana, ben, assessment, mark, gradebook } = await classWithQuiz(url);
   const params = { id: group.id, userId: ana.id };
   await mark(ana, { score: 15 });
   await teacher.call('removeMember', { params });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { reportOf } from '@textbook/contract';
 import { expect, test } from 'vitest';
-import { seedClass } from '../../testing/client';
+import { classWithQuiz } from '../../testing/gradebook';
 import { HOUR, inMs, outcome, quiz, serverForFile } from '../../testing/suite';
 
 const { url } = await serverForFile();
@@ -9,22 +9,8 @@ const { url } = await serverForFile();
 const category = (name, weight) => ({ id: randomUUID(), name, weight });
 const steps = (...pairs) => pairs.map(([label, from]) => ({ label, from }));
 
-async function setUp() {
-  const {
-    teacher,
-    group,
-    students: [ana, ben],
-  } = await seedClass(url);
-  const assessment = await teacher.call('createAssessment', { params: group, body: quiz });
-  const mark = ({ id }, body) =>
-    teacher.call('putGrade', { params: { id: assessment.id, studentId: id }, body });
-  const grade = (body, params = group) => teacher.call('updateGrading', { params, body });
-  const gradebook = (params = group) => teacher.call('getGradebook', { params });
-  return { teacher, group, ana, ben, assessment, mark, grade, gradebook };
-}
-
 test('a status and its score change together, and late is apart from both', async () => {
-  const { ana, mark } = await setUp();
+  const { ana, mark } = await classWithQuiz(url);
   expect(await mark(ana, { late: true })).toMatchObject({ score: null, status: null, late: true });
   expect(await mark(ana, { status: 'missing' })).toMatchObject({ score: 0, status: 'missing' });
   expect(await mark(ana, { score: 0 })).toMatchObject({ score: 0, status: null, late: true });
@@ -43,7 +29,7 @@ test('a status and its score change together, and late is apart from both', asyn
 });
 
 test('a grading is changed in parts, kept while it is off, and refused if it cannot work', async () => {
-  const { grade, gradebook } = await setUp();
+  const { grade, gradebook } = await classWithQuiz(url);
   expect((await gradebook()).group.grading).toBeUndefined();
   const refused = [
     { method: 'categories' },
@@ -67,7 +53,7 @@ test('a grading is changed in parts, kept while it is off, and refused if it can
 });
 
 test('a grading is copied to all the groups or none, whose work keeps its category by name', async () => {
-  const { teacher, group, grade, gradebook } = await setUp();
+  const { teacher, group, grade, gradebook } = await classWithQuiz(url);
   const [other, closed] = [await teacher.createGroup(), await teacher.createGroup()];
   const [exam, theirs] = [category('Exam', 70), category('EXAM', 10)];
   const { grading } = await grade({
@@ -84,7 +70,7 @@ test('a grading is copied to all the groups or none, whose work keeps its catego
     teacher.call('copyGrading', { params: group, body: { groupIds: to.map(({ id }) => id) } });
 
   expect(await outcome(copy(other, closed))).toBe('groupArchived');
-  expect(await outcome(copy(other, (await setUp()).group))).toBe('notFound');
+  expect(await outcome(copy(other, (await classWithQuiz(url)).group))).toBe('notFound');
   expect((await gradebook(other)).group.grading.categories).toHaveLength(1);
   await copy(other);
   await copy(other);
@@ -95,7 +81,7 @@ test('a grading is copied to all the groups or none, whose work keeps its catego
 });
 
 test('the gradebook carries what a report needs, and an account without marks leaves none of it', async () => {
-  const { teacher, group, ana, ben, mark, gradebook } = await setUp();
+  const { teacher, group, ana, ben, mark, gradebook } = await classWithQuiz(url);
   const note = ({ id }, body) =>
     teacher.call('updateTermDetails', { params: { id: group.id, studentId: id }, body });
   await teacher.call('updateProfile', { body: { schoolName: ' Riverside ' } });
@@ -115,7 +101,7 @@ test('the gradebook carries what a report needs, and an account without marks le
 });
 
 test('a mark is sent once, also from two devices at once, and again only when it has changed', async () => {
-  const { teacher, group, ana, ben, assessment, mark } = await setUp();
+  const { teacher, group, ana, ben, assessment, mark } = await classWithQuiz(url);
   const telling = (grade) => ({
     studentId: grade.studentId,
     mark: reportOf(grade, assessment),
