@@ -266,9 +266,10 @@ test('a refusal says why and keeps the text', async ({ given, open }) => {
   await expect(article(student, 'Too late')).toContainText(
     'Not sent: Comments on this post are closed',
   );
-  await act(teacher, 'Read chapter 3', 'Open comments');
   await button(student, 'Edit').click();
   await expect(box(student, 'Add a comment')).toHaveValue('Too late');
+  await act(teacher, 'Read chapter 3', 'Open comments');
+  await expect(text(student, 'Comments on this post are closed')).toBeHidden();
 
   await sendUnaware('Hear me out', async () => {
     await act(teacher, 'First!', 'Mute Ana Ruiz');

@@ -29,6 +29,20 @@ test('a student asks about a passage on the newest open post that carries the bo
   await button(desk, /Why not green/).click();
   await expect(article(desk, 'Why not green?').getByRole('link')).toContainText(PASSAGE);
 
+  await send(desk, 'That is the part it reflects', 'Write an answer');
+  await button(page, 'Back').click();
+  const mark = button(page, 'Asked in class: Why not green?');
+  const sheet = page.getByRole('dialog', { name: 'Asked in class' });
+  const pin = (await mark.boundingBox())!;
+  await page.mouse.click(pin.x + pin.width / 2, pin.y + pin.height / 2);
+  await expect(sheet).toContainText(/Chlorophyll.*Why not green\?.*That is the part it reflects/);
+  await button(sheet, 'Close').click();
+  await button(page, 'Text view').click();
+  await button(page.getByTestId('text-view'), 'Asked in class: Why not green?').click();
+  await expect(sheet).toContainText('That is the part it reflects');
+  await button(sheet, 'Close').click();
+  await button(page, 'Page view').click();
+
   for (const post of (await teacher.call('getChanges')).posts!) {
     await teacher.call('updatePost', { params: { id: post.id }, body: { commentsClosed: true } });
   }

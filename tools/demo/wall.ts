@@ -69,6 +69,13 @@ export async function seedWall(school: School): Promise<void> {
     parentId: goggles.id,
   });
 
+  const boil = await say(student, practical, 'Why do we boil the leaf first?', question);
+  await say(teacher, practical, 'It softens the cell walls, so that the iodine can get in.', {
+    parentId: boil.id,
+  });
+  const unkind = await say(aarav, practical, 'Only Mateo would need to ask that.');
+  await mateo.call('reportComment', { params: { id: unkind.id } });
+
   const reading = await post(
     [biology, otherBiology],
     'For Monday, read chapter 3 and think about this sentence. What colour would a leaf look under red light? More on colour and light: https://en.wikipedia.org/wiki/Chlorophyll',
@@ -87,6 +94,13 @@ export async function seedWall(school: School): Promise<void> {
     'Do plants stop respiring while they photosynthesise?',
     question,
   );
+  const green = await say(zoe, reading, 'Where does the green light go?', {
+    ...question,
+    quote: reading.quote,
+  });
+  await say(teacher, reading, 'Most of it is reflected, and some passes through the leaf.', {
+    parentId: green.id,
+  });
   const answer = await say(
     zoe,
     reading,

@@ -33,6 +33,7 @@ export { chapterOf, chapters, findPage, printedLabel, printedNumber } from './na
 export type { TextRange } from './text/characters';
 export { foldQuery } from './text/fold';
 export { findInText, type MatchOptions } from './text/match';
+export { SimilarTexts } from './search/similar';
 export { snippetAround, type Snippet } from './text/snippet';
 
 // Selection

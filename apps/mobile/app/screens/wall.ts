@@ -6,6 +6,7 @@ import {
   PostScreen,
   QuestionsScreen,
   ScheduledPostsScreen,
+  WallQuestionsScreen,
   WallScreen,
   WallSearchScreen,
 } from '@/features/wall';
@@ -14,6 +15,7 @@ import type { FeatureEntry } from '../entries';
 export const wall: FeatureEntry = {
   screens: {
     Wall: { component: WallScreen, path: 'groups/:groupId' },
+    WallQuestions: { component: WallQuestionsScreen, path: 'groups/:groupId/questions' },
     WallSearch: { component: WallSearchScreen, path: 'groups/:groupId/search' },
     ScheduledPosts: { component: ScheduledPostsScreen, path: 'groups/:groupId/scheduled' },
     Post: { component: PostScreen, path: 'posts/:postId' },

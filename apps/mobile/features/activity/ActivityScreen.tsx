@@ -19,8 +19,16 @@ import { useInForeground } from '@/platform/useInForeground';
 import { EntryRow } from './EntryRow';
 import { ReportCard } from './ReportCard';
 import { arrangeRows, type ReportEntry, type Row } from './rows';
-import { markAllRead, markMembersSeen, selectEntries, useActivityCount } from './selectors';
-import { useUpToDate } from './useUpToDate';
+import {
+  markAllRead,
+  markMembersSeen,
+  selectEntries,
+  useActivityCount,
+  useAnyUnread,
+} from './selectors';
+
+/** A list works out a place for every row that it is given, and thousands can be unread. */
+const ROWS_AT_ONCE = 150;
 
 const viewabilityConfig = { itemVisiblePercentThreshold: 60, minimumViewTime: 300 };
 
@@ -43,8 +51,9 @@ export function ActivityScreen(): ReactNode {
   const account = useAccount();
   const whole = useCurrentRecordsAreWhole();
   const teaches = useTaughtGroups().length > 0;
-  const upToDate = useUpToDate();
+  const live = useAccountState(({ sync }) => sync.status === 'live');
   const count = useActivityCount();
+  const anyUnread = useAnyUnread();
   const entries = useAccountState(selectListed);
 
   const unread = useMemo(() => entries.filter((entry) => entry.unread), [entries]);
@@ -52,7 +61,9 @@ export function ActivityScreen(): ReactNode {
   if (unread.some(({ key }) => !wasNew.has(key))) {
     setWasNew(new Set([...wasNew, ...unread.map(({ key }) => key)]));
   }
-  const rows = useMemo(() => arrangeRows(entries, wasNew), [entries, wasNew]);
+  const all = useMemo(() => arrangeRows(entries, wasNew), [entries, wasNew]);
+  const [listed, setListed] = useState(ROWS_AT_ONCE);
+  const rows = useMemo(() => all.slice(0, listed), [all, listed]);
   const onViewableItemsChanged = useSeenMembers(rows);
 
   const readAll = {
@@ -64,15 +75,17 @@ export function ActivityScreen(): ReactNode {
     <Screen
       scroll={false}
       title={t('title')}
-      subline={whole && (count > 0 ? t('count', { count }) : upToDate)}
-      actions={
-        unread.some(({ kind }) => kind !== 'report' && kind !== 'asksToTeach') ? [readAll] : []
+      subline={
+        whole && (count > 0 ? t('count', { count }) : t(live ? 'nothingNew' : 'nothingNewOffline'))
       }
+      actions={anyUnread ? [readAll] : []}
     >
       <List
         {...{ viewabilityConfig, onViewableItemsChanged }}
         gap={8}
         data={rows}
+        onEndReached={() => setListed(rows.length + ROWS_AT_ONCE)}
+        onEndReachedThreshold={3}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => (kind === 'heading' || kind === 'report' ? kind : 'entry')}
         onRefresh={account.catchUp}

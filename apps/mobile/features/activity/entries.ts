@@ -82,15 +82,13 @@ export function entriesOf(discussion: Discussion): CommentEntry[] {
   return entries;
 }
 
-/** One entry for a group's new members, or else for those who joined on the same day as its latest. */
+/** One entry for new members, or else for those of the last day that any joined. Latest first. */
 export function joinEntryOf(group: Group, members: Member[], unseen: Member[]): MemberEntry | [] {
-  const joinedAt = (member?: Member): string => member?.joinedAt ?? '';
   const unread = unseen.length > 0;
-  const sorted = [...(unread ? unseen : members)].sort((a, b) =>
-    joinedAt(a) < joinedAt(b) ? 1 : -1,
-  );
-  const at = joinedAt(sorted[0]);
-  const shown = sorted.filter((one) => unread || joinedAt(one).startsWith(at.slice(0, 10)));
+  const at = (unread ? unseen : members)[0]?.joinedAt ?? '';
+  const shown = unread
+    ? unseen
+    : members.filter((one) => one.joinedAt?.startsWith(at.slice(0, 10)));
   return at ? { key: group.id, kind: 'joined', group, at, unread, members: shown } : [];
 }
 

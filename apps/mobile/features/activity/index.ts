@@ -6,4 +6,3 @@ export {
   selectUnreadEntries,
   useActivityCount,
 } from './selectors';
-export { useUpToDate } from './useUpToDate';

@@ -21,7 +21,7 @@ export type Row = Listed | { kind: 'heading'; key: Section };
 
 /** What has no date waits for an answer, and stands first. */
 const newestFirst = (a: Listed, b: Listed): number =>
-  Number(!b.at) - Number(!a.at) || (a.at < b.at ? 1 : -1);
+  b.at === '' || (a.at !== '' && a.at < b.at) ? 1 : -1;
 
 /** Open reports, then what is new, then the rest. `wasNew` stay where the user found them. */
 export function arrangeRows(entries: Listed[], wasNew: ReadonlySet<string>): Row[] {

@@ -18,7 +18,7 @@ import {
 } from '@/features/comments';
 import { entriesOf, joinEntryOf, requestEntriesOf, type CommentEntry, type Entry } from './entries';
 
-/** By group that the user teaches: who is in it. */
+/** By group that the user teaches: who is in it, the latest to join first. */
 const selectMembers = createSelector(
   [selectWholeGroups, (state: AccountState) => selectTable(state, 'members')],
   (groups, members) =>
@@ -26,9 +26,9 @@ const selectMembers = createSelector(
       .filter(({ teaches, archived }) => teaches && !archived)
       .map((group) => ({
         group,
-        members: Object.values(members[group.id] ?? {}).filter(
-          ({ status, displayName }) => status === 'active' && displayName !== '',
-        ),
+        members: Object.values(members[group.id] ?? {})
+          .filter(({ status, displayName }) => status === 'active' && displayName !== '')
+          .sort((a, b) => ((a.joinedAt ?? '') < (b.joinedAt ?? '') ? 1 : -1)),
       })),
 );
 
@@ -94,6 +94,13 @@ export const selectEntries = createSelector(
     ...taught.flatMap(({ group, members }) => joinEntryOf(group, members, unseen[group.id] ?? [])),
   ],
 );
+
+const selectAnyUnread = (state: AccountState): boolean =>
+  [...selectDiscussions(state).values()].some(({ unread }) => unread.length > 0) ||
+  Object.values(selectNewMembers(state)).some(({ length }) => length > 0);
+
+/** Whether `markAllRead` has anything to do. Classmates' comments count, though none is listed. */
+export const useAnyUnread = (): boolean => useAccountState(selectAnyUnread);
 
 const selectActivityCount = createSelector(
   [selectUnreadEntries, selectNewMembers, selectReports, selectRequests],

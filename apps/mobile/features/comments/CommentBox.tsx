@@ -13,18 +13,21 @@ import { StrandedDraft } from './StrandedDraft';
 import { QuoteCard } from './QuoteCard';
 import { commentBarrier } from './rules';
 import { sendComment } from './sendComment';
+import { SimilarQuestions } from './SimilarQuestions';
 
 interface Props {
   group: Group;
   post: Post;
   /** The comment whose Reply was tapped, which may itself be a reply. */
   tappedId?: string;
+  /** A refused comment is back in the box, which then shows even on a post that takes none. */
+  editing: boolean;
   onSent: (commentId: string) => void;
   ref: Ref<TextInput>;
 }
 
 /** Where a comment, question or reply is written. Every keystroke is saved on the device. */
-export function CommentBox({ group, post, tappedId, onSent, ref }: Props): ReactNode {
+export function CommentBox({ group, post, tappedId, editing, onSent, ref }: Props): ReactNode {
   const { t } = useTranslation(['comments', 'errors']);
   const account = useAccount();
   const { teaches } = group;
@@ -45,18 +48,27 @@ export function CommentBox({ group, post, tappedId, onSent, ref }: Props): React
     onSent(id);
   }
 
-  if (barrier) {
+  const closed = (
+    <Notice tone="muted" icon="lock-closed" message={barrier && t(`errors:api.${barrier}`)} />
+  );
+  if (barrier && !editing) {
     return (
       <>
-        <Notice tone="muted" icon="lock-closed" message={t(`errors:api.${barrier}`)} />
+        {closed}
         <StrandedDraft postId={post.id} />
       </>
     );
   }
 
   const replyKind = teaches && parent?.questionState === 'open' ? 'answer' : 'reply';
+  // Many ask without choosing Question.
+  const asks = !teaches && !parentId && (draft.kind === 'question' || /[?¿？؟]/.test(draft.body));
   return (
     <>
+      {closed}
+      {asks && (draft.body !== '' || draft.quote) && (
+        <SimilarQuestions groupId={group.id} typed={draft.body} quote={draft.quote} />
+      )}
       {parentId && (
         <View className="-my-2 flex-row items-center gap-2">
           <Icon name="return-down-forward" size={18} tone="accent" />

@@ -3,11 +3,11 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Button, classes, Dot, IconButton, Tag, Text } from '@/components/ui';
-import { useAccount, useAccountState, useDelivery, selectLocal } from '@/data';
+import { useAccountState, useDelivery, selectLocal } from '@/data';
 import { Ago, DeliveryLine } from '@/features/conversation';
 import { PersonHint, usePersonIn } from '@/features/people';
 import { CommentText } from './CommentText';
-import { commentDrafts, reopenDraft } from './drafts';
+import { commentDrafts } from './drafts';
 import { QuestionTag } from './QuestionTag';
 import { QuoteCard } from './QuoteCard';
 import { anyIsOpen, ownReports, selectReports } from './reports';
@@ -22,13 +22,14 @@ interface Props {
   isNew: boolean;
   /** Absent where the user cannot comment. */
   onReply?: (comment: Comment) => void;
+  /** Puts a refused comment back in the box. */
+  onEdit: (comment: Comment) => Promise<void>;
 }
 
 export const CommentRow = memo(function CommentRow(props: Props): ReactNode {
-  const { group, comment, root, marked, isNew, onReply } = props;
+  const { group, comment, root, marked, isNew, onReply, onEdit } = props;
   const { id, authorId, parentId, questionState, quote } = comment;
   const { t } = useTranslation(['comments', 'wall']);
-  const account = useAccount();
   const { name, hint, label, taught } = usePersonIn(group)(authorId);
   const delivery = useDelivery(id);
   const openMenu = useCommentMenu(group);
@@ -83,10 +84,7 @@ export const CommentRow = memo(function CommentRow(props: Props): ReactNode {
         {quote && <QuoteCard quote={quote} source={{ commentId: id }} />}
         <CommentText id={id} body={comment.body} />
         {delivery ? (
-          <DeliveryLine
-            delivery={delivery}
-            onEdit={onReply && (() => reopenDraft(account, comment))}
-          />
+          <DeliveryLine delivery={delivery} onEdit={() => onEdit(comment)} />
         ) : onReply && root ? (
           <Button
             compact

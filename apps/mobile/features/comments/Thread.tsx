@@ -14,7 +14,7 @@ import { Button, List, Screen, Text } from '@/components/ui';
 import { useAccount, useRecords } from '@/data';
 import { CommentBox } from './CommentBox';
 import { CommentRow } from './CommentRow';
-import { writeAt } from './drafts';
+import { reopenDraft, writeAt } from './drafts';
 import { commentBarrier } from './rules';
 import { threadRows } from './threadRows';
 import { useThreadReading } from './useThreadReading';
@@ -61,11 +61,25 @@ export function Thread({ group, post, commentId, children, ...frame }: Props): R
     [account, post.id],
   );
 
+  const [editing, setEditing] = useState(false);
+  const edit = useCallback(
+    (comment: Comment) => {
+      setEditing(true);
+      return reopenDraft(account, comment);
+    },
+    [account],
+  );
+
+  function onSent(id: string): void {
+    setEditing(false);
+    reveal(id);
+  }
+
   return (
     <Screen
       {...frame}
       scroll={false}
-      footer={<CommentBox ref={box} {...{ group, post, tappedId }} onSent={reveal} />}
+      footer={<CommentBox ref={box} {...{ group, post, tappedId, editing, onSent }} />}
     >
       <List
         {...listProps}
@@ -86,6 +100,7 @@ export function Thread({ group, post, commentId, children, ...frame }: Props): R
               {...{ group, comment, root }}
               marked={id === marked.id}
               isNew={newIds.has(id)}
+              onEdit={edit}
               onReply={open ? reply : undefined}
             />
           ) : (

@@ -8,10 +8,17 @@ export {
   type Discussion,
 } from './discussions';
 export { ReplyDraftWatcher, startQuestion, writeAt } from './drafts';
+export type { Question } from './questions';
+export { QuestionSheet } from './QuestionSheet';
 export { QuestionTag } from './QuestionTag';
 export { QuoteCard } from './QuoteCard';
 export { anyIsOpen, selectReports, type Reports } from './reports';
-export { selectOpenQuestions, selectTally } from './selectors';
+export {
+  selectAskingGroupIds,
+  selectOpenQuestions,
+  selectQuestions,
+  selectTally,
+} from './selectors';
 export { StrandedComments } from './StrandedComments';
 export { StrandedDraft } from './StrandedDraft';
 export { Thread } from './Thread';

@@ -54,7 +54,6 @@ function showsEndOf(list: Handle, index: number): boolean {
 /** Follows new comments only for someone who is at the end, and leaves other readers in place. */
 export function useThreadScroll(rows: ThreadRow[], startAt?: string): ThreadScroll {
   const ref = useRef<Handle>(null);
-  const [loaded, setLoaded] = useState(false);
   const [wanted, setWanted] = useState<{ id?: string }>({ id: startAt });
   const index = wanted.id ? rows.findIndex(({ id }) => id === wanted.id) : -1;
   const [initialScrollIndex] = useState(index > FIRST_ROWS ? index : undefined);
@@ -73,14 +72,15 @@ export function useThreadScroll(rows: ThreadRow[], startAt?: string): ThreadScro
   // measured. It is brought back on each frame until it stays, or until the user scrolls.
   const frame = useRef(0);
   const stop = (): void => cancelAnimationFrame(frame.current);
+  const loaded = useRef(false);
   const isInView = useEffectEvent(() => !!ref.current && bringIntoView(ref.current, index));
-  const listed = loaded && index >= 0;
+  const listed = index >= 0;
   useEffect(() => {
     if (!listed) return;
     let [frames, settled] = [0, 0];
     function step(): void {
-      settled = isInView() ? settled + 1 : 0;
-      if (settled < FRAMES.toSettle && ++frames < FRAMES.max) {
+      if (loaded.current) [frames, settled] = [frames + 1, isInView() ? settled + 1 : 0];
+      if (settled < FRAMES.toSettle && frames < FRAMES.max) {
         frame.current = requestAnimationFrame(step);
       }
     }
@@ -94,7 +94,9 @@ export function useThreadScroll(rows: ThreadRow[], startAt?: string): ThreadScro
       ref,
       initialScrollIndex,
       maintainVisibleContentPosition: KEEP_POSITION,
-      onLoad: () => setLoaded(true),
+      onLoad() {
+        loaded.current = true;
+      },
       onScrollBeginDrag: stop,
       onWheel: stop,
     },

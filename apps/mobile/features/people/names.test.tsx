@@ -33,7 +33,7 @@ test('a teacher tells pupils apart in comments and threads, and a removed one as
 
   await teacher.call('removeMember', { params: member(ben) });
   await caughtUp();
-  await press('Groups, 2 new', 'tab');
+  await openTab('Groups');
   await press(/^Open questions/);
   await screen.findByText(`Asked by ${ana.id}`);
   expect(screen.queryByText(`Asked by ${ben.id}`)).toBeNull();

@@ -1,9 +1,20 @@
-import { rangeText, type Book, type Link } from '@textbook/book-text';
+import {
+  rangeText,
+  type Book,
+  type Link,
+  type PageSize,
+  type Point,
+  type Rect,
+} from '@textbook/book-text';
 import { countCharacters, maxLength, type Annotation } from '@textbook/contract';
 import { useCallback, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useResolved } from '@/components/useResolved';
+import { QuestionSheet } from '@/features/comments';
 import type { BookFile } from '@/platform/bookFolder';
+import { AskedPins } from './asked/AskedMarks';
+import { passageAt, type AskedPassage } from './asked/askedPassages';
+import { useAskedPassages } from './asked/useAskedPassages';
 import { linkAt } from './links/links';
 import { PageLinks } from './links/PageLinks';
 import { useLinks } from './links/useLinks';
@@ -60,7 +71,12 @@ export function MarkedPage(props: Props): ReactNode {
   const { page } = place;
   const { value: text } = useResolved(useCallback(() => book.page(page), [book, page]));
   const { marks, strays } = usePageMarks(copy, book, page, text, annotations.all);
-  const partOf = useTrim(book, page, annotations.all);
+  const asked = useAskedPassages(copy, page, text);
+  const partOf = useTrim(
+    book,
+    page,
+    (at) => asked.isAskedOn(at) || annotations.all.some((mark) => mark.page === at && mark.text),
+  );
   const links = useLinks(place);
   const area = useRef<View>(null);
   const window = useWindowDimensions();
@@ -98,6 +114,19 @@ export function MarkedPage(props: Props): ReactNode {
     return busy || link !== undefined;
   }
 
+  function tapPage(point: Point, size: PageSize, crop: Rect): boolean {
+    const passage = passageAt({ passages: asked.passages, marks, size, crop }, point);
+    if (!passage)
+      return tap(markAt(marks, point, size, crop), linkAt(text?.links ?? [], point, size));
+    openAsked(passage);
+    return true;
+  }
+
+  function openAsked(passage: AskedPassage): void {
+    dismiss();
+    asked.open(passage);
+  }
+
   function wordsOf({ passage, rects }: Passage): string {
     if (text && selecting.range) return rangeText(text, selecting.range);
     const cutShort = countCharacters(passage ?? '') >= maxLength.passage;
@@ -108,6 +137,7 @@ export function MarkedPage(props: Props): ReactNode {
   const covered = tapped || selecting.offered ? Math.max(0, foot + sheetHeight - window.height) : 0;
   const tints: Tint[] = [
     ...props.tints,
+    { name: 'asked', rects: asked.opened?.rects ?? [], color: paperColors.quote, passive: true },
     { name: 'tapped', rects: tapped?.rects ?? [], color: paperColors.selection },
     { name: 'selection', rects: selected?.rects ?? [], color: paperColors.selection },
   ];
@@ -133,15 +163,14 @@ export function MarkedPage(props: Props): ReactNode {
             focus={selecting.drag ? undefined : (boundsOf(leading?.rects ?? []) ?? links.target)}
             columnAt={(point) => text && columnAt(text, point)}
             onTurn={place.turn}
-            onTap={(point, size, crop) =>
-              tap(markAt(marks, point, size, crop), linkAt(text?.links ?? [], point, size))
-            }
+            onTap={tapPage}
           >
             {!flowing && (
               <>
                 {text && <Transcript text={text} />}
                 <Ink text={text} marks={marks} tints={tints} />
                 {text && <PageLinks layout={book.header} text={text} onFollow={links.follow} />}
+                <AskedPins passages={asked.passages} marks={marks} onOpen={openAsked} />
                 <Handles handles={selecting.grips} />
               </>
             )}
@@ -152,6 +181,8 @@ export function MarkedPage(props: Props): ReactNode {
             ref={stage}
             {...{ book, page, text, marks, tints, selecting, covered, inFront, onIdleTap }}
             materialId={copy.materialId}
+            asked={asked.passages}
+            onOpenAsked={openAsked}
             onTap={tap}
             onLink={links.follow}
             onTurn={place.turn}
@@ -168,6 +199,9 @@ export function MarkedPage(props: Props): ReactNode {
           onHeight={setSheetHeight}
           onClose={dismiss}
         />
+      )}
+      {asked.opened && inFront && (
+        <QuestionSheet questions={asked.opened.questions} onClose={() => asked.open(undefined)} />
       )}
       {stray && inFront && (
         <StraySheet

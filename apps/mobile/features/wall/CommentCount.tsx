@@ -42,7 +42,9 @@ export function CommentCount({ group, post, onPress }: Props): ReactNode {
           {label}
         </Text>
         {unread > 0 && <Tag tone="onAccent" label={t('comments:unreadCount', { count: unread })} />}
-        {waiting > 0 && <Tag icon="help-circle" tone="caution" label={String(waiting)} />}
+        {unread === 0 && waiting > 0 && (
+          <Tag icon="help-circle" tone="caution" label={String(waiting)} />
+        )}
       </>
     ),
   };

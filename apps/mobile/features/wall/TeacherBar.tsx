@@ -7,11 +7,12 @@ import { Chip, RoundIcon, Tag, Text, Touchable } from '@/components/ui';
 import { useAccount, useAccountState, useAllLocal, useLocal, useRecordsByKey } from '@/data';
 import { forgetIfPosted, postDrafts } from '@/features/composer';
 import { selectNews } from './news';
+import { QuestionsChip } from './QuestionsChip';
 import { selectFeed } from './selectors';
 
 /** The top of a teacher's wall: where to write, and the rest of the class one tap away. */
 export function TeacherBar({ group }: { group: Group }): ReactNode {
-  const { t } = useTranslation(['wall', 'groups']);
+  const { t } = useTranslation(['wall', 'groups', 'activity']);
   const { navigate } = useNavigation();
   const groupId = group.id;
   const groups = useRecordsByKey('groups');
@@ -21,7 +22,7 @@ export function TeacherBar({ group }: { group: Group }): ReactNode {
     .filter(([key]) => !groups[key])
     .filter(([, { groupIds }]) => groupIds.length === 0 || groupIds.includes(groupId))
     .map(([key]) => key);
-  const questions = useAccountState((state) => selectNews(state)[groupId]?.questions ?? 0);
+  const reports = useAccountState((state) => selectNews(state)[groupId]?.reports ?? 0);
   const scheduled = useAccountState((state) => selectFeed(state, groupId).scheduled.length);
 
   return (
@@ -48,11 +49,12 @@ export function TeacherBar({ group }: { group: Group }): ReactNode {
             onPress={() => navigate('UploadMaterial', { groupId })}
           />
         )}
-        {questions > 0 && (
+        <QuestionsChip groupId={groupId} />
+        {reports > 0 && (
           <Chip
-            icon="help-circle-outline"
-            label={t('groups:openQuestions', { count: questions })}
-            onPress={() => navigate('Questions')}
+            icon="flag-outline"
+            label={t('activity:news.reports', { count: reports })}
+            onPress={() => navigate('Activity')}
           />
         )}
         {scheduled > 0 && (

@@ -18,6 +18,7 @@ import {
 } from '@/features/groups';
 import { PinnedStrip } from './PinnedStrip';
 import { PostCard } from './PostCard';
+import { QuestionsChip } from './QuestionsChip';
 import { selectFeed } from './selectors';
 import { TeacherBar } from './TeacherBar';
 import { useFeed } from './useFeed';
@@ -104,6 +105,7 @@ function WallHeader({ group }: { group: Group }): ReactNode {
           <TeacherRow group={group} />
         </RowGroup>
       )}
+      {!teaches && <QuestionsChip groupId={group.id} />}
       <TeacherRequests group={group} />
       {/* Until the class is in, and lessons have begun. */}
       {(members.length === 0 || published.length === 0) && <JoinCode group={group} />}

@@ -4,4 +4,5 @@ export { QuestionsScreen } from './QuestionsScreen';
 export { ScheduledPostsScreen } from './ScheduledPostsScreen';
 export { useQuoteAction } from './useQuoteAction';
 export { WallScreen } from './Wall';
+export { WallQuestionsScreen } from './WallQuestionsScreen';
 export { WallSearchScreen } from './WallSearchScreen';

@@ -9,12 +9,7 @@ import {
   useRecordsByKey,
   type AccountState,
 } from '@/data';
-import {
-  selectNewMembers,
-  selectRequests,
-  selectUnreadEntries,
-  useUpToDate,
-} from '@/features/activity';
+import { selectNewMembers, selectRequests, selectUnreadEntries } from '@/features/activity';
 import {
   anyIsOpen,
   selectDiscussions,
@@ -125,11 +120,13 @@ export function useGroupStatuses(): Readonly<Record<string, GroupStatus>> {
   const { t } = useTranslation(['activity', 'groups']);
   const all = useNews();
   const groups = useRecordsByKey('groups');
-  const upToDate = useUpToDate();
+  // Without its server, a device cannot know that it is up to date.
+  const live = useAccountState(({ sync }) => sync.status === 'live');
   return useMemo(() => {
     function statusOf(id: string, news: News): GroupStatus {
       const present = kinds.filter((kind) => news[kind] > 0).slice(0, 2);
       const words = present.map((kind) => t(`news.${kind}`, { count: news[kind] }));
+      const upToDate = t(live ? 'groups:upToDate' : 'nothingNewOffline');
       const quiet = groups[id]?.archived ? t('groups:archived') : upToDate;
       return {
         label: words.join(' · ') || quiet,
@@ -138,5 +135,5 @@ export function useGroupStatuses(): Readonly<Record<string, GroupStatus>> {
       };
     }
     return Object.fromEntries(Object.entries(all).map(([id, news]) => [id, statusOf(id, news)]));
-  }, [all, groups, upToDate, t]);
+  }, [all, groups, live, t]);
 }

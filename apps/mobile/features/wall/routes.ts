@@ -5,6 +5,7 @@ declare module '@/components/navigation' {
     Wall: { groupId: string };
     /** With a `commentId`, it opens at that comment. */
     Post: { postId: string; commentId?: string };
+    WallQuestions: { groupId: string };
     WallSearch: { groupId: string };
     ScheduledPosts: { groupId: string };
     Questions: undefined;

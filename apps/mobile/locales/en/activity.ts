@@ -2,7 +2,8 @@ export default {
   title: 'Activity',
   count_one: '{{count}} new',
   count_other: '{{count}} new',
-  nothingNew: 'Nothing new when last online',
+  nothingNew: 'Nothing new for you',
+  nothingNewOffline: 'Nothing new when last online',
   markAllRead: 'Mark all as read',
   none: 'No activity yet',
   noneMessage: {

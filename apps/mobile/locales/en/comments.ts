@@ -53,6 +53,16 @@ export default {
   },
   unreadCount_one: '{{count}} new',
   unreadCount_other: '{{count}} new',
+  replies_one: '{{count}} reply',
+  replies_other: '{{count}} replies',
+  similar: { title: 'Already answered', hide: 'Hide answered questions' },
+  asked: {
+    title_one: 'Asked in class',
+    title_other: '{{count}} questions from class',
+    show: 'Open in {{group}}',
+    mark_one: 'Asked in class: {{text}}',
+    mark_other: '{{count}} questions from class: {{text}}',
+  },
   quote: {
     source: '{{title}} · {{page}}',
     unknownBook: 'Book no longer shared',

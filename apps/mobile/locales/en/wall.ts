@@ -106,7 +106,16 @@ export default {
     hint: 'Longest waiting first',
     none: 'No open questions',
     noneMessage: 'A question waits here until you answer it or endorse a classmate’s reply.',
-    choose: 'Choose a question to answer',
+    choose: 'Choose a question',
+    ofWall: 'Questions',
+    order: 'Latest activity first',
+    filter: { all: 'All', open: 'Open', answered: 'Answered' },
+    noneOfWall: {
+      all: 'No questions yet',
+      open: 'No open questions',
+      answered: 'No answered questions yet',
+    },
+    howToAsk: 'To ask, open a post and choose Question, or select a passage in a book.',
   },
   quote: {
     post: 'Post to wall',

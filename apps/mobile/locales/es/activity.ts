@@ -4,7 +4,8 @@ export default {
   title: 'Actividad',
   count_one: '{{count}} novedad',
   count_other: '{{count}} novedades',
-  nothingNew: 'Sin novedades en la última conexión',
+  nothingNew: 'Nada nuevo para ti',
+  nothingNewOffline: 'Sin novedades en la última conexión',
   markAllRead: 'Marcar todo como leído',
   none: 'Aún no hay actividad',
   noneMessage: {

@@ -55,6 +55,16 @@ export default {
   },
   unreadCount_one: '{{count}} nuevo',
   unreadCount_other: '{{count}} nuevos',
+  replies_one: '{{count}} respuesta',
+  replies_other: '{{count}} respuestas',
+  similar: { title: 'Ya respondidas', hide: 'Ocultar las preguntas respondidas' },
+  asked: {
+    title_one: 'Pregunta de la clase',
+    title_other: '{{count}} preguntas de la clase',
+    show: 'Abrir en {{group}}',
+    mark_one: 'Pregunta de la clase: {{text}}',
+    mark_other: '{{count}} preguntas de la clase: {{text}}',
+  },
   quote: {
     source: '{{title}} · {{page}}',
     unknownBook: 'Libro que ya no se comparte',

@@ -109,7 +109,17 @@ export default {
     none: 'No hay preguntas abiertas',
     noneMessage:
       'Una pregunta espera aquí hasta que la respondes o validas la respuesta de alguien.',
-    choose: 'Elige una pregunta para responderla',
+    choose: 'Elige una pregunta',
+    ofWall: 'Preguntas',
+    order: 'Actividad más reciente primero',
+    filter: { all: 'Todas', open: 'Abiertas', answered: 'Respondidas' },
+    noneOfWall: {
+      all: 'Aún no hay preguntas',
+      open: 'No hay preguntas abiertas',
+      answered: 'Aún no hay preguntas respondidas',
+    },
+    howToAsk:
+      'Para preguntar, abre una publicación y elige Pregunta, o selecciona un pasaje de un libro.',
   },
   quote: {
     post: 'Publicar en el muro',

@@ -113,6 +113,8 @@ const GRAMMARS: Record<string, Grammar> = {
   },
 };
 
+export const LANGUAGES = Object.keys(GRAMMARS);
+
 /** A note's number, a quote, an aside or a symbol may stand between a term and its verb. */
 const TERM_END = `^\\d*["')]?(?: \\([^)]*\\))?(?: [^ .,]{1,2})?`;
 

@@ -12,7 +12,7 @@ import {
   type TextRange,
 } from '@textbook/book-text';
 import { countCharacters, firstCharacters, maxLength, type Annotation } from '@textbook/contract';
-import { WHOLE_PAGE } from '../stage/camera';
+import { clamp, WHOLE_PAGE } from '../stage/camera';
 
 /** Words of a page, as a mark or a quote keeps them. */
 export interface Passage {
@@ -139,8 +139,26 @@ export function placePins(marks: readonly Annotation[], size: PageSize, crop = W
   });
 }
 
+/** A place in that margin for one more pin: the free one nearest to these words. */
+export function placeBeside(
+  rects: readonly Rect[],
+  taken: Point[],
+  size: PageSize,
+  crop: Rect,
+): Point {
+  const aspect = (crop.w * size.width) / size.height;
+  const [inset, spacing] = [PIN_INSET * aspect, PIN_SPACING * aspect];
+  const [top, foot] = [crop.y + inset, crop.y + crop.h - inset];
+  const level = clamp(rects[0] ? rects[0].y + rects[0].h / 2 : 0, top, foot);
+  const [free = level] = [level, ...taken.flatMap(({ y }) => [y + spacing, y - spacing])]
+    .filter((y) => y >= top && y <= foot)
+    .filter((y) => taken.every((pin) => Math.abs(pin.y - y) > 0.99 * spacing))
+    .sort((a, b) => Math.abs(a - level) - Math.abs(b - level));
+  return { x: crop.x + crop.w * (1 - PIN_INSET), y: free };
+}
+
 /** How far, in points on the screen, a tap may miss. */
-const PIN_REACH = 22;
+export const PIN_REACH = 22;
 const MARK_REACH = 8;
 
 /** In points on the screen, on a page that is `shown` this large. */

@@ -1,5 +1,4 @@
 import type { Book, Rect } from '@textbook/book-text';
-import type { Annotation } from '@textbook/contract';
 import { useCallback } from 'react';
 import { useResolved } from '@/components/useResolved';
 import { useWholePage } from '../appearance/WholePageSwitch';
@@ -14,7 +13,7 @@ const NEARBY = [-2, -1, 0, 1, 2];
 export function useTrim(
   book: Book,
   page: number,
-  annotations: readonly Annotation[],
+  hasPins: (page: number) => boolean,
 ): ((page: number) => Rect) | undefined {
   const whole = useWholePage();
   const { latest: margins } = useResolved(
@@ -34,6 +33,6 @@ export function useTrim(
   if (margins === undefined) return undefined;
   return (at) => {
     const box = trimmedBox(margins, at, nearby?.get(at));
-    return annotations.some((mark) => mark.page === at && mark.text) ? withRoomForPins(box) : box;
+    return hasPins(at) ? withRoomForPins(box) : box;
   };
 }

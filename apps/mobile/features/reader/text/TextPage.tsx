@@ -2,6 +2,7 @@ import {
   flowPage,
   fromFlowed,
   rangeRects,
+  rangesIn,
   toFlowed,
   type Block,
   type Book,
@@ -21,6 +22,8 @@ import { GUTTER } from '@/components/ui';
 import { usePageName } from '@/components/usePageName';
 import { useShortcuts } from '@/platform/useShortcuts';
 import type { Paper } from '../appearance/paper';
+import { AskedLine } from '../asked/AskedMarks';
+import type { AskedPassage } from '../asked/askedPassages';
 import type { Tint } from '../marks/Ink';
 import type { Selecting } from '../selection/useSelection';
 import { linkLayers, markLayers, overlaps, tintLayers, type Layer } from './layers';
@@ -51,6 +54,7 @@ export interface TextPageProps {
   /** The last that is not passive is kept in view, and without one, `target`. */
   tints: readonly Tint[];
   target?: Rect;
+  asked: readonly AskedPassage[];
   selecting: Selecting;
   typography: Typography;
   paper: Paper;
@@ -59,6 +63,7 @@ export interface TextPageProps {
   inFront: boolean;
   /** Gets every tap first, with the mark that it means. Returns whether it was taken. */
   onTap: (mark: Annotation | undefined) => boolean;
+  onOpenAsked: (passage: AskedPassage) => void;
   onIdleTap: () => void;
   onTurn: (step: number) => void;
   onLink?: (link: Link) => void;
@@ -136,6 +141,22 @@ export function TextPage(props: TextPageProps): ReactNode {
   );
   const pulled = useAnimatedStyle(() => ({ transform: [{ translateX: pull.get() }] }));
 
+  const askedEnds = useMemo(
+    () =>
+      props.asked.map(({ rects }) => Math.max(1, ...rangesIn(text, rects).map(({ end }) => end))),
+    [props.asked, text],
+  );
+  /** The passages that were asked about and end in a block. */
+  function askedAt(index: number): ReactNode {
+    return props.asked
+      .filter(
+        (_, at) => blocks.findLastIndex(({ start }) => start < (askedEnds[at] ?? 0)) === index,
+      )
+      .map((passage) => (
+        <AskedLine key={passage.id} {...{ passage, paper }} onOpen={props.onOpenAsked} />
+      ));
+  }
+
   /** The notes whose words end in a block. Those without words are before the first, at -1. */
   function notesAt(index: number): ReactNode {
     return marks
@@ -177,6 +198,7 @@ export function TextPage(props: TextPageProps): ReactNode {
               ]}
             >
               {notesAt(-1)}
+              {askedAt(-1)}
               {blocks.map((block, index) => {
                 const own = layers.filter((layer) => overlaps(layer, block));
                 return (
@@ -203,6 +225,7 @@ export function TextPage(props: TextPageProps): ReactNode {
                       />
                     )}
                     {notesAt(index)}
+                    {askedAt(index)}
                   </View>
                 );
               })}
