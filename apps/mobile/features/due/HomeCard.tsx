@@ -14,8 +14,9 @@ interface Props {
   lines: Line[];
   done: number;
   total: number;
-  /** In the ring. */
+  /** In the ring, with the caption below it. */
   figure: string;
+  caption: string;
   next: Homework[];
   now: Date;
   /** Whether there is a list to lead to. */
@@ -25,7 +26,7 @@ interface Props {
 
 /** The large card that Groups opens with: a ring and a few lines, then the next homework. */
 export function HomeCard(props: Props): ReactNode {
-  const { title, lines, done, total, figure, next, now, hasHomework, onPress } = props;
+  const { title, lines, done, total, figure, caption, next, now, hasHomework, onPress } = props;
   const { t } = useTranslation('due');
   const { navigate } = useNavigation();
   const ringTone = done === total ? 'success' : 'accent';
@@ -48,7 +49,7 @@ export function HomeCard(props: Props): ReactNode {
                 {figure}
               </Text>
               <Text variant="caption" tone="muted" allowFontScaling={false} className="-mt-0.5">
-                {t('ring')}
+                {caption}
               </Text>
             </>
           ) : (

@@ -63,7 +63,7 @@ export function DueTile(homework: Homework): ReactNode {
   const { words, tone, done } = useDueState(homework, useNow());
   const ink = tone === 'muted' ? 'default' : tone;
   return (
-    <View className="min-h-12 flex-row flex-wrap items-center gap-x-2 rounded-xl bg-field pl-3 pr-1">
+    <View className="min-h-12 flex-row flex-wrap content-center items-center gap-x-2 rounded-xl bg-field pl-3 pr-1">
       <Icon name={tone === 'danger' ? 'alert-circle' : 'calendar'} size={20} tone={tone} />
       <Text variant="label" weight="semibold" tone={ink} className="grow basis-24 py-2">
         {words}

@@ -41,6 +41,7 @@ export function MemberCard({ onlyWithHomework }: { onlyWithHomework: boolean }):
       {...{ lines, done, total, now }}
       title={t('title')}
       figure={`${done}/${total}`}
+      caption={t('ring.member')}
       next={open.slice(0, ROWS)}
       hasHomework={homework.length > 0}
       onPress={() => navigate('Due')}

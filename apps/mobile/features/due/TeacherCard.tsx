@@ -54,6 +54,7 @@ export function TeacherCard({ waiting }: { waiting: Waiting }): ReactNode {
       {...{ lines, done, total, now }}
       title={t('waiting.title')}
       figure={formats.percent(total && Math.floor((100 * done) / total), 0)}
+      caption={t('ring.teacher')}
       next={[...ahead, ...behind].slice(0, ROWS)}
       hasHomework={homework.length > 0}
       onPress={() => navigate('Activity')}

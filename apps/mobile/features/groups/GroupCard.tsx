@@ -1,7 +1,8 @@
 import type { Group } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Icon, ListCard, Text, type Tone } from '@/components/ui';
+import { View } from 'react-native';
+import { Badge, classes, ListCard, Text, type Tone } from '@/components/ui';
 import { selectGroupIsWhole, useAccountState } from '@/data';
 import { GroupMark } from './GroupMark';
 import { describeGroup, useMembers } from './useGroups';
@@ -33,13 +34,15 @@ export function GroupCard({ group, status, ...card }: Props): ReactNode {
       detail={describeGroup(group)}
       status={status?.label ?? (archived ? t('archived') : undefined)}
       statusTone={status?.tone ?? 'muted'}
-      leading={<GroupMark groupId={id} size={48} />}
       trailing={
-        status?.count ? (
-          <Badge count={status.count} />
-        ) : (
-          <Icon name="chevron-forward" size={18} tone="muted" />
-        )
+        <View>
+          <GroupMark groupId={id} size={52} />
+          {status?.count ? (
+            <View className={classes('absolute -right-2.5 -top-2.5 rounded-full p-0.5', card.selected ? 'bg-field' : 'bg-card')}>
+              <Badge count={status.count} tone="onDanger" />
+            </View>
+          ) : null}
+        </View>
       }
       {...card}
     >

@@ -6,7 +6,9 @@ export interface Mark {
   letters: string;
 }
 
-const COLORS = Object.values(labelColors);
+const { sky, green, yellow, orange, red, pink, violet, teal } = labelColors;
+/** Each is far from the one before it. */
+const COLORS = [green, violet, orange, sky, pink, yellow, teal, red];
 
 /** "Bi" for Biology 2B beside History 2B, but "2B" beside Biology 2A. */
 function lettersOf({ name }: Group, others: readonly Group[]): string {
@@ -20,23 +22,22 @@ function lettersOf({ name }: Group, others: readonly Group[]): string {
 }
 
 /**
- * By group. Each takes the colour that its id suggests, or the next that is least used, in the order
- * of joining. So a new class never changes the colour of another, and all of a user's devices agree.
+ * By group. Colours go round in the order of joining, past those that the user's other classes have
+ * more often. So a new class never changes the colour of another, and all her devices agree.
  */
 export function marksOf(groups: readonly Group[]): Record<string, Mark> {
-  const order = ({ archived, joinedAt, id }: Group): string =>
-    `${Number(archived)}${joinedAt}${id}`;
-  const uses = new Map(COLORS.map((color) => [color as string, 0]));
+  const joined = [...groups].sort((a, b) => (a.joinedAt + a.id < b.joinedAt + b.id ? -1 : 1));
   const marks: Record<string, Mark> = {};
-  for (const group of [...groups].sort((a, b) => (order(a) < order(b) ? -1 : 1))) {
-    const first = parseInt(group.id.slice(0, 2), 16) % COLORS.length;
-    const fewest = Math.min(...uses.values());
-    const color =
-      [...COLORS.slice(first), ...COLORS].find((one) => uses.get(one) === fewest) ??
-      labelColors.sky;
-    uses.set(color, fewest + 1);
-    const beside = groups.filter(({ archived }) => archived === group.archived);
-    marks[group.id] = { color, letters: lettersOf(group, beside) };
+  for (const archived of [false, true]) {
+    const beside = joined.filter((group) => group.archived === archived);
+    const uses = new Map(COLORS.map((color) => [color, 0]));
+    for (const group of beside) {
+      const fewest = Math.min(...uses.values());
+      const inTurn = [...COLORS.slice(joined.indexOf(group) % COLORS.length), ...COLORS];
+      const color = inTurn.find((one) => uses.get(one) === fewest) ?? sky;
+      uses.set(color, fewest + 1);
+      marks[group.id] = { color, letters: lettersOf(group, beside) };
+    }
   }
   return marks;
 }

@@ -6,6 +6,7 @@ import { confirm, Dialog } from '@/components/modals';
 import { Button, IconButton, Notice, Spinner, TextField, useFormats } from '@/components/ui';
 import { useAccount } from '@/data';
 import { attempt } from '@/features/errors';
+import { reportCrash } from '@/platform/crashReports';
 import { hasCamera } from '@/platform/photoPicker';
 import { fileFromBytes } from '@/platform/pickFile';
 import type { ChosenPdf } from './sendPdf';
@@ -38,7 +39,7 @@ function PhotosDialog({ onMade, onClose }: Props): ReactNode {
 
   async function finish(): Promise<void> {
     setMaking(true);
-    const pdf = await makePdf(photos, title.trim() || usualTitle).catch(() => undefined);
+    const pdf = await makePdf(photos, title.trim() || usualTitle).catch(reportCrash);
     setMaking(false);
     setFailed(!pdf);
     if (!pdf) return;

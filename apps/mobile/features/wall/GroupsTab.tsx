@@ -88,7 +88,7 @@ function Shortcut({ icon, label, count, onPress }: ShortcutProps): ReactNode {
       <Text variant="label" className="shrink grow text-left">
         {label}
       </Text>
-      <Badge count={count} />
+      {count > 0 ? <Badge count={count} /> : <Icon name="chevron-forward" size={18} tone="muted" />}
     </Touchable>
   );
 }

@@ -22,7 +22,7 @@ export default {
   markDone: 'Mark done',
   done: 'Done',
   progress: '{{done}} of {{total}} done',
-  ring: 'done',
+  ring: { member: 'done', teacher: 'ticked' },
   overdue_one: '{{count}} overdue',
   overdue_other: '{{count}} overdue',
   today_one: '{{count}} due today',

@@ -24,7 +24,7 @@ export default {
   markDone: 'Marcar hecha',
   done: 'Hecha',
   progress: 'Hechas: {{done}} de {{total}}',
-  ring: 'hechas',
+  ring: { member: 'hechas', teacher: 'marcadas' },
   overdue_one: '{{count}} atrasada',
   overdue_other: '{{count}} atrasadas',
   today_one: '{{count}} para hoy',
