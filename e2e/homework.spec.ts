@@ -1,3 +1,4 @@
+import { makePdf } from '@textbook/book-extract/testing';
 import { asFromCamera, LOCATION } from '../tools/testing/photos';
 import {
   button,
@@ -6,11 +7,12 @@ import {
   field,
   goOffline,
   goOnline,
+  navigate,
   test,
   text,
   type Page,
 } from './fixtures';
-import { article, box } from './wallActions';
+import { act, article, box } from './wallActions';
 
 const toggle = (page: Page, name: string) => page.getByRole('switch', { name }).click();
 
@@ -100,4 +102,45 @@ test('a photo is shared upright, without its location, and is searchable and see
   await goOffline(student);
   await student.reload();
   await expect(picture).toBeVisible();
+});
+
+test('a post with two PDFs is reused in next term’s group, which has the books from the start', async ({
+  school,
+  open,
+}) => {
+  const [marta, ana] = [await school.teacher(), await school.student()];
+  const old = await school.group(marta);
+  const teacher = await open(marta, `groups/${old.id}`);
+  await button(teacher, 'Write a post').click();
+  await box(teacher, 'Post text').fill('Read both');
+  const chooser = teacher.waitForEvent('filechooser');
+  await button(teacher, 'Upload a PDF').click();
+  const pdf = async (title: string) => ({
+    name: `${title}.pdf`,
+    mimeType: 'application/pdf',
+    buffer: Buffer.from(await makePdf([title])),
+  });
+  await (await chooser).setFiles([await pdf('Cells'), await pdf('Tissues')]);
+  await expect(button(teacher, 'Remove Tissues')).toBeVisible();
+  await button(teacher, 'Post').click();
+  await expect(article(teacher, 'Read both')).toContainText(/Cells.*Tissues/);
+
+  await button(teacher, 'Group details').click();
+  await button(teacher, 'Start next term’s group').click();
+  await box(teacher, 'Name').fill('Biology 3B');
+  await box(teacher, 'Term').fill('Autumn');
+  await teacher.getByRole('checkbox', { name: 'Tissues' }).click();
+  await button(teacher, 'Create group').click();
+  await expect(text(teacher, 'No posts yet')).toBeVisible();
+  const next = (await marta.call('listGroups')).items.find(({ id }) => id !== old.id)!;
+  await ana.join(next);
+  const student = await open(ana);
+  await expect(text(student, 'Cells')).toBeVisible();
+  await expect(text(student, 'Tissues')).toBeHidden();
+
+  await navigate(teacher, `groups/${old.id}`);
+  await act(teacher, 'Read both', 'Reuse post');
+  await teacher.getByRole('checkbox', { name: 'Biology 3B' }).click();
+  await button(teacher, 'Post').click();
+  await expect(text(student, 'Tissues')).toBeVisible();
 });

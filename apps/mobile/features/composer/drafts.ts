@@ -43,9 +43,11 @@ export function isBlank({ title, body, materialIds, quote }: PostValues): boolea
 export function forgetIfPosted({ local, store }: Account, key: string): void {
   const draft = local.get(postDrafts, key);
   if (!draft?.id) return;
+  const { title, body } = { ...blankDraft([]), ...draft };
   const isOn = (groupId: string): boolean =>
     selectRecords(store.getState(), 'posts', groupId).some(
-      ({ batchId, body }) => batchId === draft.id && body === draft.body.trim(),
+      (post) =>
+        post.batchId === draft.id && post.title === title.trim() && post.body === body.trim(),
     );
   if (draft.groupIds.length > 0 && draft.groupIds.every(isOn))
     local.set(postDrafts, key, undefined).catch(() => undefined);

@@ -64,6 +64,11 @@ test('the list goes by day, and keeps in place what was ticked during this visit
 
 test('the ring leaves out what was never owed, and what was done long ago', () => {
   expect(summarise(homework, ticks, now)).toEqual({ done: 3, total: 7, overdue: 1, today: 1 });
+  const handedOver = homework.map(({ post }) => ({
+    post,
+    group: { ...group, asksToTeach: false },
+  }));
+  expect(summarise(handedOver, {}, now).total).toBe(0);
 });
 
 test('a teacher’s count is over the pupils who were there in time', () => {

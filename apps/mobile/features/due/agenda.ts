@@ -16,9 +16,9 @@ export type Section = (typeof SECTIONS)[number];
 
 export const hasDueDate = (post: Post): post is DuePost => post.dueAt !== null;
 
-/** Nobody owes what was due before they came. */
+/** Nobody owes what was due before they came, nor the homework of a group that they once taught. */
 export const isOwed = ({ post, group }: Homework): boolean =>
-  !group.teaches && post.dueAt > group.joinedAt;
+  !group.teaches && group.asksToTeach === undefined && post.dueAt > group.joinedAt;
 
 function sectionAhead(dueAt: string, now: Date): Section {
   const days = daysUntil(dueAt, now);

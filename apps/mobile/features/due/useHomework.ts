@@ -47,7 +47,7 @@ const selectHomework = createSelector(
       .sort(soonestFirst);
     return {
       teacher: all.filter(({ group }) => group.teaches),
-      member: all.filter(({ group }) => !group.teaches),
+      member: all.filter(({ group }) => !group.teaches && group.asksToTeach === undefined),
     };
   },
 );

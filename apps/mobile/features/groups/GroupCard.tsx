@@ -38,7 +38,12 @@ export function GroupCard({ group, status, ...card }: Props): ReactNode {
         <View>
           <GroupMark groupId={id} size={52} />
           {status?.count ? (
-            <View className={classes('absolute -right-2.5 -top-2.5 rounded-full p-0.5', card.selected ? 'bg-field' : 'bg-card')}>
+            <View
+              className={classes(
+                'absolute -right-2.5 -top-2.5 rounded-full p-0.5',
+                card.selected ? 'bg-field' : 'bg-card',
+              )}
+            >
               <Badge count={status.count} tone="onDanger" />
             </View>
           ) : null}

@@ -30,7 +30,7 @@ export function GroupsTab({ notice }: { notice?: ReactNode }): ReactNode {
     >
       {notice}
       <UnsentNotice />
-      {firstCurrent && <Overview />}
+      {groups.length > 0 && <Overview hasCurrent={firstCurrent !== undefined} />}
     </GroupList>
   );
   if (!shown) return list;
@@ -42,7 +42,7 @@ export function GroupsTab({ notice }: { notice?: ReactNode }): ReactNode {
   return <TwoPane list={list} detail={wall} />;
 }
 
-function Overview(): ReactNode {
+function Overview({ hasCurrent }: { hasCurrent: boolean }): ReactNode {
   const { t } = useTranslation(['wall', 'activity']);
   const { navigate } = useNavigation();
   const teaches = useTaughtGroups().length > 0;
@@ -50,7 +50,7 @@ function Overview(): ReactNode {
   return (
     <>
       {teaches && <TeacherCard waiting={news} />}
-      <MemberCard onlyWithHomework={teaches} />
+      {hasCurrent && <MemberCard onlyWithHomework={teaches} />}
       <View className="flex-row flex-wrap gap-3">
         <Shortcut
           icon="notifications-outline"
