@@ -120,6 +120,7 @@ export default {
     needsMaximum: 'Enter a maximum',
   },
   replaces: 'Replaces {{mark}}',
+  notAScore: 'Not a score',
   longComment: 'Longer than {{count}} characters',
   changes: {
     replaces: 'Overwritten ({{count}})',
@@ -151,7 +152,9 @@ export default {
     term: 'Term grade',
     cell: 'Score for {{name}} in {{title}}',
     percents: 'Percents',
-    hint: 'Type or paste. {{excused}} is excused, {{missing}} not handed in, {{late}} late.',
+    key: '{{excused}} is excused, {{missing}} not handed in, {{late}} late.',
+    classPercent: 'Class average, %',
+    hint: 'Type or paste.',
     pasted_one: '{{count}} mark pasted',
     pasted_other: '{{count}} marks pasted',
     pastedOver_one: '{{count}} mark pasted, over another',

@@ -123,6 +123,7 @@ export default {
     needsMaximum: 'Escribe un máximo',
   },
   replaces: 'Sustituye {{mark}}',
+  notAScore: 'No es una nota',
   longComment: 'Tiene más de {{count}} caracteres',
   changes: {
     replaces: 'Se sustituyen ({{count}})',
@@ -154,7 +155,9 @@ export default {
     term: 'Nota final',
     cell: 'Nota de {{name}} en {{title}}',
     percents: 'Porcentajes',
-    hint: 'Escribe o pega. {{excused}} es exento, {{missing}} no entregado y {{late}} tarde.',
+    key: '{{excused}} es exento, {{missing}} no entregado y {{late}} tarde.',
+    classPercent: 'Media de la clase, %',
+    hint: 'Escribe o pega.',
     pasted_one: '{{count}} nota pegada',
     pasted_other: '{{count}} notas pegadas',
     pastedOver_one: '{{count}} nota pegada, sobre otra',

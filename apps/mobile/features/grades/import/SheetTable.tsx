@@ -24,13 +24,9 @@ function Cell({
   const wording = useWording();
   const placed = outcome && 'after' in outcome ? outcome : undefined;
   const isWrong = outcome && !placed;
-  const taken = placed && wording.fields(placed.after);
+  const { score, status } = placed?.after ?? {};
   const isConverted =
-    placed?.after.comment === undefined &&
-    taken &&
-    taken !== text &&
-    /[%/]|^\d+([.,]\d+)?$/.test(text) &&
-    parseFloat(taken.replace(',', '.')) !== parseFloat(text.replace(',', '.'));
+    typeof score === 'number' && !status && parseFloat(text.replace(',', '.')) !== score;
   const washes = { adds: 'bg-success/15', replaces: 'bg-caution/15', none: '' };
   return (
     <View className="py-0.5 pl-1" style={{ width }}>
@@ -46,7 +42,7 @@ function Cell({
           tone={outcome ? 'default' : 'muted'}
           numberOfLines={2}
         >
-          {isConverted ? `${text} → ${taken}` : text}
+          {isConverted ? `${text} → ${wording.fields({ score })}` : text}
         </Text>
         {placed?.effect === 'replaces' && (
           <Text variant="caption" numberOfLines={2}>
@@ -117,15 +113,17 @@ export function SheetTable({
   const textScale = useTextScale();
   const [width, setWidth] = useState(useWindowDimensions().width - 2 * GUTTER);
   const room = width - STUDENT_WIDTH[width < 600 ? 'phone' : 'roomy'];
-  const start = Math.max(
-    0,
-    columns.findIndex(({ assessment, doubt }) => assessment ?? doubt),
+  const [start] = useState(() =>
+    Math.max(
+      0,
+      columns.findIndex(({ assessment, doubt }) => assessment ?? doubt),
+    ),
   );
   const paged = useColumnWindow(
     columns.map(() => CELL_WIDTH.min * textScale),
     room,
     CELL_WIDTH.max,
-    start,
+    { first: start },
   );
   const wheel = useSidewaysWheel(paged.shift);
   const shown = columns

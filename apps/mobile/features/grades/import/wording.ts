@@ -28,7 +28,7 @@ export function useWording(): Wording {
       if (use.kind === 'comments') return t('use.commentsOn', { title });
       if (use.kind !== 'scores') return t(`use.${use.kind}`);
       if (use.outOf === 100) return `${title} (%)`;
-      return `${title} / ${notation.score(use.outOf ?? assessment?.maxScore ?? null)}`;
+      return `${title} /${notation.score(use.outOf ?? assessment?.maxScore ?? null)}`;
     },
     doubt: ({ doubt, outOf }) =>
       doubt &&
@@ -36,9 +36,9 @@ export function useWording(): Wording {
         max: notation.score(outOf ?? null),
       }),
     fields: (fields) => fields.comment ?? notation.mark({ score: null, ...fields }),
-    problem: ({ problem, maxScore }) =>
-      problem === 'longComment'
-        ? t('longComment', { count: maxLength.gradeComment })
-        : problemText(problem, maxScore),
+    problem({ problem, maxScore }) {
+      if (problem === 'longComment') return t('longComment', { count: maxLength.gradeComment });
+      return problem === 'notANumber' ? t('notAScore') : problemText(problem, maxScore);
+    },
   };
 }

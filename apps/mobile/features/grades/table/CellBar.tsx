@@ -33,7 +33,8 @@ export function CellBar({ assessment, entry, problem, readOnly }: Props): ReactN
     delivery?.state === 'refused' &&
     t('scores.refused', { reason: describeError(new ApiError(delivery.refusal ?? 'invalid')) });
   const fault = problem ? problemText(problem, assessment.maxScore) : refusal;
-  const hint = readOnly ? '' : t('sheets:table.hint', notation.codes);
+  const key = t('sheets:table.key', notation.codes);
+  const hint = readOnly ? key : `${t('sheets:table.hint')} ${key}`;
 
   return (
     <View className="min-w-0 flex-1 flex-row items-center gap-2">

@@ -36,10 +36,10 @@ export function CellInput({
   const { colors, scheme } = useTheme();
   const isReady = editor.mode === 'ready';
 
-  function actionFor({ key, ctrlKey, metaKey }: Key): (() => void) | undefined {
+  function actionFor({ key, ctrlKey, metaKey, shiftKey }: Key): (() => void) | undefined {
     if (key === 'Escape') return editor.cancel;
     if (!isReady) return undefined;
-    if (ctrlKey || metaKey) return shortcuts[key.toLowerCase()];
+    if (ctrlKey || metaKey) return shiftKey ? undefined : shortcuts[key.toLowerCase()];
     if (readOnly) return undefined;
     if (key === 'F2') return editor.edit;
     return key === 'Delete' || key === 'Backspace' ? editor.clear : undefined;

@@ -10,16 +10,16 @@ import type { SizedColumn } from './Headings';
 interface Props {
   /** Without one, it is the line of class averages. */
   row?: Row;
+  name: string;
   columns: SizedColumn[];
   onPress?: () => void;
 }
 
 /** A screen reader hears the whole line, each figure with its heading. */
-export function Line({ row, columns, onPress }: Props): ReactNode {
+export function Line({ row, name, columns, onPress }: Props): ReactNode {
   const { t } = useTranslation('grades');
   const formats = useFormats();
   const notation = useNotation();
-  const name = row?.name ?? t('classAverage');
   const figures = columns.map((column) => ({
     ...column,
     ...(row

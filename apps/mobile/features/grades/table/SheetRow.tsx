@@ -20,7 +20,7 @@ export interface RowLayout {
   columns: { assessment: Assessment; heading: string; index: number; width: number }[];
   totalWidths: number[];
   showsPercents: boolean;
-  onSelect(studentId: string, assessmentId: string): void;
+  onSelect(studentId: string, column: number): void;
 }
 
 const refusalsIn = weakMapMemoize(
@@ -103,7 +103,7 @@ export const SheetRow = memo(function SheetRow({ row, layout }: Props): ReactNod
               isWrong && 'bg-danger/15',
             )}
             style={{ width }}
-            onPress={() => onSelect(studentId, assessment.id)}
+            onPress={() => onSelect(studentId, index)}
           >
             <Text
               variant="label"

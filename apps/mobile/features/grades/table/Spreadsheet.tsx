@@ -11,7 +11,7 @@ import { CellBar } from './CellBar';
 import { CellInput } from './CellInput';
 import { ColumnPager } from './ColumnPager';
 import { headingWidth, useColumnWindow } from './columnWindow';
-import { moveCursor, type Key } from './cursor';
+import { moveCursor, useCursor, type Key } from './cursor';
 import { percentColumn, useTotalColumns, type Row } from './figures';
 import { Headings } from './Headings';
 import { Line } from './Line';
@@ -23,6 +23,7 @@ import { useRowInView, useSidewaysWheel } from './useScrolling';
 const ROW_HEIGHT = 44;
 const NAME_WIDTH = 210;
 const CELL_WIDTH = { min: 72, max: 220 };
+const DOUBLE_PRESS = 500;
 const TOTAL_WIDTHS = [80, 110];
 
 const sum = (widths: number[]): number => widths.reduce((total, width) => total + width, 0);
@@ -48,28 +49,17 @@ export function Spreadsheet({ group, table, width }: ViewProps & { width: number
     () => columns.map(({ heading }) => Math.max(CELL_WIDTH.min, headingWidth(heading)) * textScale),
     [columns, textScale],
   );
-  const paged = useColumnWindow(needed, width - NAME_WIDTH - sum(totalWidths), CELL_WIDTH.max);
+  const paged = useColumnWindow(needed, width - NAME_WIDTH - sum(totalWidths), CELL_WIDTH.max, {
+    last: columns.length - 1,
+  });
   const { first, widths } = paged;
-  const shown = columns
-    .slice(first, first + widths.length)
-    .map((column, at) => ({
-      ...percentColumn(column, first + at),
-      index: first + at,
-      width: widths[at] ?? 0,
-    }));
+  const shown = columns.slice(first, first + widths.length).map((column, at) => ({
+    ...percentColumn(column, first + at),
+    index: first + at,
+    width: widths[at] ?? 0,
+  }));
 
-  // Held by ids, so that a student who joins meanwhile does not push another under the cursor.
-  const [selected, setSelected] = useState<{ studentId?: string; assessmentId?: string }>({});
-  const chosenColumn = columns.findIndex(
-    ({ assessment }) => assessment.id === selected.assessmentId,
-  );
-  const cursor = {
-    row: Math.max(
-      0,
-      rows.findIndex(({ student }) => student.id === selected.studentId),
-    ),
-    column: Math.max(first, Math.min(first + widths.length - 1, chosenColumn)),
-  };
+  const [cursor, placeCursor] = useCursor(table, paged);
   const row = rows[cursor.row] as Row;
   const assessment = columns[cursor.column]?.assessment as Assessment;
   const history = useHistory(group.id);
@@ -98,22 +88,21 @@ export function Spreadsheet({ group, table, width }: ViewProps & { width: number
       return true;
     }
     editor.commit();
-    setSelected({
-      studentId: rows[next.row]?.student.id,
-      assessmentId: columns[next.column]?.assessment.id,
-    });
-    paged.reveal(next.column);
+    placeCursor(next);
     reveal(next.row);
     return true;
   }
 
   const select = useRef<RowLayout['onSelect']>(undefined);
+  const pressedAt = useRef(0);
   useEffect(() => {
-    select.current = (studentId, assessmentId) => {
-      const isAgain = studentId === selected.studentId && assessmentId === selected.assessmentId;
-      if (isAgain && !readOnly) editor.edit();
-      setSelected({ studentId, assessmentId });
-      reveal(rows.findIndex(({ student }) => student.id === studentId));
+    select.current = (studentId, column) => {
+      const place = { row: rows.findIndex(({ student }) => student.id === studentId), column };
+      const isAgain = place.row === cursor.row && column === cursor.column;
+      if (isAgain && !readOnly && Date.now() - pressedAt.current < DOUBLE_PRESS) editor.edit();
+      pressedAt.current = Date.now();
+      placeCursor(place);
+      reveal(place.row);
       input.current?.focus();
     };
   });
@@ -162,7 +151,7 @@ export function Spreadsheet({ group, table, width }: ViewProps & { width: number
           <ColumnPager columns={paged} />
         </View>
         <Headings groupId={group.id} columns={[...shown, ...totals]} showsMaxima={!showsPercents} />
-        <Line columns={[...shown, ...totals]} />
+        <Line name={t('table.classPercent')} columns={[...shown, ...totals]} />
       </Column>
       <FlatList
         ref={list}

@@ -2,7 +2,7 @@ import { textWidth } from '@textbook/gradebook';
 import { useState } from 'react';
 
 const HEADING_SIZE = 13;
-const HEADING_PADDING = 6;
+const HEADING_PADDING = 12;
 const HEADING_LINES = 3;
 
 /** Room for a heading in full: its longest word on one line, and all of it in about three. */
@@ -32,18 +32,19 @@ function countFitting(widths: number[], room: number): number {
 
 /**
  * Moves by whole columns, as a spreadsheet does, so that names stay in view and only the columns
- * that show are drawn. They share the spare room, up to `maxWidth`. It opens at `start`, or the end.
+ * that show are drawn. They share the spare room, up to `maxWidth`.
  */
 export function useColumnWindow(
   needed: number[],
   room: number,
   maxWidth: number,
-  start = Infinity,
+  opening: { first: number } | { last: number },
 ): ColumnWindow {
-  const [wanted, setWanted] = useState(start);
+  const [wanted, setWanted] = useState<number>();
   const endingAt = (end: number): number =>
     Math.max(0, end - countFitting(needed.slice(0, end).reverse(), room));
-  const first = Math.min(wanted, endingAt(needed.length));
+  const start = 'first' in opening ? opening.first : endingAt(opening.last + 1);
+  const first = Math.min(wanted ?? start, endingAt(needed.length));
   const shown = needed.slice(first, first + countFitting(needed.slice(first), room));
   const share = (room - shown.reduce((sum, width) => sum + width, 0)) / shown.length;
   return {

@@ -1,3 +1,7 @@
+import type { GradeTable } from '@textbook/gradebook';
+import { useState } from 'react';
+import type { ColumnWindow } from './columnWindow';
+
 export interface Place {
   row: number;
   column: number;
@@ -50,4 +54,27 @@ export function moveCursor(
     row: within(toCorner ? across : row + down * stride, rows),
     column: within(column + across * stride, columns),
   };
+}
+
+/**
+ * The cursor, which stays among the columns in view. It is held by ids, so that a student who joins
+ * meanwhile does not push another under it.
+ */
+export function useCursor(
+  { rows, columns }: GradeTable,
+  { first, widths, reveal }: ColumnWindow,
+): [Place, (place: Place) => void] {
+  const [held, setHeld] = useState<{ studentId?: string; assessmentId?: string }>({});
+  const row = rows.findIndex(({ student }) => student.id === held.studentId);
+  const column = columns.findIndex(({ assessment }) => assessment.id === held.assessmentId);
+  return [
+    { row: Math.max(0, row), column: Math.max(first, Math.min(first + widths.length - 1, column)) },
+    (place) => {
+      setHeld({
+        studentId: rows[place.row]?.student.id,
+        assessmentId: columns[place.column]?.assessment.id,
+      });
+      reveal(place.column);
+    },
+  ];
 }
