@@ -104,7 +104,10 @@ export async function openAccount(options: Options): Promise<Account> {
     signal,
     async deliver(name, call) {
       // A restored server's reply would overwrite the records held, before they are given back.
-      if ((name in personalRoutes || name === 'putGrade') && !epochChecked) {
+      if (
+        (name in personalRoutes || name === 'putGrade' || name === 'putGrades') &&
+        !epochChecked
+      ) {
         await fetchChanges();
         epochChecked = true;
       }

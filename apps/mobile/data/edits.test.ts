@@ -160,3 +160,29 @@ test('a queued record that the server refuses does not take the rest of its batc
   await expect.poll(names).toEqual(['Art', 'Music', 'Physics']);
   await expect.poll(() => phone.state.outbox).toMatchObject([{ id: unseen.id, state: 'refused' }]);
 });
+
+test('queued marks travel together, and one that is refused takes no other with it', async () => {
+  const { phone, laptop, grade, students } = await twoDevices();
+  const requests = [];
+  phone.network.rewrite = (request) => void requests.push(request);
+  const saveAll = (...scores) =>
+    phone.account.saveGrades(
+      ...scores.map((score, at) => ({ ...grade, studentId: students[at].id, score })),
+    );
+  const scores = () =>
+    laptop
+      .records('grades')
+      .map(({ score }) => score)
+      .sort();
+  await saveAll(1, 2);
+  phone.setOnline(true);
+  await expect.poll(scores).toEqual([1, 2]);
+  await phone.settled();
+  expect(requests.filter((request) => request.includes('/grades'))).toHaveLength(1);
+
+  await saveAll(21, 4);
+  await expect.poll(scores).toEqual([1, 4]);
+  await expect
+    .poll(() => phone.state.outbox)
+    .toMatchObject([{ state: 'refused', refusal: 'scoreAboveMax', body: { score: 21 } }]);
+});

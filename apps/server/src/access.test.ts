@@ -122,6 +122,7 @@ const table = {
   createAssessment: [teacher, () => on(group, quiz)],
   updateAssessment: [teacher, () => on(s.test, { title: 'Tissues' })],
   putGrade: [teacher, () => on(s.test, { score: 15 }, { studentId: pupil.id })],
+  putGrades: [teacher, () => on(s.test, { grades: [{ studentId: pupil.id, score: 15 }] })],
   updateGrading: [teacher, () => on(group, { method: 'points' })],
   copyGrading: [teacher, () => on(group, { groupIds: [group.id] })],
   updateTermDetails: [teacher, () => on(group, { termComment: 'Steady' }, { studentId: pupil.id })],

@@ -62,6 +62,28 @@ export const assessmentDetails = z.object({
   categoryId: id.nullable().optional(),
 });
 
+const gradeEdit = z
+  .object({
+    score: points.nonnegative(problem('negative')).nullable().optional(),
+    status: markStatus.nullable().optional(),
+    late: z.boolean().optional(),
+    comment: optionalText(maxLength.gradeComment).optional(),
+    updatedAt: instant.optional(),
+    fieldTimes,
+  })
+  .refine(
+    ({ score, status, late, comment }) =>
+      [score, status, late, comment].some((value) => value !== undefined),
+    {
+      path: ['score'],
+      error: problem('required'),
+    },
+  )
+  .refine(statusFitsScore, {
+    path: ['score'],
+    error: 'Excused work has no score, and missing work has 0',
+  });
+
 export const gradeRoutes = defineRoutes({
   getGradebook: {
     method: 'GET',
@@ -109,28 +131,20 @@ export const gradeRoutes = defineRoutes({
     path: '/assessments/:id/grades/:studentId',
     summary:
       'Set a score or status, the late flag or a comment; for each, the later `updatedAt` wins',
-    body: z
-      .object({
-        score: points.nonnegative(problem('negative')).nullable().optional(),
-        status: markStatus.nullable().optional(),
-        late: z.boolean().optional(),
-        comment: optionalText(maxLength.gradeComment).optional(),
-        updatedAt: instant.optional(),
-        fieldTimes,
-      })
-      .refine(
-        ({ score, status, late, comment }) =>
-          [score, status, late, comment].some((value) => value !== undefined),
-        {
-          path: ['score'],
-          error: problem('required'),
-        },
-      )
-      .refine(statusFitsScore, {
-        path: ['score'],
-        error: 'Excused work has no score, and missing work has 0',
-      }),
+    body: gradeEdit,
     reply: grade,
+    collection: 'grades',
+  },
+  putGrades: {
+    method: 'PUT',
+    path: '/assessments/:id/grades',
+    summary: 'Set several students’ grades, each as `putGrade` does: all of them, or none',
+    body: z.object({
+      grades: z
+        .array(gradeEdit.safeExtend({ studentId: id }))
+        .max(maxCount.gradeBatch, problem('tooMany', maxCount.gradeBatch)),
+    }),
+    reply: z.object({ items: z.array(grade) }),
     collection: 'grades',
   },
   updateGrading: {

@@ -32,6 +32,7 @@ export const minLength = { password: 8, search: 2 } as const;
 export const maxCount = {
   targetGroups: 100,
   attachments: 20,
+  gradeBatch: 100,
   photos: 20,
   copiedMaterials: 5000,
   rects: 200,

@@ -16,6 +16,8 @@ export interface TableOptions {
   to?: string;
   /** This student alone, removed or not, in place of all active students. */
   studentId?: string;
+  /** The active students in order, if the caller has them. Sorting is most of a table's cost. */
+  roster?: RosterEntry[];
 }
 
 export interface Column extends Statistics {
@@ -62,7 +64,8 @@ function chooseAssessments({ assessments }: Gradebook, options: TableOptions): A
 }
 
 function chooseStudents({ students }: Gradebook, options: TableOptions): RosterEntry[] {
-  const { studentId, order, locale } = options;
+  const { studentId, order, locale, roster } = options;
+  if (roster && !studentId) return roster;
   // One student is named among the class, so that a namesake is told apart here too.
   const named = students.filter((student) => isActive(student) || student.id === studentId);
   return rosterOf(named, order, locale).filter(

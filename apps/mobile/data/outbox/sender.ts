@@ -41,6 +41,17 @@ export function createSender(options: SenderOptions): Sender {
     return { body: { changes, since: since() } };
   }
 
+  /** An import queues hundreds of marks, and a reply to each would redraw the gradebook each time. */
+  function callFor(head: OutboxEntry, batch: OutboxEntry[]): [RouteName, AnyCall] {
+    if (isPersonal(head)) return [head.route, combined(batch)];
+    if (batch.length === 1) return [head.route, head];
+    const grades = batch.map(({ params, body }) => ({
+      ...(body as object),
+      studentId: params?.studentId,
+    }));
+    return ['putGrades', { params: { id: head.lane }, body: { grades } }];
+  }
+
   function backOff(lane: string, failures: number): void {
     backoffs.set(
       lane,
@@ -84,7 +95,7 @@ export function createSender(options: SenderOptions): Sender {
     const [head] = batch;
     if (!head) return;
     try {
-      await deliver(head.route, isPersonal(head) ? combined(batch) : head);
+      await deliver(...callFor(head, batch));
     } catch (error) {
       if (signal.aborted) return;
       // Not an attempt: it waits for the update, and goes when the link is back.
@@ -102,8 +113,11 @@ export function createSender(options: SenderOptions): Sender {
     await queue.remove(queue.current(batch));
   }
 
-  const batchFrom = (head: OutboxEntry): OutboxEntry[] =>
-    isPersonal(head) ? waitingIn(head.lane).filter(isSaved).slice(0, maxCount.syncBatch) : [head];
+  function batchFrom(head: OutboxEntry): OutboxEntry[] {
+    if (!isPersonal(head) && head.route !== 'putGrade') return [head];
+    const size = isPersonal(head) ? maxCount.syncBatch : maxCount.gradeBatch;
+    return waitingIn(head.lane).filter(isSaved).slice(0, size);
+  }
 
   function start(): void {
     if (signal.aborted || !isOnline()) return;

@@ -86,7 +86,7 @@ export function useRoster(groupId: string, status: 'active' | 'removed' = 'activ
   }, [students, status, order, language]);
 }
 
-export type Selection = Omit<TableOptions, 'locale' | 'order'>;
+export type Selection = Omit<TableOptions, 'locale' | 'order' | 'roster'>;
 
 /** The group's table from the device's copy, queued scores included. */
 export function useGradeTable(
@@ -97,6 +97,7 @@ export function useGradeTable(
   const students = useStudents(group.id);
   const assessments = useRecords('assessments', group.id);
   const order = useNameOrder(group.id);
+  const roster = useRoster(group.id);
   const schoolName = useRecord('users', group.teacherId)?.schoolName;
   const focused = useIsFocused();
   const columns = useAccountState(
@@ -108,8 +109,21 @@ export function useGradeTable(
     () =>
       buildTable(
         { group, schoolName, students, assessments, grades: columns.flat() },
-        { locale, order, kind, from, to, studentId },
+        { locale, order, roster, kind, from, to, studentId },
       ),
-    [group, schoolName, students, assessments, columns, locale, order, kind, from, to, studentId],
+    [
+      group,
+      schoolName,
+      students,
+      assessments,
+      columns,
+      locale,
+      order,
+      roster,
+      kind,
+      from,
+      to,
+      studentId,
+    ],
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { markOf, type Assessment } from '@textbook/contract';
-import { parseMark } from '@textbook/gradebook';
+import { markOf } from '@textbook/contract';
+import { parseMark, type Column } from '@textbook/gradebook';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -17,7 +17,7 @@ import { averageFigure, termFigure, type Row } from './figures';
 export interface RowLayout {
   groupId: string;
   height: number;
-  columns: { assessment: Assessment; heading: string; index: number; width: number }[];
+  columns: { assessment: Column['assessment']; heading: string; index: number; width: number }[];
   totalWidths: number[];
   showsPercents: boolean;
   onSelect(studentId: string, column: number): void;

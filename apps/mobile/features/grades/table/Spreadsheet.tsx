@@ -1,5 +1,6 @@
 import type { Assessment } from '@textbook/contract';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import type { GradeTable } from '@textbook/gradebook';
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View, type TextInput } from 'react-native';
 import { Chip, Column, GUTTER, useTextScale } from '@/components/ui';
@@ -12,7 +13,7 @@ import { CellInput } from './CellInput';
 import { ColumnPager } from './ColumnPager';
 import { headingWidth, useColumnWindow } from './columnWindow';
 import { moveCursor, useCursor, type Key } from './cursor';
-import { percentColumn, useTotalColumns, type Row } from './figures';
+import { percentColumn, useTotalColumns, type Row, type TableColumn } from './figures';
 import { Headings } from './Headings';
 import { Line } from './Line';
 import { SheetRow, type RowLayout } from './SheetRow';
@@ -29,6 +30,31 @@ const TOTAL_WIDTHS = [80, 110];
 const sum = (widths: number[]): number => widths.reduce((total, width) => total + width, 0);
 const keyOf = ({ student }: Row): string => student.id;
 
+/** The titles and the class's averages, which no key press need draw again. */
+const Head = memo(function Head({
+  table,
+  layout,
+}: {
+  table: GradeTable;
+  layout: RowLayout;
+}): ReactNode {
+  const { t } = useTranslation('sheets');
+  const all = table.columns.map(percentColumn);
+  const columns = [
+    ...layout.columns.map(({ index, width }) => ({ ...(all[index] as TableColumn), width })),
+    ...useTotalColumns(table).map((column, at) => ({
+      ...column,
+      width: layout.totalWidths[at] ?? 0,
+    })),
+  ];
+  return (
+    <>
+      <Headings groupId={layout.groupId} columns={columns} showsMaxima={!layout.showsPercents} />
+      <Line name={t('table.classPercent')} columns={columns} />
+    </>
+  );
+});
+
 /** The class table on a wide screen, edited like a spreadsheet. */
 export function Spreadsheet({ group, table, width }: ViewProps & { width: number }): ReactNode {
   const { t } = useTranslation('sheets');
@@ -40,11 +66,9 @@ export function Spreadsheet({ group, table, width }: ViewProps & { width: number
   const readOnly = group.archived;
 
   const height = ROW_HEIGHT * textScale;
-  const totals = useTotalColumns(table).map((column, at) => ({
-    ...column,
-    width: (TOTAL_WIDTHS[at] ?? 0) * textScale,
-  }));
-  const totalWidths = totals.map(({ width }) => width);
+  const totalWidths = TOTAL_WIDTHS.slice(0, table.grading ? 2 : 1).map(
+    (width) => width * textScale,
+  );
   const needed = useMemo(
     () => columns.map(({ heading }) => Math.max(CELL_WIDTH.min, headingWidth(heading)) * textScale),
     [columns, textScale],
@@ -53,11 +77,6 @@ export function Spreadsheet({ group, table, width }: ViewProps & { width: number
     last: columns.length - 1,
   });
   const { first, widths } = paged;
-  const shown = columns.slice(first, first + widths.length).map((column, at) => ({
-    ...percentColumn(column, first + at),
-    index: first + at,
-    width: widths[at] ?? 0,
-  }));
 
   const [cursor, placeCursor] = useCursor(table, paged);
   const row = rows[cursor.row] as Row;
@@ -110,11 +129,11 @@ export function Spreadsheet({ group, table, width }: ViewProps & { width: number
   const next: RowLayout = {
     groupId: group.id,
     height,
-    columns: shown.map(({ assessment, heading, index, width }) => ({
-      assessment: assessment as Assessment,
+    columns: columns.slice(first, first + widths.length).map(({ assessment, heading }, at) => ({
+      assessment,
       heading,
-      index,
-      width,
+      index: first + at,
+      width: widths[at] ?? 0,
     })),
     totalWidths,
     showsPercents,
@@ -150,8 +169,7 @@ export function Spreadsheet({ group, table, width }: ViewProps & { width: number
           />
           <ColumnPager columns={paged} />
         </View>
-        <Headings groupId={group.id} columns={[...shown, ...totals]} showsMaxima={!showsPercents} />
-        <Line name={t('table.classPercent')} columns={[...shown, ...totals]} />
+        <Head table={table} layout={layout} />
       </Column>
       <FlatList
         ref={list}

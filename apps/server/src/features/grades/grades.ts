@@ -3,9 +3,11 @@ import {
   errors,
   isInRegister,
   termDetails,
+  type Assessment,
   type Dated,
   type Grade,
 } from '@textbook/contract';
+import type { Write } from '../../db/writer';
 import type { Handlers } from '../../http/handler';
 import { refuse } from '../../refusal';
 import { applyEdits } from '../../sync/offlineEdits';
@@ -46,30 +48,47 @@ function toEdit(body: Partial<Grade>, now: string): Partial<Grade> & Dated {
 }
 
 /** Someone outside the register can be marked too: the score may have been entered offline. */
+async function saveGrade(
+  write: Write,
+  { id: assessmentId, groupId, maxScore }: Pick<Assessment, 'id' | 'groupId' | 'maxScore'>,
+  studentId: string,
+  body: Partial<Grade>,
+): Promise<Grade> {
+  const { db } = write;
+  if ((await findAccess(db, studentId, groupId))?.teaches !== false) refuse('notFound');
+
+  const row = await findGrade(db, assessmentId, studentId);
+  const held = row && toGrade(row);
+  const edit = toEdit(body, write.now);
+  const merged = applyEdits<Grade>(write, 'grades', held, [edit]);
+  if (merged === held) return held;
+
+  const {
+    score = null,
+    status = null,
+    late = false,
+    comment = '',
+    updatedAt,
+    fieldTimes = null,
+  } = merged;
+  if ((score ?? 0) > maxScore) {
+    refuse('scoreAboveMax', `${errors.scoreAboveMax.message} of ${maxScore}`);
+  }
+  const mark = { score, status, late, comment, sent: row?.sent ?? null, updatedAt, fieldTimes };
+  return toGrade(await grades.put(write, { assessmentId, studentId, groupId, ...mark }));
+}
+
 export const putGrade: Handlers['putGrade'] = ({ transact, viewer, params, body }) =>
+  transact(async (write) =>
+    saveGrade(write, await liveAssessment(write.db, viewer.id, params.id), params.studentId, body),
+  );
+
+export const putGrades: Handlers['putGrades'] = ({ transact, viewer, params, body }) =>
   transact(async (write) => {
-    const { db } = write;
-    const { id: assessmentId, studentId } = params;
-    const { groupId, maxScore } = await liveAssessment(db, viewer.id, assessmentId);
-    if ((await findAccess(db, studentId, groupId))?.teaches !== false) refuse('notFound');
-
-    const row = await findGrade(db, assessmentId, studentId);
-    const held = row && toGrade(row);
-    const edit = toEdit(body, write.now);
-    const merged = applyEdits<Grade>(write, 'grades', held, [edit]);
-    if (merged === held) return held;
-
-    const {
-      score = null,
-      status = null,
-      late = false,
-      comment = '',
-      updatedAt,
-      fieldTimes = null,
-    } = merged;
-    if ((score ?? 0) > maxScore) {
-      refuse('scoreAboveMax', `${errors.scoreAboveMax.message} of ${maxScore}`);
+    const assessment = await liveAssessment(write.db, viewer.id, params.id);
+    const items = [];
+    for (const { studentId, ...edit } of body.grades) {
+      items.push(await saveGrade(write, assessment, studentId, edit));
     }
-    const mark = { score, status, late, comment, sent: row?.sent ?? null, updatedAt, fieldTimes };
-    return toGrade(await grades.put(write, { assessmentId, studentId, groupId, ...mark }));
+    return { items };
   });

@@ -1,5 +1,5 @@
 import { createAssessment, deleteAssessment, updateAssessment } from './assessments';
-import { getGradebook, putGrade } from './grades';
+import { getGradebook, putGrade, putGrades } from './grades';
 import { sendMarks } from './sendMarks';
 import { copyGrading, updateGrading, updateTermDetails } from './term';
 
@@ -13,6 +13,7 @@ export const gradeHandlers = {
   updateAssessment,
   deleteAssessment,
   putGrade,
+  putGrades,
   updateGrading,
   copyGrading,
   updateTermDetails,
