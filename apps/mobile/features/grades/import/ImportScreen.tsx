@@ -14,7 +14,7 @@ import { Button, Notice, Row, RowGroup, Screen, Text, TextField, toast } from '@
 import { useAccount } from '@/data';
 import { attempt } from '@/features/errors';
 import { readText } from '@/platform/clipboard';
-import { pickFile } from '@/platform/pickFile';
+import { pickFiles } from '@/platform/pickFile';
 import { usePaste } from '@/platform/usePaste';
 import { ArchivedNotice } from '../ArchivedNotice';
 import { forGroup } from '../guards';
@@ -73,7 +73,7 @@ export const ImportScreen = forGroup<Routes['ImportScores']>(function Import({
   }
 
   async function readFile(): Promise<void> {
-    const file = await pickFile(ANY_FILE);
+    const [file] = await pickFiles(ANY_FILE);
     if (!file) return;
     setReading(true);
     try {
