@@ -184,6 +184,7 @@ export function MarkedPage(props: Props): ReactNode {
             asked={asked.passages}
             onOpenAsked={openAsked}
             onTap={tap}
+            target={links.target}
             onLink={links.follow}
             onTurn={place.turn}
             onShowPage={() => props.viewChoice.choose('page')}

@@ -56,6 +56,7 @@ export function MeasuredText({ ref, font, rtl, ...props }: MeasuredTextProps): R
     <>
       <Text
         testID="flowed-text"
+        accessible
         role={props.heading ? 'heading' : undefined}
         accessibilityLanguage={props.language || undefined}
         maxFontSizeMultiplier={MAX_FONT_SCALE}

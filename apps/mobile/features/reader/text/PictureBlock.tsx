@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { Text, Touchable } from '@/components/ui';
 import { useBlockPicture } from '@/features/downloads';
+import { Toned } from '@/platform/pdf/Toned';
 import { papers, type Paper } from '../appearance/paper';
 import { colorOf } from '../marks/colors';
 import type { Tint } from '../marks/Ink';
@@ -20,6 +21,9 @@ import { PictureViewer } from './PictureViewer';
 
 /** Of the words in a picture, screen readers get this many characters. */
 const MAX_LABEL = 1000;
+/** A picture with a character to every so many square points of the page is a table, formula or diagram. */
+const MAX_AREA_PER_CHARACTER = 4000;
+const FILL = { width: '100%', height: '100%' } as const;
 
 interface PictureProps {
   materialId: string;
@@ -69,6 +73,9 @@ export function PictureBlock(props: Props): ReactNode {
   }
 
   const { width, height } = sizeOf(props);
+  // A photograph would make no sense as a negative.
+  const drawn = (block.end - block.start) * MAX_AREA_PER_CHARACTER >= width * height;
+  const ground = paper.dark && !drawn ? papers.white : paper;
   const words = firstCharacters(blockText(text, block), MAX_LABEL);
   return (
     <Touchable
@@ -78,7 +85,7 @@ export function PictureBlock(props: Props): ReactNode {
     >
       <View style={{ width: '100%', maxWidth: width * scale }}>
         <View style={{ aspectRatio: width / height, overflow: 'hidden' }}>
-          {picture.status === 'ready' && <InkedImage {...props} uri={picture.uri} />}
+          {picture.status === 'ready' && <InkedImage {...props} uri={picture.uri} paper={ground} />}
         </View>
       </View>
     </Touchable>
@@ -105,13 +112,9 @@ function InkedImage(props: PictureProps & { uri: string; paper: Paper }): ReactN
   ];
   return (
     <>
-      <Image
-        aria-hidden
-        source={{ uri }}
-        resizeMode="stretch"
-        fadeDuration={0}
-        style={{ width: '100%', height: '100%' }}
-      />
+      <Toned tone={paper.name} style={FILL}>
+        <Image aria-hidden source={{ uri }} resizeMode="stretch" fadeDuration={0} style={FILL} />
+      </Toned>
       <PictureInk tints={inked} frame={block.rect} paper={paper} />
     </>
   );

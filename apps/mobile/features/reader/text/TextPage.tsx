@@ -66,7 +66,7 @@ export interface TextPageProps {
   onOpenAsked: (passage: AskedPassage) => void;
   onIdleTap: () => void;
   onTurn: (step: number) => void;
-  onLink?: (link: Link) => void;
+  onLink: (link: Link) => void;
   onShowPage: () => void;
 }
 
