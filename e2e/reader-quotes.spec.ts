@@ -37,7 +37,7 @@ test('a teacher posts a passage to the wall', async ({ open, shared, sample }) =
   const page = await download(await open(shared.teacher, `read/${shared.id}?page=5`), 5);
   await selectWithMouse(page, await sample.locate(5, WORDS));
   await button(page, 'Post to wall').click();
-  await page.getByRole('textbox').fill('Read this for Monday.');
+  await page.getByRole('textbox', { name: 'Post text' }).fill('Read this for Monday.');
   await button(page, 'Post').click();
   await expect
     .poll(

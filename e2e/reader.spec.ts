@@ -1,7 +1,6 @@
 import { makePdf } from '@textbook/book-extract/testing';
 import { button, desktop, expect, expectAccessible, goOffline, text, type Page } from './fixtures';
 import {
-  clickAt,
   download,
   expectPage,
   fingers,
@@ -155,10 +154,10 @@ test('a book reopens where it was left, even if a link first opened it elsewhere
   shared,
 }) => {
   const page = await download(await open(shared.student, `read/${shared.id}?page=20`), 20);
-  await clickAt(page, { x: 0.95, y: 0.5 });
+  await page.mouse.click(385, 400);
   await expectPage(page, 21);
   await button(page, 'Back').click();
-  await text(page, 'The Living World').click();
+  await button(page, /^Continue reading/).click();
   await expectPage(page, 21);
   await page.reload();
   await expectPage(page, 21);

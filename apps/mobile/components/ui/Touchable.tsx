@@ -18,13 +18,14 @@ const TOGGLES = ['checkbox', 'combobox', 'radio', 'switch', 'tab'];
 function pressOnKey({ role, disabled }: PressableProps, press?: () => unknown): object {
   const key = role === 'link' ? 'Enter' : TOGGLES.includes(role ?? '') && ' ';
   if (Platform.OS !== 'web' || disabled || !key) return {};
-  return {
-    onKeyDown(event: KeyboardEvent) {
-      if (event.key !== key) return;
-      event.preventDefault();
-      press?.();
-    },
-  };
+  function onKeyDown(event: KeyboardEvent): void {
+    if (event.key !== key) return;
+    event.preventDefault();
+    // A link may lie inside a gesture, which would take the key for a tap.
+    if (role === 'link') event.stopPropagation();
+    press?.();
+  }
+  return role === 'link' ? { onKeyDownCapture: onKeyDown } : { onKeyDown };
 }
 
 /** The base of everything that can be pressed: a button role, a haptic tick and a pressed look. */

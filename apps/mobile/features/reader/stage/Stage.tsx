@@ -84,7 +84,7 @@ function Pages({ ref, ...props }: PagesProps): ReactNode {
 
   const camera = useCamera(page);
   const closeUp = useCloseUp(camera, scene);
-  const zoomBy = useDesktopControls({ view, camera, scene, inFront: props.inFront, onTurn });
+  const zoomBy = useDesktopControls({ view, camera, scene, focus, inFront: props.inFront, onTurn });
   useFollow(camera, scene, page, focus);
   useImperativeHandle(ref, () => ({ zoomBy }));
 

@@ -1,8 +1,9 @@
+import type { Rect } from '@textbook/book-text';
 import { useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { useShortcuts } from '@/platform/useShortcuts';
 import { useWheel } from '@/platform/useWheel';
-import { clamp, MAX_ZOOM, panLimits, settle, zoomAbout, type Scene } from './camera';
+import { clamp, MAX_ZOOM, panLimits, reveal, settle, zoomAbout, type Scene } from './camera';
 import type { LiveCamera } from './useCamera';
 
 const ZOOM_STEP = 1.5;
@@ -15,20 +16,23 @@ interface Options {
   view: RefObject<View | null>;
   camera: LiveCamera;
   scene: Scene;
+  /** A part of the page that the zoom keys keep in view. */
+  focus?: Rect;
   inFront: boolean;
   onTurn: (step: number) => void;
 }
 
 /** The wheel, the trackpad and the keys that move the page. Gives the zoom buttons' action. */
 export function useDesktopControls(options: Options): (steps: number) => void {
-  const { view, camera, scene, inFront, onTurn } = options;
+  const { view, camera, scene, focus, inFront, onTurn } = options;
   const stroke = useRef({ at: 0, distance: 0, spent: false });
 
   function zoomBy(steps: number): void {
     const now = camera.read();
     const centre = { x: scene.viewport.width / 2, y: scene.viewport.height / 2 };
     const zoom = clamp(now.zoom * ZOOM_STEP ** steps, 1, MAX_ZOOM);
-    camera.glideTo(settle(zoomAbout(now, zoom, centre, scene), scene));
+    const zoomed = settle(zoomAbout(now, zoom, centre, scene), scene);
+    camera.glideTo(focus ? reveal(zoomed, focus, scene) : zoomed);
   }
 
   function scroll(step: number): void {
