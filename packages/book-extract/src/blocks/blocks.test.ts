@@ -157,6 +157,14 @@ const CASES = [
     [['picture', 'The share of green leaves is of their whole number.']],
   ],
   [
+    'a figure with a sentence over it is kept beside that sentence',
+    `q 300 0 0 200 50 420 cm BI /W 1 /H 1 /BPC 8 /CS /G /F /AHx ID 80> EI Q ${rows(FIRST, 60, 600)}`,
+    [
+      ['paragraph', first],
+      ['picture', ''],
+    ],
+  ],
+  [
     'a hyphen stays where the book spells the word with it, and an address stays whole',
     rows(
       [
@@ -213,9 +221,8 @@ test.each(CASES.map(([name, , blocks], at) => [name, blocks, at + 1]))(
       ...blocks,
       ['margin', `${number}`],
     ]);
-    expect(page.blocks.map(({ start, end }) => page.text.slice(start, end)).join('\n')).toBe(
-      page.text,
-    );
+    const texts = page.blocks.map(({ start, end }) => page.text.slice(start, end));
+    expect(texts.filter(Boolean).join('\n')).toBe(page.text);
   },
 );
 

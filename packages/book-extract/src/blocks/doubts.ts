@@ -15,8 +15,13 @@ import type { Row } from './rows';
 /** In ems. A smaller mark is a bullet, an icon or a speck. */
 const MIN_MARK = { width: 1.3, height: 0.6 };
 /** Ink that glyphs cover more of than this is their own, or their ground. */
-const COVERED = 0.3;
+const COVERED = 0.15;
+/** An image that takes this much of the page is its background. */
+const BACKGROUND = 0.8;
 const LONGEST_BAR = 25;
+
+const sharedArea = (a: Box, b: Box): number =>
+  Math.max(sharedWidth(a, b), 0) * Math.max(sharedHeight(a, b), 0);
 
 const glyphsAt = (rows: Row[], box: Box, reach: number): Box[] =>
   rows.filter((row) => areNear(row, box, 0, reach)).flatMap(({ lines }) => lines.flat());
@@ -41,14 +46,16 @@ function hasFraction({ rows }: Area, bar: Box, em: number): boolean {
   return halves.every(isCentred) && rows.some((row) => isOnAxis(row) && holds(row, bar));
 }
 
-/** Images and ink that no block shows: a formula pasted into a line, or what a scan's reading missed. */
+/** Images and ink that no block shows: a formula pasted into a line, a figure with text over it, or what a scan's reading missed. */
 function unshownMarks(areas: Area[], drawings: Drawing[], em: number): Box[] {
   const pictures = areas.filter(({ kind }) => kind === 'picture');
   const rows = areas.flatMap((area) => (area.kind === 'picture' ? [] : area.rows));
   const isCovered = (mark: Box): boolean => {
-    const over = glyphsAt(rows, mark, 0).filter((glyph) => sharedHeight(glyph, mark) > 0);
-    const width = over.reduce((sum, glyph) => sum + Math.max(sharedWidth(glyph, mark), 0), 0);
-    return width > COVERED * widthOf(mark);
+    const covered = glyphsAt(rows, mark, 0).reduce(
+      (sum, glyph) => sum + sharedArea(glyph, mark),
+      0,
+    );
+    return covered > COVERED * sharedArea(mark, mark);
   };
   const marks = drawings.filter(
     (mark) =>
@@ -68,13 +75,21 @@ function asPicture(parts: Area[]): Area {
 }
 
 /** Shows as a picture whatever text alone would drop or scramble. */
-export function picturesWhereInDoubt(areas: Area[], drawings: Drawing[], em: number): Area[] {
+export function picturesWhereInDoubt(
+  areas: Area[],
+  drawings: Drawing[],
+  page: Box,
+  em: number,
+): Area[] {
   const bars = drawings.filter((bar) => heightOf(bar) < 1.5 && widthOf(bar) < LONGEST_BAR * em);
   const isScrambled = (area: Area): boolean =>
     area.kind !== 'picture' &&
     area.rows.some(({ math, lines }) => math || lines.length > 1) &&
     bars.some((bar) => areNear(area, bar, 0) && hasFraction(area, bar, em));
-  const marks = unshownMarks(areas, drawings, em).map((mark) => areaOf('picture', [], [mark]));
+  const onPage = drawings.filter(
+    (mark) => sharedArea(mark, page) < BACKGROUND * sharedArea(page, page),
+  );
+  const marks = unshownMarks(areas, onPage, em).map((mark) => areaOf('picture', [], [mark]));
   let result = [
     ...areas.map((area): Area => (isScrambled(area) ? { ...area, kind: 'picture' } : area)),
     ...marks,

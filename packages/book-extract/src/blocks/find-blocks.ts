@@ -78,7 +78,7 @@ function findAreas(lines: Line[], drawings: Drawing[], page: Box): Area[] {
     (mark) => isRule(mark) || !inner.some((row) => row.words > 0 && areNear(row, mark, 0)),
   );
   const gathered = gatherPictures(pictures, texts, small, em);
-  const body = inReadingOrder(picturesWhereInDoubt(gathered, marks, em));
+  const body = inReadingOrder(picturesWhereInDoubt(gathered, marks, page, em));
   markFootnotes(body, rules, em);
 
   const edges = margins.map((row) => areaOf('margin', [row]));
