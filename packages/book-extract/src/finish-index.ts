@@ -32,6 +32,15 @@ function typeSize({ styles }: Page, { start, end }: Block): number {
 
 const isTitle = (text: string): boolean => /\p{L}{2}/u.test(text) && !SENTENCE_END.test(text);
 
+/** A collection may have pages in larger type than most of its others. */
+function bodySizeOn(page: Page, bodySize: number): number {
+  const first = page.blocks.find(
+    ({ kind, start, end }) =>
+      (kind === 'paragraph' || kind === 'item') && end - start > MAX_HEADING_LENGTH,
+  );
+  return Math.max(bodySize, first ? typeSize(page, first) : 0);
+}
+
 /** A title page has no ordinary type of its own to show that its lines are large. */
 function settledKind(page: Page, block: Block, running: boolean, bodySize: number): BlockKind {
   const short = block.kind === 'paragraph' && block.end - block.start <= MAX_HEADING_LENGTH;
@@ -51,12 +60,13 @@ export function finishIndex(index: IndexContent): IndexContent {
   const bodySize =
     commonest(styles, ({ size, code, start, end }) => [size, (end - start) / (code ? 10 : 1)]) ?? 0;
   const heads = findRunningHeads(pages);
-  const settled = pages.map((page) =>
-    page.blocks.map((block) => ({
+  const settled = pages.map((page) => {
+    const size = bodySizeOn(page, bodySize);
+    return page.blocks.map((block) => ({
       ...block,
-      kind: settledKind(page, block, heads.has(block), bodySize),
-    })),
-  );
+      kind: settledKind(page, block, heads.has(block), size),
+    }));
+  });
   const paragraphs = pages.flatMap(({ text }, at) =>
     (settled[at] ?? [])
       .filter(({ kind }) => kind === 'paragraph' || kind === 'item')

@@ -6,6 +6,8 @@ import type { Row } from './rows';
 export interface Drawing extends Box {
   plain: boolean;
   image?: boolean;
+  /** A sign of a formula whose meaning the file does not give. */
+  sign?: boolean;
 }
 
 /** A block while it is being found. Its box is as the page's usual text sees it. */

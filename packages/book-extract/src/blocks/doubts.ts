@@ -46,6 +46,31 @@ function hasFraction({ rows }: Area, bar: Box, em: number): boolean {
   return halves.every(isCentred) && rows.some((row) => isOnAxis(row) && holds(row, bar));
 }
 
+/** Whether it has small type over small type just inside a bracket, as a binomial or a column has. */
+function hasStack({ rows }: Area): boolean {
+  const glyphs = rows.flatMap(({ lines }) => lines.flat());
+  return glyphs.some((bracket, at) => {
+    const upper = glyphs[at + 1];
+    if (bracket.text !== '(' || !upper || heightOf(upper) > 0.85 * heightOf(bracket)) return false;
+    return glyphs.slice(at + 2, at + 8).some((lower) => {
+      const drop = (lower.bottom - upper.bottom) / heightOf(upper);
+      return (
+        drop > 0.6 &&
+        drop < 1.5 &&
+        lower.left > bracket.left &&
+        lower.left < upper.right + heightOf(upper)
+      );
+    });
+  });
+}
+
+const hasSign = ({ rows }: Area, sign: Box): boolean =>
+  rows.some(
+    (row) =>
+      sharedWidth(row, sign) > 0 &&
+      sharedHeight(row, sign) > 0.6 * Math.min(heightOf(sign), row.size),
+  );
+
 /** Images and ink that no block shows: a formula pasted into a line, a figure with text over it, or what a scan's reading missed. */
 function unshownMarks(areas: Area[], drawings: Drawing[], em: number): Box[] {
   const pictures = areas.filter(({ kind }) => kind === 'picture');
@@ -82,16 +107,27 @@ export function picturesWhereInDoubt(
   em: number,
 ): Area[] {
   const bars = drawings.filter((bar) => heightOf(bar) < 1.5 && widthOf(bar) < LONGEST_BAR * em);
+  const signs = drawings.filter(({ sign }) => sign);
   const isScrambled = (area: Area): boolean =>
     area.kind !== 'picture' &&
     area.rows.some(({ math, lines }) => math || lines.length > 1) &&
-    bars.some((bar) => areNear(area, bar, 0) && hasFraction(area, bar, em));
+    (bars.some((bar) => areNear(area, bar, 0) && hasFraction(area, bar, em)) ||
+      signs.some((sign) => hasSign(area, sign)) ||
+      hasStack(area));
   const onPage = drawings.filter(
     (mark) => sharedArea(mark, page) < BACKGROUND * sharedArea(page, page),
   );
   const marks = unshownMarks(areas, onPage, em).map((mark) => areaOf('picture', [], [mark]));
   let result = [
-    ...areas.map((area): Area => (isScrambled(area) ? { ...area, kind: 'picture' } : area)),
+    ...areas.map((area): Area =>
+      isScrambled(area)
+        ? areaOf(
+            'picture',
+            area.rows,
+            signs.filter((sign) => hasSign(area, sign)),
+          )
+        : area,
+    ),
     ...marks,
   ];
 
@@ -110,7 +146,10 @@ export function picturesWhereInDoubt(
     result = [...result.filter((area) => !parts.includes(area)), asPicture(parts)];
   }
   const pictures = result.filter(({ kind }) => kind === 'picture');
-  const whole = cluster(pictures, (a, b) => areNear(a, b, -0.5 * em, -0.3 * em));
+  const whole = cluster(
+    pictures,
+    (a, b) => areNear(a, b, -0.5 * em, -0.3 * em) || holds(a, b) || holds(b, a),
+  );
   return [
     ...result.filter(({ kind }) => kind !== 'picture'),
     ...whole.map(({ parts }) => asPicture(parts)),

@@ -1,11 +1,11 @@
 import { around, heightOf, widthOf, type Box } from '../layout/glyph';
 import { holds, isAbove, sharedHeight, sharedWidth } from './block';
 import { BULLET, ENUMERATOR, SECTION_NUMBER } from './labels';
-import { isContentsLine, isProse, type Row } from './rows';
+import { isContentsLine, isNumberedFormula, isProse, type Row } from './rows';
 
 /** Gaps that part cells. The one after a list's marker or a heading's number does not. */
 function cellGaps(row: Row): Box[] {
-  if (row.code || isContentsLine(row)) return [];
+  if (row.code || isContentsLine(row) || isNumberedFormula(row)) return [];
   const marked = [BULLET, ENUMERATOR, SECTION_NUMBER].some((marker) => marker.test(row.text));
   return marked ? row.gaps.slice(1) : row.gaps;
 }

@@ -100,8 +100,11 @@ export function readGlyphs(page: number, size: PageSize): Glyph[] {
       const code = String.fromCharCode(pdfium.FPDFText_GetUnicode(textPage, index));
       glyph.text = signs[code] ?? glyph.text;
     }
-    if (HANGING_SIGN.test(glyph.text))
-      lowerToLine(glyph, upright(display(inkBox(textPage, index)), glyph.turn));
+    if (glyph.text !== UNREADABLE && !HANGING_SIGN.test(glyph.text)) return;
+    const ink = upright(display(inkBox(textPage, index)), glyph.turn);
+    if (glyph.text !== UNREADABLE) lowerToLine(glyph, ink);
+    // A large bracket hangs too, and only its picture will show it.
+    else if (heightOf(ink) > 0) Object.assign(glyph, { top: ink.top, bottom: ink.bottom });
   }
 
   function identify(glyph: Glyph, object: number, index: number): string | undefined {

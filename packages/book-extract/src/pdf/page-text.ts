@@ -87,7 +87,11 @@ export async function extractPage(
       : (glyphs.length <= LONGEST_STAMP || isTextLayer(glyphs)) && isPicture(page, size);
   // The large brackets of a formula have no text, and belong in its picture.
   const unread = glyphs.length < drawn.length ? drawn.filter(isUnreadable) : [];
-  const signs = unread.map((glyph) => ({ ...asDisplayed(glyph, glyph.turn), plain: false }));
+  const signs = unread.map((glyph) => ({
+    ...asDisplayed(glyph, glyph.turn),
+    plain: false,
+    sign: glyph.face.math,
+  }));
   const read = readBars(glyphs, readDrawings(page));
   const lines = intoLines(read.glyphs);
   const blocks = findBlocks(lines, [...readBullets(lines, read.drawings), ...signs], size);
