@@ -111,13 +111,20 @@ function addTurned(blocks: LineBlock[], lines: Line[]): void {
   }
 }
 
-/** Slanted letters, accents and thick strokes reach a little beyond their boxes. */
-const padded = ({ left, right, top, bottom }: Box): Box => ({
-  left: left - PADDING,
-  right: right + PADDING,
-  top: top - PADDING / 2,
-  bottom: bottom + PADDING / 2,
-});
+/** All that a picture must show. Slanted letters, accents and strokes reach beyond their boxes. */
+function frameOf(area: Area): Box {
+  const glyphs = area.rows.flatMap(({ lines }) => lines.flat());
+  const { left, right, top, bottom } = around([
+    area,
+    ...glyphs.flatMap(({ printed }) => printed ?? []),
+  ]);
+  return {
+    left: left - PADDING,
+    right: right + PADDING,
+    top: top - PADDING / 2,
+    bottom: bottom + PADDING / 2,
+  };
+}
 
 /** Sorts all of a page's lines into blocks, in reading order. */
 export function findBlocks(lines: Line[], drawings: Drawing[], size: PageSize): LineBlock[] {
@@ -134,7 +141,7 @@ export function findBlocks(lines: Line[], drawings: Drawing[], size: PageSize): 
   const blocks = areas.map((area) => ({
     kind: area.kind,
     lines: area.rows.flatMap((row) => row.lines),
-    box: asDisplayed(area.kind === 'picture' ? padded(area) : area, turn),
+    box: asDisplayed(area.kind === 'picture' ? frameOf(area) : area, turn),
     parts: area.columns?.map((column) => asDisplayed(column, turn)),
   }));
   addTurned(

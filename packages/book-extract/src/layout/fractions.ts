@@ -72,6 +72,7 @@ function asLine(run: Glyph[], bar: Box, beside: (Glyph | undefined)[]): Glyph[] 
   const parted = /\d/.test(beside[0]?.text ?? '') && /\d/.test(written[0]?.text ?? '');
   return written.map((glyph, at) => ({
     ...glyph,
+    printed: around(run),
     left: bar.left + at * step,
     right: bar.left + (at + 1) * step,
     space: at === 0 && parted ? 'drawn' : 'none',

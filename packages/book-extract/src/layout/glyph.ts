@@ -40,6 +40,8 @@ export interface Glyph extends Box {
   unknown?: string;
   /** Set in slanted text, whose glyphs follow each other without being level. */
   staysInLine?: boolean;
+  /** Set in a fraction that is written out on one line: where the page has it. */
+  printed?: Box;
   /** Set in a small reading over or beside a Japanese word. */
   ruby?: boolean;
   /** Set once the glyph is known to be read from right to left. */
