@@ -4,7 +4,9 @@ import {
   readHtmlTables,
   readSheets,
   readWorkbook,
+  readZip,
 } from '@textbook/gradebook/testing';
+import { classesWithTermGrade } from '../tools/testing/termGrades';
 import { classWithQuiz } from '../tools/testing/gradebook';
 import {
   button,
@@ -20,6 +22,7 @@ import {
 } from './fixtures';
 
 const pick = (page: Page, name: string) => page.getByRole('radio', { name }).click();
+const toggle = (page: Page, name: string) => page.getByRole('switch', { name }).click();
 
 async function download(page: Page, format: string) {
   const [file] = await Promise.all([
@@ -115,8 +118,50 @@ test('a choice that leaves nothing gets a message, not a file', async ({ school,
 
   await pick(page, 'Quizzes');
   await expect(button(page, 'Export xlsx')).toBeEnabled();
-  await page.getByRole('switch', { name: 'Only between two dates' }).click();
+  await toggle(page, 'Only between two dates');
   await field(page, 'From').fill('2027-01-05');
   await expect(text(page, 'Choose a day on or after the first')).toBeVisible();
   await expect(button(page, 'Export xlsx')).toBeDisabled();
+});
+
+test('reports come as a zip under the school’s name, and all classes as one workbook', async ({
+  school,
+  open,
+}) => {
+  const { teacher, path } = await classesWithTermGrade(school);
+  const page = await open(teacher, `${path}/export`);
+  const widths = await Promise.all(
+    ['Spreadsheet', 'Document', 'PDF'].map(
+      async (name) => (await page.getByRole('radio', { name }).boundingBox())!.width,
+    ),
+  );
+  expect(Math.max(...widths) - Math.min(...widths)).toBeLessThan(1);
+
+  await toggle(page, 'All my classes');
+  await toggle(page, 'Include student numbers');
+  await expect(text(page, 'Left out, with nothing to export: Physics 1A')).toBeVisible();
+  const workbook = await download(page, 'xlsx');
+  expect(workbook.name).toMatch(/^All classes grades /);
+  const sheets = await readSheets(workbook.bytes);
+  expect(sheets['Biology 2B Term grades']![1]!.slice(0, 4)).toEqual(['Ana', '007', 75, 'C']);
+  expect(sheets['Chemistry 3C Grades']![1]).toEqual(['Ben', 50, 50, null]);
+
+  await pick(page, 'Student reports');
+  await expect(page.getByRole('switch', { name: 'A file for each student' })).toBeDisabled();
+  await pick(page, 'Document');
+  await toggle(page, 'A file for each student');
+  await button(page, /^School/).click();
+  await field(page, 'School name').fill('Riverside School');
+  await button(page, 'Save').click();
+  await expect(field(page, 'School name')).toBeHidden();
+  await expectAccessible(page);
+  const reports = await readZip((await download(page, 'zip')).bytes);
+  expect(Object.keys(reports).map((name) => name.replace(/[\d-]{10}/, 'DAY'))).toEqual([
+    'Biology 2B Ana report DAY.docx',
+    'Biology 2B Ben report DAY.docx',
+  ]);
+  const anas = Buffer.concat(Object.values(await readZip(Object.values(reports)[0]!))).toString();
+  for (const shown of ['Riverside School', teacher.name, 'A steady term.'])
+    expect(anas).toContain(shown);
+  expect(anas).not.toContain('Ben');
 });

@@ -66,8 +66,10 @@ describe('xlsx', () => {
     expect(sheet).toMatchObject({
       views: [{ state: 'frozen', xSplit: 1, ySplit: 1 }],
       autoFilter: 'A1:C4',
-      pageSetup: { paperSize: 9, orientation: 'portrait', printTitlesRow: '1:1' },
+      pageSetup: { paperSize: 9, orientation: 'portrait' },
     });
+    const [large] = (await readWorkbook(await bytesOf(sized(30, 20), 'xlsx', options))).worksheets;
+    expect(large!.pageSetup).toMatchObject({ printTitlesRow: '1:1', printTitlesColumn: 'A:A' });
   });
 
   test('writes each formula once, and names its cells, past column Z too', async () => {

@@ -11,7 +11,8 @@ export async function readSheets(bytes: Uint8Array) {
     sheets[sheet.name] = sheet.getRows(1, sheet.rowCount)!.map((row) =>
       Array.from({ length: sheet.getRow(1).cellCount }, (_, index) => {
         const cell = row.getCell(index + 1);
-        const value = cell.formula ? cell.result : cell.value;
+        const plain = cell.type === ExcelJS.ValueType.RichText ? cell.text : cell.value;
+        const value = cell.formula ? cell.result : plain;
         return value === '' ? null : (value ?? null);
       }),
     );

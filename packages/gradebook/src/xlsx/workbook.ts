@@ -1,16 +1,16 @@
 import { flagsIn, shortKey } from '../key';
 import { notationFor } from '../notation';
 import { RELATIONSHIPS, relationshipId, zipOfficeFile } from '../ooxml/package';
-import type { ExportOptions } from '../options';
+import type { ExportOptions, Paper } from '../options';
 import type { GradeTable } from '../table';
 import { escapeMarkup } from '../text';
 import { SharedStrings } from './sharedStrings';
-import { headerRowsOf, type Sheet } from './sheet';
+import type { Sheet } from './sheet';
 import { sheetsOf } from './sheets';
 import { NAMESPACE, stylesXml } from './styles';
-import { filterRange, worksheetXml } from './worksheet';
+import { filterRange, printTitles, worksheetXml } from './worksheet';
 
-function workbookXml(sheets: Sheet[]): string {
+function workbookXml(sheets: Sheet[], paper: Paper): string {
   const entries = sheets.map(
     ({ name }, index) =>
       `<sheet name="${escapeMarkup(name)}" sheetId="${index + 1}" r:id="${relationshipId(index)}"/>`,
@@ -18,9 +18,13 @@ function workbookXml(sheets: Sheet[]): string {
   const names = sheets.map((sheet, index) => {
     const on = `'${escapeMarkup(sheet.name)}'!`;
     const filter = `<definedName name="_xlnm._FilterDatabase" localSheetId="${index}" hidden="1">${on}${filterRange(sheet, '$')}</definedName>`;
+    const titles = printTitles(sheet, paper)
+      .map((range) => on + range)
+      .join();
     return (
       (sheet.sortable ? filter : '') +
-      `<definedName name="_xlnm.Print_Titles" localSheetId="${index}">${on}$A:$A,${on}$1:$${headerRowsOf(sheet)}</definedName>`
+      (titles &&
+        `<definedName name="_xlnm.Print_Titles" localSheetId="${index}">${titles}</definedName>`)
     );
   });
   return (
@@ -47,7 +51,7 @@ export function writeXlsx(
     title,
     family: 'spreadsheetml',
     folder: 'xl',
-    main: { name: 'workbook.xml', role: 'sheet.main', xml: workbookXml(sheets) },
+    main: { name: 'workbook.xml', role: 'sheet.main', xml: workbookXml(sheets, options.paper) },
     parts: [
       ...worksheets,
       { name: 'styles.xml', role: 'styles', xml: stylesXml(codes) },
