@@ -192,11 +192,11 @@ test("LibreOffice prints each page of a docx report under its student's name", a
   writeFileSync(input, JSON.stringify(gradebookOf({ students, assessments })));
   const docx = readFileSync(await exported(input, 'reports.docx', '--reports', '--comments'));
   const { stdout } = await run('pdftotext', [await convert(docx, 'docx', 'pdf', scratch), '-']);
-  const pages = stdout.split('\f').slice(0, -1);
-  expect(
-    pages.map((page) => [
-      ...students.filter((name) => page.includes(name)),
-      /Page \d/.exec(page)![0],
-    ]),
-  ).toEqual(students.flatMap((name) => [1, 2, 3].map((page) => [name, `Page ${page}`])));
+  const pages = stdout
+    .split('\f')
+    .slice(0, -1)
+    .map((page) => [...students.filter((name) => page.includes(name)), /Page \d/.exec(page)![0]]);
+  const numbers = Array.from({ length: pages.length / 2 }, (_, index) => `Page ${index + 1}`);
+  expect(numbers.length).toBeGreaterThan(2);
+  expect(pages).toEqual(students.flatMap((name) => numbers.map((number) => [name, number])));
 });

@@ -15,7 +15,7 @@ export async function classesWithTermGrade(school: School) {
     body: { studentNumber: '007', termComment: 'A steady term.' },
   });
 
-  const chemistry = await school.group(teacher, students.slice(1), 'Chemistry 3C');
+  const chemistry = await school.group(teacher, students.slice(1), { name: 'Chemistry 3C' });
   const { id } = await teacher.call('createAssessment', {
     params: { id: chemistry.id },
     body: { kind: 'homework', title: 'Salts', date: '2027-01-05', maxScore: 10 },
@@ -24,6 +24,6 @@ export async function classesWithTermGrade(school: School) {
     params: { id, studentId: students[1]!.id },
     body: { score: 5 },
   });
-  await school.group(teacher, [], 'Physics 1A');
+  await school.group(teacher, [], { name: 'Physics 1A' });
   return biology;
 }

@@ -353,6 +353,7 @@ describe('reports', () => {
         Buffer.concat(Object.values(await readZip(file))).toString(),
       ),
     );
+    expect(texts.map((text) => text.includes('<c:chartSpace'))).toEqual([true, false, true]);
     const held = texts.map((text) =>
       [...students, 'Was ill', '90.0', '75.0'].filter((each) => text.includes(each)),
     );

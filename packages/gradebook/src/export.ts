@@ -1,6 +1,7 @@
 import JSZip from 'jszip';
-import { writeDocx } from './docx/document';
+import { docxOf } from './docx/document';
 import { allClassesStem, fileStem } from './fileName';
+import { zipOfficeFile, zipOfficeFiles } from './ooxml/package';
 import type { ExportOptions } from './options';
 import { writeHtml } from './print/html';
 import { layOut } from './print/layout';
@@ -63,7 +64,7 @@ export async function exportOffice(
   }
   const bytes = await (format === 'xlsx'
     ? writeXlsx([table], table.group.name, options)
-    : writeDocx(layOut(table, options), options));
+    : zipOfficeFile(docxOf(layOut(table, options), options)));
   return officeFile(fileStem(table, options), format, bytes);
 }
 
@@ -95,13 +96,18 @@ export async function exportReportsZip(
     table.rows,
     (row) => fileStem({ ...table, rows: [row] }, asReports),
     () => null,
-  );
-  const zip = new JSZip();
-  for (const [index, { label: stem }] of stems.entries()) {
-    const own = { ...printout, chapters: printout.chapters.slice(index, index + 1) };
-    if (print) zip.file(`${stem}.pdf`, await print(printJob(own, stem, asReports)));
-    else zip.file(`${stem}.docx`, await writeDocx(own, asReports));
+  ).map(({ label }) => label);
+  const reports = printout.chapters.map((chapter) => ({ ...printout, chapters: [chapter] }));
+  const files = print
+    ? []
+    : await zipOfficeFiles(reports.map((report) => docxOf(report, asReports)));
+  if (print) {
+    // One at a time, since each is drawn in a web view of its own.
+    for (const report of reports)
+      files.push(await print(printJob(report, stems[files.length] ?? '', asReports)));
   }
+  const zip = new JSZip();
+  files.forEach((bytes, index) => zip.file(`${stems[index]}.${print ? 'pdf' : 'docx'}`, bytes));
   return {
     name: `${fileStem(table, asReports)}.zip`,
     mimeType: 'application/zip',

@@ -7,6 +7,7 @@ export {
   exportReportsZip,
   missingFrom,
   type OfficeFormat,
+  type Printer,
 } from './export';
 export { allClassesStem, fileStem, legalPart } from './fileName';
 export type { AssessmentKind, Gradebook, Student } from './gradebook';

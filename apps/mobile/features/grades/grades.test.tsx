@@ -1,6 +1,11 @@
 import fs from 'node:fs';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { readDocxTables, readHtmlTables, readPart } from '@textbook/gradebook/testing/readers';
+import {
+  readDocxTables,
+  readHtmlTables,
+  readPart,
+  readZip,
+} from '@textbook/gradebook/testing/readers';
 import { printToFileAsync } from 'expo-print';
 import { TextInput } from 'react-native';
 import { clearSharedFiles } from '@/platform/share';
@@ -16,6 +21,7 @@ import {
 } from '@/testing';
 import { shared } from '@/testing/native/expo-sharing';
 import { classWithQuiz } from '../../../../tools/testing/gradebook';
+import { classesWithTermGrade } from '../../../../tools/testing/termGrades';
 
 const acceptance = { Ana: 15, Ben: 18, Cai: null };
 
@@ -74,6 +80,44 @@ test('a PDF is printed on the chosen paper, and shared under its own name', asyn
   expect(fs.existsSync(new URL(pdf.uri))).toBe(true);
   clearSharedFiles();
   expect(fs.existsSync(new URL(pdf.uri))).toBe(false);
+});
+
+test('offline, all classes go in one workbook, and PDF reports in a zip under the school’s name', async () => {
+  const { teacher, group, path } = await classesWithTermGrade(school);
+  await openApp(teacher, `${path}/export`);
+  await press('All my classes', 'switch');
+  await screen.findByText('Left out, with nothing to export: Physics 1A');
+  await caughtUp();
+  await setOnline(false);
+  const workbook = await exportAs('xlsx');
+  expect(await readPart(workbook.bytes, 'xl/workbook.xml')).toMatch(
+    /"Biology 2B Grades".*"Biology 2B Term grades".*"Chemistry 3C Grades"/,
+  );
+
+  await press('Student reports', 'radio');
+  await press('A file for each student', 'switch');
+  await press(/^School/);
+  await fill('School name', ' Riverside School ');
+  await press('Save');
+  await waitFor(() => expect(screen.queryByLabelText('School name')).toBeNull());
+  const zip = await exportAs('zip');
+  expect(zip.options).toMatchObject({ mimeType: 'application/zip', UTI: 'public.zip-archive' });
+  const reports = Object.entries(await readZip(zip.bytes));
+  expect(reports.map(([name]) => name.replace(/[\d-]{10}/, 'DAY'))).toEqual([
+    'Biology 2B Ana report DAY.pdf',
+    'Biology 2B Ben report DAY.pdf',
+  ]);
+  expect(Buffer.from(reports[0]![1]).toString()).toMatch(
+    />Riverside School<.*>C<.*A steady term\./s,
+  );
+  const { uri } = await jest.mocked(printToFileAsync).mock.results.at(-1)!.value;
+  expect(fs.existsSync(new URL(uri))).toBe(false);
+
+  await setOnline(true);
+  await waitFor(async () => {
+    const { schoolName } = await teacher.call('getGradebook', { params: { id: group.id } });
+    expect(schoolName).toBe('Riverside School');
+  });
 });
 
 test('a failed export says so, and can be tried again', async () => {

@@ -1,4 +1,4 @@
-import { RELATIONSHIPS, relationshipId, zipOfficeFile, type Part } from '../ooxml/package';
+import { RELATIONSHIPS, relationshipId, type OfficeFile, type Part } from '../ooxml/package';
 import type { ExportOptions } from '../options';
 import {
   COLORS,
@@ -93,7 +93,7 @@ function footerXml({ footer, chapters }: Printout, { labels }: ExportOptions): s
   return `<w:ftr ${NAMESPACE}>${paragraph('Footer', runs(footer) + TAB + number)}</w:ftr>`;
 }
 
-export function writeDocx(printout: Printout, options: ExportOptions): Promise<Uint8Array> {
+export function docxOf(printout: Printout, options: ExportOptions): OfficeFile {
   const { title, page, chapters } = printout;
   const parts: Part[] = [
     { name: 'footer1.xml', role: 'footer', xml: footerXml(printout, options) },
@@ -110,7 +110,7 @@ export function writeDocx(printout: Printout, options: ExportOptions): Promise<U
       (isLast ? paragraph('Closing', '') + setup : paragraph('Closing', '', setup))
     );
   });
-  return zipOfficeFile({
+  return {
     title,
     family: 'wordprocessingml',
     folder: 'word',
@@ -120,5 +120,5 @@ export function writeDocx(printout: Printout, options: ExportOptions): Promise<U
       xml: `<w:document ${NAMESPACE} xmlns:r="${RELATIONSHIPS}"><w:body>${body.join('')}</w:body></w:document>`,
     },
     parts,
-  });
+  };
 }

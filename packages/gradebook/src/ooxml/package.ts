@@ -15,7 +15,7 @@ export interface Part {
   xml: string;
 }
 
-interface OfficeFile {
+export interface OfficeFile {
   title: string;
   family: 'spreadsheetml' | 'wordprocessingml';
   folder: string;
@@ -48,36 +48,63 @@ function contentTypes({ family, folder, main, parts }: OfficeFile): string {
   );
 }
 
-/** Zips the parts of an xlsx or docx file, with the indexes that both formats need. */
-export function zipOfficeFile(file: OfficeFile): Promise<Uint8Array> {
+/** The parts of an xlsx or docx file by their paths, with the indexes that both formats need. */
+function entriesOf(file: OfficeFile): Map<string, string> {
   const { title, folder, main, parts } = file;
-  const zip = new JSZip();
-  const add = (path: string, xml: string): void => {
+  return new Map([
+    ['[Content_Types].xml', contentTypes(file)],
+    [
+      '_rels/.rels',
+      relationships([
+        [`${RELATIONSHIPS}/officeDocument`, `${folder}/${main.name}`],
+        [`${SCHEMAS}/package/2006/relationships/metadata/core-properties`, 'docProps/core.xml'],
+      ]),
+    ],
+    [
+      `${folder}/_rels/${main.name}.rels`,
+      relationships(parts.map(({ role, name }) => [`${RELATIONSHIPS}/${role}`, name])),
+    ],
+    ...[main, ...parts].map(({ name, xml }): [string, string] => [`${folder}/${name}`, xml]),
+    [
+      'docProps/core.xml',
+      `<cp:coreProperties xmlns:cp="${SCHEMAS}/package/2006/metadata/core-properties" xmlns:dc="http://purl.org/dc/elements/1.1/"><dc:title>${escapeMarkup(title)}</dc:title></cp:coreProperties>`,
+    ],
+  ]);
+}
+
+/** Makes `zip`, which holds the entries `held`, hold `entries`, and gives its bytes. */
+function update(
+  zip: JSZip,
+  held: Map<string, string>,
+  entries: Map<string, string>,
+): Promise<Uint8Array> {
+  for (const path of held.keys()) if (!entries.has(path)) zip.remove(path);
+  for (const [path, xml] of entries) {
+    if (held.get(path) === xml) continue;
     // As bytes: given a string, JSZip corrupts an emoji that straddles two of its chunks.
     zip.file(path, new TextEncoder().encode(DECLARATION + xml), { createFolders: false });
-  };
-
-  add('[Content_Types].xml', contentTypes(file));
-  add(
-    '_rels/.rels',
-    relationships([
-      [`${RELATIONSHIPS}/officeDocument`, `${folder}/${main.name}`],
-      [`${SCHEMAS}/package/2006/relationships/metadata/core-properties`, 'docProps/core.xml'],
-    ]),
-  );
-  add(
-    `${folder}/_rels/${main.name}.rels`,
-    relationships(parts.map(({ role, name }) => [`${RELATIONSHIPS}/${role}`, name])),
-  );
-  for (const { name, xml } of [main, ...parts]) add(`${folder}/${name}`, xml);
-  add(
-    'docProps/core.xml',
-    `<cp:coreProperties xmlns:cp="${SCHEMAS}/package/2006/metadata/core-properties" xmlns:dc="http://purl.org/dc/elements/1.1/"><dc:title>${escapeMarkup(title)}</dc:title></cp:coreProperties>`,
-  );
+  }
   return zip.generateAsync({
     type: 'uint8array',
     compression: 'DEFLATE',
     // Deflating is most of an export's time. Higher levels save a fifth, and take twice as long.
     compressionOptions: { level: 1 },
   });
+}
+
+export const zipOfficeFile = (file: OfficeFile): Promise<Uint8Array> =>
+  update(new JSZip(), new Map(), entriesOf(file));
+
+/** Files that share most parts. JSZip does not compress again what it has loaded from the first. */
+export async function zipOfficeFiles([first, ...rest]: OfficeFile[]): Promise<Uint8Array[]> {
+  if (!first) return [];
+  const template = await zipOfficeFile(first);
+  const zip = await JSZip.loadAsync(template);
+  const files = [template];
+  let held = entriesOf(first);
+  for (const entries of rest.map(entriesOf)) {
+    files.push(await update(zip, held, entries));
+    held = entries;
+  }
+  return files;
 }

@@ -1,35 +1,29 @@
-import type { Group } from '@textbook/contract';
-import { gradingOf, type GradeTable } from '@textbook/gradebook';
+import { gradingOf, missingFrom } from '@textbook/gradebook';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, useFormats } from '@/components/ui';
-import { selectRecords, useAccountState, useSync } from '@/data';
+import { useAccountState, useSync } from '@/data';
 import { countUnsaved } from '../saving';
-import type { AllClasses } from './useAllClasses';
-
-interface Props {
-  group: Group;
-  table: GradeTable;
-  /** Present if the file is to hold them all. */
-  classes?: AllClasses;
-}
-
-const namesOf = (groups: Group[]): string => groups.map(({ name }) => name).join(', ');
+import type { ExportedClass } from './useAllClasses';
 
 /** Says where the file could differ from what the teacher expects. */
-export function Caveats({ group, table, classes }: Props): ReactNode {
+export function Caveats({ classes }: { classes: ExportedClass[] }): ReactNode {
   const { t } = useTranslation('grades');
   const formats = useFormats();
   const { status, syncedAt } = useSync();
-  const count = useAccountState((state) => {
-    const assessments =
-      classes?.groups.flatMap(({ id }) => selectRecords(state, 'assessments', id)) ??
-      table.columns.map(({ assessment }) => assessment);
-    return assessments.reduce((sum, assessment) => sum + countUnsaved(state, assessment), 0);
-  });
+  const count = useAccountState((state) =>
+    classes
+      .flatMap(({ table }) => table?.columns ?? [])
+      .reduce((sum, { assessment }) => sum + countUnsaved(state, assessment), 0),
+  );
   const isCached = status === 'offline' || status === 'unreachable';
-  const unfetched = classes?.unfetched ?? [];
-  const empty = classes?.findEmpty() ?? [];
+  const namesOf = (chosen: ExportedClass[]): string =>
+    chosen.map(({ group }) => group.name).join(', ');
+  const unfetched = classes.filter(({ table }) => !table);
+  const empty = classes.filter(({ table }) => table && missingFrom(table));
+  const lacksTermGrade = classes.some(
+    ({ group, table }) => gradingOf(group) && table && !missingFrom(table) && !table.grading,
+  );
   return (
     <>
       {isCached && syncedAt && (
@@ -47,10 +41,10 @@ export function Caveats({ group, table, classes }: Props): ReactNode {
           message={t('export.unfetchedClasses', { names: namesOf(unfetched) })}
         />
       )}
-      {empty.length > 0 && <Notice message={t('export.emptyClasses', { names: namesOf(empty) })} />}
-      {gradingOf(group) && !table.grading && table.columns.length > 0 && (
-        <Notice message={t('export.noTermGrade')} />
+      {empty.length > 0 && classes.length > 1 && (
+        <Notice message={t('export.emptyClasses', { names: namesOf(empty) })} />
       )}
+      {lacksTermGrade && <Notice message={t('export.noTermGrade')} />}
     </>
   );
 }

@@ -15,7 +15,7 @@ import { extensionOf, initialChoices, isAllClasses, selectionOf } from './choice
 import { ChoicesForm } from './ChoicesForm';
 import { handOver } from './handOver';
 import { Preview } from './Preview';
-import { useAllClasses } from './useAllClasses';
+import { useAllGroups, useClasses } from './useAllClasses';
 
 export const ExportScreen = forGroup<Routes['GradeExport']>(function Export({ group, studentId }) {
   const { t, i18n } = useTranslation('grades');
@@ -25,8 +25,9 @@ export const ExportScreen = forGroup<Routes['GradeExport']>(function Export({ gr
   const request = useRequest({ stoppable: true });
   const hasAssessments = useRecords('assessments', group.id).length > 0;
   const table = useGradeTable(group, selectionOf(choices));
-  const allClasses = useAllClasses(group.id, selectionOf(choices));
-  const classes = isAllClasses(choices) ? allClasses : undefined;
+  const groups = useAllGroups(group.id);
+  const allClasses = useClasses(isAllClasses(choices) ? groups : [], selectionOf(choices));
+  const classes = isAllClasses(choices) ? allClasses : [{ group, table }];
   const { content, includeComments, includeNumbers, includeEmails, paper } = choices;
   const options = useMemo(
     () => ({
@@ -41,15 +42,19 @@ export const ExportScreen = forGroup<Routes['GradeExport']>(function Export({ gr
     }),
     [content, includeComments, includeNumbers, includeEmails, paper, date, i18n.language, t],
   );
-  const job = { table, choices, options };
+  const tables = classes.flatMap((each) =>
+    each.table && !missingFrom(each.table) ? each.table : [],
+  );
+  const isReady = tables.length > 0 && classes.every((each) => each.table);
+  const job = { table: tables[0] ?? table, choices, options };
   const extension = extensionOf(choices);
-  const missing = missingFrom(table);
+  const missing = missingFrom(job.table);
   const whyEmpty =
     missing === 'students' ? 'noStudents' : hasAssessments ? 'noneChosen' : 'noAssessments';
 
   async function run(): Promise<void> {
     await request
-      .run(({ signal }) => handOver(job, allClasses.tables, signal))
+      .run(({ signal }) => handOver(job, tables, signal))
       .catch((error: unknown) => {
         reportCrash(error);
         toast.error(t('export.failed'));
@@ -79,18 +84,18 @@ export const ExportScreen = forGroup<Routes['GradeExport']>(function Export({ gr
           icon="share-outline"
           label={t('export.action', { format: extension === 'pdf' ? 'PDF' : extension })}
           className={wide ? 'w-[380px]' : undefined}
-          disabled={missing !== null || !!classes?.unfetched.length}
+          disabled={!isReady}
           busy={request.phase !== 'idle'}
           onPress={run}
         />
       }
     >
-      <Caveats group={group} table={table} classes={classes} />
+      <Caveats classes={classes} />
       <View className={wide ? 'flex-row gap-8' : 'gap-4'}>
         <View className={wide ? 'w-[380px]' : undefined}>
           <ChoicesForm
             groupId={group.id}
-            classCount={allClasses.groups.length}
+            classCount={groups.length}
             choices={choices}
             onChange={(change) => setChoices({ ...choices, ...change })}
           />

@@ -1,5 +1,5 @@
 import type { Group } from '@textbook/contract';
-import { buildTable, missingFrom, type GradeTable } from '@textbook/gradebook';
+import { buildTable, type GradeTable } from '@textbook/gradebook';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
@@ -7,66 +7,64 @@ import {
   selectGradebookIsWhole,
   selectLocal,
   selectRecords,
-  useAccount,
   useAccountState,
   useRecords,
 } from '@/data';
 import { asStudent, nameOrders, selectListedMembers, type Selection } from '../useGradebook';
 
-export interface AllClasses {
-  /** This group, and the others that its teacher has not archived, by name. */
-  groups: Group[];
-  /** Those that this device does not hold whole. A workbook without them would mislead. */
-  unfetched: Group[];
-  /** Those with no student or no chosen assessment, which get no sheets. */
-  findEmpty: () => Group[];
-  /** Builds the tables of the rest, as they are now. */
-  tables: () => GradeTable[];
+export interface ExportedClass {
+  group: Group;
+  /** Absent until this device holds its whole gradebook. */
+  table?: GradeTable;
 }
 
-export function useAllClasses(groupId: string, selection: Selection): AllClasses {
-  const { t, i18n } = useTranslation('grades');
-  const { store } = useAccount();
+/** This group, and the others that its teacher has not archived, by name. */
+export function useAllGroups(groupId: string): Group[] {
+  const { language } = useTranslation().i18n;
   const all = useRecords('groups');
-  const groups = useMemo(
+  return useMemo(
     () =>
       all
         .filter(({ id, teaches, archived }) => teaches && (!archived || id === groupId))
-        .sort((a, b) => a.name.localeCompare(b.name, i18n.language, { numeric: true })),
-    [all, groupId, i18n.language],
+        .sort((a, b) => a.name.localeCompare(b.name, language, { numeric: true })),
+    [all, groupId, language],
   );
+}
 
-  function tableOf(group: Group, withMarks: boolean): GradeTable {
-    const state = store.getState();
-    const assessments = selectRecords(state, 'assessments', group.id);
-    return buildTable(
-      {
-        group,
-        students: selectListedMembers(state, group.id).map((member) =>
-          asStudent(member, t('formerStudent')),
-        ),
-        assessments,
-        grades: withMarks
-          ? assessments.flatMap(({ id }) => selectRecords(state, 'grades', id))
-          : [],
-      },
-      {
-        ...selection,
-        locale: i18n.language,
-        order: selectLocal(state, nameOrders)[group.id] ?? 'first',
-      },
-    );
-  }
-
-  const unfetched = useAccountState(
-    (state) => groups.filter(({ id }) => !selectGradebookIsWhole(state, id)),
-    shallowEqual,
+/** The table of each group, as `useGradeTable` gives that of one. */
+export function useClasses(
+  groups: readonly Group[],
+  { kind, from, to }: Selection,
+): ExportedClass[] {
+  const { t, i18n } = useTranslation('grades');
+  const locale = i18n.language;
+  const held = useAccountState(
+    (state) =>
+      groups.map((group) => {
+        const assessments = selectRecords(state, 'assessments', group.id);
+        return {
+          group,
+          isWhole: selectGradebookIsWhole(state, group.id),
+          order: selectLocal(state, nameOrders)[group.id] ?? 'first',
+          members: selectListedMembers(state, group.id),
+          assessments,
+          columns: assessments.map(({ id }) => selectRecords(state, 'grades', id)),
+        };
+      }),
+    (before, now) =>
+      before.length === now.length &&
+      before.every((each, index) =>
+        shallowEqual(Object.values(each).flat(), Object.values(now[index] ?? {}).flat()),
+      ),
   );
-  return {
-    groups,
-    unfetched,
-    findEmpty: () => groups.filter((group) => !unfetched.includes(group) && missingFrom(tableOf(group, false))),
-    tables: () =>
-      groups.map((group) => tableOf(group, true)).filter((table) => !missingFrom(table)),
-  };
+  return useMemo(
+    () =>
+      held.map(({ group, isWhole, order, members, assessments, columns }) => {
+        if (!isWhole) return { group };
+        const students = members.map((member) => asStudent(member, t('formerStudent')));
+        const gradebook = { group, students, assessments, grades: columns.flat() };
+        return { group, table: buildTable(gradebook, { locale, order, kind, from, to }) };
+      }),
+    [held, t, locale, kind, from, to],
+  );
 }
