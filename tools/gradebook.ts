@@ -6,17 +6,28 @@ import {
   englishLabels,
   exportOffice,
   exportPrint,
+  exportReportsZip,
   findSheet,
   layOutSheet,
   previewImport,
   readSheetFile,
   type ExportOptions,
   type Gradebook,
+  type GradeTable,
 } from '@textbook/gradebook';
 import { typedPath } from './typed-path';
 
-const USAGE = `Usage: npm run -s gradebook -- FILE.json OUT.xlsx|OUT.docx|OUT.html [--comments] [--reports] [--letter] [--by-last-name]
+const USAGE = `Usage: npm run -s gradebook -- FILE.json OUT.xlsx|OUT.docx|OUT.html|OUT.zip [--comments] [--numbers] [--emails] [--reports] [--letter] [--by-last-name]
        npm run -s gradebook -- import FILE.json SHEET [TITLE]`;
+
+type Writer = (table: GradeTable, options: ExportOptions) => Promise<string | Uint8Array>;
+
+const WRITERS: Record<string, Writer | undefined> = {
+  '.xlsx': async (table, options) => (await exportOffice(table, 'xlsx', options)).bytes,
+  '.docx': async (table, options) => (await exportOffice(table, 'docx', options)).bytes,
+  '.html': async (table, options) => exportPrint(table, options).html,
+  '.zip': async (table, options) => (await exportReportsZip(table, options)).bytes,
+};
 
 async function readGradebook(path: string): Promise<Gradebook> {
   const gradebook = JSON.parse(new TextDecoder().decode(await readFile(typedPath(path))));
@@ -52,18 +63,26 @@ async function printImport([input, path, title]: string[]): Promise<void> {
 async function main(): Promise<void> {
   const flag = { type: 'boolean', default: false } as const;
   const { values, positionals } = parseArgs({
-    options: { comments: flag, reports: flag, letter: flag, 'by-last-name': flag },
+    options: {
+      comments: flag,
+      numbers: flag,
+      emails: flag,
+      reports: flag,
+      letter: flag,
+      'by-last-name': flag,
+    },
     allowPositionals: true,
   });
   if (positionals[0] === 'import') return printImport(positionals.slice(1));
   const [input, output = ''] = positionals;
-  const format = extname(output).slice(1).toLowerCase();
-  if (!input || (format !== 'xlsx' && format !== 'docx' && format !== 'html'))
-    throw new Error(USAGE);
+  const write = WRITERS[extname(output).toLowerCase()];
+  if (!input || !write) throw new Error(USAGE);
 
   const options: ExportOptions = {
     content: values.reports ? 'reports' : 'table',
     includeComments: values.comments,
+    includeNumbers: values.numbers,
+    includeEmails: values.emails,
     paper: values.letter ? 'letter' : 'a4',
     date: new Date().toLocaleDateString('en-CA'),
     locale: 'en',
@@ -73,12 +92,7 @@ async function main(): Promise<void> {
     locale: 'en',
     order: values['by-last-name'] ? 'last' : 'first',
   });
-  await writeFile(
-    typedPath(output),
-    format === 'html'
-      ? exportPrint(table, options).html
-      : (await exportOffice(table, format, options)).bytes,
-  );
+  await writeFile(typedPath(output), await write(table, options));
 }
 
 await main().catch((error: Error) => {

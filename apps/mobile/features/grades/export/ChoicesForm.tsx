@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DateField, Pair, RowGroup, Segmented, Select, Switch } from '@/components/ui';
+import { DateField, Pair, Row, RowGroup, Segmented, Select, Switch } from '@/components/ui';
 import { useRecords } from '@/data';
 import { useRoster } from '../useGradebook';
-import { canZip, isZip, withContent, type Choices } from './choices';
+import { canZip, withContent, type Choices } from './choices';
 import { FormatTiles } from './FormatTiles';
 import { SchoolRow } from './SchoolRow';
 
@@ -73,15 +73,18 @@ export function ChoicesForm({ groupId, classCount, choices, onChange }: Props): 
             onChange={(allClasses) => onChange({ allClasses })}
           />
         )}
-        {content === 'reports' && !choices.studentId && (
-          <Switch
-            label={t('export.fileEach')}
-            detail={t(canZip(choices) ? 'export.fileEachHint' : 'export.fileEachNeedsDocx')}
-            disabled={!canZip(choices)}
-            value={isZip(choices)}
-            onChange={(fileEach) => onChange({ fileEach })}
-          />
-        )}
+        {content === 'reports' &&
+          !choices.studentId &&
+          (canZip(choices) ? (
+            <Switch
+              label={t('export.fileEach')}
+              detail={t('export.fileEachHint')}
+              value={choices.fileEach}
+              onChange={(fileEach) => onChange({ fileEach })}
+            />
+          ) : (
+            <Row label={t('export.fileEach')} detail={t('export.fileEachNeedsDocx')} />
+          ))}
         {include('includeComments')}
         {format === 'xlsx' && include('includeNumbers')}
         {format === 'xlsx' && include('includeEmails')}

@@ -15,7 +15,7 @@ export const FORMAT_ICONS = {
 /** At the usual text size, the room that a tile takes without breaking "Spreadsheet". */
 const TILE_ROOM = 108;
 /** The form is no wider than this beside its preview, and its screen has this much padding. */
-const FORM = { maxWidth: 380, padding: 32 };
+const FORM = { maxWidth: 380, padding: 40 };
 
 interface Props {
   formats: Format[];
