@@ -113,3 +113,20 @@ export const weightedClass: Sketch = {
     { title: 'Exam', maxScore: 100, marks: [[40, 'Ran out of time'], { status: 'excused' }, 75] },
   ],
 };
+
+export const quiz: Sketch = {
+  students: ['Cai', 'Ben', 'Ana'],
+  assessments: [
+    { title: 'Cells', maxScore: 20, marks: [[null, 'Was ill'], 18, [15, 'Neat\vwork']] },
+  ],
+};
+
+export const sized = (students: number, assessments: number) =>
+  tableOf({
+    students: Array.from({ length: students }, (_, index) => `Pupil ${index}`),
+    assessments: Array.from({ length: assessments }, (_, column) => ({
+      title: `Task ${column}`,
+      maxScore: 100,
+      marks: Array.from({ length: students }, (_, row) => (row + column) % 101),
+    })),
+  });

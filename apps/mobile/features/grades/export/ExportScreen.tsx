@@ -1,5 +1,5 @@
 import { missingFrom } from '@textbook/gradebook';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Routes } from '@/components/navigation';
