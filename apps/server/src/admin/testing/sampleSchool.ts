@@ -52,6 +52,12 @@ export async function seedSampleSchool(url: string) {
     body: { studentNumber: '007' },
   });
 
+  // A book that she hands over with a group, and gets back.
+  const sam = await signUp(url, 'teacher', { email: 'sam@school.example' });
+  await sam.join(group);
+  await teacher.call('handOverGroup', { params: group, body: { userId: sam.id } });
+  await sam.call('handOverGroup', { params: group, body: { userId: teacher.id } });
+
   const edit = () => ({ id: randomUUID(), updatedAt: new Date().toISOString() });
   const mark = { materialId: book.id, page: 2, kind: 'highlight', color: 'green' } as const;
   const slot = { weekday: 1, start: '09:00', end: '10:00', subject: 'Biology', room: 'Lab 2' };
