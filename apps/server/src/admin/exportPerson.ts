@@ -104,7 +104,7 @@ export async function exportPerson(
   return withSchool(settings, async (db) => {
     const user = await accountOf(db, email);
     return attempt(`export to ${folder}`, async () => {
-      await mkdir(folder, { recursive: true });
+      await mkdir(folder, { recursive: true, mode: 0o700 });
       const count = await writeExport(settings, db, user, folder).catch(async (error: unknown) => {
         await rm(folder, { recursive: true });
         throw error;

@@ -1,4 +1,4 @@
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { makePdf } from '@textbook/book-extract/testing';
@@ -16,6 +16,7 @@ async function exported({ email }) {
   const parent = await mkdtemp(join(tmpdir(), 'export-'));
   onTestFinished(() => rm(parent, { recursive: true }));
   await admin(settings, 'export', email, join(parent, 'out'));
+  expect((await stat(join(parent, 'out'))).mode & 0o077).toBe(0);
   return (name) => readFile(join(parent, 'out', name));
 }
 
