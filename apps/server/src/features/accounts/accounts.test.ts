@@ -202,6 +202,15 @@ test('changing the password closes all sockets, and ends the other sign-ins', as
 describe('deleting an account', () => {
   const remove = (user) => user.call('deleteAccount', { body: { password: PASSWORD } });
 
+  test('leaves no name in the register for a score that was cleared', async () => {
+    const { teacher, group, students } = await seedClass(url, ['Ana']);
+    const { id } = await teacher.call('createAssessment', { params: group, body: quiz });
+    const params = { id, studentId: students[0].id };
+    for (const score of [15, null]) await teacher.call('putGrade', { params, body: { score } });
+    await remove(students[0]);
+    expect(JSON.stringify(await freshFetch(teacher))).not.toContain('Ana');
+  });
+
   test('erases the person, keeps their words without a name, and keeps their marks', async () => {
     const {
       teacher,

@@ -84,10 +84,13 @@ export const updateAssessment: Handlers['updateAssessment'] = ({
     return changeAssessment(write, assessment, body);
   });
 
+export async function removeAssessment(write: Write, assessment: Assessment): Promise<void> {
+  await write.db.deleteFrom('grades').where('assessmentId', '=', assessment.id).execute();
+  await assessments.update(write, assessment, { title: '', deleted: true });
+}
+
 export const deleteAssessment: Handlers['deleteAssessment'] = ({ transact, viewer, params }) =>
   transact(async (write) => {
     const assessment = await findAssessment(write.db, viewer.id, params.id);
-    if (assessment.deleted) return;
-    await write.db.deleteFrom('grades').where('assessmentId', '=', assessment.id).execute();
-    await assessments.update(write, assessment, { title: '', deleted: true });
+    if (!assessment.deleted) await removeAssessment(write, assessment);
   });

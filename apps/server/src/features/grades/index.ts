@@ -3,7 +3,7 @@ import { getGradebook, putGrade, putGrades } from './grades';
 import { sendMarks } from './sendMarks';
 import { copyGrading, updateGrading, updateTermDetails } from './term';
 
-export { addAssessment, changeAssessment } from './assessments';
+export { addAssessment, changeAssessment, removeAssessment } from './assessments';
 export { assessments, grades } from './collections';
 export { copyGradebookSetUp } from './term';
 

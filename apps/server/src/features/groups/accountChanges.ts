@@ -1,3 +1,4 @@
+import { selectMarks } from '../../db/marks';
 import type { Db } from '../../db/schema';
 import type { Write } from '../../db/writer';
 import { refuse } from '../../refusal';
@@ -45,7 +46,7 @@ export async function withdrawFromGroups(write: Write, userId: string): Promise<
     }
     const own = selectMembers(write.db).where('groupId', '=', groupId).where('userId', '=', userId);
     const membership = await own.executeTakeFirstOrThrow();
-    const marks = write.db.selectFrom('grades').select('studentId').where('groupId', '=', groupId);
+    const marks = selectMarks(write.db).select('studentId').where('groupId', '=', groupId);
     const marked = await marks.where('studentId', '=', userId).limit(1).executeTakeFirst();
     const change = marked
       ? { registerName: membership.registerName ?? membership.displayName }

@@ -1,10 +1,11 @@
 import { dueDayOf, headlineOf, type Assessment, type Body } from '@textbook/contract';
+import { selectMarks } from '../../db/marks';
 import type { Db, Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
 import { invalidField } from '../../http/errors';
 import type { Limits } from '../../settings';
 import { inUtc } from '../../time';
-import { addAssessment, assessments, changeAssessment } from '../grades';
+import { addAssessment, changeAssessment, removeAssessment } from '../grades';
 
 type Homework = Pick<Row<'posts'>, 'groupId' | 'title' | 'body' | 'dueAt'>;
 
@@ -18,7 +19,7 @@ export function dueIn(
 
 /** Homework of this title that has neither grades nor a post, such as one copied from last term. */
 function findPlanned(db: Db, groupId: string, title: string): Promise<Assessment | undefined> {
-  const graded = db.selectFrom('grades').select('assessmentId').where('groupId', '=', groupId);
+  const graded = selectMarks(db).select('assessmentId').where('groupId', '=', groupId);
   const posted = db
     .selectFrom('posts')
     .select('assessmentId')
@@ -73,11 +74,9 @@ export async function followInGradebook(
     return maxScore ? addToGradebook(write, limits, homework, maxScore) : null;
   }
 
-  if (maxScore === null) {
-    const grades = write.db.selectFrom('grades').select('studentId');
-    if (await grades.where('assessmentId', '=', linked.id).limit(1).executeTakeFirst())
-      return linked.id;
-    await assessments.update(write, linked, { title: '', deleted: true });
+  const marks = selectMarks(write.db).select('studentId').where('assessmentId', '=', linked.id);
+  if (maxScore === null && !(await marks.limit(1).executeTakeFirst())) {
+    await removeAssessment(write, linked);
     return null;
   }
 

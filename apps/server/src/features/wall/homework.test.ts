@@ -94,6 +94,29 @@ describe('homework', () => {
     await teacher.call('deletePost', { params: post });
     expect(await columns()).toMatchObject([{ id, maxScore: 20, date: '2027-01-15' }]);
   });
+
+  test('follows the rest of an edit when its marks keep it in the gradebook', async () => {
+    const { teacher, students, set, edit, columns } = await seed();
+    const [post] = await set();
+    const params = { id: post.assessmentId, studentId: students[0].id };
+    await teacher.call('putGrade', { params, body: { status: 'excused' } });
+    await edit(post, { title: 'Worksheet 4', maxScore: null });
+    expect(await columns()).toMatchObject([{ title: 'Worksheet 4' }]);
+  });
+
+  test('counts a score that was cleared as no mark', async () => {
+    const { teacher, students, set, edit, columns } = await seed();
+    const [deleted] = await set();
+    const params = { id: deleted.assessmentId, studentId: students[0].id };
+    for (const score of [7, null]) await teacher.call('putGrade', { params, body: { score } });
+    await teacher.call('deletePost', { params: deleted });
+
+    const [post] = await set();
+    expect(await columns()).toMatchObject([{ id: deleted.assessmentId }]);
+    await edit(post, { maxScore: null });
+    expect(await columns()).toEqual([]);
+    expect((await teacher.call('getChanges')).grades).toBeUndefined();
+  });
 });
 
 describe('a tick', () => {
