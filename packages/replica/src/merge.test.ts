@@ -12,12 +12,16 @@ const comment = (id, postId, tick, deleted = false) => ({
   comments: [{ id, postId, groupId: 'g', stamp: at(tick), deleted }],
 });
 
-function receive(...batches) {
+function replicaOf(batches) {
   const tombstones = new Map();
-  const tables = batches.reduce(
+  return batches.reduce(
     (held, changes) => applyWrites(held, merge(held, tombstones, changes)),
     emptyTables,
   );
+}
+
+function receive(...batches) {
+  const tables = replicaOf(batches);
   const live = (name) => Object.values(tables[name]).flatMap((bucket) => Object.values(bucket));
   const ids = (name) => live(name).map(({ id, stamp }) => `${id}@${Date.parse(stamp)}`);
   return [...ids('groups'), ...ids('posts').sort(), ...ids('comments').sort()];
@@ -38,6 +42,26 @@ test('leaving a group takes its wall, and rejoining lets it back', () => {
     'p@2',
     'c@3',
   ]);
+});
+
+test('a late reply does not bring back what only the teacher sees after a hand-over', () => {
+  const taught = (tick, teaches) => ({ groups: [{ ...group(tick).groups[0], teaches }] });
+  const record = { id: 'x', userId: 'u', groupId: 'g', postId: 'p', stamp: at(2), deleted: false };
+  const late = {
+    members: [{ ...record, status: 'active', email: 'ana@school.example' }],
+    posts: [{ ...record, scheduledFor: at(9) }],
+    assessments: [record],
+    grades: [{ ...record, assessmentId: 'x', studentId: 'u' }],
+    completions: [record],
+    reports: [record],
+  };
+  function heldAfter(...batches) {
+    const tables = replicaOf(batches);
+    return Object.keys(late).filter((name) => JSON.stringify(tables[name]).includes('stamp'));
+  }
+  expect(heldAfter(taught(1, true), taught(3, false), late)).toEqual([]);
+  expect(heldAfter(taught(3, false), { ...taught(1, true), ...late })).toEqual([]);
+  expect(heldAfter(taught(1, false), { ...taught(3, true), ...late })).toEqual(Object.keys(late));
 });
 
 test('a change leaves other parents’ buckets identical', () => {

@@ -23,14 +23,14 @@ function nameOf({ collection, parent, key }: Address): string {
   return `${collection}/${scoped ? parent : NO_PARENT}/${key}`;
 }
 
+const groupIdOf = (record: AnyRecord): string => ('groupId' in record && record.groupId) || '';
+
 function isOrphan(write: Write, record: AnyRecord, tombstones: Tombstones): boolean {
   const parents = parentCollectionOf(write.collection);
   if (!parents) return false;
   const gone = (collection: CollectionName, key: string): boolean =>
     tombstones.has(nameOf({ collection, parent: NO_PARENT, key }));
-  return (
-    gone(parents, write.parent) || ('groupId' in record && gone('groups', record.groupId ?? ''))
-  );
+  return gone(parents, write.parent) || gone('groups', groupIdOf(record));
 }
 
 /** Deletions of all that belongs to a deleted record. */
@@ -48,19 +48,29 @@ function cascade(tables: Tables, { collection, key }: Address): Write[] {
     // By `groupId`, since a group that is held in part can have comments without their post.
     return Object.values(tables[name])
       .flatMap((bucket) => Object.values(bucket))
-      .filter((record) => 'groupId' in record && record.groupId === key)
+      .filter((record) => groupIdOf(record) === key)
       .map((record) => ({ ...writeOf(name, record), record: null }));
   });
 }
 
-/** A group that changes hands is seen otherwise, so what was held of it goes, to be fetched again. */
-function outdatedByHandOver(tables: Tables, { groups = [] }: Changes): Write[] {
-  return groups.flatMap((group) => {
-    const write = writeOf('groups', group);
-    const held = tables.groups[NO_PARENT]?.[group.id] as Group | undefined;
-    const changedHands = held && held.stamp < group.stamp && held.teaches !== group.teaches;
-    return changedHands ? cascade(tables, write) : [];
+const groupIn = (tables: Tables, id: string): Group | undefined =>
+  tables.groups[NO_PARENT]?.[id] as Group | undefined;
+
+/** Those of `groups` that the user has just come to teach, or no longer teaches. */
+function changedHands(tables: Tables, groups: Group[] = []): Group[] {
+  return groups.filter(({ id, stamp, teaches }) => {
+    const held = groupIn(tables, id);
+    return held && held.stamp < stamp && held.teaches !== teaches;
   });
+}
+
+const TEACHERS_COLLECTIONS: CollectionName[] = ['assessments', 'grades', 'completions', 'reports'];
+
+/** Whether only its group's teacher is sent this record, or this much of it. */
+function isTeachersView(collection: CollectionName, record: AnyRecord): boolean {
+  if (collection === 'members') return 'status' in record;
+  if (collection === 'posts') return 'scheduledFor' in record && record.scheduledFor !== null;
+  return TEACHERS_COLLECTIONS.includes(collection);
 }
 
 /**
@@ -74,8 +84,12 @@ export function merge(
   changes: Changes,
   { replaceEqual = false } = {},
 ): Write[] {
-  const outdated = outdatedByHandOver(before, changes);
+  // A group that changes hands is seen otherwise, so what was held of it goes, to be fetched again.
+  const handed = changedHands(before, changes.groups);
+  const outdated = handed.flatMap((group) => cascade(before, writeOf('groups', group)));
   const tables = applyWrites(before, outdated);
+  const isMemberOf = (groupId: string): boolean =>
+    (handed.find(({ id }) => id === groupId) ?? groupIn(tables, groupId))?.teaches === false;
   const writes: Write[] = [];
   for (const [collection, record] of listChanges(changes)) {
     const write = writeOf(collection, record);
@@ -90,6 +104,8 @@ export function merge(
       const isNewer =
         record.stamp > (held?.stamp ?? '') || (replaceEqual && record.stamp === held?.stamp);
       if (!isNewer || record.stamp <= deletedAt || isOrphan(write, record, tombstones)) continue;
+      // A reply that was on its way during a hand-over.
+      if (isTeachersView(collection, record) && isMemberOf(groupIdOf(record))) continue;
       tombstones.delete(name);
       writes.push(write);
     }

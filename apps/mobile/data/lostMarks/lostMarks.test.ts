@@ -155,3 +155,23 @@ test('a lost status and late flag are put back with their score', async () => {
   const { grades } = await teacher.call('getGradebook', { params: group });
   expect(grades).toMatchObject([{ score: null, status: 'excused', late: true }]);
 });
+
+test('a queued mark for a group that was handed over is kept until the group comes back', async () => {
+  const server = await serve();
+  const { teacher, students, group, quiz } = await classWithQuiz(server.url);
+  const colleague = await signUp(server.url, 'teacher');
+  await colleague.join(group);
+  const phone = await signedInDevice(server.url, teacher.email);
+  const obstacles = () =>
+    selectLostSheets(phone.state).map((sheet) => selectPutBackObstacle(phone.state, sheet));
+  phone.setOnline(false);
+  await mark(phone, quiz, students[0], { score: 15 });
+  await teacher.call('handOverGroup', { params: group, body: { userId: colleague.id } });
+  phone.setOnline(true);
+  await expect.poll(obstacles).toEqual(['groupHandedOver']);
+
+  await colleague.call('handOverGroup', { params: group, body: { userId: teacher.id } });
+  await expect.poll(obstacles).toEqual([undefined]);
+  await putAllBack(phone);
+  expect(await marksOn(teacher, group)).toEqual([['Cells of 20', '15', '']]);
+});

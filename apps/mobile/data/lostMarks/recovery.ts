@@ -32,9 +32,10 @@ export const selectLostMarkCount = (state: AccountState): number =>
 export function selectPutBackObstacle(
   state: AccountState,
   { assessment: { groupId }, marks }: MarkSheet,
-): 'groupGone' | 'groupArchived' | 'studentsGone' | undefined {
+): 'groupGone' | 'groupHandedOver' | 'groupArchived' | 'studentsGone' | undefined {
   const group = selectRecord(state, 'groups', groupId);
   if (!group) return 'groupGone';
+  if (!group.teaches) return 'groupHandedOver';
   if (group.archived) return 'groupArchived';
   const someone = marks.some(({ studentId }) => selectRecord(state, 'members', studentId, groupId));
   return someone ? undefined : 'studentsGone';

@@ -87,7 +87,12 @@ function AssessmentForm({
       // A retry is answered with the first attempt's assessment, and the form may have changed since.
       const created = assessment ? [] : [await account.call('createAssessment', creation)];
       await patch({ params: { id } }, body, ...created);
-      await copyTo(body, alsoIn);
+      // A draft can name a group that has since been archived or handed over.
+      const offered = otherGroups.map(({ value }) => value);
+      await copyTo(
+        body,
+        alsoIn.filter((groupId) => offered.includes(groupId)),
+      );
     },
     onDone() {
       if (assessment) return goBack();

@@ -52,6 +52,7 @@ test('a post is unread if it is someone else’s, came after joining, and was no
   expect(isUnread(post, group, 'student', {})).toBe(true);
   expect(isUnread(post, group, 'student', { post: {} })).toBe(false);
   expect(isUnread(post, group, 'teacher', {})).toBe(false);
+  expect(isUnread(post, { ...group, teaches: true }, 'successor', {})).toBe(false);
   expect(isUnread(aPost({ createdAt: at(9) }), group, 'student', {})).toBe(false);
   expect(isUnread(post, { ...group, archived: true }, 'student', {})).toBe(false);
 });

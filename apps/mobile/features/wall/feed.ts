@@ -27,7 +27,7 @@ export function arrangeFeed(posts: readonly Post[]): Feed {
   };
 }
 
-/** A newcomer is spared the wall's past. `views` are the viewer's, by post. */
+/** A newcomer is spared the wall's past, and a teacher records no views. `views` are by post. */
 export function isUnread(
   post: Post,
   group: Group,
@@ -35,7 +35,7 @@ export function isUnread(
   views: Readonly<Record<string, unknown>>,
 ): boolean {
   const isNews = post.authorId !== viewerId && post.createdAt > group.joinedAt;
-  return isNews && !group.archived && !views[post.id];
+  return isNews && !group.teaches && !group.archived && !views[post.id];
 }
 
 /** How many posts, from the top of a feed, appeared after `moment`. */

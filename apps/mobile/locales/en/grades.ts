@@ -42,7 +42,7 @@ export default {
     title: 'Marks to recover',
     alert: 'Some marks are missing from the server',
     explanation:
-      'The school’s server was restored from a backup, or an assessment was deleted. This device still has the marks.',
+      'The school’s server was restored from a backup, an assessment was deleted, or a group was handed over. This device still has the marks.',
     notice_one: '{{count}} mark is only on this device',
     notice_other: '{{count}} marks are only on this device',
     review: 'Review',
@@ -51,6 +51,7 @@ export default {
     putBackDone: '{{title}} is back in the gradebook',
     fileName: '{{name}} (recovered)',
     groupGone: 'The server no longer has this group. Export the marks to keep them.',
+    groupHandedOver: 'A colleague now teaches this group. Export the marks to pass them on.',
     groupArchived: 'Restore the archived group to put these back.',
     studentsGone:
       'These students are not in the group. If they join with the same accounts, you can put their marks back.',

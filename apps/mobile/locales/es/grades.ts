@@ -42,7 +42,7 @@ export default {
     title: 'Notas por recuperar',
     alert: 'Faltan notas en el servidor',
     explanation:
-      'El servidor del centro se restauró desde una copia de seguridad, o se eliminó una evaluación. Este dispositivo aún tiene las notas.',
+      'El servidor del centro se restauró desde una copia de seguridad, se eliminó una evaluación o se cedió un grupo. Este dispositivo aún tiene las notas.',
     notice_one: '{{count}} nota solo está en este dispositivo',
     notice_other: '{{count}} notas solo están en este dispositivo',
     review: 'Revisar',
@@ -51,6 +51,7 @@ export default {
     putBackDone: '{{title}} vuelve a estar en las calificaciones',
     fileName: '{{name}} (recuperadas)',
     groupGone: 'El servidor ya no tiene este grupo. Exporta las notas para conservarlas.',
+    groupHandedOver: 'Otro docente lleva ahora este grupo. Exporta las notas para pasárselas.',
     groupArchived: 'Restaura el grupo archivado para reponerlas.',
     studentsGone:
       'Estos estudiantes no están en el grupo. Si se unen con las mismas cuentas, podrás reponer sus notas.',

@@ -55,6 +55,17 @@ test('the colleague gets the wall and the grades, and they leave the former teac
   expect(await outcome(marta.call('getGradebook', { params: group }))).toBe('forbidden');
 });
 
+test('a caller that keeps the later stamp takes the teacher’s view of each member', async () => {
+  const { teacher, group, students } = await seedClass(url, ['Ana']);
+  const sam = await signUp(url, 'teacher');
+  await sam.join(group);
+  const fetchAna = async () =>
+    (await sam.call('getChanges')).members.find(({ userId }) => userId === students[0].id);
+  const asClassmate = await fetchAna();
+  await teacher.call('handOverGroup', { params: group, body: { userId: sam.id } });
+  expect((await fetchAna()).stamp > asClassmate.stamp).toBe(true);
+});
+
 test('only a teacher who is in the group can take it', async () => {
   const { marta, sam, ana, group, hand } = await school();
   await sam.call('leaveGroup', { params: group });

@@ -26,6 +26,8 @@ async function changeTeacher(write: Write, group: Taught, colleagueId: string): 
     await acceptName(write, userId, { groupId });
     announceAccess(write, userId, { joins: true });
   }
+  // The teacher's view of a member must be later than the classmate's view that it replaces.
+  await members.updateAll(write, { groupId }, {});
   for (const id of await materialIdsOf(write.db, groupId, group.teacherId)) await passOn(write, id);
 }
 
