@@ -7,9 +7,14 @@ import { scoreWords, shownPages } from '../bench/search/blocks/score';
 const { BOOKS_DIR: books, TEXTBOOKS_DIR: textbooks } = process.env;
 if (!books || !textbooks) throw new Error('Set BOOKS_DIR and TEXTBOOKS_DIR to folders of PDFs');
 
-const paths = [books, textbooks]
-  .flatMap((folder) => readdirSync(folder).map((name) => join(folder, name)))
-  .filter((path) => path.endsWith('.pdf') && !path.endsWith('password-user.pdf'));
+// A book that both folders have is read once.
+const byName = new Map(
+  [textbooks, books].flatMap((folder) =>
+    readdirSync(folder).map((name) => [name, join(folder, name)]),
+  ),
+);
+byName.delete('password-user.pdf');
+const paths = [...byName.values()].filter((path) => path.endsWith('.pdf'));
 
 test.each(paths)('the text view has every page and every word of %s', async (path) => {
   const book = await openIndex((await indexFully(path)).gzipped);
