@@ -136,6 +136,20 @@ test('she cannot take a book from the group by unsharing it, deleting it, or del
   }
 });
 
+test('a book that she deletes leaves her scheduled posts, though the colleague keeps it', async () => {
+  const { marta, sam, other, textbook, hand } = await school();
+  const materialIds = [textbook.id];
+  const waiting = await marta.post(other, 'Soon', { materialIds, scheduledFor: inMs(HOUR) });
+  await hand(marta, sam);
+  await marta.call('deleteMaterial', { params: textbook });
+  const { items } = await marta.call('updatePost', {
+    params: waiting,
+    body: { scheduledFor: null },
+  });
+  expect(items).toMatchObject([{ scheduledFor: null, materialIds: [] }]);
+  expect((await sam.call('getMaterial', { params: textbook })).ownerId).toBe(sam.id);
+});
+
 test('whoever runs the server hands over the groups of a teacher who has left', async () => {
   const { marta, ana, group, other, textbook } = await school();
   const kim = await signUp(url, 'teacher');

@@ -3,7 +3,12 @@ import type { Write } from '../../db/writer';
 import type { Handlers } from '../../http/handler';
 import { findAccess, teacherOfAll } from '../groups';
 import { materials, ownMaterial, passOn, readMaterials, unshare, viewMaterials } from '../library';
-import { postMaterial, renameAutomaticPosts, withdrawAutomaticPosts } from '../wall';
+import {
+  detachFromScheduledPosts,
+  postMaterial,
+  renameAutomaticPosts,
+  withdrawAutomaticPosts,
+} from '../wall';
 import { discardFiles } from './storedFiles';
 
 /** A group that she has handed to a colleague keeps the material. */
@@ -33,7 +38,9 @@ export const updateMaterial: Handlers['updateMaterial'] = ({ transact, viewer, p
 
 async function remove(write: Write, material: Material): Promise<void> {
   for (const groupId of material.groupIds) await withdraw(write, material, groupId);
-  if (await passOn(write, material.id, { leaving: true })) return;
+  if (await passOn(write, material.id, { leaving: true })) {
+    return detachFromScheduledPosts(write, material);
+  }
   await materials.update(write, material, { title: '', subject: '', deleted: true });
   await discardFiles(write.db, material);
 }

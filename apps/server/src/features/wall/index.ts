@@ -10,7 +10,11 @@ export { comments, posts } from './collections';
 export { anonymiseComments, eraseDeletedComments } from './erasure';
 export { completions, eraseCompletions } from './completions';
 export { postMaterial } from './createPost';
-export { renameAutomaticPosts, withdrawAutomaticPosts } from './materialPosts';
+export {
+  detachFromScheduledPosts,
+  renameAutomaticPosts,
+  withdrawAutomaticPosts,
+} from './materialPosts';
 export { publishDuePosts } from './publishing';
 export { anonymiseReports, eraseClosedReports, reports } from './reports';
 

@@ -4,6 +4,7 @@ import type { Write } from '../../db/writer';
 import { sharedGroupIds, unshareUnlessKept } from '../library';
 import { posts } from './collections';
 import { removePost } from './erasure';
+import { attachedIds, withoutMaterials } from './publishing';
 
 /** The posts on a wall that attach or quote a material. */
 function postsWith(db: Db, materialId: string, groupId: string): Promise<Row<'posts'>[]> {
@@ -40,6 +41,24 @@ export async function withdrawAutomaticPosts(
     if (!post.automatic) continue;
     if (post.commentCount > 0) await posts.update(write, post, { materialIds: [] });
     else await removePost(write, post);
+  }
+}
+
+/** For a material that its owner deletes, but that lives on with a colleague. */
+export async function detachFromScheduledPosts(
+  write: Write,
+  { id, ownerId }: Pick<Row<'materials'>, 'id' | 'ownerId'>,
+): Promise<void> {
+  const scheduled = await write.db
+    .selectFrom('posts')
+    .innerJoin('groups', 'groups.id', 'groupId')
+    .select(['posts.id', 'materialIds', 'quote'])
+    .where('teacherId', '=', ownerId)
+    .where('scheduledFor', 'is not', null)
+    .execute();
+  for (const post of scheduled) {
+    if (attachedIds(post).includes(id))
+      await posts.update(write, post, withoutMaterials(post, [id]));
   }
 }
 

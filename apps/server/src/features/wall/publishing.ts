@@ -18,22 +18,27 @@ export async function shareAttachments(write: Write, post: Row<'posts'>): Promis
   for (const materialId of attachedIds(post)) await share(write, materialId, post.groupId);
 }
 
+export const withoutMaterials = (
+  { materialIds, quote }: Attaching,
+  goneIds: string[],
+): Attaching => ({
+  materialIds: materialIds.filter((id) => !goneIds.includes(id)),
+  quote: quote && goneIds.includes(quote.materialId) ? null : quote,
+});
+
 /** Puts a scheduled post on the wall, without the materials that were deleted while it waited. */
 export async function publish(write: Write, scheduled: Row<'posts'>): Promise<Row<'posts'>> {
-  const { quote, materialIds } = scheduled;
   const deleted = await write.db
     .selectFrom('materials')
     .select('id')
     .where('id', 'in', ['', ...attachedIds(scheduled)])
     .where('deleted', '=', true)
     .execute();
-  const exists = (materialId: string): boolean => !deleted.some((gone) => gone.id === materialId);
-
+  const goneIds = deleted.map(({ id }) => id);
   const change = {
     scheduledFor: null,
     createdAt: write.now,
-    materialIds: materialIds.filter(exists),
-    ...(quote && !exists(quote.materialId) && { quote: null }),
+    ...withoutMaterials(scheduled, goneIds),
   };
   const post = await posts.update(write, scheduled, change, postAppeared);
   await shareAttachments(write, post);
