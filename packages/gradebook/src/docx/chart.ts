@@ -1,4 +1,5 @@
 import { SCHEMAS } from '../ooxml/package';
+import { labelInterval } from '../print/chart';
 import { CHART, COLORS, TYPE, type ChartBlock } from '../print/printout';
 import { escapeMarkup } from '../text';
 
@@ -9,7 +10,7 @@ const emus = (points: number): number => Math.round(points * 12_700);
 const fill = (color: string): string => `<a:solidFill><a:srgbClr val="${color}"/></a:solidFill>`;
 const RULE = `<c:spPr><a:ln w="${emus(0.5)}">${fill(COLORS.rule)}</a:ln></c:spPr>`;
 const NO_OUTLINE = '<c:spPr><a:ln><a:noFill/></a:ln></c:spPr>';
-const FONT = `<c:txPr><a:bodyPr rot="0" vert="horz"/><a:p><a:pPr><a:defRPr sz="${TYPE.small.size * 100}">${fill(COLORS.quiet)}<a:latin typeface="Arial"/></a:defRPr></a:pPr></a:p></c:txPr>`;
+const FONT = `<c:txPr><a:bodyPr/><a:p><a:pPr><a:defRPr sz="${TYPE.small.size * 100}">${fill(COLORS.quiet)}<a:latin typeface="Arial"/></a:defRPr></a:pPr></a:p></c:txPr>`;
 
 /** Word and the standard disagree on the defaults of these, so each is given. */
 const settings = (values: Record<string, string | number>): string =>
@@ -22,8 +23,8 @@ const FIGURES =
   `${settings({ dLblPos: 'outEnd', showLegendKey: 0, showVal: 1, showCatName: 0, showSerName: 0, showPercent: 0, showBubbleSize: 0 })}</c:dLbls>`;
 
 const TICKS = settings({ majorTickMark: 'none', minorTickMark: 'none', tickLblPos: 'nextTo' });
-const axes = (hasGrid: boolean): string =>
-  `<c:catAx><c:axId val="1"/><c:scaling/>${settings({ delete: 0, axPos: 'b' })}${TICKS}${RULE}${FONT}<c:crossAx val="2"/></c:catAx>` +
+const axes = (hasGrid: boolean, labelEvery: number): string =>
+  `<c:catAx><c:axId val="1"/><c:scaling/>${settings({ delete: 0, axPos: 'b' })}${TICKS}${RULE}${FONT}${settings({ crossAx: 2, tickLblSkip: labelEvery })}</c:catAx>` +
   `<c:valAx><c:axId val="2"/><c:scaling>${settings({ max: 100, min: 0 })}</c:scaling>${settings({ delete: 0, axPos: 'l' })}` +
   `${hasGrid ? `<c:majorGridlines>${RULE}</c:majorGridlines>` : ''}${TICKS}${NO_OUTLINE}${FONT}${settings({ crossAx: 1, crossBetween: 'between', majorUnit: 50 })}</c:valAx>`;
 
@@ -36,7 +37,7 @@ function points(values: string[]): string {
 }
 
 /** A chart of Word's own, which stays sharp in print and needs no picture. */
-export function chartPart({ bars }: ChartBlock): string {
+export function chartPart({ bars }: ChartBlock, width: number): string {
   const labelled = bars.length <= CHART.maxLabelled;
   const series =
     `<c:ser>${settings({ idx: 0, order: 0 })}<c:spPr>${fill(COLORS.bar)}</c:spPr>${labelled ? FIGURES : ''}` +
@@ -47,7 +48,7 @@ export function chartPart({ bars }: ChartBlock): string {
   return (
     `<c:chartSpace ${NAMESPACES}><c:roundedCorners val="0"/><c:chart><c:autoTitleDeleted val="1"/><c:plotArea>${LAYOUT}` +
     `<c:barChart>${settings({ barDir: 'col', grouping: 'clustered', varyColors: 0 })}${series}${settings({ gapWidth })}<c:axId val="1"/><c:axId val="2"/></c:barChart>` +
-    `${axes(!labelled)}</c:plotArea></c:chart>${NO_OUTLINE}</c:chartSpace>`
+    `${axes(!labelled, labelInterval(bars, width))}</c:plotArea></c:chart>${NO_OUTLINE}</c:chartSpace>`
   );
 }
 

@@ -36,7 +36,7 @@ function bodyXml(block: Block, width: number, parts: Part[]): string {
       return tableXml(block);
     case 'chart': {
       const id = parts.length;
-      const part = { name: `charts/chart${id}.xml`, role: 'chart', xml: chartPart(block) };
+      const part = { name: `charts/chart${id}.xml`, role: 'chart', xml: chartPart(block, width) };
       return chartXml(block, width, attach(parts, { ...part, family: 'drawingml' }), id);
     }
     case 'tiles': {

@@ -6,6 +6,12 @@ import { CHART, COLORS, TYPE, type ChartBlock } from './printout';
 const INSET = { left: 24, top: 12, bottom: 15 };
 const MAX_BAR_WIDTH = 36;
 
+/** Every how many bars there is room for a label. */
+export function labelInterval(bars: ChartBlock['bars'], width: number): number {
+  const labels = bars.map(({ label }) => label);
+  return Math.ceil((widest(labels, TYPE.small.size) * bars.length) / (width - INSET.left));
+}
+
 /** The chart as SVG, in points. */
 export function chartSvg({ bars, description }: ChartBlock, width: number): string {
   const base = CHART.height - INSET.bottom;
@@ -21,11 +27,7 @@ export function chartSvg({ bars, description }: ChartBlock, width: number): stri
   );
   const slot = (width - INSET.left) / bars.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, slot * 0.6);
-  const labelWidth = widest(
-    bars.map(({ label }) => label),
-    TYPE.small.size,
-  );
-  const labelEvery = Math.ceil(labelWidth / slot);
+  const labelEvery = labelInterval(bars, width);
   const drawn = bars.map(({ label, percent, figure }, index) => {
     const middle = INSET.left + (index + 0.5) * slot;
     const top = yOf(percent);

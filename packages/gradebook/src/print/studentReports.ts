@@ -221,7 +221,7 @@ export function layOutReports(table: GradeTable, options: LayoutOptions): Printo
     ...options,
     table,
     dates: columns.map(({ assessment }) => notation.date(assessment.date)),
-    days: columns.map(({ assessment }) => unbroken(day.format(new Date(assessment.date)))),
+    days: columns.map(({ assessment }) => day.format(new Date(assessment.date))),
     kinds: columns.map(({ assessment, category }) =>
       category ? oneLine(category.name) : labels[assessment.kind],
     ),
