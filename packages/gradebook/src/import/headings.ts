@@ -24,6 +24,7 @@ const MAX_HEADING_LENGTH = 200;
 const MAX_BRACKETED = 1000;
 const N = '(\\d+(?:[.,]\\d+)?)';
 const POINTS = '(?:pts?|ptos|points|puntos|marks)\\.?';
+const MONTH = '(?:jan|ene|feb|mar|apr|abr|may|jun|jul|aug|ago|sept?|oct|nov|dec|dic)\\.?';
 const OUT_OF = '(?:/|out of|sobre|m[aá]x(?:imum|imo)?[.:]?)';
 
 type Rule = [pattern: string, read?: (found: string) => Partial<Heading>];
@@ -41,6 +42,8 @@ const decorations = (
     [`[([]?(?:^|(?= ?/)| |\\b)${OUT_OF} ?${N} ?(?:${POINTS})?[)\\]]?$`, asMaximum],
     [`[([]?\\b${N} ?${POINTS}[)\\]]?$`, asMaximum],
     [`[([]${N}[)\\]]$`, (found) => (Number(found) > MAX_BRACKETED ? {} : asMaximum(found))],
+    [`[([](?:0|1) ?(?:[-–]|to|a) ?${N}[)\\]]$`, asMaximum],
+    [`[([]?\\b(?:\\d\\d?(?: de |[ -])${MONTH}|${MONTH} \\d\\d?)(?:,? \\d{4})?[)\\]]?$`],
     // A weight.
     [`(?:[([]|^)${N} ?%[)\\]]?$`],
     ['[([]?(?:%|\\bpercent(?:age)?|\\bporcentaje)[)\\]]?$', () => ({ holds: 'percent' })],

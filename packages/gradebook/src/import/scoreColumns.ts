@@ -1,6 +1,6 @@
 import type { Assessment } from '../gradebook';
 import type { GradeTable } from '../table';
-import { isMark, isWords, numberIn } from './cells';
+import { isFigure, isWords, numberIn } from './cells';
 import { saysScore, SCORE_TERMS, type ColumnFacts } from './columnFacts';
 import type { HeadingReader } from './headings';
 import type { Identity } from './identityColumns';
@@ -53,29 +53,40 @@ function isOverMaximum(numbers: number[], maximum: number): boolean {
   return couldBePercent ? maximum > 50 || numbers.length < 10 : numbers.length < 3;
 }
 
-function checkContent(column: ColumnFacts, assessment: Assessment, { columns }: Evidence): Verdict {
+/** Whether a titled column is mostly above its maximum, and yet never above 100. */
+function looksLikePercents(column: ColumnFacts): boolean {
+  const maximum = column.named[0]?.assessment.maxScore;
+  if (!maximum || column.maxScore || isPercents(column)) return false;
+  const numbers = numbersIn(column);
+  return (
+    numbers.every((n) => n <= 100) && numbers.filter((n) => n > maximum).length * 2 > numbers.length
+  );
+}
+
+/** Our own table of percents, as it is copied: one decimal everywhere, and then the average. */
+const isOurPercents = ({ cells }: ColumnFacts, columns: ColumnFacts[]): boolean =>
+  /^(Student|Estudiante)$/.test(columns[0]?.title ?? '') &&
+  columns.some(({ title }) => /^(Average|Media)$/.test(title)) &&
+  cells.every((cell) => /^(\d+[.,]\d\b|\D)/.test(cell));
+
+function checkContent(column: ColumnFacts, assessment: Assessment, inPercents: boolean): Verdict {
   const { maxScore } = assessment;
   const { cells } = column;
   const outOf = isPercents(column) ? 100 : undefined;
+  const scale = outOf ?? maxScore;
   const numbers = numbersIn(column);
-  if (cells.filter(isMark).length * 2 < cells.length) return { doubt: 'notScores' };
+  // Among letter grades, an M does not mean "missing".
+  if (cells.some(isWords) && !cells.some(isFigure)) return { doubt: 'notScores' };
   if (column.maximaVary || (!outOf && (column.maxScore ?? maxScore) !== maxScore)) {
     return { doubt: 'otherMaximum' };
   }
-  if (column.maxScore !== maxScore || outOf) {
-    if (isOverMaximum(numbers, outOf ?? maxScore)) return { doubt: 'overMaximum' };
-    const areFractions =
-      (outOf ?? maxScore) > 2 && numbers.every((n) => n <= 1) && numbers.some((n) => n % 0.5 !== 0);
-    // Our own table of percents, as it is copied: one decimal everywhere, and then the average.
-    const areOurs =
-      !outOf &&
-      maxScore !== 100 &&
-      columns.some(({ term }) => term === 'summary') &&
-      numbers.length > 0 &&
-      cells.every((cell) => /^(\d+[.,]\d\b|\D)/.test(cell));
-    if (areFractions || areOurs) return { doubt: 'mayBePercents' };
-  }
-  return { assessment, outOf };
+  if (numbers.length === 0 || (column.maxScore && !outOf)) return { assessment, outOf };
+  if (isOverMaximum(numbers, scale)) return { doubt: 'overMaximum' };
+  const areFractions =
+    scale > 2 && numbers.every((n) => n <= 1) && numbers.some((n) => n % 0.5 !== 0);
+  return areFractions || (inPercents && scale !== 100)
+    ? { doubt: 'mayBePercents' }
+    : { assessment, outOf };
 }
 
 /** What the sheet's own title says it is about: an assessment, nothing, or `null` if that is in doubt. */
@@ -111,10 +122,10 @@ function findUntitled({ columns, identity }: Evidence, open: number[], maxScore:
       if (!terms.includes(column.term) || (column.cells.length > 0 && column.cells.every(isWords)))
         return false;
       if (column.maxScore === maxScore) return true;
-      // A whole class with one "Grade" is in that school year.
-      if (column.term === 'grade')
-        return !/grade/i.test(column.title) || numbers.length < 2 || new Set(numbers).size > 1;
       const isAlone = figures.every((other) => other === index || at(other).term);
+      // A whole class with one "Grade" is in that school year.
+      const isYear = numbers.length > 1 && new Set(numbers).size === 1;
+      if (/grade/i.test(column.title)) return isAlone && !isYear;
       return column.term === 'total' || column.term === 'percent' ? isAlone : true;
     });
     const points = found.filter((index) => !isPercents(at(index)));
@@ -133,13 +144,15 @@ function findUntitled({ columns, identity }: Evidence, open: number[], maxScore:
     );
   });
   if (figures.some((index) => at(index).isHeaded && !at(index).term)) return [];
-  const isLeftAlone =
-    unheaded.length === 1 && (unheaded[0] ?? 0) < names && identity.kinds.size > 0;
+  const points = unheaded.filter((index) => !at(index).cells.every((cell) => cell.endsWith('%')));
+  const found = points.length > 0 ? points : unheaded;
+  const [first = Infinity, second] = found;
+  if (second !== undefined || first >= names || identity.kinds.size === 0) return found;
   // Before the names, whole numbers that all differ may be seats.
-  const numbers = isLeftAlone ? numbersIn(at(unheaded[0] ?? 0)) : [0];
+  const numbers = numbersIn(at(first));
   const maySeat =
     numbers.every((n) => Number.isInteger(n) && n > 0) && new Set(numbers).size === numbers.length;
-  return maySeat && numbers.length > 0 ? [] : unheaded;
+  return maySeat && numbers.length > 0 ? [] : found;
 }
 
 /** Decides, for each column that may hold scores, whose they certainly are or why that is in doubt. */
@@ -181,6 +194,8 @@ export function judgeColumns(evidence: Evidence): Map<number, Verdict> {
     }
   }
 
+  // Low percents pass for points, so one column of percents puts its neighbours in doubt.
+  const hasPercents = columns.some(looksLikePercents);
   for (const [assessment, claimed] of claims) {
     const dated = claimed.filter((index) => at(index).date === assessment.date);
     const rivals = dated.length > 0 ? dated : claimed;
@@ -190,7 +205,9 @@ export function judgeColumns(evidence: Evidence): Map<number, Verdict> {
       const isSole = best.length === 1 && best[0] === index;
       verdicts.set(
         index,
-        isSole ? checkContent(at(index), assessment, evidence) : { doubt: 'severalColumns' },
+        isSole
+          ? checkContent(at(index), assessment, hasPercents || isOurPercents(at(index), columns))
+          : { doubt: 'severalColumns' },
       );
     }
   }

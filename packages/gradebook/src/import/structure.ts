@@ -59,6 +59,9 @@ function namesStudent(row: string[], directory: Directory): boolean {
 /** Whether the students run along the top, with a row for each assessment. */
 export function runsAcross({ rows }: Sheet, directory: Directory): boolean {
   const top = rows.slice(0, MAX_TITLE_ROWS);
+  const labels = columnOf(top, 0).map(termOf);
+  if (labels.includes('lastName') && (labels.includes('firstName') || labels.includes('name')))
+    return true;
   const across = top
     .slice(0, -1)
     .map((row) => (row.some(isFigure) ? 0 : studentsAmong(row, directory)));
@@ -143,6 +146,11 @@ export function findStructure(
     const fact = isMax && hasMax && index > headingRow ? undefined : factIn(row);
     // Under the students, beside their average, a maximum is their highest score.
     if (fact === 'maximum' && first >= 0 && index > first && hasSummary) return 'summary';
+    // Between the headings and the students, a "Total" is what each column is out of.
+    const label = termOf(row.find(Boolean) ?? '');
+    const isUnderHeadings = inHead && index > headingRow && index < first;
+    if (isUnderHeadings && (label === 'total' || label === 'score') && row.some(isFigure))
+      return 'maximum';
     if (fact) return fact;
     if (index < headingRow) return 'title';
     if (row.length === 1 || !row.some(Boolean)) return rest;

@@ -22,8 +22,9 @@ const patterns = {
   otherPerson:
     '(.+ )?(partner|buddy|teacher|tutora?|parent|guardian|marker|(marked|graded|checked) by|pareja|companer[oa]|profesora?|docente|padre|madre)s?( .+)?',
   maximum:
-    'max(imum|imo|ima)?( (score|points|marks?|grade))?s?|(total )?(points|marks) (possible|available)|possible( points)?|out of|sobre|(puntuacion|nota|calificacion|puntaje|puntos) (max|maxim[ao]s?|posibles)',
-  score: '(raw |total |test |quiz )?(score|result)s?|marks?|puntuacion|puntaje|resultado',
+    'max(imum|imo|ima)?( (score|points|marks?|grade))?s?|(total )?(points|marks) (possible|available)|possible( points)?|out of|sobre|valor|(puntuacion|nota|calificacion|puntaje|puntos) (max|maxim[ao]s?|posibles)',
+  score:
+    '(raw |total |test |quiz )?(score|result)s?|marks?|puntuacion|puntaje|resultado|(marks?|points|score) (obtained|earned|awarded|achieved)|(puntos|puntuacion|puntaje|nota) obtenid[oa]s?',
   /** Over a column they are scores, and before a row its maxima. */
   points: 'points|pts|puntos|ptos',
   /** May be a school year, or a mark on another scale. */

@@ -49,6 +49,14 @@ describe('imported into the gradebook', () => {
       'weights in the headings',
       'Name | Cells (30%) | Quiz 1 (70%)\nAna Ruiz | 15 | 3\nBen Cole | 7.5',
     ],
+    [
+      'dates in the headings',
+      'Name | Cells (Jan 4) | Quiz 1 - 5 de ene\nAna Ruiz | 15 | 3\nBen Cole | 7.5',
+    ],
+    [
+      'halves of names along the top',
+      'Apellidos | Ruiz | Cole\nNombre | Ana | Ben\nCells | 15 | 7,5\nQuiz 1 | 3',
+    ],
     ['students along the top', 'Biology\n,Max,Ana Ruiz,Ben Cole\nCells,20,15,7.5\nQuiz 1,20,3,'],
     [
       'Classroom',
