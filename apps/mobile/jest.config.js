@@ -27,6 +27,7 @@ const UNCOMPILED = [
   '@gorhom',
   '@shopify',
   '@reduxjs',
+  '@exodus',
   'immer',
   'react-redux',
   'nativewind',

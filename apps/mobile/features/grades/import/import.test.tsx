@@ -1,10 +1,17 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildTable, englishLabels, exportOffice } from '@textbook/gradebook';
 import { setStringAsync } from 'expo-clipboard';
 import { Dimensions } from 'react-native';
 import { caughtUp, choose, fill, loseReply, openApp, press, school, setOnline } from '@/testing';
 import { willPick } from '@/testing/native/expo-document-picker';
 import { classWithQuiz } from '../../../../../tools/testing/gradebook';
+
+// Beside Node's Buffer, which phones lack, the decoder would take Expo's TextDecoder for a whole one.
+beforeAll(async () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  await import('@exodus/bytes/encoding-lite.js').finally(() => (globalThis.Buffer = Buffer));
+});
 
 test('a CSV file is matched by hand, adds its missing assessment once, and is undone', async () => {
   const { teacher, group, path, saved } = await classWithQuiz(school, {
@@ -97,21 +104,16 @@ test('offline, an xlsx and a bare column are imported into one assessment', asyn
 });
 
 test('on a tablet, Next saves a cell of the table and moves down', async () => {
-  const phone = Dimensions.get('window');
-  Dimensions.set({ window: { ...phone, width: 1180, height: 820, fontScale: 1 } });
-  try {
-    const { teacher, path, saved } = await classWithQuiz(school, { Ana: 3, Ben: 4 });
-    await openApp(teacher, path);
-    await press('Table', 'radio');
-    await press('Ana, Cells: 3');
-    await fill('Score for Ana in Cells', '12 L');
-    await fireEvent(screen.getByLabelText('Score for Ana in Cells'), 'submitEditing');
-    await fill('Score for Ben in Cells', 'nh');
-    await fireEvent(screen.getByLabelText('Score for Ben in Cells'), 'blur');
-    await waitFor(async () => expect(await saved()).toEqual({ Ana: 12, Ben: 0 }));
-    await screen.findByLabelText('Ana, Cells: 12 L');
-    await screen.unmount();
-  } finally {
-    Dimensions.set({ window: phone });
-  }
+  const { teacher, path, saved } = await classWithQuiz(school, { Ana: 3, Ben: 4 });
+  await openApp(teacher, path);
+  const window = { ...Dimensions.get('window'), width: 1180, height: 820 };
+  await act(() => Dimensions.set({ window }));
+  await press('Table', 'radio');
+  await press('Ana, Cells: 3');
+  await fill('Score for Ana in Cells', '12 L');
+  await fireEvent(screen.getByLabelText('Score for Ana in Cells'), 'submitEditing');
+  await fill('Score for Ben in Cells', 'nh');
+  await fireEvent(screen.getByLabelText('Score for Ben in Cells'), 'blur');
+  await waitFor(async () => expect(await saved()).toEqual({ Ana: 12, Ben: 0 }));
+  await screen.findByLabelText('Ana, Cells: 12 L');
 });
