@@ -10,6 +10,8 @@ import { useHomework, useVisitStart, type Side } from './useHomework';
 import { useNow } from './useNow';
 
 const SIDES = ['teacher', 'member'] as const;
+/** The rows are short, so the usual first batch would take a second layout to fill a phone. */
+const oneScreenful = { initialDrawBatchSize: 12 };
 
 /** The homework of all the user's classes. A teacher who is also in a colleague's group has two lists. */
 export function DueScreen(): ReactNode {
@@ -28,6 +30,7 @@ export function DueScreen(): ReactNode {
       <List<Section | Homework>
         data={rows}
         gap={8}
+        overrideProps={oneScreenful}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.post.id)}
         getItemType={(row) => typeof row}
         onRefresh={catchUp}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { headlineOf } from '@textbook/contract';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { classes, Dot, Icon, Text, Touchable, useFormats, type Tone } from '@/components/ui';
@@ -24,7 +24,13 @@ function useDueState(homework: Homework, now: Date): { words: string; tone: Tone
 }
 
 /** In a list over several classes. */
-export function HomeworkRow({ homework, now }: { homework: Homework; now: Date }): ReactNode {
+export const HomeworkRow = memo(function HomeworkRow({
+  homework,
+  now,
+}: {
+  homework: Homework;
+  now: Date;
+}): ReactNode {
   const { navigate } = useNavigation();
   const { post, group } = homework;
   const { words, tone, done } = useDueState(homework, now);
@@ -55,7 +61,7 @@ export function HomeworkRow({ homework, now }: { homework: Homework; now: Date }
       {group.teaches ? <WhoIsDone post={post} /> : <TickBox post={post} />}
     </View>
   );
-}
+});
 
 /** Inside its own post. */
 export function DueTile(homework: Homework): ReactNode {
