@@ -152,6 +152,16 @@ test('items hang from their marker, and lose most of their dot leaders', () => {
   expect(entry.offsets.slice(-2)).toEqual([22, 23]);
 });
 
+test('an inner list is set in, and a list that goes on in the next column is not', () => {
+  const edges = [0.108, 0.1, 0.14, 0.18, 0.14, 0.1, 0.55];
+  const page = pageOf(
+    edges.map(() => '• Leaf'),
+    'item',
+  );
+  page.blocks.forEach((block, at) => (block.rect.x = edges[at]!));
+  expect(flowPage(page, 10).map(({ depth }) => depth)).toEqual([0, 0, 1, 2, 1, 0, 0]);
+});
+
 test('a block reads from the right by its letters, not by its first word', () => {
   expect(flowOf('LSTM – ذاكرة طويلة').rtl).toBe(true);
   expect(flowOf('The Hebrew word שלום means peace').rtl).toBe(false);

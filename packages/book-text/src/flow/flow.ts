@@ -13,6 +13,8 @@ export interface FlowBlock extends Block, ShownText {
   rtl: boolean;
   /** The length of an item's bullet or number with its space, or 0. */
   markerLength: number;
+  /** Of an item: how many lists its own is inside. */
+  depth: number;
   /** How many times larger its largest type is than the book's body. */
   scale: number;
 }
@@ -24,6 +26,8 @@ const ITEM_MARKER = /^(?:[^\p{L}\p{N}\s]|\(?(?:\p{Nd}{1,3}|\p{L}|[ivx]{2,4})[.)]
 /** The dots that lead to a page number, after the first three. */
 const LEADER = /([.·] ?[.·] ?[.·])(?: ?[.·]){3,}/g;
 const MAX_INDENT = 24;
+/** How far an inner list is set in, in fractions of the page. Less is a longer number, more a column. */
+const LIST_INDENT = { min: 0.02, max: 0.12 };
 
 /** `shown` is the page's text from `start`, less some characters, and with spaces for line ends. */
 function align(shown: string, source: string, { start, end }: Block): number[] {
@@ -80,10 +84,24 @@ function readsRightToLeft(text: string): boolean {
   return count > 0 && count * 4 > (text.match(LETTER)?.length ?? 0);
 }
 
-/** A page's blocks as the text view shows them. It leaves out those of the kind `margin`. */
+/** Follows the indents of one item after another. Any other block ends the lists. */
+function listDepths(): (block: Block, rtl: boolean) => number {
+  let open: number[] = [];
+  return ({ kind, rect }, rtl) => {
+    const edge = rtl ? -rect.x - rect.w : rect.x;
+    const outer = open.filter((other) => edge - other > LIST_INDENT.min);
+    const inside = edge - (outer.at(-1) ?? edge) < LIST_INDENT.max;
+    open = kind === 'item' ? [...(inside ? outer : []), edge] : [];
+    return Math.max(0, open.length - 1);
+  };
+}
+
+/** A page's blocks as the text view shows them. Those of the kind `margin` are for it to leave out. */
 export function flowPage(page: PageContent & PageStructure, bodySize: number): FlowBlock[] {
+  const depthOf = listDepths();
   return page.blocks.map((block) => {
     const text = shownText(page, block);
+    const rtl = block.kind !== 'code' && readsRightToLeft(text);
     const sizes = page.styles
       .filter(({ start, end }) => start < block.end && end > block.start)
       .map(({ size }) => size);
@@ -91,7 +109,8 @@ export function flowPage(page: PageContent & PageStructure, bodySize: number): F
       ...block,
       text,
       offsets: align(text, page.text, block),
-      rtl: block.kind !== 'code' && readsRightToLeft(text),
+      rtl,
+      depth: depthOf(block, rtl),
       markerLength: block.kind === 'item' ? (ITEM_MARKER.exec(text)?.[0].length ?? 0) : 0,
       scale: bodySize > 0 && sizes.length > 0 ? Math.max(...sizes) / bodySize : 1,
     };

@@ -9,6 +9,10 @@ import { dress, type Layer } from './layers';
 import { fontOf, type Typography } from './typography';
 import type { FlowLayout } from './useFlowLayout';
 
+/** In multiples of the text's size: a marker's room, and each step into an inner list. */
+const INDENT = 1.4;
+const MAX_DEPTH = 3;
+
 interface Props {
   block: FlowBlock;
   styles: readonly Style[];
@@ -31,7 +35,7 @@ function sameProps({ layers, ...before }: Props, { layers: next, ...now }: Props
 /** A heading, paragraph, item, caption, listing or footnote. */
 export const TextBlock = memo(function TextBlock(props: Props): ReactNode {
   const { block, paper, typography } = props;
-  const { kind, markerLength, rtl } = block;
+  const { kind, markerLength, depth, rtl } = block;
   if (kind === 'code') {
     return (
       <View style={{ padding: 10, borderRadius: 8, backgroundColor: `${paper.muted}1a` }}>
@@ -39,10 +43,14 @@ export const TextBlock = memo(function TextBlock(props: Props): ReactNode {
       </View>
     );
   }
-  if (markerLength === 0) return <Piece {...props} from={0} />;
+  if (kind !== 'item') return <Piece {...props} from={0} />;
+  const indent = INDENT * typography.size;
+  const setIn = { [rtl ? 'paddingRight' : 'paddingLeft']: Math.min(depth, MAX_DEPTH) * indent };
   return (
-    <View style={{ flexDirection: rtl ? 'row-reverse' : 'row' }}>
-      <Piece {...props} from={0} to={markerLength} style={{ minWidth: 1.4 * typography.size }} />
+    <View style={{ flexDirection: rtl ? 'row-reverse' : 'row', ...setIn }}>
+      {markerLength > 0 && (
+        <Piece {...props} from={0} to={markerLength} style={{ minWidth: indent }} />
+      )}
       <Piece {...props} from={markerLength} style={{ flex: 1 }} />
     </View>
   );
