@@ -22,11 +22,19 @@ const FIGURES =
   `<c:dLbls><c:numFmt formatCode="0.0" sourceLinked="0"/>${FONT}` +
   `${settings({ dLblPos: 'outEnd', showLegendKey: 0, showVal: 1, showCatName: 0, showSerName: 0, showPercent: 0, showBubbleSize: 0 })}</c:dLbls>`;
 
-const TICKS = settings({ majorTickMark: 'none', minorTickMark: 'none', tickLblPos: 'nextTo' });
+/** LibreOffice skips no labels: past this it cuts each to a letter, so they are left out. */
+const MAX_LABEL_INTERVAL = 2;
+
+const ticks = (hasLabels: boolean): string =>
+  settings({
+    majorTickMark: 'none',
+    minorTickMark: 'none',
+    tickLblPos: hasLabels ? 'nextTo' : 'none',
+  });
 const axes = (hasGrid: boolean, labelEvery: number): string =>
-  `<c:catAx><c:axId val="1"/><c:scaling/>${settings({ delete: 0, axPos: 'b' })}${TICKS}${RULE}${FONT}${settings({ crossAx: 2, tickLblSkip: labelEvery })}</c:catAx>` +
+  `<c:catAx><c:axId val="1"/><c:scaling/>${settings({ delete: 0, axPos: 'b' })}${ticks(labelEvery <= MAX_LABEL_INTERVAL)}${RULE}${FONT}${settings({ crossAx: 2, tickLblSkip: labelEvery })}</c:catAx>` +
   `<c:valAx><c:axId val="2"/><c:scaling>${settings({ max: 100, min: 0 })}</c:scaling>${settings({ delete: 0, axPos: 'l' })}` +
-  `${hasGrid ? `<c:majorGridlines>${RULE}</c:majorGridlines>` : ''}${TICKS}${NO_OUTLINE}${FONT}${settings({ crossAx: 1, crossBetween: 'between', majorUnit: 50 })}</c:valAx>`;
+  `${hasGrid ? `<c:majorGridlines>${RULE}</c:majorGridlines>` : ''}${ticks(true)}${NO_OUTLINE}${FONT}${settings({ crossAx: 1, crossBetween: 'between', majorUnit: 50 })}</c:valAx>`;
 
 /** Leaves room above a full bar for its figure. */
 const LAYOUT = `<c:layout><c:manualLayout>${settings({ layoutTarget: 'inner', xMode: 'edge', yMode: 'edge', x: 0.05, y: 0.16, w: 0.95, h: 0.65 })}</c:manualLayout></c:layout>`;
