@@ -44,7 +44,13 @@ test('a mark follows its words when a new version moves them, and has no place i
   expect(followWords(mark, after)!.rects).toEqual(
     passageOf(after, findPassage(after, 'drink')!).rects,
   );
-  expect(followWords(mark, { ...after, text: after.text.replace('drink', 'sleep') })).toBeNull();
+  expect(
+    followWords(mark, {
+      size: after.size,
+      runs: after.runs,
+      text: after.text.replace('drink', 'sleep'),
+    }),
+  ).toBeNull();
 });
 
 test('a mark stored before its ligatures could be read stays on its words', async () => {
