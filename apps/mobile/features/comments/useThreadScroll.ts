@@ -22,6 +22,7 @@ interface ThreadScroll {
     maintainVisibleContentPosition: object;
     onLoad: () => void;
     onScrollBeginDrag: () => void;
+    onTouchMove: () => void;
     onWheel: () => void;
   };
   /** Brings a comment into view, as soon as the list has it. */
@@ -35,15 +36,18 @@ function placeOf(list: Handle, index: number): { top: number; height: number } |
   return row && { top: origin + row.y, height: row.height };
 }
 
-/** Scrolls a row to the middle unless it is in view, and says whether it was. */
-function bringIntoView(list: Handle, index: number): boolean {
+function isInView(list: Handle, index: number): boolean {
   const place = placeOf(list, index);
-  if (!place) return false;
+  const spare = Math.max(0, list.getWindowSize().height - (place?.height ?? 0));
+  return !!place && place.top >= -1 && place.top <= spare + 1;
+}
+
+function scrollToMiddle(list: Handle, index: number): void {
+  const place = placeOf(list, index);
+  if (!place) return;
   const spare = Math.max(0, list.getWindowSize().height - place.height);
-  if (place.top >= -1 && place.top <= spare + 1) return true;
   const offset = list.getAbsoluteLastScrollOffset() + place.top - spare / 2;
   list.scrollToOffset({ offset: Math.max(0, offset), animated: false });
-  return false;
 }
 
 function showsEndOf(list: Handle, index: number): boolean {
@@ -68,21 +72,33 @@ export function useThreadScroll(rows: ThreadRow[], startAt?: string): ThreadScro
     setWanted({ id: added.at(added.length > MAX_FOLLOWED ? 0 : -1)?.id });
   }, [rows]);
 
-  // Rows that were never drawn have estimated heights, so a row moves as those before it are
-  // measured. It is brought back on each frame until it stays, or until the user scrolls.
+  // Rows that were never drawn have estimated heights, and any render can revise those and move
+  // the wanted row. So for a while it is brought back on each frame, unless the user scrolls.
   const frame = useRef(0);
   const stop = (): void => cancelAnimationFrame(frame.current);
   const loaded = useRef(false);
-  const isInView = useEffectEvent(() => !!ref.current && bringIntoView(ref.current, index));
+  const currentIndex = useEffectEvent(() => index);
   const listed = index >= 0;
   useEffect(() => {
     if (!listed) return;
     let [frames, settled] = [0, 0];
+    let lastY: number | undefined;
     function step(): void {
-      if (loaded.current) [frames, settled] = [frames + 1, isInView() ? settled + 1 : 0];
-      if (settled < FRAMES.toSettle && frames < FRAMES.max) {
-        frame.current = requestAnimationFrame(step);
+      const [list, at] = [ref.current, currentIndex()];
+      if (list && loaded.current) {
+        const y = list.getLayout(at)?.y;
+        if (y !== lastY) settled = 0;
+        lastY = y;
+        frames++;
+        if (isInView(list, at)) settled++;
+        // It has not moved in the list, so a scroll bar or a key has moved the list.
+        else if (settled >= FRAMES.toSettle) return;
+        else {
+          settled = 0;
+          scrollToMiddle(list, at);
+        }
       }
+      if (frames < FRAMES.max) frame.current = requestAnimationFrame(step);
     }
     step();
     return () => cancelAnimationFrame(frame.current);
@@ -98,6 +114,7 @@ export function useThreadScroll(rows: ThreadRow[], startAt?: string): ThreadScro
         loaded.current = true;
       },
       onScrollBeginDrag: stop,
+      onTouchMove: stop,
       onWheel: stop,
     },
   };
