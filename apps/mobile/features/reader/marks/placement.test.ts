@@ -4,7 +4,15 @@ import { countCharacters, type Annotation } from '@textbook/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { nextSelection, NO_SELECTION, type SelectionEvent } from '../selection/selection';
-import { followWords, markAt, markBeneath, passageOf, placePins, wordsUnder } from './placement';
+import {
+  followWords,
+  markAt,
+  markBeneath,
+  passageOf,
+  placePins,
+  refitWords,
+  wordsUnder,
+} from './placement';
 
 const pageOf = async (text: string, rotation: 0 | 90 | 180 | 270 = 0) =>
   (await openRows(splitIndex(await makeIndex(await makePdf([{ text, rotation }]))))).page(1);
@@ -51,6 +59,23 @@ test('a mark follows its words when a new version moves them, and has no place i
       text: after.text.replace('drink', 'sleep'),
     }),
   ).toBeNull();
+});
+
+test.each([
+  ['Exercise 11', 'Exercise 12'],
+  ['mitosis', 'meiosis'],
+])('a mark is not left on %s when %s moves down', async (other, own) => {
+  const [before, after] = [await pageOf(own), await pageOf(`${other}\n${own}`)];
+  const mark = markOf(passageOf(before, findPassage(before, own)!));
+  expect(wordsUnder(after, followWords(mark, after)!.rects)).toBe(own);
+});
+
+test('a mark is not painted on another number, nor moved in a file that was never replaced', async () => {
+  const [before, after] = [await pageOf('Exercise 12'), await pageOf('Exercise 11')];
+  const mark = markOf(passageOf(before, findPassage(before, 'Exercise 12')!));
+  expect(followWords(mark, after)).toBeNull();
+  const misread = await pageOf('Fxcrcisc IZ\nExercise 12');
+  expect(refitWords(mark, misread)).toBe(mark);
 });
 
 test('a mark stored before its ligatures could be read stays on its words', async () => {

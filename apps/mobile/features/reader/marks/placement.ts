@@ -52,6 +52,8 @@ export const wordsUnder = (page: PageText, rects: readonly Rect[]): string =>
 
 const LETTERS_COMPARED = 120;
 const MIN_LETTERS_KEPT = 0.8;
+/** A passage of fewer letters has to keep them all. */
+const SHORT_PASSAGE = 20;
 
 const lettersOf = (text: string): string[] => foldQuery(text).match(/[\p{L}\p{N}]/gu) ?? [];
 
@@ -68,21 +70,40 @@ function lettersInCommon(a: string[], b: string[]): number {
   return row[b.length] ?? 0;
 }
 
-/** A rebuilt index reads the same print better: it has ligatures that a passage lacks, or another order. */
-function liesOnItsWords({ passage, rects }: Annotation, page: PageText): boolean {
+const digitsIn = (letters: string[]): string[] => letters.filter((one) => /\p{N}/u.test(one));
+
+/**
+ * A rebuilt index reads the same print better: it has ligatures that a passage lacks, or another
+ * order. But one letter makes "mitosis" of "meiosis", and one digit another exercise.
+ */
+function liesOnItsWords({ passage, rects }: Annotation, page: PageText, strict: boolean): boolean {
   const stored = lettersOf(passage ?? '').slice(0, LETTERS_COMPARED);
   const lines = rects.slice(0, LETTERS_COMPARED).map((rect) => wordsUnder(page, [rect]));
   const present = lettersOf(lines.join(' ')).slice(0, 1.5 * LETTERS_COMPARED);
-  return lettersInCommon(stored, present) >= MIN_LETTERS_KEPT * stored.length;
+  const keeps = (letters: string[], share: number): boolean =>
+    lettersInCommon(letters, present) >= share * letters.length;
+  const share = strict || stored.length < SHORT_PASSAGE ? 1 : MIN_LETTERS_KEPT;
+  return keeps(stored, share) && keeps(digitsIn(stored), 1);
+}
+
+/** A mark on the nearest place where a page has its words. */
+function onItsWords(mark: Annotation, page: PageText): Annotation | null {
+  if (!mark.passage || mark.rects.length === 0) return mark;
+  const range = findPassage(page, mark.passage, mark.rects[0]);
+  return range && { ...mark, rects: rangeRects(page, range) };
+}
+
+/** In the file that it was made in, a mark keeps its place, however a later index reads the print. */
+export function refitWords(mark: Annotation, page: PageText): Annotation {
+  const found = onItsWords(mark, page);
+  return found && sharePlace(found.rects, mark.rects) ? found : mark;
 }
 
 /** A new version of a book can move a mark's words on their page. `null` if they have left it. */
 export function followWords(mark: Annotation, page: PageText): Annotation | null {
-  if (!mark.passage || mark.rects.length === 0) return mark;
-  const range = findPassage(page, mark.passage, mark.rects[0]);
-  const found = range && { ...mark, rects: rangeRects(page, range) };
-  if (found && sharePlace(found.rects, mark.rects)) return found;
-  return liesOnItsWords(mark, page) ? mark : found;
+  const found = onItsWords(mark, page);
+  if (found === mark || (found && sharePlace(found.rects, mark.rects))) return found;
+  return liesOnItsWords(mark, page, found !== null) ? mark : found;
 }
 
 /** How many pages a new version is expected to have added or dropped before a mark. */

@@ -2,7 +2,7 @@ import type { Book, PageText } from '@textbook/book-text';
 import type { Annotation } from '@textbook/contract';
 import { useMemo } from 'react';
 import { useRecord } from '@/data';
-import { followWords } from './placement';
+import { followWords, refitWords } from './placement';
 
 export interface BookVersion {
   materialId: string;
@@ -36,19 +36,21 @@ export function usePageMarks(
   text: PageText | undefined,
   all: readonly Annotation[],
 ): PageMarks {
-  const canStray = useVersions(copy).replaced && isRead(book, page);
+  const { replaced } = useVersions(copy);
+  const canStray = replaced && isRead(book, page);
   return useMemo(() => {
+    const place = replaced ? followWords : refitWords;
     const found: PageMarks = { marks: [], strays: [] };
     for (const mark of all) {
       if (mark.kind === 'bookmark' || Math.min(mark.page, book.pageCount) !== page) continue;
       // Until the text has come, such a mark might be painted on other words.
       if (canStray && !text && mark.passage) continue;
-      const placed = mark.page > page ? null : text ? followWords(mark, text) : mark;
+      const placed = mark.page > page ? null : text ? place(mark, text) : mark;
       if (placed || (!canStray && mark.page === page)) found.marks.push(placed ?? mark);
       else found.strays.push(mark);
     }
     return found;
-  }, [all, book, page, text, canStray]);
+  }, [all, book, page, text, replaced, canStray]);
 }
 
 /** The same for one mark of a book whose file has been replaced. */
