@@ -1,6 +1,7 @@
 import type { BookLayout, IndexContent } from '@textbook/book-text';
 import { EMPTY_PAGE, NO_TRAITS } from './built-index';
 import type { Cover } from './images/draw';
+import { MAX_FAILED_PAGES } from './limits';
 import { PageQueue } from './page-queue';
 import type { ExtractedPage } from './pdf/page-text';
 import { labelsFrom } from './printed-numbers';
@@ -11,8 +12,6 @@ import type { PdfWorker } from './workers/pdf-worker';
 const PAGES_PER_WORKER = 80;
 /** A large file is taken for a long one, so that its workers start before its pages are counted. */
 const BYTES_PER_WORKER = 2_000_000;
-/** A page that kills its worker may have used up the time limit, so few are put up with. */
-const MAX_FAILED_PAGES = 4;
 
 /** Starts `work` on one more worker, if one is free. */
 type Recruit = (work: (worker: PdfWorker) => Promise<void>) => Promise<void>;

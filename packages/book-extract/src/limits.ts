@@ -15,3 +15,6 @@ export const DEFAULT_LIMITS: Limits = {
   scanMs: 600_000,
   memoryBytes: 1024 * 1024 * 1024,
 };
+
+/** A page that kills its worker may have used up the time limit, so few are put up with. */
+export const MAX_FAILED_PAGES = 4;

@@ -1,5 +1,6 @@
 import { readPage, writePack, type IndexContent, type Picture } from '@textbook/book-text';
 import { setImmediate as turn } from 'node:timers/promises';
+import { DEFAULT_LIMITS, MAX_FAILED_PAGES } from '../limits';
 import { PdfRefusal } from '../refusal';
 import type { PdfWorker } from '../workers/pdf-worker';
 import type { Cut } from './draw';
@@ -14,7 +15,7 @@ export interface PackProgress {
 export interface Pack {
   content: Uint8Array;
   lastPage: number;
-  /** Whether the book has no pictures after it. */
+  /** Whether no pack follows: the book has no more pictures, or the rest are given up. */
   final: boolean;
 }
 
@@ -25,6 +26,10 @@ const USABLE_SHARE = 0.97;
 /** A pack is the work that a restart can lose, and the download that a bad connection can. */
 const MAX_PACK_BYTES = 2_000_000;
 const MAX_PACK_PAGES = 100;
+/** Other books wait while one is cut. */
+const MAX_PACK_MS = 300_000;
+/** The budget of the longest book. A small file can show one dense picture on every page. */
+const MAX_BOOK_BYTES = DEFAULT_LIMITS.pages * PICTURE_BYTES_PER_PAGE;
 /** A picture's allowance goes by its area, as a share of the page, and this much for being one. */
 const MIN_WEIGHT = 0.01;
 
@@ -62,7 +67,10 @@ export async function cutPack(
   const budget = index.sizes.length * PICTURE_BYTES_PER_PAGE * USABLE_SHARE - before.bytes;
   let weightLeft = weightOfAll([...wanted.values()].flat());
   const pictures: Picture[] = [];
-  let [bytes, pages, lastPage] = [0, 0, 0];
+  let [bytes, pages, failed, lastPage] = [0, 0, 0, 0];
+  const deadline = performance.now() + MAX_PACK_MS;
+  const givenUp = (): boolean =>
+    failed > MAX_FAILED_PAGES || before.bytes + bytes >= MAX_BOOK_BYTES;
 
   for (const [page, blocks] of wanted) {
     const size = index.sizes[page - 1];
@@ -70,8 +78,9 @@ export async function cutPack(
     const rate = Math.max(budget - bytes, 1) / weightLeft;
     const cuts = blocks.map((block) => ({ ...block, allowance: weightOf(block) * rate }));
     const images = await worker.run('pictures', page, size, cuts).catch((error: unknown) => {
-      if (error instanceof PdfRefusal) return [];
-      throw error;
+      if (!(error instanceof PdfRefusal)) throw error;
+      failed++;
+      return [];
     });
     for (const [at, { rect }] of blocks.entries()) {
       const image = images[at];
@@ -81,6 +90,8 @@ export async function cutPack(
     weightLeft -= weightOfAll(blocks);
     lastPage = page;
     pages++;
+    // Failures in a row are counted within one pack, however long they take.
+    if (givenUp() || (images.length > 0 && performance.now() > deadline)) break;
   }
-  return { content: writePack(pictures), lastPage, final: pages === wanted.size };
+  return { content: writePack(pictures), lastPage, final: pages === wanted.size || givenUp() };
 }
