@@ -204,7 +204,14 @@ beforeAll(async () => {
     }
     const uri = (address) => ({ A: { S: 'URI', URI: PDFString.of(address) } });
     const inside = { Dest: [document.getPage(2).ref, 'XYZ', 0, 600, null] };
-    for (const target of [inside, uri('https://example.org/leaf'), uri('javascript:alert(1)')]) {
+    const addresses = [
+      'https://example.org/leaf',
+      'javascript:alert(1)',
+      'https://school.example@example.org/',
+      // As UTF-8: a Cyrillic "а", and the mark that turns what follows round.
+      'https://ex\\320\\260mple.org/\\342\\200\\256fdp.exe',
+    ];
+    for (const target of [inside, ...addresses.map(uri)]) {
       const link = document.context.obj({ Subtype: 'Link', Rect: [150, 400, 300, 600], ...target });
       document.getPage(0).node.addAnnot(document.context.register(link));
     }
@@ -252,12 +259,20 @@ test('styles give the emphasis and size of each stretch', async () => {
   ]);
 });
 
-test('links lead into the book or to the web, and never to a script', async () => {
+test('links lead into the book or to the web, and never to a script or under a false name', async () => {
   const rect = { x: 0.25, y: 0.25, w: 0.25, h: 0.25 };
   expect((await book.page(1)).links).toEqual([
     { rect, page: 3, y: 0.25 },
     { rect, url: 'https://example.org/leaf' },
+    { rect, url: 'https://xn--exmple-4nf.org/%E2%80%AEfdp.exe' },
   ]);
+});
+
+test('a numbered exercise at the foot of a page is no running foot', async () => {
+  const exercise = 'BT /F 10 Tf 60 140 Td (7) Tj 60 0 Td (Explain why leaves are green.) Tj ET';
+  const pdf = await drawPdf([rows(FIRST, 60, 600) + exercise]);
+  const { blocks } = await (await openRows(splitIndex(await makeIndex(pdf)))).page(1);
+  expect(blocks.map(({ kind }) => kind)).not.toContain('margin');
 });
 
 test('the header has the book’s language and usual type', () => {

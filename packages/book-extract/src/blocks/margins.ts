@@ -9,6 +9,7 @@ export const MARGIN = 0.2;
 const OUTER_MARGIN = 0.07;
 /** In ems. */
 const APART = 0.5;
+const SENTENCE = /\p{Ll}{3}[.?!]$/u;
 
 /** Whether a row is a number, or has one set far apart: at either end, or in its middle. */
 function hasPageNumber({ text, gaps, left, right, size }: Row): boolean {
@@ -46,7 +47,8 @@ export function marginRows(rows: Row[], page: Box, bodySize: number): Row[] {
     const level = outermost(rows, depth);
     const inward = depth(around(level)) / heightOf(page);
     if (inward > MARGIN || level.some(({ size }) => size > 1.25 * bodySize)) return [];
-    const numbered = level.some(hasPageNumber);
+    // An exercise has its number set apart too, but is a sentence.
+    const numbered = level.some(hasPageNumber) && !level.some(({ text }) => SENTENCE.test(text));
     const plain = level.every(
       ({ text, size, bold, startsRaised }) =>
         size < 0.95 * bodySize && !bold && !startsRaised && !SENTENCE_END.test(text),

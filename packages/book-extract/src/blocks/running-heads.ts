@@ -17,12 +17,18 @@ interface Page extends PageContent {
 
 interface Candidate {
   block: Block;
-  /** Its letters, since its numbers change from page to page. For a picture, also its place. */
+  /** Its letters. For a picture, also its place. */
   words: string;
+  numbers: string[];
 }
 
 const areLevel = ({ rect: a }: Block, { rect: b }: Block): boolean =>
   Math.abs(a.y - b.y) < SAME_PLACE && Math.abs(a.h - b.h) < SAME_PLACE;
+
+/** Only its page number changes, where exercises that are worded alike differ in more. */
+const repeats = (one: Candidate, other: Candidate): boolean =>
+  one.words === other.words &&
+  one.numbers.filter((number) => !other.numbers.includes(number)).length <= 1;
 
 function candidatesOf({ text, blocks }: Page): Candidate[] {
   const inner = blocks.filter(({ kind }) => kind !== 'margin').map(({ rect }) => rect);
@@ -32,10 +38,11 @@ function candidatesOf({ text, blocks }: Page): Candidate[] {
     const atTop = bottom < MARGIN && inner.filter(({ y, h }) => y + h < top).length <= MAX_OUTSIDE;
     const atFoot = top > 1 - MARGIN && inner.filter(({ y }) => y > bottom).length <= MAX_OUTSIDE;
     if (!(atTop || atFoot) || end - start > MAX_LENGTH) return [];
-    const words = text.slice(start, end).replace(/\P{L}+/gu, '');
-    if (kind !== 'picture') return { block, words };
+    const own = text.slice(start, end);
+    const [words, numbers] = [own.replace(/\P{L}+/gu, ''), own.match(/\p{Nd}+/gu) ?? []];
+    if (kind !== 'picture') return { block, words, numbers };
     const mayBeLogo = bottom < LOGO_MARGIN || top > 1 - LOGO_MARGIN;
-    return mayBeLogo ? { block, words: [words, rect.x, rect.w].join() } : [];
+    return mayBeLogo ? { block, words: [words, rect.x, rect.w].join(), numbers } : [];
   });
 }
 
@@ -52,9 +59,9 @@ export function findRunningHeads(pages: Page[]): Set<Block> {
   });
   const enough = pages.length > 2 ? 2 : 1;
   const repeated = placed.filter(
-    ({ block, words, level }) =>
-      block.kind === 'margin' ||
-      (words !== '' && level.filter((other) => other.words === words).length >= enough),
+    (one) =>
+      one.block.kind === 'margin' ||
+      (one.words !== '' && one.level.filter((other) => repeats(one, other)).length >= enough),
   );
   const sure = new Set(repeated.map(({ block }) => block));
   // A short section's title is the head of only one page.

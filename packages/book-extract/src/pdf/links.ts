@@ -23,17 +23,26 @@ function depthOf(document: number, destination: number, index: number): number {
   return Math.min(Math.max(1 - fromBottom / scratchFloat(1), 0), 1) || 0;
 }
 
+/** Readers judge an address by its look, so none may pose as another: by a name before "@", or by foreign signs. */
+function plainAddress(typed: string): string | undefined {
+  if (!WEB_ADDRESS.test(typed) || !URL.canParse(typed)) return undefined;
+  const { username, password, href } = new URL(typed);
+  const address = /^[!-~]+$/.test(typed) ? typed : href;
+  return username || password || address.length > MAX_URL_LENGTH ? undefined : address;
+}
+
 function targetOf(document: number, link: number): Target | undefined {
   const action = pdfium.FPDFLink_GetAction(link);
   const type = action ? pdfium.FPDFAction_GetType(action) : ACTIONS.goTo;
   if (type === ACTIONS.uri) {
     const read = (...to: [number, number]): number =>
       pdfium.FPDFAction_GetURIPath(document, action, ...to);
-    const url = readString(read, 'utf8')
+    const typed = readString(read, 'utf8')
       .trim()
       .replace(/^www\./i, 'https://$&')
       .replaceAll(' ', '%20');
-    return WEB_ADDRESS.test(url) && url.length <= MAX_URL_LENGTH ? { url } : undefined;
+    const url = plainAddress(typed);
+    return url ? { url } : undefined;
   }
   const destination = type === ACTIONS.goTo && pdfium.FPDFLink_GetDest(document, link);
   if (!destination) return undefined;
