@@ -6,6 +6,8 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // A test that passes only the second time is listed as flaky.
+  retries: process.env.FORBID_SKIPS ? 1 : 0,
   // A worker, with its browser and server, keeps more than one core busy.
   workers: Math.ceil(availableParallelism() * 0.75),
   // Generous, since these only bound a failure: every wait ends as soon as its condition holds.

@@ -134,6 +134,7 @@ test('marks of both views are revised by chapter and colour, and printed without
   await field(page, 'Your note').fill('Cork is <dead> tissue');
   await button(page, 'Save').click();
   await expect(button(page, 'Your note: Cork is <dead> tissue')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 
   const words = await locateInText(page, 'Cells are measured in micrometres.');
   await page.mouse.move(words.start.x, words.start.y);

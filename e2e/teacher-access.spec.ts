@@ -102,7 +102,7 @@ test('the wall', async ({ school, open }) => {
   await button(page, 'Back').click();
 
   await button(page, 'Write a post').click();
-  await page.getByRole('switch').click();
+  await page.getByRole('switch', { name: 'Schedule for later' }).click();
   await check(field(page, 'Date'));
   await button(page, 'From your materials').click();
   await checkModal(page, 'From your materials');
