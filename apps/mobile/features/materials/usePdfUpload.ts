@@ -29,7 +29,7 @@ export interface PdfUpload {
   problem: string | undefined;
   /** Opens the picker. Gives the files that were not refused. */
   choose(): Promise<ChosenPdf[]>;
-  /** In place of the picker. */
+  /** In place of the picker. Photos that are still to be sent stay, since they may be nowhere else. */
   take(file: ChosenPdf): void;
   /**
    * Sends them one by one. After a failure or a cancel the rest stay chosen, to be sent again.
@@ -153,7 +153,10 @@ export function usePdfUpload({ multiple = false, guard }: Options = {}): PdfUplo
     problem: [...shown.refusals, ...(failure ? [failure] : [])].join('\n') || undefined,
     choose: () =>
       choose().catch(() => select({ ...NO_CHOICE, refusals: [t('upload.unreadable')] })),
-    take: (file) => void select({ files: [file], total: 1, refusals: [] }),
+    take(file) {
+      const files = [...choice.current.files.filter(({ photos }) => photos), file];
+      select({ files, total: files.length, refusals: [] });
+    },
     send,
     cancel: stop,
     mayLeave,
