@@ -39,10 +39,13 @@ function readDecimal(text: string, maximum: number): ScoreReading {
   return score > maximum || (sign && score > 0) ? { problem: 'outOfRange' } : { score };
 }
 
-/** Reads a score as teachers type it: "7,5", " 7.5 " or "15/20". Blank is no score, not zero. */
+/** Reads a score as teachers type it: "7,5", "7'5", "15 pts" or "15/20". Blank is no score, not zero. */
 export function parseScore(typed: string, maxScore: number): ScoreReading {
   if (typed.trim().length > LONGEST) return { problem: 'notANumber' };
-  const text = inAscii(typed.trim());
+  const text = inAscii(typed.trim())
+    .replace(/(\d)['’´](?=\d)/, '$1.')
+    .replace(/(\d) ?(?:pts?|ptos|points?|puntos?)\.?$/i, '$1')
+    .replace(/ (?:out of|sobre) /i, '/');
   if (text === '') return { score: null };
 
   const [, score = text, outOf] = /^([^/]*?)\s*\/\s*([^/]+)$/.exec(text) ?? [];

@@ -29,6 +29,10 @@ export function numberIn(cell: string): number | undefined {
   return 'score' in reading ? (reading.score ?? undefined) : undefined;
 }
 
+/** The number that all the cells hold, if they hold the same. */
+export const onlyNumber = (cells: string[]): number | undefined =>
+  new Set(cells).size === 1 ? numberIn(cells[0]?.replace(/^\//, '') ?? '') : undefined;
+
 /** A percent has been rounded, so this is the plainest score that gives it: 28.8% of 80 is 23. */
 function fromPercent(whole: string, decimals: string, maxScore: number): MarkReading {
   const percent = Number(`${whole}.${decimals}0`);

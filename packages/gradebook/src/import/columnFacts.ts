@@ -1,9 +1,10 @@
 import type { Column } from '../table';
-import { isBlank, isFigure, isMark, numberIn } from './cells';
-import type { Heading, HeadingReader } from './headings';
+import { isBlank, isFigure, isMark, numberIn, onlyNumber } from './cells';
+import { saysScore, type Heading, type HeadingReader } from './headings';
+import { overallMaximum } from './overallMaximum';
 import { columnOf, type Sheet } from './sheet';
 import type { RowKind, Structure } from './structure';
-import type { Term } from './vocabulary';
+import { titlesOtherRecord, type Term } from './vocabulary';
 
 /** What the rows around the students say about one column, and what it holds. */
 export interface ColumnFacts extends Heading {
@@ -17,19 +18,6 @@ export interface ColumnFacts extends Heading {
   kind: string;
   category: string;
 }
-
-/** Headings that say "score" without saying of what, the surest first. */
-export const SCORE_TERMS: (Term | undefined)[][] = [
-  ['score', 'points'],
-  ['grade'],
-  ['total'],
-  ['percent'],
-];
-
-export const saysScore = ({ term }: Heading): boolean => SCORE_TERMS.flat().includes(term);
-
-const onlyOne = <Value>(values: Value[]): Value | undefined =>
-  new Set(values).size === 1 ? values[0] : undefined;
 
 /** Of several with one title, those of that day. */
 function onDate(named: Column[], date: string | undefined): Column[] {
@@ -50,7 +38,7 @@ function readStack(rows: Heading[][], column: number, isTitle: boolean[]): Headi
       heading.named.length === 0 && (saysScore(heading) || heading.term === 'comment');
     const over = isVague ? row.slice(0, column + 1).findLast(({ title }) => title) : own;
     const maxScore = own.named.length === 0 && at > 0 ? numberIn(own.title) : undefined;
-    if (!isTitle[at]) {
+    if (!isTitle[at] || !own.title) {
       heading = {
         ...heading,
         maxScore: heading.maxScore ?? own.maxScore ?? maxScore,
@@ -58,7 +46,16 @@ function readStack(rows: Heading[][], column: number, isTitle: boolean[]): Headi
         holds: heading.holds ?? own.holds,
       };
     }
-    if (!over?.title || maxScore !== undefined || (heading.title && !isVague)) continue;
+    // Under titles that have one column each stands what the work was about.
+    const isTopic =
+      !heading.term &&
+      heading.named.length === 0 &&
+      own.named.length > 0 &&
+      row[column + 1]?.title !== '' &&
+      row.filter(({ named }) => named.length > 0).length > 1 &&
+      rows[at + 1]?.filter(({ title }) => title === heading.title).length === 1 &&
+      !titlesOtherRecord(heading.title);
+    if (!over?.title || maxScore !== undefined || (heading.title && !isVague && !isTopic)) continue;
     if (over.named.length === 0 && (isTitle[at] || (isVague && over.term))) continue;
     const part =
       heading.term === 'comment' || heading.term === 'percent' ? heading.term : undefined;
@@ -70,22 +67,6 @@ function readStack(rows: Heading[][], column: number, isTitle: boolean[]): Headi
     };
   }
   return heading;
-}
-
-/** A maximum that is given once, among the titles: "Out of 25", or "Maximum" beside 25. */
-function overallMaximum(
-  top: string[][],
-  kinds: RowKind[],
-  read: HeadingReader,
-): number | undefined {
-  const stated = top.flatMap((row, index) =>
-    kinds[index] === 'maximum'
-      ? row.flatMap((cell) => numberIn(cell) ?? [])
-      : row
-          .filter((cell) => /out of|sobre|m[aá]x|points|marks|puntos/i.test(cell))
-          .flatMap((cell) => read(cell).maxScore ?? []),
-  );
-  return stated.length === 1 ? stated[0] : undefined;
 }
 
 /** In our own export a heading is a title, whatever it looks like, with its date if two are equal. */
@@ -136,13 +117,9 @@ export function readColumns(
     ['maximum', 'date', 'kind', 'category'] as const
   ).map((kind) => rowsOf(kind)[0]);
 
-  const overall = overallMaximum(
-    rows.slice(0, Math.max(0, headingRow < 0 ? bodyStart : headingRow)),
-    kinds,
-    read,
-  );
+  const overall = overallMaximum(rows, kinds, headingRow < 0 ? bodyStart : headingRow, read);
 
-  const columns = (rows[0] ?? []).map((_, column): ColumnFacts => {
+  return (rows[0] ?? []).map((_, column): ColumnFacts => {
     const heading = known
       ? readKnown(rows[0] ?? [], known.terms, column, read)
       : readStack(
@@ -166,7 +143,7 @@ export function readColumns(
         numberIn(stated) ??
         read(stated).maxScore ??
         heading.maxScore ??
-        (fractions.length === cells.length ? numberIn(onlyOne(fractions) ?? '') : undefined) ??
+        (fractions.length === cells.length ? onlyNumber(fractions) : undefined) ??
         (cells.some(isFigure) && (saysScore(heading) || named.length > 0 || !heading.title)
           ? overall
           : undefined),
@@ -177,17 +154,4 @@ export function readColumns(
       category: categories?.[column] ?? '',
     };
   });
-
-  // Some gradebooks repeat the maximum on every row, in the next column.
-  for (const [index, column] of columns.entries()) {
-    const next = columns[index + 1];
-    const followsTitle = next?.term === 'points' && column.holdsFigures && !column.term;
-    if (!next || !(next.term === 'maximum' || next.holds === 'maximum' || followsTitle)) continue;
-    const maxScore = numberIn(onlyOne(next.cells) ?? '');
-    if (followsTitle && (!maxScore || column.named.length === 0)) continue;
-    column.maxScore ??= maxScore;
-    column.maximaVary = !maxScore && next.cells.length > 0;
-    next.holds = 'maximum';
-  }
-  return columns;
 }

@@ -19,12 +19,24 @@ export interface Heading {
 
 export type HeadingReader = (text: string) => Heading;
 
+/** Headings that say "score" without saying of what, the surest first. */
+export const SCORE_TERMS: (Term | undefined)[][] = [
+  ['score', 'points'],
+  ['grade'],
+  ['total'],
+  ['percent'],
+];
+
+export const saysScore = ({ term }: Heading): boolean => SCORE_TERMS.flat().includes(term);
+
 const MAX_HEADING_LENGTH = 200;
 /** In brackets, a larger number is the id that Canvas adds. */
 const MAX_BRACKETED = 1000;
 const N = '(\\d+(?:[.,]\\d+)?)';
 const POINTS = '(?:pts?|ptos|points|puntos|marks)\\.?';
-const MONTH = '(?:jan|ene|feb|mar|apr|abr|may|jun|jul|aug|ago|sept?|oct|nov|dec|dic)\\.?';
+const MONTH =
+  '(?:jan(?:uary)?|ene(?:ro)?|feb(?:ruary|rero)?|mar(?:ch|zo)?|a[pb]r(?:il)?|mayo?|jun(?:e|io)?|jul(?:y|io)?|aug(?:ust)?|ago(?:sto)?|sept?(?:ember|iembre)?|oct(?:ober|ubre)?|nov(?:ember|iembre)?|dec(?:ember)?|dic(?:iembre)?)\\.?';
+const DAY_AND_MONTH = '(\\d\\d?)/(?!\\1\\b)\\d\\d?';
 const OUT_OF = '(?:/|out of|sobre|m[aá]x(?:imum|imo)?[.:]?)';
 
 type Rule = [pattern: string, read?: (found: string) => Partial<Heading>];
@@ -39,6 +51,9 @@ const decorations = (
     ['[([]?(\\d{4}-\\d\\d-\\d\\d)[)\\]]?$', (date) => ({ date })],
     ['(?:[([]|^| )\\d\\d?[/.-]\\d\\d?[/.-]\\d{2,4}[)\\]]?$'],
     ['[([]\\d\\d?[/.]\\d\\d?[)\\]]$'],
+    // "Quiz 1 4/1" and "4/1 Quiz 1", but not "Quiz 1/20" or "20/20".
+    [`(?<=\\d) ${DAY_AND_MONTH}$`],
+    [`^${DAY_AND_MONTH}(?: |$)`],
     [`[([]?(?:^|(?= ?/)| |\\b)${OUT_OF} ?${N} ?(?:${POINTS})?[)\\]]?$`, asMaximum],
     [`[([]?\\b${N} ?${POINTS}[)\\]]?$`, asMaximum],
     [`[([]${N}[)\\]]$`, (found) => (Number(found) > MAX_BRACKETED ? {} : asMaximum(found))],
@@ -55,9 +70,9 @@ const decorations = (
     ],
     ['\\bmax(?:imum)?(?: points)?$', () => ({ holds: 'maximum' })],
     ['[([](?:real|score|points|puntos)[)\\]]$'],
-    [' (?:scores?|marks?|results?|points|grade)$'],
+    [' (?:scores?|marks?|results?|points|grade|total|nota)$'],
     ['^(?:quiz|assignment|lesson|workshop|cuestionario|tarea|examen|lecci[oó]n|taller): ?'],
-    ['^(?:notas?|puntuaci[oó]n|calificaci[oó]n) (?:del? )?'],
+    ['^(?:score|mark|notas?|puntuaci[oó]n|calificaci[oó]n):? (?:(?:del?|for|in|on) )?'],
   ] satisfies Rule[] as Rule[]
 ).map(([pattern, read]) => ({ pattern: new RegExp(pattern, 'i'), read }));
 

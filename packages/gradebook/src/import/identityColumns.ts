@@ -1,4 +1,4 @@
-import { isWords } from './cells';
+import { isFigure, isWords } from './cells';
 import { emailIn, type Directory } from './names';
 import { columnOf } from './sheet';
 import { identifies, type Term } from './vocabulary';
@@ -73,11 +73,15 @@ export function findIdentity(
     [...kinds.values()].some((used) => used === kind);
   const count = (column: number, fits: (cell: string) => unknown): number =>
     columnOf(body, column).filter(fits).length;
+  const isStudent = (text: string): boolean => directory.byName(text).students.length > 0;
 
   for (const [column, term] of terms.entries()) {
     // Two last names may each have a column.
     const continues = term === 'lastName' && kinds.get(column - 1) === term;
-    if (identifies(term) && (continues || !has(term))) kinds.set(column, term as IdentityKind);
+    // "Student" may stand over their numbers.
+    const isCount = term === 'name' && count(column, isFigure) > 0 && count(column, isWords) === 0;
+    if (identifies(term) && !isCount && (continues || !has(term)))
+      kinds.set(column, term as IdentityKind);
   }
   const whole = columns.find((column) => kinds.get(column) === 'name');
   if (whole !== undefined && has('lastName')) {
@@ -87,6 +91,10 @@ export function findIdentity(
   } else if (whole !== undefined) {
     for (const [column, kind] of kinds)
       if (column !== whole && NAME_KINDS.includes(kind)) kinds.delete(column);
+    // One heading may be merged over both halves of the names.
+    const found = (width: number): number =>
+      body.filter((row) => isStudent(row.slice(whole, whole + width).join(' '))).length;
+    if (!terms[whole + 1] && found(2) > found(1)) kinds.set(whole + 1, 'name');
   }
 
   const free = columns.filter((column) => terms[column] === undefined);

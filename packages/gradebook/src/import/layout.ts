@@ -2,14 +2,15 @@ import { maxLength } from '@textbook/contract';
 import type { Assessment } from '../gradebook';
 import type { GradeTable } from '../table';
 import { oneLine } from '../text';
-import { readColumns, saysScore, type ColumnFacts } from './columnFacts';
-import { headingReader } from './headings';
+import { readColumns, type ColumnFacts } from './columnFacts';
+import { headingReader, saysScore } from './headings';
 import { findIdentity, type IdentityKind } from './identityColumns';
 import { directoryOf, type Directory } from './names';
+import { readRowMaxima } from './rowMaxima';
 import { isPercents, judgeColumns, type ColumnDoubt, type Verdict } from './scoreColumns';
 import { transpose, type Sheet } from './sheet';
 import { findStructure, runsAcross, type Structure } from './structure';
-import { soundsLikeHomework } from './vocabulary';
+import { soundsLikeHomework, type Term } from './vocabulary';
 import { keyOf } from './words';
 
 /** What a column is taken for. `outOf` is its scale, where that is not the assessment's. */
@@ -34,6 +35,8 @@ export interface LaidOutColumn {
   inPercent: boolean;
   /** The column of scores that these comments go with, whatever it is taken for. */
   commentsOn?: number;
+  /** The columns that it adds up, if it is a total. */
+  parts: number[];
   proposal: Proposal;
   /** It has a title and holds marks, and no assessment has that title. */
   isMissing: boolean;
@@ -66,6 +69,24 @@ function proposalFor(column: ColumnFacts, { grading }: GradeTable): Proposal {
     categoryId: category?.id,
   };
 }
+
+/**
+ * The corner over the names may hold "Assessment", or the sheet's title. Beside other titles, one in
+ * the corner means that the headings have slipped.
+ */
+function termsOf(columns: ColumnFacts[]): (Term | undefined)[] {
+  const titled = columns.filter(({ named }) => named.length > 0).length;
+  return columns.map(({ term, named }, at) => {
+    if (at === 0 && (named.length > 0 ? !term && titled === 1 : term === 'assessment'))
+      return undefined;
+    return named.length > 0 && term !== 'name' ? 'assessment' : term;
+  });
+}
+
+const partsBefore = (columns: ColumnFacts[], total: number): number[] =>
+  columns.flatMap(({ term, isHeaded, holdsFigures, cells }, at) =>
+    at < total && isHeaded && !term && (holdsFigures || cells.length === 0) ? at : [],
+  );
 
 /** Comments go with the scores just before them, or else with the only ones. */
 function findCommented(
@@ -102,11 +123,12 @@ export function layOutSheet(
   const sheet = transposed ? transpose(written) : upright;
   const structure = findStructure(sheet, { directory, readHeading }, options.headingRow);
   const { kinds, headingRow } = structure;
+  const body = sheet.rows.filter((_, index) => kinds[index] === 'body');
   const facts = readColumns(sheet, structure, readHeading);
+  readRowMaxima(facts, body);
   const identity = findIdentity(
-    sheet.rows.filter((_, index) => kinds[index] === 'body'),
-    sheet.known?.terms.map((term) => term ?? 'assessment') ??
-      facts.map(({ term, named }) => (named.length > 0 && term !== 'name' ? 'assessment' : term)),
+    body,
+    sheet.known?.terms.map((term) => term ?? 'assessment') ?? termsOf(facts),
     directory,
   );
   const headings = sheet.rows[headingRow] ?? [];
@@ -141,6 +163,7 @@ export function layOutSheet(
       outOf: column.maxScore,
       inPercent: isPercents(column),
       commentsOn: index < identity.secondList ? findCommented(facts, index, verdicts) : undefined,
+      parts: column.term === 'total' ? partsBefore(facts, index) : [],
       proposal,
       isMissing: proposal.title !== '' && (doubt === 'unknownHeading' || isEmptyWork),
     };

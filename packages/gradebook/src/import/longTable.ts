@@ -1,12 +1,14 @@
 import { isWords } from './cells';
 import { sheetOf, type Sheet } from './sheet';
-import { identifies, termOf, type Term } from './vocabulary';
+import { identifies, labelsWork, termOf, type Term } from './vocabulary';
 
 /** Turns a table with a row for each student and assessment into one with a row for each student. */
 export function widen(sheet: Sheet): Sheet {
   const top = sheet.rows.slice(0, 30).findIndex((row) => row.map(termOf).some(identifies));
   const headings = sheet.rows[top] ?? [];
-  const terms = headings.map(termOf);
+  const terms = headings.map(
+    (text) => termOf(text) ?? (labelsWork(text) && !/\d/.test(text) ? 'assessment' : undefined),
+  );
   const columnsOf = (fits: (term: Term | undefined) => boolean): number[] =>
     terms.flatMap((term, column) => (fits(term) ? column : []));
   const [title = -1, comment = -1, maximum = -1] = (

@@ -37,7 +37,7 @@ const numberKey = (text: string): string =>
 
 function nameWords(text: string): string[] {
   if (text.length > MAX_NAME_LENGTH) return [];
-  const name = text.replace(/^\d{1,3}[.)]\s+/, '');
+  const name = text.replace(/^\d{1,3}[.)-]*\s+(?=\D)/, '');
   const [last = '', ...first] = (name.includes('@') ? name.replace(EMAIL, '') : name).split(',');
   return wordsOf(`${first.join(' ')} ${last}`);
 }

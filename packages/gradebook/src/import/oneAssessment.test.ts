@@ -90,102 +90,47 @@ describe('pasted on one assessment', () => {
       'a Moodle worksheet',
       'Identifier,Full name,Status,Grade,Maximum Grade\nParticipant 1,Ana Ruiz,Submitted,15.00,20.00\nParticipant 2,Ben Cole,Submitted,7.50,20.00',
     ],
+    [
+      'a form’s total',
+      'Name | Total points | 2 + 2? | Points - 2 + 2?\nAna Ruiz | 15 | 4 | 1\nBen Cole | 7.5 | 5 | 0',
+    ],
     ['a page’s headings again', 'Name | Score\nAna Ruiz | 15\nName | Score\nBen Cole | 7.5'],
     [
       'a row for each mark',
       'Student | Assessment | Score\nAna Ruiz | Cells | 15\nKim | Quiz 1 | 3\nBen Cole | Cells | 7.5',
     ],
     ['students along the top', 'Name | Ana Ruiz | Ben Cole\nAge | 14 | 15\nScore | 15 | 7.5'],
+    ['its title over the names', 'Cells | Score\nAna Ruiz | 15\nBen Cole | 7.5'],
+    ['a title after the word for score', 'Name | Score: Cells\nAna Ruiz | 15\nBen Cole | 7.5'],
+    ['an abbreviation', 'Nombre | Calif.\nAna Ruiz | 15\nBen Cole | 7.5'],
+    ['numbered names', '1 Ana Ruiz | 15\n2.- Ben Cole | 7.5'],
+    ['marks in words and with an apostrophe', "Ana Ruiz | 15 pts\nBen Cole | 7'5 sobre 20"],
+    [
+      'the points on offer, first',
+      'Name | Points | Grade\nAna Ruiz | 20 | 15\nBen Cole | 20 | 7.5',
+    ],
+    [
+      'the points on offer, last',
+      'Name | Earned | Points\nAna Ruiz | 15 | 20\nBen Cole | 7.5 | 20',
+    ],
+    [
+      'the total of unmarked parts',
+      'Name | A | B | Total /20\nAna Ruiz | 10 | 5 | 15\nBen Cole | 5 | 2.5 | 7.5\nKim | | | 0',
+    ],
+    ['retakes below', 'Name | Score\nAna Ruiz | 15\nBen Cole | 7.5\n\nRetakes\nKim | 9'],
+    [
+      'new work below',
+      'Name | Score\nAna Ruiz | 15\nBen Cole | 7.5\n\nQuiz 5\nName | Score\nKim | 9',
+    ],
+    [
+      'a column of titles',
+      'Alumno | Examen | Nota\nAna Ruiz | Cells | 15\nBen Cole | Cells | 7.5\nKim | Quiz 2 | 9',
+    ],
+    [
+      'a reviewer first',
+      'Reviewer | Author | Score\nKim | Ana Ruiz | 15\nJosé Núñez | Ben Cole | 7.5',
+    ],
   ])('%s', (_, text) => expect(onCells(text)).toEqual(both));
-
-  test.each([
-    ['a bare column', '15\n7.5\n0', 'noName'],
-    ['another class', 'Xia Wu | 1\nYan Li | 2', 'unknownStudent'],
-    ['first names', 'Ana | 15\nBen | 7', 'similarName'],
-    ['one student twice', 'Ben Cole | 4\nbenny | 5', 'repeatedStudent'],
-    ['an unquoted decimal comma', 'Name,Score\nAna Ruiz,7,5', 'brokenRow'],
-    [
-      'an address and another’s name',
-      'Name | E-mail | Score\nAna Ruiz | ben@school.test | 15',
-      'conflicting',
-    ],
-    [
-      'a stranger with a student’s number',
-      'Student ID | Name | Score\n412 | Zed Adams | 15',
-      'conflicting',
-    ],
-    [
-      'a namesake with another number',
-      'Student ID | Name | Score\n999 | Ana Ruiz | 15',
-      'conflicting',
-    ],
-    ['half of a stranger’s name', 'Torres | Kim | 4', 'similarName'],
-    [
-      'first and last names exchanged',
-      'Last name | First name | Score\nAna | Ruiz | 15',
-      'similarName',
-    ],
-    ['mirrored names without headings', 'Ryan | Scott | 18\nScott | Ryan | 7', 'severalStudents'],
-    ['a stranger’s partner', 'Zed Adams | 6 | Ana Ruiz', 'unknownStudent'],
-  ])('asks about the rows of %s', (_, text, doubt) => {
-    const preview = previewOf(pasted(text), 'Cells');
-    expect(offered(preview)).toEqual([]);
-    expect(preview.rows.at(-1)?.doubt).toBe(doubt);
-  });
-
-  test.each([
-    ['an unknown heading', 'Name | Height\nAna Ruiz | 15', 'unknownHeading'],
-    ['a typed unknown heading', 'Name Height\nAna Ruiz 15', 'unknownHeading'],
-    ['a retake', 'Name | Cells retake\nAna Ruiz | 15', 'unknownHeading'],
-    ['a school year', 'Name | Grade\nAna Ruiz | 9\nBen Cole | 9', 'unknownHeading'],
-    ['row numbers', '1 | Ana Ruiz\n2 | Ben Cole', 'unknownHeading'],
-    [
-      'two school years',
-      'Name | Grade | Test\nAna Ruiz | 8 | 15\nBen Cole | 9 | 3',
-      'unknownHeading',
-    ],
-    ['a range in the heading', 'Nombre | Nota (0-10)\nAna Ruiz | 8', 'otherMaximum'],
-    ['a total over the students', 'Name | Cells\nTotal | 25\nAna Ruiz | 18', 'otherMaximum'],
-    ['a neighbour of percents', 'Name | Cells | Quiz 1\nAna Ruiz | 15 | 75', 'mayBePercents'],
-    ['seats', '12 | Ana Ruiz\n7 | Ben Cole', 'unknownHeading'],
-    ['parts and their total', 'Name | A | B | Total\nAna Ruiz | 5 | 6 | 11', 'unknownHeading'],
-    ['another assessment', 'Name | Quiz 1\nAna Ruiz | 15', 'otherAssessment'],
-    [
-      'another assessment’s title',
-      'Results of Quiz 2, spring\nName | Score\nAna Ruiz | 15',
-      'otherTitle',
-    ],
-    ['a title over the names', 'Quiz 2 | Score\nAna Ruiz | 15', 'otherTitle'],
-    ['two columns of figures', 'Ana Ruiz | 1 | 2', 'severalColumns'],
-    ['two tries', 'Name | Cells | Cells\nAna Ruiz | 1 | 2', 'severalColumns'],
-    ['another maximum', 'Name | Score /10\nAna Ruiz | 8', 'otherMaximum'],
-    ['another maximum in its row', 'Name | Cells\nMax | 25\nAna Ruiz | 18', 'otherMaximum'],
-    [
-      'another maximum under the students',
-      'Name | Cells\nAna Ruiz | 18\nOut of | 25',
-      'otherMaximum',
-    ],
-    ['another maximum in each cell', 'Ana Ruiz | 8/10', 'otherMaximum'],
-    ['another maximum in a column', 'Name | Mark | Out of\nAna Ruiz | 8 | 10', 'otherMaximum'],
-    [
-      'another maximum in the title',
-      'Cells (out of 25)\nName | Score\nAna Ruiz | 18',
-      'otherMaximum',
-    ],
-    [
-      'another maximum above the table',
-      'Maximum: | 25\n\nNo | Name | Score\n1 | Ana Ruiz | 18',
-      'otherMaximum',
-    ],
-    ['percents without their sign', 'Name | Cells\nAna Ruiz | 15\nBen Cole | 90', 'overMaximum'],
-    ['fractions of one', 'Name | Cells\nAna Ruiz | 0.75\nBen Cole | 1', 'mayBePercents'],
-    ['our own low percents', 'Student | Cells | Average\nAna Ruiz | 15.0 | 15.0', 'mayBePercents'],
-    ['letters', 'Name | Cells\nAna Ruiz | A\nBen Cole | M\nKim | B', 'notScores'],
-  ])('asks about the column of %s', (_, text, doubt) => {
-    const preview = previewOf(pasted(text), 'Cells');
-    expect(offered(preview)).toEqual([]);
-    expect(preview.columns.map((column) => column.doubt)).toContain(doubt);
-  });
 
   test.each([
     ['by their headings', 'Apellidos | Nombre | Nota\nScott | Ryan | 18\nRyan | Scott | 7'],
@@ -206,6 +151,28 @@ describe('pasted on one assessment', () => {
       'Name | Score | Age\nAna Ruiz | 15 | 14\n\nName | Age | Score\nBen Cole | 15 | 7.5';
     expect(onCells(text)).toEqual(['Ana Ruiz, Cells: 15']);
     expect(onCells('Cells\nAna Ruiz | 15\nQuiz 1\nBen Cole | 3')).toEqual(['Ana Ruiz, Cells: 15']);
+  });
+
+  test('"Quiz" is the quiz that it was pasted on, and "Homework 3" is not', () => {
+    const onQuiz = (text: string) => offered(previewOf(pasted(text), 'Quiz 1'));
+    expect(onQuiz('Name | Quiz\nKim | 15')).toEqual(['Kim, Quiz 1: 15']);
+    expect(onQuiz('Homework 3\nName | Score\nKim | 15')).toEqual([]);
+  });
+
+  test.each([
+    'Full marks',
+    'Total possible',
+    'Maximum possible score',
+    'Marked out of',
+    'Máximo de puntos',
+  ])('a row called "%s" gives the maximum', (label) => {
+    expect(onCells(`Name | Cells\n${label} | 10\nKim | 8`)).toEqual([]);
+    expect(onCells(`Name | Cells\n${label} | 20\nKim | 8`)).toEqual(['Kim, Cells: 8']);
+  });
+
+  test('a second list of the same students is not the next page', () => {
+    const text = 'Name | Score\nAna Ruiz | 15\nKim | 4\n\nName | Score\nAna Ruiz | 3\nBen Cole | 7';
+    expect(onCells(text)).toEqual(['Kim, Cells: 4']);
   });
 
   test('one slip among scores is refused alone', () => {

@@ -3,7 +3,7 @@ import type { ScoreProblem } from '../entry/score';
 import type { Assessment, Grade } from '../gradebook';
 import type { GradeTable } from '../table';
 import { printable } from '../text';
-import { isBlank, readCell } from './cells';
+import { isBlank, numberIn, readCell } from './cells';
 import type { ColumnUse, LaidOutColumn, Layout } from './layout';
 import { matchRows, type RowMatch } from './rowMatching';
 import type { RowKind } from './structure';
@@ -203,9 +203,12 @@ export function previewImport(
   for (const row of rows) {
     const studentId = row.student?.student.id;
     if (!studentId) continue;
-    row.outcomes = columns.map(({ use, assessment }, column) => {
+    row.outcomes = columns.map(({ use, assessment, parts }, column) => {
       const cell = row.cells[column] ?? '';
       if (!assessment || isBlank(cell)) return undefined;
+      // A spreadsheet adds up unmarked parts to 0.
+      const isUnmarked = parts.length > 0 && parts.every((part) => isBlank(row.cells[part] ?? ''));
+      if (isUnmarked && numberIn(cell) === 0) return undefined;
       const { maxScore } = assessment;
       const grade = gradesOf.get(studentId)?.[places[column] ?? -1];
       const reading = use.kind === 'scores' ? readCell(cell, maxScore, use.outOf) : undefined;

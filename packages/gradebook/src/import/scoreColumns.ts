@@ -1,9 +1,10 @@
 import type { Assessment } from '../gradebook';
 import type { GradeTable } from '../table';
 import { isFigure, isWords, numberIn } from './cells';
-import { saysScore, SCORE_TERMS, type ColumnFacts } from './columnFacts';
-import type { HeadingReader } from './headings';
+import type { ColumnFacts } from './columnFacts';
+import { saysScore, SCORE_TERMS, type HeadingReader } from './headings';
 import type { Identity } from './identityColumns';
+import { labelsWork, numberOfWork, titlesOtherRecord } from './vocabulary';
 import { keyOf } from './words';
 
 /** Why a column that may hold scores is not taken unasked. */
@@ -32,6 +33,11 @@ export interface Evidence {
   readHeading: HeadingReader;
 }
 
+const LAST_SCHOOL_YEAR = 13;
+const ADJUSTMENT = /bonus|extra|penal|deduct|curve|adjust|ajuste/i;
+
+const isBareLabel = (title: string): boolean => labelsWork(title) && !/\d/.test(title);
+
 const numbersIn = ({ cells }: ColumnFacts): number[] =>
   cells.flatMap((cell) => numberIn(cell) ?? []);
 
@@ -43,7 +49,7 @@ const rises = (numbers: number[]): boolean =>
   numbers.every((number, at) => Number.isInteger(number) && number > (numbers[at - 1] ?? 0));
 
 const counts = (numbers: number[]): boolean =>
-  numbers.length > 2 && numbers.every((number, at) => number === at + 1);
+  numbers.length > 2 && numbers[0] === 1 && rises(numbers);
 
 /** One score too high is a slip. More, or one among few, mean that the column has another scale. */
 function isOverMaximum(numbers: number[], maximum: number): boolean {
@@ -95,6 +101,7 @@ function subjectOf({ table, into, titles, readHeading }: Evidence): Assessment |
   const named = new Set(parts.flatMap((part) => readHeading(part.trim()).named));
   const keys = titles.map((title) => ` ${keyOf(title)} `);
   const mentions = (key: string): boolean => keys.some((title) => title.includes(` ${key} `));
+  if (titles.some(titlesOtherRecord) && !titlesOtherRecord(into?.title ?? '')) return null;
   if (!into) return named.size === 1 ? [...named][0]?.assessment : undefined;
 
   const key = keyOf(into.title);
@@ -106,14 +113,23 @@ function subjectOf({ table, into, titles, readHeading }: Evidence): Assessment |
   // "Quiz 4" is not "Quiz 1", even if the gradebook has no Quiz 4.
   const series = / \d+$/.test(key) ? key.replace(/\d+$/, '') : undefined;
   const isSibling = keys.some((title) => series && /^\d/.test(title.split(` ${series}`)[1] ?? ''));
-  return isSibling || others.some(mentions) ? null : into;
+  const number = numberOfWork(into.title);
+  const isOtherNumber =
+    number && titles.some((title) => (numberOfWork(title) ?? number) !== number);
+  return isSibling || isOtherNumber || others.some(mentions) ? null : into;
 }
 
 /** The columns that could hold the scores of a sheet that is about one assessment. */
-function findUntitled({ columns, identity }: Evidence, open: number[], maxScore: number): number[] {
+function findUntitled(
+  { columns, identity }: Evidence,
+  open: number[],
+  { title, maxScore }: Assessment,
+): number[] {
   const at = (index: number): ColumnFacts => columns[index] as ColumnFacts;
   const vague = open.filter((index) => at(index).named.length === 0);
   const figures = open.filter((index) => at(index).holdsFigures);
+  // Microsoft Forms gives the total, and then each answer and its points.
+  const isForm = columns.some((column) => /^(points|puntos)( -|:) /i.test(column.title));
 
   for (const terms of SCORE_TERMS) {
     const found = vague.filter((index) => {
@@ -121,16 +137,29 @@ function findUntitled({ columns, identity }: Evidence, open: number[], maxScore:
       const numbers = numbersIn(column);
       if (!terms.includes(column.term) || (column.cells.length > 0 && column.cells.every(isWords)))
         return false;
-      if (column.maxScore === maxScore) return true;
+      if (column.maxScore === maxScore || (column.term === 'total' && isForm)) return true;
       const isAlone = figures.every((other) => other === index || at(other).term);
-      // A whole class with one "Grade" is in that school year.
-      const isYear = numbers.length > 1 && new Set(numbers).size === 1;
+      // A whole class with one "Grade", or two that follow each other, is in that school year.
+      const isYear =
+        numbers.length > 1 &&
+        numbers.every((n) => Number.isInteger(n) && n <= LAST_SCHOOL_YEAR) &&
+        Math.max(...numbers) - Math.min(...numbers) <= 1;
       if (/grade/i.test(column.title)) return isAlone && !isYear;
       return column.term === 'total' || column.term === 'percent' ? isAlone : true;
     });
     const points = found.filter((index) => !isPercents(at(index)));
-    if (found.length > 0) return points.length > 0 ? points : found;
+    if (found.length === 0) continue;
+    // With a bonus or a penalty, the score that counts may be the total.
+    const isAdjusted = figures.some((index) => ADJUSTMENT.test(at(index).title));
+    const totals = figures.filter((index) => isAdjusted && /total|final/i.test(at(index).title));
+    return [...new Set([...(points.length > 0 ? points : found), ...totals])];
   }
+
+  // The one column of figures is headed "Quiz", and this is "Quiz 1".
+  const [only, rival] = figures.filter((index) => !at(index).term);
+  const heading = only === undefined || rival !== undefined ? '' : keyOf(at(only).title);
+  if (only !== undefined && isBareLabel(heading) && keyOf(title).split(' ').includes(heading))
+    return [only];
 
   // Without headings: the one column of figures that does not number the rows.
   const names = Math.min(...identity.kinds.keys());
@@ -157,7 +186,7 @@ function findUntitled({ columns, identity }: Evidence, open: number[], maxScore:
 
 /** Decides, for each column that may hold scores, whose they certainly are or why that is in doubt. */
 export function judgeColumns(evidence: Evidence): Map<number, Verdict> {
-  const { columns, identity, into } = evidence;
+  const { columns, identity, into, readHeading } = evidence;
   const at = (index: number): ColumnFacts => columns[index] as ColumnFacts;
   const open = columns.flatMap(({ holds }, index) =>
     identity.kinds.has(index) || (holds && holds !== 'percent') ? [] : index,
@@ -182,27 +211,46 @@ export function judgeColumns(evidence: Evidence): Map<number, Verdict> {
 
   const subject = subjectOf(evidence);
   const target = subject ?? into;
-  // A column of titles says that the rows are about several assessments.
-  const listsWork = columns.some(({ term, cells }) => term === 'assessment' && cells.some(isWords));
   if (target && ![...claims.keys()].some(({ id }) => id === target.id)) {
     const listed = open.filter((index) => index < identity.secondList);
+    const namesIn = (cell: string): string[] =>
+      readHeading(cell).named.map(({ assessment }) => assessment.id);
+    // A column of titles says that the rows are about other assessments.
+    const listsWork = columns.some(({ term, cells }) =>
+      [...new Set(cells)]
+        .filter(isWords)
+        .some(
+          (cell) =>
+            term === 'assessment' || (!term && namesIn(cell).some((id) => id !== target.id)),
+        ),
+    );
+    const untitled = findUntitled(evidence, listed, target);
     // Beside another assessment's column, a "Total" or a "Score" may be about that one.
-    const namesOther = listed.some((index) => at(index).named.length > 0);
-    for (const index of findUntitled(evidence, listed, target.maxScore)) {
+    const namesOther = listed.some(
+      (index) =>
+        at(index).named.length > 0 || (!untitled.includes(index) && labelsWork(at(index).title)),
+    );
+    for (const index of untitled) {
       if (!subject || listsWork || namesOther) verdicts.set(index, { doubt: 'otherTitle' });
       else claim(target, index);
     }
   }
 
   // Low percents pass for points, so one column of percents puts its neighbours in doubt.
-  const hasPercents = columns.some(looksLikePercents);
+  const hasPercents =
+    columns.some(looksLikePercents) ||
+    evidence.titles.some((title) => /percent|porcentaje/i.test(title));
   for (const [assessment, claimed] of claims) {
     const dated = claimed.filter((index) => at(index).date === assessment.date);
     const rivals = dated.length > 0 ? dated : claimed;
     const points = rivals.filter((index) => !isPercents(at(index)));
     const best = points.length > 0 ? points : rivals;
     for (const index of claimed) {
-      const isSole = best.length === 1 && best[0] === index;
+      // A title merged over its parts and their total leaves those columns without headings.
+      const isMerged = [columns[index + 1], columns[index + 2]].every(
+        (next) => next && !next.isHeaded && next.holdsFigures && !next.cells[0]?.endsWith('%'),
+      );
+      const isSole = best.length === 1 && best[0] === index && !isMerged;
       verdicts.set(
         index,
         isSole

@@ -2,7 +2,14 @@ import { isFigure, isWords } from './cells';
 import type { HeadingReader } from './headings';
 import type { Directory } from './names';
 import { columnOf, type Sheet } from './sheet';
-import { identifies, termOf, type Term } from './vocabulary';
+import {
+  identifies,
+  labelsWork,
+  saysOutOf,
+  termOf,
+  titlesOtherRecord,
+  type Term,
+} from './vocabulary';
 
 /** Only `body` and `otherTable` rows can be a student's. */
 export type RowKind =
@@ -75,6 +82,8 @@ function factIn(row: string[]): RowKind | undefined {
   const [label = '', ...rest] = row.filter(Boolean);
   const term = termOf(label);
   const fact = term && FACTS[term];
+  // "Date" and "Mark" side by side are headings.
+  if (fact && rest.some((cell) => termOf(cell) === 'score')) return undefined;
   // "Max" beside a last name is a pupil.
   return fact === 'maximum' && (!rest.some(isFigure) || isWords(rest[0] ?? '')) ? undefined : fact;
 }
@@ -87,7 +96,14 @@ function findHeadingRow(rows: string[][], isStudents: boolean[], { readHeading }
   const firstStudent = isStudents.indexOf(true, Math.max(0, labelled.indexOf(true)));
   const above = firstStudent < 0 ? top : top.slice(0, firstStudent);
   const last = labelled.slice(0, above.length).lastIndexOf(true);
-  if (last >= 0) return last;
+  if (last >= 0) {
+    // "Name" may stand alone, under the titles and their dates and maxima.
+    const titles = above.findIndex((row) =>
+      row.slice(1).some((cell) => readHeading(cell).named[0]),
+    );
+    const isAlone = above[last]?.filter(Boolean).length === 1;
+    return isAlone && titles >= 0 && titles < last - 1 ? titles : last;
+  }
 
   const isKnown = (cell: string): boolean => {
     const { named, term } = readHeading(cell);
@@ -130,33 +146,46 @@ export function findStructure(
   const hasSummary = rows.some((row, index) => index > first && factIn(row) === 'summary');
   const hasMax = directory.resembling(['max']).length > 0;
 
+  const isTitle = (row: string[]): boolean => row.filter(Boolean).length === 1 && row.some(isWords);
   const startsTable = (row: string[]): boolean =>
     !row.some(isFigure) &&
-    row.some(
-      (cell) => isWords(cell) && (identifies(termOf(cell)) || readHeading(cell).named.length > 0),
-    );
-  const isTitle = (row: string[]): boolean => row.filter(Boolean).length === 1 && row.some(isWords);
+    row
+      .filter(isWords)
+      .some(
+        (cell) =>
+          identifies(termOf(cell)) ||
+          readHeading(cell).named.length > 0 ||
+          labelsWork(cell) ||
+          (isTitle(row) && titlesOtherRecord(cell)),
+      );
+
+  // Headings repeat on each page of one list, and also over a second list of the same students.
+  const names = rows.flatMap((row, index) =>
+    isStudents[index] ? row.filter(hasLetters).join() : [],
+  );
+  const listsAgain = new Set(names).size < names.length;
 
   let rest: RowKind = 'body';
   let inHead = headingRow >= 0;
   function kindOf(row: string[], index: number): RowKind {
     if (isStudents[index] && index > headingRow) return rest;
     if (index === headingRow) return 'heading';
-    const isMax = /^max$/i.test(row.find(Boolean) ?? '');
+    const label = row.find(Boolean) ?? '';
+    const isMax = /^max$/i.test(label);
     const fact = isMax && hasMax && index > headingRow ? undefined : factIn(row);
     // Under the students, beside their average, a maximum is their highest score.
-    if (fact === 'maximum' && first >= 0 && index > first && hasSummary) return 'summary';
-    // Between the headings and the students, a "Total" is what each column is out of.
-    const label = termOf(row.find(Boolean) ?? '');
-    const isUnderHeadings = inHead && index > headingRow && index < first;
-    if (isUnderHeadings && (label === 'total' || label === 'score') && row.some(isFigure))
+    const mayBeHighest = fact === 'maximum' && !saysOutOf(label);
+    if (mayBeHighest && first >= 0 && index > first && hasSummary) return 'summary';
+    // Above the students, a "Total" is what each column is out of.
+    const term = inHead && index < first ? termOf(label) : undefined;
+    if ((term === 'total' || (term === 'score' && index > headingRow)) && row.some(isFigure))
       return 'maximum';
     if (fact) return fact;
     if (index < headingRow) return 'title';
     if (row.length === 1 || !row.some(Boolean)) return rest;
     if (inHead && !row.slice(0, nameColumn + 1).some(Boolean) && index < first) return 'heading';
     if (headingRow < 0 && index < first && isTitle(row)) return 'title';
-    if (row.join() === headings.join()) return 'heading';
+    if (row.join() === headings.join() && !listsAgain) return 'heading';
     if (!startsTable(row)) return rest;
     if (index < first) return 'title';
     rest = 'otherTable';

@@ -3,6 +3,7 @@ import { keyOf } from './words';
 const PUPIL = '(student|pupil|learner|candidate|(el |la )?(alumn[oa]|estudiante)( a)?)s?';
 const OF_PUPIL = `( (of|de|del) ${PUPIL})?`;
 const NUMBER = '(number|numero|num|no|nr|n)';
+const AMOUNT = '(score|points|pts|marks?|grade|puntos)';
 const FAMILY = '(last ?name|surname|family name|apellidos?( s)?)';
 const GIVEN = '(first ?name|forename|given name|nombre de pila)s?';
 
@@ -14,22 +15,26 @@ const patterns = {
   lastThenFirst: `(name )?(${FAMILY} (y |and )?(${GIVEN}|first|name|nombres?)|last first( name)?)${OF_PUPIL}`,
   lastName: `(${PUPIL} )?((primer|segundo|[12] (er|o)) )?(${FAMILY}|last)( ([12]|paterno|materno))?${OF_PUPIL}`,
   firstName: `(${PUPIL} )?(${GIVEN}|first)${OF_PUPIL}`,
-  name: `${PUPIL}|alumnado|(${PUPIL} )?(full |display )?names?${OF_PUPIL}|nombres?( s| completo| y apellidos?)?${OF_PUPIL}`,
+  name: `${PUPIL}|alumnado|author|autora?|(${PUPIL} )?(full |display )?names?${OF_PUPIL}|nombres?( s| completo| y apellidos?)?${OF_PUPIL}`,
   email: `(${PUPIL} |school )?e? ?mail( address)?|(direccion de )?correo( electronico)?`,
   studentNumber: `(${PUPIL}|admission|registration) (id|${NUMBER})|(${NUMBER}|id|codigo) (de |del )?(${PUPIL}|matricula|expediente)|matricula|expediente|nia|legajo`,
   /** May be the student's number, or only the row's. */
   number: `(sis user )?id( ${NUMBER})?|${NUMBER}( de (id|lista|orden))?|roll( ${NUMBER})?|codigo`,
   otherPerson:
-    '(.+ )?(partner|buddy|teacher|tutora?|parent|guardian|marker|(marked|graded|checked) by|pareja|companer[oa]|profesora?|docente|padre|madre)s?( .+)?',
-  maximum:
-    'max(imum|imo|ima)?( (score|points|marks?|grade))?s?|(total )?(points|marks) (possible|available)|possible( points)?|out of|sobre|valor|(puntuacion|nota|calificacion|puntaje|puntos) (max|maxim[ao]s?|posibles)',
+    '(.+ )?(partner|buddy|teacher|tutora?|parent|guardian|marker|reviewer|corrector|(marked|graded|checked) by|work(ed|s) with|pareja|companer[oa]|profesora?|docente|padre|madre)s?( .+)?',
+  maximum: [
+    `max(imum|imo|ima)?( possible| posible)?( (de )?${AMOUNT})?s?`,
+    `(total )?((points|pts|marks) )?(possible|available)( ${AMOUNT})?`,
+    `(highest possible|perfect|full) ${AMOUNT}|(marked |scored )?out of|point value|sobre|valor`,
+    '(puntuacion|nota|calificacion|puntaje|puntos) (max|maxim[ao]s?|posibles?|ideal)',
+  ].join('|'),
   score:
-    '(raw |total |test |quiz )?(score|result)s?|marks?|puntuacion|puntaje|resultado|(marks?|points|score) (obtained|earned|awarded|achieved)|(puntos|puntuacion|puntaje|nota) obtenid[oa]s?',
+    '(raw |total |test |quiz )?(score|result)s?|(raw )?marks?|puntuacion|punt|puntaje|resultado|((marks?|points|pts|score) )?(obtained|earned|awarded|achieved)|(puntos|puntuacion|puntaje|nota|calificacion) obtenid[oa]s?',
   /** Over a column they are scores, and before a row its maxima. */
   points: 'points|pts|puntos|ptos',
   /** May be a school year, or a mark on another scale. */
-  grade: 'grades?|notas?|calificacion(es)?',
-  total: 'total( (points|marks|puntos))?',
+  grade: 'grades?|notas?( (del? )?examen)?|calif(icacion(es)?)?',
+  total: 'total( (points|marks|(de )?puntos))?',
   percent: 'percent(age)?|pct|porcentaje',
   comment:
     '(feedback )?comments?|feedback|remarks?|comentarios?|observacion(es)?|retroalimentacion',
@@ -71,6 +76,26 @@ const IDENTITIES: (Term | undefined)[] = [
 
 /** Whether a column under this heading says who each row is about. */
 export const identifies = (term: Term | undefined): boolean => IDENTITIES.includes(term);
+
+const WORK = '(quiz|test|exam|homework|hw|essay|assignment|examen|prueba|control|tarea)';
+const WORK_LABEL = new RegExp(`^${WORK}( (${NUMBER}|name|title))?( \\d+)?$`);
+const NUMBERED_WORK = new RegExp(`\\b${WORK} (\\d+)\\b`);
+const OTHER_RECORD =
+  /\b(re ?takes?|re ?sits?|recuperacion(es)?|attendance|absences|asistencia|faltas)\b/;
+
+/** "Quiz", "Test no." or "Essay 2", whether or not the gradebook has it. */
+export const labelsWork = (text: string): boolean => WORK_LABEL.test(keyOf(text));
+
+/** The 3 in "Homework 3 results". */
+export const numberOfWork = (title: string): string | undefined =>
+  NUMBERED_WORK.exec(keyOf(title))?.[2];
+
+/** Retakes and attendance are listed like scores, and are not the assessment's. */
+export const titlesOtherRecord = (title: string): boolean => OTHER_RECORD.test(keyOf(title));
+
+/** Unlike "Max", which under the students may be their highest score. */
+export const saysOutOf = (text: string): boolean =>
+  /\b(out of|sobre|possible|posibles|available)\b/i.test(text);
 
 export const soundsLikeHomework = (title: string): boolean =>
   /\b(hw|homework|assignment|worksheet|essay|tarea|deberes|trabajo|ejercicios?)\b/.test(

@@ -86,12 +86,52 @@ describe('imported into the gradebook', () => {
       'a row for each mark',
       'Full Name,Assignments,Points,Max Points\nAna Ruiz,Cells,15,20\nAna Ruiz,Quiz 1,3,20\nBen Cole,Cells,7.5,20',
     ],
+    [
+      'days under the titles',
+      'Name | Cells | Quiz 1\n | 4/1 | 5/1\nAna Ruiz | 15 | 3\nBen Cole | 7.5',
+    ],
+    [
+      'days around the titles',
+      'Name | 4/1 Cells | Quiz 1 (5 de enero)\nAna Ruiz | 15 | 3\nBen Cole | 7.5',
+    ],
+    [
+      'topics under the titles',
+      'Name | Cells | Quiz 1\n | Plants | Animals\nAna Ruiz | 15 | 3\nBen Cole | 7.5',
+    ],
+    [
+      '"Name" alone under the titles',
+      'Assessment | Cells | Quiz 1\nDate | 4/1/27 | 5/1/27\nMax | 20 | 20\nName\nAna Ruiz | 15 | 3\nBen Cole | 7.5',
+    ],
+    [
+      'a date beside each mark',
+      'Name | Cells | | Quiz 1 | \n | Date | Mark | Date | Mark\nAna Ruiz | 4 | 15 | 5 | 3\nBen Cole | 4 | 7.5',
+    ],
+    [
+      'a maximum before each mark',
+      'Name | Max | Cells | Max | Quiz 1 | Max | Quiz 2\nAna Ruiz | 20 | 15 | 20 | 3 | 25 | 9\nBen Cole | 20 | 7.5',
+    ],
+    [
+      'one heading over both names',
+      'Name | | Cells | Quiz 1\nRuiz | Ana | 15 | 3\nCole | Ben | 7.5',
+    ],
+    [
+      'one heading over numbers and names',
+      'Alumno | | Cells | Quiz 1\n1 | Ana Ruiz | 15 | 3\n2 | Ben Cole | 7.5',
+    ],
+    [
+      'a corner that heads the titles',
+      'Assessment | Ana Ruiz | Ben Cole\nCells | 15 | 7.5\nQuiz 1 | 3',
+    ],
   ])('%s', (_, text) => expect(onGradebook(text)).toEqual(all));
 
   test('a sheet’s title says what its scores are of', () => {
     const table = 'No. | Name | Score\n1 | Ana Ruiz | 15\n2 | Ben Cole | 7.5';
     expect(onGradebook(`Biology 2B – Cells\n${table}`)).toEqual(both);
     expect(onGradebook(table)).toEqual([]);
+  });
+
+  test('headings that have slipped over the names place nothing', () => {
+    expect(onGradebook('Cells | Quiz 1\nAna Ruiz | 15 | 3')).toEqual([]);
   });
 
   test('a part under a merged title is not the whole', () => {

@@ -13,6 +13,8 @@ function textOf(cell: CellObject | undefined, date1904: boolean): string {
   if (typeof cell?.v !== 'number') return String(cell?.v ?? '');
   const format = String(cell.z ?? '').replace(/"[^"]*"|\\./g, '');
   if (format.includes('%')) return `${figure(cell.v * 100)}%`;
+  // A sign that is only written after the number does not scale it.
+  if (String(cell.z).includes('%')) return `${figure(cell.v)}%`;
   return SSF.is_date(format) ? isoDate(cell.v, date1904) : figure(cell.v);
 }
 
