@@ -7,9 +7,8 @@ import {
   type Rect,
 } from '@textbook/book-text';
 import { countCharacters, maxLength, type Annotation } from '@textbook/contract';
-import { useCallback, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useRef, useState, type ReactNode, type Ref } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useResolved } from '@/components/useResolved';
 import { QuestionSheet } from '@/features/comments';
 import type { BookFile } from '@/platform/bookFolder';
 import { AskedPins } from './asked/AskedMarks';
@@ -41,6 +40,7 @@ import { Stage, type StageRef } from './stage/Stage';
 import { useTrim } from './stage/useTrim';
 import { TextView } from './text/TextView';
 import type { ViewChoice } from './text/useViewChoice';
+import { useNearbyPages } from './useNearbyPages';
 import type { Placing } from './usePlace';
 
 interface Props {
@@ -69,12 +69,12 @@ export function MarkedPage(props: Props): ReactNode {
     props;
   const { shownMark, onLookUp } = props;
   const { page } = place;
-  const { value: text } = useResolved(useCallback(() => book.page(page), [book, page]));
+  const { text, textOf } = useNearbyPages(book, page);
   const { marks, strays } = usePageMarks(copy, book, page, text, annotations.all);
   const asked = useAskedPassages(copy, page, text);
   const partOf = useTrim(
     book,
-    page,
+    textOf,
     (at) => asked.isAskedOn(at) || annotations.all.some((mark) => mark.page === at && mark.text),
   );
   const links = useLinks(place);

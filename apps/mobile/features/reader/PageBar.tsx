@@ -2,10 +2,11 @@ import { chapterOf, printedLabel, printedNumber, type BookLayout } from '@textbo
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { classes, Icon, IconButton, Text, Touchable, useIsWide } from '@/components/ui';
+import { classes, Icon, Text, Touchable, useIsWide } from '@/components/ui';
 import { usePageName } from '@/components/usePageName';
 import { useTheme } from '@/contexts/ThemeContext';
 import { Slider } from '@/platform/Slider';
+import { BarButton } from './BarButton';
 import type { Placing } from './usePlace';
 
 interface Props {
@@ -49,7 +50,7 @@ export function PageBar({
     <View className="pb-1">
       {!oneRow && scrubber}
       <View className={classes('flex-row items-center', oneRow && 'gap-1 pt-1')}>
-        <IconButton
+        <BarButton
           variant="plain"
           tone="default"
           icon="list"
@@ -58,7 +59,7 @@ export function PageBar({
           className="-ml-2.5"
         />
         <View className="flex-1">{oneRow && scrubber}</View>
-        <IconButton
+        <BarButton
           variant="plain"
           icon="chevron-back"
           repeats
@@ -88,7 +89,7 @@ export function PageBar({
             </Text>
           )}
         </Touchable>
-        <IconButton
+        <BarButton
           variant="plain"
           icon="chevron-forward"
           repeats
@@ -99,14 +100,14 @@ export function PageBar({
         {!oneRow && <View className="flex-1" />}
         {wide && (
           <>
-            <IconButton
+            <BarButton
               variant="plain"
               icon="remove"
               repeats
               label={t('zoomOut')}
               onPress={() => onZoom(-1)}
             />
-            <IconButton
+            <BarButton
               variant="plain"
               icon="add"
               repeats
@@ -115,7 +116,7 @@ export function PageBar({
             />
           </>
         )}
-        <IconButton
+        <BarButton
           variant="plain"
           tone="default"
           icon="create-outline"
@@ -153,7 +154,7 @@ function WayBack({ layout, place }: Pick<Props, 'layout' | 'place'>): ReactNode 
           {t('page', { page })}
         </Text>
       </Touchable>
-      <IconButton variant="plain" icon="close" label={t('stayHere')} onPress={place.stay} />
+      <BarButton variant="plain" icon="close" label={t('stayHere')} onPress={place.stay} />
     </View>
   );
 }

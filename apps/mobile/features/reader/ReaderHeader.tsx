@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useGoBack } from '@/components/navigation';
-import { IconButton, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
+import { BarButton } from './BarButton';
 
 interface Props {
   title: string;
@@ -24,7 +25,7 @@ export function ReaderHeader({
   const { t } = useTranslation('reader');
   return (
     <View className="min-h-[68px] flex-row items-center gap-2 px-5 py-2">
-      <IconButton
+      <BarButton
         icon="chevron-back"
         label={t('back', { ns: 'common' })}
         onPress={useGoBack()}
@@ -40,14 +41,14 @@ export function ReaderHeader({
           </Text>
         ) : null}
       </View>
-      <IconButton icon="text" label={t('appearance.title')} onPress={onAppearance} />
-      <IconButton
+      <BarButton icon="text" label={t('appearance.title')} onPress={onAppearance} />
+      <BarButton
         icon={bookmarked ? 'bookmark' : 'bookmark-outline'}
         tone={bookmarked ? 'accent' : 'default'}
         label={t(bookmarked ? 'marks.removeBookmark' : 'marks.addBookmark')}
         onPress={onBookmark}
       />
-      <IconButton
+      <BarButton
         variant="primary"
         icon="search"
         label={t('search.inThisBook')}

@@ -7,8 +7,10 @@ import type { Tint } from './marks/Ink';
 /** The search's hits on a page, and last the one that the reader is at, which has a ring. */
 export function usePageHits({ found, hit }: BookSearch, page: number, shown: boolean): Tint[] {
   const results = shown ? found : undefined;
+  // Without results, a turn loads nothing and so renders only once.
+  const searched = results ? page : 0;
   const { value: marks = [] } = useResolved(
-    useCallback(() => results && marksOn(results, page), [results, page]),
+    useCallback(() => results && marksOn(results, searched), [results, searched]),
   );
   const current =
     marks.find(({ list, index }) => list === hit?.list && index === hit.index)?.rects ?? [];

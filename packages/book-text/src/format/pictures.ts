@@ -62,15 +62,25 @@ export async function openPack(read: ReadBytes, bytes: number): Promise<PictureP
   check(count <= MAX_PICTURES, 'pack of pictures');
   const entries = await readNumbers(read, 1, count * ENTRY_LENGTH);
   const spans = new Map<string, PictureSpan>();
+  const pages = new Map<number | undefined, PictureSpan>();
   let end = (1 + entries.length) * NUMBER_BYTES;
   for (let at = 0; at < entries.length; at += ENTRY_LENGTH) {
     const entry = entries.slice(at, at + ENTRY_LENGTH);
     const length = entry.pop() ?? 0;
-    spans.set(entry.join(), { start: end, end: (end += length) });
+    const span = { start: end, end: (end += length) };
+    spans.set(entry.join(), span);
+    pages.set(entry[0], { start: pages.get(entry[0])?.start ?? span.start, end });
   }
   check(end === bytes, 'pack of pictures');
+
+  // A page's pictures are wanted together. One read costs less, and lets them show in one frame.
+  const reading = new Map<number, Promise<Uint8Array>>();
   return async (page, rect) => {
-    const span = spans.get(placeOf(page, rect).join());
-    return span && read(span.start, span.end);
+    const [span, whole] = [spans.get(placeOf(page, rect).join()), pages.get(page)];
+    if (!span || !whole) return undefined;
+    const images =
+      reading.get(page) ?? read(whole.start, whole.end).finally(() => reading.delete(page));
+    reading.set(page, images);
+    return (await images).subarray(span.start - whole.start, span.end - whole.start);
   };
 }

@@ -1,5 +1,5 @@
-import type { Book, PageStructure, PageText } from '@textbook/book-text';
-import { useEffect, useImperativeHandle, type ReactNode, type Ref } from 'react';
+import type { PageStructure, PageText } from '@textbook/book-text';
+import { useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { useShortcuts } from '@/platform/useShortcuts';
 import { usePaper } from '../appearance/paper';
@@ -8,7 +8,6 @@ import { TextPage, type TextPageProps } from './TextPage';
 import { stepSize, useTypography } from './typography';
 
 interface Props extends Omit<TextPageProps, 'text' | 'typography' | 'paper'> {
-  book: Book;
   /** `undefined` while it is read. */
   text: (PageText & PageStructure) | undefined;
   ref: Ref<StageRef>;
@@ -16,7 +15,7 @@ interface Props extends Omit<TextPageProps, 'text' | 'typography' | 'paper'> {
 
 /** The page in view as flowing text. It lies over the stage, and takes its keys and zoom buttons. */
 export function TextView({ ref, text, ...props }: Props): ReactNode {
-  const { book, page, inFront, onTurn } = props;
+  const { page, inFront, onTurn } = props;
   const paper = usePaper();
   const [typography, change] = useTypography();
 
@@ -33,11 +32,6 @@ export function TextView({ ref, text, ...props }: Props): ReactNode {
         }
       : {},
   );
-
-  // With its neighbours in memory, a turn shows no blank frame.
-  useEffect(() => {
-    for (const near of [page + 1, page - 1]) book.page(near).catch(() => undefined);
-  }, [book, page]);
 
   return (
     <View className="absolute inset-0 overflow-hidden" style={{ backgroundColor: paper.ground }}>
