@@ -1,5 +1,5 @@
 import type { Column } from '../table';
-import { isBlank, isFigure, isMark, numberIn, onlyNumber } from './cells';
+import { isBlank, isFigure, isMark, isWords, numberIn, onlyNumber } from './cells';
 import { saysScore, type Heading, type HeadingReader } from './headings';
 import { overallMaximum } from './overallMaximum';
 import { columnOf, type Sheet } from './sheet';
@@ -18,6 +18,8 @@ export interface ColumnFacts extends Heading {
   kind: string;
   category: string;
 }
+
+const MAX_UNLABELLED = 1000;
 
 /** Of several with one title, those of that day. */
 function onDate(named: Column[], date: string | undefined): Column[] {
@@ -90,6 +92,14 @@ function readKnown(
   };
 }
 
+/** An unlabelled number over a heading is its maximum, unless it is a year or only counts the columns. */
+function maximumAbove(row: string[], column: number, cells: string[]): number | undefined {
+  const number = row.some(isWords) ? undefined : numberIn(row[column] ?? '');
+  if (!number || number > MAX_UNLABELLED) return undefined;
+  const scores = cells.flatMap((cell) => numberIn(cell) ?? []);
+  return scores.filter((score) => score <= number).length * 2 > scores.length ? number : undefined;
+}
+
 export function readColumns(
   { rows, known }: Sheet,
   { headingRow, kinds }: Structure,
@@ -117,6 +127,7 @@ export function readColumns(
     ['maximum', 'date', 'kind', 'category'] as const
   ).map((kind) => rowsOf(kind)[0]);
 
+  const above = rows.findLast((row, index) => index < headingRow && row.some(Boolean)) ?? [];
   const overall = overallMaximum(rows, kinds, headingRow < 0 ? bodyStart : headingRow, read);
 
   return (rows[0] ?? []).map((_, column): ColumnFacts => {
@@ -145,7 +156,7 @@ export function readColumns(
         heading.maxScore ??
         (fractions.length === cells.length ? onlyNumber(fractions) : undefined) ??
         (cells.some(isFigure) && (saysScore(heading) || named.length > 0 || !heading.title)
-          ? overall
+          ? (overall ?? maximumAbove(above, column, cells))
           : undefined),
       isHeaded: heading.title !== '',
       cells,

@@ -1,5 +1,5 @@
-import { expect, test } from 'vitest';
-import { offered, pasted, previewOf } from '../testing/imports';
+import { describe, expect, test } from 'vitest';
+import { biology, offered, pasted, previewOf } from '../testing/imports';
 
 test.each([
   ['a bare column', '15\n7.5\n0', 'noName'],
@@ -155,9 +155,33 @@ test.each([
     'otherMaximum',
   ],
   ['a sheet of percents', 'Results in percent\nName | Score\nAna Ruiz | 18', 'mayBePercents'],
+  ['other work, unnumbered', 'Midterm exam\nName | Score\nAna Ruiz | 15', 'otherTitle'],
+  ['other work, without headings', 'Examen de plantas\nAna Ruiz | 15\nKim | 3', 'otherTitle'],
+  ['a list of ages', 'Ages of class 2B\nAna Ruiz | 15\nBen Cole | 14', 'otherTitle'],
+  ['a scale in the title', 'Escala 0-10\nNombre | Nota\nAna Ruiz | 8', 'otherMaximum'],
+  ['a scale in words', 'Scale: 1 to 10\nAna Ruiz | 8\nKim | 3', 'otherMaximum'],
+  ['a bare number over the heading', ' | 25\nName | Cells\nAna Ruiz | 18', 'otherMaximum'],
+  ['bare scores beside one fraction', 'Ana Ruiz | 15/25\nBen Cole | 18\nKim | 7', 'otherMaximum'],
+  ['a retake in brackets', 'Name | Cells (retake)\nAna Ruiz | 15', 'unknownHeading'],
+  ['a part in brackets', 'Name | Cells (part A)\nAna Ruiz | 15', 'unknownHeading'],
+  ['two topics', 'Name | Cells (Plants) | Cells (Animals)\nKim | 5 | 6', 'unknownHeading'],
   ['two years in one class', 'Name | Grade\nAna Ruiz | 9\nBen Cole | 10', 'unknownHeading'],
 ])('asks about the column of %s', (_, text, doubt) => {
   const preview = previewOf(pasted(text), 'Cells');
   expect(offered(preview)).toEqual([]);
   expect(preview.columns.map((column) => column.doubt)).toContain(doubt);
+});
+
+describe.each(['Biology 2B', 'Biology'])('in %s, a namesake in another class', (name) => {
+  const table = { ...biology, group: { ...biology.group, name } };
+  const own = 'Ana Ruiz | 15\nBen Cole | 7';
+  test.each([
+    `Name | Score\n${own}\nClass 2C\nKim | 9`,
+    `Class 2B\n${own}\n\n2º C\nKim | 9\nXia Wu | 4`,
+    `Name | Score\nClass 2C\nXia Wu | 4\nKim | 9\nClass 2B\n${own}`,
+  ])('is asked about: %j', (text) => {
+    const preview = previewOf(pasted(text, table), 'Cells', table);
+    expect(offered(preview, table)).toEqual(['Ana Ruiz, Cells: 15', 'Ben Cole, Cells: 7']);
+    expect(preview.rows.find(({ label }) => label === 'Kim')?.doubt).toBe('otherTable');
+  });
 });

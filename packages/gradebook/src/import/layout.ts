@@ -121,7 +121,8 @@ export function layOutSheet(
   const transposed = options.transposed ?? (!written.known && runsAcross(written, directory));
   const upright = options.headingRow === undefined ? written : { ...written, known: undefined };
   const sheet = transposed ? transpose(written) : upright;
-  const structure = findStructure(sheet, { directory, readHeading }, options.headingRow);
+  const readers = { directory, readHeading, group: table.group };
+  const structure = findStructure(sheet, readers, options.headingRow);
   const { kinds, headingRow } = structure;
   const body = sheet.rows.filter((_, index) => kinds[index] === 'body');
   const facts = readColumns(sheet, structure, readHeading);

@@ -29,6 +29,27 @@ describe('pasted on one assessment', () => {
     ['a typed list', '1. Ana Ruiz:15\n• Ben Cole = 7,5'],
     ['typed headings', 'Name Score\nAna Ruiz 15\nBen Cole 7.5'],
     ['a title and no headings', 'Biology 2B\nAna Ruiz | 15\nBen Cole | 7.5'],
+    ...[
+      'Marks',
+      'Spring term 2027',
+      'Class 2B',
+      'Test results',
+      'Cell test',
+      'Escala 0-20',
+      ' | 20',
+      ' | 2027',
+      ' | 1',
+    ].map((title) => [
+      `the title "${title}"`,
+      `${title}\nName | Score\nAna Ruiz | 15\nBen Cole | 7.5`,
+    ]),
+    ['groups within the class', 'Name | Score\nGroup A\nAna Ruiz | 15\nGroup B\nBen Cole | 7.5'],
+    ['one score with its maximum', 'Ana Ruiz | 15/20\nBen Cole | 7.5'],
+    ['a topic after the title', 'Name | Cells (Plants)\nAna Ruiz | 15\nBen Cole | 7.5'],
+    [
+      'columns lined up by spaces, with blanks',
+      'Name       Quiz 1   Cells\nAna Ruiz            15\nBen Cole   3        7.5\nKim        4',
+    ],
     ['a stranger on top', 'Zed Adams | 3 | good\nAna Ruiz | 15\nBen Cole | 7.5'],
     [
       'title rows',
@@ -156,6 +177,7 @@ describe('pasted on one assessment', () => {
   test('"Quiz" is the quiz that it was pasted on, and "Homework 3" is not', () => {
     const onQuiz = (text: string) => offered(previewOf(pasted(text), 'Quiz 1'));
     expect(onQuiz('Name | Quiz\nKim | 15')).toEqual(['Kim, Quiz 1: 15']);
+    expect(onQuiz('Name | Quiz 1 (Plants)\nKim | 15')).toEqual(['Kim, Quiz 1: 15']);
     expect(onQuiz('Homework 3\nName | Score\nKim | 15')).toEqual([]);
   });
 

@@ -1,9 +1,10 @@
-import { isWords, numberIn } from './cells';
+import { isWords, numberIn, onlyNumber } from './cells';
 import type { HeadingReader } from './headings';
 import type { RowKind } from './structure';
 import { saysOutOf, termOf } from './vocabulary';
 
 const MENTIONS_MAXIMUM = /out of|sobre|m[aá]x|points|marks|puntos| \/ ?\d/i;
+const SCALE = /(?:\b(?:scale|escala)\b\D{0,20}[01]|(?:^|[ (])0) ?(?:[-–]|to|al?) ?(\d+)(?![\d/-])/i;
 
 /** "Cells (out of 25)", "Total marks: 25", or "Max" and 25 in the next cell. */
 function maximumIn(cell: string, next: string, read: HeadingReader): number | undefined {
@@ -32,5 +33,9 @@ export function overallMaximum(
       ? cells.flatMap((cell) => numberIn(cell) ?? [])
       : cells.flatMap((cell, at) => maximumIn(cell, cells[at + 1] ?? '', read) ?? []);
   });
-  return stated.length === 1 ? stated[0] : undefined;
+  if (stated.length === 1) return stated[0];
+  // "Escala 0-10".
+  const notes = rows.filter((row, index) => index < top || row.filter(Boolean).length === 1);
+  const texts = [...notes.map((row) => row.join(' ')), rows[top]?.[0] ?? ''];
+  return onlyNumber(texts.flatMap((text) => SCALE.exec(text)?.[1] ?? []));
 }

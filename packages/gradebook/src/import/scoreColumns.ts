@@ -4,7 +4,13 @@ import { isFigure, isWords, numberIn } from './cells';
 import type { ColumnFacts } from './columnFacts';
 import { saysScore, SCORE_TERMS, type HeadingReader } from './headings';
 import type { Identity } from './identityColumns';
-import { labelsWork, numberOfWork, titlesOtherRecord } from './vocabulary';
+import {
+  labelsWork,
+  mayBeTopic,
+  numberOfWork,
+  titlesOtherRecord,
+  titlesOtherSubject,
+} from './vocabulary';
 import { keyOf } from './words';
 
 /** Why a column that may hold scores is not taken unasked. */
@@ -35,6 +41,8 @@ export interface Evidence {
 
 const LAST_SCHOOL_YEAR = 13;
 const ADJUSTMENT = /bonus|extra|penal|deduct|curve|adjust|ajuste/i;
+const FRACTION = /^[\d.,']+\s*(?:\/|out of|sobre)\s*([\d.,]+)$/i;
+const TITLE_BREAK = / [-–—] |[:,|]/;
 
 const isBareLabel = (title: string): boolean => labelsWork(title) && !/\d/.test(title);
 
@@ -87,6 +95,9 @@ function checkContent(column: ColumnFacts, assessment: Assessment, inPercents: b
     return { doubt: 'otherMaximum' };
   }
   if (numbers.length === 0 || (column.maxScore && !outOf)) return { assessment, outOf };
+  // Beside one "15/25", the bare scores are out of 25 too.
+  const denominators = cells.flatMap((cell) => numberIn(FRACTION.exec(cell)?.[1] ?? '') ?? []);
+  if (!outOf && denominators.some((n) => n !== maxScore)) return { doubt: 'otherMaximum' };
   if (isOverMaximum(numbers, scale)) return { doubt: 'overMaximum' };
   const areFractions =
     scale > 2 && numbers.every((n) => n <= 1) && numbers.some((n) => n % 0.5 !== 0);
@@ -97,7 +108,7 @@ function checkContent(column: ColumnFacts, assessment: Assessment, inPercents: b
 
 /** What the sheet's own title says it is about: an assessment, nothing, or `null` if that is in doubt. */
 function subjectOf({ table, into, titles, readHeading }: Evidence): Assessment | undefined | null {
-  const parts = titles.flatMap((title) => [title, ...title.split(/ [-–—] |[:,|]/)]);
+  const parts = titles.flatMap((title) => [title, ...title.split(TITLE_BREAK)]);
   const named = new Set(parts.flatMap((part) => readHeading(part.trim()).named));
   const keys = titles.map((title) => ` ${keyOf(title)} `);
   const mentions = (key: string): boolean => keys.some((title) => title.includes(` ${key} `));
@@ -116,12 +127,16 @@ function subjectOf({ table, into, titles, readHeading }: Evidence): Assessment |
   const number = numberOfWork(into.title);
   const isOtherNumber =
     number && titles.some((title) => (numberOfWork(title) ?? number) !== number);
-  return isSibling || isOtherNumber || others.some(mentions) ? null : into;
+  const known = [into.title, table.group.name, table.group.subject, table.group.term].join(' ');
+  const isOtherSubject = titles
+    .flatMap((title) => title.split(TITLE_BREAK))
+    .some((part) => titlesOtherSubject(part, known));
+  return isSibling || isOtherNumber || isOtherSubject || others.some(mentions) ? null : into;
 }
 
 /** The columns that could hold the scores of a sheet that is about one assessment. */
 function findUntitled(
-  { columns, identity }: Evidence,
+  { columns, identity, readHeading }: Evidence,
   open: number[],
   { title, maxScore }: Assessment,
 ): number[] {
@@ -160,6 +175,12 @@ function findUntitled(
   const heading = only === undefined || rival !== undefined ? '' : keyOf(at(only).title);
   if (only !== undefined && isBareLabel(heading) && keyOf(title).split(' ').includes(heading))
     return [only];
+
+  // Or it is headed "Quiz 1 (Plants)".
+  const [, work = '', topic = ''] =
+    (only !== undefined && /^(.+)\((.+)\)$/.exec(at(only).title)) || [];
+  const isTitled = keyOf(work) === keyOf(title) && readHeading(topic).named.length === 0;
+  if (only !== undefined && heading && topic && isTitled && mayBeTopic(topic)) return [only];
 
   // Without headings: the one column of figures that does not number the rows.
   const names = Math.min(...identity.kinds.keys());

@@ -1,6 +1,8 @@
+import type { GradeTable } from '../table';
 import { isFigure, isWords } from './cells';
 import type { HeadingReader } from './headings';
 import type { Directory } from './names';
+import { setAsideOtherClasses } from './otherClasses';
 import { columnOf, type Sheet } from './sheet';
 import {
   identifies,
@@ -27,6 +29,7 @@ export type RowKind =
 export interface Readers {
   directory: Directory;
   readHeading: HeadingReader;
+  group: GradeTable['group'];
 }
 
 export interface Structure {
@@ -197,5 +200,5 @@ export function findStructure(
     if (kind === 'body' && row.some(Boolean)) inHead = false;
     return kind;
   });
-  return { headingRow, kinds };
+  return { headingRow, kinds: setAsideOtherClasses(rows, kinds, isStudents, readers.group) };
 }

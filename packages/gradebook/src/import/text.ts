@@ -8,6 +8,7 @@ const MAX_TYPED_WORDS = 16;
 /** Enough lines to tell what separates the cells. */
 const SAMPLE_LINES = 60;
 const TYPED = ' ';
+const ALIGNED = '  ';
 
 function split(text: string, delimiter: string): string[][] {
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
@@ -31,7 +32,25 @@ function cutTypedLine(line: string, directory: Directory): string[] {
   return cut ? [...cut] : [line];
 }
 
+/** Cuts columns that spaces line up where every line has a gap, so that a blank cell keeps its place. */
+function splitAligned(text: string): string[][] {
+  const lines = text.normalize().split('\n');
+  const isAligned = (line: string): boolean => /\S {2,}\S/.test(line);
+  const filled: boolean[] = [];
+  for (const line of lines.filter(isAligned)) {
+    for (let at = 0; at < line.length; at++) filled[at] ||= line[at] !== ' ';
+  }
+  const starts = filled.flatMap((is, at) => (is && !filled[at - 1] && !filled[at - 2] ? at : []));
+  if (starts.length * lines.length > importLimits.cells) return lines.map((line) => [line.trim()]);
+  return lines.map((line) =>
+    isAligned(line)
+      ? starts.map((start, at) => line.slice(start, starts[at + 1]).trim())
+      : [line.trim()],
+  );
+}
+
 function rowsOf(text: string, separator: string, directory: Directory): string[][] {
+  if (separator === ALIGNED) return splitAligned(text);
   if (separator !== TYPED) return split(text, separator);
   return split(text, '\t').map(([line = '', ...cells]) =>
     cells.length > 0 ? [line, ...cells] : cutTypedLine(line, directory),
@@ -71,7 +90,7 @@ export function splitText(whole: string, directory: Directory): Sheet {
   if (whole.length > importLimits.characters) throw new UnreadableSheet('tooLarge');
   const text = whole.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
   const sample = text.split('\n', SAMPLE_LINES).join('\n');
-  const { separator } = ['\t', ';', '|', TYPED, ',']
+  const { separator } = ['\t', ';', '|', TYPED, ',', ALIGNED]
     .filter((candidate) => candidate === TYPED || sample.includes(candidate))
     .map((candidate) => ({
       separator: candidate,

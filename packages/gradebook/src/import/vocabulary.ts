@@ -93,6 +93,33 @@ export const numberOfWork = (title: string): string | undefined =>
 /** Retakes and attendance are listed like scores, and are not the assessment's. */
 export const titlesOtherRecord = (title: string): boolean => OTHER_RECORD.test(keyOf(title));
 
+const ANY_WORK = new RegExp(
+  `\\b(${WORK}s?|mid ?terms?|mocks?|project|proyecto|parcial|dictation|dictado)\\b`,
+);
+const FILLER = new RegExp(
+  `^(${WORK}s?|${AMOUNT}s?|\\d+|.|results?|resultados?|notas?|calificaciones|sheet|hoja|list|lista|class|clase|group|grupo|year|curso|term|trimestre|spring|summer|autumn|fall|winter|the|of|for|in|on|out|max|sobre|del?|la|el)$`,
+);
+const MEASURES =
+  /^((student|pupil|class)s? )?(ages|heights|seats|seating|lockers|merits|edad(es)?|alturas|estaturas)\b|\b(student|pupil|class|\d [a-z])s? (ages|heights)$|^age( of (class|students|pupils).*)?$/;
+const NO_TOPIC =
+  /\d|\b(re ?do|re ?tests?|re ?try|make ?up|corrections?|corrected|second|first|try|attempt|again|old|new|previous|last|before|after|original|raw|scaled|weight(ed)?|curved?|adjusted|bonus|extra|penalty|late|parts?|section|half|oral|written|practice|mock|draft|target|predicted|expected|self|peer|effort|rank|position|level|band|time|minutes|errors|mistakes|wrong|parte|intento|repeticion|correccion|anterior|escrito|practica|errores|fallos|autoevaluacion)\b/;
+
+/**
+ * Whether a title names a measure, or work by words that are not among the `known` ones: "Ages of
+ * class 2B" and "Midterm exam", but not "Test results" or a school's name.
+ */
+export function titlesOtherSubject(title: string, known: string): boolean {
+  const key = keyOf(title);
+  if (!ANY_WORK.test(key) && !MEASURES.test(key)) return false;
+  const singular = (word: string): string => word.replace(/s$/, '');
+  const knownWords = new Set(keyOf(known).split(' ').map(singular));
+  return key.split(' ').some((word) => !FILLER.test(word) && !knownWords.has(singular(word)));
+}
+
+/** "Plants" may be what a quiz was about. "Retake" and "Part A" make it another score. */
+export const mayBeTopic = (text: string): boolean =>
+  !termOf(text) && ![NO_TOPIC, OTHER_RECORD, ANY_WORK].some((words) => words.test(keyOf(text)));
+
 /** Unlike "Max", which under the students may be their highest score. */
 export const saysOutOf = (text: string): boolean =>
   /\b(out of|sobre|possible|posibles|available)\b/i.test(text);
