@@ -24,12 +24,13 @@ type Waiting = Record<(typeof WAITING)[number][0], number>;
 
 /** What waits for a teacher, and how much is ticked of the homework due within a week of today. */
 export function TeacherCard({ waiting }: { waiting: Waiting }): ReactNode {
-  const { t } = useTranslation('due');
+  const { t } = useTranslation(['due', 'activity']);
   const { navigate } = useNavigation();
   const formats = useFormats();
   const [homework, now, whole] = [useHomework().teacher, useNow(), useCurrentRecordsAreWhole()];
   const completions = useAccountState((state) => selectTable(state, 'completions'));
   const members = useAccountState((state) => selectTable(state, 'members'));
+  const live = useAccountState(({ sync }) => sync.status === 'live');
 
   const near = homework.filter(({ post }) => isWithinAWeekOf(post.dueAt, now));
   const progress = near.map(({ post }) =>
@@ -43,7 +44,10 @@ export function TeacherCard({ waiting }: { waiting: Waiting }): ReactNode {
     index === 0 ? tone : 'muted',
   ]);
   if (!whole) lines.push([t('partial'), 'muted']);
-  else if (lines.length === 0) lines.push([t('waiting.nothing'), 'success']);
+  else if (lines.length === 0)
+    lines.push(
+      live ? [t('waiting.nothing'), 'success'] : [t('activity:nothingNewOffline'), 'muted'],
+    );
   if (whole && homework.length === 0 && lines.length === 1)
     lines.push([t('none.teacher'), 'muted']);
 

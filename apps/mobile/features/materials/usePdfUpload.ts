@@ -1,6 +1,7 @@
 import type { Material } from '@textbook/contract';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { confirm, discardQuestion } from '@/components/modals';
 import { ApiError, useAccount, type FailureCode } from '@/data';
 import { describeError, useRequest, type RequestOptions } from '@/features/errors';
 import { pickFiles } from '@/platform/pickFile';
@@ -98,7 +99,14 @@ export function usePdfUpload({ multiple = false, guard }: Options = {}): PdfUplo
     }
   }
 
+  /** Photos from the camera exist nowhere else. */
+  async function mayReplaceChoice(): Promise<boolean> {
+    if (!choice.current.files.some(({ photos }) => photos)) return true;
+    return confirm({ ...discardQuestion(), message: t('photos.notSent') });
+  }
+
   async function choose(): Promise<ChosenPdf[]> {
+    if (!(await mayReplaceChoice())) return [];
     const picked = await pickFiles('application/pdf', { multiple });
     if (picked.length === 0) return [];
     const next: Choice = { files: [], total: picked.length, refusals: [] };
