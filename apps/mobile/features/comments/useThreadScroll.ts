@@ -42,6 +42,15 @@ function isInView(list: Handle, index: number): boolean {
   return !!place && place.top >= -1 && place.top <= spare + 1;
 }
 
+/**
+ * With `initialScrollIndex`, FlashList 2.0 places the rows up to that one anew, and leaves the later
+ * ones where they were. Those can then lie at the same offset, and be drawn in its place.
+ */
+function drawsOtherRows(list: Handle, index: number): boolean {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  return isInView(list, index) && (index < startIndex || index > endIndex);
+}
+
 function scrollToMiddle(list: Handle, index: number): void {
   const place = placeOf(list, index);
   if (!place) return;
@@ -77,6 +86,7 @@ export function useThreadScroll(rows: ThreadRow[], startAt?: string): ThreadScro
   const frame = useRef(0);
   const stop = (): void => cancelAnimationFrame(frame.current);
   const loaded = useRef(false);
+  const relaid = useRef(false);
   const currentIndex = useEffectEvent(() => index);
   const listed = index >= 0;
   useEffect(() => {
@@ -86,6 +96,12 @@ export function useThreadScroll(rows: ThreadRow[], startAt?: string): ThreadScro
     function step(): void {
       const [list, at] = [ref.current, currentIndex()];
       if (list && loaded.current) {
+        if (!relaid.current && drawsOtherRows(list, at)) {
+          relaid.current = true;
+          list.clearLayoutCacheOnUpdate();
+          // It lays the rows out at its next render, and this starts again.
+          return setWanted({ ...wanted });
+        }
         const y = list.getLayout(at)?.y;
         if (y !== lastY) settled = 0;
         lastY = y;
