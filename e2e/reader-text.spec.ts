@@ -106,8 +106,10 @@ test('a finger selects, scrolls, turns and finds in the text view, offline', asy
   await expect(heading(flow(page), 'The unit of life')).not.toBeInViewport();
   await button(page, 'Read on').click();
   await expect(heading(flow(page), 'Inside a cell')).toBeInViewport();
-  // Waits for two still frames, by when the new page's gestures are attached.
-  await heading(flow(page), 'Inside a cell').hover({ trial: true });
+  // A new page's gestures are attached in the frame after it is drawn.
+  await page.evaluate(
+    () => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))),
+  );
   await touch.drag([
     { x: 320, y: 400 },
     { x: 60, y: 400 },

@@ -33,7 +33,10 @@ export async function classWithTerm(school: School) {
   const group = await school.group(teacher, [ana]);
   const homeworks = [1, 2, 3, 4, 5].map((day) => ['homework', `Sheet ${day}`, 5, 5] as const);
   const ids: string[] = [];
-  for (const [kind, title, maxScore, score] of [...homeworks, ['quiz', 'Final', 100, 40] as const]) {
+  for (const [kind, title, maxScore, score] of [
+    ...homeworks,
+    ['quiz', 'Final', 100, 40] as const,
+  ]) {
     const body = { kind, title, maxScore, date: `2027-01-0${ids.length + 1}` };
     const { id } = await teacher.call('createAssessment', { params: { id: group.id }, body });
     await teacher.call('putGrade', { params: { id, studentId: ana.id }, body: { score } });

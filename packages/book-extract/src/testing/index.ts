@@ -6,6 +6,7 @@ import { indexFully } from '../extractor';
 
 export {
   makeDamagedPdf,
+  makeHeavyPdf,
   makeIllustratedPdf,
   makeLockedPdf,
   makePdf,

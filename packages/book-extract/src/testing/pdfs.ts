@@ -22,6 +22,13 @@ export async function makePdf(pages: (string | PageSpec)[]): Promise<Buffer> {
   return Buffer.from(await (await drawPages(pages)).save());
 }
 
+/** One page, in a file that is about this large. */
+export async function makeHeavyPdf(bytes: number): Promise<Buffer> {
+  const pdf = await drawPages(['Cells']);
+  pdf.context.register(pdf.context.stream(new Uint8Array(bytes)));
+  return Buffer.from(await pdf.save());
+}
+
 async function drawPages(pages: (string | PageSpec)[]) {
   const pdf = await PDFDocument.create({ updateMetadata: false });
   const font = await pdf.embedFont(StandardFonts.Helvetica);

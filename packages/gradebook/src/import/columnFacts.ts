@@ -2,8 +2,8 @@ import type { Column } from '../table';
 import { isBlank, isFigure, isMark, isWords, numberIn, onlyNumber } from './cells';
 import { saysScore, type Heading, type HeadingReader } from './headings';
 import { overallMaximum } from './overallMaximum';
-import { columnOf, type Sheet } from './sheet';
-import type { RowKind, Structure } from './structure';
+import { columnOf, type Sheet, type RowKind } from './sheet';
+import type { Structure } from './structure';
 import { titlesOtherRecord, type Term } from './vocabulary';
 
 /** What the rows around the students say about one column, and what it holds. */

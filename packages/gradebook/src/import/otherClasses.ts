@@ -1,5 +1,5 @@
 import type { GradeTable } from '../table';
-import type { RowKind } from './structure';
+import type { RowKind } from './sheet';
 import { keyOf } from './words';
 
 const CLASS = '(?:class|clase|form|curso|period|periodo|section|seccion)';

@@ -1,6 +1,6 @@
 import { isWords, numberIn, onlyNumber } from './cells';
 import type { HeadingReader } from './headings';
-import type { RowKind } from './structure';
+import type { RowKind } from './sheet';
 import { saysOutOf, termOf } from './vocabulary';
 
 const MENTIONS_MAXIMUM = /out of|sobre|m[aá]x|points|marks|puntos| \/ ?\d/i;

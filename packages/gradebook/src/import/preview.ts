@@ -6,7 +6,7 @@ import { printable } from '../text';
 import { isBlank, numberIn, readCell } from './cells';
 import type { ColumnUse, LaidOutColumn, Layout } from './layout';
 import { matchRows, type RowMatch } from './rowMatching';
-import type { RowKind } from './structure';
+import type { RowKind } from './sheet';
 
 /** What the teacher has decided, over what the sheet makes certain. Keys count from 0. */
 export interface ImportChoices {

@@ -58,3 +58,16 @@ export const transpose = ({ name, rows }: Sheet): Sheet => ({
   name,
   rows: (rows[0] ?? []).map((_, column) => columnOf(rows, column)),
 });
+
+/** Only `body` and `otherTable` rows can be a student's. */
+export type RowKind =
+  | 'title'
+  | 'heading'
+  | 'maximum'
+  | 'date'
+  | 'kind'
+  | 'category'
+  | 'summary'
+  | 'body'
+  /** Under a later heading, which may give its columns other meanings. */
+  | 'otherTable';

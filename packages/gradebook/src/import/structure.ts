@@ -3,7 +3,7 @@ import { isFigure, isWords } from './cells';
 import type { HeadingReader } from './headings';
 import type { Directory } from './names';
 import { setAsideOtherClasses } from './otherClasses';
-import { columnOf, type Sheet } from './sheet';
+import { columnOf, type RowKind, type Sheet } from './sheet';
 import {
   identifies,
   labelsWork,
@@ -12,19 +12,6 @@ import {
   titlesOtherRecord,
   type Term,
 } from './vocabulary';
-
-/** Only `body` and `otherTable` rows can be a student's. */
-export type RowKind =
-  | 'title'
-  | 'heading'
-  | 'maximum'
-  | 'date'
-  | 'kind'
-  | 'category'
-  | 'summary'
-  | 'body'
-  /** Under a later heading, which may give its columns other meanings. */
-  | 'otherTable';
 
 export interface Readers {
   directory: Directory;

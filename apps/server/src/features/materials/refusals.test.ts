@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { json } from 'node:stream/consumers';
 import {
   makeDamagedPdf,
+  makeHeavyPdf,
   makeLockedPdf,
   makePdf,
   makePdfWithAttachment,
@@ -14,7 +15,9 @@ import { outcome, serverForFile, strayFiles } from '../../testing/suite';
 
 const pdf = await makePdf(['Cells']);
 const server = await serverForFile();
-const small = await serverForFile({ limits: { storageBytesPerTeacher: pdf.length * 2.5 } });
+// Beside this a cover is nothing, so it does not matter when the covers come to count too.
+const heavy = await makeHeavyPdf(400_000);
+const small = await serverForFile({ limits: { storageBytesPerTeacher: heavy.length * 2.5 } });
 const teacher = await signUp(server.url, 'teacher');
 const MIB = Buffer.alloc(1024 * 1024);
 
@@ -76,9 +79,9 @@ test('a full disk is named as the cause', async () => {
 
 test('a teacher’s storage fills, and deleting frees it', async () => {
   const owner = await signUp(small.url, 'teacher');
-  const [first] = [await owner.upload(pdf), await owner.upload(pdf)];
-  expect(await outcome(owner.upload(pdf))).toBe('storageQuota');
-  expect(await outcome(owner.replaceFile(first, await makePdf(['Cell'])))).toBe('ok');
+  const [first] = [await owner.upload(heavy), await owner.upload(heavy)];
+  expect(await outcome(owner.upload(heavy))).toBe('storageQuota');
+  expect(await outcome(owner.replaceFile(first, await makeHeavyPdf(400_001)))).toBe('ok');
   await owner.call('deleteMaterial', { params: first });
-  expect(await outcome(owner.upload(pdf))).toBe('ok');
+  expect(await outcome(owner.upload(heavy))).toBe('ok');
 });
