@@ -179,6 +179,8 @@ describe.each(['Biology 2B', 'Biology'])('in %s, a namesake in another class', (
     `Name | Score\n${own}\nClass 2C\nKim | 9`,
     `Class 2B\n${own}\n\n2º C\nKim | 9\nXia Wu | 4`,
     `Name | Score\nClass 2C\nXia Wu | 4\nKim | 9\nClass 2B\n${own}`,
+    `Name | Score\nMorning class\n${own}\nAfternoon class\nXia Wu | 4\nKim | 9\nYan Li | 2`,
+    `Name | Score\nXia Wu | 4\nKim | 9\nYan Li | 2\nMs Day's set\n${own}`,
   ])('is asked about: %j', (text) => {
     const preview = previewOf(pasted(text, table), 'Cells', table);
     expect(offered(preview, table)).toEqual(['Ana Ruiz, Cells: 15', 'Ben Cole, Cells: 7']);

@@ -13,6 +13,35 @@ function classCodeIn(text: string): string | undefined {
   return (YEAR_AND_LETTER.exec(key) ?? NUMBER_OR_LETTER.exec(key))?.slice(1).join('');
 }
 
+interface List {
+  /** The text of the row that it stands under. */
+  divider?: string;
+  rows: number[];
+  students: number;
+}
+
+const isMostlyStudents = ({ rows, students }: List): boolean => students * 2 > rows.length;
+
+/** The lists under another class's code. */
+function otherByCode(lists: List[], name: string): List[] {
+  const codeOf = (list?: List): string | undefined => classCodeIn(list?.divider ?? '');
+  // Where the class's name does not tell, its list is the one with most of its students.
+  const [fullest, next] = [...lists].sort((a, b) => b.students - a.students);
+  const own = classCodeIn(name);
+  const isNamed = own && lists.some((list) => codeOf(list) === own);
+  const isFullestOwn = !isNamed && (fullest?.students ?? 0) > (next?.students ?? 0);
+  return lists.filter((list) => {
+    const code = codeOf(list);
+    if (!code || code === own) return false;
+    if (lists.length === 1) return own && !isMostlyStudents(list);
+    return !(isFullestOwn && code === codeOf(fullest));
+  });
+}
+
+/** Beside the class's own list, those that are half strangers or more, whatever they are called. */
+const otherByStrangers = (lists: List[]): List[] =>
+  lists.some(isMostlyStudents) ? lists.filter((list) => !isMostlyStudents(list)) : [];
+
 /** Sets aside the rows under another class's name, where a student's name is a namesake's. */
 export function setAsideOtherClasses(
   rows: string[][],
@@ -20,30 +49,28 @@ export function setAsideOtherClasses(
   isStudents: boolean[],
   { name }: GradeTable['group'],
 ): RowKind[] {
-  let section = { code: undefined as string | undefined, rows: [] as number[], students: 0 };
-  const sections = [section];
-  for (const [index, row] of rows.entries()) {
-    const [text = '', second] = row.filter(Boolean);
-    const isDivider = !isStudents[index] && !second && text.length <= MAX_DIVIDER_LENGTH;
-    const code = isDivider && classCodeIn(text);
-    if (code) {
-      section = { code, rows: [], students: 0 };
-      sections.push(section);
-    } else if (text && kinds[index] === 'body') {
-      section.rows.push(index);
-      if (isStudents[index]) section.students++;
+  function listsUnder(divides: (text: string) => unknown): List[] {
+    let list: List = { rows: [], students: 0 };
+    const lists = [list];
+    for (const [index, row] of rows.entries()) {
+      const [text = '', second] = row.filter(Boolean);
+      const isLabel = !isStudents[index] && !second && text.length <= MAX_DIVIDER_LENGTH;
+      if (isLabel && divides(text)) {
+        list = { divider: text, rows: [], students: 0 };
+        lists.push(list);
+      } else if (text && kinds[index] === 'body') {
+        list.rows.push(index);
+        if (isStudents[index]) list.students++;
+      }
     }
+    return lists.filter((each) => each.rows.length > 0);
   }
-  const lists = sections.filter((list) => list.rows.length > 0);
-  // Where the class's name does not tell, its list is the one with most of its students.
-  const [fullest, next] = [...lists].sort((a, b) => b.students - a.students);
-  const own = classCodeIn(name);
-  const isOwn = (list: typeof section): boolean => {
-    if (!list.code || list.code === own) return true;
-    if (lists.length === 1) return !own || list.students * 2 > list.rows.length;
-    const isNamed = lists.some(({ code }) => own && code === own);
-    return !isNamed && list.code === fullest?.code && fullest.students > (next?.students ?? 0);
-  };
-  const others = new Set(lists.flatMap((list) => (isOwn(list) ? [] : list.rows)));
+
+  const others = new Set(
+    [
+      ...otherByCode(listsUnder(classCodeIn), name),
+      ...otherByStrangers(listsUnder(Boolean)).filter(({ students }) => students > 0),
+    ].flatMap((list) => list.rows),
+  );
   return kinds.map((kind, index) => (others.has(index) ? 'otherTable' : kind));
 }
