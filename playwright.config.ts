@@ -7,7 +7,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   // A test that passes only the second time is listed as flaky.
-  retries: process.env.FORBID_SKIPS ? 1 : 0,
+  retries: Number(process.env.TEST_RETRIES ?? 0),
   // A worker, with its browser and server, keeps more than one core busy.
   workers: Math.ceil(availableParallelism() * 0.75),
   // Generous, since these only bound a failure: every wait ends as soon as its condition holds.

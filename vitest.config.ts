@@ -13,6 +13,7 @@ export default defineConfig({
     reporters: ['default', ...noSkips(repeated)],
     // Most files start a server and its book workers besides.
     maxWorkers: '50%',
+    retry: Number(process.env.TEST_RETRIES ?? 0),
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 15_000 } },

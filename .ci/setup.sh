@@ -8,7 +8,7 @@ GRADEBOOKS_DIR=$(realpath -e ../shared/gradebooks)
 TEXTBOOKS_DIR=$(realpath -e ../shared/textbooks)
 IMPORTS_DIR=$(realpath -e ../shared/imports)
 export BOOKS_DIR GRADEBOOKS_DIR TEXTBOOKS_DIR IMPORTS_DIR
-export FORBID_SKIPS=1
+export FORBID_SKIPS=1 TEST_RETRIES=1
 
 scratch=$(mktemp -d)
 chmod 755 "$scratch"

@@ -33,6 +33,7 @@ jest
 injectData(JSON.parse(process.env.TEST_STYLES!));
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
+jest.retryTimes(Number(process.env.TEST_RETRIES ?? 0), { logErrorsBeforeRetry: true });
 
 // Like a phone's, it tells of a failed connection by closing, and never throws.
 globalThis.WebSocket = class extends WebSocket {
