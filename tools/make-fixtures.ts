@@ -29,7 +29,7 @@ await backUp(settings, join(folder, 'backup'));
 await rm(join(dataDir, 'server.lock'));
 
 // The app runs only under Jest here, so its own test does the saving.
-const deviceTest = ['data/formats', '--selectProjects', 'iOS', '-t', 'what it has written'];
+const deviceTest = ['data/formats', '--selectProjects', 'ios', '-t', 'what it has written'];
 execFileSync('npm', ['run', '-s', 'test:phones', '--', ...deviceTest], {
   env: { ...process.env, FIXTURE_DIR: resolve(folder) },
   stdio: 'inherit',

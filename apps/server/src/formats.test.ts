@@ -12,7 +12,34 @@ import { call, signIn } from './testing';
 const fixtures = fileURLToPath(new URL('../../../fixtures', import.meta.url));
 const releases = (await readdir(fixtures)).filter((name) => /^\d/.test(name));
 
-async function expectSampleSchool(url: string) {
+/** Nothing from before there were read marks is news. */
+async function expectNoNews(teacher) {
+  const { comments, members, readMarks } = await teacher.call('getChanges');
+  expect(comments).toMatchObject([{ createdStamp: null }]);
+  expect(spansCover(readMarks[0].spans, members[0].joinedStamp)).toBe(true);
+}
+
+async function expectHomeworkAndTerm(teacher, ana) {
+  const { posts, messages, ticks, materials } = await ana.call('getChanges');
+  expect(posts[1]).toMatchObject({ title: 'Plants', dueAt: '2027-01-15T08:00:00.000Z' });
+  expect(ticks).toMatchObject([{ id: posts[1].id }]);
+  expect(messages[1]).toMatchObject({ body: '17.3 / 20', senderId: teacher.id });
+  const { key, bytes } = materials[0].cover.small;
+  const cover = await ana.send('downloadPicture', { params: materials[0], query: { key } });
+  expect((await cover.arrayBuffer()).byteLength).toBe(bytes);
+
+  expect(await teacher.call('getChanges')).toMatchObject({
+    completions: [{ postId: posts[1].id, userId: ana.id }],
+    grades: [{ late: true, sent: { score: 17.3 } }],
+  });
+  const { group, students } = await teacher.call('getGradebook', {
+    params: { id: posts[1].groupId },
+  });
+  expect(group.grading).toMatchObject({ method: 'points', scale: [{ label: 'Pass', from: 0 }] });
+  expect(students.find(({ id }) => id === ana.id)).toMatchObject({ studentNumber: '007' });
+}
+
+async function expectSampleSchool(url: string, release: string) {
   const teacher = await signIn(url, { email: 'marta@school.example' });
   const ana = await signIn(url, { email: 'ana@school.example' });
   const rects = [{ x: 0.125, y: 0.08, w: 0.3, h: 0.02 }];
@@ -25,9 +52,13 @@ async function expectSampleSchool(url: string) {
     materials: [{ title: 'The Living World', pageCount: 3, processing: 'ready' }],
     posts: [{ materialIds: [book.id] }, { body: 'Read page 2 🌱' }],
     comments: [{ body: '¿Y de noche?', kind: 'question', quote: { page: 2, rects } }],
-    messages: [{ body: 'I was ill on Monday', senderId: ana.id, readAt: null }],
     annotations: [{ materialId: book.id, page: 2, color: 'green', rects, text: 'Exam!' }],
     slots: [{ weekday: 1, start: '09:00', end: '10:00', room: 'Lab 2' }],
+  });
+  expect(seen.messages[0]).toMatchObject({
+    body: 'I was ill on Monday',
+    senderId: ana.id,
+    readAt: null,
   });
   const wall = await ana.call('listPosts', { params: seen.groups[0] });
   expect(wall.items.map(({ commentCount }) => commentCount)).toEqual([1, 0]);
@@ -36,10 +67,7 @@ async function expectSampleSchool(url: string) {
     grades: [{ studentId: ana.id, score: 17.3, comment: 'Good work' }],
   });
 
-  // Nothing from before there were read marks is news.
-  const { comments, members, readMarks } = await teacher.call('getChanges');
-  expect(comments).toMatchObject([{ createdStamp: null }]);
-  expect(spansCover(readMarks[0].spans, members[0].joinedStamp)).toBe(true);
+  await (release === '0.1.0' ? expectNoNews(teacher) : expectHomeworkAndTerm(teacher, ana));
 
   const pdf = await download(ana, book, 'File');
   expect(createHash('sha256').update(pdf).digest('hex')).toBe(book.sha256);
@@ -69,7 +97,7 @@ describe.each(releases)('what release %s wrote', (release) => {
   test('is served from its data folder', async () => {
     const storage = await copyOfDataDir();
     const { url } = await serveFrom(storage);
-    await expectSampleSchool(url);
+    await expectSampleSchool(url, release);
     await expectSignInToLast(url);
     expect(await admin(storage, 'support')).toContain('My tablet is full');
   });
@@ -79,13 +107,13 @@ describe.each(releases)('what release %s wrote', (release) => {
     await (await serveFrom(old)).stop();
     await admin(storage, 'move-to-postgres', old.dataDir);
     const { url } = await serveFrom(storage);
-    await expectSampleSchool(url);
+    await expectSampleSchool(url, release);
     await expectSignInToLast(url);
   });
 
   test('is restored from its backup', async () => {
     const storage = await newStorage();
     await admin(storage, 'restore', join(fixtures, release, 'backup'));
-    await expectSampleSchool((await serveFrom(storage)).url);
+    await expectSampleSchool((await serveFrom(storage)).url, release);
   });
 });

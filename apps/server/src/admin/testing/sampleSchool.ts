@@ -17,7 +17,8 @@ export async function seedSampleSchool(url: string) {
 
   const pdf = await makePdf(PAGES);
   const book = await teacher.indexed(await teacher.upload(pdf, { groupIds: [group.id] }));
-  const post = await teacher.post(group, 'Read page 2 🌱', { materialIds: [book.id] });
+  const homework = { title: 'Plants', dueAt: '2027-01-15T08:00:00.000Z', materialIds: [book.id] };
+  const post = await teacher.post(group, 'Read page 2 🌱', homework);
   const rects = [{ x: 0.125, y: 0.08, w: 0.3, h: 0.02 }];
   const quote = { materialId: book.id, version: 1, page: 2, text: 'Plants make sugar', rects };
   await ana.comment(post, '¿Y de noche?', { kind: 'question', quote });
@@ -53,7 +54,7 @@ export async function seedSampleSchool(url: string) {
   });
 
   // A book that she hands over with a group, and gets back.
-  const sam = await signUp(url, 'teacher', { email: 'sam@school.example' });
+  const sam = await signUp(url, 'teacher', { email: 'sam@school.example', displayName: 'Sam' });
   await sam.join(group);
   await teacher.call('handOverGroup', { params: group, body: { userId: sam.id } });
   await sam.call('handOverGroup', { params: group, body: { userId: teacher.id } });
