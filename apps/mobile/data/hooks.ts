@@ -67,6 +67,9 @@ export function useSync(): SyncState {
   return useAccountState(({ sync }) => sync);
 }
 
+/** Whether the device is connected and has caught up. */
+export const useIsLive = (): boolean => useAccountState(({ sync }) => sync.status === 'live');
+
 export const useOwnRecordsAreWhole = (): boolean => useAccountState(selectOwnRecordsAreWhole);
 
 export const useCurrentRecordsAreWhole = (): boolean =>

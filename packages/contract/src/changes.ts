@@ -41,6 +41,10 @@ export const collectionNames = collections.keyof().options;
 export type CollectionName = (typeof collectionNames)[number];
 export type RecordOf<Name extends CollectionName> = z.infer<typeof collections>[Name][number];
 
+/** Those of a group that its members are never sent. */
+export const teacherCollections = ['assessments', 'grades', 'completions', 'reports'] as const;
+export type TeacherCollection = (typeof teacherCollections)[number];
+
 export const changes = collections.partial();
 export type Changes = z.infer<typeof changes>;
 

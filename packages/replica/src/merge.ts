@@ -1,4 +1,10 @@
-import { collectionNames, type Changes, type CollectionName, type Group } from '@textbook/contract';
+import {
+  collectionNames,
+  teacherCollections,
+  type Changes,
+  type CollectionName,
+  type Group,
+} from '@textbook/contract';
 import {
   applyWrites,
   parentCollectionOf,
@@ -64,13 +70,11 @@ function changedHands(tables: Tables, groups: Group[] = []): Group[] {
   });
 }
 
-const TEACHERS_COLLECTIONS: CollectionName[] = ['assessments', 'grades', 'completions', 'reports'];
-
 /** Whether only its group's teacher is sent this record, or this much of it. */
 function isTeachersView(collection: CollectionName, record: AnyRecord): boolean {
   if (collection === 'members') return 'status' in record;
   if (collection === 'posts') return 'scheduledFor' in record && record.scheduledFor !== null;
-  return TEACHERS_COLLECTIONS.includes(collection);
+  return teacherCollections.some((name) => name === collection);
 }
 
 /**

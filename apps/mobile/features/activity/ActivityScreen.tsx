@@ -10,6 +10,7 @@ import {
   useAccount,
   useAccountState,
   useCurrentRecordsAreWhole,
+  useIsLive,
   type AccountState,
 } from '@/data';
 import { anyIsOpen, selectReports } from '@/features/comments';
@@ -51,7 +52,7 @@ export function ActivityScreen(): ReactNode {
   const account = useAccount();
   const whole = useCurrentRecordsAreWhole();
   const teaches = useTaughtGroups().length > 0;
-  const live = useAccountState(({ sync }) => sync.status === 'live');
+  const live = useIsLive();
   const count = useActivityCount();
   const anyUnread = useAnyUnread();
   const entries = useAccountState(selectListed);

@@ -1,11 +1,5 @@
 import { useEffect } from 'react';
-import {
-  useAccount,
-  useAccountState,
-  useAllLocal,
-  useOwnRecordsAreWhole,
-  useRecords,
-} from '@/data';
+import { useAccount, useAllLocal, useIsLive, useOwnRecordsAreWhole, useRecords } from '@/data';
 import { copies } from './copies';
 import { sweepCovers } from './covers';
 import { useDownloads } from './downloads';
@@ -17,7 +11,7 @@ export function DownloadUpdater(): null {
   const downloads = useDownloads();
   const materials = useRecords('materials');
   const downloaded = useAllLocal(copies);
-  const live = useAccountState(({ sync }) => sync.status === 'live');
+  const live = useIsLive();
 
   useEffect(() => {
     const { store } = downloads;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '@/components/ui';
-import { selectTable, useAccountState, useCurrentRecordsAreWhole } from '@/data';
+import { selectTable, useAccountState, useCurrentRecordsAreWhole, useIsLive } from '@/data';
 import { progressOf } from './agenda';
 import { isPast, isWithinAWeekOf } from './dueDates';
 import { HomeCard, type Line } from './HomeCard';
@@ -30,7 +30,7 @@ export function TeacherCard({ waiting }: { waiting: Waiting }): ReactNode {
   const [homework, now, whole] = [useHomework().teacher, useNow(), useCurrentRecordsAreWhole()];
   const completions = useAccountState((state) => selectTable(state, 'completions'));
   const members = useAccountState((state) => selectTable(state, 'members'));
-  const live = useAccountState(({ sync }) => sync.status === 'live');
+  const live = useIsLive();
 
   const near = homework.filter(({ post }) => isWithinAWeekOf(post.dueAt, now));
   const progress = near.map(({ post }) =>

@@ -1,6 +1,6 @@
 import { chapters, type BookLayout, type OutlineEntry } from '@textbook/book-text';
 import { useEffect } from 'react';
-import { defineLocal, useAccount, useLocal, useRecord, useSync } from '@/data';
+import { defineLocal, useAccount, useIsLive, useLocal, useRecord } from '@/data';
 import { fetchLayout } from '@/features/downloads';
 
 /** What it takes to say where a note is, without its book. */
@@ -29,7 +29,7 @@ export function useContents(materialId: string): Contents | undefined {
   const account = useAccount();
   const known = useLocal(knownContents, materialId);
   const material = useRecord('materials', materialId);
-  const connected = useSync().status === 'live';
+  const connected = useIsLive();
   const wanted = connected && material && known?.edition !== editionOf(material) && material;
 
   useEffect(() => {

@@ -6,6 +6,7 @@ import {
   selectByKey,
   selectOwnRecordsAreWhole,
   useAccountState,
+  useIsLive,
   useRecordsByKey,
   type AccountState,
 } from '@/data';
@@ -121,7 +122,7 @@ export function useGroupStatuses(): Readonly<Record<string, GroupStatus>> {
   const all = useNews();
   const groups = useRecordsByKey('groups');
   // Without its server, a device cannot know that it is up to date.
-  const live = useAccountState(({ sync }) => sync.status === 'live');
+  const live = useIsLive();
   return useMemo(() => {
     function statusOf(id: string, news: News): GroupStatus {
       const present = kinds.filter((kind) => news[kind] > 0).slice(0, 2);

@@ -1,5 +1,12 @@
 import { useEffect, useState } from 'react';
-import { ApiError, selectGroupIsWhole, selectRecords, useAccount, useAccountState } from '@/data';
+import {
+  ApiError,
+  selectGroupIsWhole,
+  selectRecords,
+  useAccount,
+  useAccountState,
+  useIsLive,
+} from '@/data';
 
 const RETRY_MS = 5000;
 
@@ -10,7 +17,7 @@ const RETRY_MS = 5000;
 export function useArchivedGroupOf(postId: string, missing: boolean): string | null | undefined {
   const account = useAccount();
   const [groupId, setGroupId] = useState<string | null>();
-  const live = useAccountState(({ sync }) => sync.status === 'live');
+  const live = useIsLive();
   const lacksGroups = useAccountState((state) =>
     selectRecords(state, 'groups').some(
       ({ id, archived }) => archived && !selectGroupIsWhole(state, id),

@@ -1,4 +1,4 @@
-import type { CollectionName, RecordOf } from '@textbook/contract';
+import type { CollectionName, RecordOf, TeacherCollection } from '@textbook/contract';
 import type { Db, Row } from '../db/schema';
 import { roleOf, type GroupRole } from '../realtime/announcements';
 import { refuse } from '../refusal';
@@ -21,8 +21,9 @@ interface Definition<
   Table extends StampedTable,
   Found,
 > extends Storage<Name, Table, Found> {
-  /** What each role sees of a row. A role that is not listed sees none, and is refused. */
-  views: Partial<Record<GroupRole, View<Name, Found>>>;
+  /** What each role sees of a row. Members are refused one of the contract's `teacherCollections`. */
+  views: Partial<Record<GroupRole, View<Name, Found>>> &
+    (Name extends TeacherCollection ? { member?: never } : { member: unknown });
 }
 
 /** What a viewer may do in the group of the row that they asked for. */

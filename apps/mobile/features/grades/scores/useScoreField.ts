@@ -7,6 +7,7 @@ import {
   useAccount,
   useAccountState,
   useDelivery,
+  useIsLive,
   useRecord,
   type OutboxEntry,
 } from '@/data';
@@ -37,7 +38,7 @@ export function useScoreField(assessment: Assessment, studentId: string): ScoreF
   const draft = useAccountState((state) => selectDraft(state, assessment.id, studentId));
   const delivery = useDelivery(key);
   const stored = useRecord('grades', studentId, assessment.id);
-  const isLive = useAccountState(({ sync }) => sync.status === 'live');
+  const isLive = useIsLive();
   const finish = (): void => {
     if (!account.signal.aborted) finishDraft(account, assessment, studentId).catch(toastError);
   };
