@@ -27,7 +27,8 @@ async function addSlot(...slot: Parameters<typeof fillSlot>) {
 }
 
 test('Acceptance 11: Schedule validation', async ({ school, open }) => {
-  const page = await open(await school.student(), 'schedule');
+  const student = await school.student();
+  const page = await open(student, 'schedule');
   await expect(heading(page, 'No classes yet')).toBeVisible();
   await addSlot(page, 'Biology', 'Tuesday', '10:00', '09:00');
   await expect(text(page, 'End must be after start')).toBeVisible();
@@ -42,6 +43,9 @@ test('Acceptance 11: Schedule validation', async ({ school, open }) => {
   await button(page, 'Save').click();
   await expect(button(page, /^Biology, Tuesday, 8:00\sAM – 9:00\sAM$/)).toBeVisible();
   await expect(text(page, '1 class a week')).toBeVisible();
+  await expect
+    .poll(async () => (await student.call('getChanges')).slots)
+    .toMatchObject([{ start: '08:00', end: '09:00' }]);
 });
 
 test('an overlap is warned of, allowed, and shown side by side', async ({ school, open }) => {

@@ -52,6 +52,9 @@ export async function startBalancer(urls: string[], beforeReply: (done: Exchange
     response.destroy();
   });
 
+  // It shares a thread with the tests, so a busy spell would close a connection just as it is reused.
+  front.keepAliveTimeout = 0;
+
   front.on('upgrade', async (request, near) => {
     near.on('error', () => undefined);
     for (const server of serversFor(request)) {
