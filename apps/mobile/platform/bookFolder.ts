@@ -1,7 +1,6 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import BlobUtil from 'react-native-blob-util';
-import { keepingAwake } from './keepAwake';
-import { StorageError, type Transfer, type TransferReply } from './transfer';
+import { StorageError } from './transfer';
 
 /**
  * For a PDF view: a `file://` URI on phones, and the file itself in browsers. Never store the URI,
@@ -12,11 +11,16 @@ export type BookFile = string | Blob;
 /** One account's book files, by name. */
 export interface BookFolder {
   list(): Promise<string[]>;
-  /** The room that is left on the device, in bytes. */
-  freeBytes(): Promise<number>;
-  /** Streams a reply into a file. After a failure part of it may be there. */
-  download(name: string, transfer: Transfer): Promise<TransferReply>;
-  measure(name: string): Promise<{ size: number; sha256: string }>;
+  /** The room that is left on the device, in bytes. Browsers do not tell, and give `Infinity`. */
+  freeBytes(): number;
+  /** 0 for a file that is not there. */
+  size(name: string): Promise<number>;
+  /**
+   * Creates the file if need be. This and `sha256` reject with a `StorageError`, unless a browser
+   * cannot fetch their code.
+   */
+  write(name: string, offset: number, bytes: Uint8Array): Promise<void>;
+  sha256(name: string): Promise<string>;
   open(name: string): Promise<BookFile>;
   /** A file that is not there is no error. */
   remove(name: string): Promise<void>;
@@ -24,55 +28,41 @@ export interface BookFolder {
   erase(): Promise<void>;
 }
 
-/** Both platforms give the status of a refusal only in the error's message. */
-const REFUSAL = /response has status:? (\d{3})/;
-
-/** Their message for a full disk is translated, so the disk is asked instead. */
+/** The system's message for a full disk is translated, so the disk is asked instead. */
 const NEARLY_FULL_BYTES = 5_000_000;
+
+function fail(): never {
+  throw new StorageError(Paths.availableDiskSpace < NEARLY_FULL_BYTES ? 'noSpace' : 'diskFailed');
+}
 
 async function deleteIfThere(entry: File | Directory): Promise<void> {
   if (entry.exists) entry.delete();
 }
 
+async function writeAt(file: File, offset: number, bytes: Uint8Array): Promise<void> {
+  // iOS opens only a file that exists.
+  if (!file.exists) file.create({ intermediates: true });
+  const handle = file.open(FileMode.ReadWrite);
+  try {
+    handle.offset = offset;
+    handle.writeBytes(bytes);
+  } finally {
+    handle.close();
+  }
+}
+
 export function openBookFolder(accountKey: string): BookFolder {
   const folder = new Directory(Paths.document, 'books', accountKey);
   const file = (name: string): File => new File(folder, name);
+  const path = (name: string): string => decodeURIComponent(file(name).uri.replace('file://', ''));
 
   return {
     list: async () => (folder.exists ? folder.list().map(({ name }) => name) : []),
-    freeBytes: async () => Paths.availableDiskSpace,
-
-    async download(name, { url, headers, signal, onProgress }) {
-      let received = 0;
-      try {
-        folder.create({ intermediates: true, idempotent: true });
-        const download = File.downloadFileAsync(url, file(name), {
-          headers,
-          signal,
-          idempotent: true,
-          onProgress: ({ bytesWritten }) => onProgress((received = bytesWritten)),
-        });
-        await keepingAwake(download);
-        return { status: 200, body: '' };
-      } catch (error) {
-        const status = REFUSAL.exec(String(error))?.[1];
-        if (status) return { status: Number(status), body: '' };
-        // iOS has by now deleted what it received, and Android has not.
-        const released = file(name).exists ? 0 : received;
-        if (Paths.availableDiskSpace - released < NEARLY_FULL_BYTES) {
-          throw new StorageError('noSpace');
-        }
-        throw error;
-      }
-    },
-
-    async measure(name) {
-      const { uri, size } = file(name);
-      // expo-crypto would need the whole book in memory. This reads it in pieces, natively.
-      const path = decodeURIComponent(uri.replace('file://', ''));
-      return { size, sha256: await BlobUtil.fs.hash(path, 'sha256') };
-    },
-
+    freeBytes: () => Paths.availableDiskSpace,
+    size: async (name) => (file(name).exists ? file(name).size : 0),
+    write: (name, offset, bytes) => writeAt(file(name), offset, bytes).catch(fail),
+    // expo-crypto would need the whole book in memory. This reads it in pieces, natively.
+    sha256: (name) => BlobUtil.fs.hash(path(name), 'sha256').catch(fail),
     open: async (name) => file(name).uri,
     remove: (name) => deleteIfThere(file(name)),
     erase: () => deleteIfThere(folder),

@@ -1,30 +1,39 @@
+import pLimit from 'p-limit';
 import type { BookFolder } from './bookFolder';
+import type { FileReply, FileRequest } from './bookFolderWorker';
 import { StorageError } from './transfer';
 
 const isNamed = (error: unknown, name: string): boolean =>
   error instanceof DOMException && error.name === name;
 
-const storageError = (error: unknown): StorageError =>
-  new StorageError(isNamed(error, 'QuotaExceededError') ? 'noSpace' : 'noStorage');
+/** A file that the worker has open cannot be deleted, so changes take turns. */
+const inTurn = pLimit(1);
+let worker: Worker | undefined;
 
-/** Browsers deny storage to pages on plain HTTP, and some do in private windows. */
-async function allBooks(): Promise<FileSystemDirectoryHandle> {
-  try {
-    const root = await navigator.storage.getDirectory();
-    return await root.getDirectoryHandle('books', { create: true });
-  } catch (error) {
-    throw storageError(error);
-  }
+/** Safari before 26 lets only a worker write to a file. */
+function askWorker(request: FileRequest): Promise<string> {
+  return new Promise((resolve, reject) => {
+    worker ??= new Worker(new URL('./bookFolderWorker', window.location.href));
+    worker.onmessage = ({ data }: MessageEvent<FileReply>) =>
+      'failure' in data ? reject(new StorageError(data.failure)) : resolve(data.result);
+    worker.onerror = () => {
+      worker?.terminate();
+      worker = undefined;
+      reject(new Error('The file worker did not load'));
+    };
+    worker.postMessage(request);
+  });
 }
 
-/** Safari before 26 has the folder, and no way for a page to write into it. */
-function checkBrowser(): void {
-  const needed = [
-    FileSystemFileHandle.prototype.createWritable,
-    globalThis.TransformStream,
-    crypto.subtle,
-  ];
-  if (needed.some((feature) => !feature)) throw new StorageError('oldBrowser');
+/** Browsers deny storage to pages on plain HTTP, and some do in private windows. */
+async function folderAt(...path: string[]): Promise<FileSystemDirectoryHandle> {
+  try {
+    let folder = await navigator.storage.getDirectory();
+    for (const name of path) folder = await folder.getDirectoryHandle(name, { create: true });
+    return folder;
+  } catch (error) {
+    throw new StorageError(isNamed(error, 'QuotaExceededError') ? 'noSpace' : 'noStorage');
+  }
 }
 
 async function deleteIfThere(parent: FileSystemDirectoryHandle, name: string): Promise<void> {
@@ -33,32 +42,11 @@ async function deleteIfThere(parent: FileSystemDirectoryHandle, name: string): P
   });
 }
 
-const toHex = (bytes: ArrayBuffer): string =>
-  Array.from(new Uint8Array(bytes), (byte) => byte.toString(16).padStart(2, '0')).join('');
-
-function counting(onProgress: (bytes: number) => void): TransformStream<Uint8Array, Uint8Array> {
-  let received = 0;
-  return new TransformStream({
-    transform(chunk, stream) {
-      stream.enqueue(chunk);
-      onProgress((received += chunk.length));
-    },
-  });
-}
-
 export function openBookFolder(accountKey: string): BookFolder {
-  const folder = async (): Promise<FileSystemDirectoryHandle> =>
-    (await allBooks()).getDirectoryHandle(accountKey, { create: true });
-  const read = async (name: string): Promise<File> =>
+  const path = ['books', accountKey];
+  const folder = (): Promise<FileSystemDirectoryHandle> => folderAt(...path);
+  const open = async (name: string): Promise<File> =>
     (await (await folder()).getFileHandle(name)).getFile();
-
-  async function create(name: string): Promise<WritableStream> {
-    try {
-      return await (await (await folder()).getFileHandle(name, { create: true })).createWritable();
-    } catch (error) {
-      throw error instanceof StorageError ? error : storageError(error);
-    }
-  }
 
   return {
     async list() {
@@ -67,35 +55,26 @@ export function openBookFolder(accountKey: string): BookFolder {
       return names;
     },
 
-    async freeBytes() {
-      await allBooks();
-      checkBrowser();
-      const { quota = Infinity, usage = 0 } = (await navigator.storage.estimate?.()) ?? {};
-      return quota - usage;
-    },
+    freeBytes: () => Infinity,
 
-    async download(name, { url, headers, signal, onProgress }) {
-      const reply = await fetch(url, { headers, signal, cache: 'no-store' });
-      if (!reply.ok || !reply.body) return { status: reply.status, body: await reply.text() };
-      // Without this a browser that runs low on space may delete the books.
-      void navigator.storage.persist?.();
-      const file = await create(name);
+    async size(name) {
       try {
-        await reply.body.pipeThrough(counting(onProgress)).pipeTo(file);
+        return (await inTurn(() => open(name))).size;
       } catch (error) {
-        throw isNamed(error, 'QuotaExceededError') ? new StorageError('noSpace') : error;
+        if (isNamed(error, 'NotFoundError')) return 0;
+        throw error instanceof StorageError ? error : new StorageError('diskFailed');
       }
-      return { status: reply.status, body: '' };
     },
 
-    async measure(name) {
-      const file = await read(name);
-      const digest = await crypto.subtle.digest('SHA-256', await file.arrayBuffer());
-      return { size: file.size, sha256: toHex(digest) };
+    async write(name, offset, bytes) {
+      // Without this a browser that runs low on space may delete the books.
+      if (offset === 0) void navigator.storage.persist?.();
+      await inTurn(() => askWorker({ path, name, write: { offset, bytes } }));
     },
 
-    open: read,
-    remove: async (name) => deleteIfThere(await folder(), name),
-    erase: async () => deleteIfThere(await allBooks(), accountKey),
+    sha256: (name) => inTurn(() => askWorker({ path, name })),
+    open,
+    remove: (name) => inTurn(async () => deleteIfThere(await folder(), name)),
+    erase: () => inTurn(async () => deleteIfThere(await folderAt('books'), accountKey)),
   };
 }

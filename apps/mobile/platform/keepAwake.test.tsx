@@ -1,7 +1,7 @@
 import { willPick } from 'expo-document-picker';
 import { awakeTags } from 'expo-keep-awake';
 import { serverUrl } from '@/testing/network';
-import { openBookFolder } from './bookFolder';
+import { keepingAwake } from './keepAwake';
 import { pickFiles } from './pickFile';
 
 const request = (signal: AbortSignal) => ({
@@ -16,10 +16,7 @@ test('the screen stays on until the last transfer has ended, however it ends', a
   const [file] = await pickFiles('application/pdf');
   const cancel = new AbortController();
 
-  const download = openBookFolder('account').download(
-    'book',
-    request(new AbortController().signal),
-  );
+  const download = keepingAwake(fetch(`${serverUrl}/health`));
   const upload = file.upload({ ...request(cancel.signal), method: 'POST', fields: {} });
   expect(awakeTags.size).toBe(2);
 

@@ -12,10 +12,13 @@ export interface TransferReply {
   body: string;
 }
 
-/** The device cannot keep a file: it has no room, or its browser gives this page no storage or is too old. */
+/**
+ * The device cannot keep a file. It has no room, its browser gives this page no storage, or its
+ * disk failed in another way.
+ */
 export class StorageError extends Error {
   override readonly name = 'StorageError';
-  readonly reason: 'noSpace' | 'noStorage' | 'oldBrowser';
+  readonly reason: 'noSpace' | 'noStorage' | 'diskFailed';
 
   constructor(reason: StorageError['reason']) {
     super(reason);

@@ -2,6 +2,7 @@ import { NewerIndexError } from '@textbook/book-text';
 import type { Material } from '@textbook/contract';
 import { coalesce, selectRecord, useAccount, type Account } from '@/data';
 import { newId } from '@/platform/ids';
+import { keepingAwake } from '@/platform/keepAwake';
 import { awaitText } from './awaitText';
 import { openBookStore, type BookStore } from './bookStore';
 import {
@@ -111,10 +112,9 @@ function createDownloads(account: Account): Downloads {
     running.set(id, controller);
     note(id, resumable || undefined);
     show(id, { progress: 0 });
-    const failure = await download({ account, store, material, signal: controller.signal }).then(
-      () => undefined,
-      failureOf,
-    );
+    const failure = await keepingAwake(
+      download({ account, store, material, signal: controller.signal }),
+    ).then(() => undefined, failureOf);
     // The device's record is behind, and a retry with it would fail the same way.
     if (failure === 'notFound' || failure === 'versionChanged') {
       await account.catchUp().catch(() => undefined);

@@ -1,15 +1,15 @@
 import { openRows, splitIndex, type BookLayout } from '@textbook/book-text';
-import type { Material, StoredImage } from '@textbook/contract';
+import { contractVersionHeader, type Material, type StoredImage } from '@textbook/contract';
 import axios from 'axios';
 import { ApiError, type Account, type FailureCode } from '@/data';
 import { StorageError, type Transfer, type TransferReply } from '@/platform/transfer';
 import type { BookStore } from './bookStore';
 import { downloadBytes, type DownloadFailure, type PackCopy } from './copies';
+import { checkSender, fetchRange, type RemoteFile, type Sink } from './fetchRange';
 
 /** About what a full page of a textbook takes in the database. */
 const INDEX_BYTES_PER_PAGE = 10_000;
 
-/** Phones do not give the body of a refused download, so its status has to tell. */
 const refusals: Record<number, FailureCode> = {
   403: 'forbidden',
   404: 'notFound',
@@ -20,6 +20,8 @@ const refusals: Record<number, FailureCode> = {
   504: 'unavailable',
 };
 
+type Move = (transfer: Transfer) => Promise<TransferReply>;
+
 export interface Job {
   account: Account;
   store: BookStore;
@@ -27,48 +29,66 @@ export interface Job {
   signal: AbortSignal;
 }
 
-async function request(
-  { account, material: { id, version }, signal }: Omit<Job, 'store'>,
-  route: 'downloadFile' | 'downloadIndex',
-  move: (transfer: Transfer) => Promise<TransferReply>,
-  onProgress: Transfer['onProgress'] = () => undefined,
-): Promise<string> {
-  const call = { params: { id }, query: { version }, signal, onProgress };
-  return bodyOf(await account.transfer(route, call, move));
+function bodyOf({ status, body }: TransferReply): string {
+  if (status === 200 || status === 206) return body;
+  throw new ApiError(refusals[status] ?? (status >= 500 ? 'internal' : 'noConnection'));
 }
 
-function bodyOf({ status, body }: TransferReply): string {
-  if (status !== 200)
-    throw new ApiError(refusals[status] ?? (status >= 500 ? 'internal' : 'noConnection'));
-  return body;
+/** Fetches what a file still lacks, a range at a time. What arrives stays, however this ends. */
+async function fetchRest(
+  { files }: BookStore,
+  file: RemoteFile & { fileName: string },
+  send: (move: Move) => Promise<TransferReply>,
+  { signal, onProgress }: Pick<Transfer, 'signal' | 'onProgress'>,
+): Promise<void> {
+  const sink: Sink = {
+    size: await files.size(file.fileName),
+    async append(bytes) {
+      // After a cancel, a write would bring back a file that has been deleted.
+      if (signal.aborted) throw new Error('The download was cancelled');
+      await files.write(file.fileName, sink.size, bytes);
+      sink.size += bytes.length;
+      onProgress(sink.size);
+    },
+  };
+  onProgress(sink.size);
+  while (sink.size < file.bytes) {
+    bodyOf(await send((transfer) => fetchRange(transfer, file, sink)));
+  }
 }
 
 export async function fetchFile(
-  job: Job,
-  name: string,
+  { account, store, material, signal }: Job,
+  fileName: string,
   onProgress: (bytes: number) => void,
 ): Promise<void> {
-  const { files } = job.store;
-  const { sizeBytes, pageCount, sha256 } = job.material;
-  const needed = downloadBytes(job.material) + pageCount * INDEX_BYTES_PER_PAGE;
-  if ((await files.freeBytes()) < needed) {
-    throw new StorageError('noSpace');
-  }
-  await request(job, 'downloadFile', (transfer) => files.download(name, transfer), onProgress);
-  const found = await files.measure(name);
-  if (found.size !== sizeBytes || found.sha256 !== sha256) throw new Error('It is another file');
+  const { files } = store;
+  const { id, version, fileKey: key, sizeBytes: bytes, pageCount, sha256 } = material;
+  const needed = downloadBytes(material) + pageCount * INDEX_BYTES_PER_PAGE;
+  if (files.freeBytes() < needed - (await files.size(fileName))) throw new StorageError('noSpace');
+  const call = { params: { id }, query: { version }, signal, onProgress() {} };
+  const send = (move: Move): Promise<TransferReply> => account.transfer('downloadFile', call, move);
+  await fetchRest(store, { key, bytes, fileName }, send, { signal, onProgress });
+  const found = await files.sha256(fileName).catch((error: unknown) => {
+    throw error instanceof StorageError ? error : new ApiError('noConnection');
+  });
+  if (found !== sha256) throw new Error('It is another file');
 }
 
-function fetchIndexText(job: Omit<Job, 'store'>): Promise<string> {
-  return request(job, 'downloadIndex', async ({ url, onProgress, ...options }) => {
-    const { status, data } = await axios.get<string>(url, {
+async function fetchIndexText({ account, material, signal }: Omit<Job, 'store'>): Promise<string> {
+  const { id, version } = material;
+  const call = { params: { id }, query: { version }, signal, onProgress() {} };
+  const move: Move = async ({ url, onProgress, ...options }) => {
+    const { status, data, headers } = await axios.get<string>(url, {
       ...options,
       responseType: 'text',
       onDownloadProgress: ({ loaded }) => onProgress(loaded),
       validateStatus: null,
     });
+    checkSender(status, headers[contractVersionHeader]);
     return { status, body: data };
-  });
+  };
+  return bodyOf(await account.transfer('downloadIndex', call, move));
 }
 
 /** A book's page labels and outline, where the book itself is not wanted. Nothing is stored. */
@@ -90,14 +110,18 @@ export async function fetchPack(
   pack: PackCopy,
   onProgress: (bytes: number) => void = () => undefined,
 ): Promise<void> {
-  const { key, fileName, bytes } = pack;
-  if ((await store.files.freeBytes()) < bytes) throw new StorageError('noSpace');
-  const call = { params: { id }, query: { key }, signal, onProgress };
-  bodyOf(
-    await account.transfer('downloadPicture', call, (to) => store.files.download(fileName, to)),
-  );
-  if ((await store.files.measure(fileName)).size !== bytes) throw new Error('It is another pack');
-  await store.pictures.check(pack);
+  const { files, pictures } = store;
+  if (files.freeBytes() < pack.bytes) throw new StorageError('noSpace');
+  const call = { params: { id }, query: { key: pack.key }, signal, onProgress() {} };
+  const send = (move: Move): Promise<TransferReply> =>
+    account.transfer('downloadPicture', call, move);
+  try {
+    await fetchRest(store, pack, send, { signal, onProgress });
+    await pictures.check(pack);
+  } catch (error) {
+    if (!isInterruption(failureOf(error))) await files.remove(pack.fileName);
+    throw error;
+  }
 }
 
 export async function fetchImage(
@@ -107,7 +131,7 @@ export async function fetchImage(
 ): Promise<Uint8Array> {
   let image = new Uint8Array();
   const call = { params: { id }, query: { key }, signal: account.signal, onProgress() {} };
-  const move = async ({ url, onProgress, ...options }: Transfer): Promise<TransferReply> => {
+  const move: Move = async ({ url, onProgress, ...options }) => {
     const { status, data } = await axios.get<ArrayBuffer>(url, {
       ...options,
       responseType: 'arraybuffer',
@@ -122,18 +146,15 @@ export async function fetchImage(
   return image;
 }
 
-const TRANSIENT: (DownloadFailure | undefined)[] = [
-  'noConnection',
-  'unavailable',
-  'internal',
-  'damaged',
-];
+/** Whether the server was merely out of reach or busy, so that what has arrived is still good. */
+export const isInterruption = (failure: DownloadFailure | undefined): boolean =>
+  failure === 'noConnection' || failure === 'unavailable' || failure === 'throttled';
 
 /** Whether the network or the server was at fault, so that another try may succeed. */
 export const isTransient = (failure: DownloadFailure | undefined): boolean =>
-  TRANSIENT.includes(failure);
+  isInterruption(failure) || failure === 'internal' || failure === 'damaged';
 
-/** `damaged`: what arrived is not what the server holds, as when a Wi-Fi login page answers. */
+/** `damaged`: what arrived is not what the server holds. */
 export function failureOf(error: unknown): DownloadFailure {
   if (error instanceof ApiError) return error.code;
   return error instanceof StorageError ? error.reason : 'damaged';

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { disk } from 'expo-file-system';
+import { link } from 'expo/fetch';
 import { openAppDevice } from '@/data';
 import { openApp, press, pressSystemBack, restartApp, school, setOnline } from '@/testing';
 import { makeIllustratedPdf } from '../../../../packages/book-extract/src/testing/pdfs';
@@ -31,12 +31,12 @@ test('pictures and the cover come with a book, reach an older copy, and need no 
   }
 
   // A Wi-Fi sign-in page answers in place of the pictures.
-  disk.onChunk = async (chunk) =>
+  link.onChunk = async (chunk) =>
     chunk.includes('WEBP') ? Buffer.alloc(chunk.length, '<') : chunk;
   await press('Download Cells');
   await screen.findByText(/did not arrive whole/);
   await waitFor(async () => expect(await fileCount()).toBe(0));
-  disk.onChunk = async (chunk) => chunk;
+  link.onChunk = async (chunk) => chunk;
   await press('Retry Cells');
   await screen.findByText('Downloaded');
   expect(await picture()).toMatch(WEBP);

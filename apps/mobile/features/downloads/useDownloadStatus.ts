@@ -28,7 +28,7 @@ export const toneOf = ({ state, copy }: Download): Tone =>
   stateTones[state === 'error' && copy ? 'stale' : state];
 
 const isOnDevice = (failure: DownloadFailure): failure is StorageError['reason'] | 'damaged' =>
-  ['noSpace', 'noStorage', 'oldBrowser', 'damaged'].includes(failure);
+  ['noSpace', 'noStorage', 'diskFailed', 'damaged'].includes(failure);
 
 /** A download in words. */
 export function useDownloadStatus(download: Download): DownloadStatus {

@@ -48,9 +48,9 @@ export default {
   advice: {
     noSpace: 'Remove a download or free some space.',
     noStorage: 'This browser will not keep books here. Use HTTPS, and no private window.',
-    oldBrowser: 'This browser is too old to keep books. Update it, or use another.',
+    diskFailed: 'This device could not save the book. Restart the app, and try again.',
     oldCopy: 'The copy that you have still opens.',
-    damaged: 'The file did not arrive whole. If this Wi-Fi has a sign-in page, open that first.',
+    damaged: 'The file did not arrive whole.',
   },
   download: {
     start: 'Download {{title}}',

@@ -50,9 +50,9 @@ export default {
   advice: {
     noSpace: 'Quita una descarga o libera espacio.',
     noStorage: 'Este navegador no guarda libros aquí. Usa HTTPS y evita las ventanas privadas.',
-    oldBrowser: 'Este navegador es demasiado antiguo para guardar libros. Actualízalo o usa otro.',
+    diskFailed: 'Este dispositivo no pudo guardar el libro. Reinicia la app e inténtalo de nuevo.',
     oldCopy: 'La copia que tienes se sigue abriendo.',
-    damaged: 'El archivo no llegó entero. Si esta red Wi-Fi tiene página de acceso, ábrela antes.',
+    damaged: 'El archivo no llegó entero.',
   },
   download: {
     start: 'Descargar {{title}}',

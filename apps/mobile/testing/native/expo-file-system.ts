@@ -7,23 +7,16 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 
 type Part = string | Entry;
 
-interface Options {
+interface UploadOptions {
   headers?: Record<string, string>;
   signal?: AbortSignal;
-}
-
-interface DownloadOptions extends Options {
-  onProgress?: (progress: { bytesWritten: number }) => void;
-}
-
-interface UploadOptions extends Options {
   httpMethod: string;
   fieldName: string;
   parameters: Record<string, string>;
   onProgress?: (progress: { bytesSent: number }) => void;
 }
 
-export const FileMode = { ReadOnly: 'r' };
+export const FileMode = { ReadOnly: 'r', ReadWrite: 'rw' };
 export const UploadType = { MULTIPART: 1 };
 
 /** The space in the name is escaped in URIs, as some characters are on phones. */
@@ -31,8 +24,8 @@ const root = fs.mkdtempSync(path.join(os.tmpdir(), 'phone files-'));
 
 const healthy = {
   freeBytes: 1e10,
-  /** Sees each piece of a download before it is written, and may hold it up, change it or throw. */
-  onChunk: async (chunk: Buffer): Promise<Buffer> => chunk,
+  /** Runs before each write through a handle, and may throw. */
+  onWrite() {},
 };
 
 /** The faults that a test can set. */
@@ -96,20 +89,9 @@ export class Directory extends Entry {
 }
 
 export class File extends Entry {
-  static async downloadFileAsync(url: string, to: File, options: DownloadOptions) {
-    const reply = await request(url, { headers: options.headers, signal: options.signal });
-    if (reply.statusCode !== 200) {
-      reply.resume();
-      throw new Error(`Unable to download a file: response has status: ${reply.statusCode}`);
-    }
-    to.write('');
-    for await (const chunk of reply) {
-      const bytes = await disk.onChunk(chunk);
-      if (options.signal?.aborted) throw new Error('The operation was aborted.');
-      fs.appendFileSync(to.path, bytes);
-      options.onProgress?.({ bytesWritten: to.size });
-    }
-    return to;
+  create({ intermediates = false } = {}) {
+    if (intermediates) fs.mkdirSync(path.dirname(this.path), { recursive: true });
+    fs.writeFileSync(this.path, '', { flag: 'wx' });
   }
 
   get size() {
@@ -129,14 +111,22 @@ export class File extends Entry {
     this.path = to.path;
   }
 
-  open() {
-    const bytes = fs.readFileSync(this.path);
+  /** As on iOS, no mode creates the file. */
+  open(mode: string) {
+    const descriptor = fs.openSync(this.path, mode === FileMode.ReadOnly ? 'r' : 'r+');
     return {
       offset: 0,
       readBytes(count: number) {
-        return bytes.subarray(this.offset, (this.offset += count));
+        const bytes = Buffer.alloc(count);
+        const read = fs.readSync(descriptor, bytes, 0, count, this.offset);
+        this.offset += read;
+        return bytes.subarray(0, read);
       },
-      close: () => undefined,
+      writeBytes(bytes: Uint8Array) {
+        disk.onWrite();
+        this.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset);
+      },
+      close: () => fs.closeSync(descriptor),
     };
   }
 
