@@ -5,6 +5,7 @@ test.each([
   ['a bare column', '15\n7.5\n0', 'noName'],
   ['another class', 'Xia Wu | 1\nYan Li | 2', 'unknownStudent'],
   ['first names', 'Ana | 15\nBen | 7', 'similarName'],
+  ['other vowels', 'Ben Coele | 15\nJosé Nuenez | 7', 'similarName'],
   ['one student twice', 'Ben Cole | 4\nbenny | 5', 'repeatedStudent'],
   ['an unquoted decimal comma', 'Name,Score\nAna Ruiz,7,5', 'brokenRow'],
   [

@@ -56,9 +56,14 @@ function indexBy(
   return index;
 }
 
-/** An initial, a short form such as "Ben", or a slip after the first letters. */
+const withoutInnerVowels = (word: string): string => word.replace(/(?!^)[aeiouy]/g, '');
+
+/** An initial, a short form such as "Ben", a slip after the first letters, or "Mueller" for "Müller". */
 const isAlike = (a: string, b: string): boolean =>
-  a.startsWith(b) || b.startsWith(a) || (a.length > 3 && a.slice(0, 3) === b.slice(0, 3));
+  a.startsWith(b) ||
+  b.startsWith(a) ||
+  (a.length > 3 &&
+    (a.slice(0, 3) === b.slice(0, 3) || withoutInnerVowels(a) === withoutInnerVowels(b)));
 
 const fitsIn = (few: string[], many: string[]): boolean =>
   few.some((word) => many.includes(word)) &&
