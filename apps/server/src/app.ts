@@ -47,7 +47,7 @@ const handlers: Handlers = {
 export function createApp({ logLevel, trustProxy }: Settings): FastifyInstance {
   return Fastify({
     logger: { level: logLevel, serializers: logSerializers, stream: logStream },
-    trustProxy: trustProxy,
+    trustProxy,
     // Long enough for 200 MB on a slow line, while a silent connection goes much sooner.
     requestTimeout: 120 * MINUTE,
     connectionTimeout: 3 * MINUTE,

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { defaultSettings as defaults, type Settings } from './settings';
 
 const LOG_LEVELS = ['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace'];
-const SHORTEST_SECRET = 32;
+const MIN_SECRET_LENGTH = 32;
 const S3_NEEDS = ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
 
 /** An `@` after the host means that a password was cut short, and its rest would be looked up. */
@@ -49,7 +49,7 @@ const variables = {
     .describe('Addresses or ranges, comma-separated, whose X-Forwarded headers are believed'),
   TOKEN_SECRET: z
     .string()
-    .min(SHORTEST_SECRET, `must have at least ${SHORTEST_SECRET} characters`)
+    .min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`)
     .optional()
     .describe('Signs access tokens. Without it, one is made and kept with the books'),
   OCR_DIR: z

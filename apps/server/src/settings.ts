@@ -20,7 +20,7 @@ const defaultLimits = {
   assessmentsPerGroup: 1_000,
   materialsPerTeacher: 5_000,
   storageBytesPerTeacher: 20 * GIB,
-  /** For each of annotations, slots, subjects, placements and post views. */
+  /** For each personal collection, such as annotations. */
   personalRecordsPerUser: 100_000,
   personalBytesPerUser: 50 * MIB,
 };

@@ -17,4 +17,3 @@ export const inUtc = (written: string | null): string | null =>
   written && isoTime(Date.parse(written));
 
 export const later = (a: string, b: string): string => (a > b ? a : b);
-export const earlier = (a: string, b: string): string => (a < b ? a : b);

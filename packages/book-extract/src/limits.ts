@@ -16,5 +16,5 @@ export const DEFAULT_LIMITS: Limits = {
   memoryBytes: 1024 * 1024 * 1024,
 };
 
-/** A page that kills its worker may have used up the time limit, so few are put up with. */
+/** A page that kills its worker may have used up the time limit, so a book may have only a few. */
 export const MAX_FAILED_PAGES = 4;

@@ -1,5 +1,5 @@
 /** Fewer pages than this can agree by chance. */
-const FEWEST_PAGES = 8;
+const MIN_PAGES = 8;
 const AGREEMENT = 0.7;
 const NUMBER_AT_AN_END = /^\d{1,4}(?= |$)|(?<= )\d{1,4}$/g;
 
@@ -24,7 +24,7 @@ export function labelsFrom(numbers: number[][]): string[] {
   const [lag = 0, agreeing = []] =
     [...pagesByLag].sort(([, a], [, b]) => b.length - a.length)[0] ?? [];
   const [first = 0, last = 0] = [agreeing[0], agreeing.at(-1)];
-  const enough = Math.max(FEWEST_PAGES, numbers.length / 2, AGREEMENT * (last - first + 1));
+  const enough = Math.max(MIN_PAGES, numbers.length / 2, AGREEMENT * (last - first + 1));
   if (lag === 0 || agreeing.length < enough) return [];
   return numbers.map((_printed, index) =>
     index >= lag && index <= last ? `${index + 1 - lag}` : '',

@@ -6,7 +6,7 @@ import type { PdfWorker } from './workers/pdf-worker';
 const FIRST_BATCH = 4;
 const LARGEST_BATCH = 32;
 
-/** Reads the next few scanned pages into the index. One that defeats its worker stays as it was. */
+/** Reads the next few scanned pages into the index. One that crashes its worker stays as it was. */
 export async function scanBatch(index: IndexContent, worker: PdfWorker): Promise<IndexContent> {
   const { total, pending } = index.scan;
   const batch = Math.min(Math.max(total - pending.length, FIRST_BATCH), LARGEST_BATCH);

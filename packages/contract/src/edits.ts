@@ -57,7 +57,7 @@ export interface Dated {
 }
 
 /** Empty for a field that the record does not name. */
-export function changedAt<Item extends Dated>(item: Item, field: keyof Item & string): string {
+function changedAt<Item extends Dated>(item: Item, field: keyof Item & string): string {
   if (item[field] === undefined) return '';
   return item.fieldTimes ? (item.fieldTimes[field] ?? '') : item.updatedAt;
 }

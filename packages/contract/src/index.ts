@@ -9,6 +9,7 @@ export * from './grading';
 export * from './groups';
 export * from './homework';
 export * from './limits';
+export * from './lists';
 export * from './marks';
 export * from './materials';
 export * from './messages';

@@ -11,7 +11,7 @@ export interface Mark {
   late?: boolean;
 }
 
-export const scoreOfStatus = { excused: null, missing: 0 } as const;
+const scoreOfStatus = { excused: null, missing: 0 } as const;
 
 export const statusFitsScore = ({ score, status }: Partial<Mark>): boolean =>
   !status || score === undefined || score === scoreOfStatus[status];

@@ -99,7 +99,6 @@ const readMarkEdit = z.object({
     .max(maxCount.readSpans, problem('tooMany', maxCount.readSpans)),
 });
 export const readMark = readMarkEdit.extend(stored);
-export type ReadMark = z.infer<typeof readMark>;
 
 interface SyncRoute<Name, Edit extends z.ZodType, Stored extends z.ZodType> {
   method: 'POST';

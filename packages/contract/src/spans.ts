@@ -1,4 +1,5 @@
 import { maxCount } from './limits';
+import { compareText } from './lists';
 
 /** The stamps from one to another, both included. */
 export type Span = [from: string, to: string];
@@ -9,7 +10,7 @@ export const spansCover = (spans: readonly Span[], stamp: string): boolean =>
 /** In order and without overlaps. Past the limit, the oldest are joined across their gaps. */
 export function joinSpans(spans: readonly Span[]): Span[] {
   const joined: Span[] = [];
-  for (const [from, to] of [...spans].sort(([a], [b]) => (a < b ? -1 : Number(a > b)))) {
+  for (const [from, to] of [...spans].sort(([a], [b]) => compareText(a, b))) {
     const last = joined.at(-1);
     if (!last || from > last[1]) joined.push([from, to]);
     else if (to > last[1]) last[1] = to;

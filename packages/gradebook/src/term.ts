@@ -45,7 +45,7 @@ export interface TermPool {
 export const gradingOf = ({ grading }: Gradebook['group']): Grading | undefined =>
   grading && grading.method !== 'off' ? grading : undefined;
 
-export function poolsOf(grading: Grading, assessments: readonly Assessment[]): TermPool[] {
+function poolsOf(grading: Grading, assessments: readonly Assessment[]): TermPool[] {
   const all = assessments.map((_, column) => column);
   if (grading.method !== 'categories') {
     return [{ weight: 1, dropLowest: grading.dropLowest, columns: all }];

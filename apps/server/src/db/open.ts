@@ -66,7 +66,7 @@ function connect(
 
 const isOutdated = (run: string[]): boolean => run.length < Object.keys(migrations).length;
 
-/** An older server would fail on the new tables, or write to them wrongly. SQLite has its lock. */
+/** An older server would fail on the new tables, or damage them. SQLite has a lock file. */
 async function requireNoOlderServer(db: Db): Promise<void> {
   const { rows } = await sql`
     select pid from pg_stat_activity

@@ -26,7 +26,7 @@ function statementNames(): (text: string) => string | undefined {
   };
 }
 
-/** One use of a connection. */
+/** A pooled connection whose statements are prepared. */
 function lease(
   client: pg.PoolClient,
   nameOf: ReturnType<typeof statementNames>,
@@ -51,10 +51,10 @@ export function postgresDialect(connectionString: string): Dialect {
     ...connectionOptions(connectionString),
     types,
     pipeline: true,
-    // A server that freezes in the middle of a write must not keep the clock from the others.
+    // A server that freezes in the middle of a write must not keep the clock row locked.
     idle_in_transaction_session_timeout: 30_000,
   });
-  // A lost connection fails its own queries, and the pool replaces it. Unheard, it ends the process.
+  // The pool replaces a lost connection. Without a listener, its error would end the process.
   const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   const nameOf = statementNames();

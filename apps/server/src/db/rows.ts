@@ -49,9 +49,13 @@ export function toStored(row: object): AnyRow {
   return stored;
 }
 
-/** Runs of rows that stay well under both databases' limit of about 32,000 values a statement. */
+/** Keeps well under both databases' limit of about 32,000 values in a statement. */
+export const MAX_BATCH_ROWS = 500;
+
 export function* inBatches<Item>(rows: Item[]): Generator<Item[]> {
-  for (let from = 0; from < rows.length; from += 500) yield rows.slice(from, from + 500);
+  for (let from = 0; from < rows.length; from += MAX_BATCH_ROWS) {
+    yield rows.slice(from, from + MAX_BATCH_ROWS);
+  }
 }
 
 export async function countRows<Schema, Table extends keyof Schema>(

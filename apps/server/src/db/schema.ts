@@ -29,7 +29,7 @@ export interface Tables {
     ms: number;
     /** The last date given, so that no two writes share one. */
     dateMs: number;
-    /** Names this run of history. A restore starts another, since it undoes what devices hold. */
+    /** Changes with each restore, which tells devices that what they hold may be undone. */
     epoch: string;
   };
   /** One row. */

@@ -9,7 +9,7 @@ import { correctFutureDates } from './futureDates';
 import { pipelined, together } from './pipeline';
 import type { Db } from './schema';
 
-/** All of it happens or none. No write on any server changes meanwhile what it depends on. */
+/** A transaction. No other write, on any server, changes what it depends on meanwhile. */
 export interface Write {
   db: Db;
   /** Orders writes: later than that of every write before it. It is no date. */
@@ -67,7 +67,7 @@ async function runWrite(db: Db, ticks: Ticks, turn: number, { work }: Waiting): 
   return { result, announcements: announcements.flat(), disconnections };
 }
 
-/** A stamp only ever rises. Dates go back with the wall clock, and take those given since along. */
+/** Stamps only rise. If the wall clock was set back, the dates that it gave are corrected first. */
 async function startBatch(db: Db, count: number): Promise<{ ticks: Ticks; events: BusEvent[] }> {
   const now = Date.now();
   const ticks = await takeTicks(db, now, count);
@@ -95,7 +95,7 @@ function independentIn(batch: Waiting[]): Waiting[] {
   });
 }
 
-/** Runs writes, and undoes one that fails alone. Gives what to call after the commit. */
+/** Runs writes, and undoes only those that fail. Gives what to call after the commit. */
 async function runBatch(db: Db, bus: Bus, batch: Waiting[]): Promise<(() => void)[]> {
   const [{ ticks, events }, signedIn] = await together(
     startBatch(db, batch.length),

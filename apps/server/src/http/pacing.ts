@@ -2,8 +2,8 @@ import { pipeline, Transform, type Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const BYTES_IN_A_TURN = 512 * 1024;
-const SHORTEST_PAUSE_MS = 1;
-const LONGEST_PAUSE_MS = 20;
+const MIN_PAUSE_MS = 1;
+const MAX_PAUSE_MS = 20;
 
 /** A busy server still gives transfers a gigabit line between them, unless writes pile up. */
 const BYTES_PER_MS = 140_000;
@@ -13,7 +13,7 @@ const WRITES_PILING_UP = 16;
 /** The chunks of all transfers that wait for their turn, oldest first. */
 const waiting: { bytes: number; release(): void }[] = [];
 let room = BYTES_IN_A_TURN;
-let pauseMs = SHORTEST_PAUSE_MS;
+let pauseMs = MIN_PAUSE_MS;
 let pausing = false;
 let writesUnderWay = 0;
 
@@ -34,7 +34,7 @@ async function pause(): Promise<void> {
   await sleep(pauseMs);
   const sleptMs = performance.now() - pausedAt;
   const lateMs = Math.max(0, sleptMs - pauseMs);
-  pauseMs = Math.min(SHORTEST_PAUSE_MS + Math.floor(2 * lateMs) + writesUnderWay, LONGEST_PAUSE_MS);
+  pauseMs = Math.min(MIN_PAUSE_MS + Math.floor(2 * lateMs) + writesUnderWay, MAX_PAUSE_MS);
   pausing = false;
   const earned = writesUnderWay < WRITES_PILING_UP ? sleptMs * BYTES_PER_MS : 0;
   room = Math.min(Math.max(BYTES_IN_A_TURN, earned), MAX_BYTES_IN_A_TURN);

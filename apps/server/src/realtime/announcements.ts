@@ -1,4 +1,4 @@
-import type { CollectionName, Frame } from '@textbook/contract';
+import { groupBy, type CollectionName, type Frame } from '@textbook/contract';
 import { inBatches } from '../db/rows';
 import type { Db } from '../db/schema';
 import type { BusEvent } from './bus';
@@ -38,20 +38,16 @@ export async function markActivity(db: Db, all: Announcement[], stamp: string): 
   }
 }
 
-async function usersByRole(db: Db, groupIds: string[]): Promise<Map<string, string[]>> {
-  const users = new Map<string, string[]>();
-  if (groupIds.length === 0) return users;
+/** Keyed by the group's id followed by the role. */
+async function usersByRole(db: Db, groupIds: string[]): Promise<Map<string, { userId: string }[]>> {
+  if (groupIds.length === 0) return new Map();
   const memberships = await db
     .selectFrom('memberships')
     .select(['groupId', 'userId', 'teaches'])
     .where('groupId', 'in', groupIds)
     .where('active', '=', true)
     .execute();
-  for (const membership of memberships) {
-    const key = membership.groupId + roleOf(membership);
-    if (!users.get(key)?.push(membership.userId)) users.set(key, [membership.userId]);
-  }
-  return users;
+  return groupBy(memberships, (membership) => membership.groupId + roleOf(membership));
 }
 
 /** Names the users that each frame goes to. Equal frames become one event. */
@@ -63,8 +59,8 @@ export async function toEvents(db: Db, all: Announcement[]): Promise<BusEvent[]>
   for (const { to, frame } of all) {
     const key = JSON.stringify(frame);
     const event = events.get(key) ?? { frame, users: new Set() };
-    const users = 'userId' in to ? [to.userId] : (inGroups.get(to.groupId + to.role) ?? []);
-    for (const userId of users) event.users.add(userId);
+    const users = 'userId' in to ? [to] : (inGroups.get(to.groupId + to.role) ?? []);
+    for (const { userId } of users) event.users.add(userId);
     events.set(key, event);
   }
   return [...events.values()].map(({ frame, users }) => ({ to: [...users], frame }));

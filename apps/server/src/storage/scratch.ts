@@ -20,7 +20,7 @@ function isAbandoned(name: string): boolean {
   }
 }
 
-/** Another host's processes cannot be asked after, and a recreated container is another host. */
+/** Whether another host's process still runs is unknown, so its files go by their age. */
 async function clearOldFiles(folder: string): Promise<void> {
   for (const name of await readdir(folder)) {
     const path = join(folder, name);

@@ -1,4 +1,4 @@
-import type { CollectionName, Frame, RecordOf } from '@textbook/contract';
+import { groupBy, type CollectionName, type Frame, type RecordOf } from '@textbook/contract';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { inBatches, keyOf, primaryKeys, toStored, untyped, type AnyRow } from '../db/rows';
 import type { Row, Tables } from '../db/schema';
@@ -46,12 +46,10 @@ export function toAnnouncements<Name extends CollectionName>(
   const changed = sightings.filter(([, record]) => record.stamp === stamp);
   if (event) return changed.map(([to, record]) => ({ to, collection, frame: event(record) }));
 
-  const byAudience = new Map<string, { to: Audience; records: RecordOf<Name>[] }>();
-  for (const [to, record] of changed) {
-    const key = Object.values(to).join();
-    if (!byAudience.get(key)?.records.push(record)) byAudience.set(key, { to, records: [record] });
-  }
-  return [...byAudience.values()].map(({ to, records }) => {
+  const byAudience = groupBy(changed, ([to]) => Object.values(to).join());
+  return [...byAudience.values()].map((seen) => {
+    const [[to]] = seen;
+    const records = seen.map(([, record]) => record);
     const fits = JSON.stringify(records).length <= MAX_FRAME_CHARACTERS;
     const frame: Frame = fits ? { type: 'changed', changes: { [collection]: records } } : stale;
     return { to, collection, frame };

@@ -23,14 +23,14 @@ export interface Pack {
 export const PICTURE_BYTES_PER_PAGE = 30_000;
 /** Room for the packs' lists, and for the last picture to run over. */
 const USABLE_SHARE = 0.97;
-/** A pack is the work that a restart can lose, and the download that a bad connection can. */
+/** A restart, or a broken download, loses at most one pack. */
 const MAX_PACK_BYTES = 2_000_000;
 const MAX_PACK_PAGES = 100;
 /** Other books wait while one is cut. */
 const MAX_PACK_MS = 300_000;
 /** The budget of the longest book. A small file can show one dense picture on every page. */
 const MAX_BOOK_BYTES = DEFAULT_LIMITS.pages * PICTURE_BYTES_PER_PAGE;
-/** A picture's allowance goes by its area, as a share of the page, and this much for being one. */
+/** A picture's allowance goes by its area, as a share of the page, plus this much. */
 const MIN_WEIGHT = 0.01;
 
 type Wanted = Omit<Cut, 'allowance'>;
@@ -56,7 +56,7 @@ async function picturesAfter(
   return wanted;
 }
 
-/** The next pack of a book, if it needs one. A page that defeats its worker is left out. */
+/** The next pack of a book, if it needs one. A page that crashes its worker is left out. */
 export async function cutPack(
   index: IndexContent,
   before: PackProgress,

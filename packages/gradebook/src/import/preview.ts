@@ -58,7 +58,7 @@ export interface ImportPreview {
 const targetOf = (use: ColumnUse | undefined): string | undefined =>
   use && 'assessmentId' in use ? `${use.kind}/${use.assessmentId}` : undefined;
 
-/** An assessment's scores come from one column, so the column that had them lets them go. */
+/** An assessment's scores come from one column, so the column that had them is unassigned. */
 export function chooseColumn(
   choices: ImportChoices,
   column: number,
@@ -70,7 +70,7 @@ export function chooseColumn(
   return { ...choices, columns: { ...Object.fromEntries(kept), [column]: use } };
 }
 
-/** A student has one row, so the row that had them lets them go. */
+/** A student has one row, so the row that had them is unassigned. */
 export function chooseStudents(choices: ImportChoices, rows: ImportChoices['rows']): ImportChoices {
   const taken = new Set(Object.values(rows));
   const kept = Object.entries(choices.rows).map(([at, id]) => [at, taken.has(id) ? null : id]);

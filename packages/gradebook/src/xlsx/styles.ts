@@ -64,9 +64,6 @@ export const STYLE_INDEXES = Object.fromEntries(
   Object.keys(STYLES).map((name, index) => [name, index]),
 ) as Record<StyleName, number>;
 
-export const formatOf = (name: StyleName, codes: MarkCodes): string | undefined =>
-  (STYLES[name] as CellStyle).format?.(codes);
-
 function cellFormat({ format, bold, shaded, text, align }: CellStyle, index: number): string {
   const attributes =
     `numFmtId="${format ? FIRST_FORMAT_ID + index : 0}" fontId="${bold ? 1 : 0}" fillId="${shaded ? 2 : 0}" borderId="${shaded ? 1 : 0}" xfId="0"` +

@@ -55,7 +55,7 @@ export async function copySchool(from: School, to: School): Promise<void> {
       await from.db.transaction().execute((source) => copyTables(source, target));
     });
   } catch (error) {
-    // A commit can succeed unheard, and then its files must stay.
+    // A commit can succeed though its reply is lost, and then its files must stay.
     await requireEmpty(to.db)
       .then(() => Promise.all(added.map((key) => to.files.remove(key))))
       .catch(() => undefined);

@@ -1,16 +1,19 @@
 import { sql } from 'kysely';
-import { primaryKeys, toStored, type AnyRow, type KeyedTable as Table } from '../../db/rows';
+import {
+  MAX_BATCH_ROWS,
+  primaryKeys,
+  toStored,
+  type AnyRow,
+  type KeyedTable as Table,
+} from '../../db/rows';
 import type { Db } from '../../db/schema';
-
-/** Well under both databases' limit of about 32,000 values in a statement. */
-const ROWS_AT_ONCE = 500;
 
 async function* batchesOf(db: Db, table: Table): AsyncGenerator<AnyRow[]> {
   const key: string[] = primaryKeys[table];
   const columns = sql.join(key.map((column) => sql.ref(column)));
   for (let rest = sql``; ;) {
     const { rows } = await sql<AnyRow>`
-      select * from ${sql.table(table)} ${rest} order by ${columns} limit ${ROWS_AT_ONCE}
+      select * from ${sql.table(table)} ${rest} order by ${columns} limit ${MAX_BATCH_ROWS}
     `.execute(db);
     const last = rows.at(-1);
     if (!last) return;

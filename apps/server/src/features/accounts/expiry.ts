@@ -4,7 +4,7 @@ import { DAY, MINUTE, now } from '../../time';
 // A clock that jumps a year ahead would find every sign-in expired. So after a jump, sign-ins are
 // judged by the last trusted time, until the clock is corrected or has held for some days.
 
-/** How long a sign-in lasts unused: past a summer holiday. */
+/** How long a sign-in lasts unused. It must outlast a summer holiday. */
 export const SESSION_MS = 180 * DAY;
 
 export const SWEEP_INTERVAL_MS = 10 * MINUTE;

@@ -18,7 +18,7 @@ function heldParts({ request }: Exchange): string[] {
   return request.cookies[COOKIE]?.split('.') ?? [];
 }
 
-/** Tells nobody whose it is, and ends with the password that earned it. */
+/** It does not reveal the account, and stops matching when the password changes. */
 function tagOf({ signer }: Exchange, deviceId: string, { passwordHash }: Account): string {
   return signer.mac(`device ${deviceId} ${passwordHash}`).slice(0, PART_LENGTH);
 }

@@ -1,4 +1,5 @@
 import {
+  compareText,
   completeMark,
   errors,
   isInRegister,
@@ -15,14 +16,12 @@ import { findAccess, memberOf, members, toGroup } from '../groups';
 import { liveAssessment } from './assessments';
 import { assessments, findGrade, grades, toGrade } from './collections';
 
-const byText = (a = '', b = ''): number => (a < b ? -1 : Number(a > b));
-
 export const getGradebook: Handlers['getGradebook'] = async ({ db, viewer, params }) => {
   const access = await memberOf(db, viewer.id, params.id);
   const columns = await assessments.readAll(db, access);
   const students = (await members.readAll(db, access))
     .filter(isInRegister)
-    .sort((a, b) => byText(a.joinedAt, b.joinedAt))
+    .sort((a, b) => compareText(a.joinedAt ?? '', b.joinedAt ?? ''))
     .map(({ userId, displayName, email = '', registerName = null, ...member }) => {
       return { id: userId, displayName, email, registerName, ...termDetails.parse(member) };
     });
@@ -32,7 +31,7 @@ export const getGradebook: Handlers['getGradebook'] = async ({ db, viewer, param
     group: toGroup(access),
     schoolName: (await teacher.executeTakeFirstOrThrow()).schoolName || undefined,
     students,
-    assessments: columns.sort((a, b) => byText(a.date, b.date) || byText(a.id, b.id)),
+    assessments: columns.sort((a, b) => compareText(a.date, b.date) || compareText(a.id, b.id)),
     grades: (await grades.readAll(db, access)).filter(
       ({ studentId, assessmentId }) => listed.has(studentId) && listed.has(assessmentId),
     ),

@@ -3,15 +3,7 @@ import { noGrading, sameCategoryIn, type Grading } from '@textbook/contract';
 import type { Write } from '../../db/writer';
 import type { Handlers } from '../../http/handler';
 import { refuse } from '../../refusal';
-import {
-  forTeacher,
-  groups,
-  members,
-  requireOpen,
-  selectMembers,
-  teacherOf,
-  toGroup,
-} from '../groups';
+import { forTeacher, groups, members, requireOpen, memberRow, teacherOf, toGroup } from '../groups';
 import { assessments } from './collections';
 
 interface GradedGroup {
@@ -91,9 +83,6 @@ export const updateTermDetails: Handlers['updateTermDetails'] = ({
   transact(async (write) => {
     const { id: groupId, studentId: userId } = params;
     requireOpen(await teacherOf(write.db, viewer.id, groupId));
-    const student = selectMembers(write.db)
-      .where('groupId', '=', groupId)
-      .where('userId', '=', userId);
-    const row = (await student.executeTakeFirst()) ?? refuse('notFound');
+    const row = await memberRow(write.db, groupId, userId);
     return forTeacher({ ...row, ...(await members.update(write, row, body)) });
   });

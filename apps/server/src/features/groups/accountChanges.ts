@@ -2,7 +2,7 @@ import { selectMarks } from '../../db/marks';
 import type { Db } from '../../db/schema';
 import type { Write } from '../../db/writer';
 import { refuse } from '../../refusal';
-import { groups, listAccess, members, selectMembers } from './collections';
+import { groups, listAccess, memberRow, members, selectMembers } from './collections';
 import { acceptName, changeMembership, MAY_RENAME, noTermDetails } from './memberships';
 
 /** Members and groups show the user's name, so their records change with it. */
@@ -30,7 +30,7 @@ export async function dismissClasses(write: Write, teacherId: string): Promise<s
 }
 
 /** Nobody can reach the group again, so its register goes. */
-async function closeGroup(write: Write, groupId: string): Promise<void> {
+async function endGroup(write: Write, groupId: string): Promise<void> {
   if (await presentIn(write.db, groupId).limit(1).executeTakeFirst()) refuse('stillTeaching');
   await groups.update(write, { id: groupId }, { joinCode: null, grading: null });
   await members.updateAll(write, { groupId }, noTermDetails);
@@ -41,11 +41,10 @@ async function closeGroup(write: Write, groupId: string): Promise<void> {
 export async function withdrawFromGroups(write: Write, userId: string): Promise<void> {
   for (const { groupId, teaches } of await listAccess(write.db, { userId })) {
     if (teaches) {
-      await closeGroup(write, groupId);
+      await endGroup(write, groupId);
       continue;
     }
-    const own = selectMembers(write.db).where('groupId', '=', groupId).where('userId', '=', userId);
-    const membership = await own.executeTakeFirstOrThrow();
+    const membership = await memberRow(write.db, groupId, userId);
     const marks = selectMarks(write.db).select('studentId').where('groupId', '=', groupId);
     const marked = await marks.where('studentId', '=', userId).limit(1).executeTakeFirst();
     const change = marked

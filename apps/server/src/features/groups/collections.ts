@@ -1,6 +1,7 @@
 import type { Group, Member } from '@textbook/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Db, Row, Tables } from '../../db/schema';
+import { refuse } from '../../refusal';
 import { derivedCollection, type Scope } from '../../sync/derivedCollection';
 import { groupCollection } from '../../sync/groupCollection';
 import { later } from '../../time';
@@ -85,6 +86,11 @@ export function selectMemberships(db: Db): MemberQuery {
 /** Everyone who is or was in a group, its teacher aside. */
 export const selectMembers = (db: Db): MemberQuery =>
   selectMemberships(db).where('teaches', '=', false);
+
+export async function memberRow(db: Db, groupId: string, userId: string): Promise<MemberRow> {
+  const member = selectMembers(db).where('groupId', '=', groupId).where('userId', '=', userId);
+  return (await member.executeTakeFirst()) ?? refuse('notFound');
+}
 
 function forClassmates({ groupId, userId, displayName, taught, nameStamp }: MemberRow): Member {
   return {

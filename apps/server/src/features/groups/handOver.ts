@@ -9,7 +9,7 @@ import { acceptName, addMembership, announceAccess, changeMembership } from './m
 
 type Taught = Pick<Row<'groups'>, 'id' | 'teacherId'>;
 
-/** The two change places. Both then see the group's records otherwise, so both fetch them again. */
+/** The two swap roles. Each then sees other records of the group, and must fetch it again. */
 async function changeTeacher(write: Write, group: Taught, colleagueId: string): Promise<void> {
   const { stamp } = write;
   const groupId = group.id;
@@ -35,7 +35,7 @@ async function changeTeacher(write: Write, group: Taught, colleagueId: string): 
 export const handOverGroup: Handlers['handOverGroup'] = ({ transact, viewer, params, body }) =>
   transact(async (write) => {
     const access = await memberOf(write.db, viewer.id, params.id);
-    // A retry finds it done.
+    // This is a retry of a hand-over that succeeded.
     if (access.teacherId === body.userId && (access.teaches || access.taught))
       return toGroup(access);
     requireTeacher(access);

@@ -13,7 +13,7 @@ export {
 } from './access';
 export { dismissClasses, renameInGroups, withdrawFromGroups } from './accountChanges';
 export { addGroup } from './groups';
-export { forTeacher, groups, listAccess, members, selectMembers, toGroup } from './collections';
+export { forTeacher, groups, listAccess, memberRow, members, toGroup } from './collections';
 export { replaceTeacher } from './handOver';
 
 export const groupHandlers = {

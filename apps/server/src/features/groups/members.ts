@@ -11,7 +11,7 @@ import { findAccess, memberOf, requireOpen, teacherOf } from './access';
 import {
   forTeacher,
   members,
-  selectMembers,
+  memberRow,
   selectMemberships,
   toGroup,
   type MemberRow,
@@ -74,9 +74,7 @@ async function pupilOf(
   { viewer, params }: Context<'updateMember' | 'removeMember'>,
 ): Promise<MemberRow> {
   await teacherOf(db, viewer.id, params.id);
-  const inGroup = selectMembers(db).where('groupId', '=', params.id);
-  const pupil = await inGroup.where('userId', '=', params.userId).executeTakeFirst();
-  return pupil ?? refuse('notFound');
+  return memberRow(db, params.id, params.userId);
 }
 
 export const updateMember: Handlers['updateMember'] = (context) =>

@@ -29,7 +29,7 @@ async function profileName(db: Db, userId: string): Promise<string> {
   return (await user.executeTakeFirstOrThrow()).displayName;
 }
 
-/** Gives the groups that match the user's present name. Classmates hear only of a real change. */
+/** Copies the user's present name to the memberships that match `where`, if it differs. */
 export async function acceptName(
   write: Write,
   userId: string,

@@ -1,4 +1,5 @@
 import type { Material } from '@textbook/contract';
+import { sql } from 'kysely';
 import type { Db, Row } from '../../db/schema';
 import { refuse } from '../../refusal';
 import { derivedCollection, type Scope } from '../../sync/derivedCollection';
@@ -15,13 +16,16 @@ interface MaterialView {
   userId: string;
   row: Row<'materials'>;
   shares: ViewerShare[];
-  /** Set if the material was once theirs. */
+  /** When the material passed from them to a colleague, if it has. */
   passedOnStamp?: string;
 }
 
 /** Each material with each user who can or once could see it. */
 export async function viewMaterials(db: Db, { userId, id }: Scope): Promise<MaterialView[]> {
-  let owned = db.selectFrom('materials').selectAll();
+  let owned = db
+    .selectFrom('materials')
+    .selectAll()
+    .select(['ownerId as userId', sql<string>`''`.as('passedOnStamp')]);
   let passedOn = db
     .selectFrom('formerOwners')
     .innerJoin('materials', 'materials.id', 'materialId')
@@ -51,10 +55,7 @@ export async function viewMaterials(db: Db, { userId, id }: Scope): Promise<Mate
   }
 
   const views = new Map<string, MaterialView>();
-  for (const row of await owned.execute()) {
-    views.set(row.ownerId + row.id, { userId: row.ownerId, row, shares: [] });
-  }
-  for (const { passedOnStamp, ...row } of await passedOn.execute()) {
+  for (const { passedOnStamp, ...row } of await owned.unionAll(passedOn).execute()) {
     views.set(row.userId + row.id, { userId: row.userId, row, shares: [], passedOnStamp });
   }
   for (const row of await shared.execute()) {

@@ -1,48 +1,53 @@
-import type { Db } from '../../db/schema';
+import type { SelectQueryBuilder } from 'kysely';
+import { attachedIds, attaches } from '../../db/attachments';
+import type { Db, Tables } from '../../db/schema';
 import type { Write } from '../../db/writer';
 import { materials } from './collection';
 
 // A material is its uploader's for as long as she teaches with it. When only her colleagues do,
 // as after a hand-over, it becomes theirs, so that she cannot take it from their classes.
 
-interface Use {
-  materialId: string;
-  groupId: string;
-  teacherId: string;
-}
-
-/** Groups have a material if it is shared with them, or waits for them in a scheduled post. */
-async function usesOf(db: Db, scope: { groupId: string } | { materialId: string }): Promise<Use[]> {
-  const shared = await db
-    .selectFrom('shares')
-    .innerJoin('groups', 'groups.id', 'groupId')
-    .select(['materialId', 'groupId', 'teacherId'])
-    .where((eb) => eb.and({ ...scope, deleted: false }))
-    .where('joinCode', 'is not', null)
-    .orderBy('firstSharedStamp')
-    .execute();
-  const scheduled = await db
-    .selectFrom('posts')
-    .innerJoin('groups', 'groups.id', 'groupId')
-    .select(['materialIds', 'quote', 'groupId', 'teacherId'])
-    .where('scheduledFor', 'is not', null)
-    .where('deleted', '=', false)
-    .where('joinCode', 'is not', null)
-    .execute();
-  const waiting = scheduled.flatMap(({ materialIds, quote, ...group }) =>
-    materialIds.concat(quote?.materialId ?? []).map((materialId) => ({ materialId, ...group })),
-  );
-  const inScope = (use: Use): boolean =>
-    'groupId' in scope ? use.groupId === scope.groupId : use.materialId === scope.materialId;
-  return [...shared, ...waiting.filter(inScope)];
-}
+/** A group has a material if it is shared with it, or waits for it in one of these. */
+const scheduledPosts = (db: Db): SelectQueryBuilder<Tables, 'posts', object> =>
+  db.selectFrom('posts').where('scheduledFor', 'is not', null).where('deleted', '=', false);
 
 /** Those of a group's materials that this user owns. */
 export async function materialIdsOf(db: Db, groupId: string, ownerId: string): Promise<string[]> {
-  const used = new Set((await usesOf(db, { groupId })).map(({ materialId }) => materialId));
+  const scheduled = await scheduledPosts(db)
+    .select(['materialIds', 'quote'])
+    .where('groupId', '=', groupId)
+    .execute();
+  const shared = await db
+    .selectFrom('shares')
+    .select('materialId')
+    .where((eb) => eb.and({ groupId, deleted: false }))
+    .execute();
+  const used = new Set([
+    ...shared.map(({ materialId }) => materialId),
+    ...scheduled.flatMap(attachedIds),
+  ]);
   const owned = db.selectFrom('materials').select('id').where('ownerId', '=', ownerId);
   const rows = await owned.where('deleted', '=', false).execute();
   return rows.map(({ id }) => id).filter((id) => used.has(id));
+}
+
+/** The teachers whose groups have a material, earliest first. An ended group has no join code. */
+async function teachersWith(db: Db, materialId: string): Promise<string[]> {
+  const shared = await db
+    .selectFrom('shares')
+    .innerJoin('groups', 'groups.id', 'groupId')
+    .select('teacherId')
+    .where((eb) => eb.and({ materialId, deleted: false }))
+    .where('joinCode', 'is not', null)
+    .orderBy('firstSharedStamp')
+    .execute();
+  const scheduled = await scheduledPosts(db)
+    .innerJoin('groups', 'groups.id', 'groupId')
+    .select('teacherId')
+    .where(attaches(materialId))
+    .where('joinCode', 'is not', null)
+    .execute();
+  return [...shared, ...scheduled].map(({ teacherId }) => teacherId);
 }
 
 /**
@@ -57,7 +62,7 @@ export async function passOn(
   const { db, stamp } = write;
   const owner = db.selectFrom('materials').select('ownerId').where('id', '=', materialId);
   const { ownerId } = await owner.executeTakeFirstOrThrow();
-  const teacherIds = (await usesOf(db, { materialId })).map(({ teacherId }) => teacherId);
+  const teacherIds = await teachersWith(db, materialId);
   const heirId = teacherIds.find((id) => id !== ownerId);
   if (!heirId || (!leaving && teacherIds.includes(ownerId))) return false;
 

@@ -100,7 +100,7 @@ async function saveTo(
   await pipeline(measured, createWriteStream(path, FLUSHED_AS_IT_COMES));
   if (sizeBytes > maxUploadBytes) refuse('fileTooLarge');
   if (sizeBytes > freeBytes) refuse('storageQuota');
-  // Asked again, since other uploads may have taken the same room.
+  // Checked again, since other uploads may have taken the same room.
   if (sizeBytes > room || (await roomBeside(path)) < 0)
     throw new Outage('serverFull', 'The disk is nearly full');
   return { sizeBytes, sha256: hash.digest('hex') };

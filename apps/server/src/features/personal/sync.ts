@@ -1,4 +1,4 @@
-import type { PersonalCollection, RecordOf } from '@textbook/contract';
+import { groupBy, type PersonalCollection, type RecordOf } from '@textbook/contract';
 import { PageLimit } from '../../db/paging';
 import { together } from '../../db/pipeline';
 import { countRows } from '../../db/rows';
@@ -21,11 +21,8 @@ const MAX_CHARACTERS_PER_WRITE = 150_000;
 
 /** A batch can be megabytes. Saved in parts, it holds up no other write for long. */
 function* inParts<Item extends { id: string }>(batch: Item[]): Generator<Edits<Item>> {
-  const all: Edits<Item> = new Map();
-  for (const edit of batch) if (!all.get(edit.id)?.push(edit)) all.set(edit.id, [edit]);
-
   let [part, size]: [Edits<Item>, number] = [new Map(), 0];
-  for (const [id, edits] of all) {
+  for (const [id, edits] of groupBy(batch, (edit) => edit.id)) {
     part.set(id, edits);
     size += JSON.stringify(edits).length;
     if (size < MAX_CHARACTERS_PER_WRITE) continue;
@@ -72,7 +69,7 @@ async function saveEdits<Name extends PersonalCollection>(
   return [...held.values()];
 }
 
-/** The route has no cursor, so a page ends with a whole write, and `since` leads on. */
+/** The route has no cursor, so a page ends between two stamps, and the next starts at `since`. */
 async function readChanges<Name extends PersonalCollection>(
   name: Name,
   { db, viewer, body: { since } }: SyncContext,

@@ -18,7 +18,7 @@ const GUESSES = {
   teacherCode: 50,
 };
 
-/** Times as many for one account from all addresses, so that no one address can lock it. */
+/** An account gets this many times as many from all addresses, so that one cannot lock it. */
 const FROM_ALL_ADDRESSES = 10;
 
 /**
@@ -67,7 +67,7 @@ async function addOne(db: Db, keys: string[]): Promise<number[]> {
   return rows.map(({ count }) => count);
 }
 
-/** Refuses someone who is out of guesses. Outside a write, it only saves the work of one more. */
+/** Refuses someone who is out of guesses. Only inside a write is the answer final. */
 export async function checkGuesses(db: Db, guesser: Guesser): Promise<void> {
   const keys = keysOf(guesser);
   const open = db

@@ -50,7 +50,7 @@ export function requireLive(post: Row<'posts'>): Row<'posts'> {
   return post.deleted ? refuse('postDeleted') : post;
 }
 
-/** A deleted comment's row keeps its text for a while, and this is all that holds it back. */
+/** A deleted comment's row keeps its text for a while. Only this keeps it from being served. */
 export function toComment(row: Row<'comments'>): Comment {
   return {
     id: row.id,

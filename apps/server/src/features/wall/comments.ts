@@ -20,7 +20,7 @@ function checkMayComment(post: Row<'posts'>, standing: Standing): void {
   requireLive(post);
   requireOpen(standing);
   if (standing.muted) refuse('muted');
-  // The teacher can still have the last word.
+  // The teacher may comment on a closed post.
   if (post.scheduledFor || (post.commentsClosed && !standing.teaches)) refuse('commentsClosed');
 }
 
@@ -110,7 +110,7 @@ async function saveComment(
 
 export const addComment: Handlers['addComment'] = (context) => {
   const { transact, viewer, body } = context;
-  // A class that comments at once is saved at once.
+  // With these keys, comments from different people are saved side by side.
   const keys = body.id ? [viewer.id, body.id] : [viewer.id];
   return transact((write) => saveComment(write, context), { keys });
 };

@@ -10,7 +10,7 @@ export const completions = groupCollection({
   views: { teacher: (row) => row },
 });
 
-/** One who has been removed counts too, since a tick may have waited offline, and they may return. */
+/** Copies ticks for the teacher. A removed member's count too, since they may be let back. */
 async function followTicks(write: Write, userId: string, ticks: Tick[]): Promise<void> {
   const unticked = new Map(ticks.map(({ id, deleted }) => [id, deleted]));
   const known = await write.db

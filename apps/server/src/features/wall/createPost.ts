@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Body, Material } from '@textbook/contract';
+import { attachedIds } from '../../db/attachments';
 import { countRows } from '../../db/rows';
 import type { Db, Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
@@ -12,7 +13,7 @@ import { teacherOf, teacherOfAll } from '../groups';
 import { usableMaterial } from '../library';
 import { posts, toCountedPost } from './collections';
 import { addToGradebook, dueIn } from './gradedPosts';
-import { attachedIds, postAppeared, shareAttachments } from './publishing';
+import { postAppeared, shareAttachments } from './publishing';
 
 type Draft = Required<Body<'createPost'>>;
 

@@ -1,4 +1,5 @@
 import { editSet, maxCount } from '@textbook/contract';
+import { attachedIds } from '../../db/attachments';
 import type { Db, Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
 import type { Context, Handlers } from '../../http/handler';
@@ -11,9 +12,9 @@ import { posts, requireLive, toCountedPost } from './collections';
 import { removePost } from './erasure';
 import { dueIn, followInGradebook } from './gradedPosts';
 import { takeBack } from './materialPosts';
-import { attachedIds, publish } from './publishing';
+import { publish } from './publishing';
 
-/** The post's live copies on the viewer's other walls, if the scope takes them in. */
+/** The post's live copies on the viewer's other walls, if the request's `scope` is `all`. */
 async function otherCopies(
   db: Db,
   post: Row<'posts'>,
@@ -71,14 +72,18 @@ async function edit(
   return post;
 }
 
+async function taughtPost(
+  db: Db,
+  { viewer, params }: Context<'updatePost' | 'deletePost'>,
+): ReturnType<typeof posts.find> {
+  const found = await posts.find(db, viewer.id, params.id);
+  requireTeacher(found.standing);
+  return found;
+}
+
 export const updatePost: Handlers['updatePost'] = (context) =>
   context.transact(async (write) => {
-    const { row: post, standing } = await posts.find(
-      write.db,
-      context.viewer.id,
-      context.params.id,
-    );
-    requireTeacher(standing);
+    const { row: post, standing } = await taughtPost(write.db, context);
     requireOpen(standing);
     const copies = await otherCopies(write.db, requireLive(post), context, { archivedToo: false });
     const edited = [];
@@ -89,12 +94,7 @@ export const updatePost: Handlers['updatePost'] = (context) =>
 /** Taking something down is possible even in an archived group. */
 export const deletePost: Handlers['deletePost'] = (context) =>
   context.transact(async (write) => {
-    const { row: post, standing } = await posts.find(
-      write.db,
-      context.viewer.id,
-      context.params.id,
-    );
-    requireTeacher(standing);
+    const { row: post } = await taughtPost(write.db, context);
     const copies = await otherCopies(write.db, post, context, { archivedToo: true });
     for (const copy of post.deleted ? copies : [post, ...copies]) {
       if (copy.scheduledFor === null) await keepShares(write, attachedIds(copy), copy.groupId);

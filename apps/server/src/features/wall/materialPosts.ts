@@ -1,21 +1,20 @@
-import { sql } from 'kysely';
+import { attaches } from '../../db/attachments';
 import type { Db, Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
 import { sharedGroupIds, unshareUnlessKept } from '../library';
 import { posts } from './collections';
 import { removePost } from './erasure';
-import { attachedIds, withoutMaterials } from './publishing';
+import { withoutMaterials } from './publishing';
 
 /** The posts on a wall that attach or quote a material. */
 function postsWith(db: Db, materialId: string, groupId: string): Promise<Row<'posts'>[]> {
-  const ids = sql<string>`cast("materialIds" as text) || coalesce(cast(quote as text), '')`;
   return db
     .selectFrom('posts')
     .selectAll()
     .where('groupId', '=', groupId)
     .where('deleted', '=', false)
     .where('scheduledFor', 'is', null)
-    .where(ids, 'like', `%${materialId}%`)
+    .where(attaches(materialId))
     .execute();
 }
 
@@ -55,11 +54,9 @@ export async function detachFromScheduledPosts(
     .select(['posts.id', 'materialIds', 'quote'])
     .where('teacherId', '=', ownerId)
     .where('scheduledFor', 'is not', null)
+    .where(attaches(id))
     .execute();
-  for (const post of scheduled) {
-    if (attachedIds(post).includes(id))
-      await posts.update(write, post, withoutMaterials(post, [id]));
-  }
+  for (const post of scheduled) await posts.update(write, post, withoutMaterials(post, [id]));
 }
 
 /** For an attachment that a post has lost. The group keeps it if it was also shared another way. */

@@ -1,15 +1,11 @@
 import type { Frame, Post } from '@textbook/contract';
+import { attachedIds, type Attaching } from '../../db/attachments';
 import type { Row } from '../../db/schema';
 import type { Write } from '../../db/writer';
 import type { Services } from '../../services';
 import { now } from '../../time';
 import { share } from '../library';
 import { posts } from './collections';
-
-type Attaching = Pick<Row<'posts'>, 'materialIds' | 'quote'>;
-
-export const attachedIds = ({ materialIds, quote }: Attaching): string[] =>
-  quote ? [...materialIds, quote.materialId] : materialIds;
 
 export const postAppeared = (post: Post): Frame => ({ type: 'post.new', post });
 
@@ -46,7 +42,7 @@ export async function publish(write: Write, scheduled: Row<'posts'>): Promise<Ro
 }
 
 /**
- * Each gets a write of its own, for its own place on the wall. Any server may do it, but once.
+ * Each post gets a write of its own, and so its own date. Of several servers, only one posts it.
  * Those of an archived group wait until it is restored.
  */
 export async function publishDuePosts({ db, transact }: Services): Promise<void> {
