@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { join } from 'node:path';
 import { collectionNames } from '@textbook/contract';
-import { startTestServer } from '@textbook/server/testing';
-import { expect, onTestFinished, test } from 'vitest';
-import { admin, newStorage, onSqlite } from '../../server/src/admin/testing/schools';
+import { expect, test } from 'vitest';
 import { defineLocal } from './localValues';
 import { selectGroupIsWhole } from './records/wholeness';
+import { backUp, serve } from './testing/restoredServer';
 import { classWithPost, newNote, signedInDevice } from './testing/testDevice';
 
 const drafts = defineLocal<string>('drafts');
@@ -17,12 +15,6 @@ const texts = (phone) =>
     .sort();
 const contents = (phone) => collectionNames.map((name) => new Set(phone.records(name)));
 
-async function serve(settings = {}) {
-  const server = await startTestServer(settings);
-  onTestFinished(() => server.close());
-  return server;
-}
-
 /** Ana's phone has seen a day that the restored server knows nothing of. */
 async function phoneAheadOfServer(beforeRestore?) {
   const server = await serve();
@@ -30,8 +22,7 @@ async function phoneAheadOfServer(beforeRestore?) {
   const [edited, unsent] = [newNote('Before'), newNote('Before')];
   await phone.account.save('annotations', edited, unsent);
   await phone.settled();
-  const backup = join((await newStorage(onSqlite)).dataDir, 'backup');
-  await admin(server.settings, 'backup', backup);
+  const restore = await backUp(server);
 
   await teacher.call('updatePost', { params: { id: post.id }, body: { body: 'Read chapter 4' } });
   await teacher.post(group, 'A later post');
@@ -45,10 +36,7 @@ async function phoneAheadOfServer(beforeRestore?) {
   await phone.account.local.set(drafts, post.id, 'And the');
   await beforeRestore?.(phone);
 
-  await server.stop();
-  const storage = await newStorage();
-  await admin(storage, 'restore', backup);
-  const { url } = await serve({ ...storage, port: server.settings.port });
+  const { url } = await restore();
   phone.setOnline(true);
   await expect.poll(() => phone.account).toBeNull();
   return { phone, ana, url, edited };
@@ -91,13 +79,9 @@ test('after a restore an archived group that was held is fetched again', async (
   const { phone, teacher, group, ana } = await classWithPost(server.url);
   const archive = { params: { id: group.id }, body: { archived: true } };
   await teacher.call('updateGroup', archive);
-  const backup = join((await newStorage(onSqlite)).dataDir, 'backup');
-  await admin(server.settings, 'backup', backup);
+  const restore = await backUp(server);
 
-  await server.stop();
-  const storage = await newStorage();
-  await admin(storage, 'restore', backup);
-  await serve({ ...storage, port: server.settings.port });
+  await restore();
   await expect.poll(() => phone.account).toBeNull();
   phone.network.fate = (request) => (request.includes('/contents') ? 'loseRequest' : 'deliver');
   await phone.signIn(ana);
@@ -141,8 +125,7 @@ test('the latest version is given back, though another device gave an older one 
   const note = newNote('First');
   await phone.account.save('annotations', note);
   await phone.settled();
-  const backup = join((await newStorage(onSqlite)).dataDir, 'backup');
-  await admin(server.settings, 'backup', backup);
+  const restore = await backUp(server);
 
   await phone.account.save('annotations', { ...note, text: 'Second' });
   await phone.settled();
@@ -153,10 +136,7 @@ test('the latest version is given back, though another device gave an older one 
   phone.setOnline(false);
   await phone.account.save('annotations', newNote('Unsent'));
 
-  await server.stop();
-  const storage = await newStorage();
-  await admin(storage, 'restore', backup);
-  await serve({ ...storage, port: server.settings.port });
+  await restore();
   for (const each of [tablet, phone]) {
     each.setOnline(true);
     await expect.poll(() => each.account).toBeNull();

@@ -7,7 +7,7 @@ type PatchRoute = {
 }[RouteName];
 
 /** The edit that turns each of several versions of a record into `wanted`. */
-export function editFrom<Values extends object>(versions: Values[], wanted: Values): object {
+function editFrom<Values extends object>(versions: Values[], wanted: Values): object {
   const edit: Record<string, unknown> = {};
   for (const version of versions) {
     for (const [field, change] of Object.entries(editBetween(version, wanted))) {

@@ -30,7 +30,7 @@ export { FEW_HITS, suggestAmong } from './search/suggest';
 export { chapterOf, chapters, findPage, printedLabel, printedNumber } from './navigation';
 
 // The same matching for plain strings, such as notes and wall posts
-export type { TextRange } from './text/characters';
+export { overlaps, type TextRange } from './text/characters';
 export { foldQuery } from './text/fold';
 export { findInText, type MatchOptions } from './text/match';
 export { SimilarTexts } from './search/similar';

@@ -1,29 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { join } from 'node:path';
-import { signIn, signUp, startTestServer } from '@textbook/server/testing';
-import { expect, onTestFinished, test } from 'vitest';
-import { admin, newStorage, onSqlite } from '../../../server/src/admin/testing/schools';
+import { signIn, signUp } from '@textbook/server/testing';
+import { expect, test } from 'vitest';
+import { backUp, serve } from '../testing/restoredServer';
 import { classWithQuiz, signedInDevice } from '../testing/testDevice';
 import { putMarksBack, selectLostSheets, selectPutBackObstacle } from './recovery';
 import { lostMarks } from './sheets';
 
 const essay = { kind: 'homework', title: 'Essay', date: '2027-01-08', maxScore: 10 };
 
-async function serve(settings = {}) {
-  const server = await startTestServer(settings);
-  onTestFinished(() => server.close());
-  return server;
-}
-
-/** Gives the function that takes the school back to this moment. */
-async function backUp(server) {
-  const backup = join((await newStorage(onSqlite)).dataDir, 'backup');
-  await admin(server.settings, 'backup', backup);
+/** Gives the function that restores this moment, and signs the teacher in again. */
+async function backUpSchool(server) {
+  const restore = await backUp(server);
   return async (phone, teacher) => {
-    await server.stop();
-    const storage = await newStorage();
-    await admin(storage, 'restore', backup);
-    const { url } = await serve({ ...storage, port: server.settings.port });
+    const { url } = await restore();
     phone.setOnline(true);
     await expect.poll(() => phone.account).toBeNull();
     return signIn(url, teacher);
@@ -65,7 +54,7 @@ test('marks that a restore undid, sent or queued, are listed and can be put back
   const { teacher, students, group, quiz, putGrade } = await classWithQuiz(server.url);
   const [ana, ben] = students;
   await putGrade({ score: 12 });
-  const restore = await backUp(server);
+  const restore = await backUpSchool(server);
 
   await teacher.call('updateAssessment', { params: quiz, body: { maxScore: 30 } });
   const added = await teacher.call('createAssessment', { params: group, body: essay });
@@ -100,7 +89,7 @@ test('a mark that is in the backup, or was changed since, is not lost; one with 
   const { teacher, students, group, quiz, putGrade } = await classWithQuiz(server.url);
   const [, ben] = students;
   await putGrade({ score: 12 });
-  const restore = await backUp(server);
+  const restore = await backUpSchool(server);
 
   const cai = await signUp(server.url, 'student', { displayName: 'Cai' });
   const newGroup = await teacher.createGroup({ name: 'Botany' });

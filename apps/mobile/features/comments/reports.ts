@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { Comment, Report } from '@textbook/contract';
+import { compareText, groupBy, type Comment, type Report } from '@textbook/contract';
 import { defineLocal, selectAllRecords, type Account, type AccountState } from '@/data';
 
 /** By comment: that the user reported it. The server tells nobody but the teacher. */
@@ -24,11 +24,8 @@ export type Reports = [Report, ...Report[]];
 export const selectReports = createSelector(
   [(state: AccountState) => selectAllRecords(state, 'reports')],
   (reports): ReadonlyMap<string, Reports> => {
-    const byComment = new Map<string, Reports>();
-    for (const report of [...reports].sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1))) {
-      if (!byComment.get(report.commentId)?.push(report)) byComment.set(report.commentId, [report]);
-    }
-    return byComment;
+    const newestFirst = [...reports].sort((a, b) => compareText(b.createdAt, a.createdAt));
+    return groupBy(newestFirst, ({ commentId }) => commentId);
   },
 );
 

@@ -1,10 +1,7 @@
-import type { Message } from '@textbook/contract';
+import { compareText, type Message } from '@textbook/contract';
 
-/** Timestamps compare as text, which is far quicker than `localeCompare`. */
-export function oldestFirst(a: Message, b: Message): number {
-  if (a.createdAt !== b.createdAt) return a.createdAt < b.createdAt ? -1 : 1;
-  return a.stamp < b.stamp ? -1 : Number(a.stamp > b.stamp);
-}
+export const oldestFirst = (a: Message, b: Message): number =>
+  compareText(a.createdAt, b.createdAt) || compareText(a.stamp, b.stamp);
 
 export interface Digest {
   last: Message | undefined;

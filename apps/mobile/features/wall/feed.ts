@@ -1,4 +1,4 @@
-import type { Group, Post } from '@textbook/contract';
+import { compareText, type Group, type Post } from '@textbook/contract';
 
 export interface Feed {
   /** What is on the wall, newest first. */
@@ -8,13 +8,11 @@ export interface Feed {
   scheduled: Post[];
 }
 
-const compare = (a: string, b: string): number => (a < b ? -1 : Number(a > b));
-
 type Dated = Pick<Post, 'id' | 'createdAt'>;
 
 /** Ids break ties, so that every device shows one order. */
 export const newestFirst = (a: Dated, b: Dated): number =>
-  compare(b.createdAt, a.createdAt) || compare(b.id, a.id);
+  compareText(b.createdAt, a.createdAt) || compareText(b.id, a.id);
 
 export function arrangeFeed(posts: readonly Post[]): Feed {
   const published = posts.filter((post) => post.scheduledFor === null).sort(newestFirst);
@@ -23,7 +21,7 @@ export function arrangeFeed(posts: readonly Post[]): Feed {
     pinned: published.filter((post) => post.pinned),
     scheduled: posts
       .filter((post) => post.scheduledFor !== null)
-      .sort((a, b) => compare(a.scheduledFor ?? '', b.scheduledFor ?? '')),
+      .sort((a, b) => compareText(a.scheduledFor ?? '', b.scheduledFor ?? '')),
   };
 }
 

@@ -83,7 +83,7 @@ const countWaiting = (
 ): number => reports + requests + questions + replies + posts + (teaches ? comments : 0);
 
 /** By group, what waits for the user. */
-export const selectWaiting = createSelector(
+const selectWaiting = createSelector(
   [selectNews, (state: AccountState) => selectByKey(state, 'groups')],
   (all, groups): Readonly<Record<string, number>> =>
     Object.fromEntries(
@@ -95,7 +95,7 @@ export function selectWaitingTotal(state: AccountState): number {
   return Object.values(selectWaiting(state)).reduce((total, count) => total + count, 0);
 }
 
-export const useNews = (): Readonly<Record<string, News>> => useAccountState(selectNews);
+const useNews = (): Readonly<Record<string, News>> => useAccountState(selectNews);
 
 export function useNewsTotal(): News {
   const total = { ...noNews };

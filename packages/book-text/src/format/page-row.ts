@@ -20,7 +20,7 @@ export interface IndexedPage {
   folded: SearchPage;
 }
 
-// The fields of a row, which tabs part. Version 1 has the first two.
+// The tab-separated fields of a row. Version 1 has the first two.
 const [TEXT, RUNS, STYLES, BLOCKS, LINKS, COMPOUNDS] = [0, 1, 2, 3, 4, 5];
 
 export function indexPage(content: PageContent & Partial<PageStructure>): IndexedPage {

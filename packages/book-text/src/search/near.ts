@@ -1,4 +1,4 @@
-import type { TextRange } from '../text/characters';
+import { overlaps, type TextRange } from '../text/characters';
 import type { Occurrence, Term } from './term';
 
 /** About two lines of print, and half a line more for each word past the second. */
@@ -82,15 +82,13 @@ function windowsAmong(terms: (readonly Occurrence[])[]): Window[] {
   return windows;
 }
 
-export const overlap = (a: TextRange, b: TextRange): boolean => a.start < b.end && b.start < a.end;
-
 /** The windows that overlap none of the `taken` ranges. Of two that overlap, the shorter stays. */
 export function apart(windows: readonly Window[], taken: readonly TextRange[]): Window[] {
   const kept: Window[] = [];
   for (const window of windows) {
-    if (taken.some((range) => overlap(range, window))) continue;
+    if (taken.some((range) => overlaps(range, window))) continue;
     const last = kept.at(-1);
-    if (!last || !overlap(last, window)) kept.push(window);
+    if (!last || !overlaps(last, window)) kept.push(window);
     else if (window.end - window.start < last.end - last.start) kept[kept.length - 1] = window;
   }
   return kept;

@@ -3,7 +3,7 @@ import type { StoredPage } from '../format/page-row';
 import type { SearchPage } from '../format/text-part';
 import type { Block } from '../page/structure';
 import type { Rect } from '../page/types';
-import type { TextRange } from '../text/characters';
+import { overlaps, type TextRange } from '../text/characters';
 import { sourceRange } from '../text/fold';
 import { findInText } from '../text/match';
 import { compoundsOf } from '../text/join-lines';
@@ -12,7 +12,6 @@ import { quote, type Snippet } from '../text/snippet';
 import type { BookText } from './book-text';
 import { blockAt } from './evidence';
 import { rectsOf, wordsIn } from './hits';
-import { overlap } from './near';
 import type { Place } from './rank';
 
 const MAX_PASSAGES = 3;
@@ -114,7 +113,7 @@ async function sentenceAt(
   const { start, end } = sourceRange(stored.text, stored.anchors, blocks);
   const own = withSmallDigits(stored).slice(start, end).trimEnd();
   const range = { start, end: start + own.length };
-  const inBody = bodyBlocks(stored).some((block) => isProse(block) && overlap(block, range));
+  const inBody = bodyBlocks(stored).some((block) => isProse(block) && overlaps(block, range));
   const before =
     inBody && STARTS_MIDWAY.test(own) ? await overhang(book, page, stored, range, -1) : '';
   const after = inBody && ENDS_MIDWAY.test(own) ? await overhang(book, page, stored, range, 1) : '';

@@ -1,9 +1,10 @@
 import { EMPHASIS, type SearchPage } from '../format/text-part';
+import { overlaps } from '../text/characters';
 import type { Matcher } from '../text/match';
 import type { BookText } from './book-text';
 import { blockAt, evidenceAt, isStressed, isTogether, styleAt, type Evidence } from './evidence';
 import { pagesOfEntry } from './listings';
-import { overlap, windowsOf, type Window } from './near';
+import { windowsOf, type Window } from './near';
 import { FIT, type Term } from './term';
 
 /** What each kind of evidence adds, in log odds. docs/benchmarks.md says how they were chosen. */
@@ -61,7 +62,7 @@ const KINDS = Object.keys(WEIGHTS) as Kind[];
 
 /** Past this many places, only the pages that the outline or the index names are looked at. */
 const MAX_PLACES = 400;
-/** So many places are weighed in full. */
+/** How many places are scored in full. */
 const SHORTLIST = 40;
 const MAX_PER_PAGE = 6;
 /** A term that was in use on so many pages before is no longer new. */
@@ -140,7 +141,7 @@ function candidatesOn(
     const heading = block.kind === 'heading';
     const style = styleAt(text, window.start);
     const stressed = !heading && isStressed(style, window);
-    const asTyped = typed.length > 0 && typed.some((range) => overlap(range, window));
+    const asTyped = typed.length > 0 && typed.some((range) => overlaps(range, window));
     const opens = window.start - block.start <= 2;
     const signs = Number(close) + Number(asTyped) + Number(stressed || heading) + Number(opens);
     const firstOnPage = !heading && !candidates.some((other) => other.firstOnPage);

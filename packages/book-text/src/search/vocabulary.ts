@@ -50,7 +50,7 @@ interface Entry {
   uses: number;
 }
 
-/** So many words are compared between two looks at the clock. */
+/** How many words are compared before checking whether to let the screen draw. */
 const SHELF = 500;
 
 /** The words of some folded texts, to offer in place of one that they lack. */

@@ -4,6 +4,8 @@ export interface TextRange {
   end: number;
 }
 
+export const overlaps = (a: TextRange, b: TextRange): boolean => a.start < b.end && b.start < a.end;
+
 /** A hair space. It stands for a gap that may or may not part two words, and matches both ways. */
 export const DOUBTFUL_SPACE = '\u200a';
 

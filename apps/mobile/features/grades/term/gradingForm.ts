@@ -54,7 +54,7 @@ export function typedGrading(held: Grading, notation: Notation): GradingValues {
 }
 
 /** A weight or a boundary is typed like a score, with or without a percent sign. */
-export const readFigure = (text: string): ReturnType<typeof parseScore> =>
+const readFigure = (text: string): ReturnType<typeof parseScore> =>
   parseScore(text.replace(/[%％]\s*$/, ''), Infinity);
 
 export function categoriesOf({

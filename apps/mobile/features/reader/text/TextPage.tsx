@@ -1,6 +1,7 @@
 import {
   flowPage,
   fromFlowed,
+  overlaps,
   rangeRects,
   rangesIn,
   toFlowed,
@@ -26,7 +27,7 @@ import { AskedLine } from '../asked/AskedMarks';
 import type { AskedPassage } from '../asked/askedPassages';
 import type { Tint } from '../marks/Ink';
 import type { Selecting } from '../selection/useSelection';
-import { linkLayers, markLayers, overlaps, tintLayers, type Layer } from './layers';
+import { linkLayers, markLayers, tintLayers, type Layer } from './layers';
 import { NoteCard, PageEnd } from './pageParts';
 import { LargePicture, PictureBlock } from './PictureBlock';
 import { TextBlock } from './TextBlock';

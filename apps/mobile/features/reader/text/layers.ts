@@ -29,9 +29,6 @@ const CURRENT_HIT = '#ffa53d';
 export const washOf = (color: string, { dark }: Paper): string =>
   color.slice(0, 7) + (dark ? '55' : color.slice(7) || 'a0');
 
-export const overlaps = (one: TextRange, other: TextRange): boolean =>
-  one.start < other.end && other.start < one.end;
-
 export function linkLayers(page: PageText, links: readonly Link[], paper: Paper): Layer[] {
   return links.flatMap((link) =>
     rangesIn(page, [link.rect]).map((range) => ({

@@ -4,7 +4,7 @@ import { typefaces } from '@/platform/text/MeasuredText';
 import type { TextFont } from '@/platform/text/types';
 import type { Paper } from '../appearance/paper';
 
-export const TEXT_SIZES = [14, 15, 16, 17, 18, 20, 22, 24, 28, 32];
+const TEXT_SIZES = [14, 15, 16, 17, 18, 20, 22, 24, 28, 32];
 export const spacings = ['tight', 'normal', 'wide'] as const;
 export const typefaceChoices = ['serif', 'sans'] as const;
 

@@ -1,5 +1,6 @@
 import {
   flowedPage,
+  overlaps,
   type PageText,
   type Rect,
   type ShownText,
@@ -9,7 +10,6 @@ import { useMemo, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { frameIn } from '@/platform/text/MeasuredText';
 import type { MeasuredTextRef } from '@/platform/text/types';
-import { overlaps } from './layers';
 
 /** One text on the screen: a block, or an item's marker or body. */
 interface Piece {

@@ -1,5 +1,6 @@
 import {
   fromFlowed,
+  overlaps,
   rangeRects,
   rangesIn,
   type FlowBlock,
@@ -9,7 +10,6 @@ import {
 import { useEffectEvent, useLayoutEffect, useRef, type RefCallback } from 'react';
 import type { View } from 'react-native';
 import { boundsOf } from '../marks/placement';
-import { overlaps } from './layers';
 import type { FlowLayout } from './useFlowLayout';
 import type { TextScroll } from './useTextScroll';
 
