@@ -85,7 +85,7 @@ export function createHttp(server: string, vault: Pick<TokenVault, 'transport'>)
     return response;
   }
 
-  /** The first contract names no version. Its `/health` tells it from a Wi-Fi login page. */
+  /** A version 1 server sends no version header, so `/health` tells it from a Wi-Fi login page. */
   async function checkServer(signal?: AbortSignal): Promise<void> {
     const response = await request('health', {}, { signal });
     if (versionOf(response)) return;

@@ -66,7 +66,7 @@ export function createSender(options: SenderOptions): Sender {
     await queue.put(entries.map((entry) => ({ ...entry, state: 'refused', refusal })));
   }
 
-  /** The server answered, and takes it shortly, so this is no attempt. */
+  /** The server only asks us to wait, so this does not count as a failed attempt. */
   async function slowDown(sent: OutboxEntry): Promise<void> {
     backOff(sent.lane, 2);
     const unmarked = queue.current([sent]).filter(({ refusal }) => !refusal);
@@ -80,7 +80,7 @@ export function createSender(options: SenderOptions): Sender {
     if (!head || !isOnline()) return;
     const attempts = head.attempts + 1;
     if (head.state === 'failed' || (head.kind === 'create' && attempts >= MAX_ATTEMPTS)) {
-      // It is still tried, seldom. Those behind it are as stuck, since they may not overtake it.
+      // It is still retried, slowly. Those behind it fail too, since they may not overtake it.
       backOff(head.lane, Infinity);
       const stuck = waitingIn(head.lane).filter(
         ({ kind, state }) => kind === 'create' && state === 'sending',

@@ -5,7 +5,7 @@ export type Step = (tx: Queries) => Promise<void>;
 
 /**
  * Saves steps as one transaction, and says whether all is now on disk. On a full disk they wait in
- * memory and go ahead of the next call's, so the disk always holds a state that once was true.
+ * memory and go ahead of the next call's, so the disk always holds a consistent earlier state.
  * Calls must not overlap.
  */
 export function createBacklog(database: Database): (steps: Step[]) => Promise<boolean> {

@@ -40,7 +40,7 @@ export async function writeAt(account: Account, { postId, parentId }: Target): P
   ]);
 }
 
-/** With nothing typed, a reply is not begun, and what is written there another day is no answer. */
+/** Ends a reply with nothing typed, so that a later comment is not sent as that reply. */
 function dropIdleTarget({ local }: Account, postId: string, parentId: string): void {
   if (local.get(replyTargets, postId) !== parentId) return;
   if (local.get(commentDrafts, parentId)?.body.trim()) return;

@@ -11,8 +11,8 @@ export interface Reading {
 }
 
 /**
- * When a comment became news to the user. Nothing is that they wrote themselves, or that is from
- * before they joined. An endorsed reply is news again to the one who asked.
+ * When a comment became news to the user. Their own never do, nor those from before they joined.
+ * An endorsed reply is news again to the one who asked.
  */
 function newsStamp({ comments, group, userId }: Reading, comment: Comment): string | null {
   const { authorId, createdStamp, endorsed, parentId } = comment;

@@ -48,7 +48,7 @@ export function useFormDraft<Input extends FieldValues, Output>(
     return subscribe({
       formState: { values: true },
       callback({ name, values }) {
-        // Without a name it is no edit, but a step of submitting.
+        // An event without a field's name comes from submitting, not from an edit.
         if (name) saveDraft(account, key, changedIn(values));
       },
     });
@@ -61,8 +61,8 @@ export function useFormDraft<Input extends FieldValues, Output>(
 const draftIds = defineLocal<string>('formDraftIds');
 
 /**
- * The id of what a form creates. It is the same for every attempt, also after a restart, so a lost
- * reply makes no twin. A draft whose record `exists` has gone through, and is dropped.
+ * The id of what a form creates. It is the same for every attempt, also after a restart, so a retry
+ * makes no duplicate. A draft whose record `exists` has gone through, and is dropped.
  */
 export function useCreationId(key: string, exists?: (id: string) => boolean): string {
   const account = useSignedInAccount();

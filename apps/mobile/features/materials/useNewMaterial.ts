@@ -49,7 +49,7 @@ export function useNewMaterial(): NewMaterial {
     material: Material,
     details: MaterialDetails,
   ): Promise<Material> {
-    // A share that this form never showed is not the form's to take back.
+    // Groups that this form never showed keep the material.
     const unseen = material.groupIds.filter((id) => !groupsSent.current.has(id));
     const body = editBetween<MaterialDetails>(material, {
       ...details,

@@ -46,7 +46,7 @@ function ThreadList({ notice, chosen }: { notice: ReactNode; chosen?: string }):
   const open = useOpenThread();
   const summaries = useThreadSummaries();
   const unsent = useAllLocal(drafts);
-  // A thread exists from the moment someone is picked, but is not one until there are words in it.
+  // Picking someone creates a thread, but it is listed only once it has any text.
   const shown = useMemo(
     () => summaries.filter(({ thread, last }) => last || unsent[thread.id] || thread.id === chosen),
     [summaries, unsent, chosen],

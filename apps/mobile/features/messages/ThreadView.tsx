@@ -55,7 +55,7 @@ function Conversation({ thread, onBack }: { thread: Thread; onBack?: null }): Re
   const partner = usePartner(thread);
   const name = partner.label;
   const contact = useContacts().get(partner.id);
-  // In doubt it is for the server to refuse.
+  // If the device cannot tell, the user may write and the server decides.
   const canWrite = (!useKnowsAllContacts() && !partner.deleted) || contact !== undefined;
   const { last, unread } = summaryOf(thread, useRecordsByKey('messages', thread.id), userId);
   const reading = useReading(thread.id, unread);

@@ -34,7 +34,7 @@ export function useFollow({ list, firstUnread, ownLast }: Options): Handlers {
     list.current.scrollToOffset({ offset, animated: false });
   }
 
-  // Writing is the user's own way past what is unread.
+  // Sending a message scrolls to the end, even past unread ones.
   const lastSent = useRef(ownLast);
   const onOwnLast = useEffectEvent(() => {
     view.current.answered = ownLast !== undefined && ownLast !== lastSent.current;

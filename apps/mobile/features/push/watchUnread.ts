@@ -11,7 +11,7 @@ export interface UnreadChange {
 
 /**
  * Reports the threads whose unread messages change. Socket, catch-up and background task all end in
- * the device's records, so comparing those with themselves a moment ago finds each message once.
+ * the device's records, so comparing those with their last state finds each message once.
  */
 export function watchUnread(
   { store, userId }: Pick<Account, 'store' | 'userId'>,

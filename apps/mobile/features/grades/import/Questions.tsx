@@ -22,7 +22,7 @@ export function Questions({ state, onOpen }: Props): ReactNode {
   const { columns, rows } = preview;
   const hasScores = columns.some(({ use }) => use.kind === 'scores');
   const missing = into ? [] : columns.filter(({ isMissing }) => isMissing);
-  // Once she has the scores that she came for, the sheet's other figures are no question.
+  // Once the wanted assessment has its column, the other columns are not asked about.
   const doubted = columns
     .map((column, index) => ({ column, index }))
     .filter(({ column }) => column.doubt && !missing.includes(column))
