@@ -1,4 +1,4 @@
-// Draws the app's icons and splash image into apps/mobile/assets/images: npx tsx tools/draw-icons.ts
+// Draws the app's icons and splash image into apps/mobile: npx tsx tools/draw-icons.ts
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import { logoPaths } from '@/assets/logo';
@@ -18,12 +18,17 @@ interface Picture {
 }
 
 const pictures: Record<string, Picture> = {
-  icon: { size: 1024, scale: 0.66, ink: onAccent, ground: 0 },
+  'assets/images/icon': { size: 1024, scale: 0.66, ink: onAccent, ground: 0 },
   // Android crops an adaptive icon to any shape that covers the middle 61%.
-  'adaptive-icon': { size: 1024, scale: 0.44, ink: onAccent },
-  'notification-icon': { size: 96, scale: 0.92, ink: '#ffffff' },
-  splash: { size: 512, scale: 0.66, ink: onAccent, ground: 26 },
-  favicon: { size: 96, scale: 0.76, ink: onAccent, ground: 22 },
+  'assets/images/adaptive-icon': { size: 1024, scale: 0.44, ink: onAccent },
+  'assets/images/notification-icon': { size: 96, scale: 0.92, ink: '#ffffff' },
+  'assets/images/splash': { size: 512, scale: 0.66, ink: onAccent, ground: 26 },
+  'assets/images/favicon': { size: 96, scale: 0.76, ink: onAccent, ground: 22 },
+  'public/icons/192': { size: 192, scale: 0.66, ink: onAccent, ground: 22 },
+  'public/icons/512': { size: 512, scale: 0.66, ink: onAccent, ground: 22 },
+  // A launcher may crop it to a circle of 80%.
+  'public/icons/maskable': { size: 512, scale: 0.54, ink: onAccent, ground: 0 },
+  'public/icons/apple-touch': { size: 180, scale: 0.66, ink: onAccent, ground: 0 },
 };
 
 function draw({ scale, ink, ground }: Picture): string {
@@ -41,7 +46,7 @@ for (const [name, picture] of Object.entries(pictures)) {
   const page = await browser.newPage({ viewport: { width: picture.size, height: picture.size } });
   await page.setContent(draw(picture));
   await page.screenshot({
-    path: join(appFolder, 'assets/images', `${name}.png`),
+    path: join(appFolder, `${name}.png`),
     omitBackground: true,
   });
 }

@@ -1,11 +1,9 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { filesIn, type Part } from './part';
+import { filesIn, NOT_SOURCE, type Part } from './part';
 import { server } from './server';
 import { web } from './web';
-
-const NOT_SOURCE = /^(\..*|node_modules|dist|android|ios|testing|.*\.test\.tsx?)$/;
 
 function hashSources({ app }: Part): string {
   const hash = createHash('sha256');

@@ -8,6 +8,8 @@ export interface Part {
   build(output: string): Promise<void>;
 }
 
+export const NOT_SOURCE = /^(\..*|node_modules|dist|android|ios|testing|.*\.test\.tsx?)$/;
+
 /** Every file below `folder`, leaving out the files and folders whose name matches `skip`. */
 export function filesIn(folder: string, skip?: RegExp): string[] {
   return readdirSync(folder, { withFileTypes: true })

@@ -1,22 +1,19 @@
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { fontFiles } from '@/assets/fonts';
+import { useFontsSettled } from '@/assets/fonts';
 import { DoubleTapGuard, ToastHost } from '@/components/ui';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import { DeviceProvider } from '@/data';
 import { ErrorBoundary, Failure } from '@/features/errors';
-import { PreferredLook } from '@/features/settings';
+import { PreferredLook } from '@/features/look';
+import { KeyboardProvider } from '@/platform/keyboard';
 import { Session } from './Session';
 import { useStartup } from './useStartup';
 
 export function App(): ReactNode {
   const startup = useStartup();
-  // If a font fails to load, the system's will do.
-  const fontsSettled = useFonts(fontFiles).some(Boolean);
+  const fontsSettled = useFontsSettled();
   const shown = fontsSettled && startup.stage !== 'opening';
 
   useEffect(() => {
@@ -25,30 +22,25 @@ export function App(): ReactNode {
 
   if (!shown) return null;
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
-          {startup.stage === 'ready' ? (
-            <DeviceProvider device={startup.device}>
-              <PreferredLook>
-                <DoubleTapGuard>
-                  <ErrorBoundary Fallback={Failure}>
-                    <Session />
-                  </ErrorBoundary>
-                  <ToastHost />
-                </DoubleTapGuard>
-              </PreferredLook>
-            </DeviceProvider>
-          ) : (
-            <ThemeProvider choice="system">
-              <Failure
-                kind={startup.stage}
-                retry={'retry' in startup ? startup.retry : undefined}
-              />
-            </ThemeProvider>
-          )}
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <KeyboardProvider>
+        {startup.stage === 'ready' ? (
+          <DeviceProvider device={startup.device}>
+            <PreferredLook>
+              <DoubleTapGuard>
+                <ErrorBoundary Fallback={Failure}>
+                  <Session />
+                </ErrorBoundary>
+                <ToastHost />
+              </DoubleTapGuard>
+            </PreferredLook>
+          </DeviceProvider>
+        ) : (
+          <ThemeProvider choice="system">
+            <Failure kind={startup.stage} retry={'retry' in startup ? startup.retry : undefined} />
+          </ThemeProvider>
+        )}
+      </KeyboardProvider>
+    </SafeAreaProvider>
   );
 }

@@ -1,25 +1,27 @@
 import { useEffect, type ReactNode } from 'react';
 import { ScreenBanner, toast } from '@/components/ui';
 import { AccountProvider, useSignedInAccount } from '@/data';
-import { ConnectionBanner } from './ConnectionBanner';
+import { UpdateBanner } from '@/features/install';
 import { createNavigation } from './createNavigation';
-import { signedIn, signedOut } from './screens';
+import { auth } from './screens/auth';
+import { help } from './screens/help';
+import { SignedIn, SignedInPrefetch } from './signedIn';
 
-const SignedIn = createNavigation('Tabs', signedIn);
-const SignedOut = createNavigation('SignIn', signedOut);
-const banner = <ConnectionBanner />;
+const SignedOut = createNavigation('SignIn', [{ ...auth, Companion: SignedInPrefetch }, help]);
+const banner = <UpdateBanner />;
 
 /** Signing in or out replaces the whole navigator, so no screen outlives its account. */
 export function Session(): ReactNode {
   const account = useSignedInAccount();
   // A toast can name something of the account's, and is drawn above the navigator.
   useEffect(() => account?.signal.addEventListener('abort', toast.dismiss), [account]);
-  if (!account) return <SignedOut />;
-  return (
+  return account ? (
     <AccountProvider account={account}>
-      <ScreenBanner value={banner}>
-        <SignedIn />
-      </ScreenBanner>
+      <SignedIn />
     </AccountProvider>
+  ) : (
+    <ScreenBanner value={banner}>
+      <SignedOut />
+    </ScreenBanner>
   );
 }

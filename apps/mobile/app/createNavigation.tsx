@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DarkTheme,
   DefaultTheme,
@@ -7,9 +6,9 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmHost, MenuHost } from '@/components/modals';
+import { ConfirmHost } from '@/components/modals';
 import type { RouteList } from '@/components/navigation';
 import { useTheme } from '@/contexts/ThemeContext';
 import { ErrorBoundary, ScreenFailure } from '@/features/errors';
@@ -34,6 +33,7 @@ function useNavigationTheme(): Theme {
 export function createNavigation(
   first: keyof RouteList,
   features: FeatureEntry[],
+  Host: ComponentType<{ children: ReactNode }> = Fragment,
 ): () => ReactNode {
   const screens = features.flatMap((feature) => Object.entries(feature.screens));
   const linking: LinkingOptions<RouteList> = {
@@ -56,7 +56,7 @@ export function createNavigation(
         theme={useNavigationTheme()}
         documentTitle={{ formatter: () => t('appName') }}
       >
-        <BottomSheetModalProvider>
+        <Host>
           <Stack.Navigator
             initialRouteName={first}
             screenLayout={guarded}
@@ -67,11 +67,10 @@ export function createNavigation(
               <Stack.Screen key={name} name={name} component={component as ComponentType} />
             ))}
           </Stack.Navigator>
-          <MenuHost />
           <ConfirmHost />
-          {/* After the hosts, so that a companion can ask a question as it mounts. */}
+          {/* After the host, so that a companion can ask a question as it mounts. */}
           {features.map(({ Companion }, index) => Companion && <Companion key={index} />)}
-        </BottomSheetModalProvider>
+        </Host>
       </NavigationContainer>
     );
   };

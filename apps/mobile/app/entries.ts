@@ -15,7 +15,7 @@ interface ScreenEntry<Name extends keyof Routes> {
 /** What a feature adds to the root stack. */
 export interface FeatureEntry {
   screens: { [Name in keyof Routes]?: ScreenEntry<Name> };
-  /** Mounted beside the navigator for as long as someone is signed in. */
+  /** Mounted beside the navigator, for as long as that is. */
   Companion?: ComponentType;
 }
 

@@ -4,7 +4,8 @@ import { Platform, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { fill, openApp, press, school } from '@/testing';
 import { confirmDiscard } from './modals';
-import { Select, toast, ToastHost } from './ui';
+import { toast, ToastHost } from './ui';
+import { Select } from './ui/Select';
 
 jest.mock('react-native/Libraries/Components/StatusBar/StatusBar', () => {
   const actual = jest.requireActual('react-native/Libraries/Components/StatusBar/StatusBar');

@@ -51,6 +51,9 @@ export const fonts = {
   mono: 'JetBrainsMono_600SemiBold',
 } as const;
 
+/** In browsers, the family of the icons that the app uses. */
+export const ICON_FONT = 'icons';
+
 /** A palette as CSS variables of RGB channels: `accentInk` is `--accent-ink`, for `text-accent-ink`. */
 export function cssVariables(palette: Palette): Record<string, string> {
   return Object.fromEntries(

@@ -1,3 +1,4 @@
+import { isInstalled, isPhone } from './browserKind';
 import type { BrowserSession, HeldTokens, TokenVault } from './tokenVault.types';
 
 // A cookie without an expiry marks the browser session, since it outlives a reload and a tab but not
@@ -7,12 +8,6 @@ const MARK = 'last_open';
 const MARK_EVERY_MS = 30_000;
 const MAX_AWAY_MS = 5 * 60_000;
 
-/** An iPad calls itself a Mac, but no Mac has a touch screen. */
-const isPhone =
-  /Android|iPhone|iPad|Mobi/.test(navigator.userAgent) ||
-  (navigator.userAgent.includes('Macintosh') && navigator.maxTouchPoints > 1);
-const isInstalled = matchMedia('(display-mode: standalone), (display-mode: minimal-ui)').matches;
-
 let held: HeldTokens = {};
 let marking: ReturnType<typeof setInterval> | undefined;
 
@@ -21,7 +16,7 @@ function mark(): void {
 }
 
 const browserSession: BrowserSession = {
-  offered: !isPhone && !isInstalled,
+  offered: !isPhone && !isInstalled(),
   isOpen() {
     const [, lastOpen] = new RegExp(`(?:^|; )${MARK}=(\\d+)`).exec(document.cookie) ?? [];
     // A browser that is short of memory unloads a tab which its user has not closed.

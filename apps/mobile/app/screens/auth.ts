@@ -1,5 +1,5 @@
 import { SignInScreen, SignUpScreen } from '@/features/auth';
-import { InvitationScreen } from '@/features/groups';
+import { InvitationScreen } from '@/features/invitation';
 import type { FeatureEntry } from '../entries';
 
 export const auth: FeatureEntry = {

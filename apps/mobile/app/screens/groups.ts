@@ -1,4 +1,5 @@
-import { GroupFormScreen, GroupScreen, InvitationOpener, JoinGroupScreen } from '@/features/groups';
+import { GroupFormScreen, GroupScreen, JoinGroupScreen } from '@/features/groups';
+import { InvitationOpener } from '@/features/invitation';
 import type { FeatureEntry } from '../entries';
 
 export const groups: FeatureEntry = {

@@ -1,7 +1,7 @@
+import { InstallCompanion } from '@/features/install';
 import type { FeatureEntry } from '../entries';
 import { TabNavigator } from '../TabNavigator';
 import { tabs } from '../tabs';
-import { auth } from './auth';
 import { grades } from './grades';
 import { groups } from './groups';
 import { help } from './help';
@@ -15,6 +15,7 @@ import { wall } from './wall';
 const tabPaths = Object.fromEntries(tabs.map(({ name, key }) => [name, key]));
 const home: FeatureEntry = {
   screens: { Tabs: { component: TabNavigator, path: '', screens: tabPaths } },
+  Companion: InstallCompanion,
 };
 
 export const signedIn = [
@@ -29,4 +30,3 @@ export const signedIn = [
   schedule,
   help,
 ];
-export const signedOut = [auth, help];

@@ -20,6 +20,8 @@ export interface Obstacle {
   /** A request is out that cannot be stopped, so there is no leaving. */
   blocked?: boolean;
   question?: Question;
+  /** The input is in a draft, and so outlasts a restart. */
+  drafted?: boolean;
   onLeave?: () => unknown;
 }
 
@@ -50,6 +52,10 @@ async function allAgree(guards: Guard[]): Promise<boolean> {
   await Promise.all(guards.map(({ obstacle }) => obstacle?.onLeave?.()));
   return true;
 }
+
+/** Asks each open screen that a restart of the app would take something from. */
+export const mayReload = (): Promise<boolean> =>
+  allAgree([...guardsByRoute.values()].flat().filter(({ obstacle }) => !obstacle?.drafted));
 
 export interface LeaveGuard {
   /** For a way out that is no navigation, such as a dialog's Cancel. */

@@ -1,11 +1,11 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { classes } from './classes';
+import { Glyph, type IconName } from './Glyph';
 import { tones, type Tone } from './tones';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type { IconName };
 
 interface Props {
   name: IconName;
@@ -21,7 +21,7 @@ export function Icon({
   color,
 }: Props & { color?: string }): ReactNode {
   const { colors } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={color ?? colors[tones[tone].ink]} />;
+  return <Glyph name={name} size={size} color={color ?? colors[tones[tone].ink]} />;
 }
 
 /** An icon on a disc. The tones `onAccent` and `onDanger` give a solid disc, the others a tint. */

@@ -1,12 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, use, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
-} from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+} from '@/platform/keyboard';
 import { Column, ColumnContext, GUTTER, useIsWide, type ColumnWidth } from './layout';
 import { useRefreshControl } from './useRefreshControl';
 import { RevealContext, useReveal } from './useReveal';

@@ -1,13 +1,13 @@
-import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { countCharacters } from '@textbook/contract';
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { View, type TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { fonts } from '@/contexts/tokens';
 import { IconButton } from './Button';
 import { Field, fieldBox, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
+import { Input } from './Input';
 import { Text } from './Text';
 import { useFormats } from './useFormats';
 import { MAX_TEXT_SCALE } from './useTextScale';
@@ -51,9 +51,6 @@ export function TextField({
   const { colors, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
-  // A sheet rises with the keyboard only for its own kind of input, which browsers cannot run.
-  const inSheet = useBottomSheetInternal(true) !== null && Platform.OS !== 'web';
-  const Input = inSheet ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
   const counter = limit && counterFor(input.value, limit, rows);
 
   return (

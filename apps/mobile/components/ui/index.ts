@@ -1,3 +1,4 @@
+// `Select` is imported from its own file, as its library would add 40 KB to a first visit.
 export { Avatar } from './Avatar';
 export { Badge, Dot, Tag } from './Badge';
 export { Button, IconButton } from './Button';
@@ -22,7 +23,6 @@ export { Screen } from './Screen';
 export { ScreenBanner, ScreenFrame } from './ScreenFrame';
 export { SearchField } from './SearchField';
 export { Segmented } from './Segmented';
-export { Select } from './Select';
 export { Loading, Spinner } from './Spinner';
 export { Switch } from './Switch';
 export { TabScreen, type HeaderAction, type TabAction } from './TabScreen';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { haptics } from '@/platform/haptics';
+import { useKeyboardHeight } from '@/platform/keyboard';
 import { Button } from './Button';
 import type { Action } from './EmptyState';
 import { Icon } from './Icon';
@@ -74,7 +74,7 @@ const config: ToastConfig = { message: (params) => <Message {...params} /> };
 export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets();
   // The library avoids the keyboard on iOS alone, and Android no longer shrinks the window for it.
-  const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const keyboard = useKeyboardHeight();
   const offset = Math.max(bottom, keyboard) + LIFT;
   return <Toast type="message" config={config} position="bottom" bottomOffset={offset} />;
 }

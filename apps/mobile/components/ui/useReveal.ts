@@ -1,6 +1,6 @@
 import { createContext, useCallback, useRef, type RefObject } from 'react';
 import { Dimensions, Keyboard, type View } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import type { KeyboardAwareScrollViewRef } from '@/platform/keyboard';
 
 /** How far down the window a revealed field ends, which is where its error is. */
 const PLACE = 0.4;

@@ -14,7 +14,7 @@ import {
 } from '@/components/ui';
 import { useDevice, useSignInEnded } from '@/data';
 import { useSubmit } from '@/features/errors';
-import { InvitationNotice } from '@/features/groups';
+import { InvitationNotice } from '@/features/invitation';
 import { confirmPlainHttp } from './confirmPlainHttp';
 import { emailInput } from './emailInput';
 import { ForgotPassword } from './ForgotPassword';

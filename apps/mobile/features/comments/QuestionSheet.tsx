@@ -3,7 +3,7 @@ import type { Comment, Group } from '@textbook/contract';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Sheet } from '@/components/modals';
+import { Sheet } from '@/components/sheets';
 import { Avatar, Button, Tag, Text } from '@/components/ui';
 import { useAccount, useRecordsByKey } from '@/data';
 import { Ago } from '@/features/conversation';

@@ -152,6 +152,7 @@ function EditPost({ post }: { post: Post }): ReactNode {
         send: save,
         onDone: goBack,
         unsaved: draft !== undefined,
+        drafted: true,
         onDiscard: () => attempt(dropDraft()),
       }}
       subject={group?.subject ?? ''}

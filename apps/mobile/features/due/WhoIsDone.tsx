@@ -3,7 +3,7 @@ import { headlineOf, nameOf } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Sheet } from '@/components/modals';
+import { Sheet } from '@/components/sheets';
 import { Avatar, Button, Row, SectionTitle, Text } from '@/components/ui';
 import { useRecord } from '@/data';
 import { describeMember } from '@/features/groups';

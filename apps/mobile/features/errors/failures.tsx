@@ -3,8 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useGoBack } from '@/components/navigation';
 import { Button, EmptyState, ScreenFrame } from '@/components/ui';
+import { reloadApp } from '@/platform/offlineCopy';
 
-const icons = { crash: 'bandage', otherTab: 'browsers', cannotStart: 'server' } as const;
+const icons = {
+  crash: 'bandage',
+  otherTab: 'browsers',
+  cannotStart: 'server',
+  notLoaded: 'cloud-offline',
+} as const;
 
 interface Props {
   kind?: keyof typeof icons;
@@ -25,6 +31,8 @@ export function Failure({ kind = 'crash', retry, children }: Props): ReactNode {
           action={retry && { label: t('retry'), onPress: retry }}
         >
           {children}
+          {/* An installed web app has no reload button but this. */}
+          {reloadApp && <Button variant="plain" label={t('reload')} onPress={reloadApp} />}
         </EmptyState>
       </View>
     </ScreenFrame>

@@ -7,6 +7,8 @@ import { hasCode, useSignedInAccount } from '@/data';
 export interface RequestOptions {
   /** Whether leaving would lose input, and so asks first. */
   unsaved?: boolean;
+  /** That input is in a draft, and so outlasts a restart. */
+  drafted?: boolean;
   /** In place of the usual question. */
   question?: Question;
   onDiscard?: () => unknown;
@@ -62,6 +64,8 @@ export function useRequest(options: RequestOptions = {}): Request {
     if (unanswered) question.message = doubt;
     return {
       question: unsaved ? question : undefined,
+      // Nothing is kept for someone who is signed out.
+      drafted: options.drafted && account !== null && phase === 'idle',
       onLeave() {
         if (unanswered && !unsaved) toast.info(doubt);
         return onDiscard?.();

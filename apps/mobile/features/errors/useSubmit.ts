@@ -25,6 +25,7 @@ export function useSubmit<Input extends FieldValues, Output, Result>(
 ): { submit(): Promise<void>; mayLeave(): Promise<boolean> } {
   const dropDraft = useFormDraft(form, draft);
   const { phase, run, mayLeave } = useRequest({
+    drafted: draft !== undefined,
     ...options,
     onDiscard() {
       dropDraft();

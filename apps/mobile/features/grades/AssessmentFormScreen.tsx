@@ -21,9 +21,9 @@ import {
   Notice,
   Screen,
   Segmented,
-  Select,
   useSchemaForm,
 } from '@/components/ui';
+import { Select } from '@/components/ui/Select';
 import { useAccount, useAllRecords, usePatch, useRecord, useRecordsByKey } from '@/data';
 import { useCreationId, useSubmit } from '@/features/errors';
 import { dayOf } from '@/locales/formats';

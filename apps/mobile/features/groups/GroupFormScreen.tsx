@@ -8,10 +8,10 @@ import {
   FormTextField,
   Notice,
   Screen,
-  Select,
   useFieldMessage,
   useSchemaForm,
 } from '@/components/ui';
+import { Select } from '@/components/ui/Select';
 import { useAccount, usePatch, useRecords, useRecordsByKey } from '@/data';
 import { useCreationId, useSubmit } from '@/features/errors';
 import { dayOf } from '@/locales/formats';

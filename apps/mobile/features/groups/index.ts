@@ -4,7 +4,6 @@ export { GroupList } from './GroupList';
 export { GroupMark, useGroupMark } from './GroupMark';
 export { GroupScreen } from './GroupScreen';
 export { TeacherRequests } from './handOver';
-export { InvitationNotice, InvitationOpener, InvitationScreen } from './invitation';
 export { JoinCode } from './JoinCode';
 export { JoinGroupScreen } from './JoinGroupScreen';
 export { TeacherRow } from './TeacherRow';

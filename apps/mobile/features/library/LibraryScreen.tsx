@@ -6,6 +6,7 @@ import { EmptyState, List, TabScreen, type HeaderAction } from '@/components/ui'
 import { useAccount, useMe, useOwnRecordsAreWhole } from '@/data';
 import { AfterFirstFetch } from '@/features/errors';
 import { useGroups } from '@/features/groups';
+import { InstallHint } from '@/features/install';
 import { ContinueReading } from './ContinueReading';
 import { EmptyLibrary } from './EmptyLibrary';
 import { LibraryItem } from './LibraryItem';
@@ -59,11 +60,13 @@ export function LibraryScreen(): ReactNode {
         ListHeaderComponent={
           count > 0 ? (
             <>
+              <InstallHint />
               <ContinueReading />
               <LibraryTools {...{ subjects, groups, filter }} onFilter={setFilter} />
             </>
           ) : (
             <View className="pb-4">
+              <InstallHint />
               <EmptyLibrary />
             </View>
           )

@@ -3,7 +3,8 @@ import type { Group } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Pair, Select, Text, Touchable } from '@/components/ui';
+import { Icon, Pair, Text, Touchable } from '@/components/ui';
+import { Select } from '@/components/ui/Select';
 import type { LibraryFilter } from './rows';
 import { subjectOptions, type LibrarySubject } from './subjects';
 

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/modals';
-import { Notice, Select, toast } from '@/components/ui';
+import { Notice, toast } from '@/components/ui';
+import { Select } from '@/components/ui/Select';
 import { useAccount } from '@/data';
 import { describeError } from '@/features/errors';
 import { moveBook } from './organise';

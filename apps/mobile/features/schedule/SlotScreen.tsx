@@ -9,12 +9,12 @@ import {
   FormTextField,
   Pair,
   Screen,
-  Select,
   TimeField,
   Notice,
   useFormats,
   useSchemaForm,
 } from '@/components/ui';
+import { Select } from '@/components/ui/Select';
 import { useAccount, useRecords } from '@/data';
 import { useSubmit } from '@/features/errors';
 import { useGroups } from '@/features/groups';

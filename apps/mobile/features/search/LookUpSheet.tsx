@@ -1,7 +1,7 @@
 import type { Book, MatchOptions, Passage } from '@textbook/book-text';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Sheet } from '@/components/modals';
+import { Sheet } from '@/components/sheets';
 import { Button, Notice, Text } from '@/components/ui';
 import { useResolved } from '@/components/useResolved';
 import { BestHeading } from './ListHead';

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { TabScreen, Text } from '@/components/ui';
 import { useAccount } from '@/data';
 import { StorageSettings } from '@/features/downloads';
+import { InstallSettings } from '@/features/install';
+import { LookChoices } from '@/features/look';
 import { NotificationSettings } from '@/features/push';
 import { AccountRows } from './AccountRows';
-import { LookChoices } from './LookChoices';
 import { ProfileCard } from './ProfileCard';
 
 export function SettingsScreen(): ReactNode {
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <TabScreen title={t('title')}>
       <ProfileCard />
+      <InstallSettings />
       <NotificationSettings />
       <StorageSettings />
       <LookChoices />

@@ -1,2 +1,1 @@
-export { PreferredLook } from './PreferredLook';
 export { SettingsScreen } from './SettingsScreen';

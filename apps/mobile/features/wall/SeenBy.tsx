@@ -2,7 +2,7 @@ import { nameOf, type Group } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Sheet } from '@/components/modals';
+import { Sheet } from '@/components/sheets';
 import { Avatar, Button, Row, SectionTitle } from '@/components/ui';
 import { useLocal } from '@/data';
 import { describeMember, useMembers } from '@/features/groups';

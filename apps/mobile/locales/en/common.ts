@@ -54,12 +54,17 @@ export default {
     title: 'Textbook is open in another tab',
     message: 'Carry on there, or close that tab and this one takes over.',
   },
+  notLoaded: {
+    title: 'Textbook has not finished loading',
+    message: 'Check your connection and try again.',
+  },
   cannotStart: {
     title: 'Textbook can’t open its storage',
     message:
       'Free some space on this device. In a browser, use an https:// address and a window that is not private.',
   },
-  update: { ready: 'A new version is ready', restart: 'Reload' },
+  update: { ready: 'A new version is ready' },
+  reload: 'Reload',
   time: {
     now: 'just now',
     minutes: '{{count}} min ago',

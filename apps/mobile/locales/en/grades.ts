@@ -1,4 +1,5 @@
-import { englishLabels } from '@textbook/gradebook';
+// Not from the package's index, which would put all of it in a browser's first script.
+import { englishLabels } from '@textbook/gradebook/labels';
 
 export default {
   title: 'Grades',

@@ -8,6 +8,7 @@ import errors from './errors';
 import grades from './grades';
 import groups from './groups';
 import help from './help';
+import install from './install';
 import library from './library';
 import messages from './messages';
 import reader from './reader';
@@ -29,6 +30,7 @@ export const en = {
   grades,
   groups,
   help,
+  install,
   library,
   messages,
   reader,

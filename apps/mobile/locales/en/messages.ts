@@ -46,11 +46,11 @@ export default {
     title: 'Notifications',
     toggle: 'Private messages',
     latePhone: 'While the app is in the background, they can arrive 15 minutes late or more.',
-    lateBrowser: 'They arrive while this tab is open.',
+    lateBrowser: 'They arrive while Textbook is open.',
     off: 'Notifications are off',
     deniedPhone: 'Your device does not let this app notify you. Unread badges still show.',
     deniedBrowser:
-      'Allow notifications in this site’s settings, beside the address bar. Unread badges still show.',
+      'Allow notifications in this site’s settings, beside the address bar, or in the device’s if the app is installed. Unread badges still show.',
     unsupported: 'This browser cannot show them here. Unread badges still show.',
     askable: 'Turn them on to know when someone writes.',
     allow: 'Allow notifications',

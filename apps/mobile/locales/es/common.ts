@@ -56,12 +56,17 @@ export default {
     title: 'Textbook está abierto en otra pestaña',
     message: 'Sigue allí, o cierra esa pestaña y esta tomará el relevo.',
   },
+  notLoaded: {
+    title: 'Textbook no ha terminado de cargar',
+    message: 'Comprueba tu conexión y vuelve a intentarlo.',
+  },
   cannotStart: {
     title: 'Textbook no puede abrir su almacenamiento',
     message:
       'Libera espacio en este dispositivo. En un navegador, usa una dirección https:// y una ventana que no sea privada.',
   },
-  update: { ready: 'Hay una versión nueva', restart: 'Recargar' },
+  update: { ready: 'Hay una versión nueva' },
+  reload: 'Recargar',
   time: {
     now: 'ahora mismo',
     minutes: 'hace {{count}} min',

@@ -48,11 +48,11 @@ export default {
     title: 'Notificaciones',
     toggle: 'Mensajes privados',
     latePhone: 'Con la app en segundo plano, pueden llegar con 15 minutos de retraso o más.',
-    lateBrowser: 'Llegan mientras esta pestaña está abierta.',
+    lateBrowser: 'Llegan mientras Textbook está abierto.',
     off: 'Las notificaciones están desactivadas',
     deniedPhone: 'Tu dispositivo no permite que esta app te avise. Los contadores siguen visibles.',
     deniedBrowser:
-      'Permite las notificaciones en los ajustes del sitio, junto a la barra de direcciones. Los contadores siguen visibles.',
+      'Permite las notificaciones en los ajustes del sitio, junto a la barra de direcciones, o en los del dispositivo si has instalado la aplicación. Los contadores siguen visibles.',
     unsupported: 'Este navegador no puede mostrarlas aquí. Los contadores siguen visibles.',
     askable: 'Permítelas para enterarte cuando alguien te escriba.',
     allow: 'Permitir notificaciones',

@@ -1,7 +1,7 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { routes } from '@textbook/contract';
 import { afterAll, describe, expect, test } from 'vitest';
 import { call, signUp } from '../testing/client';
@@ -12,6 +12,7 @@ const script = `index-${'0a'.repeat(16)}.js`;
 await writeFile(join(webDir, 'index.html'), '<title>App</title>');
 await writeFile(join(webDir, script), 'run()');
 await writeFile(join(webDir, `${script}.gz`), gzipSync('run()'));
+await writeFile(join(webDir, `${script}.br`), brotliCompressSync('run()'));
 afterAll(() => rm(webDir, { recursive: true }));
 
 const { url } = await serverForFile({ webDir, limits: { requestsPerUserPerMinute: 20 } });
@@ -40,11 +41,17 @@ describe('the web app', () => {
   });
 
   test('a hashed script is compressed and cached, and a missing one is not a page', async () => {
-    expect(await get(`/app/${script}`)).toMatchObject({
-      text: 'run()',
-      'content-encoding': 'gzip',
-      'cache-control': 'max-age=31536000, immutable',
-    });
+    for (const [accepted, used] of [
+      ['gzip, br', 'br'],
+      ['gzip', 'gzip'],
+    ]) {
+      expect(await get(`/app/${script}`, { 'accept-encoding': accepted })).toMatchObject({
+        text: 'run()',
+        'content-encoding': used,
+        vary: expect.stringMatching(/accept-encoding/i),
+        'cache-control': 'max-age=31536000, immutable',
+      });
+    }
     expect((await get('/app/older.js')).status).toBe(404);
   });
 });

@@ -6,7 +6,7 @@ import { addSecurityHeaders } from './securityHeaders';
 /** The build names these after their content. */
 const HASHED = /[0-9a-f]{32}[^/]*\.\w+$/;
 /** It answers for `/`, which is outside its own folder. */
-const ROOT_WORKER = /root-worker\.js(\.gz)?$/;
+const ROOT_WORKER = /root-worker\.js(\.gz|\.br)?$/;
 
 /** Serves the web app under `/app/`. Any page there is one of the app's own screens. */
 export async function addWebApp(app: FastifyInstance, folder: string): Promise<void> {

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DateField, Pair, Row, RowGroup, Segmented, Select, Switch } from '@/components/ui';
+import { DateField, Pair, Row, RowGroup, Segmented, Switch } from '@/components/ui';
+import { Select } from '@/components/ui/Select';
 import { useRecords } from '@/data';
 import { useRoster } from '../useGradebook';
 import { canZip, withContent, type Choices } from './choices';

@@ -2,7 +2,7 @@ import { identityKinds, type ColumnUse, type PreviewColumn } from '@textbook/gra
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/modals';
-import { Select } from '@/components/ui';
+import { Select } from '@/components/ui/Select';
 import { useNotation } from '../useGradebook';
 import { assessmentFrom, NewAssessmentFields, typedFrom, type Typed } from './NewAssessmentFields';
 import type { Import } from './useImport';

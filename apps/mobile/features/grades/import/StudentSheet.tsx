@@ -2,7 +2,7 @@ import { fold, type RosterEntry } from '@textbook/gradebook';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Sheet } from '@/components/modals';
+import { Sheet } from '@/components/sheets';
 import { Button, Icon, Notice, Row, SearchField, Text } from '@/components/ui';
 import type { Import } from './useImport';
 

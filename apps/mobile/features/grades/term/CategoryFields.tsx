@@ -14,11 +14,11 @@ import {
   Row,
   RowGroup,
   SectionTitle,
-  Select,
   Switch,
   Text,
   useFormats,
 } from '@/components/ui';
+import { Select } from '@/components/ui/Select';
 import { useRecords } from '@/data';
 import { newId } from '@/platform/ids';
 import { categoriesOf, type GradingForm } from './gradingForm';

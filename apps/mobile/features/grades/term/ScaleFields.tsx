@@ -4,7 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, FormTextField, IconButton, Select, Text, useFormats } from '@/components/ui';
+import { Card, FormTextField, IconButton, Text, useFormats } from '@/components/ui';
+import { Select } from '@/components/ui/Select';
 import { useNotation } from '../useGradebook';
 import { typedScale, type GradingForm } from './gradingForm';
 

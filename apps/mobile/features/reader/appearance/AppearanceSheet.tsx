@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Sheet } from '@/components/modals';
+import { Sheet } from '@/components/sheets';
 import { classes, Field, Text, Touchable } from '@/components/ui';
 import { paperChoices, papers, usePaperChoice } from './paper';
 

@@ -2,7 +2,8 @@ import { highlightColors, type Annotation, type HighlightColor } from '@textbook
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Sheet, type MenuAction } from '@/components/modals';
+import { type MenuAction } from '@/components/modals';
+import { Sheet } from '@/components/sheets';
 import { classes, Icon, Text, toast, Touchable } from '@/components/ui';
 import { markColors, paperColors } from './colors';
 

@@ -2,7 +2,7 @@ import { printedNumber, type Book } from '@textbook/book-text';
 import type { Annotation } from '@textbook/contract';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Sheet } from '@/components/modals';
+import { Sheet } from '@/components/sheets';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { usePageName } from '@/components/usePageName';
 import { useResolved } from '@/components/useResolved';

@@ -12,8 +12,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useDismissKey } from '@/platform/useDismissKey';
+import { takeFocus } from '../modals/takeFocus';
 import { GUTTER, IconButton, Text, Touchable } from '../ui';
-import { takeFocus } from './takeFocus';
 import { useRelay } from './useRelay';
 
 const MAX_WIDTH = 560;

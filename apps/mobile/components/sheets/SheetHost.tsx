@@ -1,34 +1,25 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
-import { Icon, Text, Touchable, type Action, type IconName } from '../ui';
-import { createHosts } from './hosts';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useMenu } from '../modals/menu';
+import { Icon, Text, Touchable } from '../ui';
 import { Sheet } from './Sheet';
 
-export interface MenuAction extends Action {
-  icon: IconName;
-  destructive?: boolean;
+/** Lets the screens inside it use gestures, sheets and `showMenu`. */
+export function SheetHost({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <BottomSheetModalProvider>
+        <MenuHost />
+        {children}
+      </BottomSheetModalProvider>
+    </GestureHandlerRootView>
+  );
 }
 
-interface Menu {
-  title: string;
-  message?: string;
-  /** `false` is skipped, so an action can be written as `allowed && { … }`. */
-  actions: (MenuAction | false)[];
-}
-
-const hosts = createHosts<Menu & { id: number }>();
-let opened = 0;
-
-/** Opens a sheet of actions. It closes as one is chosen. */
-export function showMenu(menu: Menu): void {
-  Keyboard.dismiss();
-  hosts.show({ ...menu, id: ++opened });
-}
-
-export const closeMenu = hosts.clear;
-
-export function MenuHost(): ReactNode {
-  const [menu, close] = hosts.useRequest();
+function MenuHost(): ReactNode {
+  const [menu, close] = useMenu();
   if (!menu) return null;
   return (
     <Sheet key={menu.id} title={menu.title} onClose={close}>

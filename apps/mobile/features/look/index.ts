@@ -1,0 +1,2 @@
+export { LookChoices } from './LookChoices';
+export { PreferredLook } from './PreferredLook';
