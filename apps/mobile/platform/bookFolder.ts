@@ -31,6 +31,9 @@ export interface BookFolder {
 /** The system's message for a full disk is translated, so the disk is asked instead. */
 const NEARLY_FULL_BYTES = 5_000_000;
 
+/** react-native-blob-util does not decode a URI. */
+export const pathOf = ({ uri }: File): string => decodeURIComponent(uri.replace('file://', ''));
+
 function fail(): never {
   throw new StorageError(Paths.availableDiskSpace < NEARLY_FULL_BYTES ? 'noSpace' : 'diskFailed');
 }
@@ -54,7 +57,6 @@ async function writeAt(file: File, offset: number, bytes: Uint8Array): Promise<v
 export function openBookFolder(accountKey: string): BookFolder {
   const folder = new Directory(Paths.document, 'books', accountKey);
   const file = (name: string): File => new File(folder, name);
-  const path = (name: string): string => decodeURIComponent(file(name).uri.replace('file://', ''));
 
   return {
     list: async () => (folder.exists ? folder.list().map(({ name }) => name) : []),
@@ -62,7 +64,7 @@ export function openBookFolder(accountKey: string): BookFolder {
     size: async (name) => (file(name).exists ? file(name).size : 0),
     write: (name, offset, bytes) => writeAt(file(name), offset, bytes).catch(fail),
     // expo-crypto would need the whole book in memory. This reads it in pieces, natively.
-    sha256: (name) => BlobUtil.fs.hash(path(name), 'sha256').catch(fail),
+    sha256: (name) => BlobUtil.fs.hash(pathOf(file(name)), 'sha256').catch(fail),
     open: async (name) => file(name).uri,
     remove: (name) => deleteIfThere(file(name)),
     erase: () => deleteIfThere(folder),

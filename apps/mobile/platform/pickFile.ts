@@ -1,5 +1,8 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+import { pathOf } from './bookFolder';
 import { newId } from './ids';
 import { keepingAwake } from './keepAwake';
 import type { Transfer, TransferReply } from './transfer';
@@ -12,6 +15,7 @@ export interface Upload extends Transfer {
 
 export interface PickedFile {
   name: string;
+  /** Known at once. On Android, reading the file may first have to wait for its copy. */
   size: number;
   firstBytes(count: number): Promise<Uint8Array>;
   /** Streams the file from disk as a multipart body. */
@@ -20,9 +24,10 @@ export interface PickedFile {
   release(): void;
 }
 
+const PICKED_FOLDER = 'DocumentPicker';
 const MADE_FOLDER = 'made';
 /** Where the pickers copy files to, photos are shrunk, and iOS builds a multipart body. */
-const COPY_FOLDERS = ['DocumentPicker', 'ImagePicker', 'ImageManipulator', 'uploads', MADE_FOLDER];
+const COPY_FOLDERS = [PICKED_FOLDER, 'ImagePicker', 'ImageManipulator', 'uploads', MADE_FOLDER];
 
 /** Deletes the copies that a kill kept from being released. For when the app starts. */
 export function clearPickedFiles(): void {
@@ -34,15 +39,60 @@ export function clearPickedFiles(): void {
 
 /** Opens the system's file picker. Gives none if the user backs out. */
 export async function pickFiles(type: string, { multiple = false } = {}): Promise<PickedFile[]> {
-  const { assets } = await getDocumentAsync({ type, multiple, copyToCacheDirectory: true });
-  return (assets ?? []).map(({ uri, name }) => toPicked(new File(uri), name, type));
+  // Android's picker would copy on the UI thread, which freezes the app.
+  const copyToCacheDirectory = Platform.OS !== 'android';
+  const { assets } = await getDocumentAsync({ type, multiple, copyToCacheDirectory });
+  return Promise.all(
+    (assets ?? []).map(async (asset) =>
+      copyToCacheDirectory
+        ? toPicked(new File(asset.uri), asset.name, type)
+        : copiedOnFirstUse(asset, type),
+    ),
+  );
+}
+
+function newCacheFile(folderName: string): File {
+  const folder = new Directory(Paths.cache, folderName);
+  folder.create({ idempotent: true });
+  return new File(folder, newId());
+}
+
+/**
+ * A `content://` URI can be a pipe from a cloud drive, which cannot seek and may state no size or an
+ * old one. So it is read once, as a stream, into a copy. A file that is refused by size never is.
+ */
+async function copiedOnFirstUse(asset: DocumentPickerAsset, type: string): Promise<PickedFile> {
+  const file = newCacheFile(PICKED_FOLDER);
+  let copying: Promise<PickedFile> | undefined;
+  let size = asset.size ?? 0;
+  // expo-file-system copies as many bytes as the descriptor's size, and a pipe's is 0.
+  const copy = (): Promise<PickedFile> =>
+    (copying ??= BlobUtil.fs.cp(asset.uri, pathOf(file)).then(
+      () => {
+        size = file.size;
+        return toPicked(file, asset.name, type);
+      },
+      (error: unknown) => {
+        if (file.exists) file.delete();
+        throw error;
+      },
+    ));
+  // If that fails, so does the first read, which is where callers expect it.
+  if (size === 0) await copy().catch(() => undefined);
+  return {
+    name: asset.name,
+    get size() {
+      return size;
+    },
+    firstBytes: async (count) => (await copy()).firstBytes(count),
+    upload: async (upload) => (await copy()).upload(upload),
+    release: () => void copying?.then((copied) => copied.release()).catch(() => undefined),
+  };
 }
 
 /** For what the app has made itself, to be sent as a picked file is. */
 export function fileFromBytes(name: string, type: string, bytes: Uint8Array): PickedFile {
-  const folder = new Directory(Paths.cache, MADE_FOLDER);
-  folder.create({ idempotent: true });
-  const file = new File(folder, newId());
+  const file = newCacheFile(MADE_FOLDER);
   file.write(bytes);
   return toPicked(file, name, type);
 }

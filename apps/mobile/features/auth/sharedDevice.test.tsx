@@ -70,7 +70,8 @@ test('exported grades and a passing message go with their account', async () => 
 test('the copy of a file that was being uploaded at a kill goes at the next start', async () => {
   await openApp(await school.teacher());
   willPick('Exam.pdf', await makePdf(['Answers']));
-  await pickFiles('application/pdf');
+  const [file] = await pickFiles('application/pdf');
+  await file.firstBytes(5);
   expect(cachedFiles()).toHaveLength(1);
   await restartApp();
   expect(cachedFiles()).toEqual([]);

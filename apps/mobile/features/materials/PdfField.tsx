@@ -5,14 +5,17 @@ import { RoundIcon, Text, Touchable, useFormats } from '@/components/ui';
 import type { PdfUpload } from './usePdfUpload';
 
 /** The chosen files, or the invitation to choose one. */
-export function PdfField({ files, multiple, progress, choose }: PdfUpload): ReactNode {
+export function PdfField({ files, multiple, reading, progress, choose }: PdfUpload): ReactNode {
   const { t } = useTranslation('library');
   const formats = useFormats();
   const [file] = files;
   const size = formats.bytes(files.reduce((sum, one) => sum + one.size, 0));
+  const hint = file
+    ? `${size} · ${t('upload.chooseAnother')}`
+    : t(multiple ? 'upload.limitEach' : 'upload.limit');
   return (
     <Touchable
-      disabled={progress !== undefined}
+      disabled={reading || progress !== undefined}
       className="flex-row items-center gap-3 rounded-2xl bg-field p-4"
       onPress={choose}
     >
@@ -29,9 +32,7 @@ export function PdfField({ files, multiple, progress, choose }: PdfUpload): Reac
           </Text>
         )}
         <Text variant="caption" tone="muted">
-          {file
-            ? `${size} · ${t('upload.chooseAnother')}`
-            : t(multiple ? 'upload.limitEach' : 'upload.limit')}
+          {reading ? t('upload.checking') : hint}
         </Text>
       </View>
     </Touchable>

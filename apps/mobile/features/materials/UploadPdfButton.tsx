@@ -66,6 +66,7 @@ export function UploadPdfButton({ subject, onUploaded, onBusyChange }: Props): R
           variant="secondary"
           icon="cloud-upload-outline"
           label={t('upload.attach')}
+          busy={upload.reading}
           onPress={async () => (await upload.choose()).length > 0 && send()}
         />
         <PhotosButton

@@ -2,7 +2,8 @@ import { materialDetails, maxUploadBytes } from '@textbook/contract';
 import { expect, it } from 'vitest';
 import { refusalOf, titleFrom } from './pdfChecks';
 
-const file = (text: string, size = text.length) => ({
+const file = (text: string, size = text.length, name = 'Unit 3.2') => ({
+  name,
   size,
   firstBytes: async (count: number) => Buffer.from(text).subarray(0, count),
 });
@@ -14,7 +15,11 @@ it.each([
   ['a PDF one byte over', file('%PDF-1.7', maxUploadBytes + 1), 'fileTooLarge'],
   ['an empty file', file(''), 'notPdf'],
   ['a Word document', file('PK\u0003\u0004'), 'notPdf'],
-  ['a film, which no shrinking would help', file('ftypmp42', maxUploadBytes * 2), 'notPdf'],
+  [
+    'a film, which no shrinking would help',
+    file('ftypmp42', maxUploadBytes * 2, 'Trip.MP4'),
+    'notPdf',
+  ],
 ])('judges %s', async (_name, picked, refusal) => {
   expect(await refusalOf(picked)).toBe(refusal);
 });

@@ -24,6 +24,8 @@ export interface PdfUpload {
   /** How many were chosen together. */
   total: number;
   multiple: boolean;
+  /** Between the picker and the end of the checks, which on Android wait for a copy. */
+  reading: boolean;
   /** Of the first file, from 0 to 1. At 1 the server is checking it, and it cannot be stopped. */
   progress: number | undefined;
   /** Why the last choice or attempt failed. Of several files, it names each that did. */
@@ -67,6 +69,7 @@ export function usePdfUpload({ multiple = false, guard }: Options = {}): PdfUplo
   // A ref too, so that `send` can follow `choose` without a render between them.
   const choice = useRef(NO_CHOICE);
   const [share, setShare] = useState<number>();
+  const [reading, setReading] = useState(false);
   const [failure, setFailure] = useState<string>();
   const { phase, run, stop, mayLeave } = useRequest({
     ...guard?.({
@@ -78,7 +81,14 @@ export function usePdfUpload({ multiple = false, guard }: Options = {}): PdfUplo
   });
   if (phase === 'idle' && share !== undefined) setShare(undefined);
 
-  useEffect(() => () => choice.current.files.forEach((file) => file.release()), []);
+  const mounted = useRef(false);
+  useEffect(() => {
+    mounted.current = true;
+    return () => {
+      mounted.current = false;
+      choice.current.files.forEach((file) => file.release());
+    };
+  }, []);
 
   function select(next: Choice): ChosenPdf[] {
     for (const file of choice.current.files) if (!next.files.includes(file)) file.release();
@@ -110,6 +120,7 @@ export function usePdfUpload({ multiple = false, guard }: Options = {}): PdfUplo
     const picked = await pickFiles('application/pdf', { multiple });
     if (picked.length === 0) return [];
     const next: Choice = { files: [], total: picked.length, refusals: [] };
+    setReading(true);
     for (const file of picked) {
       const problem = await check(file);
       if (problem) {
@@ -117,7 +128,10 @@ export function usePdfUpload({ multiple = false, guard }: Options = {}): PdfUplo
         file.release();
       } else next.files.push(file);
     }
-    return select(next);
+    setReading(false);
+    if (mounted.current) return select(next);
+    next.files.forEach((file) => file.release());
+    return [];
   }
 
   const send: PdfUpload['send'] = async (how, onSent) => {
@@ -156,7 +170,7 @@ export function usePdfUpload({ multiple = false, guard }: Options = {}): PdfUplo
   };
 
   return {
-    ...{ files: shown.files, total: shown.total, multiple },
+    ...{ files: shown.files, total: shown.total, multiple, reading },
     progress: phase === 'committed' ? 1 : share,
     problem: [...shown.refusals, ...(failure ? [failure] : [])].join('\n') || undefined,
     choose: () =>

@@ -78,7 +78,8 @@ export const ImportScreen = forGroup<Routes['ImportScores']>(function Import({
     setReading(true);
     try {
       if (file.size > importLimits.bytes) throw new UnreadableSheet('tooLarge');
-      const sheets = await readSheetFile(await file.firstBytes(file.size), table);
+      // A cloud drive can state an old size, so one byte more shows whether it is too large after all.
+      const sheets = await readSheetFile(await file.firstBytes(importLimits.bytes + 1), table);
       setSource({ sheets, chosen: findSheet(sheets, table, into?.id) });
     } catch (error) {
       setSource(refusalOf(error));
