@@ -1,4 +1,6 @@
-import { makePdf } from '@textbook/book-extract/testing';
+import { once } from 'node:events';
+import { createServer, get } from 'node:http';
+import { makeHeavyPdf, makePdf } from '@textbook/book-extract/testing';
 import type { School } from '../tools/testing/school';
 import { button, expect, field, test, text } from './fixtures';
 import { storedFiles } from './library';
@@ -13,21 +15,61 @@ async function classWithBook(school: School) {
   return { teacher, student, group, post, pdf };
 }
 
-test('a download that stalls ends in Retry', async ({ school, open }) => {
+test('a download that stalls ends in Retry if it has nothing, and otherwise waits', async ({
+  school,
+  open,
+}) => {
   const { student, pdf } = await classWithBook(school);
   const page = await open(student);
   await page.clock.install();
-  for (const [url, action] of [
-    [/\/file\?/, 'Download'],
-    [/\/index\?/, 'Retry'],
-  ] as const) {
-    await page.route(url, () => undefined, { times: 1 });
-    await Promise.all([page.waitForRequest(url), button(page, `${action} Cells`).click()]);
-    await page.clock.fastForward(30_000);
-    await expect(button(page, /^Download failed Cells .* No connection/)).toBeVisible();
-    await expect.poll(() => storedFiles(page)).toEqual([]);
-  }
+  await page.route(/\/file\?/, () => undefined);
+  await Promise.all([page.waitForRequest(/\/file\?/), button(page, 'Download Cells').click()]);
+  await page.clock.fastForward(30_000);
+  await expect(button(page, /^Download failed Cells .* No connection/)).toBeVisible();
+  await expect.poll(() => storedFiles(page)).toEqual([]);
+  await page.unrouteAll();
+
+  await page.route(/\/index\?/, (route) => route.fulfill({ body: '<html>School Wi-Fi</html>' }));
   await button(page, 'Retry Cells').click();
+  await expect(text(page, 'Paused at 99%')).toBeVisible();
+  expect(await storedFiles(page)).toEqual([pdf.length]);
+  await page.unrouteAll();
+  await page.clock.fastForward(20_000);
+  await expect(text(page, 'Downloaded')).toBeVisible();
+});
+
+test('a download that is cut midway fetches only the rest after a reload', async ({
+  school,
+  open,
+}) => {
+  const teacher = await school.teacher();
+  const pdf = await makeHeavyPdf(1_000_000);
+  await teacher.upload(pdf, { title: 'Cells' });
+  const page = await open(teacher);
+
+  // Passes on the first 600 kB of a reply, and then holds it.
+  const proxy = createServer(({ url, headers }, response) =>
+    get(`${school.url}${url}`, { headers }, async (reply) => {
+      const body = Buffer.concat(await reply.toArray());
+      response.writeHead(reply.statusCode!, reply.headers).write(body.subarray(0, 600_000));
+    }),
+  );
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+  const proxyUrl = `http://127.0.0.1:${proxy.address().port}`;
+  await page.route(/\/file\?/, (route) =>
+    route.continue({ url: route.request().url().replace(school.url, proxyUrl) }),
+  );
+  await button(page, 'Download Cells').click();
+  await expect(text(page, 'Downloading 52%')).toBeVisible();
+  proxy.close().closeAllConnections();
+  await expect(text(page, /^Paused at 5\d%/)).toBeVisible();
+  await page.reload();
+  await expect(text(page, /^Paused at 5\d%/)).toBeVisible();
+  const [kept] = await storedFiles(page);
+
+  const [rest] = await Promise.all([page.waitForResponse(/\/file\?/), page.unrouteAll()]);
+  expect(rest.status()).toBe(206);
+  expect(Number(rest.headers()['content-length'])).toBe(pdf.length - kept);
   await expect(text(page, 'Downloaded')).toBeVisible();
   expect(await storedFiles(page)).toEqual([pdf.length]);
 });

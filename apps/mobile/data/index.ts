@@ -12,6 +12,7 @@ export type { Account } from './account';
 export { ApiError, hasCode, type FailureCode } from './api/ApiError';
 export { readReply } from './api/readReply';
 export { closeAppDevice, openAppDevice } from './appDevice';
+export { backoff } from './backoff';
 export { coalesce } from './coalesce';
 export type { Device } from './device';
 export { gradeKey, type GradeEdit } from './edits';

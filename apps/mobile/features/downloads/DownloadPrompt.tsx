@@ -24,7 +24,7 @@ export function DownloadPrompt({ materialId }: { materialId: string }): ReactNod
       title={details.title}
       message={copy ? t('prompt.damaged') : t('prompt.missing', { size })}
     >
-      <Notice tone="danger" title={label} message={advice} />
+      <Notice tone={state === 'error' ? 'danger' : 'warning'} title={label} message={advice} />
       {state === 'downloading' ? (
         <>
           <View className="items-center pb-2">

@@ -24,8 +24,8 @@ export function DownloadUpdater(): null {
   }, [downloads, live, materials, downloaded]);
 
   useEffect(() => {
-    if (live) downloads.resume();
-  }, [downloads, live]);
+    if (whole) downloads.resume({ connected: live });
+  }, [downloads, whole, live]);
 
   useEffect(() => {
     if (whole) sweepCovers(account).catch(() => undefined);

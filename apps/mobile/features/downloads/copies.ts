@@ -33,17 +33,33 @@ export interface BookCopy extends Pick<
 
 export type DownloadFailure = FailureCode | StorageError['reason'] | 'damaged';
 
+/** The file of a download that has not ended. It outlasts a restart and a sign-out. */
+export interface Part extends Pick<BookCopy, 'fileName' | 'sha256'> {
+  /** When it began or last grew, in milliseconds. */
+  activeAt: number;
+  /** How often in a row the app has closed while checking the whole file and storing its index. */
+  kills: number;
+}
+
+export interface Progress {
+  /** From 0 to 1. */
+  progress: number;
+  /** What is on the device so far. */
+  bytes: number;
+  /** Why it is waiting, if it is. It goes on by itself. */
+  interruption?: DownloadFailure;
+  failure?: never;
+}
+
 /** A download that is under way, or that failed. */
-export type Attempt = { progress: number; failure?: never } | { failure: DownloadFailure };
+export type Attempt = Progress | { failure: DownloadFailure };
 
 export type DownloadState = 'none' | 'downloading' | 'downloaded' | 'stale' | 'error';
 
-/** Both are keyed by material. A copy is recorded only once its file and index are whole. */
+/** All are keyed by material. A copy is recorded only once its file and index are whole. */
 export const copies = defineLocal<BookCopy>('bookCopies');
 export const attempts = defineLocal<Attempt>('downloadAttempts', { volatile: true });
-
-/** By material: the downloads to start again if the app closes before they end. */
-export const unfinished = defineLocal<true>('unfinishedDownloads');
+export const parts = defineLocal<Part>('partialDownloads');
 
 type Edition = Pick<Material, 'version' | 'sha256'>;
 
@@ -63,11 +79,20 @@ export function stateOf(
     : 'downloaded';
 }
 
+/** A pack's name follows from its book's, so that one which was cut short is found again. */
+export const packsOf = (book: string, { packs = [] }: Pick<Material, 'packs'>): PackCopy[] =>
+  packs.map((pack) => ({ ...pack, fileName: `${book}.${pack.key.replace(/\W/g, '-')}` }));
+
 const packBytes = ({ packs = [] }: Pick<Material, 'packs'>): number =>
   packs.reduce((sum, { bytes }) => sum + bytes, 0);
 
 export const downloadBytes = (book: Pick<Material, 'sizeBytes' | 'packs'>): number =>
   book.sizeBytes + packBytes(book);
 
-export const bytesUsed = (books: readonly BookCopy[]): number =>
-  books.reduce((sum, book) => sum + downloadBytes(book) + book.indexBytes, 0);
+export interface Unfinished extends Pick<Progress, 'bytes'> {
+  materialId: string;
+}
+
+export const bytesUsed = (books: readonly BookCopy[], unfinished: Unfinished[] = []): number =>
+  books.reduce((sum, book) => sum + downloadBytes(book) + book.indexBytes, 0) +
+  unfinished.reduce((sum, { bytes }) => sum + bytes, 0);

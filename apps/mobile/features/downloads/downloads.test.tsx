@@ -1,61 +1,21 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { link } from 'expo/fetch';
-import { Directory, disk, File, Paths } from 'expo-file-system';
-import { openAppDevice } from '@/data';
+import { disk } from 'expo-file-system';
 import { openApp, openTab, press, restartApp, school, setOnline } from '@/testing';
-import { makePdf } from '../../../../packages/book-extract/src/testing/pdfs';
-import { attempts, copies } from './copies';
+import { makeHeavyPdf, makePdf } from '../../../../packages/book-extract/src/testing/pdfs';
+import { attempts, copies, parts } from './copies';
 import { downloadsOf } from './downloads';
 import { openIndexRows } from './indexRows';
-
-const account = async () => (await openAppDevice()).store.getState().account!;
-
-async function openWithBook() {
-  const [teacher, student] = [await school.teacher(), await school.student()];
-  const group = await school.group(teacher, [student]);
-  const pdf = await makePdf(['Cells divide', 'Leaves are green']);
-  const { id } = await teacher.upload(pdf, { title: 'Cells', groupIds: [group.id] });
-  await openApp(student);
-  const folder = new Directory(Paths.document, 'books', (await account()).key);
-  const copy = async () => (await account()).local.get(copies, id)!;
-
-  /** Each stored book is one file and one index. */
-  const expectStored = (...pdfs: Buffer[]) =>
-    waitFor(async () => {
-      const files = folder.exists ? folder.list() : [];
-      expect(files.map(({ size }) => size)).toEqual(pdfs.map(({ length }) => length));
-      expect(await openIndexRows(await account()).list()).toHaveLength(pdfs.length);
-    });
-
-  async function replaceWith(next: Buffer) {
-    const file = new File(Paths.cache, 'next.pdf');
-    file.write(next);
-    const { email, password } = teacher;
-    const { accessToken } = await teacher.call('signIn', { body: { email, password } });
-    await file.upload(`${school.url}/materials/${id}/file`, {
-      httpMethod: 'PUT',
-      fieldName: 'file',
-      parameters: {},
-      headers: { authorization: `Bearer ${accessToken}` },
-    });
-  }
-
-  return { teacher, id, pdf, folder, copy, expectStored, replaceWith };
-}
-
-async function download() {
-  await press(/^(Download|Retry|Update) Cells/);
-  await screen.findByText('Downloaded');
-}
-
-/** Holds downloads at their first piece until the result is called. */
-function holdDownloads() {
-  let release!: () => void;
-  const released = new Promise<void>((resolve) => (release = resolve));
-  link.onChunk = (chunk) => released.then(() => chunk);
-  return release;
-}
+import {
+  account,
+  download,
+  holdDownloads,
+  openPaused,
+  openStalled,
+  openWithBook,
+  watchRanges,
+} from './testing/books';
 
 test('a downloaded book is searchable after a restart without a connection', async () => {
   const { pdf, copy, expectStored } = await openWithBook();
@@ -85,7 +45,7 @@ test('a download waits for the text of a new book, and says so if it ends withou
   await press('Download Cells');
   await screen.findByText(/has not all arrived/);
   await downloadsOf(await account()).store.sweep();
-  expect(local.get(attempts, id)).toEqual({ progress: 0.99 });
+  expect(local.get(attempts, id)).toMatchObject({ progress: 0.99 });
   setOnline(false);
   await screen.findByRole('button', { name: /^Downloaded Cells.*has not all arrived/ });
 
@@ -172,37 +132,77 @@ test('a download can be cancelled and started again at once', async () => {
   await expectStored(pdf);
 });
 
-test('after a kill, its leftovers are swept and the download starts again', async () => {
-  const { pdf, expectStored } = await openWithBook();
-  const release = holdDownloads();
-  await press('Download Cells');
-  await screen.findByText('Downloading 0%');
+test('a download goes on by itself from each place where it broke off', async () => {
+  const { pdf, expectStored } = await openWithBook(await makeHeavyPdf(1_000_000));
+  const ranges = watchRanges();
+  link.onChunk = async (chunk, offset) => {
+    if (offset < 400_000) return chunk;
+    await new Promise(setImmediate);
+    throw new Error('Software caused connection abort');
+  };
+  await download();
+  await expectStored(pdf);
+  const starts = ranges.map((range) => Number(/\d+/.exec(range)));
+  expect(starts.map((start) => Math.floor(start / 400_000))).toEqual([0, 1, 2]);
+});
+
+test('after a kill, a download keeps its part, loses its leftovers, and continues', async () => {
+  const { pdf, folder, expectStored } = await openStalled();
   await openIndexRows(await account()).write('half-written', ['row']);
   setOnline(false);
   await restartApp();
-  await screen.findByText('Not downloaded');
-  await expectStored();
+  await screen.findByText('It continues when the connection returns.');
+  const [{ size }] = folder.list();
+  expect(size).toBeGreaterThanOrEqual(262_144);
+  await screen.findByText(`Paused at ${Math.floor((100 * size) / pdf.length)}%`);
 
-  release();
+  const ranges = watchRanges();
   setOnline(true);
   await screen.findByText('Downloaded');
+  expect(new Set(ranges)).toEqual(new Set([`bytes=${size}-${pdf.length - 1}`]));
   await expectStored(pdf);
 });
 
-test('a download that is cut short twice waits to be asked for', async () => {
-  const { pdf, expectStored } = await openWithBook();
-  const release = holdDownloads();
-  await press('Download Cells');
-  await screen.findByText('Downloading 0%');
-  await restartApp();
-  await screen.findByText('Downloading 0%');
-  await restartApp();
-  await waitFor(async () => expect((await account()).store.getState().sync.status).toBe('live'));
-  await screen.findByText('Not downloaded');
+test('a book that is replaced while its download waits starts afresh', async () => {
+  const { replaceWith, expectStored } = await openPaused();
+  const second = await makePdf(['A', 'second', 'edition']);
+  await replaceWith(second);
+  setOnline(true);
+  await screen.findByText('Downloaded');
+  await expectStored(second);
+});
 
-  release();
-  await download();
-  await expectStored(pdf);
+test('a part counts as storage used, and goes with "Remove downloads"', async () => {
+  const { expectStored } = await openPaused();
+  await openTab('Settings');
+  await screen.findByText(/^[23]\d\d(\.\d)? kB$/i);
+  await press(/Remove downloads/);
+  await press('Remove');
+  await expectStored();
+  expect((await account()).local.all(parts)).toEqual({});
+});
+
+test.each([
+  ['has gained nothing for a week', { activeAt: 0 }, 'No connection'],
+  ['has closed the app three times', { kills: 3 }, /could not save the book/],
+])('a download that %s fails, and its part is deleted', async (_why, change, cause) => {
+  const { id, expectStored } = await openStalled();
+  const { local } = await account();
+  await act(() => local.set(parts, id, { ...local.get(parts, id), ...change }));
+  setOnline(false);
+  await restartApp();
+  await screen.findByRole('button', { name: 'Retry Cells' });
+  expect(screen.getByText(cause)).toBeOnTheScreen();
+  await expectStored();
+});
+
+test('a disk that fails is not taken for a lost connection', async () => {
+  await openWithBook();
+  disk.onWrite = () => {
+    throw new Error('write failed: EIO');
+  };
+  await press('Download Cells');
+  await screen.findByText(/could not save the book/);
 });
 
 test.each([
@@ -246,6 +246,17 @@ test('an expired token is refreshed', async () => {
     .mockImplementationOnce((_url, headers) => ({ ...headers, authorization: 'Bearer old' }));
   await download();
   expect(link.onRequest).toHaveBeenCalledTimes(2);
+});
+
+test.each([
+  [500, 'Something went wrong on the server'],
+  [503, 'The server is busy. Try again shortly.'],
+])('a download that gets a %i names the server', async (status, cause) => {
+  await openWithBook();
+  const transfer = jest.spyOn(await account(), 'transfer').mockResolvedValue({ status, body: '' });
+  await press('Download Cells');
+  await screen.findByText(cause);
+  transfer.mockRestore();
 });
 
 test('a failed update says that the old copy opens, and ends when the server is back', async () => {

@@ -1,6 +1,5 @@
-import { NewerIndexError } from '@textbook/book-text';
 import type { Material } from '@textbook/contract';
-import { coalesce, selectRecord, useAccount, type Account } from '@/data';
+import { backoff, selectRecord, useAccount, type Account } from '@/data';
 import { newId } from '@/platform/ids';
 import { keepingAwake } from '@/platform/keepAwake';
 import { awaitText } from './awaitText';
@@ -8,228 +7,203 @@ import { openBookStore, type BookStore } from './bookStore';
 import {
   attempts,
   copies,
-  downloadBytes,
-  stateOf,
-  unfinished,
+  parts,
   type Attempt,
-  type BookCopy,
-  type PackCopy,
+  type DownloadFailure,
+  type Part,
+  type Progress,
 } from './copies';
-import { keepCover } from './covers';
-import { failureOf, fetchFile, fetchIndex, fetchPack, isTransient, type Job } from './fetchParts';
+import { downloadBook } from './downloadBook';
+import { failureOf, isInterruption, isTransient } from './fetchParts';
+import { createRefresh } from './refresh';
+
+/** A download that has gained nothing for this long fails at its next interruption. */
+const MAX_WAIT_MS = 7 * 24 * 60 * 60 * 1000;
+/** After so many, storing the book is taken to be what crashes the app. */
+const MAX_KILLS = 3;
 
 export interface Downloads {
   store: BookStore;
-  /** Downloads a material, or its update. It never rejects: a failure becomes the item's state. */
+  /**
+   * Downloads a material or its update, or has a waiting download try now. It never rejects: a
+   * failure becomes the item's state.
+   */
   start(materialId: string): Promise<void>;
   /**
-   * For each new connection. Starts again what a kill or a sign-out cut short, but only once: it
-   * may be what crashed. Also tries again the updates that failed for want of a server.
+   * For the app's start and each new connection, once the materials are known. Continues every
+   * unfinished download, and tries again the updates that failed for want of a server.
    */
-  resume(): void;
+  resume(link: { connected: boolean }): void;
   cancel(materialId: string): void;
-  /** Annotations stay. */
+  /** Also cancels their downloads. Annotations stay. */
   remove(materialIds: string[]): Promise<void>;
   /** Brings every copy's details, index and pictures up to date, without fetching a book. */
   refresh(): Promise<void>;
 }
 
-const toFetch = (packs: Material['packs'] = []): PackCopy[] =>
-  packs.map((pack) => ({ ...pack, fileName: `${newId()}.pictures` }));
+interface Run {
+  controller: AbortController;
+  shown: Progress;
+  /** Ends the pause between two tries. */
+  wake?: () => void;
+}
 
 function createDownloads(account: Account): Downloads {
   const { local } = account;
   const store = openBookStore(account);
-  const running = new Map<string, AbortController>();
-  /** Their index was fetched but not recorded. Undoing that asks for a refresh, which must end. */
-  const unrecorded = new WeakSet<Material>();
+  const running = new Map<string, Run>();
   const materialOf = (id: string): Material | undefined =>
     selectRecord(account.store.getState(), 'materials', id);
   const show = (id: string, attempt?: Attempt): void => void local.set(attempts, id, attempt);
   // If this cannot be saved, the download goes on all the same.
-  const note = (id: string, value?: true): void =>
-    void local.set(unfinished, id, value).catch(() => undefined);
+  const savePart = (id: string, part?: Part): Promise<void> =>
+    local.set(parts, id, part).catch(() => undefined);
 
-  /** The copy that it replaces is kept until this one is on disk. */
-  async function record(copy: BookCopy): Promise<void> {
-    const before = local.get(copies, copy.materialId);
-    const release = store.hold(before);
-    try {
-      await local.set(copies, copy.materialId, copy);
-    } catch (error) {
-      await local.set(copies, copy.materialId, before).catch(() => undefined);
-      throw error;
-    } finally {
-      await release();
-    }
+  /** The part to continue. That of a version which has been replaced is given up. */
+  function partFor({ id, sha256 }: Material): Part {
+    const saved = local.get(parts, id);
+    if (saved?.sha256 === sha256) return saved;
+    const part = { fileName: `${newId()}.pdf`, sha256, activeAt: Date.now(), kills: 0 };
+    void savePart(id, part).then(store.sweep);
+    return part;
   }
 
-  async function download(job: Job): Promise<void> {
-    const { id, title, subject, createdAt, version, indexVersion } = job.material;
-    const { processing, pageCount, sizeBytes, sha256, ownerId, cover } = job.material;
-    const names = {
-      fileName: `${newId()}.pdf`,
-      indexName: newId(),
-      packs: toFetch(job.material.packs),
+  /** Gives why it did not finish, and whether it gained anything. */
+  async function tryOnce(
+    run: Run,
+    material: Material,
+  ): Promise<{ failure: DownloadFailure | undefined; gained: boolean }> {
+    const { id } = material;
+    const { signal } = run.controller;
+    const part = partFor(material);
+    if (part.kills >= MAX_KILLS) return { failure: 'diskFailed', gained: false };
+    const note = async (changes: Partial<Part>): Promise<void> => {
+      if (!signal.aborted) await savePart(id, { ...part, ...changes });
     };
-    const release = store.hold(names);
-    const total = downloadBytes(job.material);
-    let [shown, fetched] = [0, 0];
-    const report = (bytes: number): void => {
-      const progress = Math.min(99, Math.floor((100 * (fetched + bytes)) / total)) / 100;
-      if (progress > shown && !job.signal.aborted) show(id, { progress: (shown = progress) });
-    };
-    try {
-      await fetchFile(job, names.fileName, report);
-      fetched = sizeBytes;
-      for (const pack of names.packs) {
-        await fetchPack(job, pack, report);
-        fetched += pack.bytes;
+    let before: number | undefined;
+    let gained = false;
+
+    function onProgress(bytes: number, total: number): void {
+      gained = bytes > (before ??= bytes);
+      const { shown } = run;
+      const progress = Math.min(99, Math.floor((100 * bytes) / total)) / 100;
+      const interruption = gained ? undefined : shown.interruption;
+      run.shown = { progress, bytes, interruption };
+      const changed = progress !== shown.progress || interruption !== shown.interruption;
+      if (changed && !signal.aborted) show(id, run.shown);
+    }
+
+    const download = downloadBook({ account, store, material, signal }, part.fileName, {
+      onProgress,
+      onWhole: () => note({ kills: part.kills + 1 }),
+      onReadable: () => void note({ kills: 0 }),
+    });
+    const failure = await keepingAwake(download).then(() => undefined, failureOf);
+    if (isInterruption(failure))
+      await note({ kills: 0, activeAt: gained ? Date.now() : part.activeAt });
+    return { failure, gained };
+  }
+
+  function pause(run: Run, milliseconds: number): Promise<void> {
+    return new Promise((resolve) => {
+      const timer = setTimeout(resolve, milliseconds);
+      run.wake = () => resolve(clearTimeout(timer));
+    });
+  }
+
+  /** Tries until the book is here, the run is cancelled, or it fails for good. */
+  async function persist(
+    id: string,
+    run: Run,
+    asked: boolean,
+  ): Promise<DownloadFailure | undefined> {
+    const { signal } = run.controller;
+    for (let tries = 1; !signal.aborted; tries++) {
+      const material = materialOf(id);
+      if (!material) return 'notFound';
+      const { failure, gained } = await tryOnce(run, material);
+      if (signal.aborted) return;
+      if (failure === 'notFound' || failure === 'versionChanged') {
+        // The device's record is behind, and another try with it would end the same way.
+        await account.catchUp().catch(() => undefined);
+        if (materialOf(id)?.fileKey !== material.fileKey) continue;
       }
-      const indexBytes = await fetchIndex(job, names.indexName);
-      if (job.signal.aborted) return;
-      const details = { title, subject, createdAt, version, indexVersion, processing, pageCount };
-      await record({
-        materialId: id,
-        ...details,
-        ...names,
-        sizeBytes,
-        sha256,
-        ownerId,
-        cover,
-        indexBytes,
-      });
-    } finally {
-      await release();
+      if (!isInterruption(failure)) return failure;
+      // With nothing to keep, whoever has just asked is told that it failed.
+      if (asked && run.shown.bytes === 0) return failure;
+      if (Date.now() - partFor(material).activeAt > MAX_WAIT_MS) return failure;
+      show(id, (run.shown = { ...run.shown, interruption: failure }));
+      if (gained) tries = 1;
+      await pause(run, backoff(tries));
     }
-    await awaitText(account, id);
   }
 
-  async function run(id: string, { resumable }: { resumable: boolean }): Promise<void> {
-    const material = materialOf(id);
-    if (!material || running.has(id)) return;
-    const controller = new AbortController();
-    running.set(id, controller);
-    note(id, resumable || undefined);
-    show(id, { progress: 0 });
-    const failure = await keepingAwake(
-      download({ account, store, material, signal: controller.signal }),
-    ).then(() => undefined, failureOf);
-    // The device's record is behind, and a retry with it would fail the same way.
-    if (failure === 'notFound' || failure === 'versionChanged') {
-      await account.catchUp().catch(() => undefined);
+  async function download(id: string, { asked }: { asked: boolean }): Promise<void> {
+    const waiting = running.get(id);
+    if (waiting) {
+      show(id, (waiting.shown = { ...waiting.shown, interruption: undefined }));
+      return waiting.wake?.();
     }
-    if (controller.signal.aborted) return;
+    if (!materialOf(id)) return;
+    const run: Run = { controller: new AbortController(), shown: { progress: 0, bytes: 0 } };
+    const { signal } = run.controller;
+    running.set(id, run);
+    show(id, run.shown);
+    const failure = await persist(id, run, asked);
+    if (signal.aborted) return;
+    await savePart(id);
+    await store.sweep();
+    if (!failure && !signal.aborted) {
+      // Its bytes now count as the copy's.
+      show(id, (run.shown = { progress: run.shown.progress, bytes: 0 }));
+      await awaitText(account, id);
+    }
+    if (signal.aborted) return;
     running.delete(id);
-    note(id);
     show(id, failure && { failure });
   }
 
-  function resume(): void {
-    for (const id of Object.keys(local.all(unfinished))) {
-      const state = stateOf(materialOf(id), local.get(copies, id), undefined);
-      if (materialOf(id) && state !== 'downloaded') void run(id, { resumable: false });
-      else note(id);
+  function stop({ controller, wake }: Run): void {
+    controller.abort();
+    wake?.();
+  }
+
+  function cancel(id: string): void {
+    const run = running.get(id);
+    if (run) stop(run);
+    running.delete(id);
+    show(id, undefined);
+    void savePart(id).then(store.sweep);
+  }
+
+  function resume({ connected }: { connected: boolean }): void {
+    for (const [id, { fileName }] of Object.entries(local.all(parts))) {
+      // A kill can come between recording the copy and forgetting its part.
+      const finished = local.get(copies, id)?.fileName === fileName;
+      if (running.has(id) && !connected) continue;
+      if (running.has(id) || (materialOf(id) && !finished)) void download(id, { asked: false });
+      else cancel(id);
     }
+    if (!connected) return;
     for (const [id, { failure }] of Object.entries(local.all(attempts))) {
       if (local.get(copies, id) && isTransient(failure)) void start(id);
     }
   }
 
-  function cancel(id: string): void {
-    running.get(id)?.abort();
-    running.delete(id);
-    note(id);
-    show(id, undefined);
-  }
-
   async function remove(ids: string[]): Promise<void> {
     for (const id of ids) {
+      const files = [local.get(copies, id), local.get(parts, id)];
       cancel(id);
-      const copy = local.get(copies, id);
-      // The file goes first, since on a full disk the database cannot even record a deletion.
-      if (copy) await store.files.remove(copy.fileName);
+      // The files go first, since on a full disk the database cannot even record a deletion.
+      for (const file of files) if (file) await store.files.remove(file.fileName);
       await local.set(copies, id, undefined);
     }
     await store.sweep();
   }
 
-  /** Changes a copy, unless it was removed or replaced meanwhile. */
-  async function amend(
-    { materialId, fileName }: BookCopy,
-    changes: Partial<BookCopy>,
-  ): Promise<void> {
-    const copy = local.get(copies, materialId);
-    if (copy?.fileName !== fileName) return;
-    const differs = Object.entries(changes).some(([key, to]) => copy[key as keyof BookCopy] !== to);
-    if (!differs) return;
-    // Only a new index is undone if it cannot be saved, since the saved copy needs the old one.
-    const amended = { ...copy, ...changes };
-    await (changes.indexName ? record(amended) : local.set(copies, materialId, amended));
-  }
-
-  async function refreshIndex(copy: BookCopy, material: Material): Promise<void> {
-    const { indexVersion, processing } = material;
-    if (indexVersion <= copy.indexVersion) return amend(copy, { processing });
-    const indexName = newId();
-    const release = store.hold({ indexName });
-    await fetchIndex({ account, store, material, signal: account.signal }, indexName)
-      .then((indexBytes) =>
-        amend(copy, { indexName, indexBytes, indexVersion, processing }).catch(
-          () => void unrecorded.add(material),
-        ),
-      )
-      .catch((error: unknown) => {
-        // The copy keeps the index that it has, until the app is updated.
-        if (!(error instanceof NewerIndexError)) throw error;
-        unrecorded.add(material);
-      })
-      .finally(release);
-  }
-
-  async function refreshPictures(copy: BookCopy): Promise<void> {
-    const material = materialOf(copy.materialId);
-    if (material?.sha256 !== copy.sha256) return;
-    const { cover, packs: offered = [] } = material;
-    // A server restored from a backup may have cut them again, under other keys.
-    const changedAt = offered.findIndex(({ key }, at) => key !== copy.packs?.[at]?.key);
-    let packs = copy.packs?.slice(0, changedAt) ?? [];
-    for (const pack of changedAt < 0 ? [] : toFetch(offered.slice(changedAt))) {
-      if (local.get(copies, copy.materialId)?.fileName !== copy.fileName) return;
-      const release = store.hold({ packs: [pack] });
-      try {
-        await fetchPack({ account, store, material, signal: account.signal }, pack);
-        packs = [...packs, pack];
-        await amend(copy, { packs });
-      } finally {
-        await release();
-      }
-    }
-    if (!cover) return;
-    if (cover.small.key !== copy.cover?.small.key) await amend(copy, { cover });
-    await keepCover(account, material.id, cover.small);
-  }
-
-  async function refreshCopy(copy: BookCopy): Promise<void> {
-    const material = materialOf(copy.materialId);
-    if (!material) return;
-    const { title, subject, ownerId, sha256 } = material;
-    await amend(copy, { title, subject, ownerId });
-    if (sha256 === copy.sha256 && !unrecorded.has(material)) await refreshIndex(copy, material);
-  }
-
-  // Nobody asked for this, so a failure is quiet. The next change or connection tries again.
-  const forEachCopy = (step: (copy: BookCopy) => Promise<void>): (() => Promise<void>) =>
-    coalesce(async () => {
-      for (const copy of Object.values(local.all(copies))) await step(copy).catch(() => undefined);
-    });
-  // Apart, so that no book's text waits for another's pictures.
-  const [allCopies, allPictures] = [forEachCopy(refreshCopy), forEachCopy(refreshPictures)];
-  const refresh = (): Promise<void> => allCopies().then(allPictures);
-
-  account.signal.addEventListener('abort', () => running.forEach((each) => each.abort()));
-  const start = (id: string): Promise<void> => run(id, { resumable: true });
-  return { store, start, resume, cancel, remove, refresh };
+  account.signal.addEventListener('abort', () => running.forEach(stop));
+  const start = (id: string): Promise<void> => download(id, { asked: true });
+  return { store, start, resume, cancel, remove, refresh: createRefresh(account, store) };
 }
 
 const byAccount = new WeakMap<Account, Downloads>();

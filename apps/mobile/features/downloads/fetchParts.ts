@@ -63,16 +63,19 @@ export async function fetchFile(
   onProgress: (bytes: number) => void,
 ): Promise<void> {
   const { files } = store;
-  const { id, version, fileKey: key, sizeBytes: bytes, pageCount, sha256 } = material;
+  const { id, version, fileKey: key, sizeBytes: bytes, pageCount } = material;
   const needed = downloadBytes(material) + pageCount * INDEX_BYTES_PER_PAGE;
   if (files.freeBytes() < needed - (await files.size(fileName))) throw new StorageError('noSpace');
   const call = { params: { id }, query: { version }, signal, onProgress() {} };
   const send = (move: Move): Promise<TransferReply> => account.transfer('downloadFile', call, move);
   await fetchRest(store, { key, bytes, fileName }, send, { signal, onProgress });
-  const found = await files.sha256(fileName).catch((error: unknown) => {
+}
+
+export async function checkFile({ store, material }: Job, fileName: string): Promise<void> {
+  const found = await store.files.sha256(fileName).catch((error: unknown) => {
     throw error instanceof StorageError ? error : new ApiError('noConnection');
   });
-  if (found !== sha256) throw new Error('It is another file');
+  if (found !== material.sha256) throw new Error('It is another file');
 }
 
 async function fetchIndexText({ account, material, signal }: Omit<Job, 'store'>): Promise<string> {

@@ -1,13 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { link } from 'expo/fetch';
-import { openAppDevice } from '@/data';
 import { openApp, press, pressSystemBack, restartApp, school, setOnline } from '@/testing';
 import { makeIllustratedPdf } from '../../../../packages/book-extract/src/testing/pdfs';
 import { bytesUsed, copies } from './copies';
 import { downloadsOf } from './downloads';
 import { readingPositions } from './reading';
+import { account } from './testing/books';
 
-const account = async () => (await openAppDevice()).store.getState().account!;
 const WEBP = /^data:image\/webp;base64,UklGR/;
 
 test('pictures and the cover come with a book, reach an older copy, and need no connection', async () => {
@@ -30,15 +29,15 @@ test('pictures and the cover come with a book, reach an older copy, and need no 
     return pictures.read(packs![0]!, 2, blocks.find(({ kind }) => kind === 'picture')!.rect);
   }
 
-  // A Wi-Fi sign-in page answers in place of the pictures.
+  // The pictures arrive damaged, and the book reads without them until they come whole.
   link.onChunk = async (chunk) =>
     chunk.includes('WEBP') ? Buffer.alloc(chunk.length, '<') : chunk;
   await press('Download Cells');
-  await screen.findByText(/did not arrive whole/);
-  await waitFor(async () => expect(await fileCount()).toBe(0));
-  link.onChunk = async (chunk) => chunk;
-  await press('Retry Cells');
   await screen.findByText('Downloaded');
+  await act(async () => downloadsOf(await account()).refresh());
+  expect((await copy()).packs).toEqual([]);
+  link.onChunk = async (chunk) => chunk;
+  await act(async () => downloadsOf(await account()).refresh());
   expect(await picture()).toMatch(WEBP);
 
   // As 0.1.0 left it.

@@ -15,6 +15,8 @@ export interface Download {
   state: DownloadState;
   /** From 0 to 1, while downloading. */
   progress: number;
+  /** Why a download is waiting. It keeps what it has, and goes on by itself. */
+  interruption: DownloadFailure | undefined;
   failure: DownloadFailure | undefined;
   /** From the material, or else from the copy. With neither there is nothing to show or do. */
   details: Pick<Material, 'title' | 'pageCount' | 'sizeBytes' | 'packs'> | undefined;
@@ -39,6 +41,7 @@ export function useDownload(materialId: string): Download {
   return {
     state,
     progress: attempt && !attempt.failure ? attempt.progress : 0,
+    interruption: attempt && !attempt.failure ? attempt.interruption : undefined,
     failure: state === 'error' ? attempt?.failure : undefined,
     details: material ?? copy,
     copy,

@@ -23,9 +23,9 @@ const stateTones: Record<DownloadState, Tone> = {
   error: 'danger',
 };
 
-/** A failed update is no alarm, since the book still opens. */
-export const toneOf = ({ state, copy }: Download): Tone =>
-  stateTones[state === 'error' && copy ? 'stale' : state];
+/** A pause is no alarm. Nor is a failed update, since the book still opens. */
+export const toneOf = ({ state, copy, interruption }: Download): Tone =>
+  interruption || (state === 'error' && copy) ? 'caution' : stateTones[state];
 
 const isOnDevice = (failure: DownloadFailure): failure is StorageError['reason'] | 'damaged' =>
   ['noSpace', 'noStorage', 'diskFailed', 'damaged'].includes(failure);
@@ -35,7 +35,7 @@ export function useDownloadStatus(download: Download): DownloadStatus {
   const { t } = useTranslation('library');
   const formats = useFormats();
   const { userId } = useAccount();
-  const { state, progress, failure, details, copy, shared } = download;
+  const { state, progress, interruption, failure, details, copy, shared } = download;
   const size =
     details &&
     `${t('pages', { count: details.pageCount })} · ${formats.bytes(downloadBytes(details))}`;
@@ -46,6 +46,10 @@ export function useDownloadStatus(download: Download): DownloadStatus {
 
   const percent = formats.percent(progress * 100, 0);
   const tone = toneOf(download);
+  if (interruption) {
+    const advice = t(interruption === 'noConnection' ? 'advice.offline' : 'advice.busy');
+    return { label: t('state.paused', { percent }), tone, size, advice };
+  }
   if (!failure) return { label: t(`state.${state}`, { percent }), tone, size, advice: undefined };
 
   const failed = copy ? 'updateFailed' : 'error';

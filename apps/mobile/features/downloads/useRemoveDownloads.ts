@@ -3,22 +3,26 @@ import { confirm } from '@/components/modals';
 import { toast, useFormats } from '@/components/ui';
 import { useOwnRecordsAreWhole, useRecordsByKey } from '@/data';
 import { attempt } from '@/features/errors';
-import { bytesUsed, type BookCopy } from './copies';
+import { bytesUsed, type BookCopy, type Unfinished } from './copies';
 import { useDownloads } from './downloads';
 
 /** Asks first, naming the books that could not be downloaded again. */
-export function useRemoveDownloads(): (books: BookCopy[]) => Promise<void> {
+export function useRemoveDownloads(): (
+  books: BookCopy[],
+  unfinished?: Unfinished[],
+) => Promise<void> {
   const { t } = useTranslation('library');
   const formats = useFormats();
   const downloads = useDownloads();
   const materials = useRecordsByKey('materials');
   const whole = useOwnRecordsAreWhole();
 
-  return async (books) => {
-    const count = books.length;
+  return async (books, unfinished = []) => {
+    const ids = [...new Set([...books, ...unfinished].map(({ materialId }) => materialId))];
+    const count = ids.length;
     const last = books.filter(({ materialId }) => !materials[materialId]);
     const titles = last.map(({ title }) => t('remove.quoted', { title })).join(', ');
-    const freed = t('remove.message', { size: formats.bytes(bytesUsed(books)) });
+    const freed = t('remove.message', { size: formats.bytes(bytesUsed(books, unfinished)) });
     const warning =
       last.length > 0 &&
       t(whole ? 'remove.lastCopies' : 'remove.unknownCopies', { count: last.length, titles });
@@ -30,7 +34,6 @@ export function useRemoveDownloads(): (books: BookCopy[]) => Promise<void> {
       destructive: true,
     });
     if (!confirmed) return;
-    const removal = downloads.remove(books.map(({ materialId }) => materialId));
-    if (await attempt(removal)) toast.success(t('remove.done', { count }));
+    if (await attempt(downloads.remove(ids))) toast.success(t('remove.done', { count }));
   };
 }

@@ -25,7 +25,7 @@ export default {
     },
     download: {
       title: 'A book won’t download',
-      body: 'Tap Retry on the book in your Library, and keep the app open until the ring is full.\n“Not enough space” means that this device is full. Free some space, or use Remove downloads in Settings. Your notes and highlights stay.\nA book marked “No longer shared” stays readable, but can’t be downloaded again once you remove it.',
+      body: 'Tap Retry on the book in your Library, and keep the app open until the ring is full. A paused download keeps what it has, and continues by itself. If the Wi-Fi has a sign-in page, open that first.\n“Not enough space” means that this device is full. Free some space, or use Remove downloads in Settings. Your notes and highlights stay.\nA book marked “No longer shared” stays readable, but can’t be downloaded again once you remove it.',
     },
     search: {
       title: 'Search misses a word in a book',

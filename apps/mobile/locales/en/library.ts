@@ -37,6 +37,7 @@ export default {
   state: {
     none: 'Not downloaded',
     downloading: 'Downloading {{percent}}',
+    paused: 'Paused at {{percent}}',
     downloaded: 'Downloaded',
     stale: 'Update available',
     error: 'Download failed',
@@ -49,6 +50,8 @@ export default {
     noSpace: 'Remove a download or free some space.',
     noStorage: 'This browser will not keep books here. Use HTTPS, and no private window.',
     diskFailed: 'This device could not save the book. Restart the app, and try again.',
+    offline: 'It continues when the connection returns.',
+    busy: 'It continues when the server is ready.',
     oldCopy: 'The copy that you have still opens.',
     damaged: 'The file did not arrive whole.',
   },

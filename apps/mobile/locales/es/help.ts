@@ -27,7 +27,7 @@ export default {
     },
     download: {
       title: 'Un libro no se descarga',
-      body: 'Toca Reintentar en el libro, en tu Biblioteca, y deja la app abierta hasta que se llene el anillo.\nSi falta espacio, este dispositivo está lleno. Libera espacio o quita las descargas en Ajustes. Tus notas y resaltados se conservan.\nUn libro que ya no se comparte se puede seguir leyendo, pero no volver a descargar si lo quitas.',
+      body: 'Toca Reintentar en el libro, en tu Biblioteca, y deja la app abierta hasta que se llene el anillo. Una descarga en pausa conserva lo que tiene y continúa sola. Si la red Wi-Fi tiene página de acceso, ábrela antes.\nSi falta espacio, este dispositivo está lleno. Libera espacio o quita las descargas en Ajustes. Tus notas y resaltados se conservan.\nUn libro que ya no se comparte se puede seguir leyendo, pero no volver a descargar si lo quitas.',
     },
     search: {
       title: 'La búsqueda no encuentra una palabra',

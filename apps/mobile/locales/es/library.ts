@@ -39,6 +39,7 @@ export default {
   state: {
     none: 'Sin descargar',
     downloading: 'Descargando {{percent}}',
+    paused: 'En pausa al {{percent}}',
     downloaded: 'Descargado',
     stale: 'Actualización disponible',
     error: 'La descarga falló',
@@ -51,6 +52,8 @@ export default {
     noSpace: 'Quita una descarga o libera espacio.',
     noStorage: 'Este navegador no guarda libros aquí. Usa HTTPS y evita las ventanas privadas.',
     diskFailed: 'Este dispositivo no pudo guardar el libro. Reinicia la app e inténtalo de nuevo.',
+    offline: 'Continuará cuando vuelva la conexión.',
+    busy: 'Continuará cuando el servidor esté listo.',
     oldCopy: 'La copia que tienes se sigue abriendo.',
     damaged: 'El archivo no llegó entero.',
   },
