@@ -1,8 +1,7 @@
-import { willPick } from 'expo-document-picker';
 import { awakeTags } from 'expo-keep-awake';
 import { serverUrl } from '@/testing/network';
 import { keepingAwake } from './keepAwake';
-import { pickFiles } from './pickFile';
+import { fileFromBytes } from './pickFile';
 
 const request = (signal: AbortSignal) => ({
   url: `${serverUrl}/health`,
@@ -12,8 +11,7 @@ const request = (signal: AbortSignal) => ({
 });
 
 test('the screen stays on until the last transfer has ended, however it ends', async () => {
-  willPick('Cells.pdf', '%PDF-');
-  const [file] = await pickFiles('application/pdf');
+  const file = fileFromBytes('Cells.pdf', 'application/pdf', Buffer.from('%PDF-'));
   const cancel = new AbortController();
 
   const download = keepingAwake(fetch(`${serverUrl}/health`));

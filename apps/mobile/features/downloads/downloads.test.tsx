@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
+import { awakeTags } from 'expo-keep-awake';
 import { link } from 'expo/fetch';
 import { disk } from 'expo-file-system';
 import { openApp, openTab, press, restartApp, school, setOnline } from '@/testing';
@@ -148,6 +149,7 @@ test('a download goes on by itself from each place where it broke off', async ()
 
 test('after a kill, a download keeps its part, loses its leftovers, and continues', async () => {
   const { pdf, folder, expectStored } = await openStalled();
+  expect(awakeTags.size).toBe(1);
   await openIndexRows(await account()).write('half-written', ['row']);
   setOnline(false);
   await restartApp();

@@ -79,7 +79,8 @@ export async function fetchRange(
     checkSender(status, reply.headers.get(contractVersionHeader));
     if (!reply.ok || !reply.body) return { status, body: '' };
     // A server that was restored from a backup can hold another file as the same version.
-    if (reply.headers.get('etag')?.includes(key) === false) return { status: 409, body: '' };
+    const another = status === 200 && reply.headers.get('etag')?.includes(key) === false;
+    if (another && from > 0) return { status: 409, body: '' };
 
     // Behind a proxy that drops Range the whole file comes, and what is already here is skipped.
     const start = Number(/^bytes (\d+)-/.exec(reply.headers.get('content-range') ?? '')?.[1] ?? 0);
