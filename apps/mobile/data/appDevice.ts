@@ -3,6 +3,7 @@ import { reportCrash } from '@/platform/crashReports';
 import { openDeviceDatabase } from '@/platform/database';
 import { defaultServer } from '@/platform/defaultServer';
 import { newId } from '@/platform/ids';
+import { journal } from '@/platform/journal';
 import { watchResume } from '@/platform/lifecycle';
 import { watchNetwork } from '@/platform/network';
 import { tokenVault } from '@/platform/tokenVault';
@@ -14,6 +15,7 @@ let opening: Promise<Device> | undefined;
 async function open(): Promise<Device> {
   return openDevice({
     connection: await openDeviceDatabase(),
+    journal,
     vault: tokenVault,
     defaultServer,
     openSocket: (url) => new WebSocket(url),

@@ -12,6 +12,7 @@ import {
   type AccountRow,
 } from './database/accountRows';
 import { createDatabase } from './database/database';
+import { replay } from './database/journal';
 import { migrate } from './database/migrations';
 import { eraseFromDevice, findDeleted } from './deletedAccounts';
 import type { Environment } from './environment';
@@ -66,10 +67,11 @@ const ended: Reducer<DeviceState['ended']> = (state = null, action) =>
   accountChanged.match(action) ? action.payload.ended : state;
 
 export async function openDevice(environment: Environment): Promise<Device> {
-  const { vault, report } = environment;
+  const { vault, journal, report } = environment;
   const { browserSession } = vault;
   const asksToStaySignedIn = browserSession?.offered ?? false;
-  const database = createDatabase(environment.connection);
+  const database = createDatabase(environment.connection, journal);
+  if (journal) await replay(database, journal).catch(report);
   await migrate(database);
   const store = configureStore({
     reducer: { account, ended, local },

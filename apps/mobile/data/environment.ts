@@ -1,9 +1,11 @@
+import type { Journal } from '@/platform/journal';
 import type { TokenVault } from '@/platform/tokenVault.types';
 import type { Connection } from './database/database';
 
 /** All that the data layer needs from the device, so that tests can run several in one process. */
 export interface Environment {
   connection: Connection;
+  journal?: Journal;
   vault: TokenVault;
   defaultServer: string;
   openSocket(url: string): WebSocket;

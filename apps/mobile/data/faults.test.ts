@@ -26,6 +26,29 @@ test('a kill at any write of a send loses nothing that was saved, and doubles no
   expect(phone.state.outbox).toEqual([]);
 });
 
+test('what was shown survives a reload that comes before it is written', async () => {
+  const { phone, post, teacher } = await classWithPost(server.url);
+  const drafts = defineLocal<string>('drafts');
+  const type = (text) => phone.account.local.set(drafts, post.id, text);
+  const killed = phone.disk.killAfter(0);
+  void Promise.all([phone.comment(post, 'Just in time'), type('H'), type('Half')]);
+  await killed;
+  phone.hide();
+  await phone.killAndStart();
+  await phone.settled();
+  expect(phone.account.local.get(drafts, post.id)).toBe('Half');
+  const { items } = await teacher.call('listComments', { params: { id: post.id } });
+  expect(bodies(items)).toEqual(['Just in time']);
+
+  // A page that was only hidden leaves nothing to be replayed over later writes.
+  const writing = type('Half a');
+  phone.hide();
+  await writing;
+  await type('Half a thought');
+  await phone.restart();
+  expect(phone.account.local.get(drafts, post.id)).toBe('Half a thought');
+});
+
 test('a kill at any write of a catch-up misses nothing', async () => {
   const { phone, post, teacher } = await classWithPost(server.url);
   const sent: string[] = [];

@@ -1,5 +1,5 @@
 import type { Dispatch } from '@reduxjs/toolkit';
-import type { Queries } from './database/database';
+import type { Database, Queries } from './database/database';
 import { localValueSet, type LocalTables } from './store';
 
 /** A kind of value that never leaves the device, stored as JSON under keys of your choice. */
@@ -45,7 +45,7 @@ export async function loadLocalValues(database: Queries, owner: string): Promise
 }
 
 export function createLocalValues(
-  database: Queries,
+  database: Database,
   owner: string,
   store: { getState(): { local: LocalTables }; dispatch: Dispatch },
 ): LocalValues {
@@ -54,8 +54,8 @@ export function createLocalValues(
   function write(name: string, key: string, value: unknown): Promise<void> {
     const address = [owner, name, key];
     return value === undefined
-      ? database.run('delete from local_values where (account, name, key) = (?, ?, ?)', ...address)
-      : database.run(
+      ? database.save('delete from local_values where (account, name, key) = (?, ?, ?)', ...address)
+      : database.save(
           'insert or replace into local_values values (?, ?, ?, ?)',
           ...address,
           JSON.stringify(value),

@@ -1,5 +1,7 @@
 import pLimit from 'p-limit';
+import type { Journal } from '@/platform/journal';
 import { StorageError } from '@/platform/transfer';
+import { journaled } from './journal';
 
 type Value = string | number | null;
 
@@ -16,6 +18,8 @@ export interface Queries {
 }
 
 export interface Database extends Queries {
+  /** `run` for what screens already show. It outlives a reload, so it must be safe to repeat. */
+  save: Queries['run'];
   /** Inside, query through `tx` alone: the database itself waits for the transaction to end. */
   transaction<T>(work: (tx: Queries) => Promise<T>): Promise<T>;
 }
@@ -24,7 +28,7 @@ export interface Database extends Queries {
 const FULL = /disk is full|disk I\/O error/;
 
 /** expo-sqlite lets other queries slip into an open transaction, so all of them take turns. */
-export function createDatabase(connection: Connection): Database {
+export function createDatabase(connection: Connection, journal?: Journal): Database {
   const inTurn = pLimit(1);
   const serial = <T>(work: () => Promise<T>): Promise<T> =>
     inTurn(work).catch((error: unknown) => {
@@ -36,9 +40,11 @@ export function createDatabase(connection: Connection): Database {
       await connection.runAsync(sql, params);
     },
   };
+  const run: Queries['run'] = (sql, ...params) => serial(() => direct.run(sql, ...params));
   return {
     all: (sql, ...params) => serial(() => direct.all(sql, ...params)),
-    run: (sql, ...params) => serial(() => direct.run(sql, ...params)),
+    run,
+    save: journal ? journaled(run, journal) : run,
     transaction: (work) =>
       serial(async () => {
         await connection.execAsync('begin');
@@ -62,6 +68,7 @@ export function until(signal: AbortSignal, database: Database): Database {
   return {
     all: (sql, ...params) => guarded(() => database.all(sql, ...params)),
     run: (sql, ...params) => guarded(() => database.run(sql, ...params)),
+    save: (sql, ...params) => guarded(() => database.save(sql, ...params)),
     transaction: (work) => guarded(() => database.transaction(work)),
   };
 }

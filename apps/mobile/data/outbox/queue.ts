@@ -37,7 +37,7 @@ export function createQueue(database: Database, account: string, store: AccountS
       if (fresh.length === 0) return;
       const displaced = replace(fresh, fresh);
       try {
-        await database.run(
+        await database.save(
           `insert or replace into outbox select ?, value ->> 'id', value from json_each(?)`,
           account,
           JSON.stringify(fresh),
@@ -50,7 +50,7 @@ export function createQueue(database: Database, account: string, store: AccountS
     async remove(done) {
       if (done.length === 0) return;
       replace(done, []);
-      await database.run(
+      await database.save(
         'delete from outbox where account = ? and id in (select value from json_each(?))',
         account,
         JSON.stringify(done.map(({ id }) => id)),

@@ -17,8 +17,15 @@ export async function startDevice(serverUrl: string, { clockError = 0 } = {}) {
   let online = true;
   let resume = () => {};
   let tokens = {};
+  let journal: string | null = null;
+  let close = () => {};
   const environment = {
     connection: disk.connect(),
+    journal: {
+      read: () => journal,
+      write: (text) => void (journal = text),
+      watchClosing: (listener) => void (close = listener),
+    },
     vault: {
       transport: 'body',
       read: async () => tokens,
@@ -62,6 +69,8 @@ export async function startDevice(serverUrl: string, { clockError = 0 } = {}) {
     },
     /** Brings the app back to the foreground. */
     resume: () => resume(),
+    /** Tells it that its page may be about to close. */
+    hide: () => close(),
     /** Loses all that is in memory. */
     async restart() {
       await phone.account?.database.all('select 1');
