@@ -1,3 +1,4 @@
+import { editBetween } from '@textbook/contract';
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { toast } from '@/components/ui';
@@ -29,11 +30,10 @@ export function useFormDraft<Input extends FieldValues, Output>(
 
   // The default values are read afresh, as their identity changes at the first keystroke.
   const changedIn = useEffectEvent((values: FieldValues): [string, unknown][] => {
-    const opened: FieldValues | undefined = formState.defaultValues;
-    // Not lists: an old one would take back what was added elsewhere since.
-    return Object.entries(values).filter(
-      ([name, value]) => value !== opened?.[name] && !Array.isArray(value),
-    );
+    const edit: FieldValues = editBetween<FieldValues>(formState.defaultValues ?? {}, values);
+    // Not sets of ids, whose edit differs from their value: an old set would take back what was
+    // added elsewhere since.
+    return Object.entries(values).filter(([name, value]) => name in edit && edit[name] === value);
   });
 
   useEffect(() => {

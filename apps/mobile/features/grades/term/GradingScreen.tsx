@@ -18,7 +18,6 @@ import {
 } from '@/components/ui';
 import { useAccount, usePatch, useRecordsByKey } from '@/data';
 import { useSubmit } from '@/features/errors';
-import { newId } from '@/platform/ids';
 import { ArchivedNotice } from '../ArchivedNotice';
 import { forGroup } from '../guards';
 import { useNotation, useOtherGroups } from '../useGradebook';
@@ -62,12 +61,13 @@ function CopyFields({ form, group }: { form: GradingForm; group: Group }): React
 }
 
 /** The group's grading, with a category for each kind of assessment if it has none yet. */
-function useStartingPoint({ grading: held = noGrading }: Group): Grading {
+function useStartingPoint({ id, grading: held = noGrading }: Group): Grading {
   const { t } = useTranslation('term');
   const [start] = useState(() => {
     if (held.categories.length > 0) return held;
-    const categories = (['homework', 'quiz'] as const).map((kind) => ({
-      id: newId(),
+    const categories = (['homework', 'quiz'] as const).map((kind, index) => ({
+      // The same at each opening, since a kept draft refers to it.
+      id: `${id.slice(0, -1)}${index}`,
       name: t(`category.${kind}`),
       weight: kind === 'homework' ? 30 : 70,
       dropLowest: false,
@@ -96,6 +96,7 @@ export const GradingScreen = forGroup<Routes['Grading']>(function SetUp({ group 
 
   const { submit } = useSubmit(form, {
     unsaved: formState.isDirty,
+    draft: `grading/${group.id}`,
     async send({ moved, copyTo: groupIds, ...values }) {
       const params = { id: group.id };
       await patch({ params }, values);

@@ -19,15 +19,16 @@ export function ScaleFields({ form: { control } }: { form: GradingForm }): React
   const notation = useNotation();
   const { fields, insert, remove, replace } = useFieldArray({ control, name: 'scale' });
   const steps = useWatch({ control, name: 'scale' });
-  const [choice, setChoice] = useState((): Choice => {
-    const isChosen = (preset: PresetScale): boolean =>
-      JSON.stringify(typedScale(presetScales[preset], notation)) === JSON.stringify(steps);
-    return steps.length === 0 ? 'none' : (presets.find(isChosen) ?? 'own');
-  });
+  const isChosen = (preset: PresetScale): boolean =>
+    JSON.stringify(typedScale(presetScales[preset], notation)) === JSON.stringify(steps);
+  const matching: Choice = steps.length === 0 ? 'none' : (presets.find(isChosen) ?? 'own');
+  // Her own boundaries stay open, also while they equal a preset.
+  const [isOwn, setIsOwn] = useState(matching === 'own');
+  const choice = isOwn ? 'own' : matching;
 
   /** Her own boundaries start from the scale that she had. */
   function choose(next: Choice): void {
-    setChoice(next);
+    setIsOwn(next === 'own');
     if (next === 'none') replace([]);
     else if (next !== 'own') replace(typedScale(presetScales[next], notation));
     else if (steps.length === 0) replace(typedScale(presetScales.letters, notation));

@@ -29,6 +29,9 @@ test('a term grade is set up, copied, and shown on a student’s page with its b
   await screen.findByText('This is already in the list');
   await fill('Category 2', 'Exam');
   await press('Drop the lowest in Homework', 'switch');
+  await restartApp(path);
+  await press(/Term grade/);
+  await screen.findByDisplayValue('Exam');
   await press('Copy to my other groups', 'switch');
   await press('Save');
   await screen.findByText('Homework 30 · Exam 70');
