@@ -54,6 +54,14 @@ for (const by of ['finger', 'mouse'] as const) {
     await doubleTap(button(page, /^Biology/), by, () => expect(edit).toBeInViewport());
     await button(page, 'Close').click();
 
+    // After the browser's Back, the same tab is pressed on purpose.
+    await doubleTap(page.getByRole('tab', { name: 'Messages' }), by, async () => {
+      await expect(page).toHaveURL('messages');
+      await page.evaluate(() => history.back());
+      await expect(heading(page, 'Messages')).toBeHidden();
+    });
+    await expect(heading(page, 'Messages')).toBeVisible();
+
     await openTab(page, 'Library');
     let release!: () => void;
     const released = new Promise<void>((resolve) => (release = resolve));

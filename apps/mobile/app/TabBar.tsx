@@ -68,6 +68,8 @@ function TabButton({ tab, active, wide, onPress }: TabButtonProps): ReactNode {
   return (
     <Touchable
       role="tab"
+      // A second tap does no harm here, and after the browser's Back it is meant.
+      repeats
       aria-selected={active}
       aria-label={unsent ? t('tabWithUnsent', { label }) : label}
       onPress={onPress}
