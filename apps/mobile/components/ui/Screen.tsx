@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useGoBack } from '../navigation';
-import { IconButton } from './Button';
+import { Button, IconButton } from './Button';
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
 import type { HeaderAction } from './TabScreen';
 import { Text } from './Text';
@@ -10,7 +10,8 @@ import { Text } from './Text';
 interface Props extends FrameProps {
   title: string;
   subline?: ReactNode;
-  actions?: HeaderAction[];
+  /** A `caption` stands beside an icon that would not explain itself. */
+  actions?: (HeaderAction & { caption?: string })[];
   /** Replaces what the back button does. Null removes it, for the detail half of a `TwoPane`. */
   onBack?: (() => void) | null;
 }
@@ -41,9 +42,20 @@ export function Screen({ title, subline, actions = [], onBack, ...frame }: Props
           </Text>
         ) : null}
       </View>
-      {actions.map((action) => (
-        <IconButton key={action.label} {...action} />
-      ))}
+      {actions.map(({ caption, label, ...action }) =>
+        caption ? (
+          <Button
+            key={label}
+            compact
+            variant="secondary"
+            label={caption}
+            aria-label={label}
+            {...action}
+          />
+        ) : (
+          <IconButton key={label} label={label} {...action} />
+        ),
+      )}
     </View>
   );
   return <ScreenFrame header={header} {...frame} />;

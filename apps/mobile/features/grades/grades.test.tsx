@@ -269,3 +269,15 @@ test('an archived gradebook waits for a connection, and is then kept', async () 
   await restartApp(scoresPath);
   await screen.findAllByText('25.0%');
 });
+
+test('the table on a phone opens at the latest marks, not at homework that is only set', async () => {
+  const { teacher, group, path } = await classWithQuiz(school, { Ana: 15 });
+  for (const title of ['Photosynthesis', 'Chromatography', 'Classification']) {
+    const body = { kind: 'homework', title, date: '2027-02-01', maxScore: 10 } as const;
+    await teacher.call('createAssessment', { params: { id: group.id }, body });
+  }
+  await openApp(teacher, path);
+  await press('Table', 'radio');
+  await screen.findByLabelText(/^Ana\. Cells: 75\.0%/);
+  expect(screen.queryByText('Photosynthesis')).toBeNull();
+});

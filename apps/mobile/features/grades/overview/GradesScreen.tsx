@@ -46,9 +46,10 @@ export const GradesScreen = forGroup<Routes['Grades']>(function Grades({ group, 
   // A spreadsheet has a use for all the height, so its buttons join the header.
   const isSpreadsheet = useIsWide() && view === 'overview';
   const actions = [
-    !group.archived && importing,
-    (isCramped || isSpreadsheet) && exporting,
-    !group.archived && isSpreadsheet && adding,
+    !group.archived && { ...importing, caption: isCramped ? undefined : t('sheets:import') },
+    isCramped && exporting,
+    isSpreadsheet && !isCramped && { ...exporting, caption: exporting.label },
+    !group.archived && isSpreadsheet && { ...adding, caption: adding.label },
   ].filter((action) => action !== false);
 
   return (

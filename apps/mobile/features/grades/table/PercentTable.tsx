@@ -34,8 +34,10 @@ export function PercentTable({
   );
   const pinnedWidth = (table.grading ? TERM_WIDTH : CELL_WIDTH.min) * textScale;
   const room = width - NAME_WIDTH[width < 500 ? 'phone' : 'roomy'] - pinnedWidth;
+  // Homework joins the gradebook when it is set, so the last columns are often still empty.
+  const lastMarked = table.columns.findLastIndex(({ average }) => average !== null);
   const paged = useColumnWindow(needed.slice(0, -1), room, CELL_WIDTH.max * textScale, {
-    last: table.columns.length - 1,
+    last: Math.max(0, lastMarked),
   });
   const columns = [
     ...paged.widths.map((width, at) => ({ ...(all[paged.first + at] as TableColumn), width })),
