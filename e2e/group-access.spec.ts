@@ -23,7 +23,7 @@ test('the QR code leads through signing up into the group, until it is closed', 
 
   await pupil.goto(link);
   await expect(text(pupil, /^You have been invited to a group/)).toBeVisible();
-  await button(pupil, 'Create an account').click();
+  await button(pupil, 'New here? Sign up').click();
   await pupil.reload();
   await pupil.locator('input[autocomplete=name]').fill('Ana Ruiz');
   await field(pupil, 'E-mail').fill(school.newEmail());

@@ -58,7 +58,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
             {t('tagline')}
           </Text>
         </View>
-        <InvitationNotice />
+        <InvitationNotice onSignUp={() => navigation.navigate('SignUp')} />
         {ended && <Notice message={t(ended)} />}
         <FormTextField
           {...emailInput}

@@ -68,7 +68,7 @@ export function SignUpScreen(): ReactNode {
         control={control}
         name="displayName"
         label={t('displayName')}
-        hint={t('displayNameHint')}
+        hint={t(`displayNameHint.${teaching ? 'teacher' : 'student'}`)}
         limit={maxLength.displayName}
         autoComplete="name"
         autoCapitalize="words"

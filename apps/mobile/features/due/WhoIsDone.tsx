@@ -15,6 +15,7 @@ import { useProgress } from './useHomework';
 export function WhoIsDone({ post }: { post: DuePost }): ReactNode {
   const { t } = useTranslation('due');
   const { done, notDone } = useProgress(post);
+  const total = done.length + notDone.length;
   // By id, since a list recycles its rows.
   const [openFor, setOpenFor] = useState<string>();
   return (
@@ -23,7 +24,7 @@ export function WhoIsDone({ post }: { post: DuePost }): ReactNode {
         compact
         variant="plain"
         tone={done.length > 0 && notDone.length === 0 ? 'success' : 'accent'}
-        label={t('progress', { done: done.length, total: done.length + notDone.length })}
+        label={total > 0 ? t('progress', { done: done.length, total }) : t('who.noStudents')}
         className="!px-2"
         onPress={() => setOpenFor(post.id)}
       />

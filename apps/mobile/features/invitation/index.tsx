@@ -20,10 +20,17 @@ export function InvitationScreen({ route }: ScreenProps<'Invitation'>): ReactNod
   return null;
 }
 
-export function InvitationNotice(): ReactNode {
+/** Most who are invited are new, and on a small phone the usual way to sign up is out of sight. */
+export function InvitationNotice({ onSignUp }: { onSignUp: () => void }): ReactNode {
   const { t } = useTranslation('groups');
   const code = usePreference(invitation, 'code');
-  return <Notice icon="people" message={code && t('join.invited')} />;
+  return (
+    <Notice
+      icon="people"
+      message={code && t('join.invited')}
+      action={{ label: t('join.newHere'), onPress: onSignUp }}
+    />
+  );
 }
 
 /** Opens the join form once someone has signed in. Joining shows their address, so they confirm it. */

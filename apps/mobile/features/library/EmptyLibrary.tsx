@@ -6,7 +6,7 @@ import { useMe, useRecords } from '@/data';
 import { AfterFirstFetch } from '@/features/errors';
 
 export function EmptyLibrary(): ReactNode {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation(['library', 'groups']);
   const navigation = useNavigation();
   const teaches = useMe().role === 'teacher';
   const hasGroups = useRecords('groups').length > 0;
@@ -18,7 +18,13 @@ export function EmptyLibrary(): ReactNode {
         title={t(`empty.${standing}.title`)}
         message={t(`empty.${standing}.${teaches ? 'teacher' : 'student'}`)}
       >
-        {teaches && (
+        {teaches && !hasGroups && (
+          <Button
+            label={t('groups:form.create')}
+            onPress={() => navigation.navigate('GroupForm')}
+          />
+        )}
+        {teaches && hasGroups && (
           <Button
             label={t('upload.attach')}
             onPress={() => navigation.navigate('UploadMaterial')}

@@ -27,6 +27,9 @@ it.each([
 it.each([
   ['Cell_biology.PDF', 'Cell biology'],
   [' Unit 3.2  notes .pdf', 'Unit 3.2 notes'],
+  ['cell-biology-notes.pdf', 'cell biology notes'],
+  ['X-rays.pdf', 'X-rays'],
+  ['quiz-2027-01-04.pdf', 'quiz-2027-01-04'],
   ['.pdf', '.pdf'],
   [`${'🧬'.repeat(130)}.pdf`, '🧬'.repeat(120)],
 ])('makes a valid title of %s', (name, title) => {

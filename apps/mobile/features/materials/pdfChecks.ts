@@ -20,6 +20,9 @@ export async function refusalOf(
 
 /** `Cell_biology.PDF` gives `Cell biology`. */
 export function titleFrom(fileName: string): string {
-  const words = fileName.replace(/\.pdf$/i, '').replace(/[_\s]+/g, ' ');
+  const name = fileName.replace(/\.pdf$/i, '');
+  // Hyphens stand for spaces in "cell-biology-notes", but not in "X-rays" or "2027-01-04".
+  const isSlug = /^[^\s\d_-]+(-[^\s\d_-]+){2,}$/.test(name);
+  const words = name.replace(isSlug ? /-/g : /[_\s]+/g, ' ');
   return firstCharacters(words.trim() || fileName, maxLength.materialTitle);
 }

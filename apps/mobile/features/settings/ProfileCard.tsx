@@ -25,7 +25,7 @@ export function ProfileCard(): ReactNode {
       <View className="flex-1">
         <Text variant="heading">{me.displayName}</Text>
         <Text variant="label" tone="accent">
-          {t(`auth:${me.role}`)}
+          {t(`auth:${role}`)}
         </Text>
         <Text variant="caption" tone="muted">
           {me.email}
@@ -39,7 +39,7 @@ export function ProfileCard(): ReactNode {
 
 function NameDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation(['settings', 'auth', 'common']);
-  const { displayName } = useMe();
+  const { displayName, role } = useMe();
   const form = useSchemaForm(routes.updateProfile.body, { displayName });
   const patch = usePatch('updateProfile', form.getValues());
   const { isSubmitting, errors } = form.formState;
@@ -62,7 +62,7 @@ function NameDialog({ onClose }: { onClose: () => void }): ReactNode {
         control={form.control}
         name="displayName"
         label={t('auth:displayName')}
-        hint={t('auth:displayNameHint')}
+        hint={t(`auth:displayNameHint.${me.role}`)}
         limit={maxLength.displayName}
         autoCapitalize="words"
         onSubmitEditing={submit}

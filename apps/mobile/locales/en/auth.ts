@@ -7,7 +7,10 @@ export default {
   password: 'Password',
   passwordHint: 'At least {{limit}} characters',
   displayName: 'Name',
-  displayNameHint: 'As your teachers and classmates will see it',
+  displayNameHint: {
+    student: 'As your teachers and classmates will see it',
+    teacher: 'As your students will see it, also on their reports',
+  },
   role: 'I am a',
   student: 'Student',
   teacher: 'Teacher',

@@ -40,6 +40,7 @@ export default {
   },
   view: { label: 'Show', teacher: 'Set by you', member: 'To do' },
   who: {
+    noStudents: 'No students',
     done: 'Ticked done ({{count}})',
     notDone: 'Not yet ({{count}})',
     nobody: 'No students are in this group yet.',

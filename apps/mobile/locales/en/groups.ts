@@ -21,7 +21,8 @@ export default {
     message: 'Books that you downloaded from it are still in your Library.',
   },
   join: {
-    invited: 'You have been invited to a group. Sign in, or create an account, to join it.',
+    invited: 'You have been invited to a group. Sign in to join it.',
+    newHere: 'New here? Sign up',
     linked: 'This code came with your link. The teacher will see your name and e-mail address.',
     action: 'Join',
     title: 'Join a group',

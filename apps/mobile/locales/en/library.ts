@@ -16,7 +16,7 @@ export default {
     new: {
       title: 'Join a group to receive materials',
       student: 'Your teacher will give you a code of 6 characters.',
-      teacher: 'Or upload a PDF of your own, and share it with your groups.',
+      teacher: 'Or create a group for your class, and share your PDFs with it.',
     },
     joined: {
       title: 'No materials yet',

@@ -9,7 +9,10 @@ export default {
   password: 'Contraseña',
   passwordHint: 'Al menos {{limit}} caracteres',
   displayName: 'Nombre',
-  displayNameHint: 'Tal como lo verán tus docentes y compañeros',
+  displayNameHint: {
+    student: 'Tal como lo verán tus docentes y compañeros',
+    teacher: 'Tal como lo verán tus estudiantes, también en sus informes',
+  },
   role: 'Soy',
   student: 'Estudiante',
   teacher: 'Docente',

@@ -42,6 +42,7 @@ export default {
   },
   view: { label: 'Mostrar', teacher: 'Puestas por ti', member: 'Por hacer' },
   who: {
+    noStudents: 'Sin estudiantes',
     done: 'La han marcado ({{count}})',
     notDone: 'Todavía no ({{count}})',
     nobody: 'Aún no hay estudiantes en este grupo.',

@@ -23,7 +23,8 @@ export default {
     message: 'Los libros que descargaste siguen en tu biblioteca.',
   },
   join: {
-    invited: 'Te han invitado a un grupo. Inicia sesión o crea una cuenta para unirte.',
+    invited: 'Te han invitado a un grupo. Inicia sesión para unirte.',
+    newHere: '¿Sin cuenta? Regístrate',
     linked: 'Este código venía en tu enlace. Su docente verá tu nombre y tu correo.',
     action: 'Unirse',
     title: 'Unirse a un grupo',

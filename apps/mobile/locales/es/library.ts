@@ -18,7 +18,7 @@ export default {
     new: {
       title: 'Únete a un grupo para recibir materiales',
       student: 'Tu docente te dará un código de 6 caracteres.',
-      teacher: 'O sube un PDF tuyo y compártelo con tus grupos.',
+      teacher: 'O crea un grupo para tu clase y comparte tus PDF con él.',
     },
     joined: {
       title: 'Aún no hay materiales',

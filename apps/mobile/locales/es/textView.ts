@@ -4,7 +4,7 @@ export default {
   view: { text: 'Vista de texto', page: 'Vista de página' },
   viewShort: { text: 'Texto', page: 'Página' },
   offer: {
-    message: 'La letra de este libro se ve pequeña.',
+    message: 'La letra es pequeña.',
     accept: 'Leer como texto',
     decline: 'Seguir con las páginas',
   },
