@@ -11,6 +11,13 @@ const weighted = tableOf(weightedClass);
 const bytesOf = async (...args: Parameters<typeof exportOffice>) =>
   (await exportOffice(...args)).bytes;
 
+test('a small class is never split over two pages', () => {
+  const tables = readHtmlTables(exportPrint(sized(12, 60), options).html);
+  expect(tables.length).toBeGreaterThan(2);
+  // With its headings and its average.
+  expect(new Set(tables.map((rows) => rows.length))).toEqual(new Set([14]));
+});
+
 describe.each([
   ['docx', async (of, how) => readDocxTables(await bytesOf(of, 'docx', how))],
   ['print HTML', async (of, how) => readHtmlTables(exportPrint(of, how).html)],

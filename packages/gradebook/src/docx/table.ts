@@ -20,16 +20,20 @@ function plainCell(text: string, { holds }: PrintColumn): string {
 const keptCell = (text: string, { holds }: PrintColumn, properties?: string): string =>
   cell(paragraph(BODY_STYLES[holds], runs(text), KEEP_NEXT), properties);
 
-function shadedCell(text: string, { width, holds }: PrintColumn, detail?: string): string {
-  const heading = paragraph(holds === 'text' ? 'CellBold' : 'FigureBold', runs(text));
+/** A column's heading, which stays with the rows below it, or else its `total`. */
+function shadedCell(column: PrintColumn, total?: string): string {
+  const { width, holds } = column;
+  const [text, detail, keep] =
+    total === undefined ? [column.heading, column.detail, KEEP_NEXT] : [total];
+  const heading = paragraph(holds === 'text' ? 'CellBold' : 'FigureBold', runs(text), keep);
   return cell(
     heading + (detail ? paragraph('Detail', runs(detail)) : ''),
     `${cellWidth(width)}${shading(COLORS.header)}<w:vAlign w:val="bottom"/>`,
   );
 }
 
-export function tableXml({ columns, rows, notes, total }: TableBlock): string {
-  const header = columns.map((column) => shadedCell(column.heading, column, column.detail));
+export function tableXml({ columns, rows, notes, total, staysWhole }: TableBlock): string {
+  const header = columns.map((column) => shadedCell(column));
   const span = `<w:gridSpan w:val="${columns.length}"/>${without('top')}`;
   const body = rows.map((cells, at) => {
     const draw = (each: (text: string, column: PrintColumn) => string): string =>
@@ -37,14 +41,14 @@ export function tableXml({ columns, rows, notes, total }: TableBlock): string {
     // Neither a note nor the total is ever first on a page.
     const note = notes?.[at];
     const isBeforeTotal = total && at === rows.length - 1;
-    if (!note) return draw(isBeforeTotal ? keptCell : plainCell);
+    if (!note) return draw(staysWhole || isBeforeTotal ? keptCell : plainCell);
     return (
       draw((text, column) => keptCell(text, column, without('bottom'))) +
       row(cell(paragraph('Remark', runs(note), isBeforeTotal ? KEEP_NEXT : ''), span))
     );
   });
   const foot = total
-    ? row(columns.map((column, index) => shadedCell(total[index] ?? '', column)).join(''))
+    ? row(columns.map((column, index) => shadedCell(column, total[index] ?? '')).join(''))
     : '';
   return table(
     'Grades',

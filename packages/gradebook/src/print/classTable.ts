@@ -21,7 +21,7 @@ import {
   type TableBlock,
 } from './printout';
 
-/** Blocks with more rows than this start on a page of their own. */
+/** Blocks with more rows than this start on a page of their own, and the others stay whole. */
 const SHORT_TABLE = 12;
 const HEADING_LINES = 4;
 const ROOMY_COLUMN = 110;
@@ -140,6 +140,7 @@ function inBlocks(
     ...wide.head([start, end], all.length === 1),
     continues: index > 0,
     startsPage: (index > 0 || !wide.isFirst) && rows.length > SHORT_TABLE,
+    staysWhole: (index > 0 || !wide.isFirst) && rows.length <= SHORT_TABLE,
     columns: fillWidth(names, figures.slice(start, end), room),
     rows: rows.map(({ name }, at) => [name].concat(body[at]?.slice(start, end) ?? [])),
     total: [labels.classAverage, ...totals.slice(start, end)],

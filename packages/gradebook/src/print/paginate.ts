@@ -108,7 +108,8 @@ export function paginate({ header, blocks }: Chapter, page: PageSize): Block[][]
     let { lines } = table;
     for (let start = 0; start < rows.length;) {
       const head = linesHeight(lines, width) + headingsHeight(columns);
-      if (table.startsPage || start > 0 || head + heightFrom(0, MIN_ROWS) > left) turnPage();
+      const opening = heightFrom(0, table.staysWhole ? rows.length : MIN_ROWS);
+      if (table.startsPage || start > 0 || head + opening > left) turnPage();
       left -= head;
       let end = start;
       do left -= heights[end++] ?? 0;

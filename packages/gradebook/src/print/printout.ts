@@ -32,6 +32,8 @@ export interface TableBlock {
   type: 'table';
   lines: Line[];
   startsPage?: boolean;
+  /** It moves to the next page rather than be split. */
+  staysWhole?: boolean;
   /** It holds more columns of the table before it. */
   continues?: boolean;
   /** Names the table again on the pages that it runs on to. */
