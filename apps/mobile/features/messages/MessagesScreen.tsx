@@ -1,12 +1,12 @@
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TabRoutes } from '@/components/navigation';
 import { EmptyState, List, TabScreen, TwoPane, useIsWide } from '@/components/ui';
 import { useAccount, useAllLocal, useMe } from '@/data';
 import { AfterFirstFetch } from '@/features/errors';
-import { drafts, useThreadSummaries, useUnreadCount } from './state';
+import { drafts, useThreadSummaries, useUnreadCount, type ThreadSummary } from './state';
 import { StrandedMessages } from './StrandedMessages';
 import { ThreadCard } from './ThreadCard';
 import { ThreadView } from './ThreadView';
@@ -37,6 +37,25 @@ export function MessagesScreen({ notice }: { notice?: ReactNode }): ReactNode {
   );
 }
 
+/**
+ * Sending marks to a class would otherwise bury a student's message. The thread that is open beside
+ * the list stays where it was chosen.
+ */
+function useUnreadFirst(summaries: ThreadSummary[], chosen?: string): ThreadSummary[] {
+  const [held, setHeld] = useState<{ id?: string; unread?: boolean }>({});
+  if (held.id !== chosen) {
+    const unread = summaries.some(
+      ({ thread, unread }) => thread.id === chosen && unread.length > 0,
+    );
+    setHeld({ id: chosen, unread });
+  }
+  return useMemo(() => {
+    const rank = ({ thread, unread }: ThreadSummary): number =>
+      Number(thread.id === held.id ? held.unread : unread.length > 0);
+    return [...summaries].sort((a, b) => rank(b) - rank(a));
+  }, [summaries, held]);
+}
+
 function ThreadList({ notice, chosen }: { notice: ReactNode; chosen?: string }): ReactNode {
   const { t } = useTranslation('messages');
   const navigation = useNavigation();
@@ -44,7 +63,7 @@ function ThreadList({ notice, chosen }: { notice: ReactNode; chosen?: string }):
   const { role } = useMe();
   const count = useUnreadCount();
   const open = useOpenThread();
-  const summaries = useThreadSummaries();
+  const summaries = useUnreadFirst(useThreadSummaries(), chosen);
   const unsent = useAllLocal(drafts);
   // Picking someone creates a thread, but it is listed only once it has any text.
   const shown = useMemo(

@@ -30,6 +30,18 @@ test('a student starts a thread with a teacher, and sees the answer', async () =
   await screen.findByRole('button', { name: /^Marta Rivera, On Friday/ });
 });
 
+test('a thread with unread messages stands above later ones', async () => {
+  const { teacher, student, say } = await conversationIn(school);
+  const ben = await school.student('Ben Cole');
+  await school.group(teacher, [ben], { name: '2C' });
+  await say(student, 'I am ill');
+  const { id } = await teacher.call('openThread', { body: { userId: ben.id } });
+  await teacher.call('sendMessage', { params: { id }, body: { body: 'Well done' } });
+  await openApp(teacher, 'messages');
+  const threads = await screen.findAllByRole('button', { name: /^(Ana Ruiz|Ben Cole)/ });
+  expect(threads[0]).toHaveAccessibleName(/^Ana Ruiz/);
+});
+
 test('a message that is invisible or too bulky cannot be sent, and stays in the box', async () => {
   const { student, threadId } = await conversationIn(school);
   await openApp(student, `messages/${threadId}`);
