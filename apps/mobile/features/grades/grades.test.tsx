@@ -281,3 +281,12 @@ test('the table on a phone opens at the latest marks, not at homework that is on
   await screen.findByLabelText(/^Ana\. Cells: 75\.0%/);
   expect(screen.queryByText('Photosynthesis')).toBeNull();
 });
+
+test('the export leads to a score that is not saved', async () => {
+  const { teacher, path, scoresPath } = await classWithQuiz(school, { Ana: 15 });
+  await openApp(teacher, scoresPath);
+  await fill('Score for Ana', '25');
+  await restartApp(`${path}/export`);
+  await press('Open “Cells”');
+  await screen.findByDisplayValue('25');
+});

@@ -25,7 +25,7 @@ export function ProfileCard(): ReactNode {
       <View className="flex-1">
         <Text variant="heading">{me.displayName}</Text>
         <Text variant="label" tone="accent">
-          {t(`auth:${role}`)}
+          {t(`auth:${me.role}`)}
         </Text>
         <Text variant="caption" tone="muted">
           {me.email}
@@ -62,7 +62,7 @@ function NameDialog({ onClose }: { onClose: () => void }): ReactNode {
         control={form.control}
         name="displayName"
         label={t('auth:displayName')}
-        hint={t(`auth:displayNameHint.${me.role}`)}
+        hint={t(`auth:displayNameHint.${role}`)}
         limit={maxLength.displayName}
         autoCapitalize="words"
         onSubmitEditing={submit}

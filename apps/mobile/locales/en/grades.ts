@@ -159,6 +159,7 @@ export default {
     cached:
       'You are offline. This is the gradebook as of {{when}}, with all that you entered since.',
     unsaved: 'The file holds only saved scores. Correct the others in their assessments.',
+    correct: 'Open “{{title}}”',
     nothing: 'Nothing to export',
     noStudents: 'This group has no students yet.',
     noAssessments: 'This group has no assessments yet.',

@@ -70,7 +70,7 @@ export default {
     timeIn: 'Hora de entrega en {{name}}',
     byGroup: 'Distinta en cada grupo',
     graded: 'Añadir a las calificaciones',
-    maxScore: 'Puntuación máxima',
+    maxScore: 'Nota máxima',
     inGradebook: 'En las calificaciones',
     inGradebookHint: 'Su título y su fecha siguen a esta publicación.',
   },

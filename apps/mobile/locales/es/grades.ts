@@ -42,7 +42,7 @@ export default {
     title: 'Notas por recuperar',
     alert: 'Faltan notas en el servidor',
     explanation:
-      'El servidor del centro se restauró desde una copia de seguridad, se eliminó una evaluación o se cedió un grupo. Este dispositivo aún tiene las notas.',
+      'El servidor del centro se restauró desde una copia de seguridad, se eliminó una actividad o se cedió un grupo. Este dispositivo aún tiene las notas.',
     notice_one: '{{count}} nota solo está en este dispositivo',
     notice_other: '{{count}} notas solo están en este dispositivo',
     review: 'Revisar',
@@ -159,6 +159,7 @@ export default {
     cached:
       'No hay conexión. Son las calificaciones del {{when}}, con todo lo que anotaste después.',
     unsaved: 'El archivo solo lleva las notas guardadas. Corrige las demás en sus actividades.',
+    correct: 'Abrir «{{title}}»',
     nothing: 'No hay nada que exportar',
     noStudents: 'Este grupo aún no tiene estudiantes.',
     noAssessments: 'Este grupo aún no tiene actividades.',

@@ -51,7 +51,7 @@ export default {
     },
     export: {
       title: 'No encuentro las calificaciones exportadas',
-      body: 'En un teléfono, el archivo va al menú de compartir. Elige dónde guardarlo o enviarlo, porque la app no conserva copia.\nEn un navegador, las hojas de cálculo y los documentos van a tus descargas. Para un PDF, elige «Guardar como PDF» al imprimir.\nUna puntuación que falta queda en blanco y no cuenta para la media. Un cero sí cuenta.',
+      body: 'En un teléfono, el archivo va al menú de compartir. Elige dónde guardarlo o enviarlo, porque la app no conserva copia.\nEn un navegador, las hojas de cálculo y los documentos van a tus descargas. Para un PDF, elige «Guardar como PDF» al imprimir.\nUna nota que falta queda en blanco y no cuenta para la media. Un cero sí cuenta.',
     },
   },
 } satisfies typeof en;

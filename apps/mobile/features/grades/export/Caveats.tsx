@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { gradingOf, missingFrom } from '@textbook/gradebook';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,10 +12,15 @@ export function Caveats({ classes }: { classes: ExportedClass[] }): ReactNode {
   const { t } = useTranslation('grades');
   const formats = useFormats();
   const { status, syncedAt } = useSync();
+  const { navigate } = useNavigation();
+  const assessments = classes.flatMap(
+    ({ table }) => table?.columns.map(({ assessment }) => assessment) ?? [],
+  );
   const count = useAccountState((state) =>
-    classes
-      .flatMap(({ table }) => table?.columns ?? [])
-      .reduce((sum, { assessment }) => sum + countUnsaved(state, assessment), 0),
+    assessments.reduce((sum, one) => sum + countUnsaved(state, one), 0),
+  );
+  const unsaved = useAccountState((state) =>
+    assessments.find((one) => countUnsaved(state, one) > 0),
   );
   const isCached = status === 'offline' || status === 'unreachable';
   const namesOf = (chosen: ExportedClass[]): string =>
@@ -32,8 +38,17 @@ export function Caveats({ classes }: { classes: ExportedClass[] }): ReactNode {
           message={t('export.cached', { when: formats.dateTime(syncedAt) })}
         />
       )}
-      {count > 0 && (
-        <Notice tone="warning" title={t('unsaved', { count })} message={t('export.unsaved')} />
+      {unsaved && (
+        <Notice
+          tone="warning"
+          title={t('unsaved', { count })}
+          message={t('export.unsaved')}
+          action={{
+            label: t('export.correct', { title: unsaved.title }),
+            onPress: () =>
+              navigate('Scores', { groupId: unsaved.groupId, assessmentId: unsaved.id }),
+          }}
+        />
       )}
       {unfetched.length > 0 && (
         <Notice
