@@ -90,6 +90,7 @@ export default {
     replaces: '{{status}}, in place of {{score}}',
     notLate: 'Not late',
     clear: 'Back to not marked',
+    hint: 'Tap a flag for excused, not handed in or late.',
     key: 'Tap a flag, or type {{excused}} for excused, {{missing}} for not handed in, and add {{late}} for late.',
     unreadable: 'Enter a number, like {{example}}, or {{excused}}, {{missing}} or {{late}}',
   },

@@ -92,6 +92,7 @@ export default {
     replaces: '{{status}}, en lugar de {{score}}',
     notLate: 'A tiempo',
     clear: 'Dejar sin calificar',
+    hint: 'Toca una bandera para marcar exento, no entregado o tarde.',
     key: 'Toca una bandera, o escribe {{excused}} para exento, {{missing}} para no entregado, y añade {{late}} para tarde.',
     unreadable: 'Escribe un número, como {{example}}, o {{excused}}, {{missing}} o {{late}}',
   },

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { gradingOf, missingFrom } from '@textbook/gradebook';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { Notice, useFormats } from '@/components/ui';
 import { useAccountState, useSync } from '@/data';
 import { countUnsaved } from '../saving';
@@ -14,14 +15,15 @@ export function Caveats({ classes }: { classes: ExportedClass[] }): ReactNode {
   const { status, syncedAt } = useSync();
   const { navigate } = useNavigation();
   const assessments = classes.flatMap(
-    ({ table }) => table?.columns.map(({ assessment }) => assessment) ?? [],
+    ({ group, table }) =>
+      table?.columns.map(({ assessment }) => ({ ...assessment, groupId: group.id })) ?? [],
   );
-  const count = useAccountState((state) =>
-    assessments.reduce((sum, one) => sum + countUnsaved(state, one), 0),
+  const counts = useAccountState(
+    (state) => assessments.map((one) => countUnsaved(state, one)),
+    shallowEqual,
   );
-  const unsaved = useAccountState((state) =>
-    assessments.find((one) => countUnsaved(state, one) > 0),
-  );
+  const count = counts.reduce((sum, each) => sum + each, 0);
+  const unsaved = assessments[counts.findIndex(Boolean)];
   const isCached = status === 'offline' || status === 'unreachable';
   const namesOf = (chosen: ExportedClass[]): string =>
     chosen.map(({ group }) => group.name).join(', ');

@@ -12,6 +12,7 @@ import {
   Segmented,
   Text,
   useFormats,
+  useIsWide,
   type HeaderAction,
   type ListRef,
 } from '@/components/ui';
@@ -84,6 +85,8 @@ export const ScoresScreen = forAssessment(function Scores({ group, assessment })
   const { t } = useTranslation(['grades', 'term']);
   const formats = useFormats();
   const { codes } = useNotation();
+  // A phone's number pad has no letters to type the codes with.
+  const hint = useIsWide() ? t('term:mark.key', codes) : t('term:mark.hint');
   const account = useAccount();
   const roster = useRoster(group.id);
   const list = useRef<ListRef<RosterEntry>>(null);
@@ -111,7 +114,7 @@ export const ScoresScreen = forAssessment(function Scores({ group, assessment })
       <ClassFigures assessment={assessment} roster={roster} inFull={view === 'analytics'} />
       {view === 'table' && !group.archived && (
         <Text variant="caption" tone="muted">
-          {t('term:mark.key', codes)}
+          {hint}
         </Text>
       )}
     </View>

@@ -77,7 +77,7 @@ export function useScoreField(assessment: Assessment, studentId: string): ScoreF
     problem: 'problem' in reading ? reading.problem : undefined,
     status: status(),
     refused: refused && delivery,
-    type: (text) => void typeScore(account, assessment.id, studentId, text),
+    type: (text) => void typeScore(account, assessment.id, studentId, text).catch(toastError),
     finish,
   };
 }
