@@ -1,13 +1,13 @@
 import type en from '../en/activity';
 
 export default {
-  title: 'Actividad',
+  title: 'Novedades',
   count_one: '{{count}} novedad',
   count_other: '{{count}} novedades',
   nothingNew: 'Nada nuevo para ti',
   nothingNewOffline: 'Sin novedades en la última conexión',
   markAllRead: 'Marcar todo como leído',
-  none: 'Aún no hay actividad',
+  none: 'Aún no hay novedades',
   noneMessage: {
     student: 'Aquí aparecen las respuestas que recibes en todos tus grupos.',
     teacher:

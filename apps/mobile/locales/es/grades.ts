@@ -1,7 +1,7 @@
 import type en from '../en/grades';
 
 export default {
-  title: 'Calificaciones',
+  title: 'Notas',
   view: 'Vista',
   assessments: 'Actividades',
   students: 'Estudiantes',

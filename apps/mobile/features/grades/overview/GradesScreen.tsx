@@ -34,7 +34,7 @@ export const GradesScreen = forGroup<Routes['Grades']>(function Grades({ group, 
     onPress: () => navigation.navigate('GradeExport', { groupId }),
   };
   const importing: HeaderAction = {
-    icon: 'download-outline',
+    icon: 'clipboard-outline',
     label: t('sheets:title'),
     onPress: () => navigation.navigate('ImportScores', { groupId }),
   };
