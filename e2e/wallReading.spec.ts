@@ -84,6 +84,13 @@ test('new posts wait behind a pill while someone reads further down', async ({ s
   expect(await article(page, 'Homework 69.').boundingBox()).toEqual(place);
   await button(page, '2 new posts').click();
   await expect(article(page, 'No lesson today')).toBeInViewport();
+
+  // Tab and screen readers follow the page's order, also once rows have been reused.
+  const tops = () =>
+    page.getByRole('article').evaluateAll((all) => all.map((one) => one.getBoundingClientRect().y));
+  await expect
+    .poll(async () => (await tops()).every((y, at, all) => !(y < all[at - 1])))
+    .toBe(true);
 });
 
 test('a wall, its unopened comments and its search work offline', async ({ school, open }) => {

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useCallback, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { useColumnStyle } from './layout';
+import { ListCell } from './ListCell';
 import { useRefreshControl } from './useRefreshControl';
 
 export type ListRef<Item> = FlashListRef<Item>;
@@ -25,6 +26,7 @@ export function List<Item>({ onRefresh, gap = 12, onLoad, ...props }: Props<Item
   return (
     <FlashList
       contentContainerStyle={{ ...useColumnStyle(), paddingTop: 4, paddingBottom: 24 }}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={Gap}
       keyboardShouldPersistTaps="handled"
       // On by default, it would leave a row that arrives at the top scrolled out of sight.
