@@ -58,11 +58,14 @@ export async function openAccount(options: Options): Promise<Account> {
   const { environment, row, user, signal, onSignInEnded } = options;
   const { key, server, userId, ...syncPoint } = row;
   const database = until(signal, options.database);
+  // A fetch from nothing replaces all that is held, and so must find it in the store.
+  const leaveHistory = syncPoint.ownVersions !== null;
+  const { records, partlyLoadedThreads } = await loadRecords(database, key, { leaveHistory });
   const store = createAccountStore({
-    records: await loadRecords(database, key),
+    records,
     outbox: await loadOutbox(database, key),
     local: await loadLocalValues(database, key),
-    sync: { ...unsynced, ...syncPoint },
+    sync: { ...unsynced, ...syncPoint, partlyLoadedThreads },
   });
   const sync = (): SyncState => store.getState().sync;
 

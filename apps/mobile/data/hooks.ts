@@ -1,6 +1,7 @@
 import type { CollectionName, RecordOf, User } from '@textbook/contract';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
+import { reportCrash } from '@/platform/crashReports';
 import { selectLocal, type Local } from './localValues';
 import type { OutboxEntry } from './outbox/entry';
 import { useAccount } from './providers';
@@ -89,6 +90,16 @@ export function useGroupIsWhole(groupId: string): boolean {
 export function useGradebookIsWhole(groupId: string): boolean {
   useGroupIsWhole(groupId);
   return useAccountState((state) => selectGradebookIsWhole(state, groupId));
+}
+
+/** Whether the store has all of a thread. Asking loads what a start left on disk. */
+export function useThreadIsWhole(threadId: string): boolean {
+  const { loadThread } = useAccount();
+  const partly = useAccountState(({ sync }) => sync.partlyLoadedThreads.has(threadId));
+  useEffect(() => {
+    if (partly) loadThread(threadId).catch(reportCrash);
+  }, [loadThread, threadId, partly]);
+  return useOwnRecordsAreWhole() && !partly;
 }
 
 export function useLocal<Value>(local: Local<Value>, key: string): Value | undefined {

@@ -24,6 +24,8 @@ export interface SyncState extends SyncPoint {
   status: LinkStatus;
   /** Records have arrived that there is no room to save. They show, and are saved when there is. */
   diskFull: boolean;
+  /** The store has only their last message and the unread ones. The rest wait on disk. */
+  partlyLoadedThreads: ReadonlySet<string>;
 }
 
 export interface AccountState {
@@ -42,7 +44,7 @@ export const localValueSet = createAction<{ name: string; key: string; value: un
   'local/set',
 );
 
-export const unsynced: SyncState = { ...neverSynced, status: 'connecting', diskFull: false };
+export const unsynced: SyncState = { ...neverSynced, status: 'connecting', diskFull: false, partlyLoadedThreads: new Set() };
 
 const records: Reducer<Tables> = (state = emptyTables, action) =>
   recordsWritten.match(action) ? applyWrites(state, action.payload) : state;

@@ -70,6 +70,13 @@ const migrations: string[][] = [
       primary key (account, name)
     )`,
   ],
+  [
+    `create index messages_by_time
+     on records (account, parent, json ->> 'createdAt', json ->> 'stamp')
+     where collection = 'messages'`,
+    `create index unread_messages on records (account)
+     where collection = 'messages' and json ->> 'readAt' is null`,
+  ],
 ];
 
 export function migrate(database: Database): Promise<void> {

@@ -11,13 +11,15 @@ import { saveSyncPoint, type SyncPoint } from '../database/accountRows';
 import type { Database } from '../database/database';
 import { recordsWritten, syncChanged, type AccountStore } from '../store';
 import { createBacklog, type Step } from './backlog';
-import { storeWrites } from './recordRows';
+import { loadMessages, storeWrites } from './recordRows';
 
 /** The one path for server records, whether from a reply, a frame or a catch-up. */
 export interface Replica {
   apply(changes: Changes): Promise<void>;
   /** Applies the records in a route's reply. Says whether the route gives any. */
   applyReply(name: RouteName, reply: unknown): Promise<boolean>;
+  /** Brings into the store what a start left of this thread on disk. */
+  loadThread(threadId: string): Promise<void>;
   /** Hears of each batch once it is stored. A record may be in more than one. */
   onChanges(listener: (changes: Changes) => void): () => void;
 }
@@ -46,12 +48,29 @@ export function createReplica(
   const tombstones: Tombstones = new Map();
   const listeners = new Set<(changes: Changes) => void>();
 
+  async function loadThreads(threadIds: Iterable<string>): Promise<void> {
+    const partly = store.getState().sync.partlyLoadedThreads;
+    const wanted = [...new Set(threadIds)].filter((id) => partly.has(id));
+    if (wanted.length === 0) return;
+    store.dispatch(recordsWritten(await loadMessages(database, account, wanted)));
+    const partlyLoadedThreads = new Set(partly);
+    for (const id of wanted) partlyLoadedThreads.delete(id);
+    store.dispatch(syncChanged({ partlyLoadedThreads }));
+  }
+
   const applyPage: RunningReplica['applyPage'] = ({ changes = {}, outdated, ...page }) =>
     serial(async () => {
+      const point = page.point?.(store.getState().sync);
+      if (point?.since === null) {
+        // A restored server has taken back some deletions, and may lack any message.
+        tombstones.clear();
+        await loadThreads(store.getState().sync.partlyLoadedThreads);
+      }
+      // A merge must see all that it could replace or delete.
+      const { threads = [], messages = [] } = changes;
+      await loadThreads([...threads.map(({ id }) => id), ...messages.map(({ threadId }) => threadId)]);
+
       const { records, sync } = store.getState();
-      const point = page.point?.(sync);
-      // A restored server has taken back some deletions.
-      if (point?.since === null) tombstones.clear();
       const removals = outdated ? removalsOf(records, outdated) : [];
       const writes = merge(applyWrites(records, removals), tombstones, changes, page);
       const batches = [removals, writes].filter(({ length }) => length > 0);
@@ -81,6 +100,7 @@ export function createReplica(
       await apply(changesSchema.parse({ [collection]: items }));
       return true;
     },
+    loadThread: (threadId) => serial(() => loadThreads([threadId])),
     onChanges(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -6,10 +6,10 @@ import { Column, EmptyState, Loading, Notice, Screen, Text } from '@/components/
 import {
   useAccount,
   useLocal,
-  useOwnRecordsAreWhole,
   useRecord,
   useRecordsByKey,
   useSync,
+  useThreadIsWhole,
 } from '@/data';
 import { MessageBox } from '@/features/conversation';
 import { AfterFirstFetch, toastError } from '@/features/errors';
@@ -30,12 +30,12 @@ export function ThreadView({ threadId, inPane }: { threadId: string; inPane?: tr
   const connecting = useSync().status === 'connecting';
   const onBack = inPane ? null : undefined;
   // Reading half a thread would mark as read what has not yet arrived.
-  const whole = useOwnRecordsAreWhole();
+  const whole = useThreadIsWhole(threadId);
   if (thread && whole) return <Conversation thread={thread} onBack={onBack} />;
   return (
     <Screen title={t('title')} onBack={onBack}>
       <AfterFirstFetch of="own">
-        {connecting ? (
+        {connecting || thread ? (
           <Loading />
         ) : (
           <EmptyState
