@@ -25,7 +25,8 @@ async function teacherWithThreads() {
   for (const student of students) {
     const params = await teacher.call('openThread', { body: { userId: student.id } });
     const write = (body) => student.call('sendMessage', { params, body: { body } });
-    const read = ({ createdAt: upTo }) => teacher.call('markThreadRead', { params, body: { upTo } });
+    const read = ({ createdAt: upTo }) =>
+      teacher.call('markThreadRead', { params, body: { upTo } });
     await write('First');
     await read(await write('Second'));
     threads.push({ id: params.id, write, read });
@@ -40,7 +41,9 @@ const bodies = (phone, { id }) =>
 
 /** What the list of threads and its badge show. */
 const digests = (phone, threads) =>
-  threads.map(({ id }) => digestOf(selectRecords(phone.state, 'messages', id), phone.account.userId));
+  threads.map(({ id }) =>
+    digestOf(selectRecords(phone.state, 'messages', id), phone.account.userId),
+  );
 
 async function allMessages(phone, threads) {
   for (const { id } of threads) await phone.account.loadThread(id);

@@ -44,7 +44,12 @@ export const localValueSet = createAction<{ name: string; key: string; value: un
   'local/set',
 );
 
-export const unsynced: SyncState = { ...neverSynced, status: 'connecting', diskFull: false, partlyLoadedThreads: new Set() };
+export const unsynced: SyncState = {
+  ...neverSynced,
+  status: 'connecting',
+  diskFull: false,
+  partlyLoadedThreads: new Set(),
+};
 
 const records: Reducer<Tables> = (state = emptyTables, action) =>
   recordsWritten.match(action) ? applyWrites(state, action.payload) : state;

@@ -31,7 +31,12 @@ const UNREAD_OF_THREADS = `select collection, json from records indexed by unrea
   where account = ? and collection = 'messages' and json ->> 'readAt' is null
     and +parent in (select value from json_each(?))`;
 
-async function read(database: Queries, select: string, account: string, among: string[]): Promise<Write[]> {
+async function read(
+  database: Queries,
+  select: string,
+  account: string,
+  among: string[],
+): Promise<Write[]> {
   if (among.length === 0) return [];
   const rows = await database.all<{ collection: CollectionName; list: string | null }>(
     `select collection, '[' || group_concat(json) || ']' as list from (${select}) group by collection`,
@@ -43,8 +48,11 @@ async function read(database: Queries, select: string, account: string, among: s
   );
 }
 
-export const loadMessages = (database: Queries, account: string, threadIds: string[]): Promise<Write[]> =>
-  read(database, OF_THREADS, account, threadIds);
+export const loadMessages = (
+  database: Queries,
+  account: string,
+  threadIds: string[],
+): Promise<Write[]> => read(database, OF_THREADS, account, threadIds);
 
 interface Loaded {
   records: Tables;
@@ -53,7 +61,11 @@ interface Loaded {
 }
 
 /** Messages pile up for years, so with `leaveHistory` older threads give only what their list shows. */
-export async function loadRecords(database: Queries, account: string, { leaveHistory }: { leaveHistory: boolean }): Promise<Loaded> {
+export async function loadRecords(
+  database: Queries,
+  account: string,
+  { leaveHistory }: { leaveHistory: boolean },
+): Promise<Loaded> {
   const names = collectionNames.filter((name) => name !== 'messages' || !leaveHistory);
   const tables = applyWrites(emptyTables, await read(database, OF_COLLECTIONS, account, names));
   if (!leaveHistory) return { records: tables, partlyLoadedThreads: new Set() };

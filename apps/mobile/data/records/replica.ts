@@ -68,7 +68,10 @@ export function createReplica(
       }
       // A merge must see all that it could replace or delete.
       const { threads = [], messages = [] } = changes;
-      await loadThreads([...threads.map(({ id }) => id), ...messages.map(({ threadId }) => threadId)]);
+      await loadThreads([
+        ...threads.map(({ id }) => id),
+        ...messages.map(({ threadId }) => threadId),
+      ]);
 
       const { records, sync } = store.getState();
       const removals = outdated ? removalsOf(records, outdated) : [];

@@ -1,10 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { openAppDevice } from '@/data';
+import { RECENT_THREADS } from '@/data/records/recordRows';
 import {
   fill,
   openApp,
   press,
+  restartApp,
   school,
   setAppState,
   setOnline,
@@ -144,4 +146,24 @@ test('an unsent message whose thread the server no longer has waits on the tab',
   await screen.findByText('Your unsent message');
   await screen.findByText(/^Not sent: /);
   expect(screen.getByText('Written before the restore')).toBeOnTheScreen();
+});
+
+test('an old thread opens whole after an offline start', async () => {
+  const { teacher, student, threadId, say } = await conversationIn(school);
+  await say(teacher, 'Long ago');
+  const { createdAt: upTo } = await say(teacher, 'Not so long ago');
+  await student.call('markThreadRead', { params: { id: threadId }, body: { upTo } });
+  const group = await school.group(teacher);
+  for (let count = 0; count < RECENT_THREADS; count++) {
+    const other = await school.student(`Pupil ${count}`);
+    await other.join(group);
+    const { id } = await teacher.call('openThread', { body: { userId: other.id } });
+    await teacher.call('sendMessage', { params: { id }, body: { body: 'Later' } });
+  }
+  await openApp(teacher, `messages/${threadId}`);
+  await screen.findByText('Long ago');
+  setOnline(false);
+  await restartApp(`messages/${threadId}`);
+  await screen.findByText('Long ago');
+  await screen.findByText('Not so long ago');
 });
