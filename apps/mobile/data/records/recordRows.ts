@@ -43,9 +43,13 @@ async function read(
     account,
     JSON.stringify(among),
   );
-  return rows.flatMap(({ collection, list }) =>
-    (JSON.parse(list ?? '[]') as AnyRecord[]).map((record) => writeOf(collection, record)),
-  );
+  const writes: Write[] = [];
+  for (const { collection, list } of rows) {
+    for (const record of JSON.parse(list ?? '[]') as AnyRecord[]) {
+      writes.push(writeOf(collection, record));
+    }
+  }
+  return writes;
 }
 
 export const loadMessages = (

@@ -3,6 +3,6 @@ export { NewMembers } from './NewMembers';
 export {
   selectNewMembers,
   selectRequests,
-  selectUnreadEntries,
+  selectUnreadReplies,
   useActivityCount,
 } from './selectors';

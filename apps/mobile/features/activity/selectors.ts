@@ -15,6 +15,7 @@ import {
   selectDiscussions,
   selectReports,
   selectWholeGroups,
+  type Discussion,
 } from '@/features/comments';
 import { entriesOf, joinEntryOf, requestEntriesOf, type CommentEntry, type Entry } from './entries';
 
@@ -70,14 +71,20 @@ export async function markAllRead(account: Account): Promise<void> {
   await markMembersSeen(account, Object.keys(selectNewMembers(state)));
 }
 
+const unreadEntriesOf = (discussions: Discussion[]): CommentEntry[] =>
+  discussions
+    .filter(({ unread }) => unread.length > 0)
+    .flatMap(entriesOf)
+    .filter(({ unread }) => unread);
+
 /** Far cheaper than the whole list, which only its screen needs. */
-export const selectUnreadEntries = createSelector(
-  [selectDiscussions],
-  (discussions): CommentEntry[] =>
-    [...discussions.values()]
-      .filter(({ unread }) => unread.length > 0)
-      .flatMap(entriesOf)
-      .filter(({ unread }) => unread),
+const selectUnreadEntries = createSelector([selectDiscussions], (discussions) =>
+  unreadEntriesOf([...discussions.values()]),
+);
+
+/** Those in groups that the user does not teach. The tab bar needs no others, and a start waits for it. */
+export const selectUnreadReplies = createSelector([selectDiscussions], (discussions) =>
+  unreadEntriesOf([...discussions.values()].filter(({ group }) => !group.teaches)),
 );
 
 /** Former teachers who ask for their group back. */

@@ -10,7 +10,7 @@ import {
   useRecordsByKey,
   type AccountState,
 } from '@/data';
-import { selectNewMembers, selectRequests, selectUnreadEntries } from '@/features/activity';
+import { selectNewMembers, selectRequests, selectUnreadReplies } from '@/features/activity';
 import {
   anyIsOpen,
   selectDiscussions,
@@ -50,13 +50,13 @@ export const selectNews = createSelector(
     selectOwnRecordsAreWhole,
     selectUnreadPostCounts,
     selectDiscussions,
-    selectUnreadEntries,
+    selectUnreadReplies,
     selectQuestionsToAnswer,
     selectReports,
     selectNewMembers,
     selectRequests,
   ],
-  (groups, knowsMarks, posts, discussions, entries, questions, reports, members, requests) => {
+  (groups, knowsMarks, posts, discussions, replies, questions, reports, members, requests) => {
     const all: Record<string, News> = {};
     const of = (groupId: string): News => (all[groupId] ??= { ...noNews });
     for (const id of knowsMarks ? Object.keys(groups) : []) {
@@ -65,7 +65,6 @@ export const selectNews = createSelector(
     for (const some of reports.values()) if (anyIsOpen(some)) of(some[0].groupId).reports++;
     for (const { groupId } of questions) of(groupId).questions++;
     for (const { group } of requests) of(group.id).requests++;
-    const replies = entries.filter(({ group }) => !group.teaches);
     for (const { group } of replies) of(group.id).replies++;
 
     const counted = new Set([...questions, ...replies.map(({ comments }) => comments[0])]);
