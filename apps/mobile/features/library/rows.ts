@@ -23,17 +23,19 @@ export type LibraryRow = { key: string } & (
   | { kind: 'book'; book: LibraryBook; subject: LibrarySubject }
 );
 
-function shelfOf(book: LibraryBook, groups: readonly NamedGroup[]): Shelf {
-  const classes = groups.filter(({ id }) => book.groupIds.includes(id));
+/** The groups by id, each with its place in their order. Years of teaching make hundreds. */
+type Ranked = ReadonlyMap<string, { group: NamedGroup; rank: number }>;
+
+function shelfOf(book: LibraryBook, groups: Ranked): Shelf {
+  const classes = book.groupIds
+    .flatMap((id) => groups.get(id) ?? [])
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ group }) => group);
   if (classes.length > 0) return classes;
   return book.shared ? 'private' : 'kept';
 }
 
-function shelfRows(
-  subject: LibrarySubject,
-  books: LibraryBook[],
-  groups: readonly NamedGroup[],
-): LibraryRow[] {
+function shelfRows(subject: LibrarySubject, books: LibraryBook[], groups: Ranked): LibraryRow[] {
   const shelves = new Map<string, { shelf: Shelf; books: LibraryBook[] }>();
   for (const book of [...books].reverse()) {
     const shelf = shelfOf(book, groups);
@@ -45,8 +47,8 @@ function shelfRows(
 
   const rank = (shelf: Shelf): number =>
     typeof shelf === 'string'
-      ? groups.length + classless.indexOf(shelf)
-      : groups.findIndex((group) => shelf.includes(group));
+      ? groups.size + classless.indexOf(shelf)
+      : (groups.get(shelf[0]?.id ?? '')?.rank ?? 0);
   return [...shelves]
     .sort(([, a], [, b]) => rank(a.shelf) - rank(b.shelf) || b.shelf.length - a.shelf.length)
     .flatMap(([id, entry]): LibraryRow[] => [
@@ -61,7 +63,11 @@ export function listRows(
   groups: readonly NamedGroup[],
   { subjectKey, groupId }: LibraryFilter,
 ): LibraryRow[] {
-  const shownGroups = groups.filter(({ id }) => groupId === null || id === groupId);
+  const shownGroups: Ranked = new Map(
+    groups
+      .filter(({ id }) => groupId === null || id === groupId)
+      .map((group, rank) => [group.id, { group, rank }]),
+  );
   const passes = (book: LibraryBook): boolean =>
     groupId === null || book.groupIds.includes(groupId);
 
