@@ -1,20 +1,13 @@
-import { join } from 'node:path';
-import { seedClass, startTestServer } from '@textbook/server/testing';
+import { seedClass } from '@textbook/server/testing';
 import fc from 'fast-check';
-import { expect, onTestFinished, test } from 'vitest';
-import { admin, newStorage, onSqlite } from '../../server/src/admin/testing/schools';
+import { expect, test } from 'vitest';
 import { digestOf } from '../features/messages/threads';
 import { RECENT_THREADS } from './records/recordRows';
 import { selectRecords } from './records/selectors';
+import { backUp, serve } from './testing/restoredServer';
 import { signedInDevice } from './testing/testDevice';
 
 const OLD_THREADS = 4;
-
-async function serve(settings = {}) {
-  const server = await startTestServer(settings);
-  onTestFinished(() => server.close());
-  return server;
-}
 
 /** Each of her threads has two messages, both read. The oldest threads come first. */
 async function teacherWithThreads() {
@@ -93,8 +86,7 @@ test('old threads stay on disk until they are opened or change, and end equal to
 
 test('a restore also takes back the messages that a start left on disk', async () => {
   const { server, teacher, threads, phone } = await teacherWithThreads();
-  const backup = join((await newStorage(onSqlite)).dataDir, 'backup');
-  await admin(server.settings, 'backup', backup);
+  const restore = await backUp(server);
   for (const { write, read } of threads) {
     await write('Lost');
     await read(await write('Lost too'));
@@ -102,10 +94,7 @@ test('a restore also takes back the messages that a start left on disk', async (
   await phone.account.catchUp();
   phone.setOnline(false);
 
-  await server.stop();
-  const storage = await newStorage();
-  await admin(storage, 'restore', backup);
-  await serve({ ...storage, port: server.settings.port });
+  await restore();
   phone.setOnline(true);
   await expect.poll(() => phone.account).toBeNull();
   await phone.signIn(teacher.email);
