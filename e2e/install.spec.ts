@@ -1,3 +1,4 @@
+import { readdirSync, statSync } from 'node:fs';
 import { button, expect, expectAccessible, heading, openTab, signIn, test, text } from './fixtures';
 
 const IPHONE = 'Mozilla/5.0 (iPhone; CPU iPhone OS 16_4 like Mac OS X) Mobile/15E148 Safari/604.1';
@@ -68,4 +69,11 @@ test.describe(() => {
     await button(page, 'Retry').click();
     await expect(heading(page, 'Library')).toBeVisible();
   });
+});
+
+// One import of a feature's index from the sign-in screen is enough to break this.
+test('the first script keeps to its budget, which is what SQLite and fonts leave of 1 MB', () => {
+  const scripts = 'apps/mobile/dist/_expo/static/js/web';
+  const first = readdirSync(scripts).find((name) => /^index-.*\.br$/.test(name));
+  expect(statSync(`${scripts}/${first}`).size).toBeLessThan(555_000);
 });
