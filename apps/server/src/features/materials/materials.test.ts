@@ -63,7 +63,9 @@ test('a download is an attachment of known length, and can be resumed', async ()
     bytes: pdf.subarray(10, 20),
     'content-range': `bytes 10-19/${pdf.length}`,
   });
-  expect((await download({ range: 'bytes=100-' })).bytes).toEqual(pdf.subarray(100));
+  const { fileKey } = await ana.call('getMaterial', { params: book });
+  const rest = await download({ range: 'bytes=100-', 'if-range': `"${fileKey}"` });
+  expect(rest.bytes).toEqual(pdf.subarray(100));
   expect((await download({ range: 'bytes=-5' })).bytes).toEqual(pdf.subarray(-5));
   expect((await download({ range: 'bytes=999999-' })).status).toBe(416);
   expect((await download({ range: 'bytes=10-', 'if-range': '"older"' })).bytes).toEqual(pdf);
