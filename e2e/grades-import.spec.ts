@@ -105,6 +105,7 @@ test('on a wide screen the table is edited like a spreadsheet', async ({ school,
   const cell = (name: string) => button(page, name);
   const cursor = (place: string) => field(page, `Score for ${place}`);
   await radio(page, 'Table').click();
+  await expect(cursor('Pupil 1 in Cells')).toBeFocused();
 
   await cell('Pupil 1, Cells: 10').click();
   await page.keyboard.type('7,5\nex\n25\n');

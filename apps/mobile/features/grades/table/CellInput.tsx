@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { fonts } from '@/contexts/tokens';
+import { hasRealKeyboard } from '@/platform/sendKey';
 import type { Key } from './cursor';
 import type { CellEditor } from './useCellEditor';
 
@@ -62,6 +63,7 @@ export function CellInput({
       aria-invalid={editor.problem !== undefined}
       value={editor.text}
       readOnly={readOnly}
+      autoFocus={!readOnly && hasRealKeyboard()}
       caretHidden={isReady}
       autoCapitalize="none"
       autoComplete="off"
