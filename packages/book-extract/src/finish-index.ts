@@ -9,7 +9,7 @@ import {
 } from '@textbook/book-text';
 import { LARGE_TYPE, MAX_HEADING_LENGTH } from './blocks/kinds';
 import { SENTENCE_END } from './blocks/labels';
-import { findRunningHeads } from './blocks/running-heads';
+import { findLoneNumbers, findRunningHeads } from './blocks/running-heads';
 import { EMPTY_PAGE } from './built-index';
 import { commonest } from './commonest';
 import { findCompounds } from './hyphens';
@@ -52,6 +52,8 @@ function settledKind(page: Page, block: Block, running: boolean, bodySize: numbe
     : block.kind;
 }
 
+const shownKind = ({ kind }: Block): BlockKind => (kind === 'margin' ? 'paragraph' : kind);
+
 /** Adds to an index what only the whole book shows. It runs again whenever more scans are read. */
 export function finishIndex(index: IndexContent): IndexContent {
   const pages = index.sizes.map((size, at) => readPage(index.pages[at] ?? EMPTY_PAGE, size));
@@ -60,11 +62,12 @@ export function finishIndex(index: IndexContent): IndexContent {
   const bodySize =
     commonest(styles, ({ size, code, start, end }) => [size, (end - start) / (code ? 10 : 1)]) ?? 0;
   const heads = findRunningHeads(pages);
+  const lone = findLoneNumbers(pages, index.labels);
   const settled = pages.map((page) => {
     const size = bodySizeOn(page, bodySize);
     return page.blocks.map((block) => ({
       ...block,
-      kind: settledKind(page, block, heads.has(block), size),
+      kind: lone.has(block) ? shownKind(block) : settledKind(page, block, heads.has(block), size),
     }));
   });
   const paragraphs = pages.flatMap(({ text }, at) =>

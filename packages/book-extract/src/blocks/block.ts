@@ -5,7 +5,8 @@ import type { Row } from './rows';
 /** A path or an image. A plain one may be only the frame or the ground of some text. */
 export interface Drawing extends Box {
   plain: boolean;
-  image?: boolean;
+  /** PDFium's handle, if it is an image. */
+  image?: number;
   /** A sign of a formula whose meaning the file does not give. */
   sign?: boolean;
 }

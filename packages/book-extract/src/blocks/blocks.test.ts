@@ -275,6 +275,36 @@ test('a numbered exercise at the foot of a page is no running foot', async () =>
   expect(blocks.map(({ kind }) => kind)).not.toContain('margin');
 });
 
+async function kindsOn(contents: string[], change?) {
+  const made = await openRows(splitIndex(await makeIndex(await drawPdf(contents, change))));
+  const pages = await Promise.all(contents.map((_content, at) => made.page(at + 1)));
+  return pages.map(({ blocks }) => blocks.map(({ kind }) => kind).join(' '));
+}
+
+test('a number at the edge is hidden only if it is a page number', async () => {
+  const ending = (number) => rows(FIRST, 60, 600) + rows([`${number}`], 300, 100);
+  expect(await kindsOn([31, 32, 420, 34, 7].map(ending))).toEqual(
+    ['margin', 'margin', 'paragraph', 'margin', 'paragraph'].map((kind) => `paragraph ${kind}`),
+  );
+  expect(await kindsOn([ending(42)])).toEqual(['paragraph paragraph']);
+});
+
+test('a photograph under a page of prose is shown, and a template that pages share is not', async () => {
+  const over = (image) =>
+    `q 600 0 0 800 0 0 cm /${image} Do Q ` +
+    rows([...FIRST, ...SECOND, ...FIRST, ...SECOND], 60, 600);
+  const kinds = await kindsOn(['Paper', 'Photo', 'Paper'].map(over), (document) => {
+    const format = { Subtype: 'Image', ColorSpace: 'DeviceGray', BitsPerComponent: 8, Height: 1 };
+    for (const [name, Width] of Object.entries({ Paper: 1, Photo: 9 })) {
+      const pixels = document.context.stream(new Uint8Array(Width).fill(200), { ...format, Width });
+      const image = document.context.register(pixels);
+      for (const page of document.getPages()) page.node.setXObject(PDFName.of(name), image);
+    }
+  });
+  const prose = 'paragraph paragraph paragraph paragraph';
+  expect(kinds).toEqual([prose, `picture ${prose}`, prose]);
+});
+
 test('the header has the book’s language and usual type', () => {
   expect(book.header).toMatchObject({ version: 2, language: 'en', bodySize: 10 });
 });

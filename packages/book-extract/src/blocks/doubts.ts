@@ -16,8 +16,8 @@ import type { Row } from './rows';
 const MIN_MARK = { width: 1.3, height: 0.6 };
 /** Ink that glyphs cover more of than this is their own, or their ground. */
 const COVERED = 0.15;
-/** An image that takes this much of the page is its background. */
-const BACKGROUND = 0.8;
+/** An image that takes this much of the page lies behind its text, and not among it. */
+export const BACKDROP_SHARE = 0.8;
 const LONGEST_BAR = 25;
 
 const sharedArea = (a: Box, b: Box): number =>
@@ -115,7 +115,7 @@ export function picturesWhereInDoubt(
       signs.some((sign) => hasSign(area, sign)) ||
       hasStack(area));
   const onPage = drawings.filter(
-    (mark) => sharedArea(mark, page) < BACKGROUND * sharedArea(page, page),
+    (mark) => sharedArea(mark, page) < BACKDROP_SHARE * sharedArea(page, page),
   );
   const marks = unshownMarks(areas, onPage, em).map((mark) => areaOf('picture', [], [mark]));
   let result = [

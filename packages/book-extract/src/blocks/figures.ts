@@ -27,7 +27,7 @@ export function thinOut(drawings: Drawing[], side = FIRST_SQUARE): Drawing[] {
         ? {
             ...around([other, drawing]),
             plain: other.plain && drawing.plain,
-            image: other.image || drawing.image,
+            image: other.image ?? drawing.image,
           }
         : drawing,
     );

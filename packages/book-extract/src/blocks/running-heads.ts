@@ -1,4 +1,5 @@
 import type { Block, PageContent } from '@textbook/book-text';
+import { PAGE_NUMBER } from './labels';
 import { MARGIN } from './margins';
 
 /** A running head comes again within this many pages. */
@@ -71,4 +72,34 @@ export function findRunningHeads(pages: Page[]): Set<Block> {
     return heads >= 2 && heads > level.length / 2;
   });
   return new Set([...sure, ...alike.map(({ block }) => block)]);
+}
+
+/**
+ * The numbers at the edges of pages that nothing shows to be page numbers, such as an answer or a
+ * chapter's number. A page number counts on from a nearby page's, or is the page's label or position.
+ */
+export function findLoneNumbers(pages: Page[], labels: readonly string[]): Set<Block> {
+  const candidates = pages.map(candidatesOf);
+  const lone = pages.flatMap(({ text }, page) =>
+    (candidates[page] ?? []).filter(({ block, numbers: [digits] }) => {
+      const own = text.slice(block.start, block.end);
+      if (!PAGE_NUMBER.test(own) || (digits ?? own) === labels[page]) return false;
+      const value = Number(digits);
+      const first = Math.max(0, page - REACH);
+      const agrees = (other: Candidate, step: number): boolean => {
+        const level = areLevel(block, other.block);
+        // Roman numerals, and the digits of other scripts, go by their place alone.
+        if (Number.isNaN(value)) return level;
+        return other.numbers.some((at) => +at === value + step || (level && +at === value));
+      };
+      const confirmed = candidates
+        .slice(first, page + 1 + REACH)
+        .some(
+          (others, at) =>
+            first + at !== page && others.some((other) => agrees(other, first + at - page)),
+        );
+      return !confirmed && value !== page + 1;
+    }),
+  );
+  return new Set(lone.map(({ block }) => block));
 }

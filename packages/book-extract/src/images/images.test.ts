@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import decode, { init } from '@jsquash/webp/decode.js';
 import { openPack } from '@textbook/book-text';
-import { PDFName } from 'pdf-lib';
+import { PDFName, PDFString } from 'pdf-lib';
 import { expect, test } from 'vitest';
 import { openIndex } from '../built-index';
 import { createExtractor } from '../extractor';
@@ -65,4 +65,36 @@ test('a book that is all photographs keeps to its budget', async () => {
   const { content: pack, pictureOn } = await cut(pdf);
   expect(pack.length).toBeLessThanOrEqual(2 * PICTURE_BYTES_PER_PAGE);
   expect((await pictureOn(2)).width).toBeGreaterThanOrEqual(200);
+}, 120_000);
+
+test('Japanese, Chinese and Korean are drawn where the file embeds no font for them', async () => {
+  // In UTF-16: 木の, 树, 樹 and 나무.
+  const cases = [
+    ['Japan1', 'UniJIS-UCS2-H', '6728306e'],
+    ['GB1', 'UniGB-UCS2-H', '6811'],
+    ['CNS1', 'UniCNS-UCS2-H', '6a39'],
+    ['Korea1', 'UniKS-UCS2-H', 'b098bb34'],
+  ];
+  const figure = '100 400 m 150 560 250 560 300 400 c S';
+  const contents = cases.map(
+    ([name, , codes]) => `${show('A tree')} ${figure} BT /${name} 9 Tf 195 440 Td <${codes}> Tj ET`,
+  );
+  const pdf = await drawPdf(contents, (document) => {
+    for (const [at, [name, Encoding]] of cases.entries()) {
+      const [Registry, Ordering] = ['Adobe', name].map((text) => PDFString.of(text));
+      const CIDSystemInfo = { Registry, Ordering, Supplement: 2 };
+      const FontDescriptor = { FontName: name, Flags: 4, Ascent: 880, Descent: -120 };
+      const inner = { Subtype: 'CIDFontType0', BaseFont: name, CIDSystemInfo, FontDescriptor };
+      const font = { Subtype: 'Type0', BaseFont: name, Encoding, DescendantFonts: [inner] };
+      document.getPage(at).node.setFontDictionary(PDFName.of(name), document.context.obj(font));
+    }
+  });
+  const { pictureOn } = await cut(pdf);
+  for (const [at, [name]] of cases.entries()) {
+    const picture = await pictureOn(at + 1);
+    const middle = Array.from({ length: 40 * 40 }, (_none, dot) =>
+      colourAt(picture, 0.4 + (dot % 40) / 200, 0.6 + Math.floor(dot / 40) / 200),
+    );
+    expect(middle.filter((colour) => colour === '000').length, name).toBeGreaterThan(10);
+  }
 }, 120_000);

@@ -92,7 +92,14 @@ export function readDrawings(page: number): Drawing[] {
     const plain =
       type !== OBJECTS.path || pdfium.FPDFPath_CountSegments(object) <= MAX_FRAME_SEGMENTS;
     const { left, right, top, bottom } = place(box);
-    drawings.push({ left, right, top, bottom, plain, image: type === OBJECTS.image });
+    drawings.push({
+      left,
+      right,
+      top,
+      bottom,
+      plain,
+      image: type === OBJECTS.image ? object : undefined,
+    });
   }
 
   const display = displayOf(page);

@@ -1,5 +1,6 @@
 import { fstatSync, openSync, readSync } from 'node:fs';
 import { PdfRefusal } from '../refusal';
+import { addFallbackFonts } from './fallback-fonts';
 import { pdfium, runtime } from './pdfium';
 
 const PASSWORD_ERROR = 4;
@@ -15,6 +16,7 @@ function startsAsPdf(file: number): boolean {
 export function openPdf(path: string): number {
   const file = openSync(path, 'r');
   if (!startsAsPdf(file)) throw new PdfRefusal('not-pdf');
+  addFallbackFonts();
   const readBlock = runtime.addFunction(
     (_context, position, buffer, bytes) =>
       Number(readSync(file, runtime.HEAPU8, buffer, bytes, position) === bytes),

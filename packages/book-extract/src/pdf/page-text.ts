@@ -8,6 +8,7 @@ import { intoLines } from '../layout/lines';
 import { pageContent } from '../layout/page-content';
 import { marginNumbers } from '../printed-numbers';
 import type { Speller } from '../scan/spelling';
+import { withBackdrop } from './backdrop';
 import { UNREADABLE } from './characters';
 import { readDrawings } from './drawings';
 import { readGlyphs } from './glyphs';
@@ -92,8 +93,11 @@ export async function extractPage(
     plain: false,
     sign: glyph.face.math,
   }));
-  const read = readBars(glyphs, readDrawings(page));
+  const drawings = readDrawings(page);
+  const read = readBars(glyphs, drawings);
   const lines = intoLines(read.glyphs);
-  const blocks = findBlocks(lines, [...readBullets(lines, read.drawings), ...signs], size);
+  const found = findBlocks(lines, [...readBullets(lines, read.drawings), ...signs], size);
+  // A scan's image is its text.
+  const blocks = needsScan ? found : withBackdrop(found, drawings, { document, number, size });
   return { ...indexBlocks(blocks, { document, page, size }), needsScan };
 }
