@@ -99,11 +99,28 @@ test('a finger selects, scrolls, turns and finds in the text view, offline', asy
   await page.reload();
   await expect(flow(page).locator('p', { hasText: SENTENCE })).toHaveCSS('font-size', '24px');
   await expectAccessible(page);
+
+  // A handle that is held at the foot scrolls the text, and takes in what comes into view.
+  const top = heading(flow(page), 'The unit of life');
+  await touch.down((await locateInText(page, 'unit')).start);
+  await expect.poll(() => inked(page, 'selection')).toBe('unit');
+  await touch.up();
+  await expect(button(page, 'Green')).toBeInViewport({ ratio: 1 });
+  await touch.down(await middleOf(page, 'end-handle'));
+  for (const y of [300, 500, 800]) await touch.move({ x: 300, y });
+  await expect(button(page, 'Read on')).toBeInViewport();
+  await expect.poll(() => inked(page, 'selection')).toContain('Robert Hooke');
+  await touch.move({ x: 300, y: 20 });
+  await expect(top).toBeInViewport();
+  await touch.up();
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Green')).toBeHidden();
+
   await touch.drag([
     { x: 200, y: 600 },
     { x: 200, y: 200 },
   ]);
-  await expect(heading(flow(page), 'The unit of life')).not.toBeInViewport();
+  await expect(top).not.toBeInViewport();
   await button(page, 'Read on').click();
   await expect(heading(flow(page), 'Inside a cell')).toBeInViewport();
   // A new page's gestures are attached in the frame after it is drawn.

@@ -118,6 +118,7 @@ export async function fingers(page: Page) {
     });
   return {
     down: (...points: Point[]) => send('touchStart', points),
+    move: (...points: Point[]) => send('touchMove', points),
     up: () => send('touchEnd', []),
     /** Each finger from its first point to its second. Sent without a pause, so no drag turns into a long press. */
     async drag(...paths: [Point, Point][]) {

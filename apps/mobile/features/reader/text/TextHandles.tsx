@@ -7,6 +7,7 @@ import { paperColors } from '../marks/colors';
 import { handlesOf, type Handle } from '../selection/selection';
 import type { FlowLayout } from './useFlowLayout';
 import type { TextSelector } from './useTextGestures';
+import type { TextScroll } from './useTextScroll';
 
 const KNOB = 14;
 const TARGET = 44;
@@ -15,22 +16,24 @@ interface Props {
   range: TextRange;
   layout: FlowLayout;
   selector: TextSelector;
+  scroll: TextScroll;
 }
 
 /** The two ends of a selection. Each has a gesture of its own, so that the text still scrolls. */
-export function TextHandles({ range, layout, selector }: Props): ReactNode {
+export function TextHandles({ range, layout, ...moving }: Props): ReactNode {
   const [handles, setHandles] = useState<Handle[]>([]);
   useLayoutEffect(() => {
     const place = (): void => setHandles(handlesOf(layout.measure({ range }), range));
     place();
     return layout.subscribe(place);
   }, [layout, range]);
-  return handles.map((handle) => <Knob key={handle.end} {...{ handle, selector }} />);
+  return handles.map((handle) => <Knob key={handle.end} handle={handle} {...moving} />);
 }
 
-function Knob({ handle, selector }: { handle: Handle; selector: TextSelector }): ReactNode {
+function Knob(props: Pick<Props, 'selector' | 'scroll'> & { handle: Handle }): ReactNode {
+  const { handle, selector, scroll } = props;
   const [tip, root] = [fromFlowed(handle.tip), fromFlowed(handle.root)];
-  /** From the screen to the text. The knob moves under the finger, so its own points will not do. */
+  /** From the screen to the view. The knob moves under the finger, so its own points will not do. */
   const shift = useSharedValue<Point>({ x: 0, y: 0 });
   const middle = { x: tip.x, y: (tip.y + root.y) / 2 };
 
@@ -39,11 +42,14 @@ function Knob({ handle, selector }: { handle: Handle; selector: TextSelector }):
     .minDistance(0)
     .runOnJS(true)
     .onBegin(({ absoluteX, absoluteY }) => {
-      shift.set({ x: middle.x - absoluteX, y: middle.y - absoluteY });
+      shift.set({ x: middle.x - absoluteX, y: middle.y - scroll.top() - absoluteY });
     })
     .onStart(() => selector.begin(middle, handle.end))
     .onUpdate(({ absoluteX, absoluteY }) =>
-      selector.extend({ x: absoluteX + shift.get().x, y: absoluteY + shift.get().y }),
+      selector.extend({
+        x: absoluteX + shift.get().x,
+        y: absoluteY + shift.get().y + scroll.top(),
+      }),
     )
     .onEnd(selector.finish);
 

@@ -33,6 +33,7 @@ import { LargePicture, PictureBlock } from './PictureBlock';
 import { TextBlock } from './TextBlock';
 import { TextHandles } from './TextHandles';
 import { gapBefore, type Typography } from './typography';
+import { useEdgeScroll } from './useEdgeScroll';
 import { useFlowLayout, type FlowLayout } from './useFlowLayout';
 import { useReveal } from './useReveal';
 import { useTextGestures, type TextSelector } from './useTextGestures';
@@ -110,11 +111,12 @@ export function TextPage(props: TextPageProps): ReactNode {
   });
 
   const around = ({ y }: Point): PageText => layout.measure({ y, range: selecting.range });
-  const selector: TextSelector = {
+  const onText: TextSelector = {
     begin: (point, hold) => selecting.begin(toFlowed(point), hold, around(point)),
     extend: (point) => selecting.extend(toFlowed(point), layout.measure({ y: point.y })),
     finish: selecting.finish,
   };
+  const selector = useEdgeScroll(onText, scroll, covered);
 
   function moveOn(direction: number, distance?: number): void {
     if (!scroll.step(direction, distance)) onTurn(direction);
@@ -239,7 +241,9 @@ export function TextPage(props: TextPageProps): ReactNode {
             </Animated.View>
           </Pressable>
         </GestureDetector>
-        {selecting.range && <TextHandles range={selecting.range} {...{ layout, selector }} />}
+        {selecting.range && (
+          <TextHandles range={selecting.range} {...{ layout, selector, scroll }} />
+        )}
       </ScrollView>
       {enlarged && (
         <LargePicture {...picture} block={enlarged} onClose={() => setEnlarged(undefined)} />

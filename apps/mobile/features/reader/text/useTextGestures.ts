@@ -63,9 +63,10 @@ export function useTextGestures({ content, selector, onTurn, onTap }: Options): 
       pressed.set({ x, y, byMouse: pointerType === mouse });
       dragged.set(false);
     })
-    .onStart(begin)
+    // Passed by name they would be compiled into worklets, and the mouse's drag would get copies.
+    .onStart(() => begin())
     .onUpdate(extend)
-    .onEnd(finish);
+    .onEnd(() => finish());
 
   const mouseDrag = Gesture.Pan()
     .minDistance(4)

@@ -8,6 +8,11 @@ const OVERLAP = 56;
 
 export interface TextScroll {
   props: ScrollViewProps & { ref: RefObject<ScrollView | null> };
+  /** How far it is scrolled, and how much is in view. */
+  top: () => number;
+  height: () => number;
+  /** Moves at once, as far as it can. */
+  shift: (distance: number) => void;
   /** Moves up or down by a distance, or else a screenful. False if it was at that end already. */
   step: (direction: number, distance?: number) => boolean;
   /** Shows a stretch of the text above what covers the view's foot, unless it is in sight. */
@@ -45,6 +50,9 @@ export function useTextScroll(setting: unknown, onResize: () => void): TextScrol
         onResize();
       },
     },
+    top: () => now.current.y,
+    height: () => now.current.view,
+    shift: (distance) => scrollTo(now.current.y + distance, false),
     step(direction, distance = now.current.view - OVERLAP) {
       const { y, view, height } = now.current;
       const room = direction < 0 ? y : height - view - y;
