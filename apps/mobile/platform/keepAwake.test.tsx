@@ -1,4 +1,4 @@
-import { awakeTags } from 'expo-keep-awake';
+import { appWindow, awakeTags } from 'expo-keep-awake';
 import { serverUrl } from '@/testing/network';
 import { keepingAwake } from './keepAwake';
 import { fileFromBytes } from './pickFile';
@@ -24,4 +24,16 @@ test('the screen stays on until the last transfer has ended, however it ends', a
     { status: 'rejected' },
   ]);
   expect(awakeTags.size).toBe(0);
+});
+
+test('a transfer that ended while the app had no window does not spoil the next', async () => {
+  const first = keepingAwake(Promise.resolve());
+  Object.assign(appWindow, { open: false, keptOn: false });
+  await first;
+
+  appWindow.open = true;
+  const second = keepingAwake(Promise.resolve());
+  expect(appWindow.keptOn).toBe(true);
+  await second;
+  expect(appWindow.keptOn).toBe(false);
 });

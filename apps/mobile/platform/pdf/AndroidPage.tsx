@@ -69,16 +69,19 @@ function LoadedPage({ onReload, ...props }: PdfPageProps & { onReload: () => voi
     return () => report(false);
   }, [painted]);
 
+  const layered = painted && magnified && quick < sharp;
   const shared = { uri: file as string, page, size, frame, tone, onReload };
   return (
     <>
       <Picture
         {...shared}
+        // Sepia is a film, and that of the upper picture lies over this one too.
+        tone={layered && tone === 'sepia' ? 'white' : tone}
         pixels={quick}
         onLoad={() => setPainted(true)}
         onError={() => props.onError(page)}
       />
-      {painted && magnified && quick < sharp && <Picture {...shared} pixels={sharp} seeThrough />}
+      {layered && <Picture {...shared} pixels={sharp} seeThrough />}
     </>
   );
 }

@@ -1,7 +1,27 @@
-/** The screen stays on for as long as there is any. */
+import { Platform } from 'react-native';
+
 export const awakeTags = new Set<string>();
 
-afterEach(() => awakeTags.clear());
+/** Android's is destroyed when the user backs out of the app, and a new one is not kept on. */
+export const appWindow = { open: true, keptOn: false };
 
-export const activateKeepAwakeAsync = async (tag: string) => void awakeTags.add(tag);
-export const deactivateKeepAwake = async (tag: string) => void awakeTags.delete(tag);
+afterEach(() => {
+  awakeTags.clear();
+  Object.assign(appWindow, { open: true, keptOn: false });
+});
+
+function needWindow() {
+  if (Platform.OS === 'android' && !appWindow.open)
+    throw new Error('The current activity is no longer available');
+}
+
+export async function activateKeepAwakeAsync(tag: string) {
+  needWindow();
+  if (awakeTags.size === 0) appWindow.keptOn = true;
+  awakeTags.add(tag);
+}
+
+export async function deactivateKeepAwake(tag: string) {
+  needWindow();
+  if (awakeTags.delete(tag) && awakeTags.size === 0) appWindow.keptOn = false;
+}
