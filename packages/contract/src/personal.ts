@@ -33,7 +33,7 @@ const annotationEdit = z.object({
   rects: rects.default([]),
   /** What the user wrote. */
   text: optionalText(maxLength.note).nullable().default(null),
-  /** The book's words under the mark. */
+  /** The book's words under the mark. Without `rects`, some to know its page by. */
   passage: optionalText(maxLength.passage).nullable().default(null),
 });
 export const annotation = annotationEdit.extend({

@@ -17,7 +17,7 @@ import { usePageName } from '@/components/usePageName';
 import { AfterFirstFetch } from '@/features/errors';
 import { colorOf, markColors } from './colors';
 import type { Contents } from './contents';
-import { byChapter, shadeOf, shades, type Shade } from './digest';
+import { byChapter, quoteOf, shadeOf, shades, type Shade } from './digest';
 import { isNote } from './useNotedBooks';
 import { useShareMenu } from './useShareMenu';
 
@@ -149,7 +149,7 @@ function Note(props: Props & { note: Annotation; place: string }): ReactNode {
           {place}
         </Text>
         {props.remark?.(note)}
-        {note.passage ? (
+        {quoteOf(note) ? (
           <Text
             selectable={!onOpen}
             variant="quote"

@@ -11,6 +11,14 @@ export function shadeOf({ kind, color }: Annotation): Shade {
   return color ?? (kind === 'underline' || kind === 'note' ? kind : 'yellow');
 }
 
+/** The words that a mark is on. A note on a whole page keeps some only to know that page by. */
+export const quoteOf = ({
+  kind,
+  rects,
+  passage,
+}: Pick<Annotation, 'kind'> & Partial<Pick<Annotation, 'rects' | 'passage'>>): string | null =>
+  kind === 'note' && !rects?.length ? null : (passage ?? null);
+
 export interface Chapter {
   /** `null` before the first chapter, and in a book without any. */
   title: string | null;
@@ -44,7 +52,7 @@ export interface Digest {
 
 export function digestText({ title, chapters, describe }: Digest): string {
   const entry = (note: Annotation): string =>
-    [describe(note), note.passage && `“${note.passage}”`, note.text].filter(Boolean).join('\n');
+    [describe(note), quoteOf(note) && `“${note.passage}”`, note.text].filter(Boolean).join('\n');
   const parts = chapters.flatMap((chapter) => [
     ...(chapter.title === null ? [] : [`== ${chapter.title} ==`]),
     ...chapter.notes.map(entry),
@@ -72,7 +80,7 @@ export function digestHtml({ title, chapters, describe }: Digest, language: stri
   const entry = (note: Annotation): string =>
     `<section>${[
       element('small', describe(note)),
-      element('blockquote', note.passage, ` style="border-color:${colorOf(note)}"`),
+      element('blockquote', quoteOf(note), ` style="border-color:${colorOf(note)}"`),
       element('p', note.text),
     ].join('')}</section>`;
   const body = chapters.map(

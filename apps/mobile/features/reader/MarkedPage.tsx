@@ -129,6 +129,7 @@ export function MarkedPage(props: Props): ReactNode {
 
   function wordsOf({ passage, rects }: Passage): string {
     if (text && selecting.range) return rangeText(text, selecting.range);
+    if (rects.length === 0) return '';
     const cutShort = countCharacters(passage ?? '') >= maxLength.passage;
     return (text && cutShort && wordsUnder(text, rects)) || (passage ?? '');
   }

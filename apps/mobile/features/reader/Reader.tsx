@@ -49,7 +49,7 @@ export function Reader({ copy, file, book, opening }: Props): ReactNode {
   const [styling, setStyling] = useState(false);
   const [lookedUp, setLookedUp] = useState<string | null>(null);
   const [shownMark, setShownMark] = useState(opening.noteId ? { id: opening.noteId } : undefined);
-  const annotations = useAnnotations(copy.materialId);
+  const annotations = useAnnotations(copy.materialId, book);
   const panels = usePanels(opening.query && opening.hit === undefined ? 'search' : null, field);
   const place = usePlace(copy.materialId, pageCount, opening);
   const { page } = place;

@@ -114,8 +114,13 @@ test('a broken page fails alone', async () => {
 test('Android draws a scan small at first, and larger once it is magnified', async () => {
   await openBook(await makeScan());
   expect(sheetWidths()).toEqual([android ? 1080 : 2000]);
+  await press('Appearance');
+  await press('Sepia', 'radio');
+  await press('Close');
   await pinch(3);
   await waitFor(() => expect(sheetWidths()).toEqual(android ? [1080, 2000] : [2000]));
+  // The larger is clear until it has drawn, so a film on each would tint the page twice.
+  expect(screen.getAllByTestId('sepia-paper', { hidden: true })).toHaveLength(1);
 });
 
 test('links work offline: inside the book with a way back, and to the web once its address is shown', async () => {
@@ -140,6 +145,8 @@ test('after a page is added, a mark is not painted on other words, and can be mo
   await perform('page-hold', FIRST_WORD);
   await press('Green');
   await screen.findByTestId('ink-highlight');
+  await press('Bookmark this page');
+  await screen.findByRole('button', { name: 'Remove bookmark' });
   const past = { id: crypto.randomUUID(), materialId: id, page: 9, kind: 'note', text: 'Lost' };
   await student.call('annotations', {
     body: { changes: [{ ...past, updatedAt: new Date().toISOString() }] },
@@ -152,8 +159,14 @@ test('after a page is added, a mark is not painted on other words, and can be mo
 
   await restartApp(`read/${id}`);
   await layOut();
-  await press(/1 mark from an earlier version/);
+  await press('Contents, bookmarks and notes');
+  await press('Bookmarks', 'radio');
+  await press(/Page 1.*From an earlier version/);
+  await press(/2 marks from an earlier version/);
   expect(screen.queryByTestId('ink-highlight')).toBeNull();
+  await screen.findByRole('button', { name: 'Move to page 2' });
+  await press('Keep on this page');
+  await press(/1 mark from an earlier version/);
   await press('Move to page 2');
   await expectPage(2);
   await screen.findByTestId('ink-highlight');

@@ -40,7 +40,9 @@ export default {
     update: 'This mark does not fit the copy on this device. Update the book in the Library.',
     notHere: 'The book’s file was replaced, and these words are not on this page now.',
     pastEnd: 'The book’s file was replaced, and now ends before this mark ({{place}}).',
+    bookmarkNotHere: 'The book’s file was replaced. The page that you bookmarked had these words.',
     move: 'Move to page {{page}}',
+    keep: 'Keep on this page',
   },
   goTo: {
     open: 'Go to page, now {{position}}',

@@ -43,7 +43,10 @@ export default {
       'Esta marca no encaja en la copia de este dispositivo. Actualiza el libro en la Biblioteca.',
     notHere: 'Se reemplazó el archivo del libro, y estas palabras ya no están en esta página.',
     pastEnd: 'Se reemplazó el archivo del libro, y ahora acaba antes de esta marca ({{place}}).',
+    bookmarkNotHere:
+      'Se reemplazó el archivo del libro. La página que marcaste tenía estas palabras.',
     move: 'Mover a la página {{page}}',
+    keep: 'Dejar en esta página',
   },
   goTo: {
     open: 'Ir a una página, ahora {{position}}',

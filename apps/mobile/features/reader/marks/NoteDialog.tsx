@@ -6,6 +6,7 @@ import { Dialog } from '@/components/modals';
 import { FormTextField, Text, useSchemaForm } from '@/components/ui';
 import { defineLocal, useAccount } from '@/data';
 import { hasFormDraft, useFormDraft, useRequest } from '@/features/errors';
+import { quoteOf } from '@/features/notes';
 import type { Annotations, Draft } from './useAnnotations';
 
 /** By book: the mark, selection or page that its note dialog is open on. */
@@ -76,7 +77,7 @@ export function NoteDialog({ materialId, layout, draft, annotations, onClose }: 
       mayClose={mayLeave}
       onClose={close}
     >
-      {draft.passage ? (
+      {quoteOf(draft) ? (
         <Text
           variant="quote"
           tone="muted"

@@ -96,7 +96,14 @@ export function PassageSheet(props: Props): ReactNode {
           icon: quoting.icon,
           label: quoting.label,
           onPress: closing(() =>
-            quoting.run({ materialId, version, page, label, rects, text: target.passage ?? '' }),
+            quoting.run({
+              materialId,
+              version,
+              page,
+              label,
+              rects,
+              text: (words && target.passage) || '',
+            }),
           ),
         },
         onNext !== undefined && { icon: 'layers-outline', label: t('marks.next'), onPress: onNext },

@@ -59,7 +59,9 @@ export function StraySheet(props: Props): ReactNode {
   const { value: moved } = useResolved(
     useCallback(() => (outdated ? undefined : findNearby(book, mark)), [book, mark, outdated]),
   );
-  const why = mark.page > book.pageCount ? 'strays.pastEnd' : 'strays.notHere';
+  const pastEnd = mark.page > book.pageCount;
+  const gone = mark.kind === 'bookmark' ? 'strays.bookmarkNotHere' : 'strays.notHere';
+  const why = pastEnd ? 'strays.pastEnd' : gone;
 
   const closing = (action: () => unknown) => (): void => {
     onClose();
@@ -96,7 +98,14 @@ export function StraySheet(props: Props): ReactNode {
               if (await annotations.save(mark, moved)) onJump(moved.page);
             }),
           },
-          {
+          mark.rects.length === 0 &&
+            !pastEnd &&
+            !outdated && {
+              icon: 'checkmark',
+              label: t('strays.keep'),
+              onPress: closing(() => annotations.keepOnPage(mark)),
+            },
+          mark.kind !== 'bookmark' && {
             icon: 'create-outline',
             label: t(mark.text ? 'marks.editNote' : 'marks.kind.note'),
             onPress: closing(() => onNote(mark)),

@@ -4,6 +4,7 @@ import { countCharacters, type Annotation } from '@textbook/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { nextSelection, NO_SELECTION, type SelectionEvent } from '../selection/selection';
+import { wordsOfPage } from './pageWords';
 import {
   followWords,
   markAt,
@@ -131,4 +132,16 @@ test('a tap finds the smallest mark under it, or the pin of a note without words
   expect(at(0.2, 0.525)).toBe(line);
   expect(at(0.95, 0.03)).toBe(note);
   expect(at(0.2, 0.6)).toBeUndefined();
+});
+
+test('a bookmark knows its page by its words, wherever on it they come to stand', async () => {
+  const long = `${LINES}\nThe stem carries it all upward, to the very last leaf.`;
+  const pdf = await makePdf([long, `A new first line.\n${long}`, 'Preface to this edition', '']);
+  const book = await openRows(splitIndex(await makeIndex(pdf)));
+  const passage = wordsOfPage(await book.page(1));
+  expect(countCharacters(passage)).toBeLessThanOrEqual(80);
+  const bookmark = markOf({ kind: 'bookmark', passage });
+  expect(followWords(bookmark, await book.page(2))).toBe(bookmark);
+  expect(followWords(bookmark, await book.page(3))).toBeNull();
+  expect(wordsOfPage(await book.page(4))).toBeNull();
 });

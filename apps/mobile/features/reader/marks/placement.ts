@@ -101,6 +101,8 @@ export function refitWords(mark: Annotation, page: PageText): Annotation {
 
 /** A new version of a book can move a mark's words on their page. `null` if they have left it. */
 export function followWords(mark: Annotation, page: PageText): Annotation | null {
+  if (mark.rects.length === 0)
+    return !mark.passage || findPassage(page, mark.passage) ? mark : null;
   const found = onItsWords(mark, page);
   if (found === mark || (found && sharePlace(found.rects, mark.rects))) return found;
   return liesOnItsWords(mark, page, found !== null) ? mark : found;
@@ -109,7 +111,7 @@ export function followWords(mark: Annotation, page: PageText): Annotation | null
 /** How many pages a new version is expected to have added or dropped before a mark. */
 const MAX_PAGES_MOVED = 20;
 
-/** The nearest page that has a mark's words, and their place there. */
+/** The nearest page that has a mark's words, and their place there unless it is on a whole page. */
 export async function findNearby(
   book: Book,
   { passage, rects, page: from }: Annotation,
@@ -121,7 +123,7 @@ export async function findNearby(
       if (page < 1 || page > book.pageCount) continue;
       const text = await book.page(page);
       const range = findPassage(text, passage, rects[0]);
-      if (range) return { page, rects: rangeRects(text, range) };
+      if (range) return { page, rects: rects.length > 0 ? rangeRects(text, range) : [] };
     }
   }
   return undefined;

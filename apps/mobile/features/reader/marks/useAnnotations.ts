@@ -1,9 +1,11 @@
+import type { Book } from '@textbook/book-text';
 import { maxCount, type Annotation } from '@textbook/contract';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/ui';
 import { useAccount, useRecords } from '@/data';
 import { newId } from '@/platform/ids';
+import { wordsOfPage } from './pageWords';
 
 export type Draft = Pick<Annotation, 'page' | 'kind'> &
   Partial<Pick<Annotation, 'id' | 'color' | 'rects' | 'text' | 'passage'>>;
@@ -15,12 +17,14 @@ export interface Annotations {
   /** Adds `draft` with `changes`. With an `id` it is a mark, and only `changes` are written, with an undo. */
   save: (draft: Draft, changes?: Partial<Draft>) => Promise<boolean>;
   remove: (...annotations: Annotation[]) => Promise<boolean>;
+  /** Makes a bookmark, or a note on a whole page, belong to what its page has now. */
+  keepOnPage: (mark: Annotation) => Promise<boolean>;
   toggleBookmark: (page: number) => Promise<boolean>;
 }
 
 const topOf = ({ rects }: Annotation): number => rects[0]?.y ?? 0;
 
-export function useAnnotations(materialId: string): Annotations {
+export function useAnnotations(materialId: string, book: Book): Annotations {
   const { t } = useTranslation('reader');
   const account = useAccount();
   const records = useRecords('annotations', materialId);
@@ -45,6 +49,9 @@ export function useAnnotations(materialId: string): Annotations {
     toast.info(message, { label: t('undo', { ns: 'common' }), onPress });
   }
 
+  const wordsOn = (page: number): Promise<string | null> =>
+    book.page(page).then(wordsOfPage, () => null);
+
   async function save(draft: Draft, changes: Partial<Draft> = {}): Promise<boolean> {
     if ((draft.rects?.length ?? 0) > maxCount.rects) {
       toast.error(t('marks.tooLong'));
@@ -52,7 +59,10 @@ export function useAnnotations(materialId: string): Annotations {
     }
     const before = { ...draft, id: draft.id ?? newId(), materialId };
     const after = { ...before, ...changes };
-    if (!draft.id) return attempt(account.save('annotations', after));
+    if (!draft.id) {
+      const passage = after.rects?.length ? after.passage : await wordsOn(after.page);
+      return attempt(account.save('annotations', { ...after, passage }));
+    }
     const saved = await attempt(account.update('annotations', before, after));
     if (saved) offerUndo(t('marks.changed'), () => account.update('annotations', after, before));
     return saved;
@@ -72,6 +82,7 @@ export function useAnnotations(materialId: string): Annotations {
     all,
     save,
     remove,
+    keepOnPage: async (mark) => save(mark, { passage: await wordsOn(mark.page) }),
     toggleBookmark(page) {
       // Two devices can each have bookmarked the page while offline.
       const here = all.filter((other) => other.kind === 'bookmark' && other.page === page);

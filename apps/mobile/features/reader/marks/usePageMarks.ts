@@ -1,6 +1,8 @@
 import type { Book, PageText } from '@textbook/book-text';
 import type { Annotation } from '@textbook/contract';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useResolved } from '@/components/useResolved';
 import { useRecord } from '@/data';
 import { followWords, refitWords } from './placement';
 
@@ -42,12 +44,12 @@ export function usePageMarks(
     const place = replaced ? followWords : refitWords;
     const found: PageMarks = { marks: [], strays: [] };
     for (const mark of all) {
-      if (mark.kind === 'bookmark' || Math.min(mark.page, book.pageCount) !== page) continue;
+      if (Math.min(mark.page, book.pageCount) !== page) continue;
       // Until the text has come, such a mark might be painted on other words.
       if (canStray && !text && mark.passage) continue;
       const placed = mark.page > page ? null : text ? place(mark, text) : mark;
-      if (placed || (!canStray && mark.page === page)) found.marks.push(placed ?? mark);
-      else found.strays.push(mark);
+      if (!placed && (canStray || mark.page > page)) found.strays.push(mark);
+      else if (mark.kind !== 'bookmark') found.marks.push(placed ?? mark);
     }
     return found;
   }, [all, book, page, text, replaced, canStray]);
@@ -57,4 +59,18 @@ export function usePageMarks(
 export async function isStray(book: Book, mark: Annotation): Promise<boolean> {
   if (mark.page > book.pageCount) return true;
   return isRead(book, mark.page) && followWords(mark, await book.page(mark.page)) === null;
+}
+
+/** What a list says of a mark that no longer fits its page. */
+export function useStrayRemark(
+  copy: BookVersion,
+  book: Book,
+  mark: Annotation,
+): string | undefined {
+  const { t } = useTranslation('reader');
+  const { replaced, outdated } = useVersions(copy);
+  const { value: stray } = useResolved(
+    useCallback(() => (replaced ? isStray(book, mark) : undefined), [replaced, book, mark]),
+  );
+  return stray ? t(outdated ? 'strays.titleOutdated' : 'strays.title') : undefined;
 }

@@ -60,7 +60,7 @@ export function ContentsPanel({
         />
       </View>
       {tab === 'outline' && <OutlineList {...shared} />}
-      {tab === 'bookmarks' && <BookmarkList {...shared} />}
+      {tab === 'bookmarks' && <BookmarkList {...{ ...rest, copy, book }} />}
       {tab === 'notes' && (
         <NoteList
           {...{ copy, book }}

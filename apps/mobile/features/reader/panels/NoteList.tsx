@@ -1,15 +1,14 @@
 import type { Book } from '@textbook/book-text';
 import type { Annotation } from '@textbook/contract';
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showMenu } from '@/components/modals';
 import { EmptyState, Text } from '@/components/ui';
 import { usePageName } from '@/components/usePageName';
-import { useResolved } from '@/components/useResolved';
 import type { BookCopy } from '@/features/downloads';
 import { contentsOf, NoteBrowser } from '@/features/notes';
 import type { Annotations } from '../marks/useAnnotations';
-import { isStray, useVersions } from '../marks/usePageMarks';
+import { isStray, useStrayRemark, useVersions } from '../marks/usePageMarks';
 
 interface Props {
   copy: BookCopy;
@@ -69,13 +68,11 @@ function StrayRemark({
   book,
   mark,
 }: Pick<Props, 'copy' | 'book'> & { mark: Annotation }): ReactNode {
-  const { t } = useTranslation('reader');
-  const { outdated } = useVersions(copy);
-  const { value: stray } = useResolved(useCallback(() => isStray(book, mark), [book, mark]));
+  const remark = useStrayRemark(copy, book, mark);
   return (
-    stray && (
+    remark && (
       <Text variant="caption" weight="medium" tone="caution">
-        {t(outdated ? 'strays.titleOutdated' : 'strays.title')}
+        {remark}
       </Text>
     )
   );
