@@ -32,16 +32,19 @@ function handOver(bytes: Buffer, buffer: number, room: number): number {
 
 /**
  * Chinese, Japanese and Korean PDFs often embed no font, and count on the viewer's. PDFium has
- * none, and would draw nothing. These are read only when a page needs one.
+ * none, and would draw nothing. These are read only when a page needs one while they are `wanted`.
  */
-export function addFallbackFonts(): void {
+export function addFallbackFonts(wanted: () => boolean): void {
   const { addFunction } = runtime;
   // FPDF_SYSFONTINFO, in the order of its fields.
   const fields = Object.values({
     version: 1,
     release: 0,
     enumFonts: 0,
-    mapFont: addFunction((_this, _weight, _italic, charset) => handleFor(charset), 'iiiiiiii'),
+    mapFont: addFunction(
+      (_this, _weight, _italic, charset) => (wanted() ? handleFor(charset) : 0),
+      'iiiiiiii',
+    ),
     getFont: 0,
     getFontData: addFunction(
       (_this, handle, table, buffer, room) => (table ? 0 : handOver(bytesOf(handle), buffer, room)),

@@ -6,6 +6,9 @@ import { pdfium, runtime } from './pdfium';
 const PASSWORD_ERROR = 4;
 const SECURITY_HANDLER_ERROR = 5;
 
+let openPage = 0;
+let drawing = false;
+
 function startsAsPdf(file: number): boolean {
   const head = Buffer.alloc(1024);
   readSync(file, head, 0, head.length, 0);
@@ -16,7 +19,7 @@ function startsAsPdf(file: number): boolean {
 export function openPdf(path: string): number {
   const file = openSync(path, 'r');
   if (!startsAsPdf(file)) throw new PdfRefusal('not-pdf');
-  addFallbackFonts();
+  addFallbackFonts(() => drawing);
   const readBlock = runtime.addFunction(
     (_context, position, buffer, bytes) =>
       Number(readSync(file, runtime.HEAPU8, buffer, bytes, position) === bytes),
@@ -30,7 +33,12 @@ export function openPdf(path: string): number {
   throw new PdfRefusal(locked ? 'password' : 'damaged');
 }
 
-let openPage = 0;
+/** Text is read the same without the fallback fonts, and sooner. A page's fonts go when it is closed. */
+export function setDrawing(wanted: boolean): void {
+  if (wanted === drawing) return;
+  if (openPage) pdfium.FPDF_ClosePage(openPage);
+  [openPage, drawing] = [0, wanted];
+}
 
 /** A page's handle, or 0 if it is missing. The page before is closed last, so that its fonts stay. */
 export function loadPage(document: number, page: number): number {

@@ -2,7 +2,7 @@ import type { IndexContent, PageSize } from '@textbook/book-text';
 import { finishIndex } from '../finish-index';
 import { cutPage, drawCover, type Cut } from '../images/draw';
 import { readLayout } from '../pdf/book-layout';
-import { openPdf } from '../pdf/open';
+import { openPdf, setDrawing } from '../pdf/open';
 import { extractPage } from '../pdf/page-text';
 import { createRecogniser } from '../scan/recogniser';
 import { scanPage } from '../scan/scan-page';
@@ -24,14 +24,17 @@ export function tasksFor({ path, limits, ocrFolder }: WorkerJob): Tasks {
   let document: number | undefined;
   const recogniser = createRecogniser(ocrFolder);
   const speller = new Speller(recogniser);
-  const pdf = (): number => (document ??= openPdf(path));
+  function pdf({ drawing = false } = {}): number {
+    setDrawing(drawing);
+    return (document ??= openPdf(path));
+  }
   return {
     open: () => void pdf(),
     layout: () => readLayout(pdf(), limits.pages),
     text: (page, size) => extractPage(speller, pdf(), page, size),
     finish: finishIndex,
     scan: (page, size) => scanPage(recogniser, pdf(), page, size),
-    cover: (size) => drawCover(pdf(), size),
-    pictures: (page, size, cuts) => cutPage(pdf(), page, size, cuts),
+    cover: (size) => drawCover(pdf({ drawing: true }), size),
+    pictures: (page, size, cuts) => cutPage(pdf({ drawing: true }), page, size, cuts),
   };
 }
