@@ -33,7 +33,7 @@ const annotationEdit = z.object({
   rects: rects.default([]),
   /** What the user wrote. */
   text: optionalText(maxLength.note).nullable().default(null),
-  /** The book's words under the mark. Without `rects`, some to know its page by. */
+  /** The book's words under the mark. See also `pageWordsOf`. */
   passage: optionalText(maxLength.passage).nullable().default(null),
 });
 export const annotation = annotationEdit.extend({
@@ -42,6 +42,18 @@ export const annotation = annotationEdit.extend({
   ...stored,
 });
 export type Annotation = z.infer<typeof annotation>;
+
+/** Begins the passage of a mark on a whole page, which is no quote, but words to know that page by. */
+export const PAGE_WORDS_SIGN = '¶ ';
+
+export function pageWordsOf(mark: Partial<Pick<Annotation, 'rects' | 'passage'>>): string | null {
+  const { rects, passage } = mark;
+  if (rects?.length || !passage?.startsWith(PAGE_WORDS_SIGN)) return null;
+  return passage.slice(PAGE_WORDS_SIGN.length);
+}
+
+export const quoteOf: typeof pageWordsOf = (mark) =>
+  pageWordsOf(mark) ? null : (mark.passage ?? null);
 
 const clockTime = z.string(problem('time')).regex(/^([01]\d|2[0-3]):[0-5]\d$/, problem('time'));
 

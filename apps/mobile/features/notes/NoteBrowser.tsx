@@ -1,4 +1,4 @@
-import type { Annotation } from '@textbook/contract';
+import { quoteOf, type Annotation } from '@textbook/contract';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,7 +17,7 @@ import { usePageName } from '@/components/usePageName';
 import { AfterFirstFetch } from '@/features/errors';
 import { colorOf, markColors } from './colors';
 import type { Contents } from './contents';
-import { byChapter, quoteOf, shadeOf, shades, type Shade } from './digest';
+import { byChapter, shadeOf, shades, type Shade } from './digest';
 import { isNote } from './useNotedBooks';
 import { useShareMenu } from './useShareMenu';
 

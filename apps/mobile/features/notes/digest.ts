@@ -1,5 +1,5 @@
 import type { OutlineEntry } from '@textbook/book-text';
-import { highlightColors, type Annotation } from '@textbook/contract';
+import { highlightColors, quoteOf, type Annotation } from '@textbook/contract';
 import { escapeMarkup } from '@textbook/gradebook';
 import { colorOf } from './colors';
 
@@ -10,14 +10,6 @@ export type Shade = (typeof shades)[number];
 export function shadeOf({ kind, color }: Annotation): Shade {
   return color ?? (kind === 'underline' || kind === 'note' ? kind : 'yellow');
 }
-
-/** The words that a mark is on. A note on a whole page keeps some only to know that page by. */
-export const quoteOf = ({
-  kind,
-  rects,
-  passage,
-}: Pick<Annotation, 'kind'> & Partial<Pick<Annotation, 'rects' | 'passage'>>): string | null =>
-  kind === 'note' && !rects?.length ? null : (passage ?? null);
 
 export interface Chapter {
   /** `null` before the first chapter, and in a book without any. */

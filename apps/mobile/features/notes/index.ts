@@ -1,7 +1,6 @@
 /** The user's highlights and notes, to revise from and to share, with their book or without it. */
 export { colorOf, markColors } from './colors';
 export { contentsOf, useKnownContents } from './contents';
-export { quoteOf } from './digest';
 export { NoteBrowser } from './NoteBrowser';
 export { NotesCard } from './NotesCard';
 export { BookDetailsRecorder } from './BookDetailsRecorder';

@@ -6,7 +6,7 @@ import {
   type Point,
   type Rect,
 } from '@textbook/book-text';
-import { countCharacters, maxLength, type Annotation } from '@textbook/contract';
+import { countCharacters, maxLength, pageWordsOf, type Annotation } from '@textbook/contract';
 import { useRef, useState, type ReactNode, type Ref } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { QuestionSheet } from '@/features/comments';
@@ -129,7 +129,7 @@ export function MarkedPage(props: Props): ReactNode {
 
   function wordsOf({ passage, rects }: Passage): string {
     if (text && selecting.range) return rangeText(text, selecting.range);
-    if (rects.length === 0) return '';
+    if (pageWordsOf({ passage, rects })) return '';
     const cutShort = countCharacters(passage ?? '') >= maxLength.passage;
     return (text && cutShort && wordsUnder(text, rects)) || (passage ?? '');
   }

@@ -1,12 +1,11 @@
 import { printedNumber, type BookLayout } from '@textbook/book-text';
-import { maxLength, noteDetails } from '@textbook/contract';
+import { maxLength, noteDetails, quoteOf } from '@textbook/contract';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/modals';
 import { FormTextField, Text, useSchemaForm } from '@/components/ui';
 import { defineLocal, useAccount } from '@/data';
 import { hasFormDraft, useFormDraft, useRequest } from '@/features/errors';
-import { quoteOf } from '@/features/notes';
 import type { Annotations, Draft } from './useAnnotations';
 
 /** By book: the mark, selection or page that its note dialog is open on. */

@@ -1,5 +1,5 @@
 import { printedNumber, type Book } from '@textbook/book-text';
-import type { Annotation } from '@textbook/contract';
+import { pageWordsOf, type Annotation } from '@textbook/contract';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/components/sheets';
@@ -85,7 +85,7 @@ export function StraySheet(props: Props): ReactNode {
           className="border-l-4 pl-3"
           style={{ borderColor: colorOf(mark) }}
         >
-          {mark.passage}
+          {pageWordsOf(mark) ?? mark.passage}
         </Text>
       ) : null}
       {mark.text ? <Text selectable>{mark.text}</Text> : null}

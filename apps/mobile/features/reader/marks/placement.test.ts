@@ -1,10 +1,10 @@
 import { makeIndex, makePdf } from '@textbook/book-extract/testing';
 import { findPassage, openRows, splitIndex } from '@textbook/book-text';
-import { countCharacters, type Annotation } from '@textbook/contract';
+import { countCharacters, quoteOf, type Annotation } from '@textbook/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { nextSelection, NO_SELECTION, type SelectionEvent } from '../selection/selection';
-import { wordsOfPage } from './pageWords';
+import { passageForPage } from './pageWords';
 import {
   followWords,
   markAt,
@@ -138,10 +138,10 @@ test('a bookmark knows its page by its words, wherever on it they come to stand'
   const long = `${LINES}\nThe stem carries it all upward, to the very last leaf.`;
   const pdf = await makePdf([long, `A new first line.\n${long}`, 'Preface to this edition', '']);
   const book = await openRows(splitIndex(await makeIndex(pdf)));
-  const passage = wordsOfPage(await book.page(1));
-  expect(countCharacters(passage)).toBeLessThanOrEqual(80);
+  const passage = passageForPage(await book.page(1));
   const bookmark = markOf({ kind: 'bookmark', passage });
+  expect(quoteOf(bookmark)).toBeNull();
   expect(followWords(bookmark, await book.page(2))).toBe(bookmark);
   expect(followWords(bookmark, await book.page(3))).toBeNull();
-  expect(wordsOfPage(await book.page(4))).toBeNull();
+  expect(passageForPage(await book.page(4))).toBeNull();
 });

@@ -11,7 +11,13 @@ import {
   type Rect,
   type TextRange,
 } from '@textbook/book-text';
-import { countCharacters, firstCharacters, maxLength, type Annotation } from '@textbook/contract';
+import {
+  countCharacters,
+  firstCharacters,
+  maxLength,
+  pageWordsOf,
+  type Annotation,
+} from '@textbook/contract';
 import { clamp, WHOLE_PAGE } from '../stage/camera';
 
 /** Words of a page, as a mark or a quote keeps them. */
@@ -101,8 +107,8 @@ export function refitWords(mark: Annotation, page: PageText): Annotation {
 
 /** A new version of a book can move a mark's words on their page. `null` if they have left it. */
 export function followWords(mark: Annotation, page: PageText): Annotation | null {
-  if (mark.rects.length === 0)
-    return !mark.passage || findPassage(page, mark.passage) ? mark : null;
+  const pageWords = pageWordsOf(mark);
+  if (pageWords) return findPassage(page, pageWords) && mark;
   const found = onItsWords(mark, page);
   if (found === mark || (found && sharePlace(found.rects, mark.rects))) return found;
   return liesOnItsWords(mark, page, found !== null) ? mark : found;
@@ -114,8 +120,10 @@ const MAX_PAGES_MOVED = 20;
 /** The nearest page that has a mark's words, and their place there unless it is on a whole page. */
 export async function findNearby(
   book: Book,
-  { passage, rects, page: from }: Annotation,
+  mark: Annotation,
 ): Promise<{ page: number; rects: Rect[] } | undefined> {
+  const { rects, page: from } = mark;
+  const passage = pageWordsOf(mark) ?? mark.passage;
   if (!passage) return undefined;
   const start = Math.min(from, book.pageCount);
   for (let distance = 0; distance <= MAX_PAGES_MOVED; distance++) {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/ui';
 import { useAccount, useRecords } from '@/data';
 import { newId } from '@/platform/ids';
-import { wordsOfPage } from './pageWords';
+import { passageForPage } from './pageWords';
 
 export type Draft = Pick<Annotation, 'page' | 'kind'> &
   Partial<Pick<Annotation, 'id' | 'color' | 'rects' | 'text' | 'passage'>>;
@@ -50,7 +50,7 @@ export function useAnnotations(materialId: string, book: Book): Annotations {
   }
 
   const wordsOn = (page: number): Promise<string | null> =>
-    book.page(page).then(wordsOfPage, () => null);
+    book.page(page).then(passageForPage, () => null);
 
   async function save(draft: Draft, changes: Partial<Draft> = {}): Promise<boolean> {
     if ((draft.rects?.length ?? 0) > maxCount.rects) {
