@@ -102,8 +102,9 @@ test('a finger selects, scrolls, turns and finds in the text view, offline', asy
 
   // A handle that is held at the foot scrolls the text, and takes in what comes into view.
   const top = heading(flow(page), 'The unit of life');
-  await touch.down((await locateInText(page, 'unit')).start);
-  await expect.poll(() => inked(page, 'selection')).toBe('unit');
+  const title = (await top.boundingBox())!;
+  await touch.down({ x: title.x + 10, y: title.y + title.height / 2 });
+  await expect.poll(() => inked(page, 'selection')).toBe('The');
   await touch.up();
   await expect(button(page, 'Green')).toBeInViewport({ ratio: 1 });
   await touch.down(await middleOf(page, 'end-handle'));
