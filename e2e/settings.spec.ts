@@ -1,3 +1,4 @@
+import manifest from '../package.json' with { type: 'json' };
 import {
   button,
   expect,
@@ -17,6 +18,7 @@ const LIGHT_PAGE = 'rgb(251, 251, 251)';
 
 async function signOut(page: Page) {
   await openTab(page, 'Settings');
+  await expect(page.getByText(`Textbook ${manifest.version} ·`)).toBeVisible();
   await button(page, 'Sign out').click();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(button(page, 'Sign in')).toBeVisible();

@@ -1,4 +1,3 @@
-import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabScreen, Text } from '@/components/ui';
@@ -7,6 +6,8 @@ import { StorageSettings } from '@/features/downloads';
 import { InstallSettings } from '@/features/install';
 import { LookChoices } from '@/features/look';
 import { NotificationSettings } from '@/features/push';
+// Not from expo-constants: in browsers, Metro's cache keeps the version of an earlier build.
+import { version } from '@/package.json';
 import { AccountRows } from './AccountRows';
 import { ProfileCard } from './ProfileCard';
 
@@ -22,7 +23,7 @@ export function SettingsScreen(): ReactNode {
       <LookChoices />
       <AccountRows />
       <Text variant="caption" tone="muted" className="text-center">
-        {t('version', { version: Constants.expoConfig?.version, server: new URL(server).host })}
+        {t('version', { version, server: new URL(server).host })}
       </Text>
     </TabScreen>
   );
