@@ -3,6 +3,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { supportedFeatures } from './tools/browsers/lintRule.js';
 
 const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
@@ -64,6 +65,20 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/no-require-imports': 'off',
       '@typescript-eslint/no-non-null-assertion': 'off',
+    },
+  },
+  {
+    files: ['apps/mobile/**/*.{ts,tsx}', 'apps/mobile/public/*.js', 'packages/**/*.ts'],
+    ignores: [...tests, 'packages/book-extract/**'],
+    plugins: { browsers: { rules: { 'supported-features': supportedFeatures } } },
+    rules: { 'browsers/supported-features': 'error' },
+  },
+  {
+    files: ['apps/mobile/public/browser-check.js'],
+    languageOptions: {
+      ecmaVersion: 5,
+      sourceType: 'script',
+      globals: globals.browser,
     },
   },
   importDirection,

@@ -1,5 +1,5 @@
 # Sourced by `run` and `release`. It takes a bare Debian machine with Node and micromamba to one
-# with the project's dependencies, a browser, office programs, SeaweedFS and PostgreSQL.
+# with the project's dependencies, browsers, office programs, SeaweedFS and PostgreSQL.
 set -euo pipefail
 cd "$(dirname "${BASH_SOURCE[0]}")/.."
 
@@ -19,8 +19,8 @@ step() { printf '\n== %s (at %d s)\n' "$1" "$SECONDS"; }
 from_conda_forge() { micromamba create -q -y -p "$scratch/$1" -c conda-forge "$2" >/dev/null; }
 
 install_system_packages() {
-  local packages=(chromium chromium-headless-shell postgresql libreoffice-calc libreoffice-writer
-    poppler-utils qpdf procps fonts-noto-core fonts-noto-cjk fonts-noto-color-emoji)
+  local packages=(chromium chromium-headless-shell firefox-esr postgresql libreoffice-calc
+    libreoffice-writer poppler-utils qpdf procps fonts-noto-core fonts-noto-cjk fonts-noto-color-emoji)
   # Hermes's compiler comes for x64 alone.
   [[ $(uname -m) == x86_64 ]] || packages+=(qemu-user)
   dpkg -s "${packages[@]}" >/dev/null 2>&1 && return

@@ -100,10 +100,22 @@ async function flipTheme(page: Page) {
   await expect(page.locator('body')).not.toHaveCSS('background-color', ground);
 }
 
+/** iOS zooms into a text field under 16 px when it is tapped, and stays there. */
+function smallFields(page: Page) {
+  return page
+    .locator('input:read-write, textarea')
+    .evaluateAll((fields) =>
+      fields
+        .filter((field) => parseFloat(getComputedStyle(field).fontSize) < 16)
+        .map((field) => field.outerHTML),
+    );
+}
+
 /** axe finds no serious violation in either theme, and nothing sticks out sideways. */
 export async function expectAccessible(page: Page) {
   expect(await seriousViolations(new AxeBuilder({ page }))).toEqual([]);
   expect(await page.evaluate(() => document.documentElement.scrollWidth <= innerWidth)).toBe(true);
+  expect(await smallFields(page)).toEqual([]);
   await flipTheme(page);
   const colors = new AxeBuilder({ page }).withRules(['color-contrast', 'link-in-text-block']);
   expect(await seriousViolations(colors)).toEqual([]);

@@ -23,16 +23,24 @@ test('the app waits for a database that the page before it still holds', async (
     await new Promise((held) => (globalThis.worker.onmessage = held));
   }, HOLDER);
 
-  await page.addInitScript(() => {
-    const { createWritable } = FileSystemFileHandle.prototype;
-    FileSystemFileHandle.prototype.createWritable = function () {
-      const stream = createWritable.call(this);
-      stream.catch(() => (globalThis.foundTaken = true));
-      return stream;
-    };
-  });
+  const started = page.waitForEvent('worker', (worker) => worker.url().includes('databaseWait'));
   await page.goto('./');
-  await page.waitForFunction(() => globalThis.foundTaken);
+  // From here on it is refused as WebKit refuses, and must still try again.
+  await (
+    await started
+  ).evaluate(
+    () =>
+      new Promise((triedAgain) => {
+        const { createSyncAccessHandle } = FileSystemFileHandle.prototype;
+        let refusals = 0;
+        FileSystemFileHandle.prototype.createSyncAccessHandle = function () {
+          return createSyncAccessHandle.call(this).catch(() => {
+            if (++refusals === 2) triedAgain(undefined);
+            throw new DOMException('Held', 'InvalidStateError');
+          });
+        };
+      }),
+  );
   await holder.close();
   await expect(signIn).toBeVisible();
 });

@@ -8,8 +8,8 @@ import type { PdfAbilities, PdfPageProps } from './pdf/types';
 export const pdfAbilities: PdfAbilities = { neighbours: true, closeUps: true };
 
 const WHOLE_PAGE: Rect = { x: 0, y: 0, w: 1, h: 1 };
-/** Safari refuses larger canvases. */
-const MAX_PIXELS = 4096 * 4096;
+/** Safari refuses a canvas of more than 4,096 squared, and sides are rounded up. */
+const MAX_PIXELS = 4000 * 4000;
 
 /** A page in a browser: one picture of all of it and, when magnified, one of the part in view. */
 export function PdfPage({ closeUp, ...props }: PdfPageProps): ReactNode {

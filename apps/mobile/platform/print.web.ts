@@ -4,7 +4,8 @@ import type { PrintJob } from './print';
 export async function sharePdf({ name, html }: PrintJob): Promise<void> {
   const frame = document.createElement('iframe');
   frame.title = name;
-  frame.inert = true;
+  frame.tabIndex = -1;
+  frame.setAttribute('aria-hidden', 'true');
   frame.style.cssText = 'position:fixed;width:0;height:0;border:0';
   frame.srcdoc = html;
   await new Promise((resolve) => {

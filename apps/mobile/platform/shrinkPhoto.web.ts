@@ -13,6 +13,7 @@ export async function shrinkPhoto(original: string): Promise<Photo> {
   // JPEG would turn what is transparent black.
   context.fillStyle = 'white';
   context.fillRect(0, 0, canvas.width, canvas.height);
+  // eslint-disable-next-line browsers/supported-features -- a hint, which Firefox ignores
   context.imageSmoothingQuality = 'high';
   context.drawImage(image, 0, 0, canvas.width, canvas.height);
 

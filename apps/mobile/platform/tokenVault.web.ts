@@ -20,6 +20,7 @@ const browserSession: BrowserSession = {
   isOpen() {
     const [, lastOpen] = new RegExp(`(?:^|; )${MARK}=(\\d+)`).exec(document.cookie) ?? [];
     // A browser that is short of memory unloads a tab which its user has not closed.
+    // eslint-disable-next-line browsers/supported-features -- only Chrome says so
     const wasDiscarded = 'wasDiscarded' in document && document.wasDiscarded === true;
     return lastOpen !== undefined && (wasDiscarded || Date.now() - Number(lastOpen) < MAX_AWAY_MS);
   },

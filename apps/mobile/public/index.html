@@ -11,6 +11,7 @@
     <link rel="manifest" href="/app/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/app/icons/apple-touch.png" />
     <title>%WEB_TITLE%</title>
+    <script src="/app/browser-check.js" defer></script>
     <style>
       html,
       body,
@@ -39,8 +40,24 @@
       :where(.flex-1, .shrink) {
         min-width: 0;
       }
-      textarea {
-        field-sizing: content;
+      /* See GrowingBox.web.tsx. The space keeps an empty last line. */
+      [data-grows-with]::before {
+        content: attr(data-grows-with) ' ';
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+        visibility: hidden;
+      }
+      [data-grows-with] > textarea {
+        position: absolute;
+        inset: 0;
+        width: 100%;
+        height: 100%;
+      }
+      /* Otherwise iOS takes a long press to select a button's words. */
+      :where([role='button']) {
+        -webkit-user-select: none;
+        user-select: none;
+        -webkit-touch-callout: none;
       }
       body :focus-visible {
         outline: 2px solid rgb(var(--accent-ink));

@@ -6,6 +6,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { fonts } from '@/contexts/tokens';
 import { IconButton } from './Button';
 import { Field, fieldBox, type FieldProps } from './Field';
+import { GrowingBox } from './GrowingBox';
 import { Icon, type IconName } from './Icon';
 import { Input } from './Input';
 import { Text } from './Text';
@@ -53,6 +54,47 @@ export function TextField({
   const [revealed, setRevealed] = useState(false);
   const counter = limit && counterFor(input.value, limit, rows);
 
+  const boxStyle: TextInputProps['style'] = [
+    {
+      flex: 1,
+      minWidth: 0,
+      paddingHorizontal: 12,
+      paddingVertical: PADDING,
+      outlineWidth: 0,
+    },
+    { color: colors.ink, fontFamily: fonts.sans, fontSize: 16 },
+    rows !== undefined && {
+      lineHeight: LINE_HEIGHT,
+      minHeight: heightOf(rows),
+      maxHeight: heightOf(Math.max(rows, maxRows)),
+      textAlignVertical: 'top',
+    },
+    style,
+  ];
+  const box = (
+    <Input
+      aria-label={label}
+      aria-invalid={error !== undefined}
+      multiline={rows !== undefined}
+      secureTextEntry={secureTextEntry && !revealed}
+      {...(secureTextEntry && { autoCapitalize: 'none', autoCorrect: false })}
+      placeholderTextColor={colors.muted}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      keyboardAppearance={scheme}
+      {...input}
+      onChangeText={onChange}
+      onFocus={(event) => {
+        setFocused(true);
+        input.onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setFocused(false);
+        input.onBlur?.(event);
+      }}
+      style={boxStyle}
+    />
+  );
+
   return (
     <Field {...{ label, hideLabel, hint, error, className }} counter={counter}>
       <View className={fieldBox({ error, focused })}>
@@ -61,43 +103,13 @@ export function TextField({
             <Icon name={icon} size={19} tone="muted" />
           </View>
         )}
-        <Input
-          aria-label={label}
-          aria-invalid={error !== undefined}
-          multiline={rows !== undefined}
-          secureTextEntry={secureTextEntry && !revealed}
-          {...(secureTextEntry && { autoCapitalize: 'none', autoCorrect: false })}
-          placeholderTextColor={colors.muted}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          keyboardAppearance={scheme}
-          {...input}
-          onChangeText={onChange}
-          onFocus={(event) => {
-            setFocused(true);
-            input.onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            input.onBlur?.(event);
-          }}
-          style={[
-            {
-              flex: 1,
-              minWidth: 0,
-              paddingHorizontal: 12,
-              paddingVertical: PADDING,
-              outlineWidth: 0,
-            },
-            { color: colors.ink, fontFamily: fonts.sans, fontSize: 16 },
-            rows !== undefined && {
-              lineHeight: LINE_HEIGHT,
-              minHeight: heightOf(rows),
-              maxHeight: heightOf(Math.max(rows, maxRows)),
-              textAlignVertical: 'top',
-            },
-            style,
-          ]}
-        />
+        {rows === undefined ? (
+          box
+        ) : (
+          <GrowingBox text={input.value || (input.placeholder ?? '')} style={boxStyle}>
+            {box}
+          </GrowingBox>
+        )}
         {secureTextEntry && (
           <IconButton
             variant="plain"

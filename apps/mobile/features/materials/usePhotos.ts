@@ -1,5 +1,6 @@
 import { maxCount } from '@textbook/contract';
 import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import type { Photo } from '@/platform/photo';
 import { pickPhotos, type PhotoSource } from '@/platform/photoPicker';
 import { discardOriginal, shrinkPhoto } from '@/platform/shrinkPhoto';
@@ -41,6 +42,7 @@ export function usePhotos(): Photos {
     const room = maxCount.photos - photos.length;
     const originals = await pickPhotos(source, room);
     if (originals === 'denied') return setProblem('denied');
+    setBusy(true);
     // One at a time, since each is decoded at its full size. Browsers ignore the limit.
     for (const [index, original] of originals.entries()) {
       if (index >= room) setProblem('tooMany');
@@ -53,7 +55,8 @@ export function usePhotos(): Photos {
     ...{ photos, busy, problem },
     async add(source) {
       setProblem(undefined);
-      setBusy(true);
+      // Chrome before 113 never answers when its picker is cancelled.
+      setBusy(Platform.OS !== 'web');
       await pick(source).catch(() => setProblem('unreadable'));
       setBusy(false);
     },
