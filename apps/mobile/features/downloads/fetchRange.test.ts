@@ -100,3 +100,14 @@ test('nothing is added to the part of another file', async () => {
   const reply = await fetchRange(transfer, { ...file, key: 'older.pdf' }, sink);
   expect([reply.status, sink.size]).toEqual([409, 1000]);
 });
+
+test('a body that neither ends nor hears the signal, as on iOS after an early break, is given up', async () => {
+  const silence = new AbortController();
+  const body = new ReadableStream({ pull: () => silence.abort() }, { highWaterMark: 0 });
+  const headers = { 'x-contract-version': '1' };
+  onTheWay.mockResolvedValue(new Response(body, { status: 206, headers }));
+  const sink = sinkWith(new Uint8Array());
+  await expect(fetchRange({ ...transfer, signal: silence.signal }, file, sink)).rejects.toThrow(
+    'nothing new',
+  );
+});

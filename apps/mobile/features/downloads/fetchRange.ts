@@ -84,8 +84,10 @@ export async function fetchRange(
 
     // Behind a proxy that drops Range the whole file comes, and what is already here is skipped.
     const start = Number(/^bytes (\d+)-/.exec(reply.headers.get('content-range') ?? '')?.[1] ?? 0);
-    if (start <= from)
-      await receive(reply.body.getReader(), { start, end: bytes }, sink, onProgress);
+    const body = reply.body.getReader();
+    // On phones, a body that broke off before its first read neither ends nor hears the signal.
+    request.signal.addEventListener('abort', () => void body.cancel().catch(() => undefined));
+    if (start <= from) await receive(body, { start, end: bytes }, sink, onProgress);
     if (sink.size === from) throw new Error('The reply brought nothing new');
     return { status, body: '' };
   } finally {
