@@ -1,5 +1,7 @@
 import { startTestServer } from '@textbook/server/testing';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
+import { createDatabase } from './database/database';
+import { replay } from './database/journal';
 import { defineLocal } from './localValues';
 import { classWithPost, newNote, saveManyNotes } from './testing/testDevice';
 
@@ -47,6 +49,24 @@ test('what was shown survives a reload that comes before it is written', async (
   await type('Half a thought');
   await phone.restart();
   expect(phone.account.local.get(drafts, post.id)).toBe('Half a thought');
+});
+
+test('what a reload cut off also survives a second reload, before it is made good', async () => {
+  let kept = JSON.stringify([['first'], ['second']]);
+  let close;
+  const journal = {
+    read: () => kept,
+    write: (text) => void (kept = text),
+    watchClosing: (listener) => void (close = listener),
+  };
+  const busy = { runAsync: () => new Promise(() => undefined) };
+  void replay(createDatabase(busy, journal), journal);
+  close();
+
+  const runAsync = vi.fn();
+  await replay(createDatabase({ runAsync }, journal), journal);
+  expect(runAsync.mock.calls.map(([sql]) => sql)).toEqual(['first', 'second']);
+  expect(kept).toBeNull();
 });
 
 test('a kill at any write of a catch-up misses nothing', async () => {

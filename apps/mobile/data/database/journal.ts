@@ -1,5 +1,5 @@
 import type { Journal } from '@/platform/journal';
-import type { Queries } from './database';
+import type { Database, Queries } from './database';
 
 type Statement = Parameters<Queries['run']>;
 
@@ -30,10 +30,11 @@ export function journaled(run: Queries['run'], journal: Journal): Queries['run']
 }
 
 /** Finishes the last page's writes. They were made for its tables, so this precedes migrating. */
-export async function replay(database: Queries, journal: Journal): Promise<void> {
+export async function replay(database: Database, journal: Journal): Promise<void> {
   try {
-    for (const statement of JSON.parse(journal.read() ?? '[]') as Statement[])
-      await database.run(...statement);
+    const statements = JSON.parse(journal.read() ?? '[]') as Statement[];
+    // All wait at once, so that the journal keeps them if this page closes too.
+    await Promise.all(statements.map((statement) => database.save(...statement)));
   } finally {
     journal.write(null);
   }
