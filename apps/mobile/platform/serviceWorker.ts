@@ -38,17 +38,18 @@ const precache = new PrecacheController();
 precache.addToCacheList(APP_FILES);
 
 /** All releases share one cache, so one must not clear it while the next is filling it. */
-const withCache = (work: () => Promise<unknown>): Promise<unknown> =>
-  navigator.locks.request('app-files', work);
+const CACHE_LOCK = 'app-files';
 
-async function deleteOlderFiles(event: WorkerEvent): Promise<void> {
-  const { installing, waiting } = self.registration;
-  const pages = await self.clients.matchAll({ type: 'window' });
-  if (pages.length === 1 && !installing && !waiting) await precache.activate(event);
-}
+/** It does not wait for the lock, since older Firefox hides from a worker that another has come. */
+const deleteOlderFiles = (event: WorkerEvent): Promise<unknown> =>
+  navigator.locks.request(CACHE_LOCK, { ifAvailable: true }, async (lock) => {
+    const { installing, waiting } = self.registration;
+    const pages = await self.clients.matchAll({ type: 'window' });
+    if (lock && pages.length === 1 && !installing && !waiting) await precache.activate(event);
+  });
 
 self.addEventListener('install', (event) => {
-  event.waitUntil(withCache(() => precache.install(event)));
+  event.waitUntil(navigator.locks.request(CACHE_LOCK, () => precache.install(event)));
   void self.skipWaiting();
 });
 
@@ -66,5 +67,5 @@ self.addEventListener('fetch', (event) => {
 self.addEventListener('message', (event) => {
   const outdated = event.data.files.some((file) => !precache.getCacheKeyForURL(file));
   if (outdated) event.source.postMessage({ outdated });
-  else event.waitUntil(withCache(() => deleteOlderFiles(event)));
+  else event.waitUntil(deleteOlderFiles(event));
 });
