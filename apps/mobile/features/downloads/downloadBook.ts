@@ -5,8 +5,8 @@ import { checkFile, fetchFile, fetchIndex, fetchPack, type Job } from './fetchPa
 interface Watchers {
   /** With what is on the device, first from earlier tries and then as it grows. */
   onProgress(bytes: number, total: number): void;
-  /** Awaited once the whole file is here, before its index is stored and it is checked. */
-  onWhole(): Promise<void>;
+  /** Awaited once the file and its index are here, before one is checked and the other stored. */
+  onWhole: () => Promise<void>;
   /** Once the book is readable, and only its pictures are to come. */
   onReadable(): void;
 }
@@ -22,8 +22,7 @@ export async function downloadBook(job: Job, fileName: string, watch: Watchers):
     watch.onProgress(fetched + bytes, downloadBytes(material));
   try {
     await fetchFile(job, fileName, report);
-    await watch.onWhole();
-    const indexBytes = await fetchIndex(job, indexName);
+    const indexBytes = await fetchIndex(job, indexName, watch.onWhole);
     // After the index, or a download that waits for it would hash the book at every try.
     await checkFile(job, fileName);
     watch.onReadable();

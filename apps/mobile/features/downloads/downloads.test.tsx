@@ -11,10 +11,12 @@ import { openIndexRows } from './indexRows';
 import {
   account,
   download,
+  failSavesWhile,
   holdDownloads,
   openPaused,
   openStalled,
   openWithBook,
+  savedParts,
   watchRanges,
 } from './testing/books';
 
@@ -181,7 +183,7 @@ test('a part counts as storage used, and goes with "Remove downloads"', async ()
   await press(/Remove downloads/);
   await press('Remove');
   await expectStored();
-  expect((await account()).local.all(parts)).toEqual({});
+  expect(await savedParts()).toEqual([]);
 });
 
 test.each([
@@ -196,6 +198,22 @@ test.each([
   await screen.findByRole('button', { name: 'Retry Cells' });
   expect(screen.getByText(cause)).toBeOnTheScreen();
   await expectStored();
+});
+
+test('closing the app while it waits for the index does not count against the book', async () => {
+  const { id } = await openWithBook();
+  const get = jest.spyOn(axios, 'get').mockReturnValue(new Promise(() => undefined));
+  await press('Download Cells');
+  await waitFor(() => expect(get.mock.calls.join()).toContain('/index'));
+  get.mockRestore();
+  expect((await account()).local.get(parts, id)).toMatchObject({ kills: 0 });
+});
+
+test('a download that is cancelled on a full disk does not come back', async () => {
+  const { folder } = await openStalled();
+  await failSavesWhile(() => folder.list().length > 0);
+  await press('Cancel the download of Cells');
+  await waitFor(async () => expect(await savedParts()).toEqual([]));
 });
 
 test('a disk that fails is not taken for a lost connection', async () => {

@@ -59,6 +59,17 @@ function createDownloads(account: Account): Downloads {
   const savePart = (id: string, part?: Part): Promise<void> =>
     local.set(parts, id, part).catch(() => undefined);
 
+  /** Forgets a part, and deletes its files unless they have become a copy's. */
+  async function dropPart(id: string): Promise<void> {
+    const saved = await local.set(parts, id, undefined).then(
+      () => true,
+      () => false,
+    );
+    await store.sweep();
+    // A full disk has room only now. Left unsaved, the download would come back at every start.
+    if (!saved && !local.get(parts, id)) await savePart(id);
+  }
+
   /** The part to continue. That of a version which has been replaced is given up. */
   function partFor({ id, sha256 }: Material): Part {
     const saved = local.get(parts, id);
@@ -151,8 +162,7 @@ function createDownloads(account: Account): Downloads {
     show(id, run.shown);
     const failure = await persist(id, run, asked);
     if (signal.aborted) return;
-    await savePart(id);
-    await store.sweep();
+    await dropPart(id);
     if (!failure && !signal.aborted) {
       // Its bytes now count as the copy's.
       show(id, (run.shown = { progress: run.shown.progress, bytes: 0 }));
@@ -173,7 +183,7 @@ function createDownloads(account: Account): Downloads {
     if (run) stop(run);
     running.delete(id);
     show(id, undefined);
-    void savePart(id).then(store.sweep);
+    void dropPart(id);
   }
 
   function resume({ connected }: { connected: boolean }): void {

@@ -99,9 +99,14 @@ export async function fetchLayout(job: Omit<Job, 'store'>): Promise<BookLayout> 
   return (await openRows(splitIndex(await fetchIndexText(job)))).header;
 }
 
-/** Gives the size of the index. */
-export async function fetchIndex(job: Job, name: string): Promise<number> {
+/** Gives the size of the index. `onArrived` is awaited before it is stored. */
+export async function fetchIndex(
+  job: Job,
+  name: string,
+  onArrived?: () => Promise<void>,
+): Promise<number> {
   const text = await fetchIndexText(job);
+  await onArrived?.();
   await job.store.indexes.write(name, splitIndex(text));
   const { pageCount } = await job.store.indexes.open(name);
   if (pageCount !== job.material.pageCount) throw new Error('It is another index');

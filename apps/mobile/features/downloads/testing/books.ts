@@ -4,7 +4,7 @@ import { link } from 'expo/fetch';
 import { openAppDevice } from '@/data';
 import { openApp, press, restartApp, school, setOnline } from '@/testing';
 import { makeHeavyPdf, makePdf } from '../../../../../packages/book-extract/src/testing/pdfs';
-import { copies } from '../copies';
+import { copies, parts } from '../copies';
 import { openIndexRows } from '../indexRows';
 
 export const account = async () => (await openAppDevice()).store.getState().account!;
@@ -82,4 +82,17 @@ export function watchRanges() {
     return headers;
   };
   return ranges;
+}
+
+/** The unfinished downloads that the next start would find. */
+export const savedParts = async () =>
+  (await account()).database.all('select key from local_values where name = ?', parts.name);
+
+export async function failSavesWhile(diskIsFull: () => boolean) {
+  const { database } = await account();
+  const { save } = database;
+  database.save = async (...statement) => {
+    if (diskIsFull()) throw new Error('database or disk is full');
+    return save(...statement);
+  };
 }
