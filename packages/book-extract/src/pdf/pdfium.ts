@@ -29,7 +29,7 @@ export const scratchFloat = (index: number): number => runtime.HEAPF32[scratch /
 export const scratchDouble = (index: number): number => runtime.HEAPF64[scratch / 8 + index] ?? 0;
 
 /** Reads bytes from a call that says how many it needs, and then fills them. */
-export function readBytes(fill: (buffer: number, bytes: number) => number): Buffer {
+function readBytes(fill: (buffer: number, bytes: number) => number): Buffer {
   const bytes = fill(0, 0);
   const buffer = pdfium.malloc(bytes);
   fill(buffer, bytes);
