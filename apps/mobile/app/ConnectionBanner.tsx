@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon, Text } from '@/components/ui';
+import { Box, Icon, Text } from '@/components/ui';
 import { isPersonal, useAccountState, useCurrentRecordsAreWhole } from '@/data';
 
 /** Says what keeps the device from being up to date, if anything does. */
@@ -27,7 +26,7 @@ export function ConnectionBanner(): ReactNode {
   const text = message();
   if (!text) return null;
   return (
-    <View
+    <Box
       role="status"
       aria-live="polite"
       className="-mt-1 mb-2 flex-row items-center gap-2 rounded-lg bg-card px-3 py-1.5"
@@ -36,6 +35,6 @@ export function ConnectionBanner(): ReactNode {
       <Text variant="caption" tone="muted" className="flex-1">
         {text}
       </Text>
-    </View>
+    </Box>
   );
 }

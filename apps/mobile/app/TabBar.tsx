@@ -5,7 +5,7 @@ import {
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, classes, Icon, Text, Touchable, useIsWide } from '@/components/ui';
+import { Badge, Box, classes, Icon, Text, Touchable, useIsWide } from '@/components/ui';
 import { tabs } from './tabs';
 
 /** Along the bottom of a phone, and a rail down the side of a wide screen. */
@@ -78,17 +78,17 @@ function TabButton({ tab, active, wide, onPress }: TabButtonProps): ReactNode {
         !wide && 'flex-1',
       )}
     >
-      <View>
+      <Box>
         <Icon name={active ? icon : `${icon}-outline`} size={25} tone={tone} />
-        <View className="absolute -top-1.5 left-[23px]">
+        <Box className="absolute -top-1.5 left-[23px]">
           <Badge small count={count} tone="onDanger" />
-        </View>
+        </Box>
         {unsent && (
-          <View className="absolute -top-1.5 right-6 rounded-full bg-page">
+          <Box className="absolute -top-1.5 right-6 rounded-full bg-page">
             <Icon name="alert-circle" size={18} tone="danger" />
-          </View>
+          </Box>
         )}
-      </View>
+      </Box>
       <Text
         variant="caption"
         weight="medium"

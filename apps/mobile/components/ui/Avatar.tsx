@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { classes } from './classes';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { tones } from './tones';
 
@@ -15,7 +15,7 @@ export function Avatar({ name, size = 40 }: { name: string; size?: number }): Re
   const sum = [...name].reduce((total, letter) => total + letter.charCodeAt(0), 0);
   const tone = TINTS[sum % TINTS.length] ?? 'accent';
   return (
-    <View
+    <Box
       aria-hidden
       className={classes('items-center justify-center rounded-full', tones[tone].wash)}
       style={{ width: size, height: size }}
@@ -28,6 +28,6 @@ export function Avatar({ name, size = 40 }: { name: string; size?: number }): Re
       >
         {`${first}${rest.at(-1) ?? ''}`.toUpperCase()}
       </Text>
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { classes } from './classes';
 import { Icon, type IconName } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { tones, type Tone } from './tones';
 
@@ -17,7 +17,7 @@ interface BadgeProps {
 export function Badge({ count, tone = 'onAccent', small }: BadgeProps): ReactNode {
   if (count === 0) return null;
   return (
-    <View
+    <Box
       className={classes(
         'items-center rounded-full',
         small ? 'min-w-4 px-1' : 'min-w-[22px] px-1.5 py-0.5',
@@ -29,11 +29,11 @@ export function Badge({ count, tone = 'onAccent', small }: BadgeProps): ReactNod
         weight="semibold"
         tone={tone}
         maxFontSizeMultiplier={small ? 1.1 : 1.4}
-        style={small && { fontSize: 11, lineHeight: 16 }}
+        style={small ? { fontSize: 11, lineHeight: 16 } : undefined}
       >
         {count > 99 ? '99+' : count}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -46,7 +46,7 @@ interface TagProps {
 /** A word that marks something, such as "Teacher" or "Answered". */
 export function Tag({ label, icon, tone = 'accent' }: TagProps): ReactNode {
   return (
-    <View
+    <Box
       className={classes(
         'shrink flex-row items-center gap-1 rounded-md px-1.5 py-0.5',
         tones[tone].wash,
@@ -56,7 +56,7 @@ export function Tag({ label, icon, tone = 'accent' }: TagProps): ReactNode {
       <Text variant="caption" weight="medium" tone={tone} className="shrink">
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -72,7 +72,7 @@ interface DotProps {
 export function Dot({ tone = 'accent', color, size = 8, label }: DotProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View
+    <Box
       accessible={label !== undefined}
       role={label ? 'img' : undefined}
       aria-label={label}

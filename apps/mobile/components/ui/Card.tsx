@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
 import { Dot } from './Badge';
 import { classes } from './classes';
+import { Box } from './primitives';
+import type { BoxProps } from './primitives.types';
 import { Text } from './Text';
 import type { Tone } from './tones';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export function Card({ className, ...props }: ViewProps): ReactNode {
-  return <View className={classes('gap-3 rounded-2xl bg-card p-4', className)} {...props} />;
+export function Card({ className, ...props }: BoxProps): ReactNode {
+  return <Box className={classes('gap-3 rounded-2xl bg-card p-4', className)} {...props} />;
 }
 
 interface ListCardProps extends Omit<TouchableProps, 'className'> {
@@ -41,7 +42,7 @@ export function ListCard({
   ...props
 }: ListCardProps): ReactNode {
   return (
-    <View
+    <Box
       className={classes('flex-row items-center rounded-2xl', selected ? 'bg-field' : 'bg-card')}
     >
       <Touchable
@@ -52,14 +53,14 @@ export function ListCard({
         {...props}
       >
         {leading}
-        <View className="flex-1 gap-1">
+        <Box className="flex-1 gap-1">
           {status ? (
-            <View className="flex-row items-center gap-2">
+            <Box className="flex-row items-center gap-2">
               <Dot tone={statusTone} />
               <Text variant="caption" tone="muted" className="shrink">
                 {status}
               </Text>
-            </View>
+            </Box>
           ) : null}
           <Text variant={book ? 'book' : 'heading'} numberOfLines={3} className="text-left">
             {title}
@@ -70,10 +71,10 @@ export function ListCard({
             </Text>
           ) : null}
           {children}
-        </View>
+        </Box>
         {trailing}
       </Touchable>
-      {action ? <View className="pr-1">{action}</View> : null}
-    </View>
+      {action ? <Box className="pr-1">{action}</Box> : null}
+    </Box>
   );
 }

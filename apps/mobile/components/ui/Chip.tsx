@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Dot } from './Badge';
 import { classes } from './classes';
 import { Icon, type IconName } from './Icon';
 import { GUTTER } from './layout';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -38,7 +39,7 @@ export function Chip({
       )}
       {...props}
     >
-      <View
+      <Box
         className={classes(
           'min-h-9 flex-row items-center justify-center gap-1.5 rounded-[10px] px-3',
           selected ? 'bg-accent' : 'bg-field',
@@ -53,7 +54,7 @@ export function Chip({
         <Text variant="label" tone={tone} numberOfLines={whole ? undefined : 1} className="shrink">
           {label}
         </Text>
-      </View>
+      </Box>
     </Touchable>
   );
 }

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { DateTimeInput } from './DateTimeInput';
 import type { DateTimeInputProps } from './DateTimeInput.types';
 import { Field, fieldBox, type FieldProps } from './Field';
+import { Box } from './primitives';
 
 type Props = FieldProps & Pick<DateTimeInputProps, 'value' | 'onChange'>;
 
 function DateTimeField({ mode, value, onChange, ...field }: Props & DateTimeInputProps): ReactNode {
   return (
     <Field {...field}>
-      <View className={fieldBox(field)}>
+      <Box className={fieldBox(field)}>
         <DateTimeInput mode={mode} label={field.label} value={value} onChange={onChange} />
-      </View>
+      </Box>
     </Field>
   );
 }

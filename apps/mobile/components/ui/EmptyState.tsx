@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 import type { Tone } from './tones';
 
@@ -30,7 +30,7 @@ export function EmptyState({
   children,
 }: Props): ReactNode {
   return (
-    <View className="items-center gap-2 rounded-2xl bg-card px-6 py-9">
+    <Box className="items-center gap-2 rounded-2xl bg-card px-6 py-9">
       <Icon name={icon} size={56} tone={tone} />
       <Text role="heading" aria-level={2} variant="heading" className="mt-2 text-center">
         {title}
@@ -41,11 +41,11 @@ export function EmptyState({
         </Text>
       ) : null}
       {action || children ? (
-        <View className="mt-4 w-full max-w-[280px] gap-2">
+        <Box className="mt-4 w-full max-w-[280px] gap-2">
           {action && <Button {...action} />}
           {children}
-        </View>
+        </Box>
       ) : null}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { classes } from './classes';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 /** What every labelled input takes. */
@@ -31,7 +31,7 @@ export function Field({
 }: Props): ReactNode {
   const note = error ?? hint;
   return (
-    <View className={classes('gap-1.5', className)}>
+    <Box className={classes('gap-1.5', className)}>
       {!hideLabel && (
         <Text variant="label" tone="muted">
           {label}
@@ -39,7 +39,7 @@ export function Field({
       )}
       {children}
       {note || counter ? (
-        <View className="flex-row gap-3">
+        <Box className="flex-row gap-3">
           <Text
             variant="caption"
             role={error ? 'alert' : undefined}
@@ -50,9 +50,9 @@ export function Field({
             {note}
           </Text>
           {counter}
-        </View>
+        </Box>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

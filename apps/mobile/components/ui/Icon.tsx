@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { classes } from './classes';
 import { Glyph, type IconName } from './Glyph';
+import { Box } from './primitives';
 import { tones, type Tone } from './tones';
 
 export type { IconName };
@@ -27,11 +27,11 @@ export function Icon({
 /** An icon on a disc. The tones `onAccent` and `onDanger` give a solid disc, the others a tint. */
 export function RoundIcon({ name, size = 36, tone = 'onAccent' }: Props): ReactNode {
   return (
-    <View
+    <Box
       className={classes('items-center justify-center rounded-full', tones[tone].wash)}
       style={{ width: size, height: size }}
     >
       <Icon name={name} size={Math.round(size * 0.54)} tone={tone} />
-    </View>
+    </Box>
   );
 }

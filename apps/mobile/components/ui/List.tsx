@@ -1,8 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useState, type ReactNode, type Ref } from 'react';
-import { View } from 'react-native';
 import { useColumnStyle } from './layout';
 import { ListCell } from './ListCell';
+import { Box } from './primitives';
 import { useRefreshControl } from './useRefreshControl';
 
 export type ListRef<Item> = FlashListRef<Item>;
@@ -22,7 +22,7 @@ const firstBatches = { initialDrawBatchSize: 6 };
 /** A virtual list in the screen's column. Rows are recycled, so keep no state in them. */
 export function List<Item>({ onRefresh, gap = 12, onLoad, ...props }: Props<Item>): ReactNode {
   const [loaded, setLoaded] = useState(false);
-  const Gap = useCallback(() => <View style={{ height: gap }} />, [gap]);
+  const Gap = useCallback(() => <Box style={{ height: gap }} />, [gap]);
   return (
     <FlashList
       contentContainerStyle={{ ...useColumnStyle(), paddingTop: 4, paddingBottom: 24 }}

@@ -4,6 +4,7 @@ import { Button } from './Button';
 import { classes } from './classes';
 import type { Action } from './EmptyState';
 import { Icon, type IconName } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { tones } from './tones';
 
@@ -35,7 +36,7 @@ export function Notice({ message, title, tone = 'accent', icon, action }: Props)
       className={classes('flex-row gap-2.5 rounded-xl p-3', tones[tone].wash)}
     >
       <Icon name={icon ?? statusIcons[tone]} size={20} tone={tone} />
-      <View className="flex-1 items-start gap-0.5">
+      <Box className="flex-1 items-start gap-0.5">
         {title ? (
           <Text variant="label" weight="semibold">
             {title}
@@ -45,7 +46,7 @@ export function Notice({ message, title, tone = 'accent', icon, action }: Props)
           {message}
         </Text>
         {action && <Button compact variant="plain" className="-mb-2 -ml-3.5" {...action} />}
-      </View>
+      </Box>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '@/contexts/ThemeContext';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { tones, type Tone } from './tones';
 
@@ -33,7 +34,7 @@ export function ProgressRing({
   const circle = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };
 
   return (
-    <View
+    <Box
       accessible
       role="progressbar"
       aria-label={label}
@@ -69,6 +70,6 @@ export function ProgressRing({
       ) : (
         children
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { encode } from 'uqr';
+import { Box } from './primitives';
 
 /** Black on white in either theme, since some cameras read nothing else. It fills its width. */
 export function QrCode({ text, label }: { text: string; label: string }): ReactNode {
@@ -10,7 +10,7 @@ export function QrCode({ text, label }: { text: string; label: string }): ReactN
     row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')),
   );
   return (
-    <View
+    <Box
       role="img"
       aria-label={label}
       className="aspect-square overflow-hidden rounded-xl bg-white"
@@ -18,6 +18,6 @@ export function QrCode({ text, label }: { text: string; label: string }): ReactN
       <Svg width="100%" height="100%" viewBox={`0 0 ${size} ${size}`}>
         <Path d={squares.join('')} fill="black" />
       </Svg>
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { classes } from './classes';
 import { Icon, RoundIcon, type IconName } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useFirstRows } from './useFirstRows';
@@ -19,14 +19,14 @@ interface ContentProps {
 
 function Captioned({ detail, children }: Pick<ContentProps, 'detail' | 'children'>): ReactNode {
   return (
-    <View className="flex-1">
+    <Box className="flex-1">
       {children}
       {detail ? (
         <Text variant="caption" tone="muted">
           {detail}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 
@@ -39,7 +39,7 @@ export function RowContent({
   children,
 }: ContentProps): ReactNode {
   return (
-    <View className="min-h-[52px] flex-row items-center gap-3 py-2.5">
+    <Box className="min-h-[52px] flex-row items-center gap-3 py-2.5">
       {icon ? <RoundIcon name={icon} tone={destructive ? 'onDanger' : 'onAccent'} /> : leading}
       <Captioned detail={detail}>
         <Text weight="medium" tone={destructive ? 'danger' : 'default'} className="text-left">
@@ -47,7 +47,7 @@ export function RowContent({
         </Text>
       </Captioned>
       {children}
-    </View>
+    </Box>
   );
 }
 
@@ -72,16 +72,16 @@ export function Row({ onPress, disabled, children, ...content }: RowProps): Reac
 export function RowGroup({ title, children }: { title?: string; children: ReactNode }): ReactNode {
   const rows = useFirstRows(Children.toArray(children).filter(isValidElement), 10);
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       {title ? <SectionTitle title={title} /> : null}
-      <View className="rounded-2xl bg-card px-4 py-0.5">
+      <Box className="rounded-2xl bg-card px-4 py-0.5">
         {rows.map((row, index) => (
-          <View key={row.key} className={classes(index > 0 && 'border-t border-hairline')}>
+          <Box key={row.key} className={classes(index > 0 && 'border-t border-hairline')}>
             {row}
-          </View>
+          </Box>
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -94,7 +94,7 @@ interface SectionTitleProps {
 
 export function SectionTitle({ title, detail, leading, children }: SectionTitleProps): ReactNode {
   return (
-    <View className="flex-row items-center gap-2 pt-2">
+    <Box className="flex-row items-center gap-2 pt-2">
       {leading}
       <Captioned detail={detail}>
         <Text role="heading" aria-level={2} variant="heading">
@@ -102,6 +102,6 @@ export function SectionTitle({ title, detail, leading, children }: SectionTitleP
         </Text>
       </Captioned>
       {children}
-    </View>
+    </Box>
   );
 }

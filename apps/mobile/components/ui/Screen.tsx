@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useGoBack } from '../navigation';
 import { Button, IconButton } from './Button';
+import { Box } from './primitives';
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
 import type { HeaderAction } from './TabScreen';
 import { Text } from './Text';
@@ -23,7 +23,7 @@ export function Screen({ title, subline, actions = [], onBack, ...frame }: Props
   const long = title.length > 18 || actions.length > 1;
 
   const header = (
-    <View className="min-h-[68px] flex-row items-center gap-2 py-3">
+    <Box className="min-h-[68px] flex-row items-center gap-2 py-3">
       {onBack !== null && (
         <IconButton
           icon="chevron-back"
@@ -32,7 +32,7 @@ export function Screen({ title, subline, actions = [], onBack, ...frame }: Props
           className="mr-1"
         />
       )}
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text role="heading" variant={long ? 'heading' : 'title'} numberOfLines={subline ? 1 : 2}>
           {title}
         </Text>
@@ -41,7 +41,7 @@ export function Screen({ title, subline, actions = [], onBack, ...frame }: Props
             {subline}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {actions.map(({ caption, label, ...action }) =>
         caption ? (
           <Button
@@ -56,7 +56,7 @@ export function Screen({ title, subline, actions = [], onBack, ...frame }: Props
           <IconButton key={label} label={label} {...action} />
         ),
       )}
-    </View>
+    </Box>
   );
   return <ScreenFrame header={header} {...frame} />;
 }

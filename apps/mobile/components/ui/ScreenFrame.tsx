@@ -8,6 +8,7 @@ import {
   KeyboardStickyView,
 } from '@/platform/keyboard';
 import { Column, ColumnContext, GUTTER, useIsWide, type ColumnWidth } from './layout';
+import { Box } from './primitives';
 import { useRefreshControl } from './useRefreshControl';
 import { RevealContext, useReveal } from './useReveal';
 
@@ -86,7 +87,7 @@ export function ScreenFrame({
           </>
         ) : (
           <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-            <View className="flex-1">{children}</View>
+            <Box className="flex-1">{children}</Box>
             {footerBar}
           </KeyboardAvoidingView>
         )}

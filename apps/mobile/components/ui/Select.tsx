@@ -13,6 +13,7 @@ import { Icon } from './Icon';
 import { GUTTER } from './layout';
 import { nameModal } from './nameModal';
 import type { Option } from './options';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useTextScale } from './useTextScale';
@@ -74,7 +75,7 @@ export function Select<Value extends string | number | null>({
     <Field {...field}>
       <View ref={anchor} collapsable={false}>
         {/* The library's own trigger has no role or state, so it only anchors the list. */}
-        <View
+        <Box
           aria-hidden
           className="pointer-events-none absolute size-full opacity-0 web:invisible"
           style={{ top: -ANDROID_STATUS_BAR }}
@@ -115,7 +116,7 @@ export function Select<Value extends string | number | null>({
               </View>
             )}
           />
-        </View>
+        </Box>
         <Touchable
           role="combobox"
           aria-label={field.label}

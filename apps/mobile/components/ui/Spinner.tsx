@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { tones, type Tone } from './tones';
 
@@ -15,11 +16,11 @@ export function Spinner({ tone = 'accent' }: { tone?: Tone }): ReactNode {
 export function Loading({ label }: { label?: string }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="grow items-center justify-center gap-3 p-8">
+    <Box className="grow items-center justify-center gap-3 p-8">
       <Spinner />
       <Text tone="muted" className="text-center">
         {label ?? t('loading')}
       </Text>
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { classes } from './classes';
 import type { IconName } from './Icon';
+import { Box } from './primitives';
 import { RowContent } from './Rows';
 import { Touchable } from './Touchable';
 
@@ -25,14 +25,14 @@ export function Switch({ value, onChange, disabled, ...content }: Props): ReactN
       onPress={() => onChange(!value)}
     >
       <RowContent {...content}>
-        <View
+        <Box
           className={classes(
             'h-[30px] w-[50px] justify-center rounded-full px-[3px]',
             value ? 'items-end bg-accent' : 'items-start bg-muted/60',
           )}
         >
-          <View className="size-6 rounded-full bg-white" />
-        </View>
+          <Box className="size-6 rounded-full bg-white" />
+        </Box>
       </RowContent>
     </Touchable>
   );

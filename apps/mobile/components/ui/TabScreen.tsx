@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Button, IconButton } from './Button';
 import type { IconName } from './Icon';
+import { Box } from './primitives';
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
 import { Text } from './Text';
 
@@ -36,12 +37,12 @@ export function TabScreen({ title, subline, actions = [], ...frame }: Props): Re
   };
 
   const header = (
-    <View className="gap-0.5 pb-4 pt-5">
-      <View className="flex-row flex-wrap items-center justify-end gap-2">
+    <Box className="gap-0.5 pb-4 pt-5">
+      <Box className="flex-row flex-wrap items-center justify-end gap-2">
         <Text role="heading" variant={cramped ? 'title' : 'display'} className="grow">
           {title}
         </Text>
-        <View className="flex-row gap-2">
+        <Box className="flex-row gap-2">
           {[...actions, help].map(({ icon, ...action }, index) => {
             const variant = index === 0 && actions.length > 0 ? 'primary' : 'secondary';
             return icon ? (
@@ -50,14 +51,14 @@ export function TabScreen({ title, subline, actions = [], ...frame }: Props): Re
               <Button key={action.label} compact variant={variant} {...action} />
             );
           })}
-        </View>
-      </View>
+        </Box>
+      </Box>
       {subline ? (
         <Text tone="muted" numberOfLines={2}>
           {subline}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
   return <ScreenFrame header={header} {...frame} />;
 }

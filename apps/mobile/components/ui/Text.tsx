@@ -1,7 +1,8 @@
 import { createContext, use, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { classes } from './classes';
 import { claimTap } from './doubleTap';
+import { BaseText } from './primitives';
+import type { BaseTextProps } from './primitives.types';
 import { tones, type Tone } from './tones';
 import { MAX_TEXT_SCALE } from './useTextScale';
 
@@ -29,7 +30,7 @@ const growthLimits: Partial<Record<keyof typeof variants, number>> = {
   code: 1.4,
 };
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends BaseTextProps {
   variant?: keyof typeof variants;
   tone?: Tone;
   weight?: keyof typeof weights;
@@ -50,14 +51,14 @@ export function Text({
   const [size, family] = variant || !nested ? variants[variant ?? 'body'] : [];
   const color = (tone || !nested) && tones[tone ?? 'default'].text;
   const text = (
-    <NativeText
+    <BaseText
       maxFontSizeMultiplier={size ? (growthLimits[variant ?? 'body'] ?? MAX_TEXT_SCALE) : undefined}
       className={classes(size, weight ? weights[weight] : family, color, className)}
       onPress={
         onPress &&
-        ((event) => {
+        (() => {
           claimTap();
-          onPress(event);
+          onPress();
         })
       }
       {...props}

@@ -1,21 +1,22 @@
 import type { ReactNode, Ref } from 'react';
-import { Platform, Pressable, type PressableProps, type View } from 'react-native';
+import { Platform, type View } from 'react-native';
 import { haptics } from '@/platform/haptics';
 import { classes } from './classes';
 import { claimTap } from './doubleTap';
+import { BasePressable } from './primitives';
+import type { BasePressableProps } from './primitives.types';
 
-export interface TouchableProps extends Omit<PressableProps, 'children' | 'onPress'> {
+export interface TouchableProps extends BasePressableProps {
   onPress?: () => unknown;
   /** For a control that people tap in quick runs, such as Next page. Others ignore a double tap. */
   repeats?: boolean;
-  children?: ReactNode;
   ref?: Ref<View>;
 }
 
 const TOGGLES = ['checkbox', 'combobox', 'radio', 'switch', 'tab'];
 
 /** Browsers give keys only to real buttons and links, and people expect them of these too. */
-function pressOnKey({ role, disabled }: PressableProps, press?: () => unknown): object {
+function pressOnKey({ role, disabled }: BasePressableProps, press?: () => unknown): object {
   const key = role === 'link' ? 'Enter' : TOGGLES.includes(role ?? '') && ' ';
   if (Platform.OS !== 'web' || disabled || !key) return {};
   function onKeyDown(event: KeyboardEvent): void {
@@ -31,7 +32,7 @@ function pressOnKey({ role, disabled }: PressableProps, press?: () => unknown): 
 /** The base of everything that can be pressed: a button role, a haptic tick and a pressed look. */
 export function Touchable({ onPress, repeats, className, ...props }: TouchableProps): ReactNode {
   return (
-    <Pressable
+    <BasePressable
       role="button"
       className={classes(
         props.disabled ? 'opacity-50' : 'web:hover:brightness-[0.97]',

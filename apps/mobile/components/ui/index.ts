@@ -16,6 +16,7 @@ export { Column, GUTTER, Pair, TwoPane, useIsWide } from './layout';
 export { List, type ListRef } from './List';
 export { Notice } from './Notice';
 export type { Option } from './options';
+export { Box } from './primitives';
 export { ProgressRing } from './ProgressRing';
 export { QrCode } from './QrCode';
 export { Row, RowGroup, SectionTitle } from './Rows';

@@ -1,5 +1,6 @@
 import { Children, createContext, use, type ReactNode, type Ref } from 'react';
 import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
+import { Box } from './primitives';
 import { useTextScale } from './useTextScale';
 
 export const GUTTER = 20;
@@ -28,11 +29,11 @@ const PAIRED_WIDTH = 150;
 export function Pair({ children }: { children: ReactNode }): ReactNode {
   const flexBasis = PAIRED_WIDTH * useTextScale();
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <Box className="flex-row flex-wrap gap-2">
       {Children.map(children, (child) => (
-        <View style={{ flexBasis, flexGrow: 1, flexShrink: 1 }}>{child}</View>
+        <Box style={{ flexBasis, flexGrow: 1, flexShrink: 1 }}>{child}</Box>
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -52,9 +53,9 @@ interface TwoPaneProps {
 export function TwoPane({ list, detail, listWidth = 400 }: TwoPaneProps): ReactNode {
   const wide = useIsWide();
   return (
-    <View className="flex-1 flex-row">
+    <Box className="flex-1 flex-row">
       <View style={wide ? { width: listWidth } : { flex: 1 }}>{list}</View>
-      {wide && <View className="flex-1 border-l border-hairline">{detail}</View>}
-    </View>
+      {wide && <Box className="flex-1 border-l border-hairline">{detail}</Box>}
+    </Box>
   );
 }

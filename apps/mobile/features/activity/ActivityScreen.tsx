@@ -3,8 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { ViewToken } from '@shopify/flash-list';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { EmptyState, List, Screen, SectionTitle } from '@/components/ui';
+import { Box, EmptyState, List, Screen, SectionTitle } from '@/components/ui';
 import {
   selectByKey,
   useAccount,
@@ -107,9 +106,9 @@ export function ActivityScreen(): ReactNode {
         }
         ListFooterComponent={
           whole ? null : (
-            <View className="pt-2">
+            <Box className="pt-2">
               <Unfetched />
-            </View>
+            </Box>
           )
         }
       />

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { headlineOf } from '@textbook/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Dot, RoundIcon, Text, Touchable } from '@/components/ui';
+import { Box, Dot, RoundIcon, Text, Touchable } from '@/components/ui';
 import { useAccount, useRecord } from '@/data';
 import { oneLine, QuestionTag, writeAt } from '@/features/comments';
 import { Ago } from '@/features/conversation';
@@ -47,7 +46,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }): Rea
   return (
     <Touchable className="flex-row gap-3 rounded-2xl bg-card p-3.5" onPress={open}>
       <RoundIcon {...looks[kind]} size={36} />
-      <View className="flex-1 gap-1">
+      <Box className="flex-1 gap-1">
         <Text variant="label" weight="semibold" className="text-left">
           {t(`kind.${kind}`, who)}
         </Text>
@@ -61,7 +60,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }): Rea
             {t('under', { text: oneLine(subject) })}
           </Text>
         )}
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <Box className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Text variant="caption" tone="muted" className="shrink text-left">
             <Text tone="accent">{group.name}</Text>
             {entry.at !== '' && (
@@ -73,12 +72,12 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }): Rea
             {comments.length > 1 && ` · ${t('news.comments', { count: comments.length })}`}
           </Text>
           {comment?.questionState && <QuestionTag state={comment.questionState} />}
-        </View>
-      </View>
+        </Box>
+      </Box>
       {entry.unread && (
-        <View className="pt-1.5">
+        <Box className="pt-1.5">
           <Dot size={10} label={t('wall:unread')} />
-        </View>
+        </Box>
       )}
     </Touchable>
   );

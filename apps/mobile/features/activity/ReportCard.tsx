@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { Group } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { showMenu } from '@/components/modals';
-import { Button, Card, IconButton, RoundIcon, Tag, Text } from '@/components/ui';
+import { Box, Button, Card, IconButton, RoundIcon, Tag, Text } from '@/components/ui';
 import { useAccount, useGroupIsWhole, useRecord } from '@/data';
 import {
   anyIsOpen,
@@ -52,9 +51,9 @@ export function ReportCard({ group, reports }: { group: Group; reports: Reports 
 
   return (
     <Card role="article" className="!p-3.5">
-      <View className="flex-row gap-3">
+      <Box className="flex-row gap-3">
         <RoundIcon name="flag" size={36} tone={open ? 'danger' : 'muted'} />
-        <View className="flex-1 gap-1">
+        <Box className="flex-1 gap-1">
           <Text variant="label" weight="semibold">
             {t('report.title', { name })}
           </Text>
@@ -62,7 +61,7 @@ export function ReportCard({ group, reports }: { group: Group; reports: Reports 
             <Text tone="accent">{group.name}</Text> · <Ago when={createdAt} />
             {reporters.count > 0 && ` · ${t('report.by', reporters)}`}
           </Text>
-        </View>
+        </Box>
         <IconButton
           variant="plain"
           icon="ellipsis-horizontal"
@@ -70,19 +69,19 @@ export function ReportCard({ group, reports }: { group: Group; reports: Reports 
           className="-mr-2 -mt-2"
           onPress={openMenu}
         />
-      </View>
+      </Box>
       {quote && <QuoteCard quote={quote} />}
-      <View className="gap-1 rounded-xl bg-field p-3">
+      <Box className="gap-1 rounded-xl bg-field p-3">
         <CommentText id={commentId} body={body} />
-      </View>
+      </Box>
       {(!comment || !open) && (
-        <View className="flex-row flex-wrap gap-2">
+        <Box className="flex-row flex-wrap gap-2">
           {!comment && <Tag tone="muted" icon="trash-outline" label={t('comments:deleted')} />}
           {!open && <Tag tone="muted" icon="checkmark" label={t('report.closed')} />}
-        </View>
+        </Box>
       )}
       {open && (
-        <View className="flex-row flex-wrap gap-2">
+        <Box className="flex-row flex-wrap gap-2">
           {comment && (
             <Button
               compact
@@ -99,7 +98,7 @@ export function ReportCard({ group, reports }: { group: Group; reports: Reports 
             className="grow"
             onPress={() => attempt(account.call('closeReports', { params: { id: commentId } }))}
           />
-        </View>
+        </Box>
       )}
     </Card>
   );

@@ -2,7 +2,7 @@ import { maxLength, type Group, type Post } from '@textbook/contract';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
-import { Chip, Icon, IconButton, Notice, Text } from '@/components/ui';
+import { Box, Chip, Icon, IconButton, Notice, Text } from '@/components/ui';
 import { useAccount, useLocal, useRecord } from '@/data';
 import { MessageBox } from '@/features/conversation';
 import { attempt } from '@/features/errors';
@@ -70,7 +70,7 @@ export function CommentBox({ group, post, tappedId, editing, onSent, ref }: Prop
         <SimilarQuestions groupId={group.id} typed={draft.body} quote={draft.quote} />
       )}
       {parentId && (
-        <View className="-my-2 flex-row items-center gap-2">
+        <Box className="-my-2 flex-row items-center gap-2">
           <Icon name="return-down-forward" size={18} tone="accent" />
           <Text variant="label" numberOfLines={1} className="shrink">
             {addressed
@@ -92,7 +92,7 @@ export function CommentBox({ group, post, tappedId, editing, onSent, ref }: Prop
             label={t('cancelReply')}
             onPress={() => attempt(writeAt(account, { postId: post.id, parentId: null }))}
           />
-        </View>
+        </Box>
       )}
       {!parentId && !teaches && (
         <View

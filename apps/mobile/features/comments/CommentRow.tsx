@@ -1,8 +1,7 @@
 import type { Comment, Group } from '@textbook/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Avatar, Button, classes, Dot, IconButton, Tag, Text } from '@/components/ui';
+import { Avatar, Box, Button, classes, Dot, IconButton, Tag, Text } from '@/components/ui';
 import { useAccountState, useDelivery, selectLocal } from '@/data';
 import { Ago, DeliveryLine } from '@/features/conversation';
 import { PersonHint, usePersonIn } from '@/features/people';
@@ -41,7 +40,7 @@ export const CommentRow = memo(function CommentRow(props: Props): ReactNode {
   const answers = questionState === 'open' && group.teaches;
 
   return (
-    <View
+    <Box
       role="article"
       aria-label={t('by', { name: label })}
       className={classes(
@@ -51,8 +50,8 @@ export const CommentRow = memo(function CommentRow(props: Props): ReactNode {
       )}
     >
       <Avatar name={name} size={parentId ? 28 : 34} />
-      <View className="flex-1 gap-1">
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5 pr-9">
+      <Box className="flex-1 gap-1">
+        <Box className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5 pr-9">
           <Text variant="label" weight="semibold" className="shrink">
             {name}
           </Text>
@@ -67,9 +66,9 @@ export const CommentRow = memo(function CommentRow(props: Props): ReactNode {
             </Text>
           )}
           {isNew && <Dot label={t('wall:unread')} />}
-        </View>
+        </Box>
         {(questionState || comment.endorsed || report) && (
-          <View className="flex-row flex-wrap gap-1.5">
+          <Box className="flex-row flex-wrap gap-1.5">
             {questionState && <QuestionTag state={questionState} />}
             {comment.endorsed && <Tag label={t('endorsed')} icon="ribbon" tone="success" />}
             {report && (
@@ -79,7 +78,7 @@ export const CommentRow = memo(function CommentRow(props: Props): ReactNode {
                 tone={report === 'open' ? 'danger' : 'muted'}
               />
             )}
-          </View>
+          </Box>
         )}
         {quote && <QuoteCard quote={quote} source={{ commentId: id }} />}
         <CommentText id={id} body={comment.body} />
@@ -95,9 +94,9 @@ export const CommentRow = memo(function CommentRow(props: Props): ReactNode {
             onPress={() => onReply(comment)}
           />
         ) : (
-          <View className="h-1.5" />
+          <Box className="h-1.5" />
         )}
-      </View>
+      </Box>
       <IconButton
         variant="plain"
         icon="ellipsis-horizontal"
@@ -105,6 +104,6 @@ export const CommentRow = memo(function CommentRow(props: Props): ReactNode {
         className="absolute right-0 top-0"
         onPress={() => openMenu(label, comment, root)}
       />
-    </View>
+    </Box>
   );
 });

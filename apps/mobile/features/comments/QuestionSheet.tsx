@@ -2,9 +2,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Comment, Group } from '@textbook/contract';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Sheet } from '@/components/sheets';
-import { Avatar, Button, Tag, Text } from '@/components/ui';
+import { Avatar, Box, Button, Tag, Text } from '@/components/ui';
 import { useAccount, useRecordsByKey } from '@/data';
 import { Ago } from '@/features/conversation';
 import { usePersonIn } from '@/features/people';
@@ -40,7 +39,7 @@ export function QuestionSheet(props: { questions: Question[]; onClose: () => voi
         const group = groups[question.groupId];
         if (!group) return null;
         return (
-          <View key={question.id} role="article" className="gap-2.5">
+          <Box key={question.id} role="article" className="gap-2.5">
             {!!question.quote?.text && (
               <Text variant="quote" tone="muted" numberOfLines={3}>
                 {`“${oneLine(question.quote.text)}”`}
@@ -48,9 +47,9 @@ export function QuestionSheet(props: { questions: Question[]; onClose: () => voi
             )}
             <Said group={group} comment={question} />
             {answer && (
-              <View className="rounded-xl bg-field p-3">
+              <Box className="rounded-xl bg-field p-3">
                 <Said group={group} comment={answer} />
-              </View>
+              </Box>
             )}
             <Button
               compact
@@ -64,7 +63,7 @@ export function QuestionSheet(props: { questions: Question[]; onClose: () => voi
               className="-ml-3.5 self-start"
               onPress={() => open(question)}
             />
-          </View>
+          </Box>
         );
       })}
     </Sheet>
@@ -75,8 +74,8 @@ function Said({ group, comment }: { group: Group; comment: Comment }): ReactNode
   const { t } = useTranslation('comments');
   const { name, label, taught } = usePersonIn(group)(comment.authorId);
   return (
-    <View className="gap-1.5">
-      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+    <Box className="gap-1.5">
+      <Box className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <Avatar name={name} size={24} />
         <Text variant="label" weight="semibold" className="shrink">
           {label}
@@ -87,8 +86,8 @@ function Said({ group, comment }: { group: Group; comment: Comment }): ReactNode
         {(taught ?? comment.authorId === group.teacherId) && <Tag label={t('teacher')} />}
         {comment.endorsed && <Tag label={t('endorsed')} icon="ribbon" tone="success" />}
         {comment.questionState && <QuestionTag state={comment.questionState} />}
-      </View>
+      </Box>
       <CommentText id={comment.id} body={comment.body} />
-    </View>
+    </Box>
   );
 }

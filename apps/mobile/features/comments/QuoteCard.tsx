@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Quote } from '@textbook/contract';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon, IconButton, Text, Touchable } from '@/components/ui';
+import { Box, Icon, IconButton, Text, Touchable } from '@/components/ui';
 import { usePageName } from '@/components/usePageName';
 import { useResolved } from '@/components/useResolved';
 import { useRecord } from '@/data';
@@ -39,30 +38,30 @@ export function QuoteCard({ quote, source, lines = 6, onRemove }: Props): ReactN
   const title = useRecord('materials', materialId)?.title ?? t('quote.unknownBook');
 
   return (
-    <View className="flex-row items-center rounded-xl bg-field">
+    <Box className="flex-row items-center rounded-xl bg-field">
       <Touchable
         role="link"
         className="min-h-11 flex-1 flex-row gap-3 rounded-xl p-3"
         onPress={() => navigation.navigate('Reader', { materialId, page, ...source })}
       >
-        <View className="w-[3px] rounded-full bg-accent" />
-        <View className="flex-1 gap-1.5">
+        <Box className="w-[3px] rounded-full bg-accent" />
+        <Box className="flex-1 gap-1.5">
           {text !== '' && (
             <Text variant="quote" numberOfLines={lines}>
               {text}
             </Text>
           )}
-          <View className="flex-row items-center gap-1.5">
+          <Box className="flex-row items-center gap-1.5">
             <Icon name="book-outline" size={14} tone="accent" />
             <Text variant="caption" weight="medium" tone="accent" className="shrink">
               {t('quote.source', { title, page: pageName })}
             </Text>
-          </View>
-        </View>
+          </Box>
+        </Box>
       </Touchable>
       {onRemove && (
         <IconButton variant="plain" icon="close" label={t('quote.remove')} onPress={onRemove} />
       )}
-    </View>
+    </Box>
   );
 }

@@ -2,9 +2,9 @@ import { SimilarTexts } from '@textbook/book-text';
 import type { Quote } from '@textbook/contract';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { Icon, IconButton, Text, Touchable, useTextScale } from '@/components/ui';
+import { Box, Icon, IconButton, Text, Touchable, useTextScale } from '@/components/ui';
 import { useAccountState } from '@/data';
 import { QuestionSheet } from './QuestionSheet';
 import { selectQuestions } from './selectors';
@@ -55,8 +55,8 @@ export function SimilarQuestions({ groupId, typed, quote }: Props): ReactNode {
 
   if (dismissed || similar.length === 0) return null;
   return (
-    <View role="group" aria-label={t('similar.title')} className="rounded-xl bg-card pb-1">
-      <View className="-mb-1.5 flex-row items-center gap-2 pl-3">
+    <Box role="group" aria-label={t('similar.title')} className="rounded-xl bg-card pb-1">
+      <Box className="-mb-1.5 flex-row items-center gap-2 pl-3">
         <Icon name="checkmark-circle" size={16} tone="success" />
         <Text variant="caption" weight="medium" tone="muted" aria-live="polite" className="flex-1">
           {t('similar.title')}
@@ -67,7 +67,7 @@ export function SimilarQuestions({ groupId, typed, quote }: Props): ReactNode {
           label={t('similar.hide')}
           onPress={() => setDismissed(true)}
         />
-      </View>
+      </Box>
       {similar.slice(0, roomy ? 2 : 1).map(({ question, answer }) => (
         <Touchable
           key={question.id}
@@ -94,7 +94,7 @@ export function SimilarQuestions({ groupId, typed, quote }: Props): ReactNode {
       {opened.length > 0 && (
         <QuestionSheet questions={opened} onClose={() => setOpenId(undefined)} />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -9,8 +9,8 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
-import { Button, List, Screen, Text } from '@/components/ui';
+import { type TextInput } from 'react-native';
+import { Box, Button, List, Screen, Text } from '@/components/ui';
 import { useAccount, useRecords } from '@/data';
 import { CommentBox } from './CommentBox';
 import { CommentRow } from './CommentRow';
@@ -88,7 +88,7 @@ export function Thread({ group, post, commentId, children, ...frame }: Props): R
         data={rows}
         keyExtractor={({ id }) => id}
         onRefresh={account.catchUp}
-        ListHeaderComponent={children ? <View className="pb-2">{children}</View> : null}
+        ListHeaderComponent={children ? <Box className="pb-2">{children}</Box> : null}
         ListEmptyComponent={
           <Text tone="muted" className="py-6 text-center">
             {t(open ? 'none' : 'noneReadOnly')}

@@ -2,8 +2,8 @@ import type { Group } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
+  Box,
   DateField,
   Field,
   FormField,
@@ -58,13 +58,13 @@ export function DueFields({ control, inGradebook }: Props): ReactNode {
             onChange={(graded) => onChange(graded ? USUAL_MAXIMUM : null)}
           />
           {value !== null && (
-            <View className="pb-4">
+            <Box className="pb-4">
               <TextField
                 label={t('form.maxScore')}
                 inputMode="decimal"
                 {...{ value, onChange, error }}
               />
-            </View>
+            </Box>
           )}
         </>
       )}
@@ -112,23 +112,23 @@ function Dates(props: { groups: Group[]; due: Due; onChange: (due: Due) => void 
     return <DateAndTime value={due.common} onChange={(common) => onChange({ ...due, common })} />;
   }
   return (
-    <View className="gap-4">
+    <Box className="gap-4">
       {groups.map((group) => (
-        <View key={group.id} className="gap-2">
-          <View className="flex-row items-center gap-2">
+        <Box key={group.id} className="gap-2">
+          <Box className="flex-row items-center gap-2">
             <GroupMark groupId={group.id} size={24} />
             <Text weight="medium" className="flex-1">
               {nameAmong(group, groups)}
             </Text>
-          </View>
+          </Box>
           <DateAndTime
             name={nameAmong(group, groups)}
             value={dueIn(due, group.id)}
             onChange={(own) => onChange({ ...due, byGroup: { ...due.byGroup, [group.id]: own } })}
           />
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -146,7 +146,7 @@ function DateAndTime({ name, value, onChange }: DateAndTimeProps): ReactNode {
   const { clock } = useAccount();
   const hideLabel = name !== undefined;
   return (
-    <View className="gap-1.5">
+    <Box className="gap-1.5">
       <Pair>
         <DateField
           hideLabel={hideLabel}
@@ -166,6 +166,6 @@ function DateAndTime({ name, value, onChange }: DateAndTimeProps): ReactNode {
           {describeDue(dueMoment(value).toISOString(), clock.now(), t, formats)}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,7 @@
 import type { Group } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Chip, Field } from '@/components/ui';
+import { Box, Chip, Field } from '@/components/ui';
 import { nameAmong } from '@/features/groups';
 
 interface Props {
@@ -17,7 +16,7 @@ export function GroupsField({ groups, value, onChange, error }: Props): ReactNod
   const { t } = useTranslation('wall');
   return (
     <Field label={t('compose.groups')} error={error}>
-      <View role="group" aria-label={t('compose.groups')} className="flex-row flex-wrap gap-x-2">
+      <Box role="group" aria-label={t('compose.groups')} className="flex-row flex-wrap gap-x-2">
         {groups.map((group) => {
           const { id } = group;
           const chosen = value.includes(id);
@@ -32,7 +31,7 @@ export function GroupsField({ groups, value, onChange, error }: Props): ReactNod
             />
           );
         })}
-      </View>
+      </Box>
     </Field>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { DateField, Field, Pair, RowGroup, Switch, TimeField } from '@/components/ui';
+import { Box, DateField, Field, Pair, RowGroup, Switch, TimeField } from '@/components/ui';
 import { useAccount } from '@/data';
 import { suggestedSchedule, type LocalTime } from './postForm';
 
@@ -24,7 +23,7 @@ export function ScheduleField({ value, onChange, error }: Props): ReactNode {
           onChange={(later) => onChange(later ? suggestedSchedule(clock.now()) : null)}
         />
         {value && (
-          <View className="pb-4 pt-3">
+          <Box className="pb-4 pt-3">
             <Pair>
               <DateField
                 label={t('schedule.day')}
@@ -37,7 +36,7 @@ export function ScheduleField({ value, onChange, error }: Props): ReactNode {
                 onChange={(time) => onChange({ ...value, time })}
               />
             </Pair>
-          </View>
+          </Box>
         )}
       </RowGroup>
     </Field>

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { confirm } from '@/components/modals';
-import { Button, Icon, Text } from '@/components/ui';
+import { Box, Button, Icon, Text } from '@/components/ui';
 import { useAccount, type OutboxEntry } from '@/data';
 import { attempt } from '@/features/errors';
 
@@ -22,13 +21,13 @@ export function DeliveryLine({ delivery, onEdit }: Props): ReactNode {
 
   if (state === 'sending') {
     return (
-      <View role="status" className="flex-row items-center gap-1 py-0.5">
+      <Box role="status" className="flex-row items-center gap-1 py-0.5">
         <Icon name="time-outline" size={14} tone="muted" />
         <Text variant="caption" tone="muted" className="shrink">
           {t('common:sending')}
           {refusal && ` ${t(`errors:api.${refusal}`)}`}
         </Text>
-      </View>
+      </Box>
     );
   }
 
@@ -41,13 +40,13 @@ export function DeliveryLine({ delivery, onEdit }: Props): ReactNode {
 
   const link = { compact: true, variant: 'plain' } as const;
   return (
-    <View role="alert" className="shrink">
+    <Box role="alert" className="shrink">
       {refusal && (
         <Text variant="label" tone="danger" className="pt-1">
           {t('refused', { reason: t(`errors:api.${refusal}`) })}
         </Text>
       )}
-      <View className="-mx-3.5 flex-row flex-wrap">
+      <Box className="-mx-3.5 flex-row flex-wrap">
         <Button
           {...link}
           tone={refusal ? 'accent' : 'danger'}
@@ -65,7 +64,7 @@ export function DeliveryLine({ delivery, onEdit }: Props): ReactNode {
           />
         )}
         <Button {...link} tone="muted" label={t('discard')} onPress={discard} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

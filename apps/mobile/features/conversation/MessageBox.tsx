@@ -1,8 +1,8 @@
 import { countCharacters, fields, isBlank } from '@textbook/contract';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type TextInput } from 'react-native';
-import { IconButton, TextField, useFieldMessage } from '@/components/ui';
+import { useWindowDimensions, type TextInput } from 'react-native';
+import { Box, IconButton, TextField, useFieldMessage } from '@/components/ui';
 import { isSendKey } from '@/platform/sendKey';
 
 /** On a phone this short, a taller box would push its last lines under the keyboard. */
@@ -30,7 +30,7 @@ export function MessageBox({ onSend, ...field }: Props): ReactNode {
   const ready = !isBlank(text) && !issue;
 
   return (
-    <View className="flex-row items-start gap-2">
+    <Box className="flex-row items-start gap-2">
       <TextField
         hideLabel
         rows={1}
@@ -53,6 +53,6 @@ export function MessageBox({ onSend, ...field }: Props): ReactNode {
         onPress={() => onSend(text)}
         className="mt-0.5"
       />
-    </View>
+    </Box>
   );
 }

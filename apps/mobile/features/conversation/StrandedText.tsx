@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Card, Text } from '@/components/ui';
+import { Box, Button, Card, Text } from '@/components/ui';
 import type { OutboxEntry } from '@/data';
 import { copyWords } from './copyWords';
 import { DeliveryLine } from './DeliveryLine';
@@ -21,7 +20,7 @@ export function StrandedText({ title, text, delivery }: Props): ReactNode {
         {title}
       </Text>
       <Text selectable>{text}</Text>
-      <View className="-mb-2 flex-row flex-wrap items-end justify-between gap-x-4">
+      <Box className="-mb-2 flex-row flex-wrap items-end justify-between gap-x-4">
         <DeliveryLine delivery={delivery} />
         <Button
           compact
@@ -30,7 +29,7 @@ export function StrandedText({ title, text, delivery }: Props): ReactNode {
           label={t('copy')}
           onPress={() => copyWords(text)}
         />
-      </View>
+      </Box>
     </Card>
   );
 }

@@ -9,7 +9,9 @@ const LONGEST_WORD = 30;
 
 /** The start of a long post, never ending inside a word or a link; `null` for a short one. */
 export function foldedStart(text: string): string | null {
-  const start = firstCharacters(text.split('\n', SHOWN_LINES).join('\n'), SHOWN_CHARACTERS);
+  const lines = text.split('\n', SHOWN_LINES).join('\n');
+  if (lines === text && text.length <= SHOWN_CHARACTERS) return null;
+  const start = firstCharacters(lines, SHOWN_CHARACTERS);
   const cut = pastLink(text, atWordEnd(text, start.length));
   const hidden = text.slice(cut);
   const worthFolding =

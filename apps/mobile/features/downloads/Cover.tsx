@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/ui';
+import { Box, Icon } from '@/components/ui';
 import { useCover } from './covers';
 
 /** A4. */
@@ -12,7 +12,7 @@ const ASPECTS = { min: 0.7, max: 2.5 };
 export function Cover({ materialId, width }: { materialId: string; width: number }): ReactNode {
   const { uri } = useCover(materialId, 'small');
   return (
-    <View
+    <Box
       aria-hidden
       className="items-center justify-center overflow-hidden rounded-md border border-hairline bg-field"
       style={{ width, height: Math.round(width / BOOK_ASPECT) }}
@@ -22,7 +22,7 @@ export function Cover({ materialId, width }: { materialId: string; width: number
       ) : (
         <Icon name="book-outline" size={width * 0.42} tone="muted" />
       )}
-    </View>
+    </Box>
   );
 }
 

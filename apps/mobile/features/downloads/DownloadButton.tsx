@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon, ProgressRing, Text, Touchable, type IconName } from '@/components/ui';
+import { Box, Icon, ProgressRing, Text, Touchable, type IconName } from '@/components/ui';
 import type { DownloadState } from './copies';
 import type { Download } from './useDownload';
 import { toneOf } from './useDownloadStatus';
@@ -32,7 +31,7 @@ export function DownloadButton({
   const filled = copy && state !== 'downloading' ? 1 : progress;
   // The status line beside it says the same in words.
   const ring = (
-    <View aria-hidden>
+    <Box aria-hidden>
       <ProgressRing value={filled} label={details.title} size={size} tone={tone}>
         <Icon
           name={icons[state]}
@@ -40,9 +39,9 @@ export function DownloadButton({
           tone={tone}
         />
       </ProgressRing>
-    </View>
+    </Box>
   );
-  if (state === 'downloaded') return <View className="min-w-12 items-center">{ring}</View>;
+  if (state === 'downloaded') return <Box className="min-w-12 items-center">{ring}</Box>;
 
   return (
     <Touchable

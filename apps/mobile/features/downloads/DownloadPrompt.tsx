@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, EmptyState, Notice, ProgressRing, useFormats } from '@/components/ui';
+import { Box, Button, EmptyState, Notice, ProgressRing, useFormats } from '@/components/ui';
 import { AfterFirstFetch } from '@/features/errors';
 import { useDownload } from './useDownload';
 import { useDownloadStatus } from './useDownloadStatus';
@@ -27,11 +26,11 @@ export function DownloadPrompt({ materialId }: { materialId: string }): ReactNod
       <Notice tone={state === 'error' ? 'danger' : 'warning'} title={label} message={advice} />
       {state === 'downloading' ? (
         <>
-          <View className="items-center pb-2">
+          <Box className="items-center pb-2">
             <ProgressRing value={progress} label={label} size={72}>
               {formats.percent(progress * 100, 0)}
             </ProgressRing>
-          </View>
+          </Box>
           <Button variant="secondary" label={t('common:cancel')} onPress={download.cancel} />
         </>
       ) : (

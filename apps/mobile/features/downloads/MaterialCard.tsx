@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import {
+  Box,
   IconButton,
   ListCard,
   ProgressRing,
@@ -47,7 +48,7 @@ export function MaterialCard({ materialId, onMenu }: Props): ReactNode {
       onPress={press}
       onLongPress={() => onMenu(download)}
       action={
-        <View className="flex-row items-center pl-2">
+        <Box className="flex-row items-center pl-2">
           {reading ? (
             <ProgressRing
               value={reading.progress}
@@ -66,7 +67,7 @@ export function MaterialCard({ materialId, onMenu }: Props): ReactNode {
             label={t('moreFor', { title })}
             onPress={() => onMenu(download)}
           />
-        </View>
+        </Box>
       }
     >
       {download.shared && download.copy?.processing === 'pending' && (

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon, Tag, Text, Touchable, useFormats } from '@/components/ui';
+import { Box, Icon, Tag, Text, Touchable, useFormats } from '@/components/ui';
 import { useRecord } from '@/data';
 import { CoverPicture } from './Cover';
 import { downloadBytes } from './copies';
@@ -22,7 +21,7 @@ export function MaterialRow({ materialId }: { materialId: string }): ReactNode {
   const material = useRecord('materials', materialId);
 
   const row = (
-    <View className="flex-row items-center rounded-xl bg-field pr-1.5">
+    <Box className="flex-row items-center rounded-xl bg-field pr-1.5">
       <Touchable
         disabled={!details}
         className="min-h-[60px] flex-1 flex-row items-center gap-3 rounded-xl px-3 py-2"
@@ -33,7 +32,7 @@ export function MaterialRow({ materialId }: { materialId: string }): ReactNode {
           size={24}
           tone={details ? 'accent' : 'muted'}
         />
-        <View className="flex-1">
+        <Box className="flex-1">
           <Text variant="label" weight="semibold" numberOfLines={2}>
             {details?.title ?? t('download.unavailable')}
           </Text>
@@ -46,24 +45,24 @@ export function MaterialRow({ materialId }: { materialId: string }): ReactNode {
               {t('advice.oldCopy')}
             </Text>
           )}
-        </View>
+        </Box>
       </Touchable>
       <DownloadButton download={download} size={36} />
-    </View>
+    </Box>
   );
   if (!material?.photos) return row;
   return (
-    <View className="w-full max-w-[520px] rounded-xl bg-field">
+    <Box className="w-full max-w-[520px] rounded-xl bg-field">
       {/* Only a larger target for the row below. */}
       <Touchable role={undefined} accessible={false} tabIndex={-1} onPress={press}>
         <CoverPicture materialId={materialId} label={material.title} />
         {material.pageCount > 1 && (
-          <View className="absolute bottom-2 right-2">
+          <Box className="absolute bottom-2 right-2">
             <Tag tone="default" label={t('photos.more', { count: material.pageCount - 1 })} />
-          </View>
+          </Box>
         )}
       </Touchable>
       {row}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { EmptyState, List, Screen, SectionTitle, Segmented } from '@/components/ui';
+import { Box, EmptyState, List, Screen, SectionTitle, Segmented } from '@/components/ui';
 import { useAccount, useMe, useRecordsByKey } from '@/data';
 import { AfterFirstFetch } from '@/features/errors';
 import { arrange, type Homework, type Section } from './agenda';
@@ -54,9 +53,9 @@ export function DueScreen(): ReactNode {
           typeof item === 'string' ? (
             <SectionTitle title={t(`sections.${item}`)} />
           ) : (
-            <View className="rounded-2xl bg-card py-1">
+            <Box className="rounded-2xl bg-card py-1">
               <HomeworkRow homework={item} now={now} />
-            </View>
+            </Box>
           )
         }
       />

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Icon, ProgressRing, Text, Touchable, type Tone } from '@/components/ui';
+import { Box, Button, Icon, ProgressRing, Text, Touchable, type Tone } from '@/components/ui';
 import type { Homework } from './agenda';
 import { HomeworkRow } from './HomeworkRow';
 
@@ -32,7 +31,7 @@ export function HomeCard(props: Props): ReactNode {
   const ringTone = done === total ? 'success' : 'accent';
 
   return (
-    <View className="rounded-2xl bg-card">
+    <Box className="rounded-2xl bg-card">
       <Touchable
         className="flex-row flex-wrap items-center justify-center gap-5 rounded-2xl p-5"
         onPress={onPress}
@@ -56,7 +55,7 @@ export function HomeCard(props: Props): ReactNode {
             <Icon name="checkmark-done" size={40} tone="muted" />
           )}
         </ProgressRing>
-        <View className="shrink grow basis-[108px] gap-0.5">
+        <Box className="shrink grow basis-[108px] gap-0.5">
           <Text variant="heading" className="text-left">
             {title}
           </Text>
@@ -71,18 +70,18 @@ export function HomeCard(props: Props): ReactNode {
               {words}
             </Text>
           ))}
-        </View>
+        </Box>
       </Touchable>
       {next.map((homework) => (
-        <View key={homework.post.id} className="border-t border-hairline">
+        <Box key={homework.post.id} className="border-t border-hairline">
           <HomeworkRow homework={homework} now={now} />
-        </View>
+        </Box>
       ))}
       {hasHomework && (
-        <View className="border-t border-hairline">
+        <Box className="border-t border-hairline">
           <Button compact variant="plain" label={t('all')} onPress={() => navigate('Due')} />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { headlineOf } from '@textbook/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { classes, Dot, Icon, Text, Touchable, useFormats, type Tone } from '@/components/ui';
+import { Box, classes, Dot, Icon, Text, Touchable, useFormats, type Tone } from '@/components/ui';
 import { useRecord } from '@/data';
 import { useGroupMark } from '@/features/groups';
 import { isOwed, type Homework } from './agenda';
@@ -37,7 +36,7 @@ export const HomeworkRow = memo(function HomeworkRow({
   const { color } = useGroupMark(group.id);
 
   return (
-    <View className="flex-row items-center gap-1 pl-4 pr-2">
+    <Box className="flex-row items-center gap-1 pl-4 pr-2">
       <Touchable
         className="min-h-[60px] flex-1 justify-center gap-0.5 py-2"
         onPress={() => navigate('Post', { postId: post.id })}
@@ -50,16 +49,16 @@ export const HomeworkRow = memo(function HomeworkRow({
         >
           {headlineOf(post)}
         </Text>
-        <View className="flex-row items-center gap-1.5">
+        <Box className="flex-row items-center gap-1.5">
           <Dot color={color} />
           <Text variant="caption" tone="muted" className="flex-1">
             {`${group.name} · `}
             <Text tone={tone}>{words}</Text>
           </Text>
-        </View>
+        </Box>
       </Touchable>
       {group.teaches ? <WhoIsDone post={post} /> : <TickBox post={post} />}
-    </View>
+    </Box>
   );
 });
 
@@ -69,7 +68,7 @@ export function DueTile(homework: Homework): ReactNode {
   const { words, tone, done } = useDueState(homework, useNow());
   const ink = tone === 'muted' ? 'default' : tone;
   return (
-    <View className="min-h-12 flex-row flex-wrap content-center items-center gap-x-2 rounded-xl bg-field pl-3 pr-1">
+    <Box className="min-h-12 flex-row flex-wrap content-center items-center gap-x-2 rounded-xl bg-field pl-3 pr-1">
       <Icon name={tone === 'danger' ? 'alert-circle' : 'calendar'} size={20} tone={tone} />
       <Text variant="label" weight="semibold" tone={ink} className="grow basis-24 py-2">
         {words}
@@ -77,6 +76,6 @@ export function DueTile(homework: Homework): ReactNode {
       {group.teaches
         ? post.scheduledFor === null && <WhoIsDone post={post} />
         : (done || !group.archived) && <TickBox worded post={post} />}
-    </View>
+    </Box>
   );
 }

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { headlineOf, nameOf } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Sheet } from '@/components/sheets';
-import { Avatar, Button, Row, SectionTitle, Text } from '@/components/ui';
+import { Avatar, Box, Button, Row, SectionTitle, Text } from '@/components/ui';
 import { useRecord } from '@/data';
 import { describeMember } from '@/features/groups';
 import { byName } from '@/locales/formats';
@@ -57,7 +56,7 @@ function Names({ post, onClose }: { post: DuePost; onClose: () => void }): React
       )}
       {lists.length === 0 && <Text tone="muted">{t('who.nobody')}</Text>}
       {lists.map((which) => (
-        <View key={which}>
+        <Box key={which}>
           <SectionTitle title={t(`who.${which}`, { count: progress[which].length })} />
           {[...progress[which]]
             .sort((a, b) => byName(nameOf(a), nameOf(b)))
@@ -69,7 +68,7 @@ function Names({ post, onClose }: { post: DuePost; onClose: () => void }): React
                 detail={describeMember(pupil)}
               />
             ))}
-        </View>
+        </Box>
       ))}
     </Sheet>
   );

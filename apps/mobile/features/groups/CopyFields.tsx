@@ -1,8 +1,7 @@
 import type { Body } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { CheckList, DateField, RowGroup, Switch } from '@/components/ui';
+import { Box, CheckList, DateField, RowGroup, Switch } from '@/components/ui';
 import { useGroupIsWhole, useRecords } from '@/data';
 import { byName } from '@/locales/formats';
 
@@ -47,7 +46,7 @@ export function CopyFields({ fromId, value, onChange, error }: Props): ReactNode
           onChange={(gradebook) => onChange({ ...value, gradebook })}
         />
         {value.gradebook && (count > 0 || !counted) && (
-          <View className="pb-4 pt-3">
+          <Box className="pb-4 pt-3">
             <DateField
               label={t('copy.firstDate')}
               hint={t('copy.firstDateHint')}
@@ -55,7 +54,7 @@ export function CopyFields({ fromId, value, onChange, error }: Props): ReactNode
               value={value.firstDate}
               onChange={(firstDate) => onChange({ ...value, firstDate })}
             />
-          </View>
+          </Box>
         )}
       </RowGroup>
     </>

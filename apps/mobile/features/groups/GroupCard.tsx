@@ -1,8 +1,7 @@
 import type { Group } from '@textbook/contract';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Badge, classes, ListCard, Text, type Tone } from '@/components/ui';
+import { Badge, Box, classes, ListCard, Text, type Tone } from '@/components/ui';
 import { selectGroupIsWhole, useAccountState } from '@/data';
 import { GroupMark } from './GroupMark';
 import { describeGroup, useMembers } from './useGroups';
@@ -14,15 +13,20 @@ export interface GroupStatus {
   count: number;
 }
 
-interface Props {
+/** It has no status until the device holds the group. */
+interface Props extends Partial<GroupStatus> {
   group: Group;
-  /** None until the device holds the group. */
-  status: GroupStatus | undefined;
   selected: boolean;
-  onPress: () => void;
+  onOpen: (groupId: string) => void;
 }
 
-export function GroupCard({ group, status, ...card }: Props): ReactNode {
+/** Each comment that is read makes new statuses for all groups, so it takes the parts of its own. */
+export const GroupCard = memo(function GroupCard({
+  group,
+  selected,
+  onOpen,
+  ...status
+}: Props): ReactNode {
   const { t } = useTranslation('groups');
   const { id, teaches, archived } = group;
   const whole = useAccountState((state) => selectGroupIsWhole(state, id));
@@ -32,24 +36,25 @@ export function GroupCard({ group, status, ...card }: Props): ReactNode {
     <ListCard
       title={group.name}
       detail={describeGroup(group)}
-      status={status?.label ?? (archived ? t('archived') : undefined)}
-      statusTone={status?.tone ?? 'muted'}
+      status={status.label ?? (archived ? t('archived') : undefined)}
+      statusTone={status.tone ?? 'muted'}
       trailing={
-        <View>
+        <Box>
           <GroupMark groupId={id} size={52} />
-          {status?.count ? (
-            <View
+          {status.count ? (
+            <Box
               className={classes(
                 'absolute -right-2.5 -top-2.5 rounded-full p-0.5',
-                card.selected ? 'bg-field' : 'bg-card',
+                selected ? 'bg-field' : 'bg-card',
               )}
             >
               <Badge count={status.count} tone="onDanger" />
-            </View>
+            </Box>
           ) : null}
-        </View>
+        </Box>
       }
-      {...card}
+      selected={selected}
+      onPress={() => onOpen(id)}
     >
       {(whole || !teaches) && (
         <Text variant="caption" tone="muted">
@@ -60,4 +65,4 @@ export function GroupCard({ group, status, ...card }: Props): ReactNode {
       )}
     </ListCard>
   );
-}
+});

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { Group } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
+  Box,
   Button,
   EmptyState,
   SectionTitle,
@@ -52,9 +52,9 @@ export function GroupList({ statuses, selectedId, onOpen, children }: Props): Re
     <GroupCard
       key={group.id}
       group={group}
-      status={statuses[group.id]}
+      {...statuses[group.id]}
       selected={group.id === selectedId}
-      onPress={() => onOpen(group.id)}
+      onOpen={onOpen}
     />
   );
 
@@ -65,7 +65,7 @@ export function GroupList({ statuses, selectedId, onOpen, children }: Props): Re
       actions={role === 'teacher' ? [create, join] : [join]}
       onRefresh={catchUp}
     >
-      <View className="gap-3">
+      <Box className="gap-3">
         {children}
         {current.length > 0 && <SectionTitle title={t('summary', { count: current.length })} />}
         {firstRows.map(card)}
@@ -91,7 +91,7 @@ export function GroupList({ statuses, selectedId, onOpen, children }: Props): Re
           />
         )}
         {showsArchived && archived.map(card)}
-      </View>
+      </Box>
     </TabScreen>
   );
 }

@@ -1,9 +1,8 @@
 import { joinLink, type Group } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Dialog } from '@/components/modals';
-import { Button, Card, Notice, QrCode, Text, toast } from '@/components/ui';
+import { Box, Button, Card, Notice, QrCode, Text, toast } from '@/components/ui';
 import { useAccount } from '@/data';
 import { copyText } from '@/platform/clipboard';
 import { canShareText, shareText } from '@/platform/shareText';
@@ -29,7 +28,7 @@ export function JoinCode({ group }: { group: Group }): ReactNode {
 
   return (
     <Card>
-      <View className="items-center gap-1 py-1">
+      <Box className="items-center gap-1 py-1">
         <Text variant="overline" tone="muted">
           {t('code.title')}
         </Text>
@@ -39,8 +38,8 @@ export function JoinCode({ group }: { group: Group }): ReactNode {
         <Text variant="caption" tone="muted" className="text-center">
           {t('code.hint')}
         </Text>
-      </View>
-      <View className="flex-row flex-wrap gap-2">
+      </Box>
+      <Box className="flex-row flex-wrap gap-2">
         <Button
           {...button}
           icon="copy-outline"
@@ -62,7 +61,7 @@ export function JoinCode({ group }: { group: Group }): ReactNode {
         {canShareText && (
           <Button {...button} icon="share-outline" label={t('code.share')} onPress={share} />
         )}
-      </View>
+      </Box>
       {showsQr && (
         <Dialog title={name} message={t('code.qrHint')} onClose={() => setShowsQr(false)}>
           <QrCode text={link} label={t('code.qr')} />

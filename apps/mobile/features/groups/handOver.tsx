@@ -1,9 +1,8 @@
 import type { Group, Member } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { confirm, showMenu } from '@/components/modals';
-import { Button, Card, Row, Text, toast } from '@/components/ui';
+import { Box, Button, Card, Row, Text, toast } from '@/components/ui';
 import { useAccount } from '@/data';
 import { attempt } from '@/features/errors';
 import { useMembers } from './useGroups';
@@ -81,7 +80,7 @@ export function TeacherRequests({ group }: { group: Group }): ReactNode {
     .map((colleague) => (
       <Card key={colleague.userId}>
         <Text weight="medium">{t('handOver.asks', { name: colleague.displayName })}</Text>
-        <View className="flex-row flex-wrap gap-2">
+        <Box className="flex-row flex-wrap gap-2">
           <Button
             compact
             className="grow"
@@ -95,7 +94,7 @@ export function TeacherRequests({ group }: { group: Group }): ReactNode {
             label={t('handOver.handBack')}
             onPress={() => handOver(colleague)}
           />
-        </View>
+        </Box>
       </Card>
     ));
 }

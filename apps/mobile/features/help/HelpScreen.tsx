@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { ScreenProps } from '@/components/navigation';
-import { Button, Icon, RoundIcon, RowGroup, Screen, Text, Touchable } from '@/components/ui';
+import { Box, Button, Icon, RoundIcon, RowGroup, Screen, Text, Touchable } from '@/components/ui';
 
 /** The articles in order, each with its icon. Their text ships with the app, so they work offline. */
 const articles = [
@@ -51,7 +50,7 @@ function Article({ article: [name, icon] }: { article: (typeof articles)[number]
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} tone="muted" />
       </Touchable>
       {open && (
-        <View className="gap-3 pb-4">
+        <Box className="gap-3 pb-4">
           {t(`articles.${name}.body`)
             .split('\n')
             .map((paragraph) => (
@@ -59,7 +58,7 @@ function Article({ article: [name, icon] }: { article: (typeof articles)[number]
                 {paragraph}
               </Text>
             ))}
-        </View>
+        </Box>
       )}
     </>
   );

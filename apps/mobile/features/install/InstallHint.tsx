@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Card, Icon, IconButton, RoundIcon, Text, type IconName } from '@/components/ui';
+import {
+  Box,
+  Button,
+  Card,
+  Icon,
+  IconButton,
+  RoundIcon,
+  Text,
+  type IconName,
+} from '@/components/ui';
 import { defineLocal, useDevice, usePreference } from '@/data';
 import { attempt } from '@/features/errors';
 import { promptToInstall, useInstallMethod, type InstallMethod } from '@/platform/homeScreen';
@@ -15,9 +23,9 @@ export function InstallHint(): ReactNode {
   if (usePreference(installHint, 'dismissed') || !method) return null;
   const dismiss = (): unknown => attempt(preferences.set(installHint, 'dismissed', true));
   return (
-    <View className="pb-4">
+    <Box className="pb-4">
       <InstallCard method={method} onDismiss={dismiss} />
-    </View>
+    </Box>
   );
 }
 
@@ -35,7 +43,7 @@ function InstallCard({ method, onDismiss }: Props): ReactNode {
   const { t } = useTranslation('install');
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
+      <Box className="flex-row items-center gap-3">
         <RoundIcon name="phone-portrait" />
         <Text role="heading" aria-level={2} weight="semibold" className="flex-1">
           {t('title')}
@@ -49,7 +57,7 @@ function InstallCard({ method, onDismiss }: Props): ReactNode {
             className="-my-1 -mr-2.5"
           />
         )}
-      </View>
+      </Box>
       <Text variant="label" weight="regular" tone="muted">
         {t(method === 'share' ? 'share.why' : 'why')}
       </Text>
@@ -71,13 +79,13 @@ function InstallCard({ method, onDismiss }: Props): ReactNode {
 
 function Step({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
-    <View className="flex-row items-center gap-3">
-      <View className="w-9 items-center">
+    <Box className="flex-row items-center gap-3">
+      <Box className="w-9 items-center">
         <Icon name={icon} size={20} tone="accent" />
-      </View>
+      </Box>
       <Text variant="label" className="flex-1">
         {text}
       </Text>
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { mayReload } from '@/components/modals';
-import { Button, Icon, Text } from '@/components/ui';
+import { Box, Button, Icon, Text } from '@/components/ui';
 import { defineLocal, useDevice } from '@/data';
 import { attempt } from '@/features/errors';
 import { reloadApp, useUpdateIsReady } from '@/platform/offlineCopy';
@@ -26,7 +25,7 @@ function Offer(): ReactNode {
   }
 
   return (
-    <View
+    <Box
       role="status"
       aria-live="polite"
       className="-mt-1 mb-2 flex-row items-center gap-2 rounded-lg bg-card pl-3"
@@ -36,6 +35,6 @@ function Offer(): ReactNode {
         {t('update.ready')}
       </Text>
       <Button compact variant="plain" label={t('reload')} onPress={() => attempt(reload())} />
-    </View>
+    </Box>
   );
 }

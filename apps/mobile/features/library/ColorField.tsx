@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Field, Icon, Touchable } from '@/components/ui';
+import { Box, Field, Icon, Touchable } from '@/components/ui';
 import { labelColors } from '@/contexts/tokens';
 
 interface Props {
@@ -25,12 +25,12 @@ export function ColorField({ value, onChange }: Props): ReactNode {
             className="h-12 w-1/4 items-center justify-center rounded-xl"
             onPress={() => onChange(labelColors[name])}
           >
-            <View
+            <Box
               className="size-9 items-center justify-center rounded-full"
               style={{ backgroundColor: labelColors[name] }}
             >
               {labelColors[name] === value && <Icon name="checkmark" tone="onAccent" />}
-            </View>
+            </Box>
           </Touchable>
         ))}
       </View>

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { chapterOf, type BookLayout } from '@textbook/book-text';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ProgressRing, Text, Touchable, useFormats } from '@/components/ui';
+import { Box, ProgressRing, Text, Touchable, useFormats } from '@/components/ui';
 import { usePageName } from '@/components/usePageName';
 import { useCurrentBook, useIndexOpener, useReading, type BookCopy } from '@/features/downloads';
 
@@ -46,11 +45,11 @@ export function ContinueReading(): ReactNode {
       className="mb-4 rounded-2xl bg-card p-4"
       onPress={() => navigation.navigate('Reader', { materialId })}
     >
-      <View aria-hidden className="flex-row items-center gap-4">
+      <Box aria-hidden className="flex-row items-center gap-4">
         <ProgressRing value={reading.progress} label={title} size={96}>
           {percent}
         </ProgressRing>
-        <View className="flex-1 gap-0.5">
+        <Box className="flex-1 gap-0.5">
           <Text variant="caption" weight="semibold" tone="muted">
             {t('reading.title')}
           </Text>
@@ -65,8 +64,8 @@ export function ContinueReading(): ReactNode {
               {chapter}
             </Text>
           ) : null}
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Touchable>
   );
 }

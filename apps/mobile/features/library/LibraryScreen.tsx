@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { EmptyState, List, TabScreen, type HeaderAction } from '@/components/ui';
+import { Box, EmptyState, List, TabScreen, type HeaderAction } from '@/components/ui';
 import { useAccount, useMe, useOwnRecordsAreWhole } from '@/data';
 import { AfterFirstFetch } from '@/features/errors';
 import { useGroups } from '@/features/groups';
@@ -65,10 +64,10 @@ export function LibraryScreen(): ReactNode {
               <LibraryTools {...{ subjects, groups, filter }} onFilter={setFilter} />
             </>
           ) : (
-            <View className="pb-4">
+            <Box className="pb-4">
               <InstallHint />
               <EmptyLibrary />
-            </View>
+            </Box>
           )
         }
         ListEmptyComponent={

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Group } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon, Pair, Text, Touchable } from '@/components/ui';
+import { Box, Icon, Pair, Text, Touchable } from '@/components/ui';
 import { Select } from '@/components/ui/Select';
 import type { LibraryFilter } from './rows';
 import { subjectOptions, type LibrarySubject } from './subjects';
@@ -20,7 +19,7 @@ export function LibraryTools({ subjects, groups, filter, onFilter }: Props): Rea
   const { t } = useTranslation('library');
   const navigation = useNavigation();
   return (
-    <View className="gap-2 pb-4">
+    <Box className="gap-2 pb-4">
       <Touchable
         className="min-h-12 flex-row items-center gap-2 rounded-xl bg-field px-3.5 py-2"
         onPress={() => navigation.navigate('LibrarySearch')}
@@ -49,6 +48,6 @@ export function LibraryTools({ subjects, groups, filter, onFilter }: Props): Rea
           onChange={(groupId) => onFilter({ ...filter, groupId })}
         />
       </Pair>
-    </View>
+    </Box>
   );
 }

@@ -2,8 +2,7 @@ import { maxLength, type Group, type MaterialDetails } from '@textbook/contract'
 import { useRef, type ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { CheckList, classes, FormField, FormTextField, Notice } from '@/components/ui';
+import { Box, CheckList, classes, FormField, FormTextField, Notice } from '@/components/ui';
 
 interface Props {
   form: UseFormReturn<MaterialDetails>;
@@ -35,7 +34,7 @@ export function DetailsFields({
   }
 
   return (
-    <View className={classes('gap-4', locked && 'opacity-50')}>
+    <Box className={classes('gap-4', locked && 'opacity-50')}>
       <Notice tone="muted" message={titleNote} />
       {!titleNote && (
         <FormTextField
@@ -76,6 +75,6 @@ export function DetailsFields({
           )}
         </FormField>
       )}
-    </View>
+    </Box>
   );
 }

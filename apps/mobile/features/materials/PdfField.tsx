@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { RoundIcon, Text, Touchable, useFormats } from '@/components/ui';
+import { Box, RoundIcon, Text, Touchable, useFormats } from '@/components/ui';
 import type { PdfUpload } from './usePdfUpload';
 
 /** The chosen files, or the invitation to choose one. */
@@ -20,7 +19,7 @@ export function PdfField({ files, multiple, reading, progress, choose }: PdfUplo
       onPress={choose}
     >
       <RoundIcon name={file ? 'document-text' : 'cloud-upload'} size={48} />
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text weight="semibold" numberOfLines={2}>
           {files.length > 1
             ? t('upload.several', { count: files.length })
@@ -34,7 +33,7 @@ export function PdfField({ files, multiple, reading, progress, choose }: PdfUplo
         <Text variant="caption" tone="muted">
           {reading ? t('upload.checking') : hint}
         </Text>
-      </View>
+      </Box>
     </Touchable>
   );
 }

@@ -1,9 +1,9 @@
 import { maxCount, maxLength } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, Linking, View } from 'react-native';
+import { Image, Linking } from 'react-native';
 import { confirm, Dialog } from '@/components/modals';
-import { Button, IconButton, Notice, Spinner, TextField, useFormats } from '@/components/ui';
+import { Box, Button, IconButton, Notice, Spinner, TextField, useFormats } from '@/components/ui';
 import { useAccount } from '@/data';
 import { attempt } from '@/features/errors';
 import { reportCrash } from '@/platform/crashReports';
@@ -71,9 +71,9 @@ function PhotosDialog({ onMade, onClose }: Props): ReactNode {
       {...{ mayClose, onClose }}
     >
       {(count > 0 || busy) && (
-        <View className="flex-row flex-wrap justify-center gap-2">
+        <Box className="flex-row flex-wrap justify-center gap-2">
           {photos.map((photo, index) => (
-            <View key={photo.uri} className="overflow-hidden rounded-xl bg-field">
+            <Box key={photo.uri} className="overflow-hidden rounded-xl bg-field">
               <Image
                 accessible
                 aria-label={t('photos.number', { number: index + 1 })}
@@ -86,7 +86,7 @@ function PhotosDialog({ onMade, onClose }: Props): ReactNode {
                   transform: [{ rotate: `${photo.turns * 90}deg` }],
                 }}
               />
-              <View className="flex-row justify-between">
+              <Box className="flex-row justify-between">
                 <IconButton
                   repeats
                   variant="plain"
@@ -100,18 +100,18 @@ function PhotosDialog({ onMade, onClose }: Props): ReactNode {
                   label={t('photos.remove', { number: index + 1 })}
                   onPress={() => remove(photo)}
                 />
-              </View>
-            </View>
+              </Box>
+            </Box>
           ))}
           {busy && (
-            <View
+            <Box
               className="items-center justify-center"
               style={{ width: THUMBNAIL, minHeight: THUMBNAIL }}
             >
               <Spinner />
-            </View>
+            </Box>
           )}
-        </View>
+        </Box>
       )}
       <Notice
         tone="caution"
@@ -123,7 +123,7 @@ function PhotosDialog({ onMade, onClose }: Props): ReactNode {
         }
       />
       <Notice tone="danger" message={failed ? t('photos.failed') : undefined} />
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         {hasCamera() && (
           <Button
             compact
@@ -144,7 +144,7 @@ function PhotosDialog({ onMade, onClose }: Props): ReactNode {
           className="grow"
           onPress={() => add('gallery')}
         />
-      </View>
+      </Box>
       {count > 0 && (
         <TextField
           label={t('photos.name')}

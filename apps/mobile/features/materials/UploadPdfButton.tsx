@@ -1,8 +1,7 @@
 import type { Material } from '@textbook/contract';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Notice } from '@/components/ui';
+import { Box, Button, Notice } from '@/components/ui';
 import { titleFrom } from './pdfChecks';
 import { PhotosButton } from './PhotosButton';
 import { UploadProgress } from './UploadProgress';
@@ -53,13 +52,13 @@ export function UploadPdfButton({ subject, onUploaded, onBusyChange }: Props): R
     return <UploadProgress {...upload} progress={upload.progress} onCancel={upload.cancel} />;
   }
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       <Notice
         tone={upload.problem ? 'danger' : 'muted'}
         message={upload.problem ?? (upload.files[0]?.photos ? t('photos.notSent') : undefined)}
         action={upload.files.length > 0 ? { label: t('common:retry'), onPress: send } : undefined}
       />
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         <Button
           className="grow"
           compact
@@ -75,7 +74,7 @@ export function UploadPdfButton({ subject, onUploaded, onBusyChange }: Props): R
             void send();
           }}
         />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { IconButton, ProgressRing, Spinner, Text, useFormats } from '@/components/ui';
+import { Box, IconButton, ProgressRing, Spinner, Text, useFormats } from '@/components/ui';
 import type { PdfUpload } from './usePdfUpload';
 
 interface Props extends Pick<PdfUpload, 'files' | 'total'> {
@@ -16,22 +15,22 @@ export function UploadProgress({ progress, files, total, onCancel }: Props): Rea
   const percent = formats.percent(Math.floor(progress * 100), 0);
   const label = sent ? t('upload.checking') : t('upload.progress', { percent });
   return (
-    <View className="min-h-[52px] flex-row items-center gap-3">
+    <Box className="min-h-[52px] flex-row items-center gap-3">
       <ProgressRing value={progress} label={label} size={44}>
         {sent && <Spinner />}
       </ProgressRing>
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text weight="medium">{label}</Text>
         {total > 1 && files[0] && (
           <Text variant="caption" tone="muted" numberOfLines={1}>
             {`${t('upload.position', { number: total - files.length + 1, total })} · ${files[0].name}`}
           </Text>
         )}
-      </View>
+      </Box>
       {/* Once the server has the whole file, stopping would no longer take it back. */}
       {onCancel && (
         <IconButton icon="close" label={t('upload.cancel')} disabled={sent} onPress={onCancel} />
       )}
-    </View>
+    </Box>
   );
 }

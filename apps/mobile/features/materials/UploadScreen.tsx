@@ -1,9 +1,8 @@
 import { materialDetails, type Material } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useGoBack, type ScreenProps } from '@/components/navigation';
-import { Button, EmptyState, Notice, Screen, toast, useSchemaForm } from '@/components/ui';
+import { Box, Button, EmptyState, Notice, Screen, toast, useSchemaForm } from '@/components/ui';
 import { useOwnRecordsAreWhole, useMe } from '@/data';
 import { Unfetched } from '@/features/errors';
 import { DetailsFields } from './DetailsFields';
@@ -95,7 +94,7 @@ function UploadForm({ groupId }: { groupId: string | undefined }): ReactNode {
         </>
       }
     >
-      <View className="gap-2">
+      <Box className="gap-2">
         <PdfField {...upload} choose={() => upload.choose().then(suggestTitle)} />
         <PhotosButton
           disabled={upload.progress !== undefined}
@@ -104,7 +103,7 @@ function UploadForm({ groupId }: { groupId: string | undefined }): ReactNode {
             suggestTitle([pdf]);
           }}
         />
-      </View>
+      </Box>
       <DetailsFields
         form={form}
         groups={groups}

@@ -1,8 +1,7 @@
 import type { Message } from '@textbook/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { classes, Tag, Text, useFormats } from '@/components/ui';
+import { Box, classes, Tag, Text, useFormats } from '@/components/ui';
 import { useAccount, useDelivery } from '@/data';
 import { DeliveryLine, LinkedText } from '@/features/conversation';
 import { toastError } from '@/features/errors';
@@ -46,14 +45,14 @@ export const Bubble = memo(function Bubble(props: Props): ReactNode {
   }
 
   return (
-    <View className={classes('gap-1', mine ? 'items-end' : 'items-start', endsRun && 'pb-2')}>
+    <Box className={classes('gap-1', mine ? 'items-end' : 'items-start', endsRun && 'pb-2')}>
       {(!previous || dayOfMessage(previous) !== day) && <DayLine day={day} />}
       {unreadFromHere > 0 && (
-        <View className="flex-row self-center pb-2 pt-1">
+        <Box className="flex-row self-center pb-2 pt-1">
           <Tag label={t('unread', { count: unreadFromHere })} />
-        </View>
+        </Box>
       )}
-      <View
+      <Box
         className={classes(
           'max-w-[85%] rounded-[18px] px-3.5 py-2',
           mine ? 'bg-accent' : 'bg-card',
@@ -64,7 +63,7 @@ export const Bubble = memo(function Bubble(props: Props): ReactNode {
           {mine ? t('you') : partnerName}
         </Text>
         <LinkedText selectable text={message.body} tone={mine ? 'onAccent' : undefined} />
-      </View>
+      </Box>
       {delivery ? (
         <DeliveryLine delivery={delivery} onEdit={canWrite ? rewrite : undefined} />
       ) : (
@@ -74,7 +73,7 @@ export const Bubble = memo(function Bubble(props: Props): ReactNode {
           </Text>
         )
       )}
-    </View>
+    </Box>
   );
 });
 

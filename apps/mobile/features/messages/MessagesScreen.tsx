@@ -1,9 +1,8 @@
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { TabRoutes } from '@/components/navigation';
-import { EmptyState, List, TabScreen, TwoPane, useIsWide } from '@/components/ui';
+import { Box, EmptyState, List, TabScreen, TwoPane, useIsWide } from '@/components/ui';
 import { useAccount, useAllLocal, useMe } from '@/data';
 import { AfterFirstFetch } from '@/features/errors';
 import { drafts, useThreadSummaries, useUnreadCount, type ThreadSummary } from './state';
@@ -24,13 +23,13 @@ export function MessagesScreen({ notice }: { notice?: ReactNode }): ReactNode {
         chosen ? (
           <ThreadView key={chosen} threadId={chosen} inPane />
         ) : (
-          <View className="flex-1 items-center justify-center p-5">
+          <Box className="flex-1 items-center justify-center p-5">
             <EmptyState
               icon="chatbubble-ellipses-outline"
               title={t('choose.title')}
               message={t('choose.message')}
             />
-          </View>
+          </Box>
         )
       }
     />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import { Box } from '@/components/ui';
 import { selectRecord, useAccountState, type AccountState, type OutboxEntry } from '@/data';
 import { StrandedText } from '@/features/conversation';
 
@@ -19,12 +19,12 @@ export function StrandedMessages(): ReactNode {
     shallowEqual,
   );
   return stranded.map((delivery) => (
-    <View key={delivery.id} className="pb-2">
+    <Box key={delivery.id} className="pb-2">
       <StrandedText
         title={t('stranded')}
         text={delivery.preview?.messages?.[0]?.body ?? ''}
         delivery={delivery}
       />
-    </View>
+    </Box>
   ));
 }

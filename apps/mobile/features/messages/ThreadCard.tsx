@@ -1,8 +1,7 @@
 import { firstCharacters } from '@textbook/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Avatar, Badge, classes, Text, Touchable, useFormats } from '@/components/ui';
+import { Avatar, Badge, Box, classes, Text, Touchable, useFormats } from '@/components/ui';
 import { useAccount, useAccountState, useLocal } from '@/data';
 import { Ago } from '@/features/conversation';
 import { PersonHint, usePartner } from '@/features/people';
@@ -53,17 +52,17 @@ export const ThreadCard = memo(function ThreadCard(props: Props): ReactNode {
       )}
     >
       <Avatar name={name} size={46} />
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
+      <Box className="flex-1 gap-0.5">
+        <Box className="flex-row items-center gap-2">
           <Text weight="semibold" numberOfLines={1} className="flex-1">
             {name}
           </Text>
           <Text variant="caption" tone={count > 0 ? 'accent' : 'muted'} maxFontSizeMultiplier={1.3}>
             {last && <Ago when={last.createdAt} />}
           </Text>
-        </View>
+        </Box>
         <PersonHint hint={hint} />
-        <View className="flex-row items-center gap-2">
+        <Box className="flex-row items-center gap-2">
           <Text
             variant="label"
             weight="regular"
@@ -74,8 +73,8 @@ export const ThreadCard = memo(function ThreadCard(props: Props): ReactNode {
             {preview()}
           </Text>
           <Badge count={count} />
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Touchable>
   );
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
-import { Notice, RowGroup, Switch } from '@/components/ui';
+import { Platform } from 'react-native';
+import { Box, Notice, RowGroup, Switch } from '@/components/ui';
 import { useAccount, useMe } from '@/data';
 import { toastError } from '@/features/errors';
 import { notifications } from '@/platform/notifications';
@@ -31,7 +31,7 @@ export function NotificationSettings(): ReactNode {
   }
 
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       <RowGroup title={t('push.title')}>
         <Switch
           icon="notifications"
@@ -43,7 +43,7 @@ export function NotificationSettings(): ReactNode {
         />
       </RowGroup>
       {(me.pushEnabled || blocked) && <PermissionNotice />}
-    </View>
+    </Box>
   );
 }
 
@@ -52,9 +52,9 @@ export function PermissionInvitation(): ReactNode {
   const { pushEnabled } = useMe();
   if (usePermission() !== 'askable' || !pushEnabled) return null;
   return (
-    <View className="pb-3">
+    <Box className="pb-3">
       <PermissionNotice />
-    </View>
+    </Box>
   );
 }
 

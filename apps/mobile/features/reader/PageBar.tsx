@@ -2,7 +2,7 @@ import { chapterOf, printedLabel, printedNumber, type BookLayout } from '@textbo
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { classes, Icon, Text, Touchable, useIsWide } from '@/components/ui';
+import { Box, classes, Icon, Text, Touchable, useIsWide } from '@/components/ui';
 import { usePageName } from '@/components/usePageName';
 import { useTheme } from '@/contexts/ThemeContext';
 import { Slider } from '@/platform/Slider';
@@ -37,19 +37,19 @@ export function PageBar({
   const label = printedLabel(layout, page);
   const position = t('of', { place: page, total });
   const scrubber = (
-    <View className="flex-row items-center gap-2">
+    <Box className="flex-row items-center gap-2">
       <WayBack layout={layout} place={place} />
-      <View className="flex-1">
+      <Box className="flex-1">
         {total > 1 && <Scrubber layout={layout} page={page} onJump={place.jump} />}
-      </View>
+      </Box>
       {viewSwitch}
-    </View>
+    </Box>
   );
 
   return (
-    <View className="pb-1">
+    <Box className="pb-1">
       {!oneRow && scrubber}
-      <View className={classes('flex-row items-center', oneRow && 'gap-1 pt-1')}>
+      <Box className={classes('flex-row items-center', oneRow && 'gap-1 pt-1')}>
         <BarButton
           variant="plain"
           tone="default"
@@ -58,7 +58,7 @@ export function PageBar({
           onPress={onContents}
           className="-ml-2.5"
         />
-        <View className="flex-1">{oneRow && scrubber}</View>
+        <Box className="flex-1">{oneRow && scrubber}</Box>
         <BarButton
           variant="plain"
           icon="chevron-back"
@@ -97,7 +97,7 @@ export function PageBar({
           disabled={page === total}
           onPress={() => place.turn(1)}
         />
-        {!oneRow && <View className="flex-1" />}
+        {!oneRow && <Box className="flex-1" />}
         {wide && (
           <>
             <BarButton
@@ -124,8 +124,8 @@ export function PageBar({
           onPress={onNote}
           className="-mr-2.5"
         />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -136,8 +136,8 @@ function WayBack({ layout, place }: Pick<Props, 'layout' | 'place'>): ReactNode 
   if (origin === undefined) return null;
   const page = printedNumber(layout, origin);
   return (
-    <View className="max-w-[50%] flex-row items-center">
-      <View className="absolute inset-x-0 inset-y-1 rounded-xl bg-field" />
+    <Box className="max-w-[50%] flex-row items-center">
+      <Box className="absolute inset-x-0 inset-y-1 rounded-xl bg-field" />
       <Touchable
         aria-label={t('backToPage', { page })}
         onPress={() => place.jump(origin)}
@@ -155,7 +155,7 @@ function WayBack({ layout, place }: Pick<Props, 'layout' | 'place'>): ReactNode 
         </Text>
       </Touchable>
       <BarButton variant="plain" icon="close" label={t('stayHere')} onPress={place.stay} />
-    </View>
+    </Box>
   );
 }
 
@@ -174,10 +174,10 @@ function Scrubber({ layout, page, onJump }: ScrubberProps): ReactNode {
   const chapter = under === null ? null : chapterOf(layout, under);
 
   return (
-    <View>
+    <Box>
       {under !== null && under !== page && (
         <View pointerEvents="none" className="absolute -inset-x-16 bottom-14 items-center">
-          <View className="max-w-full items-center rounded-xl border border-hairline bg-field px-4 py-2">
+          <Box className="max-w-full items-center rounded-xl border border-hairline bg-field px-4 py-2">
             <Text variant="label" weight="semibold">
               {pageName(layout, under)}
             </Text>
@@ -186,7 +186,7 @@ function Scrubber({ layout, page, onJump }: ScrubberProps): ReactNode {
                 {chapter.title}
               </Text>
             )}
-          </View>
+          </Box>
         </View>
       )}
       <Slider
@@ -201,6 +201,6 @@ function Scrubber({ layout, page, onJump }: ScrubberProps): ReactNode {
           onJump(to);
         }}
       />
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useGoBack } from '@/components/navigation';
-import { Text } from '@/components/ui';
+import { Box, Text } from '@/components/ui';
 import { BarButton } from './BarButton';
 
 interface Props {
@@ -24,14 +23,14 @@ export function ReaderHeader({
 }: Props): ReactNode {
   const { t } = useTranslation('reader');
   return (
-    <View className="min-h-[68px] flex-row items-center gap-2 px-5 py-2">
+    <Box className="min-h-[68px] flex-row items-center gap-2 px-5 py-2">
       <BarButton
         icon="chevron-back"
         label={t('back', { ns: 'common' })}
         onPress={useGoBack()}
         className="mr-1"
       />
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text role="heading" variant="book" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
@@ -40,7 +39,7 @@ export function ReaderHeader({
             {chapter}
           </Text>
         ) : null}
-      </View>
+      </Box>
       <BarButton icon="text" label={t('appearance.title')} onPress={onAppearance} />
       <BarButton
         icon={bookmarked ? 'bookmark' : 'bookmark-outline'}
@@ -54,6 +53,6 @@ export function ReaderHeader({
         label={t('search.inThisBook')}
         onPress={onSearch}
       />
-    </View>
+    </Box>
   );
 }

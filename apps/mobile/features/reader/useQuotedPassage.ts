@@ -1,7 +1,7 @@
 import { findPassage, rangeRects, type Book } from '@textbook/book-text';
 import { useCallback } from 'react';
 import { useResolved } from '@/components/useResolved';
-import { useRecord } from '@/data';
+import { selectRecord, useAccountState } from '@/data';
 import { paperColors } from './marks/colors';
 import type { Tint } from './marks/Ink';
 import type { ReaderParams } from './routes';
@@ -13,9 +13,11 @@ export function useQuotedPassage(
   version: number,
   page: number,
 ): Tint {
-  const post = useRecord('posts', opening.postId ?? '');
-  const comment = useRecord('comments', opening.commentId ?? '');
-  const quote = (comment ?? post)?.quote;
+  const { postId, commentId } = opening;
+  const quote = useAccountState((state) => {
+    const comment = commentId ? selectRecord(state, 'comments', commentId) : undefined;
+    return (comment ?? selectRecord(state, 'posts', postId ?? ''))?.quote;
+  });
   const fits =
     quote?.materialId === opening.materialId && quote.version === version && quote.page === page;
 

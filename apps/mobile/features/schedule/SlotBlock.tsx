@@ -1,7 +1,7 @@
 import type { Slot } from '@textbook/contract';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import {
+  Box,
   classes,
   Icon,
   Text,
@@ -42,7 +42,7 @@ export function SlotBlock({ block, color, text, onChoose }: Props): ReactNode {
   const spoken = [slot.subject, ...text.details(slot), ...(overlaps ? [text.overlapMark] : [])];
 
   return (
-    <View
+    <Box
       className="absolute p-px"
       style={{ top, height, left: `${(100 * lane) / lanes}%`, width: `${100 / lanes}%` }}
     >
@@ -52,8 +52,8 @@ export function SlotBlock({ block, color, text, onChoose }: Props): ReactNode {
         onLongPress={() => onChoose(slot)}
         className="flex-1 overflow-hidden rounded-lg bg-page"
       >
-        <View className="h-[3px]" style={{ backgroundColor: color }} />
-        <View
+        <Box className="h-[3px]" style={{ backgroundColor: color }} />
+        <Box
           className={classes('flex-1 pt-1', wide ? 'px-2' : 'pl-1')}
           style={{ backgroundColor: color + TINT }}
         >
@@ -66,13 +66,13 @@ export function SlotBlock({ block, color, text, onChoose }: Props): ReactNode {
           <Text tone="muted" numberOfLines={1} style={type} className={classes(overlaps && 'pr-4')}>
             {wide ? places.join(' · ') : places[0]}
           </Text>
-        </View>
+        </Box>
         {overlaps && (
-          <View className="absolute bottom-0.5 right-1">
+          <Box className="absolute bottom-0.5 right-1">
             <Icon name="warning" size={12} tone="caution" />
-          </View>
+          </Box>
         )}
       </Touchable>
-    </View>
+    </Box>
   );
 }

@@ -2,7 +2,7 @@ import type { Slot } from '@textbook/contract';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, ScrollView, View, type ViewStyle } from 'react-native';
-import { classes, GUTTER, Text, useFormats, useIsWide, useTextScale } from '@/components/ui';
+import { Box, classes, GUTTER, Text, useFormats, useIsWide, useTextScale } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useSubjectColors } from '@/features/library';
 import { useInForeground } from '@/platform/useInForeground';
@@ -56,7 +56,7 @@ export function WeekGrid({ slots, onChoose }: Props): ReactNode {
       onScroll={onScroll}
       contentContainerStyle={{ flexGrow: 1, paddingRight: margin }}
     >
-      <View className="grow">
+      <Box className="grow">
         <View className="flex-row pb-1" style={{ paddingLeft: axisWidth }}>
           {days.map((day) => (
             <DayHeading key={day.weekday} day={day} style={sizeOf(day)} />
@@ -66,7 +66,7 @@ export function WeekGrid({ slots, onChoose }: Props): ReactNode {
         <ScrollView showsVerticalScrollIndicator={false} contentContainerClassName="pb-6 pt-2">
           <View className="flex-row" style={{ height, paddingLeft: axisWidth }}>
             {hours.map(({ hour, top }) => (
-              <View
+              <Box
                 key={hour}
                 className="absolute inset-x-0 border-t border-hairline"
                 style={{ top }}
@@ -99,7 +99,7 @@ export function WeekGrid({ slots, onChoose }: Props): ReactNode {
             ))}
           </Axis>
         </ScrollView>
-      </View>
+      </Box>
     </Animated.ScrollView>
   );
 }
@@ -139,7 +139,7 @@ function DayHeading({ day, style }: { day: Day<Slot>; style: ViewStyle }): React
   const name = formats.weekday(day.weekday);
   return (
     <View style={style}>
-      <View className={classes('rounded-lg py-1.5', today && 'bg-accent')}>
+      <Box className={classes('rounded-lg py-1.5', today && 'bg-accent')}>
         <Text
           role="heading"
           aria-level={2}
@@ -152,7 +152,7 @@ function DayHeading({ day, style }: { day: Day<Slot>; style: ViewStyle }): React
         >
           {formats.weekday(day.weekday, 'short')}
         </Text>
-      </View>
+      </Box>
     </View>
   );
 }

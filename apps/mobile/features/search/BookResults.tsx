@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Routes } from '@/components/navigation';
-import { Button, Text, useFormats } from '@/components/ui';
+import { Box, Button, Text, useFormats } from '@/components/ui';
 import { usePageName } from '@/components/usePageName';
 import { HitRow } from './HitRow';
 import type { NoteHit } from './noteHits';
@@ -36,15 +35,15 @@ export function BookResults({
   const total = count + notes.length;
 
   return (
-    <View role="group" aria-label={copy.title} className="gap-2">
-      <View className="flex-row items-baseline gap-3">
+    <Box role="group" aria-label={copy.title} className="gap-2">
+      <Box className="flex-row items-baseline gap-3">
         <Text role="heading" aria-level={2} variant="book" numberOfLines={2} className="flex-1">
           {copy.title}
         </Text>
         <Text variant="label" tone="muted">
           {formats.number(total)}
         </Text>
-      </View>
+      </Box>
       {shownNotes.map(({ note: { id, page }, snippet }) => (
         <HitRow
           key={id}
@@ -69,6 +68,6 @@ export function BookResults({
           onPress={() => onOpen({ materialId, ...search })}
         />
       )}
-    </View>
+    </Box>
   );
 }

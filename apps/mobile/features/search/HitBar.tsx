@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon, IconButton, Text, Touchable, useFormats } from '@/components/ui';
+import { Box, Icon, IconButton, Text, Touchable, useFormats } from '@/components/ui';
 import { countOf } from './found';
 import type { BookSearch } from './useBookSearch';
 
@@ -13,14 +12,14 @@ export function HitBar({ search, onList }: { search: BookSearch; onList: () => v
   if (!found || !hit) return null;
 
   return (
-    <View className="w-full max-w-[480px] flex-row items-center gap-2 self-center pt-2">
+    <Box className="w-full max-w-[480px] flex-row items-center gap-2 self-center pt-2">
       <Touchable
         aria-label={t('search.backToList')}
         onPress={onList}
         className="min-h-11 flex-1 flex-row items-center gap-2.5 rounded-xl bg-field px-3"
       >
         <Icon name="search" size={18} tone="accent" />
-        <View className="flex-1">
+        <Box className="flex-1">
           <Text aria-live="polite" variant="label" weight="semibold" numberOfLines={1}>
             {t(`search.position.${hit.list}`, {
               place: formats.number(hit.index + 1),
@@ -30,7 +29,7 @@ export function HitBar({ search, onList }: { search: BookSearch; onList: () => v
           <Text variant="caption" tone="muted" numberOfLines={1} className="-mt-0.5 text-left">
             {found.query}
           </Text>
-        </View>
+        </Box>
       </Touchable>
       <IconButton
         repeats
@@ -46,6 +45,6 @@ export function HitBar({ search, onList }: { search: BookSearch; onList: () => v
         onPress={() => search.step(1)}
       />
       <IconButton variant="plain" icon="close" label={t('search.end')} onPress={search.leaveHit} />
-    </View>
+    </Box>
   );
 }

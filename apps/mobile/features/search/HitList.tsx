@@ -12,7 +12,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View, VirtualizedList } from 'react-native';
-import { GUTTER, useTextScale } from '@/components/ui';
+import { Box, GUTTER, useTextScale } from '@/components/ui';
 import { useResolved } from '@/components/useResolved';
 import { usePageName } from '@/components/usePageName';
 import type { Found, HitRef, Snippets } from './found';
@@ -113,7 +113,8 @@ function Rows({
         {...{ snippets, index }}
         place={pageName(layout, snippets.hits.pageOf(index))}
         current={current?.list === section.list && current.index === index}
-        onPress={() => onHit({ list: section.list, index })}
+        list={section.list}
+        onHit={onHit}
       />
     );
   }
@@ -138,9 +139,10 @@ function Rows({
       }}
       keyExtractor={(_row, index) => String(index)}
       renderItem={({ item }) => (
-        <View style={{ height: item?.length }}>{item && renderRow(item)}</View>
+        <Box style={{ height: item?.length }}>{item && renderRow(item)}</Box>
       )}
       initialNumToRender={6}
+      maxToRenderPerBatch={4}
       windowSize={2}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
@@ -156,12 +158,26 @@ interface BookHitProps {
   index: number;
   place: string;
   current: boolean;
-  onPress: () => void;
+  list: HitRef['list'];
+  onHit: (hit: HitRef) => void;
 }
 
-function BookHit({ snippets, index, ...row }: BookHitProps): ReactNode {
+/** The list renders all its rows again at each step of a scroll. */
+const BookHit = memo(function BookHit({
+  snippets,
+  list,
+  index,
+  onHit,
+  ...row
+}: BookHitProps): ReactNode {
   const { value } = useResolved(
     useCallback(() => (snippets.peek(index) ? undefined : snippets.load(index)), [snippets, index]),
   );
-  return <HitRow {...row} snippet={value ?? snippets.peek(index)} />;
-}
+  return (
+    <HitRow
+      {...row}
+      snippet={value ?? snippets.peek(index)}
+      onPress={() => onHit({ list, index })}
+    />
+  );
+});

@@ -1,8 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import type { Routes, ScreenProps } from '@/components/navigation';
-import { Column, EmptyState, List, Notice, Screen } from '@/components/ui';
+import { Box, Column, EmptyState, List, Notice, Screen } from '@/components/ui';
 import { useAllRecords } from '@/data';
 import { useDownloadedBooks } from '@/features/downloads';
 import { useNotedBooks } from '@/features/notes';
@@ -92,7 +92,7 @@ export function LibrarySearchScreen({ navigation }: ScreenProps<'LibrarySearch'>
         renderItem={({ item }) => <BookResults {...item} search={search} onOpen={open} />}
         ListHeaderComponent={
           results && results.best.length + rows.length > 0 ? (
-            <View className="gap-2 pb-5">
+            <Box className="gap-2 pb-5">
               <Offers forms={results.forms} suggestion={suggestion} onQuery={input.setTyped} />
               {results.best.length > 0 && <BestHeading without={[]} />}
               {results.best.map(({ copy: { materialId, title }, book, passage, index }) => (
@@ -106,7 +106,7 @@ export function LibrarySearchScreen({ navigation }: ScreenProps<'LibrarySearch'>
                   }
                 />
               ))}
-            </View>
+            </Box>
           ) : null
         }
         ListEmptyComponent={
@@ -119,7 +119,7 @@ export function LibrarySearchScreen({ navigation }: ScreenProps<'LibrarySearch'>
           )
         }
         ListFooterComponent={
-          <View className="gap-5">
+          <Box className="gap-5">
             {noted.map((book) => (
               <NotedBookResults
                 key={book.materialId}
@@ -129,7 +129,7 @@ export function LibrarySearchScreen({ navigation }: ScreenProps<'LibrarySearch'>
               />
             ))}
             <Notice tone="muted" message={titles && t('library.skipped', { titles })} />
-          </View>
+          </Box>
         }
         ListFooterComponentStyle={{ paddingTop: 16 }}
       />

@@ -1,9 +1,8 @@
 import type { BookLayout, OutlineEntry, WordForm } from '@textbook/book-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { showMenu } from '@/components/modals';
-import { Chip, Text, useFormats } from '@/components/ui';
+import { Box, Chip, Text, useFormats } from '@/components/ui';
 import type { Found, HitRef } from './found';
 import { PassageCard } from './PassageCard';
 import { totalOf, type Shown } from './sections';
@@ -35,7 +34,7 @@ export function Offers({ forms, suggestion, onQuery }: OfferProps): ReactNode {
   const formats = useFormats();
   if (!suggestion && forms.length === 0) return null;
   return (
-    <View className="flex-row flex-wrap gap-x-2 pb-1">
+    <Box className="flex-row flex-wrap gap-x-2 pb-1">
       {suggestion && (
         <Chip
           icon="search"
@@ -50,7 +49,7 @@ export function Offers({ forms, suggestion, onQuery }: OfferProps): ReactNode {
           onPress={() => onQuery(word)}
         />
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -64,7 +63,7 @@ interface BestProps {
 export function BestMatches({ layout, found: { best }, current, onHit }: BestProps): ReactNode {
   if (best.passages.length === 0) return null;
   return (
-    <View className="gap-2 pb-2 pt-1.5">
+    <Box className="gap-2 pb-2 pt-1.5">
       <BestHeading without={best.without} />
       {best.passages.map((passage, index) => (
         <PassageCard
@@ -74,7 +73,7 @@ export function BestMatches({ layout, found: { best }, current, onHit }: BestPro
           onPress={() => onHit({ list: 'best', index })}
         />
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -108,11 +107,11 @@ export function ChapterFilter({ groups, chapter, onChoose }: FilterProps): React
   }
 
   return (
-    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
+    <Box className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
       <Overline>{t('search.inPageOrder')}</Overline>
       {(chapters.length > 1 || chapter) && (
         <Chip icon="filter" label={chapter?.title ?? t('search.allChapters')} onPress={choose} />
       )}
-    </View>
+    </Box>
   );
 }

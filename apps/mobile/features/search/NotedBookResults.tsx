@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Routes } from '@/components/navigation';
-import { Button, Text, useFormats } from '@/components/ui';
+import { Box, Button, Text, useFormats } from '@/components/ui';
 import { usePageName } from '@/components/usePageName';
 import { useKnownContents, type NotedBook } from '@/features/notes';
 import { HitRow } from './HitRow';
@@ -26,7 +25,7 @@ export function NotedBookResults({ book: { materialId, title }, hits, onOpen }: 
   const own = hits.filter(({ note }) => note.materialId === materialId);
   if (own.length === 0) return null;
   return (
-    <View role="group" aria-label={title} className="gap-2">
+    <Box role="group" aria-label={title} className="gap-2">
       <Text role="heading" aria-level={2} variant="book" numberOfLines={2}>
         {title}
       </Text>
@@ -46,6 +45,6 @@ export function NotedBookResults({ book: { materialId, title }, hits, onOpen }: 
           onPress={() => onOpen({ materialId })}
         />
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,6 @@
 import type { BookLayout, Passage } from '@textbook/book-text';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { classes, Text, Touchable } from '@/components/ui';
+import { Box, classes, Text, Touchable } from '@/components/ui';
 import { usePageName } from '@/components/usePageName';
 import { MarkedText } from './HitRow';
 
@@ -38,7 +37,7 @@ export function PassageCard({
       <Text>
         <MarkedText snippet={passage.sentence} />
       </Text>
-      <View>
+      <Box>
         {bookTitle || section ? (
           <Text variant="label" tone="muted" numberOfLines={2}>
             {bookTitle}
@@ -49,7 +48,7 @@ export function PassageCard({
         <Text variant="label" tone="accent">
           {pageName(layout, passage.page)}
         </Text>
-      </View>
+      </Box>
     </Touchable>
   );
 }

@@ -1,8 +1,8 @@
 import { maxLength, minLength } from '@textbook/contract';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
-import { Chip, SearchField, Text, useTextScale } from '@/components/ui';
+import { type TextInput } from 'react-native';
+import { Box, Chip, SearchField, Text, useTextScale } from '@/components/ui';
 import { readQuery } from './query';
 import type { QueryInput } from './useQueryInput';
 
@@ -36,8 +36,8 @@ export function QueryBox({ input, summary, beside, onSubmit, ...field }: Props):
   }[kind];
 
   return (
-    <View className="gap-1 pb-1">
-      <View className="flex-row items-center gap-2">
+    <Box className="gap-1 pb-1">
+      <Box className="flex-row items-center gap-2">
         <SearchField
           {...field}
           value={input.typed}
@@ -48,8 +48,8 @@ export function QueryBox({ input, summary, beside, onSubmit, ...field }: Props):
           className="flex-1"
         />
         {beside}
-      </View>
-      <View className="flex-row flex-wrap items-center gap-x-2">
+      </Box>
+      <Box className="flex-row flex-wrap items-center gap-x-2">
         <Text
           role="status"
           aria-live="polite"
@@ -66,7 +66,7 @@ export function QueryBox({ input, summary, beside, onSubmit, ...field }: Props):
           selected={input.options.wholeWord}
           onPress={() => input.setWholeWord(!input.options.wholeWord)}
         />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, EmptyState, Icon, Text, Touchable } from '@/components/ui';
+import { Box, Button, EmptyState, Icon, Text, Touchable } from '@/components/ui';
 import { useRecentSearches } from './useRecentSearches';
 
 interface Props {
@@ -17,8 +16,8 @@ export function RecentSearches({ invitation, onChoose }: Props): ReactNode {
     return <EmptyState icon="search" title={invitation} message={t('search.howTo')} />;
   }
   return (
-    <View>
-      <View className="flex-row items-center">
+    <Box>
+      <Box className="flex-row items-center">
         <Text role="heading" aria-level={2} variant="overline" tone="muted" className="flex-1">
           {t('search.recent')}
         </Text>
@@ -29,7 +28,7 @@ export function RecentSearches({ invitation, onChoose }: Props): ReactNode {
           onPress={forget}
           className="-mr-3.5"
         />
-      </View>
+      </Box>
       {recent.map((query) => (
         <Touchable
           key={query}
@@ -43,6 +42,6 @@ export function RecentSearches({ invitation, onChoose }: Props): ReactNode {
           </Text>
         </Touchable>
       ))}
-    </View>
+    </Box>
   );
 }

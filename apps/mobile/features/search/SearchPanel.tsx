@@ -2,8 +2,8 @@ import type { Book, SearchState } from '@textbook/book-text';
 import type { Annotation } from '@textbook/contract';
 import { useCallback, useEffect, useMemo, useRef, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, type TextInput } from 'react-native';
-import { IconButton, Notice, useIsWide } from '@/components/ui';
+import { ScrollView, type TextInput } from 'react-native';
+import { Box, IconButton, Notice, useIsWide } from '@/components/ui';
 import type { BookCopy } from '@/features/downloads';
 import { countOf, searchStateOf, type HitRef } from './found';
 import { HitList } from './HitList';
@@ -59,8 +59,8 @@ export function SearchPanel(props: Props): ReactNode {
   useEffect(() => void book.prepareSearch().catch(() => undefined), [book]);
 
   return (
-    <View className="flex-1">
-      <View className="px-5 pt-3">
+    <Box className="flex-1">
+      <Box className="px-5 pt-3">
         <QueryBox
           ref={field}
           label={t('search.inThisBook')}
@@ -70,7 +70,7 @@ export function SearchPanel(props: Props): ReactNode {
           beside={<IconButton icon="close" label={t('search.close')} onPress={onClose} />}
         />
         <StateNotice state={state} failed={search.failed} />
-      </View>
+      </Box>
       {found && count + countOf(found, 'best') > 0 ? (
         <HitList
           layout={book.header}
@@ -91,7 +91,7 @@ export function SearchPanel(props: Props): ReactNode {
           )}
         </ScrollView>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -99,7 +99,7 @@ function StateNotice({ state, failed }: { state: SearchState; failed: boolean })
   const { t } = useTranslation('reader');
   if (!failed && state.kind === 'ready') return null;
   return (
-    <View className="pb-2">
+    <Box className="pb-2">
       {failed ? (
         <Notice tone="danger" message={t('search.failed')} />
       ) : state.kind === 'unavailable' ? (
@@ -113,6 +113,6 @@ function StateNotice({ state, failed }: { state: SearchState; failed: boolean })
       ) : (
         <Notice message={t('search.indexing')} />
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon, Text, Touchable, useFormats } from '@/components/ui';
+import { Box, Icon, Text, Touchable, useFormats } from '@/components/ui';
 import { Overline } from './ListHead';
 import type { Section } from './sections';
 
@@ -42,14 +41,14 @@ export function SectionHeading({ section, unfolded, onToggle }: Props): ReactNod
   }
   if (section.kind === 'near') {
     return (
-      <View className="flex-1 flex-row items-end justify-between gap-3 pb-1">
+      <Box className="flex-1 flex-row items-end justify-between gap-3 pb-1">
         <Overline>{t('search.near')}</Overline>
         {count}
-      </View>
+      </Box>
     );
   }
   return (
-    <View className="flex-row gap-3 pt-2.5">
+    <Box className="flex-row gap-3 pt-2.5">
       <Text
         role="heading"
         aria-level={3}
@@ -61,6 +60,6 @@ export function SectionHeading({ section, unfolded, onToggle }: Props): ReactNod
         {section.kind === 'notes' ? t('search.inNotes') : section.title}
       </Text>
       {count}
-    </View>
+    </Box>
   );
 }

@@ -1,10 +1,10 @@
 import { maxLength, routes } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Dialog } from '@/components/modals';
 import {
   Avatar,
+  Box,
   Card,
   FormTextField,
   IconButton,
@@ -22,7 +22,7 @@ export function ProfileCard(): ReactNode {
   return (
     <Card className="flex-row items-center">
       <Avatar name={me.displayName} size={56} />
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text variant="heading">{me.displayName}</Text>
         <Text variant="label" tone="accent">
           {t(`auth:${me.role}`)}
@@ -30,7 +30,7 @@ export function ProfileCard(): ReactNode {
         <Text variant="caption" tone="muted">
           {me.email}
         </Text>
-      </View>
+      </Box>
       <IconButton icon="pencil" label={t('editName')} onPress={() => setEditing(true)} />
       {editing && <NameDialog onClose={() => setEditing(false)} />}
     </Card>

@@ -1,8 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Badge, Icon, Text, Touchable, TwoPane, useIsWide, type IconName } from '@/components/ui';
+import {
+  Badge,
+  Box,
+  Icon,
+  Text,
+  Touchable,
+  TwoPane,
+  useIsWide,
+  type IconName,
+} from '@/components/ui';
 import { useAccountState } from '@/data';
 import { useActivityCount } from '@/features/activity';
 import { UnsentNotice } from '@/features/comments';
@@ -21,12 +29,13 @@ export function GroupsTab({ notice }: { notice?: ReactNode }): ReactNode {
   const firstCurrent = groups.find(({ archived }) => !archived);
   const [chosenId, setChosenId] = useState<string>();
   const shown = wide ? (groups.find(({ id }) => id === chosenId) ?? firstCurrent) : undefined;
+  const openWall = useCallback((groupId: string) => navigate('Wall', { groupId }), [navigate]);
 
   const list = (
     <GroupList
       statuses={useGroupStatuses()}
       selectedId={shown?.id}
-      onOpen={wide ? setChosenId : (groupId) => navigate('Wall', { groupId })}
+      onOpen={wide ? setChosenId : openWall}
     >
       {notice}
       <UnsentNotice />
@@ -51,7 +60,7 @@ function Overview({ hasCurrent }: { hasCurrent: boolean }): ReactNode {
     <>
       {teaches && <TeacherCard waiting={news} />}
       {hasCurrent && <MemberCard onlyWithHomework={teaches} />}
-      <View className="flex-row flex-wrap gap-3">
+      <Box className="flex-row flex-wrap gap-3">
         <Shortcut
           icon="notifications-outline"
           label={t('activity:title')}
@@ -66,7 +75,7 @@ function Overview({ hasCurrent }: { hasCurrent: boolean }): ReactNode {
             onPress={() => navigate('Questions')}
           />
         )}
-      </View>
+      </Box>
     </>
   );
 }

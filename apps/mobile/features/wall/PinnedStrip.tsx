@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Post } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ChipRow, classes, Icon, Text, Touchable } from '@/components/ui';
+import { Box, ChipRow, classes, Icon, Text, Touchable } from '@/components/ui';
 
 /** Pinned posts, side by side above the feed. Each also keeps its place in it. */
 export function PinnedStrip({ posts }: { posts: Post[] }): ReactNode {
@@ -17,20 +16,20 @@ export function PinnedStrip({ posts }: { posts: Post[] }): ReactNode {
       className={classes('gap-1 rounded-2xl bg-accent/15 p-3.5', posts.length > 1 && 'w-[250px]')}
       onPress={() => navigation.navigate('Post', { postId: id })}
     >
-      <View className="flex-row items-center gap-1">
+      <Box className="flex-row items-center gap-1">
         <Icon name="pin" size={14} tone="accent" />
         <Text variant="overline" tone="accent">
           {t('pinned')}
         </Text>
-      </View>
+      </Box>
       <Text variant="label" weight="regular" numberOfLines={2}>
         {title || body.replace(/\s+/g, ' ')}
       </Text>
     </Touchable>
   ));
   return (
-    <View role="group" aria-label={t('pinnedPosts')}>
+    <Box role="group" aria-label={t('pinnedPosts')}>
       {posts.length > 1 ? <ChipRow>{tiles}</ChipRow> : tiles}
-    </View>
+    </Box>
   );
 }

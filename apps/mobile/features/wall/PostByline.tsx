@@ -1,8 +1,7 @@
 import type { Group, Post } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Avatar, Dot, IconButton, Text, useFormats } from '@/components/ui';
+import { Avatar, Box, Dot, IconButton, Text, useFormats } from '@/components/ui';
 import { Ago } from '@/features/conversation';
 import { usePostMenu } from './usePostMenu';
 
@@ -18,9 +17,9 @@ export function PostByline({ group, post, unread }: Props): ReactNode {
   const { scheduledFor, createdAt, editedAt, pinned } = post;
 
   return (
-    <View className="flex-row items-center gap-3">
+    <Box className="flex-row items-center gap-3">
       <Avatar name={group.teacherName} />
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text weight="semibold" numberOfLines={1}>
           {group.teacherName}
         </Text>
@@ -33,10 +32,10 @@ export function PostByline({ group, post, unread }: Props): ReactNode {
           {editedAt && ` · ${t('post.edited')}`}
           {pinned && ` · ${t('pinned')}`}
         </Text>
-      </View>
+      </Box>
       {unread && <Dot size={10} label={t('unread')} />}
       {group.teaches && <PostOptions group={group} post={post} />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Group, Post } from '@textbook/contract';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Card, Text } from '@/components/ui';
+import { Box, Card, Text } from '@/components/ui';
 import { useAccountState } from '@/data';
 import { QuoteCard } from '@/features/comments';
 import { MaterialRow } from '@/features/downloads';
@@ -48,10 +47,10 @@ export const PostCard = memo(function PostCard(props: Props): ReactNode {
         <MaterialRow key={id} materialId={id} />
       ))}
       {published && (
-        <View className="-mx-4 -mb-4 flex-row flex-wrap items-center border-t border-hairline pr-0.5">
+        <Box className="-mx-4 -mb-4 flex-row flex-wrap items-center border-t border-hairline pr-0.5">
           <CommentCount group={group} post={post} onPress={open} />
           {teaches && <SeenBy group={group} postId={postId} />}
-        </View>
+        </Box>
       )}
     </Card>
   );

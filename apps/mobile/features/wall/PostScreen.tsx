@@ -1,9 +1,8 @@
 import type { Group, Post } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { ScreenProps } from '@/components/navigation';
-import { EmptyState, Screen, useIsWide } from '@/components/ui';
+import { Box, EmptyState, Screen, useIsWide } from '@/components/ui';
 import { useGroupIsWhole, useRecord } from '@/data';
 import { AfterFirstFetch, Unfetched } from '@/features/errors';
 import { StrandedDraft, StrandedComments, Thread } from '@/features/comments';
@@ -61,11 +60,11 @@ function Discussion(props: Omit<Props, 'postId'> & { group: Group; post: Post })
   const heading = { title: t('post.title'), subline: group.name };
   const thread = { group, post, commentId };
   return (
-    <View className="flex-1 flex-row">
+    <Box className="flex-1 flex-row">
       {sideBySide && (
-        <View className="w-[44%] border-r border-hairline">
+        <Box className="w-[44%] border-r border-hairline">
           <Screen {...heading}>{card}</Screen>
-        </View>
+        </Box>
       )}
       {sideBySide ? (
         <Thread {...thread} title={t('post.comments')} onBack={null} />
@@ -74,6 +73,6 @@ function Discussion(props: Omit<Props, 'postId'> & { group: Group; post: Post })
           {card}
         </Thread>
       )}
-    </View>
+    </Box>
   );
 }

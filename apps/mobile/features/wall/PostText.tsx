@@ -1,8 +1,7 @@
 import type { Post } from '@textbook/contract';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Text } from '@/components/ui';
+import { Box, Text } from '@/components/ui';
 import { foldedStart, FoldedText, LinkedText } from '@/features/conversation';
 
 /** In a feed, where `onOpen` is given, a long text is folded. */
@@ -17,8 +16,8 @@ export function PostText({ post, onOpen }: { post: Post; onOpen?: () => void }):
   }
   if (!onOpen) return <LinkedText selectable text={body} />;
   return (
-    <View>
+    <Box>
       <FoldedText id={id} text={body} start={start} onPress={onOpen} />
-    </View>
+    </Box>
   );
 }

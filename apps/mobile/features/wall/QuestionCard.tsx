@@ -1,8 +1,7 @@
 import { headlineOf, type Comment, type Group } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Avatar, classes, Dot, Text, Touchable } from '@/components/ui';
+import { Avatar, Box, classes, Dot, Text, Touchable } from '@/components/ui';
 import { useAccountState, useRecord } from '@/data';
 import { oneLine, QuestionTag, selectUnreadComments, type Question } from '@/features/comments';
 import { Ago } from '@/features/conversation';
@@ -33,9 +32,9 @@ export function QuestionCard({ group, question, replies, answer, ...card }: Prop
       )}
       onPress={card.onPress}
     >
-      <View className="flex-row items-center gap-2.5">
+      <Box className="flex-row items-center gap-2.5">
         <Avatar name={name} size={34} />
-        <View className="flex-1">
+        <Box className="flex-1">
           <Text variant="label" weight="semibold" className="text-left">
             {name}
           </Text>
@@ -44,9 +43,9 @@ export function QuestionCard({ group, question, replies, answer, ...card }: Prop
             <Ago when={card.activeAt ?? question.createdAt} /> ·{' '}
             <Text tone="accent">{replies && post ? headlineOf(post) : group.name}</Text>
           </Text>
-        </View>
+        </Box>
         {unread && <Dot size={10} label={t('unread')} />}
-      </View>
+      </Box>
       <Text numberOfLines={4} className="text-left">
         {oneLine(question.body)}
       </Text>
@@ -56,24 +55,24 @@ export function QuestionCard({ group, question, replies, answer, ...card }: Prop
         </Text>
       )}
       {answer && (
-        <View className="gap-0.5 rounded-xl bg-field p-3">
+        <Box className="gap-0.5 rounded-xl bg-field p-3">
           <Text variant="caption" weight="semibold" className="text-left">
             {personOf(answer.authorId).label}
           </Text>
           <Text variant="label" weight="regular" numberOfLines={3} className="text-left">
             {oneLine(answer.body)}
           </Text>
-        </View>
+        </Box>
       )}
       {replies && questionState && (
-        <View className="flex-row flex-wrap items-center gap-2">
+        <Box className="flex-row flex-wrap items-center gap-2">
           <QuestionTag state={questionState} />
           {replies.length > 0 && (
             <Text variant="caption" tone="muted">
               {t('comments:replies', { count: replies.length })}
             </Text>
           )}
-        </View>
+        </Box>
       )}
     </Touchable>
   );

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Comment, Group } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Text, TwoPane, useIsWide } from '@/components/ui';
+import { Box, Text, TwoPane, useIsWide } from '@/components/ui';
 import { useAccount } from '@/data';
 import { writeAt } from '@/features/comments';
 import { attempt } from '@/features/errors';
@@ -48,9 +47,9 @@ export function QuestionPanes({ chosen, any, children }: Props): ReactNode {
   const detail = chosen ? (
     <OpenedPost inPane key={chosen.commentId} {...chosen} />
   ) : (
-    <View className="flex-1 items-center justify-center bg-page">
+    <Box className="flex-1 items-center justify-center bg-page">
       {any && <Text tone="muted">{t('questions.choose')}</Text>}
-    </View>
+    </Box>
   );
   return <TwoPane list={children} detail={detail} listWidth={440} />;
 }

@@ -1,9 +1,8 @@
 import { nameOf, type Group } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Sheet } from '@/components/sheets';
-import { Avatar, Button, Row, SectionTitle } from '@/components/ui';
+import { Avatar, Box, Button, Row, SectionTitle } from '@/components/ui';
 import { useLocal } from '@/data';
 import { describeMember, useMembers } from '@/features/groups';
 import { postReaders } from './useAttention';
@@ -19,7 +18,7 @@ export function SeenBy({ group, postId }: { group: Group; postId: string }): Rea
   const summary = t('readers.summary', { seen: readers.seen.length, total });
   const list = (which: keyof typeof readers): ReactNode =>
     readers[which].length > 0 && (
-      <View>
+      <Box>
         <SectionTitle title={t(`readers.${which}`, { count: readers[which].length })} />
         {active
           .filter(({ userId }) => readers[which].includes(userId))
@@ -31,7 +30,7 @@ export function SeenBy({ group, postId }: { group: Group; postId: string }): Rea
               leading={<Avatar name={nameOf(member)} size={32} />}
             />
           ))}
-      </View>
+      </Box>
     );
 
   return (

@@ -2,8 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { Group } from '@textbook/contract';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Chip, RoundIcon, Tag, Text, Touchable } from '@/components/ui';
+import { Box, Chip, RoundIcon, Tag, Text, Touchable } from '@/components/ui';
 import { useAccount, useAccountState, useAllLocal, useLocal, useRecordsByKey } from '@/data';
 import { forgetIfPosted, postDrafts } from '@/features/composer';
 import { selectNews } from './news';
@@ -26,7 +25,7 @@ export function TeacherBar({ group }: { group: Group }): ReactNode {
   const scheduled = useAccountState((state) => selectFeed(state, groupId).scheduled.length);
 
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       {!group.archived && <ComposerCard draftKey={groupId} label={t('write')} />}
       {!group.archived &&
         otherDraftKeys.map((key) => (
@@ -36,7 +35,7 @@ export function TeacherBar({ group }: { group: Group }): ReactNode {
             label={t(materials[key] ? 'bookDraft' : 'reusedDraft')}
           />
         ))}
-      <View className="flex-row flex-wrap gap-x-2">
+      <Box className="flex-row flex-wrap gap-x-2">
         <Chip
           icon="stats-chart-outline"
           label={t('groups:grades')}
@@ -64,8 +63,8 @@ export function TeacherBar({ group }: { group: Group }): ReactNode {
             onPress={() => navigate('ScheduledPosts', { groupId })}
           />
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

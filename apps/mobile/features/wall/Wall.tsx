@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Group } from '@textbook/contract';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { ScreenProps } from '@/components/navigation';
-import { Button, EmptyState, List, Notice, RowGroup, Screen } from '@/components/ui';
+import { Box, Button, EmptyState, List, Notice, RowGroup, Screen } from '@/components/ui';
 import { useAccount, useAccountState } from '@/data';
 import { NewMembers } from '@/features/activity';
 import { StrandedComments, UnsentNotice } from '@/features/comments';
@@ -89,13 +88,13 @@ export function Wall({ group, onBack }: { group: Group; onBack?: null }): ReactN
   );
 }
 
-function WallHeader({ group }: { group: Group }): ReactNode {
+const WallHeader = memo(function WallHeader({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation(['wall', 'errors']);
   const { teaches } = group;
   const members = useMembers(group.id).active;
   const { pinned, published } = useAccountState((state) => selectFeed(state, group.id));
   return (
-    <View className="gap-3 pb-3">
+    <Box className="gap-3 pb-3">
       {group.archived && <Notice tone="muted" icon="archive" message={t('archived')} />}
       {group.muted && <Notice tone="caution" icon="volume-mute" message={t('errors:api.muted')} />}
       {teaches ? (
@@ -113,9 +112,9 @@ function WallHeader({ group }: { group: Group }): ReactNode {
       <UnsentNotice groupId={group.id} />
       <StrandedComments groupId={group.id} />
       <PinnedStrip posts={pinned} />
-    </View>
+    </Box>
   );
-}
+});
 
 function EmptyWall({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation('wall');

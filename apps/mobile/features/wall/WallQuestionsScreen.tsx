@@ -1,9 +1,8 @@
 import type { Group } from '@textbook/contract';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { ScreenProps } from '@/components/navigation';
-import { EmptyState, List, Screen, Segmented } from '@/components/ui';
+import { Box, EmptyState, List, Screen, Segmented } from '@/components/ui';
 import { useAccount, useAccountState } from '@/data';
 import { selectQuestions } from '@/features/comments';
 import { WithGroup } from '@/features/groups';
@@ -43,14 +42,14 @@ function WallQuestions({ group }: { group: Group }): ReactNode {
           keyExtractor={({ question }) => question.id}
           onRefresh={catchUp}
           ListHeaderComponent={
-            <View className="pb-3">
+            <Box className="pb-3">
               <Segmented
                 label={t('questions.order')}
                 options={filters.map((value) => ({ value, label: t(`questions.filter.${value}`) }))}
                 value={filter}
                 onChange={setFilter}
               />
-            </View>
+            </Box>
           }
           renderItem={({ item }) => (
             <QuestionCard

@@ -68,8 +68,10 @@ export const selectNews = createSelector(
     for (const { group } of replies) of(group.id).replies++;
 
     const counted = new Set([...questions, ...replies.map(({ comments }) => comments[0])]);
-    for (const { group, unread } of discussions.values()) {
-      for (const comment of unread) if (!counted.has(comment)) of(group.id).comments++;
+    const countedOn = new Set([...counted].map(({ postId }) => postId));
+    for (const { group, postId, unread } of discussions.values()) {
+      const others = countedOn.has(postId) ? unread.filter((one) => !counted.has(one)) : unread;
+      if (others.length > 0) of(group.id).comments += others.length;
     }
     return all as Readonly<Record<string, News>>;
   },

@@ -1,6 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import type { Group, Post, Reply } from '@textbook/contract';
-import { useEffect, useEffectEvent } from 'react';
+import { useCallback } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { defineLocal, selectByKey, useAccount } from '@/data';
 import { useInForeground } from '@/platform/useInForeground';
 import { selectIsUnread } from './selectors';
@@ -17,11 +18,11 @@ export const postReaders = defineLocal<Reply<'getPostReaders'>>('postReaders', {
 export function useAttention(group: Group, posts: Post[], onRead?: (ids: string[]) => void): void {
   const account = useAccount();
   const { teaches } = group;
-  const [focused, inForeground] = [useIsFocused(), useInForeground()];
+  const inForeground = useInForeground();
   const published = posts.filter((post) => post.scheduledFor === null);
-  const inView = focused && inForeground ? published.map(({ id }) => id).join() : '';
+  const inView = inForeground ? published.map(({ id }) => id).join() : '';
 
-  const markSeen = useEffectEvent(() => {
+  const markSeen = useLatestCallback(() => {
     const state = account.store.getState();
     const views = selectByKey(state, 'postViews');
     const unseen = published.filter(({ id }) => !views[id]);
@@ -31,7 +32,7 @@ export function useAttention(group: Group, posts: Post[], onRead?: (ids: string[
     account.save('postViews', ...unseen.map(({ id }) => ({ id }))).catch(() => undefined);
   });
 
-  const askForReaders = useEffectEvent(() => {
+  const askForReaders = useLatestCallback(() => {
     for (const { id } of published) {
       account
         .call('getPostReaders', { params: { id } })
@@ -41,11 +42,14 @@ export function useAttention(group: Group, posts: Post[], onRead?: (ids: string[
     }
   });
 
-  useEffect(() => {
-    if (inView === '') return;
-    if (!teaches) return markSeen();
-    askForReaders();
-    const timer = setInterval(() => askForReaders(), READERS_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [inView, teaches]);
+  // `useIsFocused` would render the whole wall again as another screen opens over it.
+  useFocusEffect(
+    useCallback(() => {
+      if (inView === '') return;
+      if (!teaches) return markSeen();
+      askForReaders();
+      const timer = setInterval(askForReaders, READERS_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }, [inView, teaches, markSeen, askForReaders]),
+  );
 }

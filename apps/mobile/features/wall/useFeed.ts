@@ -14,6 +14,8 @@ const NEAR_TOP = 40;
 /** A post is in view once it is whole on screen, or fills a quarter of it, for a moment. */
 const viewabilityConfig = { viewAreaCoveragePercentThreshold: 25, minimumViewTime: 300 };
 
+const NO_IDS: string[] = [];
+
 interface FeedState {
   listProps: Omit<ComponentProps<typeof List<Post>>, 'renderItem'>;
   /** Posts that were unread when they came into view on this visit. */
@@ -36,8 +38,8 @@ export function useFeed(group: Group): FeedState {
 
   // The list reports positions, and says nothing when another post moves into one.
   const [inView, setInView] = useState<number[]>([]);
-  const [justRead, setJustRead] = useState<string[]>([]);
-  useFocusEffect(useCallback(() => () => setJustRead([]), []));
+  const [justRead, setJustRead] = useState(NO_IDS);
+  useFocusEffect(useCallback(() => () => setJustRead(NO_IDS), []));
   useAttention(
     group,
     inView.flatMap((index) => data[index] ?? []),

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { DateField, Pair, Row, RowGroup, Segmented, Switch } from '@/components/ui';
+import { Box, DateField, Pair, Row, RowGroup, Segmented, Switch } from '@/components/ui';
 import { Select } from '@/components/ui/Select';
 import { useRecords } from '@/data';
 import { useRoster } from '../useGradebook';
@@ -34,7 +33,7 @@ export function ChoicesForm({ groupId, classCount, choices, onChange }: Props): 
   );
 
   return (
-    <View className="gap-4">
+    <Box className="gap-4">
       <Segmented
         label={t('export.content')}
         hideLabel
@@ -113,7 +112,7 @@ export function ChoicesForm({ groupId, classCount, choices, onChange }: Props): 
           }
         />
         {byDate && (
-          <View className="py-3">
+          <Box className="py-3">
             <Pair>
               <DateField
                 label={t('export.from')}
@@ -127,7 +126,7 @@ export function ChoicesForm({ groupId, classCount, choices, onChange }: Props): 
                 onChange={(value) => onChange({ to: value })}
               />
             </Pair>
-          </View>
+          </Box>
         )}
       </RowGroup>
       <Segmented
@@ -139,6 +138,6 @@ export function ChoicesForm({ groupId, classCount, choices, onChange }: Props): 
         value={choices.paper}
         onChange={(paper) => onChange({ paper })}
       />
-    </View>
+    </Box>
   );
 }

@@ -1,9 +1,8 @@
 import { missingFrom } from '@textbook/gradebook';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Routes } from '@/components/navigation';
-import { Button, EmptyState, Screen, SectionTitle, toast, useIsWide } from '@/components/ui';
+import { Box, Button, EmptyState, Screen, SectionTitle, toast, useIsWide } from '@/components/ui';
 import { useRecords } from '@/data';
 import { useRequest } from '@/features/errors';
 import { dayOf } from '@/locales/formats';
@@ -91,20 +90,20 @@ export const ExportScreen = forGroup<Routes['GradeExport']>(function Export({ gr
       }
     >
       <Caveats classes={classes} />
-      <View className={wide ? 'flex-row gap-8' : 'gap-4'}>
-        <View className={wide ? 'w-[380px]' : undefined}>
+      <Box className={wide ? 'flex-row gap-8' : 'gap-4'}>
+        <Box className={wide ? 'w-[380px]' : undefined}>
           <ChoicesForm
             groupId={group.id}
             classCount={groups.length}
             choices={choices}
             onChange={(change) => setChoices({ ...choices, ...change })}
           />
-        </View>
-        <View className={wide ? 'flex-1 gap-3' : 'gap-3'}>
+        </Box>
+        <Box className={wide ? 'flex-1 gap-3' : 'gap-3'}>
           <SectionTitle title={t('export.preview')} />
           {missing ? nothing : <Preview {...job} />}
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Screen>
   );
 });

@@ -1,8 +1,8 @@
 import { layOut, type Block, type TableBlock } from '@textbook/gradebook';
 import { Fragment, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { Card, classes, RoundIcon, Text, useTextScale } from '@/components/ui';
+import { ScrollView } from 'react-native';
+import { Box, Card, classes, RoundIcon, Text, useTextScale } from '@/components/ui';
 import { FORMAT_ICONS } from './FormatTiles';
 import { fileNameOf, type ExportJob } from './handOver';
 
@@ -35,7 +35,7 @@ function TableExcerpt({ columns, rows, notes, total }: TableBlock): ReactNode {
   );
   const noteWidth = widths.reduce((sum, width) => sum + width, 0);
   const row = (cells: string[], key: number | string, shaded = false): ReactNode => (
-    <View
+    <Box
       key={key}
       role="row"
       className={classes(
@@ -55,12 +55,12 @@ function TableExcerpt({ columns, rows, notes, total }: TableBlock): ReactNode {
           {cells[index]}
         </Text>
       ))}
-    </View>
+    </Box>
   );
   return (
-    <View className="gap-1">
+    <Box className="gap-1">
       <ScrollView horizontal tabIndex={0} contentContainerClassName="grow pt-1">
-        <View role="table" className="grow">
+        <Box role="table" className="grow">
           {row(
             columns.map(({ heading }) => heading),
             'header',
@@ -70,7 +70,7 @@ function TableExcerpt({ columns, rows, notes, total }: TableBlock): ReactNode {
             <Fragment key={index}>
               {row(cells, index)}
               {notes?.[index] ? (
-                <View role="row" className="border-b border-hairline">
+                <Box role="row" className="border-b border-hairline">
                   <Text
                     role="cell"
                     variant="caption"
@@ -80,19 +80,19 @@ function TableExcerpt({ columns, rows, notes, total }: TableBlock): ReactNode {
                   >
                     {notes[index]}
                   </Text>
-                </View>
+                </Box>
               ) : null}
             </Fragment>
           ))}
           {total && row(total, 'total', true)}
-        </View>
+        </Box>
       </ScrollView>
       {rows.length > ROWS_SHOWN && (
         <Text variant="caption" tone="muted">
           {t('export.moreRows', { count: rows.length - ROWS_SHOWN })}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -102,40 +102,40 @@ function Body({ block }: { block: Block }): ReactNode {
       return <TableExcerpt {...block} />;
     case 'tiles':
       return (
-        <View className="flex-row flex-wrap gap-2 pt-1">
+        <Box className="flex-row flex-wrap gap-2 pt-1">
           {block.tiles.map(({ label, value }) => (
-            <View key={label} className="grow basis-20 justify-between rounded-xl bg-field p-2.5">
+            <Box key={label} className="grow basis-20 justify-between rounded-xl bg-field p-2.5">
               <Text variant="caption">{label}</Text>
               <Text variant="heading">{value}</Text>
-            </View>
+            </Box>
           ))}
-        </View>
+        </Box>
       );
     case 'chart':
       return (
-        <View
+        <Box
           role="img"
           aria-label={block.description}
           className="h-16 flex-row items-end border-b border-hairline"
         >
           {block.bars.map(({ percent }, index) => (
-            <View key={index} className="flex-1 items-center" style={{ height: `${percent}%` }}>
-              <View className="w-3/5 max-w-8 flex-1 rounded-t-sm bg-accent" />
-            </View>
+            <Box key={index} className="flex-1 items-center" style={{ height: `${percent}%` }}>
+              <Box className="w-3/5 max-w-8 flex-1 rounded-t-sm bg-accent" />
+            </Box>
           ))}
-        </View>
+        </Box>
       );
     case 'signatures':
       return (
-        <View className="flex-row gap-2 pt-6">
+        <Box className="flex-row gap-2 pt-6">
           {block.captions.map((caption) => (
-            <View key={caption} className="flex-1 border-t border-muted pt-1">
+            <Box key={caption} className="flex-1 border-t border-muted pt-1">
               <Text variant="caption" tone="muted">
                 {caption}
               </Text>
-            </View>
+            </Box>
           ))}
-        </View>
+        </Box>
       );
   }
 }
@@ -167,26 +167,26 @@ export function Preview(job: ExportJob): ReactNode {
 
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
+      <Box className="flex-row items-center gap-3">
         <RoundIcon name={FORMAT_ICONS[format]} tone="onAccent" />
         <Text variant="label" className="flex-1">
           {fileNameOf(job)}
         </Text>
-      </View>
+      </Box>
       {topLine ? (
         <Text variant="caption" tone="muted">
           {topLine}
         </Text>
       ) : null}
       {blocks.map((block, index) => (
-        <View key={index} className="gap-1">
+        <Box key={index} className="gap-1">
           {block.lines.map(({ style, text }) => (
             <Text key={style} {...LINE_STYLES[style]}>
               {text}
             </Text>
           ))}
           <Body block={block} />
-        </View>
+        </Box>
       ))}
     </Card>
   );

@@ -1,7 +1,6 @@
 import type { Percent } from '@textbook/gradebook';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Card, Text } from '@/components/ui';
+import { Box, Card, Text } from '@/components/ui';
 import { PercentRing } from './PercentRing';
 
 interface Props {
@@ -16,7 +15,7 @@ export function AverageCard({ title, percent, details, ringSize = 104 }: Props):
   return (
     <Card className="flex-row items-center">
       <PercentRing percent={percent} label={title} size={ringSize} />
-      <View className="flex-1 gap-0.5 pl-2">
+      <Box className="flex-1 gap-0.5 pl-2">
         <Text variant="heading">{title}</Text>
         {details.map((detail, index) => (
           <Text
@@ -27,7 +26,7 @@ export function AverageCard({ title, percent, details, ringSize = 104 }: Props):
             {detail}
           </Text>
         ))}
-      </View>
+      </Box>
     </Card>
   );
 }

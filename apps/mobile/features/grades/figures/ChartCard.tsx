@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View, type TextStyle } from 'react-native';
-import { Card, Text } from '@/components/ui';
+import { Box, Card, Text } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
 import { fonts } from '@/contexts/tokens';
 
@@ -18,14 +18,14 @@ export function ChartCard({ title, hint, description, height, children }: Props)
   const [width, setWidth] = useState(0);
   return (
     <Card>
-      <View>
+      <Box>
         <Text role="heading" aria-level={2} variant="heading">
           {title}
         </Text>
         <Text variant="caption" tone="muted">
           {hint}
         </Text>
-      </View>
+      </Box>
       <View
         accessible
         role="img"
@@ -33,10 +33,10 @@ export function ChartCard({ title, hint, description, height, children }: Props)
         style={{ minHeight: height }}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       >
-        <View aria-hidden className="pointer-events-none">
+        <Box aria-hidden className="pointer-events-none">
           {width > 0 &&
             children(width, { color: colors.muted, fontFamily: fonts.sans, fontSize: 12 })}
-        </View>
+        </Box>
       </View>
     </Card>
   );

@@ -1,8 +1,7 @@
 import type { ImportPreview } from '@textbook/gradebook';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { EmptyState, List, Row, SectionTitle } from '@/components/ui';
+import { Box, EmptyState, List, Row, SectionTitle } from '@/components/ui';
 import { useWording } from './wording';
 
 const SECTIONS = ['replaces', 'refused', 'adds'] as const;
@@ -52,9 +51,9 @@ export function ChangeList({ preview: { rows, columns } }: { preview: ImportPrev
         'count' in item ? (
           <SectionTitle title={t(`changes.${item.section}`, { count: item.count })} />
         ) : (
-          <View className="rounded-xl bg-card px-4">
+          <Box className="rounded-xl bg-card px-4">
             <Row label={item.label} detail={item.detail} />
-          </View>
+          </Box>
         )
       }
       ListEmptyComponent={

@@ -2,8 +2,7 @@ import { assessmentDetails, maxLength } from '@textbook/contract';
 import { parseScore, type Notation, type Proposal } from '@textbook/gradebook';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { TextField, useTextScale } from '@/components/ui';
+import { Box, TextField, useTextScale } from '@/components/ui';
 import { dayOf } from '@/locales/formats';
 import { newId } from '@/platform/ids';
 import type { NewAssessment } from './useImport';
@@ -46,8 +45,8 @@ export function NewAssessmentFields({ value, onChange, wrong, name }: Props): Re
     'aria-label': name ? `${label}: ${name}` : label,
   });
   return (
-    <View className="flex-row flex-wrap gap-2">
-      <View style={{ flexBasis: 140 * textScale, flexGrow: 3 }}>
+    <Box className="flex-row flex-wrap gap-2">
+      <Box style={{ flexBasis: 140 * textScale, flexGrow: 3 }}>
         <TextField
           {...labelled(t('grades:assessment.title'))}
           limit={maxLength.assessmentTitle}
@@ -55,8 +54,8 @@ export function NewAssessmentFields({ value, onChange, wrong, name }: Props): Re
           error={wrong === 'title' ? t('create.needsTitle') : undefined}
           onChange={(title) => onChange({ ...value, title })}
         />
-      </View>
-      <View style={{ flexBasis: 84 * textScale, flexGrow: 1 }}>
+      </Box>
+      <Box style={{ flexBasis: 84 * textScale, flexGrow: 1 }}>
         <TextField
           {...labelled(t('create.outOf'))}
           inputMode="decimal"
@@ -64,7 +63,7 @@ export function NewAssessmentFields({ value, onChange, wrong, name }: Props): Re
           error={wrong === 'maxScore' ? t('create.needsMaximum') : undefined}
           onChange={(maxScore) => onChange({ ...value, maxScore })}
         />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

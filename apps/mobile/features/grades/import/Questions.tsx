@@ -1,8 +1,7 @@
 import { likelyMatches, matchesByOrder } from '@textbook/gradebook';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Notice } from '@/components/ui';
+import { Box, Notice } from '@/components/ui';
 import type { Import } from './useImport';
 import { useWording } from './wording';
 
@@ -42,7 +41,7 @@ export function Questions({ state, onOpen }: Props): ReactNode {
   const [first] = unmatched;
 
   return (
-    <View className="gap-2 pb-2">
+    <Box className="gap-2 pb-2">
       {missing.length > 0 && (
         <Notice
           message={t('ask.missing', { count: missing.length })}
@@ -85,6 +84,6 @@ export function Questions({ state, onOpen }: Props): ReactNode {
           }
         />
       )}
-    </View>
+    </Box>
   );
 }

@@ -2,7 +2,7 @@ import type { CellOutcome, ImportPreview, PreviewRow } from '@textbook/gradebook
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
-import { classes, Column, GUTTER, Icon, Text, Touchable, useTextScale } from '@/components/ui';
+import { Box, classes, Column, GUTTER, Icon, Text, Touchable, useTextScale } from '@/components/ui';
 import { ColumnPager } from '../table/ColumnPager';
 import { useColumnWindow } from '../table/columnWindow';
 import { useSidewaysWheel } from '../table/useScrolling';
@@ -29,8 +29,8 @@ function Cell({
     typeof score === 'number' && !status && parseFloat(text.replace(',', '.')) !== score;
   const washes = { adds: 'bg-success/15', replaces: 'bg-caution/15', none: '' };
   return (
-    <View className="py-0.5 pl-1" style={{ width }}>
-      <View
+    <Box className="py-0.5 pl-1" style={{ width }}>
+      <Box
         className={classes(
           'flex-1 justify-center rounded-lg px-2 py-1',
           isWrong ? 'bg-danger/15' : placed && washes[placed.effect],
@@ -52,8 +52,8 @@ function Cell({
         {outcome && 'problem' in outcome && (
           <Text variant="caption">{wording.problem(outcome)}</Text>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -145,7 +145,7 @@ export function SheetTable({
         {shown.map(({ column, index, width }) => {
           const isUsed = column.use.kind !== 'ignored';
           return (
-            <View key={index} className="pl-1" style={{ width }}>
+            <Box key={index} className="pl-1" style={{ width }}>
               <Touchable
                 aria-label={`${t('columnTitle', { column: wording.column(column, index) })}: ${wording.use(column)}`}
                 className={classes(
@@ -154,7 +154,7 @@ export function SheetTable({
                 )}
                 onPress={() => onColumn(index)}
               >
-                <View className="flex-row items-center gap-1">
+                <Box className="flex-row items-center gap-1">
                   <Text
                     variant="caption"
                     tone="muted"
@@ -164,7 +164,7 @@ export function SheetTable({
                     {wording.column(column, index)}
                   </Text>
                   <Icon name="chevron-down" size={14} tone="muted" />
-                </View>
+                </Box>
                 <Text
                   variant="label"
                   weight={isUsed ? 'semibold' : 'regular'}
@@ -174,7 +174,7 @@ export function SheetTable({
                   {wording.use(column)}
                 </Text>
               </Touchable>
-            </View>
+            </Box>
           );
         })}
       </View>

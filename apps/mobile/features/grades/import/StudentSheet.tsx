@@ -1,9 +1,8 @@
 import { fold, type RosterEntry } from '@textbook/gradebook';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Sheet } from '@/components/sheets';
-import { Button, Icon, Notice, Row, SearchField, Text } from '@/components/ui';
+import { Box, Button, Icon, Notice, Row, SearchField, Text } from '@/components/ui';
 import type { Import } from './useImport';
 
 /** The rest of a larger class is found by searching. */
@@ -44,7 +43,7 @@ export function StudentSheet({ state, index, onClose }: Props): ReactNode {
       onClose={onClose}
     >
       <Notice tone="caution" message={row.doubt && t(`rowDoubt.${row.doubt}`)} />
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         <Button
           compact
           variant="secondary"
@@ -64,11 +63,11 @@ export function StudentSheet({ state, index, onClose }: Props): ReactNode {
             }}
           />
         )}
-      </View>
+      </Box>
       {table.rows.length > MAX_WITHOUT_SEARCH && (
         <SearchField label={t('row.search')} value={query} onChange={setQuery} />
       )}
-      <View>
+      <Box>
         {found.slice(0, MAX_LISTED).map(({ student, name }) => {
           const taken = rowOf.get(student.id);
           return (
@@ -89,7 +88,7 @@ export function StudentSheet({ state, index, onClose }: Props): ReactNode {
             </Row>
           );
         })}
-      </View>
+      </Box>
       {found.length > MAX_LISTED && (
         <Text tone="muted">{t('row.more', { count: found.length - MAX_LISTED })}</Text>
       )}

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Icon, IconButton, Text, toast } from '@/components/ui';
+import { Box, Button, Icon, IconButton, Text, toast } from '@/components/ui';
 import { useAccount, useLocal } from '@/data';
 import { attempt } from '@/features/errors';
 import { lastImports, undoImport } from './importing';
@@ -22,7 +21,7 @@ export function UndoImport({ groupId }: { groupId: string }): ReactNode {
 
   const count = last.changes.length;
   return (
-    <View role="status" className="flex-row items-center gap-2 rounded-xl bg-success/15 pl-3">
+    <Box role="status" className="flex-row items-center gap-2 rounded-xl bg-success/15 pl-3">
       <Icon name="checkmark-circle" size={20} tone="success" />
       <Text variant="label" weight="regular" className="flex-1 py-2">
         {count > 0 ? t('imported', { count }) : t('added', { count: last.createdIds.length })}
@@ -41,6 +40,6 @@ export function UndoImport({ groupId }: { groupId: string }): ReactNode {
         label={t('common:dismiss')}
         onPress={() => account.local.set(lastImports, groupId, undefined)}
       />
-    </View>
+    </Box>
   );
 }

@@ -1,9 +1,9 @@
 import { buildTable, exportOffice, type GradeTable } from '@textbook/gradebook';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { confirm } from '@/components/modals';
 import {
+  Box,
   Button,
   Card,
   EmptyState,
@@ -104,7 +104,7 @@ function SheetCard({ sheet }: { sheet: MarkSheet }): ReactNode {
 
   return (
     <Card>
-      <View>
+      <Box>
         <Text variant="heading">{assessment.title}</Text>
         <Text variant="caption" tone="muted">
           {[
@@ -113,22 +113,22 @@ function SheetCard({ sheet }: { sheet: MarkSheet }): ReactNode {
             t('outOf', { max: formats.number(assessment.maxScore) }),
           ].join(' · ')}
         </Text>
-      </View>
+      </Box>
       {table.rows.map(({ student, name, grades: [grade] }) => (
-        <View key={student.id} className="flex-row gap-3">
-          <View className="flex-1">
+        <Box key={student.id} className="flex-row gap-3">
+          <Box className="flex-1">
             <Text>{name || t('formerStudent')}</Text>
             {grade?.comment ? (
               <Text variant="caption" tone="muted">
                 {grade.comment}
               </Text>
             ) : null}
-          </View>
+          </Box>
           <Text weight="semibold">{notation.mark(grade) || t('notMarked')}</Text>
-        </View>
+        </Box>
       ))}
       <Notice tone="muted" message={obstacle && t(`lost.${obstacle}`)} />
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         {!obstacle && (
           <Button
             compact
@@ -150,7 +150,7 @@ function SheetCard({ sheet }: { sheet: MarkSheet }): ReactNode {
           label={t('common:discard.confirm')}
           onPress={discard}
         />
-      </View>
+      </Box>
     </Card>
   );
 }

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { countExpected, type Column } from '@textbook/gradebook';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { EmptyState, List, ListCard, Text, useFormats } from '@/components/ui';
+import { Box, EmptyState, List, ListCard, Text, useFormats } from '@/components/ui';
 import { useAccountState } from '@/data';
 import { AverageCard } from '../figures/AverageCard';
 import { PercentRing } from '../figures/PercentRing';
@@ -62,7 +61,7 @@ export function AssessmentList({ group, table, onRefresh }: ViewProps): ReactNod
   const { t } = useTranslation('grades');
   const { columns, rows, average } = table;
   const summary = (
-    <View className="gap-3 pb-3">
+    <Box className="gap-3 pb-3">
       {columns.length > 0 && (
         <AverageCard
           title={t('classAverage')}
@@ -74,7 +73,7 @@ export function AssessmentList({ group, table, onRefresh }: ViewProps): ReactNod
         />
       )}
       <GradingRow group={group} table={table} />
-    </View>
+    </Box>
   );
   return (
     <List

@@ -1,9 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import type { Routes } from '@/components/navigation';
-import { Button, Column, Screen, Segmented, useIsWide, type HeaderAction } from '@/components/ui';
+import {
+  Box,
+  Button,
+  Column,
+  Screen,
+  Segmented,
+  useIsWide,
+  type HeaderAction,
+} from '@/components/ui';
 import { useAccount } from '@/data';
 import { attempt } from '@/features/errors';
 import { ArchivedNotice } from '../ArchivedNotice';
@@ -15,7 +23,12 @@ import { useGradeTable } from '../useGradebook';
 import { AssessmentList } from './AssessmentList';
 import { StudentList } from './StudentList';
 
-const views = { assessments: AssessmentList, students: StudentList, overview: ClassTable };
+/** The screen renders again whenever another opens over it, which leaves these as they are. */
+const views = {
+  assessments: memo(AssessmentList),
+  students: memo(StudentList),
+  overview: memo(ClassTable),
+};
 const viewNames = Object.keys(views) as (keyof typeof views)[];
 
 export const GradesScreen = forGroup<Routes['Grades']>(function Grades({ group, groupId }) {
@@ -25,6 +38,7 @@ export const GradesScreen = forGroup<Routes['Grades']>(function Grades({ group, 
   const table = useGradeTable(group);
   const [view, setView] = useState<keyof typeof views>('assessments');
   const Content = views[view];
+  const refresh = useCallback(() => attempt(account.catchUp()), [account]);
   const { width, fontScale } = useWindowDimensions();
   // Two buttons, one above the other, would leave little of the list.
   const isCramped = !group.archived && width / fontScale < 375;
@@ -61,10 +75,10 @@ export const GradesScreen = forGroup<Routes['Grades']>(function Grades({ group, 
       scroll={false}
       footer={
         !isSpreadsheet && (
-          <View className="flex-row flex-wrap gap-2">
+          <Box className="flex-row flex-wrap gap-2">
             {!isCramped && <Button variant="secondary" className="grow" {...exporting} />}
             {!group.archived && <Button className="grow" {...adding} />}
-          </View>
+          </Box>
         )
       }
     >
@@ -81,7 +95,7 @@ export const GradesScreen = forGroup<Routes['Grades']>(function Grades({ group, 
           onChange={setView}
         />
       </Column>
-      <Content group={group} table={table} onRefresh={() => attempt(account.catchUp())} />
+      <Content group={group} table={table} onRefresh={refresh} />
     </Screen>
   );
 });

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { countExpected, nameOf } from '@textbook/gradebook';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { List, ListCard, Row, RowGroup, Segmented, Text, useFormats } from '@/components/ui';
+import { Box, List, ListCard, Row, RowGroup, Segmented, Text, useFormats } from '@/components/ui';
 import { useAccount } from '@/data';
 import { attempt } from '@/features/errors';
 import { PercentRing } from '../figures/PercentRing';
@@ -32,13 +31,13 @@ export function StudentList({ group, table, onRefresh }: ViewProps): ReactNode {
     />
   );
   const leavers = (
-    <View className="pt-3">
+    <Box className="pt-3">
       <RowGroup title={t('removed')}>
         {removed.map(({ student, name }) => (
           <Row key={student.id} label={name} onPress={() => open(student.id)} />
         ))}
       </RowGroup>
-    </View>
+    </Box>
   );
   return (
     <List

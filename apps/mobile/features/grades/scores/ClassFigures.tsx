@@ -2,8 +2,7 @@ import type { Assessment } from '@textbook/contract';
 import { countExpected, percentOf, statisticsOf, type RosterEntry } from '@textbook/gradebook';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card, Notice, Text, useFormats } from '@/components/ui';
+import { Box, Card, Notice, Text, useFormats } from '@/components/ui';
 import { useRecordsByKey } from '@/data';
 import { AverageCard } from '../figures/AverageCard';
 import { DistributionChart } from '../figures/DistributionChart';
@@ -27,7 +26,7 @@ export function ClassFigures({ assessment, roster, inFull }: Props): ReactNode {
   const total = countExpected(roster.map(({ student }) => grades[student.id]));
 
   return (
-    <View className="gap-3">
+    <Box className="gap-3">
       <AverageCard
         title={t('classAverage')}
         percent={average}
@@ -39,17 +38,17 @@ export function ClassFigures({ assessment, roster, inFull }: Props): ReactNode {
         <>
           <Card className="flex-row flex-wrap">
             {(['lowest', 'median', 'highest'] as const).map((measure) => (
-              <View key={measure} accessible className="grow items-center">
+              <Box key={measure} accessible className="grow items-center">
                 <Text variant="caption" tone="muted">
                   {t(`scores.${measure}`)}
                 </Text>
                 <Text variant="heading">{formats.percent(measures[measure] ?? 0)}</Text>
-              </View>
+              </Box>
             ))}
           </Card>
           <DistributionChart percents={percents} />
         </>
       )}
-    </View>
+    </Box>
   );
 }

@@ -2,8 +2,8 @@ import type { Assessment } from '@textbook/contract';
 import { nameOf, type RosterEntry } from '@textbook/gradebook';
 import { memo, useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View, type TextInput } from 'react-native';
-import { classes, IconButton, Text, TextField, useTextScale } from '@/components/ui';
+import { Platform, type TextInput } from 'react-native';
+import { Box, classes, IconButton, Text, TextField, useTextScale } from '@/components/ui';
 import { haptics } from '@/platform/haptics';
 import { Namesake } from '../Namesake';
 import { MarkButton } from './MarkButton';
@@ -45,22 +45,22 @@ export const ScoreRow = memo(function ScoreRow({
   const isWrong = field.problem !== undefined || field.refused !== undefined;
 
   return (
-    <View
+    <Box
       className={classes(
         'gap-1 rounded-2xl border-2 bg-card py-2 pl-3.5 pr-1',
         isWrong ? 'border-danger-ink' : 'border-transparent',
       )}
     >
-      <View className="flex-row flex-wrap items-center justify-end gap-1">
-        <View className="shrink grow" style={{ flexBasis: MIN_NAME_WIDTH * textScale }}>
+      <Box className="flex-row flex-wrap items-center justify-end gap-1">
+        <Box className="shrink grow" style={{ flexBasis: MIN_NAME_WIDTH * textScale }}>
           <Text weight="semibold" className="text-left">
             {nameOf(student)}
           </Text>
           <Namesake {...entry} />
           <ScoreStatus field={field} maxScore={assessment.maxScore} />
-        </View>
-        <View className="flex-row items-center">
-          <View style={{ width: FIELD_WIDTH * Math.min(textScale, 1.5) }}>
+        </Box>
+        <Box className="flex-row items-center">
+          <Box style={{ width: FIELD_WIDTH * Math.min(textScale, 1.5) }}>
             <TextField
               ref={attach}
               label={t('scores.of', { name })}
@@ -89,7 +89,7 @@ export const ScoreRow = memo(function ScoreRow({
               onFocus={({ target }) => (target as { select?: () => void }).select?.()}
               style={{ textAlign: 'center', paddingHorizontal: 4 }}
             />
-          </View>
+          </Box>
           <MarkButton assessment={assessment} entry={entry} mark={field.mark} disabled={readOnly} />
           <IconButton
             variant="plain"
@@ -99,8 +99,8 @@ export const ScoreRow = memo(function ScoreRow({
             disabled={readOnly}
             onPress={() => onComment(entry)}
           />
-        </View>
-      </View>
+        </Box>
+      </Box>
       {field.comment ? (
         <Text
           variant="caption"
@@ -111,6 +111,6 @@ export const ScoreRow = memo(function ScoreRow({
           {field.comment}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 });

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Icon, Text, useFormats } from '@/components/ui';
+import { Box, Button, Icon, Text, useFormats } from '@/components/ui';
 import { ApiError, useAccount } from '@/data';
 import { attempt, describeError } from '@/features/errors';
 import { MarkTags } from '../figures/MarkTags';
@@ -49,7 +48,7 @@ export function ScoreStatus({
     return (
       <>
         <Fault message={t('scores.refused', { reason })} />
-        <View className="-ml-3.5 flex-row flex-wrap">
+        <Box className="-ml-3.5 flex-row flex-wrap">
           <Button
             compact
             variant="plain"
@@ -62,12 +61,12 @@ export function ScoreStatus({
             label={t('common:discard.confirm')}
             onPress={() => attempt(outbox.discard(refused.id))}
           />
-        </View>
+        </Box>
       </>
     );
   }
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+    <Box className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
       {!mark.status && (
         <Text
           variant="caption"
@@ -79,13 +78,13 @@ export function ScoreStatus({
       )}
       <MarkTags mark={mark} />
       {status && (
-        <View className="shrink flex-row items-center gap-1">
+        <Box className="shrink flex-row items-center gap-1">
           <Icon name={ICONS[status]} size={14} tone="muted" />
           <Text variant="caption" tone="muted" className="shrink">
             {t(`scores.${status}`)}
           </Text>
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }

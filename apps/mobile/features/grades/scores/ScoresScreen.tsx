@@ -3,10 +3,10 @@ import type { Assessment } from '@textbook/contract';
 import type { RosterEntry } from '@textbook/gradebook';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { confirm, showMenu } from '@/components/modals';
 import { useGoBack } from '@/components/navigation';
 import {
+  Box,
   List,
   Screen,
   Segmented,
@@ -98,7 +98,7 @@ export const ScoresScreen = forAssessment(function Scores({ group, assessment })
   const { title, kind, date, maxScore } = assessment;
 
   const header = (
-    <View className="gap-3 pb-3">
+    <Box className="gap-3 pb-3">
       <ArchivedNotice group={group} />
       <UndoImport groupId={group.id} />
       <Segmented
@@ -117,7 +117,7 @@ export const ScoresScreen = forAssessment(function Scores({ group, assessment })
           {hint}
         </Text>
       )}
-    </View>
+    </Box>
   );
   return (
     <Screen

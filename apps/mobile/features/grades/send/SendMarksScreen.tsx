@@ -1,9 +1,9 @@
 import { maxCount } from '@textbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useGoBack } from '@/components/navigation';
 import {
+  Box,
   Button,
   Card,
   Icon,
@@ -37,7 +37,7 @@ function RecipientRow({ recipient, chosen, onToggle }: RowProps): ReactNode {
   const figures = describeMark(mark, t, formats);
   const frame = 'flex-row items-center gap-3 rounded-2xl bg-card px-4 py-3';
   const content = (
-    <View className="flex-1 items-start gap-0.5">
+    <Box className="flex-1 items-start gap-0.5">
       <Text weight="semibold" className="text-left">
         {name}
       </Text>
@@ -52,13 +52,13 @@ function RecipientRow({ recipient, chosen, onToggle }: RowProps): ReactNode {
         </Text>
       ) : null}
       {corrects && !obstacle && <Tag tone="warning" label={t('send.changed')} />}
-    </View>
+    </Box>
   );
   return obstacle ? (
-    <View className={frame}>
+    <Box className={frame}>
       {content}
       <Tag tone={obstacle === 'sent' ? 'success' : 'muted'} label={t(`send.${obstacle}`)} />
-    </View>
+    </Box>
   ) : (
     <Touchable role="checkbox" aria-checked={chosen} className={frame} onPress={onToggle}>
       {content}
@@ -122,7 +122,7 @@ export const SendMarksScreen = forAssessment(function SendMarks({ group, assessm
   const [example] = chosen;
   const someSent = recipients.some(({ obstacle }) => obstacle === 'sent');
   const header = (
-    <View className="gap-3 pb-3">
+    <Box className="gap-3 pb-3">
       <ArchivedNotice group={group} />
       <Text variant="label" weight="regular" tone="muted">
         {t('send.explanation')}
@@ -138,12 +138,12 @@ export const SendMarksScreen = forAssessment(function SendMarks({ group, assessm
           <Text variant="label" tone="muted">
             {t('send.example', { name: example.name })}
           </Text>
-          <View className="rounded-2xl bg-field px-3.5 py-2.5">
+          <Box className="rounded-2xl bg-field px-3.5 py-2.5">
             <Text>{messageTo(example)}</Text>
-          </View>
+          </Box>
         </Card>
       )}
-    </View>
+    </Box>
   );
   const footer = (
     <>

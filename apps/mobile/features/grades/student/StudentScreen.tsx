@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { countExpected, isActive } from '@textbook/gradebook';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Routes } from '@/components/navigation';
-import { Button, List, ListCard, Screen, Tag, Text, useFormats } from '@/components/ui';
+import { Box, Button, List, ListCard, Screen, Tag, Text, useFormats } from '@/components/ui';
 import { AverageCard } from '../figures/AverageCard';
 import { MarkTags } from '../figures/MarkTags';
 import { PercentRing } from '../figures/PercentRing';
@@ -40,7 +39,7 @@ export const StudentScreen = forGroup<Routes['StudentGrades']>(function Student(
   }));
 
   const header = (
-    <View className="gap-3 pb-3">
+    <Box className="gap-3 pb-3">
       {term && <TermCard term={term} columns={columns} />}
       <AverageCard
         ringSize={term && 68}
@@ -53,7 +52,7 @@ export const StudentScreen = forGroup<Routes['StudentGrades']>(function Student(
       />
       <DetailRows group={group} student={student} onEdit={setEditing} />
       {marked.length > 1 && <TrendChart percents={marked} />}
-    </View>
+    </Box>
   );
   return (
     <Screen
@@ -87,10 +86,10 @@ export const StudentScreen = forGroup<Routes['StudentGrades']>(function Student(
             onPress={() => navigation.navigate('Scores', { groupId, assessmentId: assessment.id })}
           >
             {(grade?.status || grade?.late || isDropped) && (
-              <View className="flex-row flex-wrap gap-1.5">
+              <Box className="flex-row flex-wrap gap-1.5">
                 <MarkTags mark={grade} />
                 {isDropped && <Tag tone="muted" label={t('term:pupil.dropped')} />}
-              </View>
+              </Box>
             )}
             {grade?.comment ? (
               <Text variant="caption" tone="muted">

@@ -1,8 +1,7 @@
 import type { Column, TermGrade, TermPart } from '@textbook/gradebook';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card, Text, useFormats } from '@/components/ui';
+import { Box, Card, Text, useFormats } from '@/components/ui';
 import { PercentRing } from '../figures/PercentRing';
 
 interface Props {
@@ -17,8 +16,8 @@ function PartTile({ part, columns }: { part: TermPart; columns: Column[] }): Rea
   const name = category?.name ?? t('pupil.allWork');
   const points = { earned: formats.number(earned), possible: formats.number(possible) };
   return (
-    <View className="flex-row items-center gap-3 border-t border-hairline pt-3">
-      <View className="flex-1 gap-0.5">
+    <Box className="flex-row items-center gap-3 border-t border-hairline pt-3">
+      <Box className="flex-1 gap-0.5">
         <Text weight="semibold">{name}</Text>
         {category && share !== null && (
           <Text variant="label" tone="accent">
@@ -33,9 +32,9 @@ function PartTile({ part, columns }: { part: TermPart; columns: Column[] }): Rea
             {t('pupil.droppedTitle', { title: columns[dropped]?.heading })}
           </Text>
         )}
-      </View>
+      </Box>
       <PercentRing percent={percent} label={name} size={60} />
-    </View>
+    </Box>
   );
 }
 
@@ -50,7 +49,7 @@ export function TermCard({ term, columns }: Props): ReactNode {
     : t('pupil.nothingYet');
   return (
     <Card>
-      <View className="items-center gap-1 py-1">
+      <Box className="items-center gap-1 py-1">
         <PercentRing percent={percent} label={t('title')} size={132} />
         <Text variant="heading" className="pt-2 text-center">
           {grade ? `${t('title')}: ${grade}` : t('title')}
@@ -60,7 +59,7 @@ export function TermCard({ term, columns }: Props): ReactNode {
             {note}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {parts.some(({ counted }) => counted > 0) &&
         parts.map((part) => (
           <PartTile key={part.category?.id ?? ''} part={part} columns={columns} />

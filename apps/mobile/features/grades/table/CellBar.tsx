@@ -2,8 +2,7 @@ import type { Assessment } from '@textbook/contract';
 import type { RosterEntry, ScoreProblem } from '@textbook/gradebook';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { IconButton, Text } from '@/components/ui';
+import { Box, IconButton, Text } from '@/components/ui';
 import { ApiError, gradeKey, useAccountState, useDelivery, useRecord } from '@/data';
 import { describeError } from '@/features/errors';
 import { CommentDialog } from '../scores/CommentDialog';
@@ -37,22 +36,22 @@ export function CellBar({ assessment, entry, problem, readOnly }: Props): ReactN
   const hint = readOnly ? key : `${t('sheets:table.hint')} ${key}`;
 
   return (
-    <View className="min-w-0 flex-1 flex-row items-center gap-2">
+    <Box className="min-w-0 flex-1 flex-row items-center gap-2">
       <IconButton
         icon={grade?.comment ? 'chatbubble' : 'chatbubble-outline'}
         label={t(grade?.comment ? 'comment.edit' : 'comment.add', { name: entry.name })}
         disabled={readOnly}
         onPress={() => setCommented({ assessment, entry })}
       />
-      <View aria-live="polite" className="min-w-0 flex-1">
+      <Box aria-live="polite" className="min-w-0 flex-1">
         <Text variant="label" numberOfLines={1}>
           {[entry.name, assessment.title, notation.mark(grade) || t('notMarked')].join(' · ')}
         </Text>
         <Text variant="caption" tone={fault ? 'danger' : 'muted'} numberOfLines={1}>
           {fault || (isWaiting ? t('scores.queued') : grade?.comment || hint)}
         </Text>
-      </View>
+      </Box>
       {commented && <CommentDialog {...commented} onClose={() => setCommented(undefined)} />}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { IconButton, Text } from '@/components/ui';
+import { Box, IconButton, Text } from '@/components/ui';
 import type { ColumnWindow } from './columnWindow';
 
 export function ColumnPager({ columns }: { columns: ColumnWindow }): ReactNode {
@@ -10,7 +9,7 @@ export function ColumnPager({ columns }: { columns: ColumnWindow }): ReactNode {
   const last = first + widths.length;
   if (widths.length === total) return null;
   return (
-    <View className="flex-row items-center justify-between gap-3">
+    <Box className="flex-row items-center justify-between gap-3">
       <IconButton
         icon="chevron-back"
         repeats
@@ -28,6 +27,6 @@ export function ColumnPager({ columns }: { columns: ColumnWindow }): ReactNode {
         disabled={last === total}
         onPress={() => turn(1)}
       />
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Text, Touchable } from '@/components/ui';
+import { Box, Text, Touchable } from '@/components/ui';
 import { useNotation } from '../useGradebook';
 import type { TableColumn } from './figures';
 
@@ -20,7 +19,7 @@ export function Headings({ groupId, columns, showsMaxima }: Props): ReactNode {
   const navigation = useNavigation();
   const notation = useNotation();
   return (
-    <View className="flex-row items-end">
+    <Box className="flex-row items-end">
       <Text variant="caption" tone="muted" className="min-w-0 flex-1 py-1 pl-3">
         {t('student')}
       </Text>
@@ -53,6 +52,6 @@ export function Headings({ groupId, columns, showsMaxima }: Props): ReactNode {
           </Text>
         ),
       )}
-    </View>
+    </Box>
   );
 }

@@ -4,9 +4,9 @@ import { markOf } from '@textbook/contract';
 import { parseMark, type Column } from '@textbook/gradebook';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { classes, Text, Touchable } from '@/components/ui';
+import { Box, classes, Text, Touchable } from '@/components/ui';
 import { gradeKey, selectLocal, useAccountState, type AccountState } from '@/data';
 import { toneOf } from '../figures/tone';
 import { drafts, refusedEdit, selectDraft } from '../saving';
@@ -73,7 +73,7 @@ export const SheetRow = memo(function SheetRow({ row, layout }: Props): ReactNod
   const totals = [averageFigure(row, notation), termFigure(row, notation)];
 
   return (
-    <View className="flex-row border-b border-hairline" style={{ height }}>
+    <Box className="flex-row border-b border-hairline" style={{ height }}>
       <Touchable
         className="min-w-0 flex-1 justify-center pl-3"
         onPress={() => navigation.navigate('StudentGrades', { groupId, studentId })}
@@ -115,17 +115,13 @@ export const SheetRow = memo(function SheetRow({ row, layout }: Props): ReactNod
               {text}
             </Text>
             {grade?.comment ? (
-              <View className="absolute right-1 top-1 size-1.5 rounded-full bg-accent" />
+              <Box className="absolute right-1 top-1 size-1.5 rounded-full bg-accent" />
             ) : null}
           </Pressable>
         );
       })}
       {totalWidths.map((width, at) => (
-        <View
-          key={at}
-          className="justify-center border-l border-hairline bg-card"
-          style={{ width }}
-        >
+        <Box key={at} className="justify-center border-l border-hairline bg-card" style={{ width }}>
           <Text
             variant="label"
             weight="semibold"
@@ -135,8 +131,8 @@ export const SheetRow = memo(function SheetRow({ row, layout }: Props): ReactNod
           >
             {totals[at]?.text || '–'}
           </Text>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }, isSame);

@@ -3,7 +3,7 @@ import type { GradeTable } from '@textbook/gradebook';
 import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View, type TextInput } from 'react-native';
-import { Chip, Column, GUTTER, useTextScale } from '@/components/ui';
+import { Box, Chip, Column, GUTTER, useTextScale } from '@/components/ui';
 import { copyText } from '@/platform/clipboard';
 import { haptics } from '@/platform/haptics';
 import type { ViewProps } from '../overview/view';
@@ -155,7 +155,7 @@ export function Spreadsheet({ group, table, width }: ViewProps & { width: number
   return (
     <View className="flex-1" {...wheel}>
       <Column>
-        <View className="flex-row items-center gap-4">
+        <Box className="flex-row items-center gap-4">
           <CellBar
             assessment={assessment}
             entry={row}
@@ -168,7 +168,7 @@ export function Spreadsheet({ group, table, width }: ViewProps & { width: number
             onPress={() => setShowsPercents(!showsPercents)}
           />
           <ColumnPager columns={paged} />
-        </View>
+        </Box>
         <Head table={table} layout={layout} />
       </Column>
       <FlatList

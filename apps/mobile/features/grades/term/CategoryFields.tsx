@@ -3,9 +3,9 @@ import { percentOf, sumOf } from '@textbook/gradebook';
 import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { showMenu } from '@/components/modals';
 import {
+  Box,
   Button,
   Card,
   FormField,
@@ -72,7 +72,7 @@ export function CategoryFields({
         const name = categories[index]?.name ?? '';
         return (
           <Card key={key} className="gap-1 pb-1">
-            <View className="flex-row gap-2">
+            <Box className="flex-row gap-2">
               <FormTextField
                 control={control}
                 name={`categories.${index}.name`}
@@ -96,7 +96,7 @@ export function CategoryFields({
                 onPress={() => remove(index)}
                 className="-ml-1 -mr-2.5 mt-7"
               />
-            </View>
+            </Box>
             <FormField control={control} name={`categories.${index}.dropLowest`}>
               {(field) => <Switch label={t('dropLowestIn', { name })} {...field} />}
             </FormField>

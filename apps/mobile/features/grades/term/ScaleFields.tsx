@@ -3,8 +3,7 @@ import { presetScales, type PresetScale } from '@textbook/gradebook';
 import { useState, type ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card, FormTextField, IconButton, Text, useFormats } from '@/components/ui';
+import { Box, Card, FormTextField, IconButton, Text, useFormats } from '@/components/ui';
 import { Select } from '@/components/ui/Select';
 import { useNotation } from '../useGradebook';
 import { typedScale, type GradingForm } from './gradingForm';
@@ -52,18 +51,18 @@ export function ScaleFields({ form: { control } }: { form: GradingForm }): React
       />
       {choice === 'own' && (
         <Card className="gap-2 pr-1">
-          <View aria-hidden className="flex-row gap-2 pr-24">
+          <Box aria-hidden className="flex-row gap-2 pr-24">
             {(['grade', 'from'] as const).map((heading) => (
               <Text key={heading} variant="label" tone="muted" className="flex-1">
                 {t(`scale.${heading}`)}
               </Text>
             ))}
-          </View>
+          </Box>
           {fields.map(({ id }, index) => {
             const place = t('scale.gradeAt', { number: index + 1 });
             const name = steps[index]?.label.trim() || place;
             return (
-              <View key={id} className="flex-row items-start gap-2">
+              <Box key={id} className="flex-row items-start gap-2">
                 <FormTextField
                   control={control}
                   name={`scale.${index}.label`}
@@ -80,7 +79,7 @@ export function ScaleFields({ form: { control } }: { form: GradingForm }): React
                   inputMode="decimal"
                   className="flex-1"
                 />
-                <View className="flex-row pt-0.5">
+                <Box className="flex-row pt-0.5">
                   <IconButton
                     variant="plain"
                     icon="add"
@@ -95,8 +94,8 @@ export function ScaleFields({ form: { control } }: { form: GradingForm }): React
                     disabled={fields.length === 1}
                     onPress={() => remove(index)}
                   />
-                </View>
-              </View>
+                </Box>
+              </Box>
             );
           })}
         </Card>

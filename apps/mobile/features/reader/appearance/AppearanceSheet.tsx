@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Sheet } from '@/components/sheets';
-import { classes, Field, Text, Touchable } from '@/components/ui';
+import { Box, classes, Field, Text, Touchable } from '@/components/ui';
 import { paperChoices, papers, usePaperChoice } from './paper';
 
 interface Props {
@@ -38,7 +38,7 @@ function PaperChoices(): ReactNode {
             onPress={() => choose(choice)}
             className="min-w-16 grow basis-0 gap-1 rounded-xl"
           >
-            <View
+            <Box
               aria-hidden
               className={classes(
                 'h-11 flex-row overflow-hidden rounded-xl border-2',
@@ -47,7 +47,7 @@ function PaperChoices(): ReactNode {
             >
               {(choice === 'theme' ? [papers.white, papers.night] : [papers[choice]]).map(
                 ({ name, ground, ink }) => (
-                  <View
+                  <Box
                     key={name}
                     className="flex-1 items-center justify-center"
                     style={{ backgroundColor: ground }}
@@ -55,10 +55,10 @@ function PaperChoices(): ReactNode {
                     <Text variant="quote" allowFontScaling={false} style={{ color: ink }}>
                       Aa
                     </Text>
-                  </View>
+                  </Box>
                 ),
               )}
-            </View>
+            </Box>
             <Text
               variant="caption"
               weight="medium"

@@ -9,7 +9,7 @@ import { firstCharacters, type Annotation } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
-import { Text, Touchable } from '@/components/ui';
+import { Box, Text, Touchable } from '@/components/ui';
 import { useBlockPicture } from '@/features/downloads';
 import { Toned } from '@/platform/pdf/Toned';
 import { papers, type Paper } from '../appearance/paper';
@@ -55,7 +55,7 @@ export function PictureBlock(props: Props): ReactNode {
 
   if (picture.status === 'missing') {
     return (
-      <View
+      <Box
         className="gap-2 rounded-xl border border-dashed p-3"
         style={{ borderColor: paper.muted }}
       >
@@ -68,7 +68,7 @@ export function PictureBlock(props: Props): ReactNode {
           paper={paper}
           onPress={props.onShowPage}
         />
-      </View>
+      </Box>
     );
   }
 
@@ -83,11 +83,11 @@ export function PictureBlock(props: Props): ReactNode {
       onPress={props.onOpen}
       className="min-h-11 items-center justify-center"
     >
-      <View style={{ width: '100%', maxWidth: width * scale }}>
+      <Box style={{ width: '100%', maxWidth: width * scale }}>
         <View style={{ aspectRatio: width / height, overflow: 'hidden' }}>
           {picture.status === 'ready' && <InkedImage {...props} uri={picture.uri} paper={ground} />}
         </View>
-      </View>
+      </Box>
     </Touchable>
   );
 }

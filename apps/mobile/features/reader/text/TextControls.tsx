@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { IconButton, Segmented, Text } from '@/components/ui';
+import { Box, IconButton, Segmented, Text } from '@/components/ui';
 import { spacings, stepSize, typefaceChoices, useTypography } from './typography';
 
 /** The text view's part of the appearance sheet. */
@@ -18,14 +17,14 @@ export function TextControls(): ReactNode {
     />
   );
   return (
-    <View className="gap-1">
-      <View className="flex-row items-center gap-2 px-1">
+    <Box className="gap-1">
+      <Box className="flex-row items-center gap-2 px-1">
         {stepper(-1)}
         <Text variant="label" weight="semibold" aria-live="polite" className="flex-1 text-center">
           {t('size', { size })}
         </Text>
         {stepper(1)}
-      </View>
+      </Box>
       <Segmented
         hideLabel
         label={t('typeface')}
@@ -40,6 +39,6 @@ export function TextControls(): ReactNode {
         value={spacing}
         onChange={(value) => change({ spacing: value })}
       />
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import type { PageStructure, PageText } from '@textbook/book-text';
 import { useImperativeHandle, type ReactNode, type Ref } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/components/ui';
 import { useShortcuts } from '@/platform/useShortcuts';
 import { usePaper } from '../appearance/paper';
 import type { StageRef } from '../stage/Stage';
@@ -34,8 +34,8 @@ export function TextView({ ref, text, ...props }: Props): ReactNode {
   );
 
   return (
-    <View className="absolute inset-0 overflow-hidden" style={{ backgroundColor: paper.ground }}>
+    <Box className="absolute inset-0 overflow-hidden" style={{ backgroundColor: paper.ground }}>
       {text && <TextPage key={page} {...props} {...{ text, typography, paper }} />}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Icon, IconButton, Text, Touchable } from '@/components/ui';
+import { Box, Button, Icon, IconButton, Text, Touchable } from '@/components/ui';
 import type { ViewChoice } from './useViewChoice';
 
 /** Leads to the view that is not in use. */
@@ -16,12 +15,12 @@ export function ViewSwitch({ view, available, choose }: ViewChoice): ReactNode {
       onPress={() => choose(other)}
       className="min-h-11 justify-center rounded-xl"
     >
-      <View className="min-h-9 min-w-20 flex-row items-center justify-center gap-1.5 rounded-[10px] bg-field px-2.5">
+      <Box className="min-h-9 min-w-20 flex-row items-center justify-center gap-1.5 rounded-[10px] bg-field px-2.5">
         <Icon name={other === 'text' ? 'reorder-four' : 'document-outline'} size={18} />
         <Text variant="label" weight="semibold" maxFontSizeMultiplier={1.4}>
           {t(`viewShort.${other}`)}
         </Text>
-      </View>
+      </Box>
     </Touchable>
   );
 }
@@ -30,7 +29,7 @@ export function TextViewOffer({ offered, choose }: ViewChoice): ReactNode {
   const { t } = useTranslation('textView');
   if (!offered) return null;
   return (
-    <View className="mx-5 mb-2 flex-row items-center gap-1 rounded-2xl bg-card py-1 pl-4">
+    <Box className="mx-5 mb-2 flex-row items-center gap-1 rounded-2xl bg-card py-1 pl-4">
       <Text variant="label" weight="regular" maxFontSizeMultiplier={1.4} className="flex-1 py-1">
         {t('offer.message')}
       </Text>
@@ -48,6 +47,6 @@ export function TextViewOffer({ offered, choose }: ViewChoice): ReactNode {
         onPress={() => choose('page')}
         className="-ml-2"
       />
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,7 @@
 import type { Annotation } from '@textbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon, Text, Touchable, type IconName } from '@/components/ui';
+import { Box, Icon, Text, Touchable, type IconName } from '@/components/ui';
 import type { Paper } from '../appearance/paper';
 import { colorOf } from '../marks/colors';
 
@@ -67,7 +66,7 @@ interface PageEndProps {
 export function PageEnd({ label, paper, onShowPage, onReadOn }: PageEndProps): ReactNode {
   const { t } = useTranslation('textView');
   return (
-    <View className="mt-6 gap-3">
+    <Box className="mt-6 gap-3">
       <Text variant="caption" className="text-center" style={{ color: paper.muted }}>
         {label}
       </Text>
@@ -82,6 +81,6 @@ export function PageEnd({ label, paper, onShowPage, onReadOn }: PageEndProps): R
       {onReadOn && (
         <PaperButton label={t('readOn')} icon="arrow-forward" paper={paper} onPress={onReadOn} />
       )}
-    </View>
+    </Box>
   );
 }
