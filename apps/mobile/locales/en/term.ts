@@ -120,7 +120,7 @@ export default {
     skipped_other:
       '{{count}} marks were not sent, as they or the class changed meanwhile. Check the list again.',
     opening:
-      'I have marked your work. This message is just for you, so open it when you are ready to see how you did.',
+      'This is about your work for my class. The message is just for you, so open it when you are ready.',
     correction:
       'I have updated what I sent you about your work. This message is just for you, so open it when you are ready.',
   },

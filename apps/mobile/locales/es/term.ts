@@ -122,7 +122,7 @@ export default {
     skipped_other:
       'No se enviaron {{count}} notas, porque ellas o la clase cambiaron entretanto. Revisa la lista.',
     opening:
-      'He corregido tu trabajo. Este mensaje es solo para ti, así que ábrelo cuando quieras ver cómo te ha ido.',
+      'Te escribo sobre tu trabajo en mi clase. El mensaje es solo para ti, así que ábrelo cuando quieras.',
     correction:
       'He actualizado lo que te envié sobre tu trabajo. Este mensaje es solo para ti, así que ábrelo cuando quieras.',
   },

@@ -104,7 +104,7 @@ test('flags tapped offline outlive a restart, and marks are sent once despite a 
   await screen.findByText('1 student has their mark');
   const { messages } = await ana!.call('getChanges', {});
   expect(messages?.map(({ body }) => body)).toEqual([
-    expect.stringMatching(/^I have marked.*\n12 \/ 20/s),
+    expect.stringMatching(/^This is about your work.*\n12 \/ 20/s),
     expect.stringMatching(/^I have updated.*\n13 \/ 20/s),
   ]);
 });
