@@ -1,5 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { mayReload } from '@/components/modals';
 import { caughtUp, fill, openApp, press, restartApp, school } from '@/testing';
+import { makePdf } from '../../../../packages/book-extract/src/testing/pdfs';
 import { classWithQuiz } from '../../../../tools/testing/gradebook';
 
 const RESTORED = 'What you had typed is back. It is not saved yet';
@@ -43,4 +45,19 @@ test('a dialog’s text outlives a restart, but not a discard', async () => {
   await press('Discard');
   await reopen();
   expect(screen.queryByDisplayValue('Show your working')).toBeNull();
+});
+
+test('a reload asks first only about what the draft does not hold', async () => {
+  const teacher = await school.teacher();
+  await school.group(teacher, [], { name: 'Class A' });
+  const { id } = await teacher.upload(await makePdf(['Cells']));
+  await openApp(teacher, `materials/${id}/edit`);
+  await fill('Title', 'Cells and tissues');
+  expect(await mayReload()).toBe(true);
+
+  await press(/Class A/, 'checkbox');
+  let answer;
+  await act(() => void (answer = mayReload()));
+  await press('Keep editing');
+  expect(await answer).toBe(false);
 });

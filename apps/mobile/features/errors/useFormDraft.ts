@@ -18,27 +18,36 @@ function saveDraft({ local }: Account, key: string, fields: [string, unknown][])
   local.set(formDrafts, key, draft).catch(() => undefined);
 }
 
+interface FormDraft {
+  /** Whether it holds every change to the form. */
+  whole: boolean;
+  /** To be called once the input is saved or discarded. */
+  drop(): void;
+}
+
 /**
  * Keeps what is typed in a form under `key`, and fills it in when that form next opens, as after a
- * restart or the end of a sign-in. Gives the function to call once it is saved or discarded.
+ * restart or the end of a sign-in.
  */
 export function useFormDraft<Input extends FieldValues, Output>(
   { subscribe, setValue, formState }: UseFormReturn<Input, unknown, Output>,
   key: string | undefined,
-): () => void {
+): FormDraft {
   const account = useSignedInAccount();
+  const [whole, setWhole] = useState(true);
 
   // The default values are read afresh, as their identity changes at the first keystroke.
-  const changedIn = useEffectEvent((values: FieldValues): [string, unknown][] => {
-    const edit: FieldValues = editBetween<FieldValues>(formState.defaultValues ?? {}, values);
+  const changesIn = useEffectEvent((values: FieldValues) => {
+    const edit = Object.entries(editBetween<FieldValues>(formState.defaultValues ?? {}, values));
     // Not sets of ids, whose edit differs from their value: an old set would take back what was
     // added elsewhere since.
-    return Object.entries(values).filter(([name, value]) => name in edit && edit[name] === value);
+    const kept = edit.filter(([name, change]) => change === values[name]);
+    return { kept, keepsAll: kept.length === edit.length };
   });
 
   useEffect(() => {
     if (!key || !account) return;
-    const kept = changedIn(account.local.get(formDrafts, key) ?? {});
+    const { kept } = changesIn(account.local.get(formDrafts, key) ?? {});
     for (const [name, value] of kept) {
       setValue(name as FieldPath<Input>, value as never, { shouldDirty: true });
     }
@@ -49,12 +58,15 @@ export function useFormDraft<Input extends FieldValues, Output>(
       formState: { values: true },
       callback({ name, values }) {
         // An event without a field's name comes from submitting, not from an edit.
-        if (name) saveDraft(account, key, changedIn(values));
+        if (!name) return;
+        const changes = changesIn(values);
+        saveDraft(account, key, changes.kept);
+        setWhole(changes.keepsAll);
       },
     });
   }, [key, account, subscribe, setValue]);
 
-  return () => void (key && account && saveDraft(account, key, []));
+  return { whole, drop: () => void (key && account && saveDraft(account, key, [])) };
 }
 
 /** By form: the id under which its draft is, or was, sent. */

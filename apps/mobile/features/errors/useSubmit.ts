@@ -23,9 +23,9 @@ export function useSubmit<Input extends FieldValues, Output, Result>(
   form: UseFormReturn<Input, unknown, Output>,
   { send, onDone, onDiscard, draft, fields = {}, ...options }: Options<Input, Output, Result>,
 ): { submit(): Promise<void>; mayLeave(): Promise<boolean> } {
-  const dropDraft = useFormDraft(form, draft);
+  const { whole, drop: dropDraft } = useFormDraft(form, draft);
   const { phase, run, mayLeave } = useRequest({
-    drafted: draft !== undefined,
+    drafted: draft !== undefined && whole,
     ...options,
     onDiscard() {
       dropDraft();

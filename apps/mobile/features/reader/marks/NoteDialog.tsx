@@ -46,7 +46,7 @@ export function NoteDialog({ materialId, layout, draft, annotations, onClose }: 
     text: draft.text ?? '',
   });
   const { control, handleSubmit, formState } = form;
-  const dropDraft = useFormDraft(form, draftKey(materialId));
+  const { drop: dropDraft } = useFormDraft(form, draftKey(materialId));
   const { isDirty, isSubmitting } = formState;
   const { run, mayLeave } = useRequest({ unsaved: isDirty, onDiscard: dropDraft });
 
