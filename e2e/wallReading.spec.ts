@@ -23,6 +23,9 @@ test('only web links can be tapped, markup stays text, and a long post folds', a
   const opened = page.context().waitForEvent('page');
   await post.getByRole('link').click();
   await expect(await opened).toHaveURL(address);
+  const openedByKey = page.context().waitForEvent('page');
+  await post.getByRole('link').press('Enter');
+  await expect(await openedByKey).toHaveURL(address);
   await expect(heading(page, 'Biology 2B')).toBeVisible();
 });
 

@@ -5,9 +5,9 @@ import {
   use,
   type CSSProperties,
   type KeyboardEvent,
-  type MouseEvent,
   type ReactNode,
   type Ref,
+  type SyntheticEvent,
 } from 'react';
 import { Pressable, type View } from 'react-native';
 import './primitives.css';
@@ -61,12 +61,13 @@ export function BaseText({
       data-testid={testID}
       tabIndex={onPress && 0}
       onClick={onPress && ((event) => press(event, onPress))}
+      onKeyDown={onPress && ((event) => event.key === 'Enter' && press(event, onPress))}
     />
   );
   return nested ? text : <InsideText value>{text}</InsideText>;
 }
 
-function press(event: MouseEvent, onPress?: () => void): void {
+function press(event: SyntheticEvent, onPress?: () => void): void {
   event.stopPropagation();
   onPress?.();
 }
