@@ -29,7 +29,7 @@ const newestFirst = (a: Comment, b: Comment): number => (a.createdAt < b.created
 
 /** Each question, and one entry for a post's other comments: the unread ones, or else the latest. */
 function forTeacher({ comments, group, userId, unread, postId }: Discussion): CommentEntry[] {
-  const unreadOnes = new Set(unread);
+  const unreadOnes = new Set(unread.filter(({ kind }) => kind === 'question'));
   const entries: CommentEntry[] = [];
   let latest: Comment | undefined;
   for (const comment of Object.values(comments)) {

@@ -14,7 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View, VirtualizedList } from 'react-native';
 import { Box, GUTTER, useTextScale } from '@/components/ui';
 import { useResolved } from '@/components/useResolved';
-import { usePageName } from '@/components/usePageName';
+import { usePageName, type PageName } from '@/components/usePageName';
 import type { Found, HitRef, Snippets } from './found';
 import { HitRow, hitRowHeight } from './HitRow';
 import { BestMatches, ChapterFilter, Offers } from './ListHead';
@@ -110,8 +110,7 @@ function Rows({
     const snippets = found[section.list];
     return (
       <BookHit
-        {...{ snippets, index }}
-        place={pageName(layout, snippets.hits.pageOf(index))}
+        {...{ snippets, index, layout, pageName }}
         current={current?.list === section.list && current.index === index}
         list={section.list}
         onHit={onHit}
@@ -156,7 +155,8 @@ function Rows({
 interface BookHitProps {
   snippets: Snippets;
   index: number;
-  place: string;
+  layout: BookLayout;
+  pageName: PageName;
   current: boolean;
   list: HitRef['list'];
   onHit: (hit: HitRef) => void;
@@ -167,15 +167,18 @@ const BookHit = memo(function BookHit({
   snippets,
   list,
   index,
+  layout,
+  pageName,
+  current,
   onHit,
-  ...row
 }: BookHitProps): ReactNode {
   const { value } = useResolved(
     useCallback(() => (snippets.peek(index) ? undefined : snippets.load(index)), [snippets, index]),
   );
   return (
     <HitRow
-      {...row}
+      place={pageName(layout, snippets.hits.pageOf(index))}
+      current={current}
       snippet={value ?? snippets.peek(index)}
       onPress={() => onHit({ list, index })}
     />

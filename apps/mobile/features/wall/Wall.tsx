@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Group } from '@textbook/contract';
-import { memo, type ReactNode } from 'react';
+import type { Group, Post } from '@textbook/contract';
+import { memo, useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/components/navigation';
 import { Box, Button, EmptyState, List, Notice, RowGroup, Screen } from '@/components/ui';
@@ -37,6 +37,14 @@ export function Wall({ group, onBack }: { group: Group; onBack?: null }): ReactN
   const { catchUp } = useAccount();
   const feed = useFeed(group);
   const groupId = group.id;
+  const { justRead } = feed;
+  // The wall renders as posts come into view, and a new function would render every row with it.
+  const renderPost = useCallback(
+    ({ item }: { item: Post }) => (
+      <PostCard group={group} post={item} justRead={justRead.includes(item.id)} />
+    ),
+    [group, justRead],
+  );
 
   return (
     <Screen
@@ -62,9 +70,7 @@ export function Wall({ group, onBack }: { group: Group; onBack?: null }): ReactN
         onRefresh={catchUp}
         ListHeaderComponent={<WallHeader group={group} />}
         ListEmptyComponent={<EmptyWall group={group} />}
-        renderItem={({ item }) => (
-          <PostCard group={group} post={item} justRead={feed.justRead.includes(item.id)} />
-        )}
+        renderItem={renderPost}
       />
       {feed.heldBack > 0 && (
         <Button

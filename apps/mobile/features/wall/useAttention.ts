@@ -7,6 +7,8 @@ import { useInForeground } from '@/platform/useInForeground';
 import { selectIsUnread } from './selectors';
 
 const READERS_INTERVAL_MS = 10_000;
+/** Posts that are only scrolled past cost no request. */
+const READERS_DELAY_MS = 300;
 
 /** By post, for its teacher. Views are their owners' records, so these have to be asked for. */
 export const postReaders = defineLocal<Reply<'getPostReaders'>>('postReaders', { volatile: true });
@@ -47,9 +49,11 @@ export function useAttention(group: Group, posts: Post[], onRead?: (ids: string[
     useCallback(() => {
       if (inView === '') return;
       if (!teaches) return markSeen();
-      askForReaders();
-      const timer = setInterval(askForReaders, READERS_INTERVAL_MS);
-      return () => clearInterval(timer);
+      let timer = setTimeout(function ask() {
+        askForReaders();
+        timer = setTimeout(ask, READERS_INTERVAL_MS);
+      }, READERS_DELAY_MS);
+      return () => clearTimeout(timer);
     }, [inView, teaches, markSeen, askForReaders]),
   );
 }
