@@ -109,8 +109,15 @@ test('a browser that cannot notify from a page does it through the worker', asyn
         throw new TypeError('Illegal constructor');
       },
     });
+    const { showNotification } = ServiceWorkerRegistration.prototype;
+    ServiceWorkerRegistration.prototype.showNotification = async function (...notification) {
+      await showNotification.apply(this, notification);
+      document.body.dataset.notified = 'yes';
+    };
   });
   await say(student, 'From a phone’s browser');
+  // Asked for its list, Chromium can forget a notification that it has stored but not yet displayed.
+  await expect(page.locator('body')).toHaveAttribute('data-notified');
   const bodies = () =>
     page.evaluate(async () => {
       const shown = await (await navigator.serviceWorker.ready).getNotifications();

@@ -9,6 +9,7 @@ import { filesIn } from '../tools/build/part';
 /** The tests themselves need these. */
 const KEPT = [
   /^Error\.stackTraceLimit$/,
+  /^Element\.prototype\.checkVisibility$/,
   /^Clipboard\.prototype\.readText$/,
   /^NotificationEvent\b/,
 ];
