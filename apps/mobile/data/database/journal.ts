@@ -1,10 +1,10 @@
 import type { Journal } from '@/platform/journal';
-import type { Database, Queries } from './database';
 
-type Statement = Parameters<Queries['run']>;
+type Statement = [sql: string, ...params: (string | number | null)[]];
+type Run = (...statement: Statement) => Promise<void>;
 
 /** Runs statements, and has the journal hold those that are still waiting when the page closes. */
-export function journaled(run: Queries['run'], journal: Journal): Queries['run'] {
+export function journaled(run: Run, journal: Journal): Run {
   const waiting = new Set<Statement>();
   let isWritten = false;
 
@@ -30,7 +30,7 @@ export function journaled(run: Queries['run'], journal: Journal): Queries['run']
 }
 
 /** Finishes the last page's writes. They were made for its tables, so this precedes migrating. */
-export async function replay(database: Database, journal: Journal): Promise<void> {
+export async function replay(database: { save: Run }, journal: Journal): Promise<void> {
   try {
     const statements = JSON.parse(journal.read() ?? '[]') as Statement[];
     // All wait at once, so that the journal keeps them if this page closes too.
