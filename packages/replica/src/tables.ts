@@ -81,7 +81,9 @@ export function applyWrites(tables: Tables, writes: readonly Write[]): Tables {
     if (next[collection] === tables[collection]) next[collection] = { ...tables[collection] };
     const table = next[collection];
     let bucket = table[parent];
-    if (!bucket || bucket === tables[collection][parent]) bucket = table[parent] = { ...bucket };
+    // With `{}`, V8 makes a hidden class for every id, which doubles this loop's time at a start.
+    if (!bucket) bucket = table[parent] = Object.create(null) as Record<string, AnyRecord>;
+    else if (bucket === tables[collection][parent]) bucket = table[parent] = { ...bucket };
     if (record) bucket[key] = record;
     else delete bucket[key];
   }
