@@ -1,25 +1,34 @@
 import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-/** Moving a row lays it out again, so that waits for a pause in the scrolling. */
+/** Moving a row lays it out again, so that waits for a pause in the scrolling, and takes a frame each. */
 const PAUSE_MS = 200;
+const FRAME_MS = 16;
 
 const indexes = new WeakMap<Element, number>();
 const timers = new WeakMap<Element, ReturnType<typeof setTimeout>>();
 
-/** The others move around the row in use, which would lose its focus or its press by moving. */
-function putInOrder(list: Element): void {
+/** Gives whether a row was out of order. The one in use would lose its focus or press, so it stays. */
+function moveOneRow(list: Element): boolean {
   const rows = [...list.children].sort((a, b) => (indexes.get(a) ?? 0) - (indexes.get(b) ?? 0));
   const inUse = rows.findIndex((row) => row.matches(':focus-within, :active'));
-  const fixed = Math.max(0, inUse);
-  rows.slice(fixed).reduce((last, row) => {
-    if (last.nextElementSibling !== row) last.after(row);
-    return row;
-  });
-  rows.slice(0, fixed + 1).reduceRight((next, row) => {
-    if (next.previousElementSibling !== row) next.before(row);
-    return row;
-  });
+  const isApart = (row: Element, at: number): boolean =>
+    at > 0 && row.previousElementSibling !== rows[at - 1];
+  const below = rows.findIndex((row, at) => at > inUse && isApart(row, at));
+  const above = rows.findLastIndex(isApart);
+  if (below > 0) rows[below - 1]?.after(rows[below] as Element);
+  else if (above > 0) rows[above]?.before(rows[above - 1] as Element);
+  return above > 0;
+}
+
+function putInOrder(list: Element, delay: number): void {
+  const byKeyboard = list.querySelector(':focus-visible');
+  function move(): void {
+    if (byKeyboard) while (moveOneRow(list));
+    else if (moveOneRow(list)) putInOrder(list, FRAME_MS);
+  }
+  clearTimeout(timers.get(list));
+  timers.set(list, setTimeout(move, byKeyboard ? 0 : delay));
 }
 
 /**
@@ -37,13 +46,7 @@ export function ListCell({
     const row = view.current as unknown as Element;
     const list = row.parentElement;
     indexes.set(row, index);
-    if (!list) return;
-    clearTimeout(timers.get(list));
-    const delay = list.querySelector(':focus-visible') ? 0 : PAUSE_MS;
-    timers.set(
-      list,
-      setTimeout(() => list.childElementCount > 1 && putInOrder(list), delay),
-    );
+    if (list) putInOrder(list, PAUSE_MS);
   }, [index]);
   return <View ref={view} {...props} />;
 }
